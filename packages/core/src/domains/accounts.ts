@@ -1,0 +1,60 @@
+import * as z from 'zod';
+
+import type { RefusalTable } from '../protocol/command';
+import { emailField, emptyReply, idField, requiredText } from '../protocol/fields';
+import { route } from '../protocol/route';
+import { attendanceSchema } from './attendance';
+import { titleSchema } from './xp';
+
+export const roleSchema = z.enum(['collector', 'vendor', 'organizer', 'admin']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const requestCodeSchema = z.object({ email: emailField });
+export const verifyCodeSchema = z.object({ email: emailField, code: requiredText(20, 'Enter the code') });
+export const profileSchema = z.object({ displayName: requiredText(40, 'Enter a name') });
+
+export const meSchema = z.object({
+  id: idField,
+  email: z.string(),
+  displayName: z.string(),
+  /** True until the person replaces the random name that a new account starts with. */
+  needsName: z.boolean(),
+  roles: z.array(roleSchema),
+  xp: z.number(),
+  title: titleSchema,
+  attendance: attendanceSchema.nullable(),
+});
+export type Me = z.infer<typeof meSchema>;
+
+export const accountRoutes = {
+  requestCode: route({
+    method: 'POST',
+    path: '/auth/request-code',
+    summary: 'Send a one-time code',
+    public: true,
+    body: requestCodeSchema,
+    reply: emptyReply,
+  }),
+  verifyCode: route({
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Exchange a one-time code for a session token',
+    public: true,
+    body: verifyCodeSchema,
+    reply: z.object({ token: z.string() }),
+  }),
+  signOut: route({ method: 'POST', path: '/auth/sign-out', summary: 'End this session', reply: emptyReply }),
+  me: route({ method: 'GET', path: '/me', summary: 'The signed-in person and the show they are at', reply: meSchema }),
+  updateProfile: route({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the display name',
+    body: profileSchema,
+    reply: meSchema,
+  }),
+  deleteAccount: route({ method: 'DELETE', path: '/me', summary: 'Delete this account', reply: emptyReply }),
+};
+
+export const accountRefusals = {
+  WRONG_CODE: [401, 'That code is wrong or has expired'],
+} as const satisfies RefusalTable;

@@ -1,0 +1,3 @@
+import type { RefusalTable } from '../protocol/command';
+
+export const contentRefusals = {} as const satisfies RefusalTable;

@@ -1,0 +1,49 @@
+import type * as z from 'zod';
+
+import { attendanceCommands, type AttendanceEvents } from '../domains/attendance';
+import { dealCommands } from '../domains/deals';
+import type { MessageEvents } from '../domains/messages';
+import { pingCommands, type PingEvents } from '../domains/pings';
+import { raffleCommands, type RaffleEvents } from '../domains/raffles';
+import type { XpEvents } from '../domains/xp';
+import type { RefusalBody } from './refusals';
+
+export const commands = { ...attendanceCommands, ...pingCommands, ...dealCommands, ...raffleCommands };
+
+export type CommandName = keyof typeof commands;
+export type CommandInput<N extends CommandName> = z.input<(typeof commands)[N]['payload']>;
+export type CommandPayload<N extends CommandName> = z.output<(typeof commands)[N]['payload']>;
+export type CommandReply<N extends CommandName> = z.output<(typeof commands)[N]['reply']>;
+export type Acknowledgement<N extends CommandName> = ({ ok: true } & CommandReply<N>) | ({ ok: false } & RefusalBody);
+
+/** Kinds of data that clients cache, and refetch when `data:stale` names them. */
+export const topics = [
+  'me',
+  'shows',
+  'roster',
+  'entry',
+  'floor',
+  'buylists',
+  'binders',
+  'inventory',
+  'pings',
+  'deals',
+  'xp',
+  'raffles',
+  'messages',
+  'content',
+  'admin',
+] as const;
+export type Topic = (typeof topics)[number];
+
+/** Every server event, by name, with its payload. */
+export interface ServerEvents extends AttendanceEvents, PingEvents, XpEvents, RaffleEvents, MessageEvents {
+  'data:stale': { topics: Topic[] };
+}
+export type ServerEventName = keyof ServerEvents;
+
+/** The two maps in the shape that Socket.IO's generics take. */
+export type ServerToClient = { [N in ServerEventName]: (payload: ServerEvents[N]) => void };
+export type ClientToServer = {
+  [N in CommandName]: (payload: CommandInput<N>, acknowledge: (reply: Acknowledgement<N>) => void) => void;
+};

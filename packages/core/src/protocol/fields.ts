@@ -1,0 +1,45 @@
+import * as z from 'zod';
+
+import { toIso, type IsoTime } from '../rules/time';
+
+export const idField = z.guid('That id is not valid').toLowerCase();
+export const idParams = z.object({ id: idField });
+export const emptyReply = z.object({});
+
+/** A time from a client, in any offset. It comes out in UTC, so that times compare as strings. */
+export const timeField = z.iso
+  .datetime({ offset: true, error: 'Enter a date and time', abort: true })
+  .refine((time) => /^2\d{3}-/.test(time), { error: 'Enter a year from 2000 on', abort: true })
+  .overwrite((time) => toIso(Date.parse(time)));
+
+/** A time in a reply. */
+export const timeValue: z.ZodType<IsoTime, IsoTime> = z.string().meta({ format: 'date-time' });
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+/** Trimmed text that a person typed, possibly empty. */
+export const textField = (max: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .max(max, `Use at most ${max} characters`)
+    .refine((text) => !UNSTORABLE.test(text), 'Remove the invisible characters');
+
+export const requiredText = (max: number, missing: string): z.ZodString => textField(max).min(1, missing);
+
+export const emailField = z.string().trim().toLowerCase().max(254).check(z.email('Enter a valid email address'));
+
+export const MAX_PRICE = 99_999_999;
+
+export const priceField = z
+  .number('Enter a price')
+  .min(0, 'A price cannot be negative')
+  .max(MAX_PRICE, 'That price is too high')
+  .overwrite((price) => Math.round(price * 100) / 100);
+
+export const positionSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Position = z.infer<typeof positionSchema>;
