@@ -1,0 +1,24 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+
+import { SheetProblem } from './problem';
+
+const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xD0\xCF\x11\xE0'];
+const NOT_A_TABLE = /\0|^\s*(?:%PDF|<[?!a-z]|\{\\rtf)/i;
+
+/** A file's text, with `\n` ending every line. */
+export function decodeSheet(bytes: Uint8Array): string {
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  if (WORKBOOK_SIGNATURES.includes(buffer.toString('latin1', 0, 4))) {
+    throw new SheetProblem(
+      'This is a workbook or a zip file, not a CSV. Open it and choose Save As or Export, then CSV',
+    );
+  }
+  const encoding = chardet.detect(buffer) ?? 'utf8';
+  const text = iconv.encodingExists(encoding) ? iconv.decode(buffer, encoding) : null;
+  if (text === null || NOT_A_TABLE.test(text)) {
+    throw new SheetProblem('This file is not a CSV. Save your sheet as "CSV UTF-8" and choose that file');
+  }
+  if (!/[^\s,;"]/.test(text)) throw new SheetProblem('This file is empty. Choose a CSV with a header and some rows');
+  return text.replace(/\r+\n?/g, '\n').replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+}
