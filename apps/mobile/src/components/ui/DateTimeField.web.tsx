@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { colors, fonts, sizes, space, textSizes } from '../../theme';
+import { FieldFrame, fieldStyles } from './FieldFrame';
+import { fromWallClock, knownZone, toWallClock, type DateTimeFieldProps } from './wallClock';
+
+export function DateTimeField({ value, onChange, timeZone, optional, ...words }: DateTimeFieldProps): ReactElement {
+  const zone = knownZone(timeZone);
+  // A half-typed year is no time yet, and must not be wiped under the typist.
+  const [typed, setTyped] = useState<string | null>(null);
+  return (
+    <FieldFrame {...words}>
+      <View style={[fieldStyles.box, typed !== null && fieldStyles.focused, !!words.error && fieldStyles.invalid]}>
+        <input
+          type="datetime-local"
+          aria-label={words.label}
+          aria-invalid={!!words.error}
+          aria-required={!optional}
+          max="2999-12-31T23:59"
+          value={typed ?? (value ? toWallClock(value, zone) : '')}
+          onChange={({ target }) => {
+            setTyped(target.value);
+            onChange(fromWallClock(target.value, zone));
+          }}
+          onBlur={() => setTyped(null)}
+          style={inputStyle}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
+
+const inputStyle = {
+  flex: 1,
+  minWidth: 0,
+  height: sizes.touch,
+  padding: `0 ${space.md}px 0 0`,
+  border: 0,
+  outline: 0,
+  background: 'transparent',
+  color: colors.text,
+  fontFamily: fonts.regular,
+  fontSize: textSizes.body.fontSize,
+};

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { colors, fonts, textSizes, tones, type TextSize } from '../../theme';
+
+export const textColors = {
+  plain: colors.text,
+  soft: colors.textSoft,
+  white: colors.white,
+  navySoft: colors.navySoft,
+  neutral: tones.neutral.text,
+  accent: tones.accent.text,
+  good: tones.good.text,
+  caution: tones.caution.text,
+  bad: tones.bad.text,
+} as const;
+export type TextTone = keyof typeof textColors;
+
+interface Props extends TextProps {
+  size?: TextSize;
+  tone?: TextTone;
+  medium?: boolean;
+  centered?: boolean;
+}
+
+export function Text({ size = 'body', tone = 'plain', medium, centered, style, ...rest }: Props): ReactElement {
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        textSizes[size],
+        { color: textColors[tone], flexShrink: 1 },
+        medium && { fontFamily: fonts.medium },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { showToast } from '../../components/ui';
+import { useAppDispatch, useAppSelector, useOnAction } from '../../hooks/store';
+import { goTo } from '../../lib/navigate';
+import { alertReceived, alertsRead, selectSilencedKinds } from '../../store/alerts';
+
+/** Shows an alert that arrives while the app is open. */
+export function AlertToasts(): null {
+  const dispatch = useAppDispatch();
+  const silenced = useAppSelector(selectSilencedKinds);
+  useOnAction(alertReceived, ({ payload: { id, kind, title, body, quiet, destination } }) => {
+    if (quiet || silenced.includes(kind)) return;
+    showToast(title, {
+      detail: body,
+      icon: 'notifications-outline',
+      onPress:
+        destination &&
+        (() => {
+          dispatch(alertsRead({ id }));
+          goTo(destination);
+        }),
+    });
+  });
+  return null;
+}

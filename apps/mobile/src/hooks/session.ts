@@ -1,0 +1,21 @@
+import type { Attendance, Me } from '@card-show/core';
+import { createContext, use } from 'react';
+
+import { selectOnline } from '../store/link';
+import { selectAttendance } from '../store/session/slice';
+import { useAppSelector } from './store';
+
+/** Provided around everything that needs a signed-in person. */
+export const SignedInAs = createContext<Me | null>(null);
+
+export function useMe(): Me {
+  const me = use(SignedInAs);
+  if (!me) throw new Error('useMe is for screens and overlays that need a sign-in');
+  return me;
+}
+
+/** The show that the person is at, or null. */
+export const useAttendance = (): Attendance | null => useAppSelector(selectAttendance);
+
+/** Whether commands can be sent. */
+export const useOnline = (): boolean => useAppSelector(selectOnline);

@@ -1,0 +1,38 @@
+import { admin } from './admin';
+import { common } from './common';
+import { content } from './content';
+import { deals } from './deals';
+import { device } from './device';
+import { floor } from './floor';
+import { inbox } from './inbox';
+import { inventory } from './inventory';
+import { organizer } from './organizer';
+import { pings } from './pings';
+import { raffles } from './raffles';
+import { search } from './search';
+import { settings } from './settings';
+import { shows } from './shows';
+import { signIn } from './signIn';
+import { vendor } from './vendor';
+import { xp } from './xp';
+
+/** One namespace for each part of the app. */
+export const strings = {
+  admin,
+  common,
+  content,
+  deals,
+  device,
+  floor,
+  inbox,
+  inventory,
+  organizer,
+  pings,
+  raffles,
+  search,
+  settings,
+  shows,
+  signIn,
+  vendor,
+  xp,
+};

@@ -1,0 +1,1 @@
+export const raffles = {} as const;

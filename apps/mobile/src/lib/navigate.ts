@@ -1,0 +1,33 @@
+import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native';
+
+import type { Destination, RootParams, ScreenName, TabParams } from './routes';
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
+
+const TABS: readonly ScreenName[] = ['ForYou', 'Search', 'Vendor', 'Settings'] satisfies (keyof TabParams)[];
+
+/** A notification can be tapped before there is anything to navigate. */
+let early: Destination | undefined;
+
+/** Opens a tab or a screen from anywhere. `replace` takes the current screen out of the way back. */
+export function goTo(destination: Destination, { replace = false } = {}): void {
+  const { screen, params } = destination;
+  if (!navigationRef.isReady()) early = destination;
+  else if (TABS.includes(screen)) navigationRef.dispatch(StackActions.popTo('Tabs', { screen, params }));
+  else navigationRef.dispatch(replace ? StackActions.replace(screen, params) : CommonActions.navigate(screen, params));
+}
+
+export function followEarlyDestination(): void {
+  if (early) goTo(early);
+  early = undefined;
+}
+
+export function goBack(): void {
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+  else goTo({ screen: 'ForYou' });
+}
+
+/** Back to For You, forgetting every screen's state. */
+export function startOver(): void {
+  if (navigationRef.isReady()) navigationRef.resetRoot({ index: 0, routes: [{ name: 'Tabs' }] });
+}

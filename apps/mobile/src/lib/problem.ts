@@ -1,0 +1,36 @@
+import { refusals, type RefusalBody, type RefusalCode } from '@card-show/core';
+
+import { i18n } from './i18n';
+
+/**
+ * Why something failed, as plain data that the store can hold.
+ *
+ * - `offline`: the server could not be reached. A command was certainly not sent.
+ * - `timeout`: no answer came, so the outcome is unknown.
+ * - `refused`: the server said no, and `code` says why.
+ * - `unexpected`: a fault of ours.
+ */
+export interface Problem {
+  kind: 'offline' | 'timeout' | 'refused' | 'unexpected';
+  /** A sentence to show as it is. */
+  message: string;
+  code?: RefusalCode;
+  fields?: Record<string, string>;
+}
+
+export const problemOfKind = (kind: Exclude<Problem['kind'], 'refused'>): Problem => ({
+  kind,
+  message: i18n.t(`problem.${kind}`),
+});
+
+export const refusedProblem = ({ code, message, fields }: Partial<RefusalBody> & { code: RefusalCode }): Problem => ({
+  kind: 'refused',
+  code,
+  message: message ?? refusals[code][1],
+  ...(fields && { fields }),
+});
+
+const isProblem = (thrown: unknown): thrown is Problem =>
+  typeof thrown === 'object' && thrown !== null && 'kind' in thrown && 'message' in thrown;
+
+export const toProblem = (thrown: unknown): Problem => (isProblem(thrown) ? thrown : problemOfKind('unexpected'));

@@ -1,0 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+/** In a browser the other tabs only lie underneath, where the Tab key would still find them. */
+export function HiddenWhenAway({ children }: { children: ReactNode }): ReactElement {
+  const visibility = useIsFocused() ? 'visible' : 'hidden';
+  return <div style={{ display: 'flex', flex: 1, flexDirection: 'column', minHeight: 0, visibility }}>{children}</div>;
+}

@@ -1,0 +1,2 @@
+export const openAsset = async (asset: { uri: string; file?: Blob }): Promise<Blob> =>
+  asset.file ?? (await fetch(asset.uri)).blob();

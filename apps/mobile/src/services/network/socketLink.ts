@@ -1,0 +1,76 @@
+import { SECOND, type Acknowledgement, type CommandInput, type CommandName, type CommandReply } from '@card-show/core';
+import { io, type Socket } from 'socket.io-client';
+
+import { problemOfKind, refusedProblem } from '../../lib/problem';
+import type { Link } from './link';
+
+const COMMAND_TIMEOUT_MS = 8 * SECOND;
+const CONNECT_TIMEOUT_MS = 8 * SECOND;
+/** The jitter keeps a hall of phones from all returning in the same instant. */
+const BACK_OFF = { reconnectionDelay: 0.5 * SECOND, reconnectionDelayMax: 5 * SECOND, randomizationFactor: 0.5 };
+
+/** The one owner of the Socket.IO connection. The server's heartbeat tells it when the link has died. */
+export function createSocketLink(url: string): Link {
+  let socket: Socket | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function close(): void {
+    clearTimeout(retry);
+    socket?.off().offAny().disconnect();
+    socket = undefined;
+  }
+
+  function renew(): void {
+    clearTimeout(retry);
+    socket?.disconnect().connect();
+  }
+
+  return {
+    close,
+    renew,
+
+    hurry() {
+      if (!socket?.connected) renew();
+    },
+
+    open(token, handlers) {
+      close();
+      const opened = io(url, {
+        ...BACK_OFF,
+        auth: { token },
+        transports: ['websocket'],
+        timeout: CONNECT_TIMEOUT_MS,
+        forceNew: true,
+      });
+      socket = opened;
+
+      function wentDown(): void {
+        // Socket.IO would send these after reconnecting, when their moment has passed.
+        opened.sendBuffer = [];
+        handlers.onDown();
+        // It retries by itself only when the network was at fault, not when the server hung up or refused.
+        clearTimeout(retry);
+        if (!opened.active) retry = setTimeout(() => opened.connect(), (1 + 2 * Math.random()) * SECOND);
+      }
+
+      opened.onAny(handlers.onEvent);
+      opened.on('connect', handlers.onUp);
+      opened.on('disconnect', wentDown);
+      opened.on('connect_error', (error: Error & { data?: { code?: string } }) => {
+        if (error.data?.code !== 'UNAUTHENTICATED') return wentDown();
+        close();
+        handlers.onRejected();
+      });
+    },
+
+    async send<N extends CommandName>(name: N, payload: CommandInput<N>): Promise<CommandReply<N>> {
+      if (!socket?.connected) throw problemOfKind('offline');
+      const reply: Acknowledgement<N> = await socket
+        .timeout(COMMAND_TIMEOUT_MS)
+        .emitWithAck(name as string, payload)
+        .catch(() => Promise.reject(problemOfKind('timeout')));
+      if (!reply.ok) throw refusedProblem(reply);
+      return reply;
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { routePath, SECOND, type RefusalBody, type Route } from '@card-show/core';
+import { create, isAxiosError } from 'axios';
+
+import { problemOfKind, refusedProblem, type Problem } from '../../lib/problem';
+
+export const REQUEST_TIMEOUT_MS = 15 * SECOND;
+/** Ten megabytes take longer than that on a hall's Wi-Fi. */
+const UPLOAD_TIMEOUT_MS = 180 * SECOND;
+
+export interface Upload {
+  file: { bytes: ArrayBuffer; mimeType: string };
+  /** From 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export interface Call extends Partial<Upload> {
+  route: Route;
+  params?: Record<string, string | number>;
+  query?: unknown;
+  body?: unknown;
+}
+
+export interface Transport {
+  /** Resolves with the reply, or rejects with a Problem. */
+  request(call: Call, signal?: AbortSignal): Promise<unknown>;
+  /** Sets the session that calls carry from now on, and who hears that the server has ended it. */
+  authorize(session: { token: string; onRejected: () => void } | null): void;
+}
+
+function problemFrom(error: unknown): Problem {
+  if (!isAxiosError<Partial<RefusalBody> | undefined>(error)) return problemOfKind('unexpected');
+  if (!error.response) return problemOfKind(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  const body = error.response.data;
+  // A reply without a code comes from something in between, such as a proxy.
+  return refusedProblem(body?.code && body.message ? { ...body, code: body.code } : { code: 'UNAVAILABLE' });
+}
+
+export function createTransport(baseURL: string): Transport {
+  const http = create({ baseURL, transitional: { clarifyTimeoutError: true } });
+  let current: Parameters<Transport['authorize']>[0] = null;
+
+  return {
+    authorize(session) {
+      current = session;
+    },
+
+    async request({ route, params, query, body, file, onProgress }, signal) {
+      const session = current;
+      try {
+        const { data } = await http.request<unknown>({
+          method: route.method,
+          url: routePath(route, params),
+          params: query,
+          data: file ? file.bytes : body,
+          headers: {
+            Authorization: session && `Bearer ${session.token}`,
+            'Content-Type': file ? file.mimeType : body !== undefined && 'application/json',
+          },
+          timeout: file ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+          onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
+          signal,
+        });
+        // A Wi-Fi login page answers anything with a 200.
+        if (route.reply && typeof data !== 'object') throw problemOfKind('offline');
+        return data;
+      } catch (error) {
+        const problem = isAxiosError(error) ? problemFrom(error) : problemOfKind('offline');
+        if (problem.code === 'UNAUTHENTICATED' && session === current) session?.onRejected();
+        throw problem;
+      }
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { ServerEventName, ServerEvents } from '@card-show/core';
+import { createAction, type ActionCreatorWithPayload } from '@reduxjs/toolkit';
+
+/** The action for one server event: match it in a slice or a listener, or call it to make one. */
+export const serverEvent = <N extends ServerEventName>(name: N): ActionCreatorWithPayload<ServerEvents[NoInfer<N>]> =>
+  createAction(`server/${name}`) as never;
+
+/** Events may have been missed, so refetch. Sent on every connect, and on a return to the foreground while online. */
+export const synced = createAction('link/synced');
+
+/** The app came back to the foreground. */
+export const foregrounded = createAction('app/foregrounded');
+
+export const signedIn = createAction('session/signedIn');
+
+/** Every slice returns to its initial state on this, in memory and in storage. */
+export const signedOut = createAction('session/signedOut');
+
+/** The person is no longer at this show: they left, were removed or joined another, or it ended. */
+export const showLeft = createAction<{ showId: string }>('session/showLeft');

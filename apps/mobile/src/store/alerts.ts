@@ -1,0 +1,59 @@
+import { toIso, type IsoTime } from '@card-show/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { AlertKind, PushPayload } from '../services/push/pushService';
+import { selectMe } from './session/slice';
+import type { AppThunk } from './types';
+
+const MAX_ALERTS = 100;
+
+export interface Alert extends PushPayload {
+  at: IsoTime;
+  read: boolean;
+}
+
+interface Alerts {
+  /** Newest first. */
+  items: Alert[];
+  /** Kinds that still reach the inbox, but don't interrupt. */
+  silenced: AlertKind[];
+}
+
+export const alertsSlice = createSlice({
+  name: 'alerts',
+  initialState: { items: [], silenced: [] } as Alerts,
+  reducers: {
+    alertReceived: {
+      prepare: (payload: PushPayload) => ({ payload: { ...payload, at: toIso(Date.now()), read: false } }),
+      reducer(state, { payload }: PayloadAction<Alert>) {
+        if (payload.inbox === false) return;
+        state.items = [payload, ...state.items.filter(({ id }) => id !== payload.id)].slice(0, MAX_ALERTS);
+      },
+    },
+    /** Marks those that fit every given field, so `{}` marks all. */
+    alertsRead(state, { payload: { id, kind } }: PayloadAction<{ id?: string; kind?: AlertKind }>) {
+      for (const alert of state.items) {
+        if ((id ?? alert.id) === alert.id && (kind ?? alert.kind) === alert.kind) alert.read = true;
+      }
+    },
+    alertKindToggled(state, { payload: { kind, on } }: PayloadAction<{ kind: AlertKind; on: boolean }>) {
+      state.silenced = state.silenced.filter((other) => other !== kind).concat(on ? [] : kind);
+    },
+  },
+  selectors: {
+    selectAlerts: ({ items }) => items,
+    selectUnreadAlertCount: ({ items }) => items.filter(({ read }) => !read).length,
+    selectSilencedKinds: ({ silenced }) => silenced,
+  },
+});
+
+export const { alertReceived, alertsRead, alertKindToggled } = alertsSlice.actions;
+export const { selectAlerts, selectUnreadAlertCount, selectSilencedKinds } = alertsSlice.selectors;
+
+/** Alerts the person who is signed in, through the PushService. */
+export const notify =
+  (payload: PushPayload): AppThunk =>
+  (_dispatch, getState, { push }) => {
+    const me = selectMe(getState());
+    if (me) push.send([me.id], payload);
+  };

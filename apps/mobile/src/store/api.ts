@@ -1,0 +1,64 @@
+import { topics, type Route, type RouteInput, type RouteReply, type Topic } from '@card-show/core';
+import {
+  createApi,
+  type BaseQueryFn,
+  type EndpointBuilder,
+  type MutationDefinition,
+  type QueryDefinition,
+} from '@reduxjs/toolkit/query/react';
+
+import { toProblem, type Problem } from '../lib/problem';
+import type { Call, Upload } from '../services/network/transport';
+import type { Services } from '../services/types';
+
+export interface ReadOptions {
+  /** Keeps the last reply on the device, to show until a fresh one comes: offline, and after a restart. */
+  offline?: boolean;
+}
+
+type BaseQuery = BaseQueryFn<Call & ReadOptions, unknown, Problem, object, ReadOptions>;
+
+const baseQuery: BaseQuery = async ({ offline, ...call }, { extra, signal }) => {
+  try {
+    return { data: await (extra as Services).transport.request(call, signal), meta: { offline } };
+  } catch (thrown) {
+    return { error: toProblem(thrown) };
+  }
+};
+
+/** Each domain injects its endpoints. The tags are the topics that the server names in `data:stale`. */
+export const api = createApi({
+  baseQuery,
+  tagTypes: topics,
+  // One slow request must not hold back other refetches. A query invalidated in flight runs again when it lands.
+  invalidationBehavior: 'immediately',
+  endpoints: () => ({}),
+});
+
+type Builder = EndpointBuilder<BaseQuery, Topic, 'api'>;
+type Input<R extends Route> = RouteInput<R> & (R extends { upload: object } ? Upload : unknown);
+// eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- RTK Query's way to say "no argument".
+type Argument<R extends Route> = unknown extends Input<R> ? void : Input<R>;
+
+/** A query for a route, refetched when any of its topics goes stale. */
+export const read = <R extends Route>(
+  build: Builder,
+  route: R,
+  about: readonly [Topic, ...Topic[]],
+  options: ReadOptions = {},
+): QueryDefinition<Argument<R>, BaseQuery, Topic, RouteReply<R>, 'api'> =>
+  build.query<RouteReply<R>, Argument<R>>({
+    query: (input: unknown) => ({ ...(input as object), ...options, route }),
+    providesTags: about,
+  } as never);
+
+/** A mutation for a route. Its topics go stale on failure too, since a time-out may have gone through. */
+export const write = <R extends Route>(
+  build: Builder,
+  route: R,
+  changes: readonly Topic[] = [],
+): MutationDefinition<Argument<R>, BaseQuery, Topic, RouteReply<R>, 'api'> =>
+  build.mutation<RouteReply<R>, Argument<R>>({
+    query: (input: unknown) => ({ ...(input as object), route }),
+    invalidatesTags: changes,
+  } as never);

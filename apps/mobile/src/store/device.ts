@@ -1,0 +1,113 @@
+import { SECOND, type Position } from '@card-show/core';
+import { addListener, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Permission } from '../services/permission';
+import { foregrounded, signedIn } from './actions';
+import type { AppThunk, Listen } from './types';
+
+export const LOCATION_DEADLINE_MS = 20 * SECOND;
+
+/** `unavailable` is a time-out, or a device that could not tell. */
+export type LocateResult = { status: 'found'; position: Position } | { status: 'denied' | 'unasked' | 'unavailable' };
+
+interface Permissions {
+  /** Each is null until the system has been asked what it is. */
+  location: Permission | null;
+  notifications: Permission | null;
+}
+
+interface Device {
+  permissions: Permissions;
+  explainingLocation: boolean;
+  locating: boolean;
+  /** The latest outcome. It is held in memory only. */
+  located: LocateResult | null;
+}
+
+const initialState: Device = {
+  permissions: { location: null, notifications: null },
+  explainingLocation: false,
+  locating: false,
+  located: null,
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    permissionsChecked(state, { payload }: PayloadAction<Partial<Permissions>>) {
+      Object.assign(state.permissions, payload);
+    },
+    locationExplained(state) {
+      state.explainingLocation = true;
+    },
+    explanationAnswered(state, _action: PayloadAction<boolean>) {
+      state.explainingLocation = false;
+    },
+    locateStarted(state) {
+      state.locating = true;
+    },
+    locateEnded(state, { payload }: PayloadAction<LocateResult>) {
+      state.locating = false;
+      state.located = payload;
+    },
+  },
+  selectors: { selectDevice: (device) => device },
+});
+
+const { permissionsChecked, locationExplained, locateStarted, locateEnded } = deviceSlice.actions;
+export const { explanationAnswered } = deviceSlice.actions;
+export const { selectDevice } = deviceSlice.selectors;
+
+/** Says what location is for, and resolves with whether the person wants to go on. */
+const explainLocation = (): AppThunk<Promise<boolean>> => (dispatch) =>
+  new Promise((resolve) => {
+    dispatch(
+      addListener({
+        actionCreator: explanationAnswered,
+        effect({ payload }, { unsubscribe }) {
+          unsubscribe();
+          resolve(payload);
+        },
+      }),
+    );
+    dispatch(locationExplained());
+  });
+
+function withinDeadline(fix: Promise<Position>): Promise<LocateResult> {
+  return new Promise((resolve) => {
+    const giveUp = (): void => resolve({ status: 'unavailable' });
+    const timer = setTimeout(giveUp, LOCATION_DEADLINE_MS);
+    void fix.then((position) => resolve({ status: 'found', position }), giveUp).finally(() => clearTimeout(timer));
+  });
+}
+
+/** One position, within the deadline. With `ask`, someone who was never asked gets our explanation, then the system's question. */
+export const locate =
+  ({ ask }: { ask: boolean }): AppThunk<Promise<LocateResult>> =>
+  async (dispatch, _getState, { locator }) => {
+    let permission = await locator.permission();
+    if (permission === 'unasked' && ask && (await dispatch(explainLocation()))) permission = await locator.ask();
+    dispatch(permissionsChecked({ location: permission }));
+    dispatch(locateStarted());
+    const result = permission === 'granted' ? await withinDeadline(locator.position()) : { status: permission };
+    dispatch(locateEnded(result));
+    return result;
+  };
+
+export const askForNotifications =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { push }) => {
+    dispatch(permissionsChecked({ notifications: await push.register() }));
+  };
+
+/** Permissions change in the system's settings, while the app is in the background. */
+export function listenForPermissions(listen: Listen): void {
+  listen({
+    matcher: isAnyOf(signedIn, foregrounded),
+    async effect(_action, { dispatch, extra: { locator, notifier } }) {
+      const [location, notifications] = await Promise.all([locator.permission(), notifier.permission()]);
+      dispatch(permissionsChecked({ location, notifications }));
+    },
+  });
+}

@@ -1,0 +1,6 @@
+import { listenForPermissions } from './device';
+import { listenForSession } from './session/listeners';
+import type { Listen } from './types';
+
+/** What the store does in answer to actions, whichever screen is open. */
+export const listeners: ((listen: Listen) => void)[] = [listenForPermissions, listenForSession];

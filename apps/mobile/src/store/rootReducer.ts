@@ -1,0 +1,60 @@
+import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
+import { persistReducer, type PersistedState } from 'redux-persist';
+
+import type { Services } from '../services/types';
+import { signedOut } from './actions';
+import { alertsSlice } from './alerts';
+import { api } from './api';
+import { deviceSlice } from './device';
+import { linkSlice } from './link';
+import { offlineCopiesSlice, startFromCopy } from './offlineCopies';
+import { sessionSlice } from './session/slice';
+
+const reducers = {
+  alerts: alertsSlice.reducer,
+  api: api.reducer,
+  device: deviceSlice.reducer,
+  link: linkSlice.reducer,
+  offlineCopies: offlineCopiesSlice.reducer,
+  session: sessionSlice.reducer,
+};
+
+export type RootState = StateFromReducersMapObject<typeof reducers>;
+
+interface Keeping {
+  /** `large` for what can outgrow a megabyte. */
+  in: 'small' | 'large';
+  /** Fields that start afresh with each launch. */
+  except?: string[];
+}
+
+/** The slices that survive a restart. */
+const kept: { [Name in keyof RootState]?: Keeping } = {
+  alerts: { in: 'small' },
+  offlineCopies: { in: 'large' },
+  session: { in: 'small', except: ['status'] },
+};
+
+/** Raise this when a kept slice changes shape. What an older version stored is dropped, and fetched again. */
+const STORED_VERSION = 1;
+
+const dropOtherVersions = async (stored: PersistedState): Promise<PersistedState> =>
+  stored?._persist.version === STORED_VERSION ? stored : undefined;
+
+const wipedOnSignOut =
+  (reducer: Reducer): Reducer =>
+  (state, action) =>
+    reducer(signedOut.match(action) ? undefined : state, action);
+
+export function createRootReducer(storage: Services['storage']): Reducer<RootState> {
+  const entries = Object.entries<Reducer>(reducers).map(([key, reducer]) => {
+    const keeping = kept[key as keyof RootState];
+    // The query cache has a reset of its own, which also stops its requests.
+    const wiped = key === api.reducerPath ? reducer : wipedOnSignOut(reducer);
+    if (!keeping) return [key, wiped];
+    const config = { key, version: STORED_VERSION, migrate: dropOtherVersions, timeout: 0 };
+    return [key, persistReducer({ ...config, storage: storage[keeping.in], blacklist: keeping.except }, wiped)];
+  });
+  const combined = combineReducers(Object.fromEntries(entries) as typeof reducers);
+  return (state, action) => startFromCopy(combined(state, action), action);
+}

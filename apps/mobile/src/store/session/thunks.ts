@@ -1,0 +1,76 @@
+import { accountRoutes, type RouteInput } from '@card-show/core';
+
+import { TOKEN_KEY } from '../../services/storage/keys';
+import { serverEvent, signedIn, signedOut, synced } from '../actions';
+import { api } from '../api';
+import { accountsApi } from '../endpoints/accounts';
+import { linkChanged } from '../link';
+import { callRoute, sendCommand } from '../server';
+import type { AppThunk } from '../types';
+import { sessionSlice } from './slice';
+
+/** Forgets the account on this device, without telling the server. */
+export const forgetSession =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { transport, link, storage }) => {
+    link.close();
+    transport.authorize(null);
+    dispatch(signedOut());
+    dispatch(api.util.resetApiState());
+    return storage.secret.removeItem(TOKEN_KEY);
+  };
+
+const startSession =
+  (token: string): AppThunk =>
+  (dispatch, _getState, { transport, link }) => {
+    const onRejected = (): void => void dispatch(forgetSession());
+    transport.authorize({ token, onRejected });
+    dispatch(signedIn());
+    // This subscription lasts as long as the session, and keeps `me` fresh.
+    void dispatch(accountsApi.endpoints.me.initiate());
+    link.open(token, {
+      onRejected,
+      onEvent: (name, payload) => dispatch(serverEvent(name)(payload)),
+      onDown: () => dispatch(linkChanged('reconnecting')),
+      onUp() {
+        dispatch(linkChanged('online'));
+        dispatch(synced());
+      },
+    });
+  };
+
+export const restoreSession =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { storage }) => {
+    // A keychain entry restored from another device's backup cannot be read.
+    const token = await storage.secret.getItem(TOKEN_KEY).catch(() => null);
+    dispatch(token ? startSession(token) : signedOut());
+  };
+
+export const signIn =
+  (body: RouteInput<typeof accountRoutes.verifyCode>['body']): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { storage }) => {
+    const { token } = await dispatch(callRoute(accountRoutes.verifyCode, { body }));
+    await storage.secret.setItem(TOKEN_KEY, token);
+    dispatch(startSession(token));
+  };
+
+/** Works offline too: the device forgets at once, whether or not the server hears of it. */
+export const signOut = (): AppThunk<Promise<void>> => (dispatch) => {
+  dispatch(callRoute(accountRoutes.signOut, {})).catch(() => undefined);
+  return dispatch(forgetSession());
+};
+
+/** Resolves once `me` holds what the server says now, or the fetch has failed. */
+export const refreshMe = (): AppThunk<Promise<void>> => async (dispatch) => {
+  // A request that is already in flight may predate the change that the caller just made.
+  await dispatch(api.util.getRunningQueryThunk('me' as never, undefined as never));
+  await dispatch(accountsApi.endpoints.me.initiate(undefined, { subscribe: false, forceRefetch: true }));
+};
+
+export const leaveShow =
+  (showId: string): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    await dispatch(sendCommand('show:leave', { showId }));
+    dispatch(sessionSlice.actions.leaveAcknowledged({ showId }));
+  };
