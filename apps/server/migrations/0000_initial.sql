@@ -1,0 +1,189 @@
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"display_name" text NOT NULL,
+	"needs_name" boolean DEFAULT true NOT NULL,
+	"roles" text[] DEFAULT '{"collector"}' NOT NULL,
+	"xp" integer DEFAULT 0 NOT NULL,
+	"collector_stars" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
+	"vendor_stars" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "facts" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "show_tables" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"show_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"x" double precision,
+	"y" double precision
+);
+--> statement-breakpoint
+CREATE TABLE "table_holders" (
+	"entry_id" uuid NOT NULL,
+	"table_id" uuid NOT NULL,
+	CONSTRAINT "table_holders_entry_id_table_id_pk" PRIMARY KEY("entry_id","table_id")
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"webp" "bytea" NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"show_id" uuid,
+	"from_id" uuid,
+	"audience" text NOT NULL,
+	"to_id" uuid,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "abandoned_pings" (
+	"collector_id" uuid NOT NULL,
+	"ping_id" uuid NOT NULL,
+	CONSTRAINT "abandoned_pings_collector_id_ping_id_pk" PRIMARY KEY("collector_id","ping_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ping_responses" (
+	"ping_id" uuid NOT NULL,
+	"vendor_id" uuid NOT NULL,
+	"answer" text NOT NULL,
+	"price" numeric(12, 2),
+	"accepted" boolean DEFAULT false NOT NULL,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "ping_responses_ping_id_vendor_id_pk" PRIMARY KEY("ping_id","vendor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"show_id" uuid NOT NULL,
+	"collector_id" uuid NOT NULL,
+	"card" jsonb NOT NULL,
+	"variant" text,
+	"grade" jsonb,
+	"condition" text,
+	"note" text,
+	"status" text NOT NULL,
+	"reached" integer NOT NULL,
+	"not_count" integer NOT NULL,
+	"rev" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"first_have_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "vendor_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"show_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"user_id" uuid,
+	"business_name" text NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attendances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"show_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp(3) with time zone NOT NULL,
+	"left_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "shows" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"organizer_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"venue" text NOT NULL,
+	"starts_at" timestamp(3) with time zone NOT NULL,
+	"ends_at" timestamp(3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_m" integer NOT NULL,
+	"status" text NOT NULL,
+	"ended_at" timestamp(3) with time zone,
+	"passwordless_from" timestamp(3) with time zone,
+	"passwordless_to" timestamp(3) with time zone,
+	"vendor_passcode_hash" text,
+	"floor_plan_id" uuid,
+	CONSTRAINT "shows_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "xp_awards" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "xp_awards_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"source" text NOT NULL,
+	"show_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "show_tables" ADD CONSTRAINT "show_tables_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_table_id_show_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."show_tables"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "abandoned_pings" ADD CONSTRAINT "abandoned_pings_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ping_responses" ADD CONSTRAINT "ping_responses_ping_id_pings_id_fk" FOREIGN KEY ("ping_id") REFERENCES "public"."pings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ping_responses" ADD CONSTRAINT "ping_responses_vendor_id_users_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pings" ADD CONSTRAINT "pings_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pings" ADD CONSTRAINT "pings_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vendor_entries" ADD CONSTRAINT "vendor_entries_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vendor_entries" ADD CONSTRAINT "vendor_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendances" ADD CONSTRAINT "attendances_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shows" ADD CONSTRAINT "shows_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shows" ADD CONSTRAINT "shows_floor_plan_id_images_id_fk" FOREIGN KEY ("floor_plan_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "xp_awards" ADD CONSTRAINT "xp_awards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "xp_awards" ADD CONSTRAINT "xp_awards_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "show_tables_label" ON "show_tables" USING btree ("show_id",lower("label"));--> statement-breakpoint
+CREATE INDEX "table_holders_table_id_index" ON "table_holders" USING btree ("table_id");--> statement-breakpoint
+CREATE INDEX "messages_to_id_sent_at_index" ON "messages" USING btree ("to_id","sent_at");--> statement-breakpoint
+CREATE INDEX "messages_show_id_sent_at_index" ON "messages" USING btree ("show_id","sent_at");--> statement-breakpoint
+CREATE INDEX "ping_responses_vendor_id_created_at_index" ON "ping_responses" USING btree ("vendor_id","created_at");--> statement-breakpoint
+CREATE INDEX "pings_collector_id_created_at_index" ON "pings" USING btree ("collector_id","created_at");--> statement-breakpoint
+CREATE INDEX "pings_live_by_show" ON "pings" USING btree ("show_id") WHERE "pings"."status" in ('open', 'answered');--> statement-breakpoint
+CREATE INDEX "pings_live_by_expiry" ON "pings" USING btree ("expires_at") WHERE "pings"."status" in ('open', 'answered');--> statement-breakpoint
+CREATE UNIQUE INDEX "vendor_entries_show_id_email_index" ON "vendor_entries" USING btree ("show_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "vendor_entries_show_id_user_id_index" ON "vendor_entries" USING btree ("show_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendances_open" ON "attendances" USING btree ("user_id","role") WHERE "attendances"."left_at" is null;--> statement-breakpoint
+CREATE INDEX "attendances_open_by_show" ON "attendances" USING btree ("show_id","role","user_id") WHERE "attendances"."left_at" is null;--> statement-breakpoint
+CREATE INDEX "attendances_user_id_show_id_index" ON "attendances" USING btree ("user_id","show_id");--> statement-breakpoint
+CREATE INDEX "shows_status_ends_at_index" ON "shows" USING btree ("status","ends_at");--> statement-breakpoint
+CREATE INDEX "shows_organizer_id_index" ON "shows" USING btree ("organizer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "xp_awards_user_id_reason_source_index" ON "xp_awards" USING btree ("user_id","reason","source");--> statement-breakpoint
+CREATE INDEX "xp_awards_user_id_created_at_index" ON "xp_awards" USING btree ("user_id","created_at");

@@ -1,0 +1,15 @@
+import { localCodes } from '../auth/sessions';
+import { ensureUser, grantRole } from '../auth/users';
+import { buildServer, type CardShowServer, type ServerOptions } from './server';
+
+export const LOCAL_ACCOUNTS = { organizer: 'organizer@example.com', admin: 'admin@example.com' } as const;
+
+/** Local mode: any email signs in with the fixed code, and an organizer and an admin are ready. */
+export async function buildLocalServer(options: Omit<ServerOptions, 'mode' | 'codes'>): Promise<CardShowServer> {
+  const server = await buildServer({ ...options, mode: 'local', codes: localCodes });
+  await server.ctx.transact(async (work) => {
+    for (const role of ['organizer', 'admin'] as const)
+      await grantRole(work, await ensureUser(work, LOCAL_ACCOUNTS[role]), role);
+  });
+  return server;
+}

@@ -1,0 +1,100 @@
+import { join } from 'node:path';
+
+import { toIso } from '@card-show/core';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+
+import { openCatalog } from '../catalog/catalog';
+import { openDatabase, type Database } from '../db/database';
+import { claimMode, type Mode } from '../db/mode';
+import { tidyEmbeddedDatabase } from '../db/upkeep';
+import { buildHttp, type HttpOptions } from '../http/server';
+import type { Context, SignInCodes } from '../lib/context';
+import { Outbox } from '../lib/outbox';
+import { createRealtime } from '../realtime/realtime';
+import { jobs, repeatJob } from './jobs';
+
+export interface ServerOptions extends HttpOptions {
+  mode: Mode;
+  codes: SignInCodes;
+  dataDir: string;
+  databaseUrl?: string;
+  catalogDir?: string;
+  /** Defaults to the address that the server listens on. */
+  publicUrl?: string;
+  log: Logger;
+  /** Milliseconds since 1970. */
+  clock: () => number;
+}
+
+export interface CardShowServer {
+  ctx: Context;
+  http: FastifyInstance;
+  database: Database;
+  /** Runs every timed job once. */
+  runJobs(): Promise<void>;
+  /** Catches up on what fell due while the server was down, then starts the timers and listens. Returns the address. */
+  listen(host: string, port: number): Promise<string>;
+  close(): Promise<void>;
+}
+
+/** Puts the server together without listening. */
+export async function buildServer(options: ServerOptions): Promise<CardShowServer> {
+  const { log, dataDir } = options;
+  const releases: (() => Promise<void> | void)[] = [];
+  const close = async (): Promise<void> => {
+    while (releases.length > 0) await releases.pop()?.();
+  };
+
+  try {
+    const database = await openDatabase({ url: options.databaseUrl, dataDir, log });
+    releases.push(database.close);
+    await claimMode(database.db, options.mode);
+    const catalog = await openCatalog({ packDir: options.catalogDir, cacheDir: join(dataDir, 'cache') });
+    releases.push(() => catalog.close());
+    const services: typeof releases = [];
+    releases.push(async () => void (await Promise.all(services.map((release) => release()))));
+
+    let address = '';
+    const realtime = createRealtime();
+    const ctx: Context = {
+      db: database.db,
+      catalog,
+      codes: options.codes,
+      log,
+      publicUrl: () => options.publicUrl ?? address,
+      now: () => toIso(options.clock()),
+      async transact(run) {
+        const { result, events } = await database.transaction(async (tx) => {
+          const events = new Outbox();
+          return { result: await run({ tx, events, now: ctx.now() }), events };
+        });
+        ctx.publish(events.deliveries);
+        return result;
+      },
+      publish: realtime.publish,
+      vendorsOnline: realtime.vendorsOnline,
+      onClose: (release) => void services.push(release),
+    };
+
+    const http = await buildHttp(ctx, options);
+    realtime.attach(http.server, ctx);
+    releases.push(() => http.close(), realtime.close);
+    await http.ready();
+
+    const runJobs = async (): Promise<void> => {
+      for (const job of jobs) await job.run(ctx);
+    };
+    const listen = async (host: string, port: number): Promise<string> => {
+      await runJobs();
+      address = await http.listen({ host, port, backlog: 8192 });
+      const timed = database.embedded ? [...jobs, tidyEmbeddedDatabase] : jobs;
+      releases.push(...timed.map((job) => repeatJob(ctx, job)));
+      return address;
+    };
+    return { ctx, http, database, runJobs, listen, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

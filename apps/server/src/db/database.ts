@@ -1,0 +1,92 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { assetPath } from '../lib/assets';
+import { startEmbedded, type EmbeddedDatabase } from './embedded';
+
+/** The pool, or one connection inside a transaction: queries look the same on both. */
+export type Db = NodePgDatabase;
+
+export interface Database {
+  db: Db;
+  embedded: EmbeddedDatabase | undefined;
+  transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+const DEADLOCK = '40P01';
+const MIGRATION_LOCK = 1;
+const WAIT_FOR_CONNECTION_MS = 30_000;
+
+/** The SQLSTATE of a failed query, which Drizzle wraps. */
+export function sqlState(error: unknown): string | undefined {
+  const cause = error instanceof Error && error.cause ? error.cause : error;
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
+}
+
+/** A pool that outlives its connections: without these listeners, one that drops takes the process down. */
+export function createPool(config: pg.PoolConfig, log: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: WAIT_FOR_CONNECTION_MS, ...config });
+  pool.on('connect', (client) =>
+    client.on('error', ({ message }) => log.warn({ reason: message }, 'database connection lost')),
+  );
+  pool.on('error', () => {});
+  return pool;
+}
+
+/** Opens PostgreSQL at `url`, or else the embedded database in `dataDir`, and brings its schema up to date. */
+export async function openDatabase(options: { url?: string; dataDir: string; log: Logger }): Promise<Database> {
+  const embedded = options.url ? undefined : await startEmbedded(options.dataDir);
+  const pool = createPool(embedded?.poolConfig ?? { connectionString: options.url, max: 10 }, options.log);
+
+  // One Drizzle instance for each connection, so that prepared statements can be kept with it.
+  const instances = new WeakMap<pg.PoolClient, Db>();
+  async function withConnection<T>(use: (db: Db, client: pg.PoolClient) => Promise<T>): Promise<T> {
+    const client = await pool.connect();
+    try {
+      const db = instances.get(client) ?? drizzle({ client, casing: 'snake_case' });
+      instances.set(client, db);
+      return await use(db, client);
+    } finally {
+      client.release();
+    }
+  }
+
+  const transaction = <T>(work: (tx: Db) => Promise<T>): Promise<T> =>
+    withConnection(async (tx, client) => {
+      for (let attempt = 1; ; attempt += 1) {
+        await client.query('begin');
+        try {
+          const result = await work(tx);
+          await client.query('commit');
+          return result;
+        } catch (error) {
+          await client.query('rollback');
+          if (sqlState(error) !== DEADLOCK || attempt === 3) throw error;
+        }
+      }
+    });
+
+  const close = async (): Promise<void> => {
+    await pool.end();
+    await embedded?.close();
+  };
+
+  await withConnection(async (db, client) => {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(db, { migrationsFolder: assetPath('migrations') });
+    await client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK]);
+  }).catch(async (error: unknown) => {
+    await close();
+    throw error;
+  });
+
+  // `pool.query` discards its connection after any failed statement, and the embedded database has only the one.
+  const query = (config: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> =>
+    withConnection((_, client) => client.query(config, values));
+  const db = drizzle({ client: { query } as pg.Client, casing: 'snake_case' });
+
+  return { db, embedded, transaction, close };
+}

@@ -1,0 +1,26 @@
+import type { Attendance, TableRef } from '@card-show/core';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Db } from '../db/database';
+import { oncePer } from '../lib/context';
+import { vendorEntries } from '../roster/schema';
+
+/** The tables of the `vendor_entries` row in scope, by label, with B9 before B10. */
+export const heldTables = sql<TableRef[]>`(
+  select coalesce(json_agg(json_build_object('id', t.id, 'label', t.label) order by length(t.label), t.label), '[]')
+  from table_holders h join show_tables t on t.id = h.table_id
+  where h.entry_id = vendor_entries.id)`;
+
+const findBooth = oncePer((db: Db) =>
+  db
+    .select({ businessName: vendorEntries.businessName, tables: heldTables })
+    .from(vendorEntries)
+    .where(
+      and(eq(vendorEntries.showId, sql.placeholder('showId')), eq(vendorEntries.userId, sql.placeholder('userId'))),
+    )
+    .prepare('find_booth'),
+);
+
+export async function readBooth(db: Db, showId: string, userId: string): Promise<Attendance['booth']> {
+  return (await findBooth(db).execute({ showId, userId }))[0] ?? null;
+}

@@ -1,0 +1,20 @@
+import { emptyReply, route } from '@card-show/core';
+import { sql } from 'drizzle-orm';
+
+import { Refusal } from '../../lib/refusal';
+import { on } from '../api';
+
+// The server listens only once its catalogue is loaded, which leaves the database to check.
+const health = route({
+  method: 'GET',
+  path: '/health',
+  summary: 'Whether the server is ready',
+  public: true,
+  reply: emptyReply,
+});
+
+export const healthEndpoints = [
+  on(health, async ({ ctx }) => {
+    await ctx.db.execute(sql`select 1`).catch(() => Promise.reject(new Refusal('UNAVAILABLE')));
+  }),
+];

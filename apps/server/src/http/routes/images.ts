@@ -1,0 +1,13 @@
+import { imageRoutes as routes } from '@card-show/core';
+
+import { readImage, storeImage } from '../../images/images';
+import { on } from '../api';
+
+export const imageEndpoints = [
+  on(routes.upload, ({ ctx, actor, body }) => storeImage(ctx, actor, body)),
+  on(routes.read, async ({ ctx, params, reply }) => {
+    const webp = await readImage(ctx, params.id);
+    reply.type('image/webp').header('cache-control', 'public, max-age=31536000, immutable');
+    return webp;
+  }),
+];

@@ -1,0 +1,16 @@
+import type { Endpoint } from '../api';
+import { accountEndpoints } from './accounts';
+import { healthEndpoints } from './health';
+import { imageEndpoints } from './images';
+import { pingEndpoints } from './pings';
+import { rosterEndpoints } from './roster';
+import { showEndpoints } from './shows';
+
+export const endpoints: Endpoint[] = [
+  ...accountEndpoints,
+  ...healthEndpoints,
+  ...imageEndpoints,
+  ...pingEndpoints,
+  ...rosterEndpoints,
+  ...showEndpoints,
+];

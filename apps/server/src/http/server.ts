@@ -1,0 +1,57 @@
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { authenticate } from '../auth/sessions';
+import type { Context } from '../lib/context';
+import { countRequest, LIMITS } from '../lib/limits';
+import { Refusal } from '../lib/refusal';
+import { addEndpoint } from './api';
+import { refusalFor } from './errors';
+import { endpoints } from './routes';
+import { serveWebApp } from './web';
+
+export interface HttpOptions {
+  /** The exported web app. Without it, only the API is served. */
+  webDir?: string;
+}
+
+export async function buildHttp(ctx: Context, { webDir }: HttpOptions): Promise<FastifyInstance> {
+  const refuse = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
+    const refusal = refusalFor(error, request, ctx.log);
+    return reply.status(refusal.status).send(refusal.body);
+  };
+  const app = Fastify({ bodyLimit: LIMITS.jsonBodyBytes, frameworkErrors: refuse, return503OnClosing: false });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler(() => Promise.reject(new Refusal('NOT_FOUND', 'No such route')));
+
+  // Many clients name JSON on every POST, also on those that take no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'font-src': ["'self'"],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        'upgrade-insecure-requests': null,
+      },
+    },
+  });
+
+  app.decorateRequest('actor', null);
+  app.addHook('onRequest', async (request) => {
+    if (request.is404 || request.routeOptions.config.public) return countRequest(ctx, 'address', request.ip);
+    request.actor = await authenticate(ctx, /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1]);
+    return countRequest(ctx, 'account', request.actor.id);
+  });
+
+  for (const endpoint of endpoints) addEndpoint(app, ctx, endpoint);
+  if (webDir) await serveWebApp(app, webDir);
+  return app;
+}

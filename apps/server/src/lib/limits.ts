@@ -1,0 +1,26 @@
+import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { oncePer, type Context } from './context';
+import { Refusal } from './refusal';
+
+export const LIMITS = {
+  jsonBodyBytes: 1_000_000,
+  socketMessageBytes: 64_000,
+  /** Requests and commands together, in each server process. */
+  perAccountPerMinute: 3000,
+  /** Routes without a login only. A hall of 5,000 signs in from one Wi-Fi address. */
+  perAddressPerMinute: 60_000,
+} as const;
+
+const limiters = oncePer<Context, Record<'account' | 'address', RateLimiterMemory>>(() => ({
+  account: new RateLimiterMemory({ points: LIMITS.perAccountPerMinute, duration: 60 }),
+  address: new RateLimiterMemory({ points: LIMITS.perAddressPerMinute, duration: 60 }),
+}));
+
+export async function countRequest(ctx: Context, by: 'account' | 'address', key: string): Promise<void> {
+  await limiters(ctx)
+    [by].consume(key)
+    .catch((error: unknown) => {
+      throw error instanceof RateLimiterRes ? new Refusal('RATE_LIMITED') : error;
+    });
+}

@@ -1,0 +1,34 @@
+import { refusals, type RefusalBody, type RefusalCode } from '@card-show/core';
+
+/** A request that the rules turn down. Both transports send it to the client as it is. */
+export class Refusal extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: RefusalCode,
+    message: string = refusals[code][1],
+    readonly fields?: Record<string, string>,
+  ) {
+    super(message);
+    this.status = refusals[code][0];
+  }
+
+  /** A fault in one field of a form. */
+  static field(name: string, message: string): Refusal {
+    return new Refusal('INVALID_INPUT', message, { [name]: message });
+  }
+
+  /** From validation issues: the first one is the message, and each is listed under its field. */
+  static invalid(issues: readonly { path: readonly PropertyKey[]; message: string }[]): Refusal {
+    const named = issues.slice(0, 20).map(({ path, message }) => [path.join('.'), message] as const);
+    const [field, message] = named[0] ?? [];
+    return new Refusal('INVALID_INPUT', field ? `${message} (${field})` : message, Object.fromEntries(named.reverse()));
+  }
+
+  get body(): RefusalBody {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** A fault in how the server was started, which the operator can mend. It is printed without a stack. */
+export class SetupError extends Error {}

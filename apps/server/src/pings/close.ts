@@ -1,0 +1,54 @@
+import { SECOND, type PingStatus } from '@card-show/core';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+
+import type { Actor, Context, Job, Work } from '../lib/context';
+import { Refusal } from '../lib/refusal';
+import { hasLiveStatus, pings } from './schema';
+
+/** Ends the live pings that fit `where`. One whose time is up counts as expired, whoever gets to it first. */
+async function finish({ tx, now, events }: Work, where: SQL | undefined, announce = true): Promise<void> {
+  const ended = await tx
+    .update(pings)
+    .set({
+      status: sql`case when ${lte(pings.expiresAt, now)} then 'expired' else 'closed' end`,
+      rev: sql`${pings.rev} + 1`,
+    })
+    .where(and(hasLiveStatus, where))
+    .returning({ id: pings.id, showId: pings.showId, collectorId: pings.collectorId, status: pings.status });
+  for (const { id, showId, collectorId, status } of announce ? ended : []) {
+    const name = status === 'expired' ? 'ping:expired' : 'ping:closed';
+    events.emit([{ vendors: showId }, { user: collectorId }], name, { pingId: id });
+  }
+}
+
+/** Closes one collector's pings at a show, or, silently, everyone's when the show ends. */
+export const closePingsAt = (work: Work, showId: string, collectorId?: string): Promise<void> =>
+  collectorId
+    ? finish(work, and(eq(pings.showId, showId), eq(pings.collectorId, collectorId)))
+    : finish(work, eq(pings.showId, showId), false);
+
+/** Closes a ping for its collector. Closing it again changes nothing. */
+export async function closeOwnPing(work: Work, collectorId: string, pingId: string): Promise<{ status: PingStatus }> {
+  await finish(work, and(eq(pings.id, pingId), eq(pings.collectorId, collectorId)));
+  const [ping] = await work.tx.select().from(pings).where(eq(pings.id, pingId));
+  if (!ping) throw new Refusal('NO_SUCH_PING');
+  if (ping.collectorId !== collectorId) throw new Refusal('NOT_YOUR_PING');
+  return { status: ping.status };
+}
+
+export const closePing = (ctx: Context, actor: Actor, pingId: string): Promise<{ status: PingStatus }> =>
+  ctx.transact((work) => closeOwnPing(work, actor.id, pingId));
+
+export const expirePings: Job = {
+  name: 'expire pings',
+  everyMs: SECOND,
+  run: (ctx) =>
+    ctx.transact((work) => {
+      const due = work.tx
+        .select({ id: pings.id })
+        .from(pings)
+        .where(and(hasLiveStatus, lte(pings.expiresAt, work.now)))
+        .for('no key update', { skipLocked: true });
+      return finish(work, inArray(pings.id, due));
+    }),
+};

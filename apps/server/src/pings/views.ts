@@ -1,0 +1,81 @@
+import {
+  isLiveStatus,
+  type AnswerState,
+  type IncomingPing,
+  type IsoTime,
+  type PingResponse,
+  type PingStatus,
+  type SentPing,
+  type TableRef,
+} from '@card-show/core';
+
+import { users } from '../auth/schema';
+import { heldTables } from '../floor/booths';
+import { vendorEntries } from '../roster/schema';
+import { reputationOf } from '../xp/reputation';
+import { pingResponses, type PingRow } from './schema';
+
+/** The server's clock decides expiry, even in the moment before the timer stores it. */
+export const statusAt = (ping: Pick<PingRow, 'status' | 'expiresAt'>, now: IsoTime): PingStatus =>
+  isLiveStatus(ping.status) && ping.expiresAt <= now ? 'expired' : ping.status;
+
+function common({ id, showId, card, variant, grade, condition, note, createdAt, expiresAt }: PingRow) {
+  return { id, showId, card, variant, grade, condition, note, createdAt, expiresAt };
+}
+
+export function asSent(ping: PingRow, responses: PingResponse[], now: IsoTime): SentPing {
+  const { reached, notCount, rev } = ping;
+  return { ...common(ping), status: statusAt(ping, now), reached, responses, notCount, rev };
+}
+
+export const collectorColumns = {
+  id: users.id,
+  displayName: users.displayName,
+  xp: users.xp,
+  stars: users.collectorStars,
+};
+export interface Collector {
+  id: string;
+  displayName: string;
+  xp: number;
+  stars: number[];
+}
+
+export function asIncoming(ping: PingRow, { id, displayName, xp, stars }: Collector): Omit<IncomingPing, 'match'> {
+  return { ...common(ping), collector: { id, displayName, reputation: reputationOf(xp, stars) } };
+}
+
+export const answerColumns = {
+  answer: pingResponses.answer,
+  price: pingResponses.price,
+  accepted: pingResponses.accepted,
+  rev: pingResponses.rev,
+};
+
+/** From `users` joined to `vendor_entries`. */
+export const vendorColumns = {
+  vendorId: users.id,
+  xp: users.xp,
+  stars: users.vendorStars,
+  businessName: vendorEntries.businessName,
+  tables: heldTables,
+};
+export interface Vendor {
+  vendorId: string;
+  xp: number;
+  stars: number[];
+  /** Null once the organizer has taken the vendor off the roster. */
+  businessName: string | null;
+  tables: TableRef[];
+}
+
+export function asResponse(pingId: string, state: AnswerState, vendor: Vendor): PingResponse {
+  return {
+    ...state,
+    pingId,
+    vendorId: vendor.vendorId,
+    businessName: vendor.businessName ?? 'Former vendor',
+    table: vendor.tables[0] ?? null,
+    reputation: reputationOf(vendor.xp, vendor.stars),
+  };
+}

@@ -1,0 +1,57 @@
+import type { Attendance, ShowRole } from '@card-show/core';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+
+import type { Db } from '../db/database';
+import { readBooth } from '../floor/booths';
+import { images } from '../images/schema';
+import { oncePer } from '../lib/context';
+import type { Seat } from '../lib/outbox';
+import { Refusal } from '../lib/refusal';
+import { attendances, shows } from './schema';
+import { describeShow, hasFloorPlan, showColumns } from './shows';
+
+export const isAttending = isNull(attendances.leftAt);
+
+const findOpen = oncePer((db: Db) =>
+  db
+    .select({ showId: attendances.showId, role: attendances.role })
+    .from(attendances)
+    .where(and(eq(attendances.userId, sql.placeholder('userId')), isAttending))
+    .orderBy(attendances.role)
+    .prepare('open_attendances'),
+);
+
+/** The show that a person is at, and in which roles. */
+export async function whereabouts(db: Db, userId: string): Promise<{ showId: string; roles: ShowRole[] } | null> {
+  const rows = await findOpen(db).execute({ userId });
+  return rows[0] ? { showId: rows[0].showId, roles: rows.map(({ role }) => role) } : null;
+}
+
+export async function readSeat(db: Db, userId: string): Promise<Seat> {
+  const at = await whereabouts(db, userId);
+  return at && { showId: at.showId, vendor: at.roles.includes('vendor') };
+}
+
+/** Refuses unless the person is at the show, in `role` if one is given. */
+export async function requireAttendance(db: Db, userId: string, showId: string, role?: ShowRole): Promise<void> {
+  const at = await whereabouts(db, userId);
+  if (at?.showId !== showId) throw new Refusal('NOT_ATTENDING');
+  if (role && !at.roles.includes(role)) throw new Refusal('NOT_ATTENDING', `Join the show as a ${role} first`);
+}
+
+const findShow = oncePer((db: Db) =>
+  db
+    .select(showColumns)
+    .from(shows)
+    .leftJoin(images, hasFloorPlan)
+    .where(eq(shows.id, sql.placeholder('showId')))
+    .prepare('attended_show'),
+);
+
+export async function readAttendance(db: Db, userId: string): Promise<Attendance | null> {
+  const at = await whereabouts(db, userId);
+  const [row] = at ? await findShow(db).execute(at) : [];
+  if (!at || !row) return null;
+  const booth = at.roles.includes('vendor') ? await readBooth(db, at.showId, userId) : null;
+  return { show: describeShow(row), roles: at.roles, booth };
+}

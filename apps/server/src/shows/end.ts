@@ -1,0 +1,39 @@
+import { addMs, SECOND, SHOW_GRACE_MS, type IsoTime } from '@card-show/core';
+import { and, eq, lte, ne } from 'drizzle-orm';
+
+import type { Actor, Context, Job, Work } from '../lib/context';
+import { closeAttendance } from './leave';
+import { shows } from './schema';
+import { requireOwnShow } from './shows';
+
+async function finish(work: Work, showId: string, endedAt: IsoTime): Promise<void> {
+  const [ended] = await work.tx
+    .update(shows)
+    .set({ status: 'ended', endedAt })
+    .where(and(eq(shows.id, showId), ne(shows.status, 'ended')))
+    .returning({ organizerId: shows.organizerId });
+  if (!ended) return;
+  const everyone = [{ show: showId }, { user: ended.organizerId }];
+  work.events.emit(everyone, 'show:ended', { showId });
+  work.events.stale(everyone, 'shows');
+  await closeAttendance(work, showId);
+}
+
+export function endShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
+  return ctx.transact(async (work) => {
+    await requireOwnShow(work.tx, actor, showId);
+    await finish(work, showId, work.now);
+  });
+}
+
+export const endOverdueShows: Job = {
+  name: 'end overdue shows',
+  everyMs: SECOND,
+  async run(ctx) {
+    const overdue = await ctx.db
+      .select({ id: shows.id, endsAt: shows.endsAt })
+      .from(shows)
+      .where(and(eq(shows.status, 'live'), lte(shows.endsAt, addMs(ctx.now(), -SHOW_GRACE_MS))));
+    for (const { id, endsAt } of overdue) await ctx.transact((work) => finish(work, id, addMs(endsAt, SHOW_GRACE_MS)));
+  },
+};

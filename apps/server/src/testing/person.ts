@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  accountRoutes,
+  type CommandInput,
+  type SentPing,
+  type ServerEventName,
+  type ServerEvents,
+} from '@card-show/core';
+import type { Socket } from 'socket.io-client';
+
+import { LOCAL_CODE } from '../auth/sessions';
+import { ApiClient } from '../lib/client';
+
+/** A signed-in account that remembers every event it has received. */
+export class Person extends ApiClient {
+  id = '';
+  private readonly received: [string, unknown][] = [];
+
+  constructor(
+    url: string,
+    override readonly token: string,
+    readonly email: string,
+  ) {
+    super(url, token);
+  }
+
+  /** With `name` null, the account keeps the name that it starts with. */
+  static async signIn(url: string, email: string, name: string | null): Promise<Person> {
+    const { token } = await new ApiClient(url).call(accountRoutes.verifyCode, { body: { email, code: LOCAL_CODE } });
+    const person = new Person(url, token, email);
+    const me = await (name
+      ? person.call(accountRoutes.updateProfile, { body: { displayName: name } })
+      : person.call(accountRoutes.me));
+    person.id = me.id;
+    await person.connect();
+    return person;
+  }
+
+  override connect(prepare?: (socket: Socket) => void): Promise<Socket> {
+    return super.connect((socket) => {
+      socket.onAny((name: string, payload: unknown) => this.received.push([name, payload]));
+      prepare?.(socket);
+    });
+  }
+
+  /** The payloads of this event so far, once all that the server has already sent has arrived. */
+  async events<N extends ServerEventName>(name: N): Promise<ServerEvents[N][]> {
+    // Any acknowledgement, even a refusal, comes behind the events sent before it.
+    if (this.socket?.connected) await this.socket.emitWithAck('flush', {});
+    return this.received.filter(([received]) => received === name).map(([, payload]) => payload as ServerEvents[N]);
+  }
+
+  async ping(showId: string, cardId: string, more: Partial<CommandInput<'ping:send'>> = {}): Promise<SentPing> {
+    return (await this.send('ping:send', { id: randomUUID(), showId, cardId, ...more })).ping;
+  }
+}
