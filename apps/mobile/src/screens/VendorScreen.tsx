@@ -1,7 +1,67 @@
-import type { ReactElement } from 'react';
+import type { Attendance } from '@card-show/core';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
-import { Page } from '../components/ui';
+import { Page, Stack, TabStrip } from '../components/ui';
+import { BuylistTab } from '../features/buylist/BuylistTab';
+import { RatingsTab } from '../features/deals/RatingsTab';
+import { MessagesTab } from '../features/inbox/MessagesTab';
+import { IncomingTab } from '../features/incoming/IncomingTab';
+import { InventoryTab } from '../features/inventory/InventoryTab';
+import { MyTableTab } from '../features/myTable/MyTableTab';
+import { VendorEntry } from '../features/vendorEntry/VendorEntry';
+import { VendorHeader } from '../features/vendorHeader/VendorHeader';
+import { useAttendance } from '../hooks/session';
+import { useAppSelector } from '../hooks/store';
+import { goTo } from '../lib/navigate';
+import type { ScreenProps } from '../lib/routes';
+import { selectVendorBadge } from '../store/badges';
+import type { RootState } from '../store/types';
 
-export function VendorScreen(): ReactElement {
-  return <Page title="Vendor" />;
+interface VendorTab {
+  /** The screen's `tab` parameter. */
+  key: 'incoming' | 'inventory' | 'buylist' | 'table' | 'messages' | 'ratings';
+  Content: ComponentType;
+  badge?: (state: RootState) => number;
+}
+
+const INCOMING: VendorTab = { key: 'incoming', Content: IncomingTab, badge: selectVendorBadge };
+
+const TABS: VendorTab[] = [
+  INCOMING,
+  { key: 'inventory', Content: InventoryTab },
+  { key: 'buylist', Content: BuylistTab },
+  { key: 'table', Content: MyTableTab },
+  { key: 'messages', Content: MessagesTab },
+  { key: 'ratings', Content: RatingsTab },
+];
+
+export function VendorScreen({ route }: ScreenProps<'Vendor'>): ReactElement {
+  const attendance = useAttendance();
+  if (!attendance?.roles.includes('vendor')) return <VendorEntry />;
+  return <VendorPortal attendance={attendance} tab={TABS.find(({ key }) => key === route.params?.tab) ?? INCOMING} />;
+}
+
+function VendorPortal({ attendance, tab }: { attendance: Attendance; tab: VendorTab }): ReactElement {
+  return (
+    <Page scroll={false} header={<VendorHeader attendance={attendance} />}>
+      <VendorTabs value={tab.key} />
+      <Stack grow>
+        <tab.Content />
+      </Stack>
+    </Page>
+  );
+}
+
+function VendorTabs({ value }: { value: VendorTab['key'] }): ReactElement {
+  const { t } = useTranslation('vendor');
+  const counts = useAppSelector((state) => TABS.map(({ badge }) => badge?.(state)), shallowEqual);
+  return (
+    <TabStrip
+      tabs={TABS.map(({ key }, at) => ({ key, label: t(`tabs.${key}`), count: counts[at] }))}
+      value={value}
+      onChange={(tab) => goTo({ screen: 'Vendor', params: { tab } })}
+    />
+  );
 }
