@@ -38,8 +38,7 @@ function mapColumns<T>(make: (name: ColumnName) => T): Record<ColumnName, T> {
   return Object.fromEntries(COLUMNS.map((name) => [name, make(name)])) as Record<ColumnName, T>;
 }
 
-function packColumn(values: Iterable<string>, codes: number[]): Column {
-  const texts = [...values];
+function packColumn(texts: string[], codes: number[]): Column {
   const offsets = new Uint32Array(texts.length + 1);
   let end = 0;
   texts.forEach((text, code) => (offsets[code + 1] = end += Buffer.byteLength(text)));
@@ -49,25 +48,30 @@ function packColumn(values: Iterable<string>, codes: number[]): Column {
 /** Collects cards into a table. Of two with the same id, the first is kept. */
 export function tableBuilder(category: Category): { add(card: FoundCard): void; finish(): CardTable } {
   const ids = new Set<string>();
-  const columns = mapColumns(() => ({ values: new Map<string, number>(), codes: [] as number[] }));
+  const columns = mapColumns((name) => ({
+    name,
+    known: new Map<unknown, number>(),
+    texts: [] as string[],
+    codes: [] as number[],
+  }));
+  const everyColumn = Object.values(columns);
   return {
     add(card) {
-      if (ids.has(card.id)) return;
-      ids.add(card.id);
-      for (const name of COLUMNS) {
-        const { values, codes } = columns[name];
-        const text = JSON.stringify(card[name]);
-        let code = values.get(text);
-        if (code === undefined) values.set(text, (code = values.size));
+      if (ids.size === ids.add(card.id).size) return;
+      for (const { name, known, texts, codes } of everyColumn) {
+        const key = name === 'variants' ? card.variants.join('\0') : card[name];
+        let code = known.get(key);
+        if (code === undefined) known.set(key, (code = texts.push(JSON.stringify(card[name])) - 1));
         codes.push(code);
       }
     },
-    finish: () => ({
-      category,
-      size: ids.size,
-      ids: Buffer.from([...ids].join('').replaceAll('-', ''), 'hex'),
-      columns: mapColumns((name) => packColumn(columns[name].values.keys(), columns[name].codes)),
-    }),
+    finish() {
+      const idBytes = Buffer.alloc(ids.size * 16);
+      let at = 0;
+      for (const id of ids) at += idBytes.write(id.replaceAll('-', ''), at, 'hex');
+      const packed = mapColumns((name) => packColumn(columns[name].texts, columns[name].codes));
+      return { category, size: ids.size, ids: idBytes, columns: packed };
+    },
   };
 }
 

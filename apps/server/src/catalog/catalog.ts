@@ -1,17 +1,20 @@
-import { fileURLToPath } from 'node:url';
-
 import { categories } from '@card-show/core';
+import type { Remote } from 'comlink';
 
+import { assetPath } from '../lib/assets';
 import { shareTable } from './cardTable';
 import { catalogLookups, shelve, type CatalogData, type CatalogLookups } from './lookups';
+import { NO_CREDITS, readCredits, type Credits } from './packs/credits';
 import { readPacks } from './packs/packFiles';
 import { fingerprint, loadTable } from './packs/tableCache';
-
-const STARTER_DIR = fileURLToPath(new URL('../../catalog', import.meta.url));
+import type { Searcher } from './search/searcher';
+import { startSearchThread } from './search/searchThread';
 
 export interface Catalog extends CatalogLookups {
   /** Hand this to a worker thread, which gets the same look-ups from `catalogLookups(data)`. */
   data: CatalogData;
+  credits: Credits;
+  searcher: Remote<Searcher>;
   close(): Promise<void>;
 }
 
@@ -23,13 +26,24 @@ export interface CatalogOptions {
 
 export async function openCatalog({ packDir, cacheDir }: CatalogOptions): Promise<Catalog> {
   const own = packDir ? await readPacks(packDir) : [];
-  const starter = await readPacks(STARTER_DIR);
+  const credits = packDir ? await readCredits(packDir, own) : NO_CREDITS;
+  const starter = await readPacks(assetPath('catalog'));
   const packs = [...own, ...starter.filter(({ category }) => !own.some((pack) => pack.category === category))];
 
-  const data: CatalogData = { version: fingerprint(packs), shelves: [] };
-  for (const category of categories) {
-    const ofCategory = packs.filter((pack) => pack.category === category);
-    data.shelves.push(shelve(shareTable(await loadTable(category, ofCategory, cacheDir))));
+  const thread = startSearchThread();
+  try {
+    const data: CatalogData = { version: fingerprint(packs), shelves: [] };
+    const indexing: Promise<void>[] = [];
+    for (const category of categories) {
+      const ofCategory = packs.filter((pack) => pack.category === category);
+      const table = shareTable(await loadTable(category, ofCategory, cacheDir));
+      indexing.push(thread.api.addTable(table));
+      data.shelves.push(shelve(table));
+    }
+    await Promise.all(indexing);
+    return { ...catalogLookups(data), data, credits, searcher: thread.api, close: thread.stop };
+  } catch (error) {
+    await thread.stop();
+    throw error;
   }
-  return { ...catalogLookups(data), data, close: async () => {} };
 }

@@ -4,6 +4,7 @@ import { gunzipSync } from 'node:zlib';
 
 import { categories, categorySchema, type Category } from '@card-show/core';
 
+import { SetupError } from '../../lib/refusal';
 import { tableBuilder, type CardTable } from '../cardTable';
 import { readPackLine } from './packLine';
 
@@ -14,7 +15,7 @@ export interface Pack {
 }
 
 /** A fault in the operator's files. The message says where and why. */
-export class PackError extends Error {
+export class PackError extends SetupError {
   constructor(place: string, cause: unknown) {
     super(`Card catalogue: ${place}: ${cause instanceof Error ? cause.message : String(cause)}`);
   }

@@ -1,0 +1,89 @@
+import type { FoundCard } from '@card-show/core';
+
+import { cardAt, COLUMNS, type ColumnName } from '../cardTable';
+import { findHits, type Hits } from './hits';
+import { isRequired, readQuery } from './query';
+import { countBits, scorerFor } from './scoring';
+import type { SearchIndex } from './searchIndex';
+
+/** A printing is left out when it fits this much worse than the best one: about a word. A typo costs less. */
+const FIT_MARGIN = 0.5;
+/** The least that a printing which lacks some of the words must fit, per word. */
+const LEAST_FIT = 0.45;
+
+const IDENTIFYING: ColumnName[] = ['name', 'nameEn', 'number'];
+const DESCRIBING = COLUMNS.filter((column) => !IDENTIFYING.includes(column));
+
+interface Candidate {
+  index: SearchIndex;
+  row: number;
+  fit: number;
+  score: number;
+  complete: boolean;
+}
+
+export interface Ranking {
+  cards: FoundCard[];
+  more: boolean;
+  /** No printing has every word of the query, so these are only the nearest. */
+  approximate: boolean;
+}
+
+const bestFirst = (a: Candidate, b: Candidate): number => b.score - a.score;
+
+/** Adds to each row's mask the tokens that these columns hold. */
+function markRows(masks: Uint32Array, { table, firstEntry }: SearchIndex, hits: Hits, columns: ColumnName[]): void {
+  for (const column of columns) {
+    const { codes, offsets } = table.columns[column];
+    const tokens = hits.tokens.subarray(firstEntry[column], firstEntry[column] + offsets.length - 1);
+    if (!tokens.some(Boolean)) continue;
+    for (let row = 0; row < masks.length; row++) (masks[row] as number) |= tokens[codes[row] as number] as number;
+  }
+}
+
+function bestOf(index: SearchIndex, text: string, limit: number): Candidate[] {
+  const query = readQuery(text, index.table.category);
+  const required = query.tokens.reduce((mask, token, at) => (isRequired(token) ? mask | (1 << at) : mask), 0);
+  if (required === 0) return [];
+  const hits = findHits(index, query);
+  const identified = new Uint32Array(index.table.size);
+  markRows(identified, index, hits, IDENTIFYING);
+  const found = identified.slice();
+  markRows(found, index, hits, DESCRIBING);
+
+  const wanted = countBits(required);
+  let most = 0;
+  for (let row = 0; row < found.length; row++) most = Math.max(most, countBits((found[row] as number) & required));
+  const fewest = Math.max(Math.ceil(wanted / 2), most - 1);
+
+  const scorer = scorerFor(index, query, hits);
+  const kept: Candidate[] = [];
+  let floor = -Infinity;
+  for (let row = 0; row < found.length; row++) {
+    const tokens = (found[row] as number) & required;
+    const complete = tokens === required;
+    if (!complete && (((identified[row] as number) & required) === 0 || countBits(tokens) < fewest)) continue;
+    const fit = scorer.fit(row);
+    if (!complete && fit < LEAST_FIT * query.tokens.length) continue;
+    const score = fit + scorer.closeness() + (index.prior[row] as number);
+    if (score <= floor || index.isOffered?.(row) === false) continue;
+    if (kept.push({ index, row, fit, score, complete }) < limit * 4) continue;
+    kept.sort(bestFirst).length = limit;
+    floor = (kept.at(-1) as Candidate).score;
+  }
+  return kept;
+}
+
+/** One page of the printings that fit a query. Among equals, an earlier index comes first. */
+export function rank(indexes: SearchIndex[], text: string, offset: number, pageSize: number): Ranking {
+  const end = offset + pageSize;
+  const ranked = indexes.flatMap((index) => bestOf(index, text, end + 1)).sort(bestFirst);
+  const leastFit = (ranked[0]?.fit ?? 0) - FIT_MARGIN;
+  const cut = ranked.findIndex(({ fit }) => fit < leastFit);
+  const fitting = cut < 0 ? ranked : ranked.slice(0, cut);
+  return {
+    cards: fitting.slice(offset, end).map(({ index, row }) => cardAt(index.table, row)),
+    more: fitting.length > end,
+    approximate: fitting[0]?.complete === false,
+  };
+}

@@ -1,0 +1,4 @@
+import { serveThread } from '../../lib/threads';
+import { Searcher } from './searcher';
+
+serveThread(new Searcher());

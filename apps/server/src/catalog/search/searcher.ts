@@ -1,0 +1,61 @@
+import {
+  CARDS_PER_PAGE,
+  categories,
+  HOUR,
+  MAX_CARD_PAGES,
+  type CardPage,
+  type CardSearch,
+  type FoundCard,
+} from '@card-show/core';
+import { LRUCache } from 'lru-cache';
+
+import type { CardTable } from '../cardTable';
+import { rank } from './rank';
+import { buildIndex, type SearchIndex } from './searchIndex';
+import { StockShelf, type StockedCard } from './stockShelf';
+
+/** All that runs on the search thread. A show's stock here is a cache of the database. */
+export class Searcher {
+  private readonly catalogue: SearchIndex[] = [];
+  private readonly shows = new LRUCache<string, StockShelf>({
+    max: 200,
+    ttl: 6 * HOUR,
+    updateAgeOnGet: true,
+    ttlAutopurge: true,
+  });
+
+  addTable(table: CardTable): void {
+    this.catalogue.push(buildIndex(table));
+  }
+
+  /** Forgets the show's other inventories, and returns those of these that `addStock` has yet to be given. */
+  keepStock(showId: string, inventoryIds: string[]): string[] {
+    const shelf = this.shows.get(showId) ?? new StockShelf();
+    this.shows.set(showId, shelf);
+    return shelf.keepOnly(inventoryIds);
+  }
+
+  addStock(showId: string, inventories: Map<string, StockedCard[]>): void {
+    this.shows.get(showId)?.add(inventories);
+  }
+
+  stockedCard(showId: string, cardId: string): FoundCard | undefined {
+    return this.shows.get(showId)?.card(cardId);
+  }
+
+  search({ showId, category, q, page }: CardSearch): CardPage {
+    const shelf = this.shows.get(showId);
+    const indexes = [
+      ...this.catalogue.filter(({ table }) => !category || table.category === category),
+      ...(shelf?.indexes(category) ?? []),
+    ];
+    const { cards, more, approximate } = rank(indexes, q, (page - 1) * CARDS_PER_PAGE, CARDS_PER_PAGE);
+    // A stocked card with no category takes the one searched, or that of the catalogue's best result.
+    const assumed = category ?? cards.find(({ id }) => !shelf?.card(id))?.category ?? categories[0];
+    return {
+      cards: cards.map((card) => shelf?.card(card.id, assumed) ?? card),
+      nextPage: more && page < MAX_CARD_PAGES ? page + 1 : null,
+      approximate,
+    };
+  }
+}
