@@ -59,7 +59,8 @@ function findToken(index: SearchIndex, { text, role }: Token, token: number, sti
   const lengthOf = (term: number): number => (vocabulary.terms[term] as string).length;
   const isNumber = /\d$/.test(text);
   const [from, to] = vocabulary.startingWith(text);
-  if (vocabulary.terms[from] === text) record(index, from, token, SURE.exact);
+  const isKnown = vocabulary.terms[from] === text;
+  if (isKnown) record(index, from, token, SURE.exact);
   if (role !== 'any') return;
 
   const recordPart = (term: number): void =>
@@ -67,7 +68,7 @@ function findToken(index: SearchIndex, { text, role }: Token, token: number, sti
   if (UNSPACED_SCRIPT.test(text)) vocabulary.containing(text).forEach(recordPart);
   else if (stillTyping || (!isNumber && text.length > 1)) for (let term = from; term < to; term++) recordPart(term);
 
-  const maxEdits = allowedEdits(text);
+  const maxEdits = Math.min(allowedEdits(text), isKnown ? 1 : 2);
   if (maxEdits === 0) return;
   vocabulary.near(text, maxEdits, (term, edits, whole) => {
     if (whole) record(index, term, token, SURE.typo(text.length, edits));

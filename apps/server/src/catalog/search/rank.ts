@@ -1,6 +1,6 @@
 import type { FoundCard } from '@card-show/core';
 
-import { cardAt, COLUMNS, type ColumnName } from '../cardTable';
+import { cardAt, COLUMNS } from '../cardTable';
 import { findHits, type Hits } from './hits';
 import { isRequired, readQuery } from './query';
 import { countBits, scorerFor } from './scoring';
@@ -10,9 +10,6 @@ import type { SearchIndex } from './searchIndex';
 const FIT_MARGIN = 0.5;
 /** The least that a printing which lacks some of the words must fit, per word. */
 const LEAST_FIT = 0.45;
-
-const IDENTIFYING: ColumnName[] = ['name', 'nameEn', 'number'];
-const DESCRIBING = COLUMNS.filter((column) => !IDENTIFYING.includes(column));
 
 interface Candidate {
   index: SearchIndex;
@@ -31,14 +28,34 @@ export interface Ranking {
 
 const bestFirst = (a: Candidate, b: Candidate): number => b.score - a.score;
 
-/** Adds to each row's mask the tokens that these columns hold. */
-function markRows(masks: Uint32Array, { table, firstEntry }: SearchIndex, hits: Hits, columns: ColumnName[]): void {
-  for (const column of columns) {
+/** Which tokens each row holds, in any column. */
+function tokensByRow({ table, firstEntry }: SearchIndex, hits: Hits): Uint32Array {
+  const found = new Uint32Array(table.size);
+  for (const column of COLUMNS) {
     const { codes, offsets } = table.columns[column];
     const tokens = hits.tokens.subarray(firstEntry[column], firstEntry[column] + offsets.length - 1);
-    if (!tokens.some(Boolean)) continue;
-    for (let row = 0; row < masks.length; row++) (masks[row] as number) |= tokens[codes[row] as number] as number;
+    if (tokens.some(Boolean)) addTokens(found, codes, tokens);
   }
+  return found;
+}
+
+function addTokens(found: Uint32Array, codes: Uint32Array, tokens: Uint32Array): void {
+  for (let row = 0, rows = found.length; row < rows; row++) {
+    (found[row] as number) |= tokens[codes[row] as number] as number;
+  }
+}
+
+/** The rows that hold at least half of the required tokens, and at most one fewer than the best row does. */
+function promisingRows(found: Uint32Array, required: number): number[] {
+  const rows: number[] = [];
+  let fewest = Math.ceil(countBits(required) / 2);
+  for (let row = 0; row < found.length; row++) {
+    const count = countBits((found[row] as number) & required);
+    if (count < fewest) continue;
+    rows.push(row);
+    fewest = Math.max(fewest, count - 1);
+  }
+  return rows.filter((row) => countBits((found[row] as number) & required) >= fewest);
 }
 
 function bestOf(index: SearchIndex, text: string, limit: number): Candidate[] {
@@ -46,23 +63,13 @@ function bestOf(index: SearchIndex, text: string, limit: number): Candidate[] {
   const required = query.tokens.reduce((mask, token, at) => (isRequired(token) ? mask | (1 << at) : mask), 0);
   if (required === 0) return [];
   const hits = findHits(index, query);
-  const identified = new Uint32Array(index.table.size);
-  markRows(identified, index, hits, IDENTIFYING);
-  const found = identified.slice();
-  markRows(found, index, hits, DESCRIBING);
-
-  const wanted = countBits(required);
-  let most = 0;
-  for (let row = 0; row < found.length; row++) most = Math.max(most, countBits((found[row] as number) & required));
-  const fewest = Math.max(Math.ceil(wanted / 2), most - 1);
-
+  const found = tokensByRow(index, hits);
   const scorer = scorerFor(index, query, hits);
   const kept: Candidate[] = [];
   let floor = -Infinity;
-  for (let row = 0; row < found.length; row++) {
-    const tokens = (found[row] as number) & required;
-    const complete = tokens === required;
-    if (!complete && (((identified[row] as number) & required) === 0 || countBits(tokens) < fewest)) continue;
+  for (const row of promisingRows(found, required)) {
+    const complete = ((found[row] as number) & required) === required;
+    if (!complete && (scorer.identifyingTokens(row) & required) === 0) continue;
     const fit = scorer.fit(row);
     if (!complete && fit < LEAST_FIT * query.tokens.length) continue;
     const score = fit + scorer.closeness() + (index.prior[row] as number);

@@ -30,9 +30,9 @@ const SET_SIZE = COLUMNS.indexOf('setSize');
 const VARIANTS = COLUMNS.indexOf('variants');
 
 export function countBits(mask: number): number {
-  let count = 0;
-  for (let rest = mask; rest !== 0; rest &= rest - 1) count++;
-  return count;
+  const pairs = mask - ((mask >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
 function worthOf({ role }: Token, column: ColumnName): number {
@@ -41,6 +41,8 @@ function worthOf({ role }: Token, column: ColumnName): number {
 }
 
 export interface Scorer {
+  /** The tokens found in a row's name or number, as a bit mask. */
+  identifyingTokens(row: number): number;
   /**
    * How well a row fits the query, at most 1 a token. Each token claims the word that it fits best, so that
    * "base set 2 2" needs both a set and a number with a 2.
@@ -87,10 +89,15 @@ export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { toke
     return left === 0 ? whole : -perWordLeft * Math.min(left, 6);
   }
 
+  const entryAt = (column: number, row: number): number =>
+    (firsts[column] as number) + ((codes[column] as Uint32Array)[row] as number);
+  const tokensAt = (column: number, row: number): number => hits.tokens[entryAt(column, row)] as number;
+
   return {
+    identifyingTokens: (row) => tokensAt(NAME, row) | tokensAt(NAME_EN, row) | tokensAt(NUMBER, row),
     fit(row) {
       for (let column = 0; column < width; column++) {
-        const entry = (firsts[column] as number) + ((codes[column] as Uint32Array)[row] as number);
+        const entry = entryAt(column, row);
         entries[column] = entry;
         found[column] = hits.tokens[entry] as number;
         claimed[column] = 0;

@@ -58,7 +58,7 @@ export class Vocabulary {
   near(word: string, maxEdits: number, visit: (id: number, edits: number, whole: boolean) => void): void {
     const width = word.length + 1;
     const deepest = word.length + maxEdits + 1;
-    const table = new Uint8Array((deepest + 1) * width);
+    const table = new Uint8Array((deepest + 1) * width).fill(maxEdits + 1);
     for (let column = 0; column < width; column++) table[column] = column;
     const editsAt = (depth: number): number => table[depth * width + word.length] as number;
 
@@ -66,7 +66,7 @@ export class Vocabulary {
       const term = this.terms[id] as string;
       let depth = this.sharedAt(id);
       let reachable = true;
-      while (reachable && depth < term.length) reachable = fillRow(table, word, term, ++depth) <= maxEdits;
+      while (reachable && depth < term.length) reachable = fillRow(table, word, term, ++depth, maxEdits) <= maxEdits;
 
       const next = reachable ? id + 1 : this.pastPrefix(id, depth);
       let startsNear = false;
@@ -78,14 +78,18 @@ export class Vocabulary {
   }
 }
 
-/** Fills in the distances from the first `depth` letters of `term` to each prefix of `word`, and returns the least. */
-function fillRow(table: Uint8Array, word: string, term: string, depth: number): number {
+/**
+ * Fills in the distances from the first `depth` letters of `term` to the prefixes of `word`, and returns the least.
+ * Prefixes that differ from it in length by more than `maxEdits` are too far anyway, and keep their first value.
+ */
+function fillRow(table: Uint8Array, word: string, term: string, depth: number, maxEdits: number): number {
   const width = word.length + 1;
   const row = depth * width;
   const letter = term.charCodeAt(depth - 1);
   const previous = depth > 1 ? term.charCodeAt(depth - 2) : -1;
   let least = (table[row] = depth);
-  for (let column = 1; column < width; column++) {
+  const last = Math.min(word.length, depth + maxEdits);
+  for (let column = Math.max(1, depth - maxEdits); column <= last; column++) {
     const typed = word.charCodeAt(column - 1);
     const at = row + column;
     let edits = Math.min(
