@@ -17,6 +17,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "described_cards" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"card" jsonb NOT NULL,
+	CONSTRAINT "described_cards_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "facts" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -149,6 +156,7 @@ CREATE TABLE "xp_awards" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "described_cards" ADD CONSTRAINT "described_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "show_tables" ADD CONSTRAINT "show_tables_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_table_id_show_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."show_tables"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

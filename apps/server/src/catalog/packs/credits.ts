@@ -24,7 +24,11 @@ function toCredit(title: string, markdown: string): Credit {
     .replace(/`|\*\*/g, '')
     .replace(/(?<=\S)\n(?![\n*-])/g, ' ')
     .replace(/([.!?])\.$/, '$1');
-  return { title, text: text.trim(), links: [...markdown.matchAll(LINK)].map(([, label = '', url = '']) => ({ label, url })) };
+  return {
+    title,
+    text: text.trim(),
+    links: [...markdown.matchAll(LINK)].map(([, label = '', url = '']) => ({ label, url })),
+  };
 }
 
 function sections(markdown: string, heading: RegExp): { title: string; body: string }[] {

@@ -18,12 +18,15 @@ const NICKNAME_SHARE = 0.9;
 export interface Hits {
   /** For each entry, the tokens that find it, as a bit mask. */
   tokens: Uint32Array;
-  /** At `entry * MAX_WORDS + token`: 7 bits of sureness, 5 of word count, and 20 for the words where it may start. */
+  /**
+   * At `entry * MAX_WORDS + token`: 7 bits of sureness, 5 of word count, and 20 for the words where it may start.
+   * The count is stored inverted, so that of two equally sure hits the one that claims fewer words is the greater.
+   */
   best: Uint32Array;
 }
 
 export const hitSureness = (hit: number): number => hit >>> 25;
-export const hitSpan = (hit: number): number => (hit >>> 20) & 31;
+export const hitSpan = (hit: number): number => 31 - ((hit >>> 20) & 31);
 export const hitStarts = (hit: number): number => hit & 0xfffff;
 
 // Searches run one at a time on their thread, so they share these rather than allocate megabytes each.
@@ -37,7 +40,8 @@ function record(index: SearchIndex, term: number, token: number, sureness: numbe
     if (isNickname(posting) && sureness < SURE.joined) continue;
     const entry = postingEntry(posting);
     const slot = entry * MAX_WORDS + token;
-    const rank = ((isNickname(posting) ? sureness * NICKNAME_SHARE : sureness) << 5) | (claimsWords ? postingSpan(posting) : 0);
+    const weighed = isNickname(posting) ? sureness * NICKNAME_SHARE : sureness;
+    const rank = (weighed << 5) | (31 - (claimsWords ? postingSpan(posting) : 0));
     const hit = (rank << 20) | (1 << postingStart(posting));
     const known = (tokens[entry] as number) & (1 << token) ? (best[slot] as number) : 0;
     if (rank > known >>> 20) best[slot] = hit;

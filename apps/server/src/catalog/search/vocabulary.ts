@@ -17,7 +17,8 @@ export class Vocabulary {
       let length = 0;
       while (length < Math.min(term.length, 255) && term[length] === before[length]) length++;
       this.shared[id] = length;
-      while (open.length > 0 && this.sharedAt(open.at(-1) as number) > length) this.nextBranch[open.pop() as number] = id;
+      while (open.length > 0 && this.sharedAt(open.at(-1) as number) > length)
+        this.nextBranch[open.pop() as number] = id;
       open.push(id);
       if (UNSPACED_SCRIPT.test(term)) this.unspaced.push(id);
     });

@@ -1,5 +1,6 @@
 import type { Endpoint } from '../api';
 import { accountEndpoints } from './accounts';
+import { catalogEndpoints } from './catalog';
 import { healthEndpoints } from './health';
 import { imageEndpoints } from './images';
 import { pingEndpoints } from './pings';
@@ -8,6 +9,7 @@ import { showEndpoints } from './shows';
 
 export const endpoints: Endpoint[] = [
   ...accountEndpoints,
+  ...catalogEndpoints,
   ...healthEndpoints,
   ...imageEndpoints,
   ...pingEndpoints,
