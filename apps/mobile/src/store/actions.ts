@@ -1,8 +1,11 @@
 import type { ServerEventName, ServerEvents } from '@card-show/core';
 import { createAction, type ActionCreatorWithPayload } from '@reduxjs/toolkit';
 
+// An intersection, because TypeScript infers nothing from a call that returns a plain function inside `listen({…})`.
+type EventAction<N extends ServerEventName> = ActionCreatorWithPayload<ServerEvents[N]> & { type: `server/${N}` };
+
 /** The action for one server event: match it in a slice or a listener, or call it to make one. */
-export const serverEvent = <N extends ServerEventName>(name: N): ActionCreatorWithPayload<ServerEvents[NoInfer<N>]> =>
+export const serverEvent = <N extends ServerEventName>(name: N): EventAction<N> =>
   createAction(`server/${name}`) as never;
 
 /** Events may have been missed, so refetch. Sent on every connect, and on a return to the foreground while online. */
