@@ -16,6 +16,33 @@ export const XP_RULES = {
 export type XpReason = keyof typeof XP_RULES.awards;
 export type Title = (typeof XP_RULES.titles)[number]['name'];
 
-export function titleFor(xp: number): Title {
-  return (XP_RULES.titles.filter(({ from }) => xp >= from).pop() ?? XP_RULES.titles[0]).name;
+export interface Rank {
+  /** From 1, for Rookie. */
+  level: number;
+  title: Title;
+  /** Null at the last title. */
+  next: { title: Title; from: number; missing: number } | null;
+  /** The share of the way from this title to the next, from 0 to 1. */
+  progress: number;
 }
+
+export function rankFor(xp: number): Rank {
+  const reached = XP_RULES.titles.filter(({ from }) => from <= Math.max(0, xp));
+  const level = reached.length;
+  const held = reached.pop() ?? XP_RULES.titles[0];
+  const next = XP_RULES.titles[level];
+  return {
+    level,
+    title: held.name,
+    next: next ? { title: next.name, from: next.from, missing: next.from - xp } : null,
+    progress: next ? (xp - held.from) / (next.from - held.from) : 1,
+  };
+}
+
+export const titleFor = (xp: number): Title => rankFor(xp).title;
+
+export const levelOf = (title: Title): number => XP_RULES.titles.findIndex(({ name }) => name === title) + 1;
+
+/** What a rating on their deal is worth to the vendor. */
+export const xpForRating = (stars: number | null): number =>
+  stars !== null && stars >= XP_RULES.goodRatingStars ? XP_RULES.awards.goodRating : 0;

@@ -1,1 +1,42 @@
-export const xp = {} as const;
+export const xp = {
+  titles: { Rookie: 'Rookie', Regular: 'Regular', Grinder: 'Grinder', Veteran: 'Veteran', Legend: 'Legend' },
+  reputation: {
+    unrated: 'New',
+    spokenUnrated: '{{title}}, no ratings yet',
+    spoken_one: '{{title}}, {{average}} stars from {{count}} rating',
+    spoken_other: '{{title}}, {{average}} stars from {{count}} ratings',
+  },
+  screen: 'Level and XP',
+  level: 'Level {{level}}',
+  amount: '{{xp}} XP',
+  gained: '+{{xp}} XP',
+  lost: '−{{xp}} XP',
+  toNext: '{{xp}} XP to {{title}}',
+  atTop: 'The highest title',
+  progress: 'Progress to the next title',
+  openHistory: 'Level {{level}}, {{title}}, {{xp}} XP. Open your XP history',
+  figures: { xp: 'XP', level: 'Level', today: 'Ping XP today' },
+  capReached: "You've reached today's {{cap}} XP from pings. It starts again at midnight, show time.",
+  tabs: { history: 'History', guide: 'How to earn XP' },
+  reasons: {
+    attendance: 'Joined a show',
+    answeredPing: 'Ping answered',
+    goodRating: 'Good rating',
+    ratingLowered: 'Rating lowered',
+  },
+  history: { empty: 'No XP yet', emptyHint: 'Join a show as a collector to earn your first {{xp}} XP.' },
+  guide: {
+    earning: 'Earning XP',
+    attendance: 'Join a show',
+    attendanceHint: 'As a collector, once for each show',
+    answeredPing: 'Get a ping answered',
+    answeredPingHint: 'For the first Have, up to {{cap}} XP a day in the show’s time zone',
+    goodRating: 'Make a good deal',
+    goodRatingHint:
+      'As a vendor, for each rating of {{stars}} or more stars on your deal, from either side. Lowering the rating takes it back',
+    titles: 'Titles',
+    from: 'From {{xp}} XP',
+    yours: 'Your title',
+  },
+  celebration: { headline: "You're now a {{title}}", detail: 'New title · Level {{level}}', dismiss: 'Dismiss' },
+} as const;
