@@ -1,7 +1,60 @@
-import type { ReactElement } from 'react';
+import type { Attendance, FoundCard } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Page } from '../components/ui';
+import { Blank, Button, Marquee, Page, Sheet } from '../components/ui';
+import { DescribeCard } from '../features/search/DescribeCard';
+import { CategoryRow, QueryField } from '../features/search/SearchControls';
+import { SearchResults } from '../features/search/SearchResults';
+import { useCardSearch } from '../features/search/useCardSearch';
+import { useOpenCard } from '../features/search/useOpenCard';
+import { useAttendance } from '../hooks/session';
+import { goTo } from '../lib/navigate';
+import { space } from '../theme';
 
 export function SearchScreen(): ReactElement {
-  return <Page title="Search" />;
+  const { t } = useTranslation('search');
+  const attendance = useAttendance();
+  if (attendance) return <SearchAtShow key={attendance.show.id} attendance={attendance} />;
+  return (
+    <Page title={t('title')}>
+      <Blank icon="location-outline" title={t('notJoined.title')} hint={t('notJoined.hint')}>
+        <Button label={t('notJoined.action')} onPress={() => goTo({ screen: 'ForYou' })} />
+      </Blank>
+    </Page>
+  );
 }
+
+function SearchAtShow({ attendance }: { attendance: Attendance }): ReactElement {
+  const { t } = useTranslation('search');
+  const { show } = attendance;
+  const search = useCardSearch(show.id);
+  const openCard = useOpenCard(attendance);
+  const [describing, setDescribing] = useState(false);
+
+  function pick(card: FoundCard): void {
+    setDescribing(false);
+    search.remember();
+    openCard(card);
+  }
+
+  const header = (
+    <Marquee compact kicker={show.name} headline={t('headline')}>
+      <QueryField search={search} />
+    </Marquee>
+  );
+  return (
+    <Page scroll={false} header={header}>
+      <View style={styles.categories}>
+        <CategoryRow search={search} />
+      </View>
+      <SearchResults search={search} onPick={pick} onDescribe={() => setDescribing(true)} />
+      <Sheet visible={describing} title={t('describe.open')} onClose={() => setDescribing(false)}>
+        <DescribeCard showId={show.id} from={search} onPick={pick} />
+      </Sheet>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ categories: { paddingTop: space.sm, paddingHorizontal: space.gutter } });

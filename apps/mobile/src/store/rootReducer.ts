@@ -8,6 +8,7 @@ import { api } from './api';
 import { deviceSlice } from './device';
 import { linkSlice } from './link';
 import { offlineCopiesSlice, startFromCopy } from './offlineCopies';
+import { searchHistorySlice } from './searchHistory';
 import { sessionSlice } from './session/slice';
 
 const reducers = {
@@ -16,6 +17,7 @@ const reducers = {
   device: deviceSlice.reducer,
   link: linkSlice.reducer,
   offlineCopies: offlineCopiesSlice.reducer,
+  searchHistory: searchHistorySlice.reducer,
   session: sessionSlice.reducer,
 };
 
@@ -32,6 +34,7 @@ interface Keeping {
 const kept: { [Name in keyof RootState]?: Keeping } = {
   alerts: { in: 'small' },
   offlineCopies: { in: 'large' },
+  searchHistory: { in: 'small' },
   session: { in: 'small', except: ['status'] },
 };
 

@@ -61,7 +61,7 @@ export const search = {
     title: 'Clear your search history?',
     body: 'Recent searches and recently opened cards are removed from this device.',
   },
-  offline: 'Search needs a connection. Your history is still here.',
+  offline: 'Search needs a connection. It runs again as soon as you have one.',
   approximate: 'No exact match. These are the closest.',
   none: { title: 'No cards found', hint: "Check the spelling, or describe the card if it isn't listed." },
   searchAll: 'Search all categories',
@@ -70,6 +70,7 @@ export const search = {
   describe: {
     prompt: "Can't find it?",
     open: 'Describe the card',
+    instead: 'Describe it instead',
     hint: 'Vendors see exactly what you write.',
     name: 'Card name',
     set: 'Set (optional)',
@@ -77,5 +78,5 @@ export const search = {
     submit: 'Use this card',
     back: 'Back to search',
   },
-  credits: { title: 'Card data', notice: '{{title}} licence' },
+  credits: { title: 'Card data', notice: 'Licence notice' },
 } as const;
