@@ -1,34 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider } from 'react-redux';
-import type { Store } from '@reduxjs/toolkit';
 
-import { ToastHost } from '../components/ui/toast';
-import { i18n } from '../lib/i18n';
 import { Navigation } from '../navigation/Navigation';
 import type { AppStore } from '../store/createStore';
 import { colors } from '../theme';
 import { CrashGuard } from './CrashGuard';
 import { LinkBanner } from './LinkBanner';
 import { Overlays } from './Overlays';
-
-export function Providers({ store, children }: { store: AppStore; children: ReactNode }): ReactElement {
-  return (
-    <Provider store={store as Store}>
-      <I18nextProvider i18n={i18n}>
-        <GestureHandlerRootView style={styles.fill}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            {children}
-            <ToastHost />
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </I18nextProvider>
-    </Provider>
-  );
-}
+import { Providers } from './Providers';
 
 /** The whole app, over a store whose session has been restored. */
 export function Root({ store }: { store: AppStore }): ReactElement {

@@ -1,0 +1,56 @@
+import { expect, expectAccessible, test, type AppPage } from './support';
+
+async function requestCode(app: AppPage, email: string) {
+  await app.getByLabel('Email').fill(email);
+  await app.getByRole('button', { name: 'Send code' }).click();
+}
+
+async function enterCode(app: AppPage, code: string) {
+  await app.getByLabel('One-time code').fill(code);
+  await app.getByRole('button', { name: 'Sign in' }).click();
+}
+
+test('a newcomer signs in, is asked for a name once, and stays signed in', async ({ openApp }) => {
+  const app = await openApp(null);
+  await requestCode(app, 'not an email');
+  await expect(app.getByText('Enter a valid email address')).toBeVisible();
+  await expectAccessible(app);
+
+  await requestCode(app, 'robin.finch@example.com');
+  await enterCode(app, '123456');
+  await expect(app.getByText('That code is wrong or has expired')).toBeVisible();
+  await expectAccessible(app);
+  await enterCode(app, '000000');
+
+  await expect(app.getByLabel('Display name')).toHaveValue('');
+  await app.getByLabel('Display name').fill('Robin');
+  await app.getByRole('button', { name: 'Continue' }).click();
+  await expect(app.getByRole('navigation')).toBeVisible();
+
+  await app.reload();
+  await expect(app.getByRole('navigation')).toBeVisible();
+  await expectAccessible(app);
+});
+
+test('sign-in spins on a silent server, times out, and can be retried', async ({ openApp }) => {
+  const app = await openApp(null);
+  await app.getByLabel('Email').waitFor();
+  app.network.stall();
+  await requestCode(app, 'robin@example.com');
+  await expect(app.getByRole('button', { name: 'Send code' })).toHaveAttribute('aria-busy', 'true');
+  await expect(app.getByText('The server took too long to answer')).toBeVisible({ timeout: 45_000 });
+
+  app.network.restore();
+  await app.getByRole('button', { name: 'Try again' }).click();
+  await expect(app.getByLabel('One-time code')).toBeVisible();
+});
+
+test('a link opened signed out is followed after sign-in', async ({ server, openApp }) => {
+  const { email } = await server.person();
+  const app = await openApp(null, { path: 'about' });
+  await requestCode(app, email);
+  await enterCode(app, '000000');
+  await expect(app.getByRole('heading', { name: 'About' })).toBeVisible();
+  await app.getByRole('button', { name: 'Back' }).click();
+  await expect(app.getByRole('navigation')).toBeVisible();
+});

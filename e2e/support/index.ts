@@ -1,0 +1,122 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+
+import { startTestServer, type TestServer } from '../../apps/server/src/testing';
+import { WEB_DIR } from '../../scripts/web-build';
+import { Wire } from './wire';
+
+export { VENUE, type Person, type TestServer, type TestShow } from '../../apps/server/src/testing';
+export { expect };
+
+/** Where the web app keeps its session. */
+const TOKEN_KEY = 'session-token';
+
+interface OpenOptions {
+  /** Within the app, such as "vendor" or "join/ABC234". */
+  path?: string;
+  /** Where the device is. Location is denied when this is left out. */
+  position?: { lat: number; lng: number } | 'unasked';
+  viewport?: BrowserContextOptions['viewport'];
+}
+
+/** One person's browser, with a network of its own. */
+export type AppPage = Page & {
+  network: Wire;
+  /** Loads the app again from what the device has stored. It works with the network cut, as a phone app would. */
+  restart(): Promise<void>;
+  /** Taps an item of the floating menu. */
+  menu(item: 'For You' | 'Search' | 'Vendor' | 'Settings' | 'Leave'): Promise<void>;
+};
+
+interface Fixtures {
+  server: TestServer;
+  /** Opens the app in a fresh browser context: as this person, or signed out for null. */
+  openApp(person: { token: string } | null, options?: OpenOptions): Promise<AppPage>;
+}
+
+/** Chromium's own notes on refused requests and broken connections, which tests cause on purpose. */
+const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
+
+function watchForFaults(page: Page, origins: string[], faults: string[]): void {
+  page.on('pageerror', (error) => faults.push(`Uncaught: ${error.stack ?? error.message}`));
+  page.on('console', (message) => {
+    const loud = message.type() === 'error' || message.type() === 'warning';
+    if (loud && !NETWORK_NOISE.test(message.text())) faults.push(`Console: ${message.text()}`);
+  });
+  page.on('request', (request) => {
+    const { protocol, origin } = new URL(request.url());
+    if (protocol.startsWith('http') && !origins.includes(origin)) faults.push(`Request to another host: ${origin}`);
+  });
+}
+
+async function denyLocation(page: Page, origin: string): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const { browserContextId } = (await session.send('Target.getTargetInfo')).targetInfo;
+  const permission = { name: 'geolocation' };
+  await session.send('Browser.setPermission', { permission, setting: 'denied', origin, browserContextId });
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, use) => {
+    const server = await startTestServer({ webDir: WEB_DIR });
+    await use(server);
+    await server.close();
+  },
+
+  openApp: async ({ browser, server }, use) => {
+    const opened: AppPage[] = [];
+    const faults: string[] = [];
+
+    await use(async (person, { path = '', position, viewport } = {}) => {
+      const network = await new Wire(server.url).open();
+      const localStorage = person ? [{ name: TOKEN_KEY, value: person.token }] : [];
+      const context = await browser.newContext({
+        baseURL: `${network.url}/app/`,
+        reducedMotion: 'reduce',
+        storageState: { cookies: [], origins: [{ origin: network.url, localStorage }] },
+        ...(viewport && { viewport }),
+        ...(typeof position === 'object' && {
+          geolocation: { latitude: position.lat, longitude: position.lng },
+          permissions: ['geolocation'],
+        }),
+      });
+      const page = await context.newPage();
+      watchForFaults(page, [network.url, server.url], faults);
+      if (!position) await denyLocation(page, network.url);
+
+      const app: AppPage = Object.assign(page, {
+        network,
+        async restart() {
+          await page.route(/^http:\/\/[^/]+\/app\b/, async (route) => {
+            const url = route.request().url().replace(network.url, server.url);
+            await route.fulfill({ response: await route.fetch({ url }) });
+          });
+          await page.reload();
+        },
+        menu: (item: string) => page.getByRole('navigation').getByRole('button', { name: item }).click(),
+      });
+      opened.push(app);
+      await page.goto(path);
+      return app;
+    });
+
+    for (const app of opened) {
+      await app.context().close();
+      await app.network.close();
+    }
+    expect(faults).toEqual([]);
+  },
+});
+
+/** Fails on any WCAG 2.1 A or AA violation that axe finds on the screen as it is now. */
+export async function expectAccessible(page: Page): Promise<void> {
+  const audit = async (): Promise<string[]> => {
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .analyze();
+    return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+  };
+  // Polled, because something that is fading in has too little contrast for a moment.
+  await expect.poll(audit, { intervals: [1000] }).toEqual([]);
+}
