@@ -20,7 +20,7 @@ const SEARCHED = { lines: 50, characters: 50_000 };
 export function headingKey(heading: string): string {
   const words = heading
     .slice(0, 100)
-    .replace(/[([].*[)\]]|\b(?:usd|eur|gbp|cad|aud)\b/gi, '')
+    .replace(/\((?:optional|required)\)|\b(?:usd|eur|gbp|cad|aud)\b/gi, '')
     .replace(/[#№]/g, ' number ');
   return foldText(words).replaceAll(' ', '');
 }

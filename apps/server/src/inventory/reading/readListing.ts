@@ -1,0 +1,130 @@
+import { foldText, type Grade } from '@card-show/core';
+
+import type { Listing } from '../listing';
+import { gameOf } from '../rules/games';
+import { gradeIn, mentionsSlab, readGrade } from '../rules/grades';
+import { languageIn, languageOf } from '../rules/languages';
+import { memo } from '../rules/memo';
+import { readName } from '../rules/names';
+import { quoted, RowFault } from './amounts';
+import type { Field, Format } from './formats';
+
+export type Cells = Partial<Record<Field, string>>;
+
+const MAX_LENGTH = { name: 300, number: 30, other: 200 };
+const MONTH =
+  '(?:jan|feb|m[aä]r|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\.?';
+const DATE = new RegExp(
+  `^(?:\\d{1,2}[-./ ]+${MONTH}(?:[-./ ]+\\d{2,4})?|${MONTH}[-./ ]+(?:\\d{1,2}|\\d{4})(?:,? \\d{4})?|\\d{1,4}([-./])\\d{1,2}\\1\\d{1,4}(?:[ T].*)?|\\d{1,2}月\\d{1,2}日)$`,
+  'i',
+);
+const WEAR = /^(?:near[ _]?mint|(?:lightly|moderately|heavily)[ _]?played|damaged|unopened|mint|played|nm|lp|mp|hp|dmg)\b/i;
+const PRINTING = /foil|holo|edition|\b(?:1st|unlimited|limited|normal|shadowless)\b/i;
+
+export const isYes = (cell = ''): boolean => /^(?:true|yes|y|x|1|✓)$/i.test(cell);
+const isNo = (cell: string): boolean => /^(?:false|no|n|0)$/i.test(cell);
+
+/** TCGplayer writes wear, edition, finish and language in one cell: "Near Mint 1st Edition Holofoil - Japanese". */
+const splitCondition = memo((cell) => {
+  const [, head = cell, tail = ''] = /^(.*) - (.*)$/.exec(cell) ?? [];
+  const language = languageIn(tail || cell);
+  const text = language ? head : cell;
+  const wear = WEAR.exec(text)?.[0] ?? '';
+  const printing = wear && PRINTING.test(text) ? text.slice(wear.length).trim() : '';
+  const words = (printing ? wear : text).replaceAll('_', ' ').replace(/(?<=[a-z])(?=[A-Z][a-z])/g, ' ');
+  return { wear: words.charAt(0).toUpperCase() + words.slice(1), printing, language, slab: gradeIn(cell)?.grade };
+});
+
+const readGame = memo((cell) => ({ category: gameOf(cell), language: languageIn(cell) }));
+const readSetLanguage = memo((set) => ({ code: languageIn(set.replace(/\bjapan\b/i, '')) }));
+
+/** A yes-or-no column's meaning, or the words that it holds instead. */
+function flag(cell: string | undefined, yes: string, no = ''): string {
+  if (!cell) return '';
+  return isYes(cell) ? yes : isNo(cell) ? no : cell.charAt(0).toUpperCase() + cell.slice(1);
+}
+
+function variantOf(cells: Cells, printing: string): string {
+  const special = flag(cells.reverse, 'Reverse Holo');
+  const parts = [
+    cells.edition,
+    flag(cells.firstEdition, '1st Edition'),
+    cells.variant,
+    printing,
+    special || flag(cells.foil, 'Foil', cells.variant ? '' : 'Normal'),
+  ];
+  return [...new Set(parts)].filter(Boolean).join(' ');
+}
+
+function spreadsheetFault(label: string, cell: string | undefined): RowFault | undefined {
+  const damage = cell && (DATE.test(cell) ? 'a date' : /^\d(?:[.,]\d+)?E\+\d+$/.test(cell) && 'scientific notation');
+  if (!damage) return undefined;
+  return new RowFault(
+    `${label} ${quoted(cell)} was turned into ${damage} by a spreadsheet. Export the file again, or format the column as text and retype it`,
+  );
+}
+
+/** A slab must never pass for a raw card, wherever its grade is written. */
+function gradeOf(cells: Cells, inCondition: Grade | undefined): Grade | undefined | RowFault {
+  const { gradeCompany = '', grade = '', title = '', variant = '' } = cells;
+  const read = readGrade(gradeCompany, grade || (gradeCompany && /^\d/.test(cells.condition ?? '') ? (cells.condition ?? '') : ''));
+  if (typeof read === 'string') return new RowFault(read);
+  const found = read ?? inCondition ?? gradeIn(title)?.grade ?? gradeIn(variant)?.grade;
+  if (found || !title || !mentionsSlab(title.replace(cells.name ?? '', ''))) return found;
+  return new RowFault(`Title ${quoted(title)} describes a graded card but not its grade. Write it like PSA 9`);
+}
+
+function languageFor(cells: Cells, format: Format, inCondition: string | undefined): string | undefined {
+  const { language = '', title, name = '', set = '', game = '', variant } = cells;
+  const ownWords = foldText(title ? name : '').split(' ');
+  const asides = [...readName(name).tags, variant ?? '', ...foldText(title ?? '').split(' ').filter((word) => !ownWords.includes(word))];
+  const aside = asides.join(' ').trim();
+  return (
+    (language ? (format.languages?.[language] ?? languageOf(language)) : undefined) ??
+    inCondition ??
+    (aside ? languageIn(aside) : undefined) ??
+    readGame(game).language ??
+    readSetLanguage(set).code ??
+    (format.explicit && !/[\p{sc=Han}\p{sc=Kana}\p{sc=Hira}\p{sc=Hang}]/u.test(name) ? 'en' : undefined)
+  );
+}
+
+/** Everything in a row but its quantity and price. */
+export function readListing(cells: Cells, format: Format): Listing | RowFault {
+  if (!cells.name) return new RowFault('The name is missing');
+  for (const [field, cell] of Object.entries(cells)) {
+    const max = field === 'name' || field === 'number' ? MAX_LENGTH[field] : MAX_LENGTH.other;
+    if (cell.length > max) return new RowFault(`${quoted(cell)} is longer than ${max} characters`);
+  }
+  if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.name) && !cells.set && !cells.number) {
+    return new RowFault('This row is a total, not a card');
+  }
+  const damaged = spreadsheetFault('Number', cells.number) ?? spreadsheetFault('Grade', cells.grade);
+  if (damaged) return damaged;
+
+  const condition = splitCondition(cells.condition ?? '');
+  const grade = gradeOf(cells, condition.slab);
+  if (grade instanceof RowFault) return grade;
+  const inName = gradeIn(cells.name);
+  const name = inName ? cells.name.slice(0, cells.name.indexOf(inName.words)).replace(/[\s([,-]+$/, '') || cells.name.replace(inName.words, '').trim() : cells.name;
+  if (!name) return new RowFault('The name is missing');
+
+  const game = cells.game ?? format.game ?? '';
+  const number = cells.number?.replace(/^#\s*/, '').replace(/^(\d+)\.0$/, '$1');
+  const slabbed = grade ?? inName?.grade;
+  return {
+    name,
+    set: cells.set || undefined,
+    setCode: cells.setCode || undefined,
+    // A script that saves an export again writes 0 in its empty cells.
+    number: !number || (number === '0' && format.explicit) ? undefined : number,
+    year: cells.year || undefined,
+    variant: variantOf(cells, condition.printing) || undefined,
+    rarity: cells.rarity || undefined,
+    condition: (slabbed ? /black label|pristine/i.exec(`${cells.grade} ${cells.title}`)?.[0] : condition.wear) || undefined,
+    language: languageFor(cells, format, condition.language),
+    category: readGame(game).category ?? (game && format.explicit ? 'other' : undefined),
+    grade: slabbed,
+    plain: format.explicit || cells.foil === '' || undefined,
+  };
+}
