@@ -27,3 +27,13 @@ export interface Listing {
 export interface StockItem extends Listing {
   qty: number;
 }
+
+/** A stocked card that the catalogue lacks. Many files do not say which game a row is from. */
+export interface UnlistedCard {
+  category: Category | null;
+  name: string;
+  set: string | null;
+  number: string | null;
+  rarity: string | null;
+  language: string | null;
+}

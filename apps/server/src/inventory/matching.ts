@@ -1,13 +1,96 @@
 import type { Match, Want } from '@card-show/core';
+import { sql } from 'drizzle-orm';
 
-import type { Context } from '../lib/context';
+import { oncePer, type Context } from '../lib/context';
+import { attendances } from '../shows/schema';
+import type { Listing } from './listing';
+import { hashOf, rowId, showRow } from './rows';
+import { fits, targetFor } from './rules/fit';
+import type { Target } from './rules/target';
+import { inventoryImports, inventoryRows } from './schema';
+
+const SHOWN_ROWS = 3;
+const INT = { min: -(2 ** 31), max: 2 ** 31 - 1 };
+
+type Found = { importKey: number; nameHash: number; position: number; qty: number; listing: Listing };
+
+const FOUND = sql.raw(
+  'import_key as "importKey", name_hash as "nameHash", position, qty - sold as qty, listing',
+);
+
+const nameHashesOf = oncePer(({ name, englishName = name }: Target) => [...new Set([name.stem, englishName.stem])].map(hashOf));
+
+/** The stretches of the index where a card's rows can be: under its number, and under none. */
+function probesFor(target: Target): [nameHash: number, low: number, high: number][] {
+  const numbers = target.number ? [...new Set([hashOf(target.number), hashOf('')])] : [undefined];
+  return nameHashesOf(target).flatMap((name) =>
+    numbers.map((number): [number, number, number] => [name, number ?? INT.min, number ?? INT.max]),
+  );
+}
+
+/** Rows that name the number come first, then the cheapest with a price. */
+const byPromise = ({ listing: a }: Found, { listing: b }: Found): number =>
+  Number(!a.number) - Number(!b.number) || (a.price ?? Number.MAX_VALUE) - (b.price ?? Number.MAX_VALUE);
+
+function asMatch(rows: Found[]): Match {
+  return {
+    qty: rows.reduce((sum, { qty }) => sum + qty, 0),
+    rows: rows
+      .sort((a, b) => byPromise(a, b) || a.position - b.position)
+      .slice(0, SHOWN_ROWS)
+      .map((row) => showRow(rowId(row), row.qty, row.listing)),
+  };
+}
+
+function addTo<K>(groups: Map<K, Found[]>, key: K, row: Found): void {
+  if (!groups.get(key)?.push(row)) groups.set(key, [row]);
+}
 
 /** For each want, the matches of the vendors attending the show, by vendor. */
-export async function matchShow(_ctx: Context, _showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
-  return wants.map(() => new Map());
+export async function matchShow(ctx: Context, showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
+  const searches = wants.map((want) => ({ want, target: targetFor(ctx.catalog, want), byVendor: new Map<string, Found[]>() }));
+  const probes = searches.flatMap(({ target }, at) => probesFor(target).map((probe) => [at, ...probe]));
+  if (probes.length === 0) return [];
+  const columns = [0, 1, 2, 3].map((column) => sql`${sql.param(probes.map((probe) => probe[column]))}::int[]`);
+
+  // Each `offset` and `limit` pins the order: card, then import, then attendance. The statement is planned every time,
+  // because a plan kept from when the tables were empty would read all of them once they are full.
+  const { rows } = await ctx.db.execute<Found & { at: number; vendorId: string }>(sql`
+    select probe.at, stock.vendor_id as "vendorId", found.*
+    from unnest(${sql.join(columns, sql`, `)}) as probe (at, name, low, high),
+      lateral (
+        select ${FOUND} from ${inventoryRows}
+        where name_hash = probe.name and number_hash between probe.low and probe.high and sold < qty offset 0
+      ) found,
+      lateral (select vendor_id from ${inventoryImports} where key = found."importKey" and status = 'current' offset 0) stock,
+      lateral (
+        select from ${attendances}
+        where user_id = stock.vendor_id and show_id = ${showId} and role = 'vendor' and left_at is null limit 1
+      ) attending`);
+
+  for (const row of rows) {
+    const search = searches[row.at];
+    if (search && fits(row.listing, search.want, search.target)) addTo(search.byVendor, row.vendorId, row);
+  }
+  return searches.map(({ byVendor }) => new Map(Array.from(byVendor, ([vendorId, found]) => [vendorId, asMatch(found)])));
 }
 
 /** For each want, this vendor's match. */
-export async function matchVendor(_ctx: Context, _vendorId: string, wants: Want[]): Promise<(Match | null)[]> {
-  return wants.map(() => null);
+export async function matchVendor(ctx: Context, vendorId: string, wants: Want[]): Promise<(Match | null)[]> {
+  if (wants.length === 0) return [];
+  const searches = wants.map((want) => ({ want, target: targetFor(ctx.catalog, want) }));
+  const names = new Set(searches.flatMap(({ target }) => nameHashesOf(target)));
+
+  // The inner select hides the list from the planner, which would otherwise weigh each of hundreds of entries.
+  const { rows } = await ctx.db.execute<Found>(sql`
+    select ${FOUND} from ${inventoryRows}
+    where import_key = (select key from ${inventoryImports} where vendor_id = ${vendorId} and status = 'current')
+      and name_hash = any((select ${`{${[...names].join()}}`}::int[])::int[]) and sold < qty`);
+
+  const byName = new Map<number, Found[]>();
+  for (const row of rows) addTo(byName, row.nameHash, row);
+  return searches.map(({ want, target }) => {
+    const found = nameHashesOf(target).flatMap((name) => byName.get(name) ?? []).filter(({ listing }) => fits(listing, want, target));
+    return found.length > 0 ? asMatch(found) : null;
+  });
 }

@@ -6,3 +6,13 @@ export interface LineError {
   line: number;
   message: string;
 }
+
+/** Errors lose their class on the way out of a thread, so a refusal travels as a value. */
+export function problemAsValue<T>(read: () => T): T | { problem: string } {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof SheetProblem) return { problem: error.message };
+    throw error;
+  }
+}

@@ -1,4 +1,4 @@
-import { foldText, numberKey, type Card } from '@card-show/core';
+import { foldText, numberKey, type Card, type Category } from '@card-show/core';
 
 import type { CatalogSet } from '../../catalog/lookups';
 import type { Listing } from '../listing';
@@ -6,7 +6,7 @@ import { languagesAgree } from './languages';
 import { readName, type CardName } from './names';
 import { numberNamesSet, resolveSet, setKey, type ResolvedSets } from './sets';
 import type { Target } from './target';
-import { marksIn, treatmentOf } from './variants';
+import { hasCopyMarks, marksIn, treatmentOf } from './variants';
 
 /** Products that reuse another set's numbers. */
 const REISSUE = /promo|pre ?release|release event|anniversary|tournament|winner|reprint|revision|prize|collection|pack/g;
@@ -34,15 +34,15 @@ function namesAgree(listing: Listing, name: CardName, { card, listed, variants }
 }
 
 /** A comic's series often stands in for its set, and sports sheets keep the year in a column of its own. */
-function setTextOf({ name, set, year }: Listing, { category }: Card): string | undefined {
+export function setTextOf({ name, set, year }: Listing, category: Listing['category']): string | undefined {
   const text = set ?? (category === 'comics' && (year || /\(\d{4}\)/.test(name)) ? name.replace(/\s#.*/, '') : undefined);
   const dated = year && (category === 'sports' || category === 'comics') && !/\d{4}/.test(text ?? '');
   return text && dated ? `${year} ${text}` : text;
 }
 
-export function setsOf(listing: Listing, { card, sets }: Pick<Target, 'card' | 'sets'>): ResolvedSets | undefined {
-  return [setTextOf(listing, card), listing.setCode]
-    .map((text) => (text ? resolveSet(card.category, sets(), text) : undefined))
+export function setsOf(listing: Listing, category: Category, sets: Target['sets']): ResolvedSets | undefined {
+  return [setTextOf(listing, category), listing.setCode]
+    .map((text) => (text ? resolveSet(category, sets(), text) : undefined))
     .find((found) => found && found.named.length + found.implied.length > 0);
 }
 
@@ -66,14 +66,14 @@ const rivalsOf = (listing: Listing, { card, kin }: Target): Card[] =>
 
 function isInListedSet(listing: Listing, target: Target): boolean {
   const { card } = target;
-  const found = setsOf(listing, target);
+  const found = setsOf(listing, card.category, target.sets);
   if (found) {
     if (holds(found.named, card)) return true;
     const all = [...found.named, ...found.implied];
     return holds(found.implied, card) && !rivalsOf(listing, target).some((other) => holds(all, other));
   }
 
-  const written = setTextOf(listing, card) ?? listing.setCode;
+  const written = setTextOf(listing, card.category) ?? listing.setCode;
   if (numberOf(listing) && numberNamesSet(card.number, card.setCode)) {
     const ownWords = foldText(card.set ?? '');
     if (foldText(written ?? '').match(REISSUE)?.some((word) => !ownWords.includes(word))) return false;
@@ -89,11 +89,11 @@ function isInListedSet(listing: Listing, target: Target): boolean {
 function isInDescribedSet(listing: Listing, target: Target, numbered: boolean): boolean {
   const { card, sets } = target;
   if (!card.set) return numbered || !target.number;
-  const written = [setTextOf(listing, card), listing.set, listing.setCode].filter((text) => text !== undefined);
+  const written = [setTextOf(listing, card.category), listing.set, listing.setCode].filter((text) => text !== undefined);
   if (written.length === 0) return numbered;
   if (written.some((text) => setKey(text) === setKey(card.set ?? ''))) return true;
   const { named, implied } = resolveSet(card.category, sets(), card.set);
-  return !!setsOf(listing, target)?.named.some((set) => (named.length > 0 ? named : implied).includes(set));
+  return !!setsOf(listing, card.category, target.sets)?.named.some((set) => (named.length > 0 ? named : implied).includes(set));
 }
 
 /** Whether a row is this printing by name, set and number. Where it could as well be another, it is not. */
@@ -106,7 +106,8 @@ export function isPrinting(listing: Listing, target: Target): boolean {
   const { stem } = nameOf(listing);
   const name = [target.name, target.englishName].find((candidate) => candidate?.stem === stem);
   if (!name || (!numbered && !namesAgree(listing, name, target))) return false;
-  return target.listed ? isInListedSet(listing, target) : isInDescribedSet(listing, target, numbered);
+  if (target.listed) return isInListedSet(listing, target);
+  return isInDescribedSet(listing, target, numbered) && hasCopyMarks(listing, name.tags, target.card.category);
 }
 
 /** A row under an English name, of no stated language, is the English printing if there is one. */
@@ -114,6 +115,6 @@ export function isInLanguage(listing: Listing, target: Target): boolean {
   const { card, kin } = target;
   if (listing.language) return languagesAgree(listing.language, card.language);
   if ((card.language ?? 'en') === 'en' || nameOf(listing).stem !== target.englishName?.stem) return true;
-  const found = setsOf(listing, target);
+  const found = setsOf(listing, card.category, target.sets);
   return !kin().some((other) => other.language === 'en' && couldBe(listing, other) && (!found || holds(found.named, other)));
 }

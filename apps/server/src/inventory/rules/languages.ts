@@ -38,6 +38,8 @@ export function languageIn(text: string): string | undefined {
   return CODES.get(IN_TEXT.exec(foldText(text))?.[0] ?? '');
 }
 
+export const withoutLanguages = (words: string): string => words.replace(IN_TEXT, '');
+
 export function languagesAgree(row: string | undefined, card: string | null): boolean {
   return !row || !card || row === card || (row === 'zh' && (card === 'cn' || card === 'tw'));
 }

@@ -48,7 +48,7 @@ const loosely = (key: string): string =>
   key.replace(/^prismatic (?=ultimate|collectors)/, '').replace(/^(?:super )?short print$/, 'common');
 
 /** Sources word rarities differently, so one counts only between printings that share a set and a number. */
-export function rarityFits(listing: Listing, { card, kin }: Target, variant: string | null): boolean {
+export function rarityFits(listing: Listing, { card, kin, listed }: Target, variant: string | null): boolean {
   const asides = card.category === 'yugioh' ? [listing.variant ?? '', ...readName(listing.name).tags] : [];
   const stated = rarityKey(listing.rarity ?? '') || asides.map(rarityIn).find(Boolean);
   if (!stated) return true;
@@ -57,6 +57,8 @@ export function rarityFits(listing: Listing, { card, kin }: Target, variant: str
   if (asked && loosely(asked) !== loosely(stated)) return false;
   const own = rarityKey(card.rarity ?? '');
   if (!own || own === stated) return true;
+
+  if (!listed) return card.category !== 'yugioh' || loosely(stated) === loosely(own);
 
   const others = kin()
     .filter(({ set, number, language }) => set === card.set && number === card.number && language === card.language)

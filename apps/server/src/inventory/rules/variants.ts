@@ -1,7 +1,7 @@
 import { foldText, type Category } from '@card-show/core';
 
 import type { Listing } from '../listing';
-import { languageIn } from './languages';
+import { withoutLanguages } from './languages';
 import { memo } from './memo';
 import { readName, tagsIn } from './names';
 import { RARITY_PHRASE } from './rarities';
@@ -55,7 +55,7 @@ function takeFirst(patterns: Record<string, RegExp>, words: string): [found: str
 }
 
 const readTreatment = memo((text): Treatment => {
-  const folded = foldText(text.replace(/#?\d*\/\d+/g, '')).replace(RARITY_PHRASE, '');
+  const folded = withoutLanguages(foldText(text.replace(/#?\d*\/\d+/g, ''))).replace(RARITY_PHRASE, '');
   const words = SYNONYMS.reduce((all, [pattern, word]) => all.replace(pattern, word), folded);
   const [finish, unfinished] = takeFirst(FINISHES, words.replace('stamped', 'stamp'));
   const [edition, rest] = takeFirst(EDITIONS, unfinished);
@@ -71,8 +71,15 @@ const setEdition = memo((set) => {
 });
 
 export function treatmentOf({ name, variant = '', set = '' }: Listing): Treatment {
-  const tags = readName(name).tags.filter((tag) => !languageIn(tag) && !/^\d{4}$/.test(tag));
+  const tags = readName(name).tags.filter((tag) => !/^\d{4}$/.test(tag));
   return readTreatment([variant, ...tags, setEdition(set)].join(' '));
+}
+
+/** A described "Shanks (Parallel)" or "Pikachu (Staff)" asks for more than its number does. */
+export function hasCopyMarks(listing: Listing, tags: string[], category: Category): boolean {
+  return marksIn(tags.join(' '))
+    .filter((word) => (ART_HAS_OWN_NUMBER.includes(category) ? DONE_TO_A_COPY.test(word) : !/^\d+$/.test(word)))
+    .every((word) => treatmentOf(listing).marks.includes(word));
 }
 
 function finishOf(listing: Listing, stated: string | undefined, want: Treatment, { card, variants }: Target): string | undefined {
