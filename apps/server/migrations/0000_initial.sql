@@ -58,6 +58,40 @@ CREATE TABLE "images" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "inventory_imports" (
+	"key" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "inventory_imports_key_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"vendor_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"staged" boolean DEFAULT false NOT NULL,
+	"format" text NOT NULL,
+	"row_count" integer NOT NULL,
+	"total_qty" integer NOT NULL,
+	"recognised" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"confirmed_at" timestamp(3) with time zone,
+	CONSTRAINT "inventory_imports_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "inventory_rows" (
+	"import_key" integer NOT NULL,
+	"name_hash" integer NOT NULL,
+	"position" integer NOT NULL,
+	"number_hash" integer NOT NULL,
+	"qty" integer NOT NULL,
+	"sold" integer DEFAULT 0 NOT NULL,
+	"listing" json NOT NULL,
+	CONSTRAINT "inventory_rows_import_key_name_hash_position_pk" PRIMARY KEY("import_key","name_hash","position")
+);
+--> statement-breakpoint
+CREATE TABLE "inventory_unlisted" (
+	"import_key" integer NOT NULL,
+	"part" integer NOT NULL,
+	"catalog_version" text NOT NULL,
+	"cards" json NOT NULL,
+	CONSTRAINT "inventory_unlisted_import_key_part_pk" PRIMARY KEY("import_key","part")
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"show_id" uuid,
@@ -161,6 +195,8 @@ ALTER TABLE "show_tables" ADD CONSTRAINT "show_tables_show_id_shows_id_fk" FOREI
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_table_id_show_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."show_tables"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_imports" ADD CONSTRAINT "inventory_imports_vendor_id_users_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_unlisted" ADD CONSTRAINT "inventory_unlisted_import_key_inventory_imports_key_fk" FOREIGN KEY ("import_key") REFERENCES "public"."inventory_imports"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -180,6 +216,10 @@ ALTER TABLE "xp_awards" ADD CONSTRAINT "xp_awards_show_id_shows_id_fk" FOREIGN K
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "show_tables_label" ON "show_tables" USING btree ("show_id",lower("label"));--> statement-breakpoint
 CREATE INDEX "table_holders_table_id_index" ON "table_holders" USING btree ("table_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "inventory_imports_current" ON "inventory_imports" USING btree ("vendor_id") WHERE "inventory_imports"."status" = 'current';--> statement-breakpoint
+CREATE INDEX "inventory_imports_vendor_id_index" ON "inventory_imports" USING btree ("vendor_id");--> statement-breakpoint
+CREATE INDEX "inventory_rows_card" ON "inventory_rows" USING btree ("name_hash","number_hash");--> statement-breakpoint
+CREATE INDEX "inventory_rows_sold" ON "inventory_rows" USING btree ("import_key") WHERE "inventory_rows"."sold" > 0;--> statement-breakpoint
 CREATE INDEX "messages_to_id_sent_at_index" ON "messages" USING btree ("to_id","sent_at");--> statement-breakpoint
 CREATE INDEX "messages_show_id_sent_at_index" ON "messages" USING btree ("show_id","sent_at");--> statement-breakpoint
 CREATE INDEX "ping_responses_vendor_id_created_at_index" ON "ping_responses" USING btree ("vendor_id","created_at");--> statement-breakpoint

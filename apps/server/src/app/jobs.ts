@@ -1,10 +1,11 @@
 import { forgetOldAttempts } from '../db/throttle';
+import { clearOldImports } from '../inventory/clearing';
 import type { Context, Job } from '../lib/context';
 import { logFailure } from '../lib/failure';
 import { expirePings } from '../pings/close';
 import { endOverdueShows } from '../shows/end';
 
-export const jobs: Job[] = [endOverdueShows, expirePings, forgetOldAttempts];
+export const jobs: Job[] = [endOverdueShows, expirePings, forgetOldAttempts, clearOldImports];
 
 /** Repeats a job, never overlapping itself. Returns a stop that waits for a run in progress. */
 export function repeatJob(ctx: Context, job: Job): () => Promise<void> {

@@ -19,7 +19,7 @@ export const clearOldImports: Job = {
 
     for (const old of retired) {
       // Walking the key, so that no batch has to step over the rows that earlier ones deleted.
-      for (let from: number | null = -(2 ** 31); from !== null; ) {
+      for (let from: number | null = -(2 ** 31); from !== null;) {
         const { rows }: { rows: { last: number | null }[] } = await db.execute(sql`
           with batch as (
             select ctid, name_hash, set_config('synchronous_commit', 'off', true) from ${inventoryRows}

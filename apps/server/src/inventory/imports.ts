@@ -20,7 +20,9 @@ const filesBeingRead = oncePer(() => new Map<string, number>());
 
 /** One account's imports change one at a time. */
 async function lockVendor(tx: Db, vendorId: string): Promise<void> {
-  const { email } = only(await tx.select({ email: users.email }).from(users).where(eq(users.id, vendorId)).for('no key update'));
+  const { email } = only(
+    await tx.select({ email: users.email }).from(users).where(eq(users.id, vendorId)).for('no key update'),
+  );
   if (email === null) throw new Refusal('UNAUTHENTICATED');
 }
 
@@ -40,17 +42,29 @@ async function readFile(ctx: Context, vendorId: string, bytes: Uint8Array): Prom
   }
 }
 
-async function openImport({ tx, now }: Work, vendorId: string, preview: PreparedImport['preview']): Promise<{ key: number; id: string }> {
+async function openImport(
+  { tx, now }: Work,
+  vendorId: string,
+  preview: PreparedImport['preview'],
+): Promise<{ key: number; id: string }> {
   await lockVendor(tx, vendorId);
   const spare = await tx
     .select({ key: inventoryImports.key, status: inventoryImports.status, rowCount: inventoryImports.rowCount })
     .from(inventoryImports)
     .where(and(eq(inventoryImports.vendorId, vendorId), ne(inventoryImports.status, 'current')))
     .orderBy(desc(inventoryImports.key));
-  if (spare.reduce((sum, { rowCount }) => sum + Math.max(rowCount, 100), 0) >= LIMITS.spareRows) throw new Refusal('IMPORTS_BUSY');
+  if (spare.reduce((sum, { rowCount }) => sum + Math.max(rowCount, 100), 0) >= LIMITS.spareRows)
+    throw new Refusal('IMPORTS_BUSY');
 
   const oldest = spare.filter(({ status }) => status === 'previewed').slice(LIMITS.previews - 1);
-  if (oldest.length > 0) await retireImports(tx, inArray(inventoryImports.key, oldest.map(({ key }) => key)));
+  if (oldest.length > 0)
+    await retireImports(
+      tx,
+      inArray(
+        inventoryImports.key,
+        oldest.map(({ key }) => key),
+      ),
+    );
 
   const { format, rowCount, totalQty, recognised } = preview;
   return only(
@@ -76,7 +90,11 @@ export async function confirmImport(ctx: Context, actor: Actor, id: string): Pro
   return ctx.transact(async ({ tx, now, events }) => {
     await lockVendor(tx, actor.id);
     const isOwn = eq(inventoryImports.vendorId, actor.id);
-    const [found] = await tx.select().from(inventoryImports).where(and(isOwn, eq(inventoryImports.id, id))).for('no key update');
+    const [found] = await tx
+      .select()
+      .from(inventoryImports)
+      .where(and(isOwn, eq(inventoryImports.id, id)))
+      .for('no key update');
     if (found?.status === 'current') return asInventory(tx, found);
     if (found?.status !== 'previewed' || !found.staged || addMs(found.createdAt, IMPORT_RULES.previewMs) <= now) {
       throw new Refusal('NO_SUCH_IMPORT');

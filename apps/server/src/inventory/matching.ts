@@ -14,11 +14,11 @@ const INT = { min: -(2 ** 31), max: 2 ** 31 - 1 };
 
 type Found = { importKey: number; nameHash: number; position: number; qty: number; listing: Listing };
 
-const FOUND = sql.raw(
-  'import_key as "importKey", name_hash as "nameHash", position, qty - sold as qty, listing',
-);
+const FOUND = sql.raw('import_key as "importKey", name_hash as "nameHash", position, qty - sold as qty, listing');
 
-const nameHashesOf = oncePer(({ name, englishName = name }: Target) => [...new Set([name.stem, englishName.stem])].map(hashOf));
+const nameHashesOf = oncePer(({ name, englishName = name }: Target) =>
+  [...new Set([name.stem, englishName.stem])].map(hashOf),
+);
 
 /** The stretches of the index where a card's rows can be: under its number, and under none. */
 function probesFor(target: Target): [nameHash: number, low: number, high: number][] {
@@ -48,7 +48,11 @@ function addTo<K>(groups: Map<K, Found[]>, key: K, row: Found): void {
 
 /** For each want, the matches of the vendors attending the show, by vendor. */
 export async function matchShow(ctx: Context, showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
-  const searches = wants.map((want) => ({ want, target: targetFor(ctx.catalog, want), byVendor: new Map<string, Found[]>() }));
+  const searches = wants.map((want) => ({
+    want,
+    target: targetFor(ctx.catalog, want),
+    byVendor: new Map<string, Found[]>(),
+  }));
   const probes = searches.flatMap(({ target }, at) => probesFor(target).map((probe) => [at, ...probe]));
   if (probes.length === 0) return [];
   const columns = [0, 1, 2, 3].map((column) => sql`${sql.param(probes.map((probe) => probe[column]))}::int[]`);
@@ -72,7 +76,9 @@ export async function matchShow(ctx: Context, showId: string, wants: Want[]): Pr
     const search = searches[row.at];
     if (search && fits(row.listing, search.want, search.target)) addTo(search.byVendor, row.vendorId, row);
   }
-  return searches.map(({ byVendor }) => new Map(Array.from(byVendor, ([vendorId, found]) => [vendorId, asMatch(found)])));
+  return searches.map(
+    ({ byVendor }) => new Map(Array.from(byVendor, ([vendorId, found]) => [vendorId, asMatch(found)])),
+  );
 }
 
 /** For each want, this vendor's match. */
@@ -90,7 +96,9 @@ export async function matchVendor(ctx: Context, vendorId: string, wants: Want[])
   const byName = new Map<number, Found[]>();
   for (const row of rows) addTo(byName, row.nameHash, row);
   return searches.map(({ want, target }) => {
-    const found = nameHashesOf(target).flatMap((name) => byName.get(name) ?? []).filter(({ listing }) => fits(listing, want, target));
+    const found = nameHashesOf(target)
+      .flatMap((name) => byName.get(name) ?? [])
+      .filter(({ listing }) => fits(listing, want, target));
     return found.length > 0 ? asMatch(found) : null;
   });
 }

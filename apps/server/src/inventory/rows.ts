@@ -25,7 +25,14 @@ export function buildRows(items: readonly StockItem[]): StockRow[] {
     const text = JSON.stringify(listing);
     const equal = rows.get(text);
     if (equal) equal.qty += qty;
-    else rows.set(text, { nameHash: hashOf(nameOf(listing).stem), position, numberHash: hashOf(numberOf(listing)), qty, listing });
+    else
+      rows.set(text, {
+        nameHash: hashOf(nameOf(listing).stem),
+        position,
+        numberHash: hashOf(numberOf(listing)),
+        qty,
+        listing,
+      });
   });
   return [...rows.values()].sort((a, b) => a.nameHash - b.nameHash);
 }

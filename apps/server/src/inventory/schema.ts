@@ -26,7 +26,9 @@ export const inventoryImports = pgTable(
     confirmedAt: instant(),
   },
   (table) => [
-    uniqueIndex('inventory_imports_current').on(table.vendorId).where(sql`${table.status} = 'current'`),
+    uniqueIndex('inventory_imports_current')
+      .on(table.vendorId)
+      .where(sql`${table.status} = 'current'`),
     index().on(table.vendorId),
   ],
 );
@@ -47,7 +49,9 @@ export const inventoryRows = pgTable(
   (table) => [
     primaryKey({ columns: [table.importKey, table.nameHash, table.position] }),
     index('inventory_rows_card').on(table.nameHash, table.numberHash),
-    index('inventory_rows_sold').on(table.importKey).where(sql`${table.sold} > 0`),
+    index('inventory_rows_sold')
+      .on(table.importKey)
+      .where(sql`${table.sold} > 0`),
   ],
 );
 

@@ -27,7 +27,11 @@ export async function stockVendors(ctx: Context, vendorIds: string[], items: rea
         .insert(inventoryImports)
         .values(vendors.map((vendorId) => ({ vendorId, ...counts, ...state })))
         .returning({ key: inventoryImports.key });
-      await stageRows(tx, imports.map(({ key }) => key), batch);
+      await stageRows(
+        tx,
+        imports.map(({ key }) => key),
+        batch,
+      );
       events.stale({ users: vendors }, 'inventory', 'pings');
     });
   }

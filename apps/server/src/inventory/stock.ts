@@ -91,7 +91,9 @@ async function changeSold({ tx, events }: Work, vendorId: string, id: string, by
 }
 
 /** Lowers a `MatchedRow` by one. False, with nothing changed, if none is left or the inventory has been replaced. */
-export const takeFromStock = (work: Work, vendorId: string, id: string): Promise<boolean> => changeSold(work, vendorId, id, 1);
+export const takeFromStock = (work: Work, vendorId: string, id: string): Promise<boolean> =>
+  changeSold(work, vendorId, id, 1);
 
 /** Undoes a `takeFromStock` that returned true, unless the inventory has been replaced since. */
-export const returnToStock = (work: Work, vendorId: string, id: string): Promise<boolean> => changeSold(work, vendorId, id, -1);
+export const returnToStock = (work: Work, vendorId: string, id: string): Promise<boolean> =>
+  changeSold(work, vendorId, id, -1);

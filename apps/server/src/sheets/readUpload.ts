@@ -12,7 +12,11 @@ const sheetThread = oncePer((ctx: Context) => {
 });
 
 /** Reads an uploaded CSV off the event loop, and refuses one that cannot be read. */
-export async function readUpload<F extends string>(ctx: Context, bytes: Uint8Array, layout: SheetLayout<F>): Promise<SheetRows<F>> {
+export async function readUpload<F extends string>(
+  ctx: Context,
+  bytes: Uint8Array,
+  layout: SheetLayout<F>,
+): Promise<SheetRows<F>> {
   const read = await sheetThread(ctx).api.read(bytes, layout);
   if ('problem' in read) throw new Refusal('UNREADABLE_FILE', read.problem);
   return read;

@@ -3,6 +3,7 @@ import { accountEndpoints } from './accounts';
 import { catalogEndpoints } from './catalog';
 import { healthEndpoints } from './health';
 import { imageEndpoints } from './images';
+import { inventoryEndpoints } from './inventory';
 import { pingEndpoints } from './pings';
 import { rosterEndpoints } from './roster';
 import { showEndpoints } from './shows';
@@ -12,6 +13,7 @@ export const endpoints: Endpoint[] = [
   ...catalogEndpoints,
   ...healthEndpoints,
   ...imageEndpoints,
+  ...inventoryEndpoints,
   ...pingEndpoints,
   ...rosterEndpoints,
   ...showEndpoints,

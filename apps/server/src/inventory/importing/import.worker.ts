@@ -12,7 +12,8 @@ const api = {
     catalog = recogniser(data);
   },
   warmUp: (): void => catalog.prepare(),
-  prepare: (bytes: Uint8Array): PreparedImport | { problem: string } => problemAsValue(() => prepareImport(bytes, catalog)),
+  prepare: (bytes: Uint8Array): PreparedImport | { problem: string } =>
+    problemAsValue(() => prepareImport(bytes, catalog)),
   stillUnlisted: (cards: UnlistedCard[]): UnlistedCard[] => stillUnlisted(cards, catalog),
 };
 export type ImportApi = typeof api;

@@ -17,7 +17,9 @@ export interface PreparedImport {
 }
 
 function inBatches(list: readonly unknown[], size: number): string[] {
-  return Array.from({ length: Math.ceil(list.length / size) }, (_, at) => JSON.stringify(list.slice(at * size, (at + 1) * size)));
+  return Array.from({ length: Math.ceil(list.length / size) }, (_, at) =>
+    JSON.stringify(list.slice(at * size, (at + 1) * size)),
+  );
 }
 
 function asUnlisted(listing: Listing): UnlistedCard | undefined {

@@ -16,7 +16,9 @@ const indexOf = oncePer((table: CardTable) => {
   const hashes: number[] = [];
   const rows: number[] = [];
   for (const column of ['name', 'nameEn'] as const) {
-    const stems = columnValues(table, column).map((name) => (name === null ? null : hashOf(parseName(name).stem) >>> 0));
+    const stems = columnValues(table, column).map((name) =>
+      name === null ? null : hashOf(parseName(name).stem) >>> 0,
+    );
     table.columns[column].codes.forEach((code, row) => {
       const stem = stems[code];
       if (stem == null) return;
@@ -24,7 +26,10 @@ const indexOf = oncePer((table: CardTable) => {
       rows.push(row);
     });
   }
-  const byStem = hashRows(hashes, hashes.map((_, entry) => entry));
+  const byStem = hashRows(
+    hashes,
+    hashes.map((_, entry) => entry),
+  );
   const [stemOf, rowOf] = [Uint32Array.from(hashes), Uint32Array.from(rows)];
   const numbers: string[] = [];
   return {

@@ -20,7 +20,13 @@ export async function stageRows(db: Db, importKeys: number[], batch: string): Pr
       json_to_recordset(${batch}::json) as batch ("nameHash" int, position int, "numberHash" int, qty int, listing json)`);
 }
 
-export async function stageUnlisted(db: Db, importKey: number, part: number, catalogVersion: string, batch: string): Promise<void> {
+export async function stageUnlisted(
+  db: Db,
+  importKey: number,
+  part: number,
+  catalogVersion: string,
+  batch: string,
+): Promise<void> {
   await db.execute(sql`
     insert into ${inventoryUnlisted} (import_key, part, catalog_version, cards)
     select live.key, ${part}::int, ${catalogVersion}, ${batch}::json from ${liveImports([importKey])}`);

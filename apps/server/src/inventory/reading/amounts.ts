@@ -8,7 +8,8 @@ export class RowFault {
 export const quoted = (cell: string): string => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`;
 
 export function readQty(cell: string): number | RowFault {
-  const [, whole, thousands] = /^[x×+]?\s*(?:(\d+)(?:[.,]0{1,2}|[.,]0{4,})?|([1-9]\d?[, '’]\d{3}))\s*[x×]?$/i.exec(cell.normalize('NFKC')) ?? [];
+  const [, whole, thousands] =
+    /^[x×+]?\s*(?:(\d+)(?:[.,]0{1,2}|[.,]0{4,})?|([1-9]\d?[, '’]\d{3}))\s*[x×]?$/i.exec(cell.normalize('NFKC')) ?? [];
   const qty = Number(whole ?? thousands?.replace(/\D/, ''));
   return qty <= IMPORT_RULES.maxQty
     ? qty
@@ -21,7 +22,10 @@ const COMMA_DECIMAL = /^(?:\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d*)?$/;
 
 /** The amounts that a cell could mean. "1,250" and "1.250" each have two. */
 function readings(cell: string): { dot?: number; comma?: number } {
-  const digits = cell.normalize('NFKC').replace(CURRENCY, '').replace(/(?<=\d[.,])-$/, '');
+  const digits = cell
+    .normalize('NFKC')
+    .replace(CURRENCY, '')
+    .replace(/(?<=\d[.,])-$/, '');
   if (!/\d/.test(digits)) return {};
   return {
     dot: DOT_DECIMAL.test(digits) ? Number(digits.replaceAll(',', '')) : undefined,
@@ -50,6 +54,7 @@ export function readPrice(cell: string, mark: DecimalMark): number | undefined |
     return new RowFault(`Price ${quoted(cell)} could mean ${dot} or ${comma}. Write it with two decimals`);
   }
   const { data } = priceField.safeParse(mark === 'comma' ? (comma ?? dot) : (dot ?? comma));
-  if (data === undefined) return new RowFault(`Price ${quoted(cell)} is not an amount. Write one like 4.50, or leave it empty`);
+  if (data === undefined)
+    return new RowFault(`Price ${quoted(cell)} is not an amount. Write one like 4.50, or leave it empty`);
   return data || undefined;
 }

@@ -18,7 +18,8 @@ const DATE = new RegExp(
   `^(?:\\d{1,2}[-./ ]+${MONTH}(?:[-./ ]+\\d{2,4})?|${MONTH}[-./ ]+(?:\\d{1,2}|\\d{4})(?:,? \\d{4})?|\\d{1,4}([-./])\\d{1,2}\\1\\d{1,4}(?:[ T].*)?|\\d{1,2}月\\d{1,2}日)$`,
   'i',
 );
-const WEAR = /^(?:near[ _]?mint|(?:lightly|moderately|heavily)[ _]?played|damaged|unopened|mint|played|nm|lp|mp|hp|dmg)\b/i;
+const WEAR =
+  /^(?:near[ _]?mint|(?:lightly|moderately|heavily)[ _]?played|damaged|unopened|mint|played|nm|lp|mp|hp|dmg)\b/i;
 const PRINTING = /foil|holo|edition|\b(?:1st|unlimited|limited|normal|shadowless)\b/i;
 
 export const isYes = (cell = ''): boolean => /^(?:true|yes|y|x|1|✓)$/i.test(cell);
@@ -67,7 +68,10 @@ function spreadsheetFault(label: string, cell: string | undefined): RowFault | u
 /** A slab must never pass for a raw card, wherever its grade is written. */
 function gradeOf(cells: Cells, inCondition: Grade | undefined): Grade | undefined | RowFault {
   const { gradeCompany = '', grade = '', title = '', variant = '' } = cells;
-  const read = readGrade(gradeCompany, grade || (gradeCompany && /^\d/.test(cells.condition ?? '') ? (cells.condition ?? '') : ''));
+  const read = readGrade(
+    gradeCompany,
+    grade || (gradeCompany && /^\d/.test(cells.condition ?? '') ? (cells.condition ?? '') : ''),
+  );
   if (typeof read === 'string') return new RowFault(read);
   const found = read ?? inCondition ?? gradeIn(title)?.grade ?? gradeIn(variant)?.grade;
   if (found || !title || !mentionsSlab(title.replace(cells.name ?? '', ''))) return found;
@@ -77,7 +81,13 @@ function gradeOf(cells: Cells, inCondition: Grade | undefined): Grade | undefine
 function languageFor(cells: Cells, format: Format, inCondition: string | undefined): string | undefined {
   const { language = '', title, name = '', set = '', game = '', variant } = cells;
   const ownWords = foldText(title ? name : '').split(' ');
-  const asides = [...readName(name).tags, variant ?? '', ...foldText(title ?? '').split(' ').filter((word) => !ownWords.includes(word))];
+  const asides = [
+    ...readName(name).tags,
+    variant ?? '',
+    ...foldText(title ?? '')
+      .split(' ')
+      .filter((word) => !ownWords.includes(word)),
+  ];
   const aside = asides.join(' ').trim();
   return (
     (language ? (format.languages?.[language] ?? languageOf(language)) : undefined) ??
@@ -106,7 +116,10 @@ export function readListing(cells: Cells, format: Format): Listing | RowFault {
   const grade = gradeOf(cells, condition.slab);
   if (grade instanceof RowFault) return grade;
   const inName = gradeIn(cells.name);
-  const name = inName ? cells.name.slice(0, cells.name.indexOf(inName.words)).replace(/[\s([,-]+$/, '') || cells.name.replace(inName.words, '').trim() : cells.name;
+  const name = inName
+    ? cells.name.slice(0, cells.name.indexOf(inName.words)).replace(/[\s([,-]+$/, '') ||
+      cells.name.replace(inName.words, '').trim()
+    : cells.name;
   if (!name) return new RowFault('The name is missing');
 
   const game = cells.game ?? format.game ?? '';
@@ -121,7 +134,8 @@ export function readListing(cells: Cells, format: Format): Listing | RowFault {
     year: cells.year || undefined,
     variant: variantOf(cells, condition.printing) || undefined,
     rarity: cells.rarity || undefined,
-    condition: (slabbed ? /black label|pristine/i.exec(`${cells.grade} ${cells.title}`)?.[0] : condition.wear) || undefined,
+    condition:
+      (slabbed ? /black label|pristine/i.exec(`${cells.grade} ${cells.title}`)?.[0] : condition.wear) || undefined,
     language: languageFor(cells, format, condition.language),
     category: readGame(game).category ?? (game && format.explicit ? 'other' : undefined),
     grade: slabbed,

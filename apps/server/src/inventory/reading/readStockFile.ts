@@ -33,12 +33,15 @@ export function readStockSheet(bytes: Uint8Array): StockSheet {
   const format = formatOf(header);
   const columns = locateColumns(header, format.columns);
   if (!columns.has('name')) {
-    throw new SheetProblem('This file has no name column. Give it a header row with "name", or start from the template');
+    throw new SheetProblem(
+      'This file has no name column. Give it a header row with "name", or start from the template',
+    );
   }
   if (columns.get('set') === columns.get('name')) columns.delete('set');
 
   const { rows, errors } = readRows(text, header, columns, IMPORT_RULES.maxRows);
-  if (rows.length + errors.length === 0) throw new SheetProblem('This file is empty below its header. Add a row for each card');
+  if (rows.length + errors.length === 0)
+    throw new SheetProblem('This file is empty below its header. Add a row for each card');
   const editionIsSet = !columns.has('set') && !columns.has('setCode');
   for (const { cells } of rows) {
     for (const field of columns.keys()) if (NO_VALUE.test(cells[field] ?? '')) cells[field] = '';
@@ -67,10 +70,15 @@ export function readStockFile(bytes: Uint8Array): StockFile {
   const inStock = stocks.filter((qty, at) => typeof qty === 'number' && qty > 0 && rows[at]?.cells.name).length;
   if (inStock > IMPORT_RULES.maxStockRows) {
     const [found, limit] = [inStock, IMPORT_RULES.maxStockRows].map((count) => count.toLocaleString('en-US'));
-    throw new SheetProblem(`This file has ${found} rows in stock, and the limit is ${limit}. Keep the ones that you are bringing`);
+    throw new SheetProblem(
+      `This file has ${found} rows in stock, and the limit is ${limit}. Keep the ones that you are bringing`,
+    );
   }
 
-  const mark = decimalMarkOf(rows.map(({ cells }) => cells.price ?? ''), separator);
+  const mark = decimalMarkOf(
+    rows.map(({ cells }) => cells.price ?? ''),
+    separator,
+  );
   const readItem = (cells: Cells, qty: number | RowFault): StockItem | RowFault => {
     const listing = readListing(cells, format);
     if (listing instanceof RowFault) return listing;

@@ -9,7 +9,8 @@ import type { Target } from './target';
 import { hasCopyMarks, marksIn, treatmentOf } from './variants';
 
 /** Products that reuse another set's numbers. */
-const REISSUE = /promo|pre ?release|release event|anniversary|tournament|winner|reprint|revision|prize|collection|pack/g;
+const REISSUE =
+  /promo|pre ?release|release event|anniversary|tournament|winner|reprint|revision|prize|collection|pack/g;
 
 const writtenNumber = (listing: Listing): string | undefined => listing.number ?? readName(listing.name).number;
 
@@ -35,7 +36,8 @@ function namesAgree(listing: Listing, name: CardName, { card, listed, variants }
 
 /** A comic's series often stands in for its set, and sports sheets keep the year in a column of its own. */
 export function setTextOf({ name, set, year }: Listing, category: Listing['category']): string | undefined {
-  const text = set ?? (category === 'comics' && (year || /\(\d{4}\)/.test(name)) ? name.replace(/\s#.*/, '') : undefined);
+  const text =
+    set ?? (category === 'comics' && (year || /\(\d{4}\)/.test(name)) ? name.replace(/\s#.*/, '') : undefined);
   const dated = year && (category === 'sports' || category === 'comics') && !/\d{4}/.test(text ?? '');
   return text && dated ? `${year} ${text}` : text;
 }
@@ -49,7 +51,8 @@ export function setsOf(listing: Listing, category: Category, sets: Target['sets'
 /** A game that prints one set in several languages gives it one code. Pokémon's codes recur between unlike sets. */
 function holds(sets: readonly CatalogSet[], card: Card): boolean {
   if (sets.some(({ name }) => name === card.set)) return true;
-  if (card.category === 'pokemon' || !card.setCode || sets.some(({ language }) => language === card.language)) return false;
+  if (card.category === 'pokemon' || !card.setCode || sets.some(({ language }) => language === card.language))
+    return false;
   return sets.some(({ code }) => code === card.setCode);
 }
 
@@ -57,7 +60,10 @@ function couldBe(listing: Listing, other: Card): boolean {
   const size = /^[#\s]*\d+\s*\/\s*(\d+)$/.exec(writtenNumber(listing) ?? '')?.[1];
   if (size && other.setSize && Number(size) !== other.setSize) return false;
   const number = numberOf(listing);
-  return (listing.category ?? other.category) === other.category && (!number || !other.number || number === numberKey(other.number));
+  return (
+    (listing.category ?? other.category) === other.category &&
+    (!number || !other.number || number === numberKey(other.number))
+  );
 }
 
 /** Printings in other sets that the row describes just as well. */
@@ -76,7 +82,12 @@ function isInListedSet(listing: Listing, target: Target): boolean {
   const written = setTextOf(listing, card.category) ?? listing.setCode;
   if (numberOf(listing) && numberNamesSet(card.number, card.setCode)) {
     const ownWords = foldText(card.set ?? '');
-    if (foldText(written ?? '').match(REISSUE)?.some((word) => !ownWords.includes(word))) return false;
+    if (
+      foldText(written ?? '')
+        .match(REISSUE)
+        ?.some((word) => !ownWords.includes(word))
+    )
+      return false;
     const isReissue = ownWords.includes('anniversary') && !/anniversary/i.test(written ?? '');
     return !isReissue || !rivalsOf(listing, target).some((other) => numberNamesSet(other.number, other.setCode));
   }
@@ -89,11 +100,15 @@ function isInListedSet(listing: Listing, target: Target): boolean {
 function isInDescribedSet(listing: Listing, target: Target, numbered: boolean): boolean {
   const { card, sets } = target;
   if (!card.set) return numbered || !target.number;
-  const written = [setTextOf(listing, card.category), listing.set, listing.setCode].filter((text) => text !== undefined);
+  const written = [setTextOf(listing, card.category), listing.set, listing.setCode].filter(
+    (text) => text !== undefined,
+  );
   if (written.length === 0) return numbered;
   if (written.some((text) => setKey(text) === setKey(card.set ?? ''))) return true;
   const { named, implied } = resolveSet(card.category, sets(), card.set);
-  return !!setsOf(listing, card.category, target.sets)?.named.some((set) => (named.length > 0 ? named : implied).includes(set));
+  return !!setsOf(listing, card.category, target.sets)?.named.some((set) =>
+    (named.length > 0 ? named : implied).includes(set),
+  );
 }
 
 /** Whether a row is this printing by name, set and number. Where it could as well be another, it is not. */
@@ -116,5 +131,7 @@ export function isInLanguage(listing: Listing, target: Target): boolean {
   if (listing.language) return languagesAgree(listing.language, card.language);
   if ((card.language ?? 'en') === 'en' || nameOf(listing).stem !== target.englishName?.stem) return true;
   const found = setsOf(listing, card.category, target.sets);
-  return !kin().some((other) => other.language === 'en' && couldBe(listing, other) && (!found || holds(found.named, other)));
+  return !kin().some(
+    (other) => other.language === 'en' && couldBe(listing, other) && (!found || holds(found.named, other)),
+  );
 }

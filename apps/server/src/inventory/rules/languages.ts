@@ -23,9 +23,7 @@ const CODES = new Map(
 );
 
 /** Short codes mean other things in running text: (SP) is a rarity, and (DE) a region of Riftbound. */
-const IN_TEXT = new RegExp(
-  `\\b(?:${[...CODES.keys()].filter((text) => text.length > 3).join('|')}|jp|jpn|cn|kr)\\b`,
-);
+const IN_TEXT = new RegExp(`\\b(?:${[...CODES.keys()].filter((text) => text.length > 3).join('|')}|jp|jpn|cn|kr)\\b`);
 
 /** A cell that holds only a language. One that is unknown stays as written, and so differs from every card's. */
 export function languageOf(cell: string): string | undefined {

@@ -38,7 +38,12 @@ const isAside = (tag: string): boolean => (ASIDE.test(tag) && !/^\d{4}$/.test(ta
 
 /** What sellers put around a set's name, by category. Each is taken off in turn until the name is known. */
 const WRAPPINGS: Partial<Record<Category, RegExp[]>> = {
-  pokemon: [ERA_PREFIX, /(?<=\S) base(?: set)?$/i, /:? radiant collection$/i, / (?:unlimited|shadowless|1st edition)$/i],
+  pokemon: [
+    ERA_PREFIX,
+    /(?<=\S) base(?: set)?$/i,
+    /:? radiant collection$/i,
+    / (?:unlimited|shadowless|1st edition)$/i,
+  ],
   'one-piece': [/^extra booster: /i, /(?<=deck(?: ex)?) \d+(?=:)/i],
   'dragon-ball': [/^(?:dragon ball super:? )?(?:fusion world|masters):? /i],
 };
@@ -74,7 +79,10 @@ function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: 
   const byWords = indexBy(sets, (set) => namesOf(set).map(wordBag));
   const byCode = indexBy(sets, ({ code }) => (code ? [codeKey(code)] : []));
   const byShortName = indexBy(sets, ({ name }) => {
-    const forms = (OMISSIONS[category] ?? []).reduce((all, part) => all.flatMap((form) => [form, form.replace(part, '')]), [name]);
+    const forms = (OMISSIONS[category] ?? []).reduce(
+      (all, part) => all.flatMap((form) => [form, form.replace(part, '')]),
+      [name],
+    );
     return forms.filter((form) => form !== name).map(wordBag);
   });
 

@@ -82,17 +82,27 @@ export function hasCopyMarks(listing: Listing, tags: string[], category: Categor
     .every((word) => treatmentOf(listing).marks.includes(word));
 }
 
-function finishOf(listing: Listing, stated: string | undefined, want: Treatment, { card, variants }: Target): string | undefined {
+function finishOf(
+  listing: Listing,
+  stated: string | undefined,
+  want: Treatment,
+  { card, variants }: Target,
+): string | undefined {
   // Every rare of these games is foil, and the catalogue's "Normal" means the regular art.
   const alwaysFoil = ['one-piece', 'dragon-ball'].includes(card.category) && !/common/i.test(card.rarity ?? 'common');
   if (stated === 'foil' && alwaysFoil && want.finish !== 'foil') return 'normal';
   if (stated || !listing.plain) return stated;
-  const onlyFoil = variants.length > 0 && variants.every((text) => (readTreatment(text).finish ?? 'normal') !== 'normal');
+  const onlyFoil =
+    variants.length > 0 && variants.every((text) => (readTreatment(text).finish ?? 'normal') !== 'normal');
   return onlyFoil ? undefined : 'normal';
 }
 
 /** Which marks can tell this printing's copies apart. One that all its variants have cannot. */
-function tellingMarks({ card, variants, listed }: Target, want: Treatment, numbered: boolean): (word: string) => boolean {
+function tellingMarks(
+  { card, variants, listed }: Target,
+  want: Treatment,
+  numbered: boolean,
+): (word: string) => boolean {
   const known = variants.map(marksIn);
   const inName = marksIn(readName(card.name).tags.join(' '));
   return (word) => {
