@@ -17,6 +17,30 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "binders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"show_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"region" text NOT NULL,
+	"table_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "buylist_entries" (
+	"entry_id" uuid NOT NULL,
+	"slot" integer NOT NULL,
+	"card_id" text NOT NULL,
+	"card" jsonb NOT NULL,
+	CONSTRAINT "buylist_entries_entry_id_slot_pk" PRIMARY KEY("entry_id","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "on_my_ways" (
+	"entry_id" uuid NOT NULL,
+	"card_id" text NOT NULL,
+	"collector_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "on_my_ways_entry_id_card_id_collector_id_pk" PRIMARY KEY("entry_id","card_id","collector_id")
+);
+--> statement-breakpoint
 CREATE TABLE "described_cards" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -47,6 +71,12 @@ CREATE TABLE "table_holders" (
 	"entry_id" uuid NOT NULL,
 	"table_id" uuid NOT NULL,
 	CONSTRAINT "table_holders_entry_id_table_id_pk" PRIMARY KEY("entry_id","table_id")
+);
+--> statement-breakpoint
+CREATE TABLE "table_links" (
+	"show_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "table_links_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "images" (
@@ -190,10 +220,16 @@ CREATE TABLE "xp_awards" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "binders" ADD CONSTRAINT "binders_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "binders" ADD CONSTRAINT "binders_table_id_show_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."show_tables"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buylist_entries" ADD CONSTRAINT "buylist_entries_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "on_my_ways" ADD CONSTRAINT "on_my_ways_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "on_my_ways" ADD CONSTRAINT "on_my_ways_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "described_cards" ADD CONSTRAINT "described_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "show_tables" ADD CONSTRAINT "show_tables_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_table_id_show_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."show_tables"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "table_links" ADD CONSTRAINT "table_links_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_imports" ADD CONSTRAINT "inventory_imports_vendor_id_users_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_unlisted" ADD CONSTRAINT "inventory_unlisted_import_key_inventory_imports_key_fk" FOREIGN KEY ("import_key") REFERENCES "public"."inventory_imports"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -214,6 +250,10 @@ ALTER TABLE "shows" ADD CONSTRAINT "shows_floor_plan_id_images_id_fk" FOREIGN KE
 ALTER TABLE "xp_awards" ADD CONSTRAINT "xp_awards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_awards" ADD CONSTRAINT "xp_awards_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "binders_show_id_index" ON "binders" USING btree ("show_id");--> statement-breakpoint
+CREATE INDEX "binders_table_id_index" ON "binders" USING btree ("table_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "buylist_entries_entry_id_card_id_index" ON "buylist_entries" USING btree ("entry_id","card_id");--> statement-breakpoint
+CREATE INDEX "on_my_ways_collector_id_created_at_index" ON "on_my_ways" USING btree ("collector_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "show_tables_label" ON "show_tables" USING btree ("show_id",lower("label"));--> statement-breakpoint
 CREATE INDEX "table_holders_table_id_index" ON "table_holders" USING btree ("table_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "inventory_imports_current" ON "inventory_imports" USING btree ("vendor_id") WHERE "inventory_imports"."status" = 'current';--> statement-breakpoint

@@ -1,24 +1,66 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
-import type { Work } from '../lib/context';
+import type { Actor, Context, Work } from '../lib/context';
+import { Refusal } from '../lib/refusal';
+import { vendorEntries } from '../roster/schema';
+import { isExpected } from './booths';
+import { changeFloor, checkHeldCount, checkTableCount, tellHolders } from './changes';
 import { showTables, tableHolders } from './schema';
+import { requireTable } from './tables';
 
 /** Gives vendors tables by label, creating those that the show lacks. Labels compare without case. */
 export async function assignTablesByLabel(
-  { tx, events }: Work,
+  work: Work,
   showId: string,
   places: { entryId: string; label: string }[],
 ): Promise<void> {
   if (places.length === 0) return;
+  const { tx } = work;
   await tx
     .insert(showTables)
     .values(places.map(({ label }) => ({ showId, label })))
     .onConflictDoNothing();
-  await tx.execute(sql`
+  await checkTableCount(tx, showId);
+  const { rows } = await tx.execute<{ table_id: string }>(sql`
     insert into ${tableHolders} (entry_id, table_id)
     select place."entryId", ${showTables.id}
     from jsonb_to_recordset(${JSON.stringify(places)}::jsonb) as place("entryId" uuid, label text)
     join ${showTables} on ${showTables.showId} = ${showId} and lower(${showTables.label}) = lower(place.label)
-    on conflict do nothing`);
-  events.stale({ vendors: showId }, 'me');
+    on conflict do nothing
+    returning table_id`);
+  await checkHeldCount(
+    tx,
+    places.map(({ entryId }) => entryId),
+  );
+  await tellHolders(
+    work,
+    rows.map((row) => row.table_id),
+  );
+}
+
+interface Holding {
+  id: string;
+  tableId: string;
+  entryId: string;
+}
+
+export function assignTable(ctx: Context, actor: Actor, { id: showId, tableId, entryId }: Holding): Promise<void> {
+  return changeFloor(ctx, actor, showId, async (work) => {
+    const { label } = await requireTable(work.tx, showId, tableId);
+    const [listed] = await work.tx
+      .select({ id: vendorEntries.id })
+      .from(vendorEntries)
+      .where(and(eq(vendorEntries.id, entryId), eq(vendorEntries.showId, showId), isExpected))
+      .for('key share');
+    if (!listed) throw new Refusal('NOT_FOUND', "That vendor isn't on this show's list");
+    await assignTablesByLabel(work, showId, [{ entryId, label }]);
+  });
+}
+
+export function unassignTable(ctx: Context, actor: Actor, { id: showId, tableId, entryId }: Holding): Promise<void> {
+  return changeFloor(ctx, actor, showId, async (work) => {
+    await requireTable(work.tx, showId, tableId);
+    await tellHolders(work, [tableId]);
+    await work.tx.delete(tableHolders).where(and(eq(tableHolders.tableId, tableId), eq(tableHolders.entryId, entryId)));
+  });
 }

@@ -1,5 +1,5 @@
 import type { Attendance, TableRef } from '@card-show/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { oncePer } from '../lib/context';
@@ -10,6 +10,19 @@ export const heldTables = sql<TableRef[]>`(
   select coalesce(json_agg(json_build_object('id', t.id, 'label', t.label) order by length(t.label), t.label), '[]')
   from table_holders h join show_tables t on t.id = h.table_id
   where h.entry_id = vendor_entries.id)`;
+
+/** The same tables, as labels alone. */
+export const heldLabels = sql<string[]>`(
+  select coalesce(json_agg(t.label order by length(t.label), t.label), '[]')
+  from table_holders h join show_tables t on t.id = h.table_id
+  where h.entry_id = vendor_entries.id)`;
+
+export const boothColumns = { businessName: vendorEntries.businessName, tables: heldLabels };
+
+/** Vendors whom the organizer expects, whether or not they have arrived. */
+export const isExpected = inArray(vendorEntries.status, ['listed', 'approved']);
+
+export const byBusinessName = [sql`lower(${vendorEntries.businessName})`, vendorEntries.id];
 
 const findBooth = oncePer((db: Db) =>
   db

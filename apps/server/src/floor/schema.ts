@@ -32,3 +32,11 @@ export const tableHolders = pgTable(
   },
   (table) => [primaryKey({ columns: [table.entryId, table.tableId] }), index().on(table.tableId)],
 );
+
+/** The token is kept as it is, since the organizer shares the same link again and again. */
+export const tableLinks = pgTable('table_links', {
+  showId: uuid()
+    .primaryKey()
+    .references(() => shows.id),
+  token: text().notNull().unique(),
+});

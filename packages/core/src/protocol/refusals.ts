@@ -1,5 +1,7 @@
 import { accountRefusals } from '../domains/accounts';
 import { attendanceRefusals } from '../domains/attendance';
+import { binderRefusals } from '../domains/binders';
+import { buylistRefusals } from '../domains/buylists';
 import { catalogRefusals } from '../domains/catalog';
 import { contentRefusals } from '../domains/content';
 import { dealRefusals } from '../domains/deals';
@@ -25,6 +27,8 @@ export const refusals = {
   UNAVAILABLE: [503, 'The server is restarting. Try again in a moment'],
   ...accountRefusals,
   ...attendanceRefusals,
+  ...binderRefusals,
+  ...buylistRefusals,
   ...catalogRefusals,
   ...contentRefusals,
   ...dealRefusals,

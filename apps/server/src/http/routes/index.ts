@@ -1,6 +1,9 @@
 import type { Endpoint } from '../api';
 import { accountEndpoints } from './accounts';
+import { binderEndpoints } from './binders';
+import { buylistEndpoints } from './buylists';
 import { catalogEndpoints } from './catalog';
+import { floorEndpoints } from './floor';
 import { healthEndpoints } from './health';
 import { imageEndpoints } from './images';
 import { inventoryEndpoints } from './inventory';
@@ -10,7 +13,10 @@ import { showEndpoints } from './shows';
 
 export const endpoints: Endpoint[] = [
   ...accountEndpoints,
+  ...binderEndpoints,
+  ...buylistEndpoints,
   ...catalogEndpoints,
+  ...floorEndpoints,
   ...healthEndpoints,
   ...imageEndpoints,
   ...inventoryEndpoints,

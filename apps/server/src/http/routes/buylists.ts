@@ -1,0 +1,13 @@
+import { buylistRoutes as routes } from '@card-show/core';
+
+import { readBuylist, setBuylistSlot } from '../../buylists/buylists';
+import { bringCard, readBringing } from '../../buylists/onMyWay';
+import { on } from '../api';
+
+export const buylistEndpoints = [
+  on(routes.read, async ({ ctx, actor, params }) => ({ slots: await readBuylist(ctx, actor, params.id) })),
+  on(routes.fill, ({ ctx, actor, params, body }) => setBuylistSlot(ctx, actor, params, body.cardId)),
+  on(routes.clear, ({ ctx, actor, params }) => setBuylistSlot(ctx, actor, params, null)),
+  on(routes.bring, ({ ctx, actor, params, body }) => bringCard(ctx, actor, params.id, body)),
+  on(routes.bringing, async ({ ctx, actor, params }) => ({ bringing: await readBringing(ctx, actor, params.id) })),
+];
