@@ -1,1 +1,10 @@
-module.exports = { presets: ['babel-preset-expo'] };
+/** Jest cannot run `import()`, so lazy screens are required in its place. */
+const importAsRequire = ({ template }) => ({
+  visitor: {
+    Import({ parentPath }) {
+      parentPath.replaceWith(template.expression.ast`Promise.resolve(require(${parentPath.node.arguments[0]}))`);
+    },
+  },
+});
+
+module.exports = { presets: ['babel-preset-expo'], env: { test: { plugins: [importAsRequire] } } };

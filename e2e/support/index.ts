@@ -88,10 +88,7 @@ export const test = base.extend<Fixtures>({
       const app: AppPage = Object.assign(page, {
         network,
         async restart() {
-          await page.route(/^http:\/\/[^/]+\/app\b/, async (route) => {
-            const url = route.request().url().replace(network.url, server.url);
-            await route.fulfill({ response: await route.fetch({ url }) });
-          });
+          network.appInstalled = true;
           await page.reload();
         },
         menu: (item: string) => page.getByRole('navigation').getByRole('button', { name: item }).click(),

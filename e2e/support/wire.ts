@@ -6,6 +6,8 @@ type Condition = 'up' | 'cut' | 'stalled' | 'deaf';
 /** One device's network: a loopback TCP relay to the test server that a test can break. */
 export class Wire {
   url = '';
+  /** Lets the app's own files through whatever the condition, as if they were on the device. */
+  appInstalled = false;
   private condition: Condition = 'up';
   private readonly sockets = new Set<Socket>();
   private readonly relay = createServer((client) => this.accept(client));
@@ -50,19 +52,26 @@ export class Wire {
   }
 
   private accept(client: Socket): void {
-    if (this.condition === 'cut') return void client.destroy();
     const server = connect(Number(new URL(this.serverUrl).port), '127.0.0.1');
-    this.forward(client, server, ['up', 'deaf']);
-    this.forward(server, client, ['up']);
+    let exempt = false;
+    const passes = (...conditions: Condition[]): boolean => exempt || conditions.includes(this.condition);
+
+    client.on('data', (bytes) => {
+      exempt = this.appInstalled && bytes.toString('latin1', 0, 8) === 'GET /app';
+      if (passes('up', 'deaf')) server.write(bytes);
+      else if (this.condition === 'cut') client.destroy();
+    });
+    server.on('data', (bytes) => passes('up') && client.write(bytes));
+    this.track(client, () => passes('up', 'deaf', 'cut') && server.end());
+    this.track(server, () => passes('up', 'cut') && client.end());
   }
 
-  private forward(from: Socket, to: Socket, passing: Condition[]): void {
-    this.sockets.add(from.setNoDelay());
-    from.on('data', (bytes) => passing.includes(this.condition) && to.write(bytes));
-    from.on('error', () => from.destroy());
-    from.on('close', () => {
-      this.sockets.delete(from);
-      if (passing.includes(this.condition)) to.end();
+  private track(socket: Socket, onClose: () => void): void {
+    this.sockets.add(socket.setNoDelay());
+    socket.on('error', () => socket.destroy());
+    socket.on('close', () => {
+      this.sockets.delete(socket);
+      onClose();
     });
   }
 }

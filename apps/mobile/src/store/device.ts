@@ -1,5 +1,5 @@
 import { SECOND, type Position } from '@card-show/core';
-import { addListener, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { addListener, createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Permission } from '../services/permission';
 import { foregrounded, signedIn } from './actions';
@@ -31,6 +31,9 @@ const initialState: Device = {
   located: null,
 };
 
+/** True to go on to the system's question. */
+export const explanationAnswered = createAction<boolean>('device/explanationAnswered');
+
 export const deviceSlice = createSlice({
   name: 'device',
   initialState,
@@ -41,9 +44,6 @@ export const deviceSlice = createSlice({
     locationExplained(state) {
       state.explainingLocation = true;
     },
-    explanationAnswered(state, _action: PayloadAction<boolean>) {
-      state.explainingLocation = false;
-    },
     locateStarted(state) {
       state.locating = true;
     },
@@ -52,11 +52,14 @@ export const deviceSlice = createSlice({
       state.located = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(explanationAnswered, (state) => {
+      state.explainingLocation = false;
+    }),
   selectors: { selectDevice: (device) => device },
 });
 
 const { permissionsChecked, locationExplained, locateStarted, locateEnded } = deviceSlice.actions;
-export const { explanationAnswered } = deviceSlice.actions;
 export const { selectDevice } = deviceSlice.selectors;
 
 /** Says what location is for, and resolves with whether the person wants to go on. */
