@@ -5,13 +5,13 @@ import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
 import { openCatalog } from '../catalog/catalog';
-import { openDatabase, type Database } from '../db/database';
+import { CommitInDoubt, openDatabase, type Database } from '../db/database';
 import { claimMode, type Mode } from '../db/mode';
 import { tidyEmbeddedDatabase } from '../db/upkeep';
 import { buildHttp, type HttpOptions } from '../http/server';
 import type { Context, SignInCodes } from '../lib/context';
 import { Outbox } from '../lib/outbox';
-import { createRealtime } from '../realtime/realtime';
+import { startRealtime } from '../realtime/realtime';
 import { jobs, repeatJob } from './jobs';
 
 export interface ServerOptions extends HttpOptions {
@@ -56,7 +56,6 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
     releases.push(async () => void (await Promise.all(services.map((release) => release()))));
 
     let address = '';
-    const realtime = createRealtime();
     const ctx: Context = {
       db: database.db,
       catalog,
@@ -68,18 +67,21 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
         const { result, events } = await database.transaction(async (tx) => {
           const events = new Outbox();
           return { result: await run({ tx, events, now: ctx.now() }), events };
+        }).catch((error: unknown) => {
+          if (error instanceof CommitInDoubt) ctx.publish([{ kind: 'resync' }]);
+          throw error;
         });
         ctx.publish(events.deliveries);
         return result;
       },
-      publish: realtime.publish,
-      vendorsOnline: realtime.vendorsOnline,
+      publish: (deliveries) => realtime.publish(deliveries),
+      vendorsOnline: (showId) => realtime.vendorsOnline(showId),
       onClose: (release) => void services.push(release),
     };
 
     const http = await buildHttp(ctx, options);
-    realtime.attach(http.server, ctx);
-    releases.push(() => http.close(), realtime.close);
+    const realtime = await startRealtime(http.server, ctx, options.databaseUrl);
+    releases.push(realtime.close, () => http.close(), realtime.drain);
     await http.ready();
 
     const runJobs = async (): Promise<void> => {

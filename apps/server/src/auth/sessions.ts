@@ -2,8 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { eq, sql } from 'drizzle-orm';
 
-import type { Db } from '../db/database';
-import { oncePer, type Actor, type Context, type SignInCodes, type Work } from '../lib/context';
+import { isAnyOf } from '../db/columns';
+import { sharedLookup } from '../db/lookup';
+import type { Actor, Context, SignInCodes, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { sessions, users } from './schema';
 import { ensureUser } from './users';
@@ -36,18 +37,19 @@ export function signOut(ctx: Context, actor: Actor): Promise<void> {
   });
 }
 
-const findSession = oncePer((db: Db) =>
+const findSession = sharedLookup((db) =>
   db
     .select({ id: users.id, email: users.email, roles: users.roles, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId')))
-    .prepare('find_session'),
+    .where(isAnyOf(sessions.id, sql.placeholder('keys')))
+    .prepare('find_sessions'),
+ (row) => row.sessionId,
 );
 
 export async function authenticate(ctx: Context, token: unknown): Promise<Actor> {
   if (typeof token !== 'string') throw new Refusal('UNAUTHENTICATED');
-  const [found] = await findSession(ctx.db).execute({ sessionId: sessionIdOf(token) });
+  const [found] = await findSession(ctx.db, sessionIdOf(token));
   if (!found?.email) throw new Refusal('UNAUTHENTICATED');
   return { ...found, email: found.email };
 }

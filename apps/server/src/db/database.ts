@@ -16,6 +16,13 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** The connection failed during a commit, which may or may not have taken place. */
+export class CommitInDoubt extends Error {
+  constructor(cause: unknown) {
+    super(`A commit was not confirmed: ${String(cause)}`);
+  }
+}
+
 const DEADLOCK = '40P01';
 const MIGRATION_LOCK = 1;
 const WAIT_FOR_CONNECTION_MS = 30_000;
@@ -58,14 +65,16 @@ export async function openDatabase(options: { url?: string; dataDir: string; log
     withConnection(async (tx, client) => {
       for (let attempt = 1; ; attempt += 1) {
         await client.query('begin');
+        let result: T;
         try {
-          const result = await work(tx);
-          await client.query('commit');
-          return result;
+          result = await work(tx);
         } catch (error) {
           await client.query('rollback');
-          if (sqlState(error) !== DEADLOCK || attempt === 3) throw error;
+          if (sqlState(error) === DEADLOCK && attempt < 3) continue;
+          throw error;
         }
+        await client.query('commit').catch((cause: unknown) => Promise.reject(new CommitInDoubt(cause)));
+        return result;
       }
     });
 

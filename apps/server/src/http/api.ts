@@ -25,11 +25,16 @@ export interface Call<R extends Route> {
   reply: FastifyReply;
 }
 
+/** A large reply that is JSON already. It skips the route's schema, so its writer answers for its fields. */
+export class WrittenJson {
+  constructor(readonly text: string) {}
+}
+
 /** A route whose reply is `emptyReply` may return nothing. */
 type Result<R> = R extends { reply: z.ZodType }
   ? z.output<R['reply']> extends Record<string, never>
     ? unknown
-    : z.output<R['reply']>
+    : z.output<R['reply']> | WrittenJson
   : Buffer | string;
 
 /** A route of the contract joined to the domain function that serves it. */
@@ -65,7 +70,10 @@ export function addEndpoint(app: FastifyInstance, ctx: Context, { route, handle 
       },
       async handler({ actor, params, query, body }, reply) {
         const call = { ctx, actor, params, query, body: route.upload ? (body ?? Buffer.alloc(0)) : body, reply };
-        return (await handle(call as never)) ?? {};
+        const result = await handle(call as never);
+        if (!(result instanceof WrittenJson)) return result ?? {};
+        reply.type('application/json');
+        return result.text;
       },
     });
   });

@@ -5,7 +5,8 @@ import { Refusal } from './refusal';
 
 export const LIMITS = {
   jsonBodyBytes: 1_000_000,
-  socketMessageBytes: 64_000,
+  /** A larger message closes the connection. Smaller ones are held to each command's own limits. */
+  socketFrameBytes: 1_000_000,
   /** Requests and commands together, in each server process. */
   perAccountPerMinute: 3000,
   /** Routes without a login only. A hall of 5,000 signs in from one Wi-Fi address. */

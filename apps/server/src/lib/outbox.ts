@@ -17,7 +17,9 @@ export type Delivery =
   | { kind: 'event'; to: Audience[]; name: ServerEventName; payload: unknown }
   | { kind: 'pings'; showId: string; pings: MatchedPing[] }
   | { kind: 'seat'; userIds: string[]; seat: Seat }
-  | { kind: 'disconnect'; sessionIds: string[] };
+  | { kind: 'disconnect'; sessionIds: string[] }
+  /** A commit's outcome is unknown, so its events may be missing: everyone refetches. */
+  | { kind: 'resync' };
 
 /** What a transaction has to tell clients. It goes out, in order, only once the transaction commits. */
 export class Outbox {

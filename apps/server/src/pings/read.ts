@@ -1,15 +1,13 @@
-import { PING_RULES, type IncomingPing, type IsoTime, type SentPing } from '@card-show/core';
-import { and, desc, eq, gt, ne, sql } from 'drizzle-orm';
+import { PING_RULES, type IsoTime, type SentPing } from '@card-show/core';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
 import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
-import { matchVendor } from '../inventory/matching';
 import { oncePer, type Actor, type Context } from '../lib/context';
 import { vendorEntries } from '../roster/schema';
-import { requireAttendance } from '../shows/attendance';
-import { hasLiveStatus, pingResponses, pings } from './schema';
-import { answerColumns, asIncoming, asResponse, asSent, collectorColumns, vendorColumns } from './views';
+import { pingResponses, pings } from './schema';
+import { answerColumns, asResponse, asSent, vendorColumns } from './views';
 
 const { placeholder } = sql;
 
@@ -56,40 +54,4 @@ export async function listSentPings(ctx: Context, actor: Actor, showId: string):
     own.map(({ id }) => id),
     ctx.now(),
   );
-}
-
-const findLive = oncePer((db: Db) =>
-  db
-    .select({ ping: pings, collector: collectorColumns, myAnswer: answerColumns })
-    .from(pings)
-    .innerJoin(users, eq(users.id, pings.collectorId))
-    .leftJoin(
-      pingResponses,
-      and(eq(pingResponses.pingId, pings.id), eq(pingResponses.vendorId, placeholder('vendorId'))),
-    )
-    .where(
-      and(
-        eq(pings.showId, placeholder('showId')),
-        hasLiveStatus,
-        gt(pings.expiresAt, placeholder('now')),
-        ne(pings.collectorId, placeholder('vendorId')),
-      ),
-    )
-    .orderBy(pings.createdAt, pings.id)
-    .prepare('live_pings'),
-);
-
-export async function listIncomingPings(ctx: Context, actor: Actor, showId: string): Promise<IncomingPing[]> {
-  await requireAttendance(ctx.db, actor.id, showId, 'vendor');
-  const rows = await findLive(ctx.db).execute({ vendorId: actor.id, showId, now: ctx.now() });
-  const matches = await matchVendor(
-    ctx,
-    actor.id,
-    rows.map(({ ping }) => ping),
-  );
-  return rows.map(({ ping, collector, myAnswer }, at) => ({
-    ...asIncoming(ping, collector),
-    match: matches[at] ?? null,
-    ...(myAnswer && { myAnswer }),
-  }));
 }

@@ -1,9 +1,11 @@
-import { MINUTE, type IncomingPing, type Match } from '@card-show/core';
+import { MINUTE, topics } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
-import type { Server, Socket } from 'socket.io';
+import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import type { Actor } from '../lib/context';
 import type { Audience, Delivery, MatchedPing, Seat } from '../lib/outbox';
+import { OwnParts, PingList } from '../pings/pingList';
+import { encodeEvent, writeEvent } from './frames';
 
 export interface Visitor {
   actor: Actor;
@@ -11,18 +13,11 @@ export interface Visitor {
   /** When the seat was read from the database, by `performance.now()`. */
   seatReadAt: number;
 }
-export type HallServer = Server<
-  Record<string, never>,
-  Record<string, (payload: unknown) => void>,
-  Record<string, (message: never) => void>,
-  Visitor
->;
-export type HallSocket = Socket<
-  Record<string, never>,
-  Record<string, (payload: unknown) => void>,
-  Record<string, (message: never) => void>,
-  Visitor
->;
+
+// Events are typed where they are made, in `Outbox`, and commands where they are run.
+type Untyped = DefaultEventsMap;
+export type HallServer = Server<Untyped, Untyped, Untyped, Visitor>;
+export type HallSocket = Socket<Untyped, Untyped, Untyped, Visitor>;
 
 function roomsOf(audience: Audience): string[] {
   if ('user' in audience) return [`user:${audience.user}`];
@@ -35,24 +30,36 @@ const seatRooms = (seat: Seat): string[] =>
 
 /** This process's connections: which rooms they are in, and what reaches them. Clients never choose a room. */
 export class Hall {
-  /** Covers a seat that changes while a connection is still being set up. */
+  /** Covers a seat that changes while it is being read. */
   private readonly recentSeats = new LRUCache<string, { seat: Seat; at: number }>({ max: 50_000, ttl: MINUTE });
 
-  constructor(private readonly io: HallServer) {}
+  constructor(private readonly io: HallServer, private readonly identify: (socket: HallSocket) => Promise<Visitor>) {}
 
-  admit(socket: HallSocket): void {
-    const { actor, seat, seatReadAt } = socket.data;
+  admit(socket: HallSocket, { actor, seat, seatReadAt }: Visitor): void {
     const recent = this.recentSeats.get(actor.id);
     void socket.join([...roomsOf({ user: actor.id }), `session:${actor.sessionId}`]);
     this.move(socket, recent && recent.at >= seatReadAt ? recent.seat : seat);
   }
 
+  /** After events may have been lost: checks each connection's session and seat afresh, and has it refetch. */
+  async resync(): Promise<void> {
+    const check = async (socket: HallSocket): Promise<void> => {
+      const visitor = await this.identify(socket);
+      if (!socket.connected) return;
+      this.admit(socket, visitor);
+      socket.emit('data:stale', { topics });
+    };
+    // A connection that cannot be checked is dropped, and its next handshake settles the matter.
+    await Promise.all([...this.io.sockets.sockets.values()].map((socket) => check(socket).catch(() => socket.conn.close())));
+  }
+
   deliver(delivery: Delivery): void {
     switch (delivery.kind) {
       case 'event': {
-        const rooms = delivery.to.flatMap(roomsOf);
-        // To Socket.IO, no rooms means everybody.
-        if (rooms.length > 0) this.io.local.to(rooms).emit(delivery.name, delivery.payload);
+        const sockets = new Set(delivery.to.flatMap(roomsOf).flatMap((room) => this.socketsIn(room)));
+        if (sockets.size === 0) return;
+        const event = encodeEvent(delivery.name, JSON.stringify(delivery.payload));
+        for (const socket of sockets) writeEvent(socket, event);
         return;
       }
       case 'pings':
@@ -63,9 +70,12 @@ export class Hall {
           for (const socket of this.socketsIn(`user:${userId}`)) this.move(socket, delivery.seat);
         }
         return;
+      case 'resync':
+        return void this.resync();
       case 'disconnect':
-        for (const id of delivery.sessionIds)
+        for (const id of delivery.sessionIds) {
           for (const socket of this.socketsIn(`session:${id}`)) socket.disconnect(true);
+        }
     }
   }
 
@@ -73,9 +83,23 @@ export class Hall {
     return this.socketsIn(`vendors:${showId}`).map((socket) => socket.data.actor.id);
   }
 
+  /** Connected vendors' ids, by show. */
+  presence(): Record<string, string[]> {
+    const presence: Record<string, string[]> = {};
+    for (const { data } of this.io.sockets.sockets.values()) {
+      if (data.seat?.vendor) (presence[data.seat.showId] ??= []).push(data.actor.id);
+    }
+    return presence;
+  }
+
   private socketsIn(room: string): HallSocket[] {
     const { adapter, sockets } = this.io.sockets;
-    return [...(adapter.rooms.get(room) ?? [])].flatMap((id) => sockets.get(id) ?? []);
+    const found: HallSocket[] = [];
+    for (const id of adapter.rooms.get(room) ?? []) {
+      const socket = sockets.get(id);
+      if (socket) found.push(socket);
+    }
+    return found;
   }
 
   private move(socket: HallSocket, seat: Seat): void {
@@ -84,24 +108,18 @@ export class Hall {
     void socket.join(seatRooms(seat));
   }
 
-  /** One broadcast for the vendors with no match, and a message of their own for the rest. */
+  /** Vendors with no match, who are most, all get the same bytes. */
   private fanOut(showId: string, pings: MatchedPing[]): void {
-    const own = new Map<string, Map<string, Match>>(pings.map(({ ping }) => [ping.collector.id, new Map()]));
-    for (const { ping, matches } of pings) {
-      for (const [vendorId, match] of matches) own.set(vendorId, (own.get(vendorId) ?? new Map()).set(ping.id, match));
+    const own = new OwnParts(pings.map(({ ping }) => [ping.collector.id, new Map()]));
+    for (const { ping, matches } of pings) for (const [vendorId, match] of matches) own.add(vendorId, ping.id, { match });
+    const list = new PingList(pings.map(({ ping }) => ping));
+    const plain = encodeEvent('ping:new', list.jsonFor(null));
+
+    for (const socket of this.socketsIn(`vendors:${showId}`)) {
+      const vendorId = socket.data.actor.id;
+      const parts = own.get(vendorId);
+      const json = parts && list.jsonFor(vendorId, parts);
+      if (json !== '[]') writeEvent(socket, json ? encodeEvent('ping:new', json) : plain);
     }
-    const plain: IncomingPing[] = pings.map(({ ping }) => ({ ...ping, match: null }));
-    for (const [vendorId, matches] of own) {
-      const list = plain
-        .filter((ping) => ping.collector.id !== vendorId)
-        .map((ping) => ({ ...ping, match: matches.get(ping.id) ?? null }));
-      for (const socket of list.length > 0 ? this.socketsIn(`user:${vendorId}`) : []) {
-        if (socket.rooms.has(`vendors:${showId}`)) socket.emit('ping:new', list);
-      }
-    }
-    this.io.local
-      .to(`vendors:${showId}`)
-      .except(roomsOf({ users: [...own.keys()] }))
-      .emit('ping:new', plain);
   }
 }

@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { SECOND } from '@card-show/core';
 import { Server } from 'socket.io';
@@ -8,70 +9,80 @@ import type { Context } from '../lib/context';
 import { asRefusal } from '../lib/failure';
 import { countRequest, LIMITS } from '../lib/limits';
 import type { Delivery } from '../lib/outbox';
+import { Refusal } from '../lib/refusal';
 import { readSeat } from '../shows/attendance';
+import { joinCluster } from './cluster';
 import { runCommand } from './commands';
-import { Hall, type HallServer, type Visitor } from './hall';
+import { Hall, type HallServer, type HallSocket, type Visitor } from './hall';
 
 export interface Realtime {
-  attach(http: HttpServer, ctx: Context): void;
   publish(deliveries: Delivery[]): void;
   vendorsOnline(showId: string): number;
   /** Lets running commands finish and be acknowledged, then drops every connection. */
+  drain(): Promise<void>;
   close(): Promise<void>;
 }
 
-async function identify(ctx: Context, token: unknown): Promise<Visitor> {
-  const actor = await authenticate(ctx, token);
-  await countRequest(ctx, 'account', actor.id);
-  const seatReadAt = performance.now();
-  return { actor, seatReadAt, seat: await readSeat(ctx.db, actor.id) };
-}
-
-export function createRealtime(): Realtime {
-  const io: HallServer = new Server({
+/** With `databaseUrl`, events also reach the connections of every other process on that database. */
+export async function startRealtime(http: HttpServer, ctx: Context, databaseUrl: string | undefined): Promise<Realtime> {
+  const io: HallServer = new Server(http, {
     serveClient: false,
     // Together, both ends notice a dead link within ten seconds.
     pingInterval: 4 * SECOND,
     pingTimeout: 6 * SECOND,
-    maxHttpBufferSize: LIMITS.socketMessageBytes,
+    maxHttpBufferSize: LIMITS.socketFrameBytes,
   });
-  const hall = new Hall(io);
+  const hall = new Hall(io, identify);
   const running = new Set<Promise<void>>();
+  let isDraining = false;
 
-  function attach(http: HttpServer, ctx: Context): void {
-    io.attach(http);
-    io.use((socket, next) => {
-      identify(ctx, socket.handshake.auth.token).then(
-        (visitor) => {
-          socket.data = visitor;
-          next();
-        },
-        (error: unknown) => {
-          const { body } = asRefusal(ctx.log, error, 'handshake');
-          next(Object.assign(new Error(body.message), { data: body }));
-        },
-      );
-    });
-    io.on('connection', (socket) => {
-      hall.admit(socket);
-      socket.onAny((name: unknown, ...args: unknown[]) => {
-        const acknowledge = args.findLast((arg) => typeof arg === 'function');
-        const run = runCommand(ctx, socket.data.actor, name, args[0]).then((reply) => {
-          running.delete(run);
-          acknowledge?.(reply);
-        });
-        running.add(run);
-      });
-    });
+  async function identify(socket: HallSocket): Promise<Visitor> {
+    const actor = await authenticate(ctx, socket.handshake.auth.token);
+    await countRequest(ctx, 'account', actor.id);
+    const seatReadAt = performance.now();
+    return { actor, seatReadAt, seat: await readSeat(ctx.db, actor.id) };
   }
 
+  const cluster = databaseUrl ? joinCluster(io, hall, databaseUrl, ctx.log) : undefined;
+
+  io.use(async (socket, next) => {
+    try {
+      if (isDraining) throw new Refusal('UNAVAILABLE');
+      socket.data = await identify(socket);
+      next();
+    } catch (error) {
+      const { body } = asRefusal(ctx.log, error, 'handshake');
+      next(Object.assign(new Error(body.message), { data: body }));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    hall.admit(socket, socket.data);
+    socket.onAny((name: unknown, ...args: unknown[]) => {
+      const acknowledge = args.findLast((arg) => typeof arg === 'function');
+      if (isDraining) return acknowledge?.({ ok: false, ...new Refusal('UNAVAILABLE').body });
+      const run = runCommand(ctx, socket.data.actor, name, args[0]).then((reply) => {
+        running.delete(run);
+        acknowledge?.(reply);
+      });
+      running.add(run);
+    });
+  });
+
+  await cluster?.ready;
   return {
-    attach,
-    publish: (deliveries) => deliveries.forEach((delivery) => hall.deliver(delivery)),
-    vendorsOnline: (showId) => new Set(hall.vendorIds(showId)).size,
-    async close() {
+    publish(deliveries) {
+      if (deliveries.length === 0) return;
+      cluster?.publish(deliveries);
+      for (const delivery of deliveries) hall.deliver(delivery);
+    },
+    vendorsOnline: (showId) => new Set([...hall.vendorIds(showId), ...(cluster?.vendorIds(showId) ?? [])]).size,
+    async drain() {
+      isDraining = true;
       await Promise.all(running);
+      await nextTurn();
       io.engine.close();
     },
+    close: async () => cluster?.close(),
   };
 }

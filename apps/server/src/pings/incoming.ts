@@ -1,0 +1,84 @@
+import type { Match, Want } from '@card-show/core';
+import { and, eq, gt, sql } from 'drizzle-orm';
+
+import { users } from '../auth/schema';
+import { isAnyOf } from '../db/columns';
+import type { Db } from '../db/database';
+import { matchShow, matchVendor } from '../inventory/matching';
+import { batcher } from '../lib/batcher';
+import { oncePer, type Actor, type Context } from '../lib/context';
+import { requireAttendance } from '../shows/attendance';
+import { OwnParts, PingList } from './pingList';
+import { hasLiveStatus, pingResponses, pings } from './schema';
+import { answerColumns, asIncoming, collectorColumns } from './views';
+
+const { placeholder } = sql;
+
+/** From this many vendors on, matching the whole hall at once costs less than matching each. */
+const WHOLE_HALL_FROM = 40;
+const WANTS_PER_QUERY = 100;
+
+const findLive = oncePer((db: Db) =>
+  db
+    .select({ ping: pings, collector: collectorColumns })
+    .from(pings)
+    .innerJoin(users, eq(users.id, pings.collectorId))
+    .where(and(eq(pings.showId, placeholder('showId')), hasLiveStatus, gt(pings.expiresAt, placeholder('now'))))
+    .orderBy(pings.createdAt, pings.id)
+    .prepare('live_pings'),
+);
+
+const findAnswers = oncePer((db: Db) =>
+  db
+    .select({ vendorId: pingResponses.vendorId, pingId: pingResponses.pingId, myAnswer: answerColumns })
+    .from(pingResponses)
+    .where(and(isAnyOf(pingResponses.vendorId, placeholder('vendorIds')), sql`${pingResponses.createdAt} >= ${placeholder('since')}`))
+    .prepare('recent_answers'),
+);
+
+async function addMatches(ctx: Context, showId: string, vendorIds: string[], live: (Want & { id: string })[], own: OwnParts): Promise<void> {
+  const add = (vendorId: string, ping: { id: string } | undefined, match: Match | null): void => {
+    if (ping && match) own.add(vendorId, ping.id, { match });
+  };
+  if (vendorIds.length < WHOLE_HALL_FROM) {
+    for (const id of vendorIds) (await matchVendor(ctx, id, live)).forEach((match, at) => add(id, live[at], match));
+    return;
+  }
+  for (let from = 0; from < live.length; from += WANTS_PER_QUERY) {
+    const wants = live.slice(from, from + WANTS_PER_QUERY);
+    (await matchShow(ctx, showId, wants)).forEach((matches, at) => matches.forEach((match, id) => add(id, wants[at], match)));
+  }
+}
+
+type Lister = (vendorId: string) => string;
+
+async function readHall(ctx: Context, showId: string, vendorIds: string[]): Promise<Lister> {
+  const rows = await findLive(ctx.db).execute({ showId, now: ctx.now() });
+  const own = new OwnParts();
+  if (rows[0]) {
+    for (const { vendorId, pingId, myAnswer } of await findAnswers(ctx.db).execute({ vendorIds, since: rows[0].ping.createdAt })) {
+      own.add(vendorId, pingId, { myAnswer });
+    }
+    await addMatches(ctx, showId, vendorIds, rows.map(({ ping }) => ping), own);
+  }
+  const list = new PingList(rows.map(({ ping, collector }) => asIncoming(ping, collector)));
+  return (vendorId) => list.jsonFor(vendorId, own.get(vendorId));
+}
+
+// After an outage every vendor asks at once, and those who are waiting share one reading.
+const readInGroups = oncePer((ctx: Context) =>
+  batcher<{ showId: string; vendorId: string }, Lister>(Infinity, async (asks) => {
+    const halls = new Map<string, Lister>();
+    for (const showId of new Set(asks.map((ask) => ask.showId))) {
+      const vendorIds = asks.filter((ask) => ask.showId === showId).map((ask) => ask.vendorId);
+      halls.set(showId, await readHall(ctx, showId, vendorIds));
+    }
+    return asks.map(({ showId }) => halls.get(showId) as Lister);
+  }),
+);
+
+/** A vendor's live pings, oldest first, as a JSON list. */
+export async function listIncomingPings(ctx: Context, actor: Actor, showId: string): Promise<string> {
+  await requireAttendance(ctx.db, actor.id, showId, 'vendor');
+  return (await readInGroups(ctx)({ showId, vendorId: actor.id }))(actor.id);
+}

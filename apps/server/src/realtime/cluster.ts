@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { SECOND } from '@card-show/core';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { PoolClient } from 'pg';
+import type { Logger } from 'pino';
+
+import { createPool } from '../db/database';
+import type { Delivery } from '../lib/outbox';
+import type { Hall, HallServer } from './hall';
+import { Peer } from './peer';
+
+/** Connected vendors' ids, by show. */
+export type Presence = Record<string, string[]>;
+
+interface Bulletin {
+  deliveries?: Delivery[];
+  presence?: Presence;
+  leaving?: true;
+}
+
+interface Envelope {
+  from: string;
+  startedAt: number;
+  sequence: number;
+  bulletin: Bulletin;
+}
+
+export interface Cluster {
+  /** Resolves once this process hears what is published. */
+  ready: Promise<void>;
+  publish(deliveries: Delivery[]): void;
+  vendorIds(showId: string): string[];
+  close(): Promise<void>;
+}
+
+/**
+ * Passes deliveries between server processes through PostgreSQL. The adapter may reorder or lose messages,
+ * so they are numbered. Our connections resync when some were lost, or a process died and may have had some left to send.
+ */
+export function joinCluster(io: HallServer, hall: Hall, url: string, log: Logger): Cluster {
+  const self = { from: randomUUID(), startedAt: Date.now() };
+  const peers = new Map<string, { inbox: Peer<Bulletin>; presence: Presence }>();
+  let sequence = 0;
+  let beats = 0;
+  let toldPresence = '';
+  let isHeard = false;
+
+  // One connection listens and one publishes. The adapter never gives back a listener that has dropped.
+  const pool = createPool({ connectionString: url, max: 2 }, log);
+  const held = new Set<PoolClient>();
+  pool.on('acquire', (client) => held.add(client)).on('release', (_error, client) => held.delete(client));
+  pool.on('connect', (client) => {
+    client.once('end', () => held.has(client) && client.release(true));
+    client.once('notification', () => (isHeard = true));
+  });
+  io.adapter(createAdapter(pool, { errorHandler: ({ message }) => log.warn({ reason: message }, 'relay failed') }));
+
+  function send(bulletin: Bulletin): void {
+    sequence += 1;
+    io.serverSideEmit('bulletin', JSON.stringify({ ...self, sequence, bulletin } satisfies Envelope));
+  }
+
+  function apply(from: string, bulletins: Bulletin[]): void {
+    for (const { deliveries = [], presence, leaving } of bulletins) {
+      for (const delivery of deliveries) hall.deliver(delivery);
+      const peer = peers.get(from);
+      if (peer && presence) peer.presence = presence;
+      if (leaving) peers.delete(from);
+    }
+  }
+
+  io.on('bulletin', (text: string) => {
+    const { from, startedAt, sequence: number, bulletin } = JSON.parse(text) as Envelope;
+    let peer = peers.get(from);
+    if (!peer) {
+      // What an older process sent before this one was listening concerned none of our connections.
+      const isOlder = startedAt < self.startedAt && Date.now() - self.startedAt < 5 * SECOND;
+      peers.set(from, (peer = { inbox: new Peer(isOlder ? number : 1), presence: {} }));
+      toldPresence = '';
+    }
+    apply(from, peer.inbox.receive(number, bulletin, performance.now()));
+  });
+
+  function beat(): void {
+    let isLost = false;
+    for (const [from, { inbox }] of peers) {
+      const behindGap = inbox.skipGap(performance.now());
+      if (behindGap) apply(from, behindGap);
+      const isGone = inbox.isSilent(performance.now()) && peers.delete(from);
+      isLost ||= isGone || behindGap !== null;
+    }
+    if (isLost) void hall.resync();
+
+    const presence = hall.presence();
+    const text = JSON.stringify(presence);
+    // Repeated now and then, for a process that missed the last change.
+    const isNews = text !== toldPresence || (beats += 1) % 10 === 0;
+    toldPresence = text;
+    send(isNews ? { presence } : {});
+  }
+  const timer = setInterval(beat, SECOND);
+
+  async function untilHeard(): Promise<void> {
+    while (!isHeard && !pool.ending) {
+      send({});
+      await sleep(25);
+    }
+  }
+
+  return {
+    ready: untilHeard(),
+    publish: (deliveries) => send({ deliveries }),
+    vendorIds: (showId) => [...peers.values()].flatMap(({ presence }) => presence[showId] ?? []),
+    async close() {
+      clearInterval(timer);
+      send({ leaving: true });
+      // The publishing connection takes its queue in order, and a large message takes two turns.
+      for (let turn = 0; turn < 2; turn += 1) await pool.query('select 1').catch(() => {});
+      await io.sockets.adapter.close();
+      const ended = pool.end();
+      for (const client of held) client.release(true);
+      await ended;
+    },
+  };
+}
