@@ -64,13 +64,15 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
       publicUrl: () => options.publicUrl ?? address,
       now: () => toIso(options.clock()),
       async transact(run) {
-        const { result, events } = await database.transaction(async (tx) => {
-          const events = new Outbox();
-          return { result: await run({ tx, events, now: ctx.now() }), events };
-        }).catch((error: unknown) => {
-          if (error instanceof CommitInDoubt) ctx.publish([{ kind: 'resync' }]);
-          throw error;
-        });
+        const { result, events } = await database
+          .transaction(async (tx) => {
+            const events = new Outbox();
+            return { result: await run({ tx, events, now: ctx.now() }), events };
+          })
+          .catch((error: unknown) => {
+            if (error instanceof CommitInDoubt) ctx.publish([{ kind: 'resync' }]);
+            throw error;
+          });
         ctx.publish(events.deliveries);
         return result;
       },

@@ -37,14 +37,15 @@ export function signOut(ctx: Context, actor: Actor): Promise<void> {
   });
 }
 
-const findSession = sharedLookup((db) =>
-  db
-    .select({ id: users.id, email: users.email, roles: users.roles, sessionId: sessions.id })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(isAnyOf(sessions.id, sql.placeholder('keys')))
-    .prepare('find_sessions'),
- (row) => row.sessionId,
+const findSession = sharedLookup(
+  (db) =>
+    db
+      .select({ id: users.id, email: users.email, roles: users.roles, sessionId: sessions.id })
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(isAnyOf(sessions.id, sql.placeholder('keys')))
+      .prepare('find_sessions'),
+  (row) => row.sessionId,
 );
 
 export async function authenticate(ctx: Context, token: unknown): Promise<Actor> {

@@ -32,11 +32,22 @@ const findAnswers = oncePer((db: Db) =>
   db
     .select({ vendorId: pingResponses.vendorId, pingId: pingResponses.pingId, myAnswer: answerColumns })
     .from(pingResponses)
-    .where(and(isAnyOf(pingResponses.vendorId, placeholder('vendorIds')), sql`${pingResponses.createdAt} >= ${placeholder('since')}`))
+    .where(
+      and(
+        isAnyOf(pingResponses.vendorId, placeholder('vendorIds')),
+        sql`${pingResponses.createdAt} >= ${placeholder('since')}`,
+      ),
+    )
     .prepare('recent_answers'),
 );
 
-async function addMatches(ctx: Context, showId: string, vendorIds: string[], live: (Want & { id: string })[], own: OwnParts): Promise<void> {
+async function addMatches(
+  ctx: Context,
+  showId: string,
+  vendorIds: string[],
+  live: (Want & { id: string })[],
+  own: OwnParts,
+): Promise<void> {
   const add = (vendorId: string, ping: { id: string } | undefined, match: Match | null): void => {
     if (ping && match) own.add(vendorId, ping.id, { match });
   };
@@ -46,7 +57,9 @@ async function addMatches(ctx: Context, showId: string, vendorIds: string[], liv
   }
   for (let from = 0; from < live.length; from += WANTS_PER_QUERY) {
     const wants = live.slice(from, from + WANTS_PER_QUERY);
-    (await matchShow(ctx, showId, wants)).forEach((matches, at) => matches.forEach((match, id) => add(id, wants[at], match)));
+    (await matchShow(ctx, showId, wants)).forEach((matches, at) =>
+      matches.forEach((match, id) => add(id, wants[at], match)),
+    );
   }
 }
 
@@ -56,10 +69,19 @@ async function readHall(ctx: Context, showId: string, vendorIds: string[]): Prom
   const rows = await findLive(ctx.db).execute({ showId, now: ctx.now() });
   const own = new OwnParts();
   if (rows[0]) {
-    for (const { vendorId, pingId, myAnswer } of await findAnswers(ctx.db).execute({ vendorIds, since: rows[0].ping.createdAt })) {
+    for (const { vendorId, pingId, myAnswer } of await findAnswers(ctx.db).execute({
+      vendorIds,
+      since: rows[0].ping.createdAt,
+    })) {
       own.add(vendorId, pingId, { myAnswer });
     }
-    await addMatches(ctx, showId, vendorIds, rows.map(({ ping }) => ping), own);
+    await addMatches(
+      ctx,
+      showId,
+      vendorIds,
+      rows.map(({ ping }) => ping),
+      own,
+    );
   }
   const list = new PingList(rows.map(({ ping, collector }) => asIncoming(ping, collector)));
   return (vendorId) => list.jsonFor(vendorId, own.get(vendorId));

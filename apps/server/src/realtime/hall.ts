@@ -33,7 +33,10 @@ export class Hall {
   /** Covers a seat that changes while it is being read. */
   private readonly recentSeats = new LRUCache<string, { seat: Seat; at: number }>({ max: 50_000, ttl: MINUTE });
 
-  constructor(private readonly io: HallServer, private readonly identify: (socket: HallSocket) => Promise<Visitor>) {}
+  constructor(
+    private readonly io: HallServer,
+    private readonly identify: (socket: HallSocket) => Promise<Visitor>,
+  ) {}
 
   admit(socket: HallSocket, { actor, seat, seatReadAt }: Visitor): void {
     const recent = this.recentSeats.get(actor.id);
@@ -50,7 +53,9 @@ export class Hall {
       socket.emit('data:stale', { topics });
     };
     // A connection that cannot be checked is dropped, and its next handshake settles the matter.
-    await Promise.all([...this.io.sockets.sockets.values()].map((socket) => check(socket).catch(() => socket.conn.close())));
+    await Promise.all(
+      [...this.io.sockets.sockets.values()].map((socket) => check(socket).catch(() => socket.conn.close())),
+    );
   }
 
   deliver(delivery: Delivery): void {
@@ -111,7 +116,8 @@ export class Hall {
   /** Vendors with no match, who are most, all get the same bytes. */
   private fanOut(showId: string, pings: MatchedPing[]): void {
     const own = new OwnParts(pings.map(({ ping }) => [ping.collector.id, new Map()]));
-    for (const { ping, matches } of pings) for (const [vendorId, match] of matches) own.add(vendorId, ping.id, { match });
+    for (const { ping, matches } of pings)
+      for (const [vendorId, match] of matches) own.add(vendorId, ping.id, { match });
     const list = new PingList(pings.map(({ ping }) => ping));
     const plain = encodeEvent('ping:new', list.jsonFor(null));
 

@@ -24,7 +24,11 @@ export interface Realtime {
 }
 
 /** With `databaseUrl`, events also reach the connections of every other process on that database. */
-export async function startRealtime(http: HttpServer, ctx: Context, databaseUrl: string | undefined): Promise<Realtime> {
+export async function startRealtime(
+  http: HttpServer,
+  ctx: Context,
+  databaseUrl: string | undefined,
+): Promise<Realtime> {
   const io: HallServer = new Server(http, {
     serveClient: false,
     // Together, both ends notice a dead link within ten seconds.

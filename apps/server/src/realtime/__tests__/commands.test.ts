@@ -1,0 +1,42 @@
+import { commands } from '@card-show/core';
+import fc from 'fast-check';
+import { io } from 'socket.io-client';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { startTestServer, type TestServer } from '../../testing';
+
+let t: TestServer;
+beforeAll(async () => void (t = await startTestServer()));
+afterAll(() => t.close());
+
+test('any malformed command gets a refusal, and the connection stays up', async () => {
+  const { socket } = await t.person();
+  const names = fc.constantFrom(...Object.keys(commands), 'constructor', '__proto__', 'ping:new');
+  await fc.assert(
+    fc.asyncProperty(names, fc.jsonValue(), async (name, payload) => {
+      expect(await socket!.emitWithAck(name, payload)).toMatchObject({
+        ok: false,
+        code: expect.stringMatching(/^(INVALID_INPUT|UNKNOWN_COMMAND)$/),
+        message: expect.any(String),
+      });
+    }),
+    { seed: 7, numRuns: 200 },
+  );
+  socket!.emit('ping:send');
+  expect(await socket!.emitWithAck('ping:send')).toMatchObject({ code: 'INVALID_INPUT' });
+  expect(await socket!.emitWithAck('show:join', { code: 'x'.repeat(500_000), role: 'collector' })).toMatchObject({
+    code: 'INVALID_INPUT',
+  });
+});
+
+test('a client on long polling gets the same events', async () => {
+  const show = await t.show();
+  const [collector, vendor] = await Promise.all([t.collector(show), t.vendor(show)]);
+  const polling = io(t.url, { auth: { token: vendor.token }, transports: ['polling'], forceNew: true });
+  await new Promise<void>((resolve) => polling.once('connect', resolve));
+  const arrived = new Promise((resolve) => polling.once('ping:new', resolve));
+
+  await collector.ping(show.id, (await t.card(collector, show)).id, { note: '喷火龙' });
+  expect([await arrived]).toEqual(await vendor.events('ping:new'));
+  polling.close();
+});
