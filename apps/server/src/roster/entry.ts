@@ -1,39 +1,126 @@
-import { isInsideFence, type CommandPayload } from '@card-show/core';
+import { isInsideFence, isPasswordless, MINUTE, ROSTER_LIMITS, type OwnEntry, type Position } from '@card-show/core';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
+import { users } from '../auth/schema';
+import { lockPeople } from '../auth/users';
 import { only } from '../db/columns';
-import type { Actor, Context } from '../lib/context';
+import { spendAttempt } from '../db/throttle';
+import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
+import { postMessage } from '../messages/post';
 import { isPasscode } from '../shows/passcode';
-import type { ShowRow } from '../shows/schema';
-import { vendorEntries } from './schema';
+import { shows, type ShowRow } from '../shows/schema';
+import { isListedAt, noSuchShow } from '../shows/shows';
+import { announceEntries, standingColumns } from './roster';
+import { vendorEntries, type EntryRow } from './schema';
 
-/** Returns if the person may enter as a vendor, and refuses with the reason if not. */
-export async function admitVendor(
-  ctx: Context,
+export const WRONG_PASSCODES = { limit: 10, windowMs: 10 * MINUTE };
+
+export interface Credentials {
+  position?: Position | null;
+  businessName?: string | null;
+  /** The stored hash that the vendor's passcode was found to fit. */
+  provenHash?: string;
+}
+
+/** Counts the guess before checking it, so that a burst gets no more tries than a slow series. A right one is given back. */
+export async function provePasscode(ctx: Context, guesser: string, passcode: string, hash: string): Promise<void> {
+  const key = `passcode:${guesser}`;
+  if (!(await spendAttempt(ctx, key, WRONG_PASSCODES))) {
+    throw new Refusal('RATE_LIMITED', 'Too many wrong passcodes. Try again in 10 minutes, or request approval');
+  }
+  if (!(await isPasscode(passcode, hash))) {
+    const message = "That passcode isn't right. Check it with the organizer";
+    throw new Refusal('PASSCODE_REQUIRED', message, { passcode: message });
+  }
+  await spendAttempt(ctx, key, WRONG_PASSCODES, -1);
+}
+
+/** The entry for this person's email, which from now on belongs to their account. */
+async function claimEntry({ tx }: Work, actor: Actor, showId: string): Promise<EntryRow | undefined> {
+  const rows = await tx
+    .update(vendorEntries)
+    .set({ userId: actor.id })
+    .where(and(eq(vendorEntries.showId, showId), eq(vendorEntries.email, actor.email)))
+    .returning();
+  return rows[0];
+}
+
+/** Puts the person before the organizer, once. A listed vendor keeps the listing, and the name on it. */
+async function queueForApproval(
+  work: Work,
   actor: Actor,
   show: ShowRow,
-  { position, passcode, businessName }: CommandPayload<'show:join'>,
+  entry: EntryRow | undefined,
+  offeredName: string | null | undefined,
 ): Promise<void> {
-  const { status } = only(
-    await ctx.db
-      .insert(vendorEntries)
-      .values({
-        showId: show.id,
-        email: actor.email,
-        userId: actor.id,
-        businessName: businessName || 'Unnamed vendor',
-        status: 'pending',
-      })
-      .onConflictDoUpdate({ target: [vendorEntries.showId, vendorEntries.email], set: { userId: actor.id } })
-      .returning(),
-  );
-  if (status === 'approved') return;
-  if (status === 'denied') throw new Refusal('ENTRY_DENIED');
-  if (status === 'pending') throw new Refusal('APPROVAL_PENDING');
+  const { tx, now } = work;
+  const showId = show.id;
+  if (entry?.requestedAt) return;
+  const waiting = and(eq(vendorEntries.showId, showId), isNotNull(vendorEntries.requestedAt));
+  if ((await tx.$count(vendorEntries, waiting)) >= ROSTER_LIMITS.waiting) {
+    throw new Refusal('ROSTER_FULL', 'The organizer has too many requests waiting. Ask them in person');
+  }
+  const businessName =
+    entry?.businessName || offeredName || only(await tx.select().from(users).where(eq(users.id, actor.id))).displayName;
+  const queued = await tx
+    .insert(vendorEntries)
+    .values({ showId, email: actor.email, userId: actor.id, businessName, status: 'pending', requestedAt: now })
+    .onConflictDoUpdate({ target: [vendorEntries.showId, vendorEntries.email], set: { requestedAt: now } })
+    .returning();
+  await announceEntries(work, show, queued);
+  const body = `${businessName} asks to enter as a vendor. Approve or deny them in the Organizer Portal.`;
+  await postMessage(work, { user: show.organizerId }, { showId, kind: 'platform', title: show.name, body });
+}
 
-  const now = ctx.now();
-  const { passwordlessFrom: from, passwordlessTo: to, vendorPasscodeHash: hash } = show;
-  if (from && to && from <= now && now <= to && position && isInsideFence(position, show)) return;
-  if (passcode && hash && (await isPasscode(passcode, hash))) return;
-  throw new Refusal('PASSCODE_REQUIRED');
+/** Why the person may not enter as a vendor, or null if they may. The caller holds the show and the person. */
+export async function checkVendorIn(
+  work: Work,
+  actor: Actor,
+  show: ShowRow,
+  { position, businessName, provenHash }: Credentials,
+): Promise<Refusal | null> {
+  const entry = await claimEntry(work, actor, show.id);
+  if (!entry || entry.status === 'pending') {
+    await queueForApproval(work, actor, show, entry, businessName);
+    return new Refusal('APPROVAL_PENDING');
+  }
+  if (entry.status === 'denied') return new Refusal('ENTRY_DENIED');
+  if (entry.status === 'approved') return null;
+
+  const isAtTheDoor = isPasswordless(show, work.now) && !!position && isInsideFence(position, show);
+  if (!isAtTheDoor && provenHash !== show.vendorPasscodeHash) {
+    const noPasscode = 'This show has no vendor passcode. Ask the organizer for approval';
+    return new Refusal('PASSCODE_REQUIRED', show.vendorPasscodeHash ? undefined : noPasscode);
+  }
+  if (entry.requestedAt) {
+    await work.tx.update(vendorEntries).set({ requestedAt: null }).where(eq(vendorEntries.id, entry.id));
+    work.events.stale({ user: actor.id }, 'entry');
+  }
+  return null;
+}
+
+/** Works from publication on, so that a vendor can ask days before the doors open. */
+export function requestApproval(ctx: Context, actor: Actor, showId: string, businessName: string): Promise<void> {
+  return ctx.transact(async (work) => {
+    const [show] = await work.tx
+      .select()
+      .from(shows)
+      .where(and(eq(shows.id, showId), isListedAt(work.now)))
+      .for('share');
+    if (!show) throw noSuchShow();
+    await lockPeople(work.tx, actor.id);
+    const entry = await claimEntry(work, actor, showId);
+    if (entry?.status === 'denied') throw new Refusal('ENTRY_DENIED');
+    if (entry?.status !== 'approved') await queueForApproval(work, actor, show, entry, businessName);
+  });
+}
+
+export function listOwnEntries({ db, now }: Context, actor: Actor): Promise<OwnEntry[]> {
+  return db
+    .select({ ...standingColumns, showId: vendorEntries.showId })
+    .from(vendorEntries)
+    .innerJoin(shows, eq(shows.id, vendorEntries.showId))
+    .where(and(eq(vendorEntries.email, actor.email), isListedAt(now())))
+    .orderBy(shows.startsAt);
 }

@@ -1,7 +1,8 @@
 import type { EntryStatus } from '@card-show/core';
-import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
+import { instant } from '../db/columns';
 import { shows } from '../shows/schema';
 
 export const vendorEntries = pgTable(
@@ -16,6 +17,13 @@ export const vendorEntries = pgTable(
     userId: uuid().references(() => users.id),
     businessName: text().notNull(),
     status: text().$type<EntryStatus>().notNull(),
+    /** Set while a request for approval waits. A listed vendor who asks stays listed. */
+    requestedAt: instant(),
   },
-  (table) => [uniqueIndex().on(table.showId, table.email), uniqueIndex().on(table.showId, table.userId)],
+  (table) => [
+    uniqueIndex().on(table.showId, table.email),
+    uniqueIndex().on(table.showId, table.userId),
+    index().on(table.email),
+  ],
 );
+export type EntryRow = typeof vendorEntries.$inferSelect;

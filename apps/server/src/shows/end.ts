@@ -1,21 +1,27 @@
 import { addMs, SECOND, SHOW_GRACE_MS, type IsoTime } from '@card-show/core';
-import { and, eq, lte, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, ne, type SQL } from 'drizzle-orm';
 
 import type { Actor, Context, Job, Work } from '../lib/context';
+import { vendorEntries } from '../roster/schema';
 import { closeAttendance } from './leave';
 import { shows } from './schema';
 import { requireOwnShow } from './shows';
 
-async function finish(work: Work, showId: string, endedAt: IsoTime): Promise<void> {
+async function finish(work: Work, showId: string, endedAt: IsoTime, onlyIf?: SQL): Promise<void> {
   const [ended] = await work.tx
     .update(shows)
     .set({ status: 'ended', endedAt })
-    .where(and(eq(shows.id, showId), ne(shows.status, 'ended')))
+    .where(and(eq(shows.id, showId), ne(shows.status, 'ended'), onlyIf))
     .returning({ organizerId: shows.organizerId });
   if (!ended) return;
   const everyone = [{ show: showId }, { user: ended.organizerId }];
   work.events.emit(everyone, 'show:ended', { showId });
-  work.events.stale(everyone, 'shows');
+  const waiting = await work.tx
+    .update(vendorEntries)
+    .set({ requestedAt: null })
+    .where(and(eq(vendorEntries.showId, showId), isNotNull(vendorEntries.requestedAt)))
+    .returning({ userId: vendorEntries.userId });
+  work.events.stale([...everyone, { users: waiting.flatMap(({ userId }) => userId ?? []) }], 'shows', 'entry');
   await closeAttendance(work, showId);
 }
 
@@ -34,6 +40,9 @@ export const endOverdueShows: Job = {
       .select({ id: shows.id, endsAt: shows.endsAt })
       .from(shows)
       .where(and(eq(shows.status, 'live'), lte(shows.endsAt, addMs(ctx.now(), -SHOW_GRACE_MS))));
-    for (const { id, endsAt } of overdue) await ctx.transact((work) => finish(work, id, addMs(endsAt, SHOW_GRACE_MS)));
+    for (const { id, endsAt } of overdue) {
+      // The organizer may have just moved the end.
+      await ctx.transact((work) => finish(work, id, addMs(endsAt, SHOW_GRACE_MS), eq(shows.endsAt, endsAt)));
+    }
   },
 };

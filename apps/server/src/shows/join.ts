@@ -1,34 +1,28 @@
-import { MINUTE, showPhase, type CommandPayload, type IsoTime, type ShowRole } from '@card-show/core';
-import { eq } from 'drizzle-orm';
+import { isOpenTo, type CommandPayload, type ShowRole } from '@card-show/core';
+import { and, eq } from 'drizzle-orm';
 
 import { grantRole, lockPeople } from '../auth/users';
 import { only } from '../db/columns';
-import { spendAttempt } from '../db/throttle';
 import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
-import { admitVendor } from '../roster/entry';
+import { checkVendorIn, provePasscode, type Credentials } from '../roster/entry';
 import { awardAttendance } from '../xp/awards';
 import { whereabouts } from './attendance';
-import { closeAttendance } from './leave';
-import { attendances, shows, type ShowRow } from './schema';
+import { requireShowWithCode } from './codes';
+import { closeAttendance, tellOrganizer } from './leave';
+import { attendances, removals, shows, type ShowRow } from './schema';
 
-const JOINS = { limit: 30, windowMs: 10 * MINUTE };
-
-/** Collectors come in from the start. Vendors may set up from the start of the passwordless window. */
-function isOpenTo(role: ShowRole, show: ShowRow, now: IsoTime): boolean {
-  const phase = showPhase(show, now);
-  if (phase !== 'upcoming') return phase === 'live';
-  return role === 'vendor' && show.passwordlessFrom !== null && now >= show.passwordlessFrom;
-}
-
-/** Puts a person who has been let in at the show, and out of any other. */
-export async function openAttendance(work: Work, userId: string, showId: string, role: ShowRole): Promise<void> {
-  const { tx, now, events } = work;
-  // The shared lock keeps the show from ending between this check and the commit.
+/** Until the commit, the show cannot end and its organizer cannot deny or remove anyone. */
+async function holdDoor({ tx, now }: Work, showId: string, role: ShowRole): Promise<ShowRow> {
   const show = only(await tx.select().from(shows).where(eq(shows.id, showId)).for('share'));
   if (!isOpenTo(role, show, now)) throw new Refusal('NO_LIVE_SHOW');
-  await lockPeople(tx, userId);
+  return show;
+}
 
+/** Puts a person who has been let in at the show, and out of any other. The caller holds the person's lock. */
+async function openAttendance(work: Work, userId: string, show: ShowRow, role: ShowRole): Promise<void> {
+  const { tx, now, events } = work;
+  const showId = show.id;
   const at = await whereabouts(tx, userId);
   const roles = at?.showId === showId ? at.roles : [];
   if (roles.includes(role)) return;
@@ -36,22 +30,52 @@ export async function openAttendance(work: Work, userId: string, showId: string,
 
   await tx.insert(attendances).values({ userId, showId, role, joinedAt: now });
   events.seat([userId], { showId, vendor: [...roles, role].includes('vendor') });
+  tellOrganizer(work, show.organizerId, [role]);
   if (role === 'vendor') await grantRole(work, userId, 'vendor');
   else await awardAttendance(work, userId, showId);
+}
+
+function admitCollector(ctx: Context, actor: Actor, showId: string): Promise<void> {
+  return ctx.transact(async (work) => {
+    const show = await holdDoor(work, showId, 'collector');
+    await lockPeople(work.tx, actor.id);
+    const removed = await work.tx.$count(removals, and(eq(removals.showId, showId), eq(removals.userId, actor.id)));
+    if (removed) throw new Refusal('REMOVED_FROM_SHOW');
+    await openAttendance(work, actor.id, show, 'collector');
+  });
+}
+
+/** A refusal is returned rather than thrown, because the request for approval behind it has to commit. */
+function admitVendor(ctx: Context, actor: Actor, showId: string, offered: Credentials): Promise<Refusal | null> {
+  return ctx.transact(async (work) => {
+    const show = await holdDoor(work, showId, 'vendor');
+    await lockPeople(work.tx, actor.id);
+    const refusal = await checkVendorIn(work, actor, show, offered);
+    if (!refusal) await openAttendance(work, actor.id, show, 'vendor');
+    return refusal;
+  });
 }
 
 export async function joinShow(
   ctx: Context,
   actor: Actor,
-  request: CommandPayload<'show:join'>,
+  { code, role, passcode, ...offered }: CommandPayload<'show:join'>,
 ): Promise<{ showId: string }> {
-  const [show] = await ctx.db.select().from(shows).where(eq(shows.code, request.code));
+  const show = await requireShowWithCode(ctx, actor, code);
+  const showId = show.id;
   const at = await whereabouts(ctx.db, actor.id);
-  if (show && at?.showId === show.id && at.roles.includes(request.role)) return { showId: show.id };
+  if (at?.showId === showId && at.roles.includes(role)) return { showId };
 
-  if (!(await spendAttempt(ctx, `join:${actor.id}`, JOINS))) throw new Refusal('RATE_LIMITED');
-  if (!show || !isOpenTo(request.role, show, ctx.now())) throw new Refusal('NO_LIVE_SHOW');
-  if (request.role === 'vendor') await admitVendor(ctx, actor, show, request);
-  await ctx.transact((work) => openAttendance(work, actor.id, show.id, request.role));
-  return { showId: show.id };
+  if (role === 'collector') {
+    await admitCollector(ctx, actor, showId);
+    return { showId };
+  }
+  let refusal = await admitVendor(ctx, actor, showId, offered);
+  // The slow hash is worked out only when it matters, and outside a transaction.
+  if (refusal?.code === 'PASSCODE_REQUIRED' && passcode && show.vendorPasscodeHash) {
+    await provePasscode(ctx, `${showId}:${actor.id}`, passcode, show.vendorPasscodeHash);
+    refusal = await admitVendor(ctx, actor, showId, { ...offered, provenHash: show.vendorPasscodeHash });
+  }
+  if (refusal) throw refusal;
+  return { showId };
 }

@@ -1,6 +1,6 @@
 import type { Show, ShowRole } from '@card-show/core';
 import { isNull } from 'drizzle-orm';
-import { doublePrecision, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
 import { instant } from '../db/columns';
@@ -53,4 +53,18 @@ export const attendances = pgTable(
     index('attendances_open_by_show').on(table.showId, table.role, table.userId).where(isNull(table.leftAt)),
     index().on(table.userId, table.showId),
   ],
+);
+
+/** People whom the organizer took out, and who may not come back as collectors. The roster decides for vendors. */
+export const removals = pgTable(
+  'removals',
+  {
+    showId: uuid()
+      .notNull()
+      .references(() => shows.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [primaryKey({ columns: [table.showId, table.userId] })],
 );

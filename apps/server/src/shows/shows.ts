@@ -1,14 +1,22 @@
-import { addMs, SHOW_GRACE_MS, type Show, type StoredImage } from '@card-show/core';
-import { and, eq, gt } from 'drizzle-orm';
+import {
+  addMs,
+  SHOW_GRACE_MS,
+  showPhase,
+  type IsoTime,
+  type ListedShow,
+  type Show,
+  type StoredImage,
+} from '@card-show/core';
+import { and, asc, desc, eq, gt, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { describeImage, imageColumns } from '../images/images';
 import { images } from '../images/schema';
-import type { Actor, Context } from '../lib/context';
+import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { shows, type ShowRow } from './schema';
 
-const MAX_LISTED = 200;
+const MAX_LISTED = 500;
 
 /** Select these from `shows` left-joined to `images` on `hasFloorPlan`, and pass each row to `describeShow`. */
 export const showColumns = { show: shows, floorPlan: imageColumns };
@@ -20,22 +28,47 @@ export function describeShow({ show, floorPlan }: { show: ShowRow; floorPlan: Om
   return { ...known, floorPlan: floorPlan && describeImage(floorPlan) };
 }
 
-export async function listShows(ctx: Context): Promise<Show[]> {
-  const rows = await ctx.db
+/** Published, and not over. */
+export const isListedAt = (now: IsoTime): SQL | undefined =>
+  and(eq(shows.status, 'live'), gt(shows.endsAt, addMs(now, -SHOW_GRACE_MS)));
+
+export async function findShows(
+  db: Db,
+  where: SQL | undefined,
+  order: SQL = asc(shows.startsAt),
+): Promise<ListedShow[]> {
+  const rows = await db
     .select(showColumns)
     .from(shows)
     .leftJoin(images, hasFloorPlan)
-    .where(and(eq(shows.status, 'live'), gt(shows.endsAt, addMs(ctx.now(), -SHOW_GRACE_MS))))
-    .orderBy(shows.startsAt)
+    .where(where)
+    .orderBy(order, shows.id)
     .limit(MAX_LISTED);
-  return rows.map(describeShow);
+  return rows.map((row) => {
+    const { passwordlessFrom, passwordlessTo, vendorPasscodeHash } = row.show;
+    return { ...describeShow(row), passwordlessFrom, passwordlessTo, hasPasscode: vendorPasscodeHash !== null };
+  });
 }
 
-/** The show, for its own organizer only. With `lock`, other changes to the show wait for this transaction. */
+export const listShows = (ctx: Context): Promise<ListedShow[]> => findShows(ctx.db, isListedAt(ctx.now()));
+
+export const listOwnShows = (ctx: Context, actor: Actor): Promise<ListedShow[]> =>
+  findShows(ctx.db, eq(shows.organizerId, actor.id), desc(shows.startsAt));
+
+export const noSuchShow = (): Refusal => new Refusal('NOT_FOUND', "We couldn't find that show");
+
+/** The show, for its own organizer only. With `lock`, other changes to the show, and entries to it, wait for this transaction. */
 export async function requireOwnShow(db: Db, actor: Actor, showId: string, lock?: 'lock'): Promise<ShowRow> {
   const query = db.select().from(shows).where(eq(shows.id, showId));
   const [show] = await (lock ? query.for('no key update') : query);
-  if (!show) throw new Refusal('NOT_FOUND', "We couldn't find that show");
-  if (show.organizerId !== actor.id) throw new Refusal('FORBIDDEN', "Only this show's organizer can do that");
+  if (show?.organizerId === actor.id) return show;
+  if (!show || show.status === 'draft') throw noSuchShow();
+  throw new Refusal('FORBIDDEN', "Only this show's organizer can do that");
+}
+
+/** Locks the organizer's own show for a change, which an ended show refuses. */
+export async function lockShowToChange({ tx, now }: Work, actor: Actor, showId: string): Promise<ShowRow> {
+  const show = await requireOwnShow(tx, actor, showId, 'lock');
+  if (showPhase(show, now) === 'ended') throw new Refusal('SHOW_ENDED');
   return show;
 }

@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import type { CommandTable, RefusalTable } from '../protocol/command';
-import { emptyReply, idField, positionSchema, requiredText, textField } from '../protocol/fields';
+import { emptyReply, idField, idParams, positionSchema, textField } from '../protocol/fields';
+import { route } from '../protocol/route';
 import { tableRefSchema } from './floor';
-import { showSchema } from './shows';
+import { showCodeField, showSchema } from './shows';
 
 export const showRoleSchema = z.enum(['collector', 'vendor']);
 export type ShowRole = z.infer<typeof showRoleSchema>;
@@ -17,7 +18,57 @@ export const attendanceSchema = z.object({
 });
 export type Attendance = z.infer<typeof attendanceSchema>;
 
-export const showCodeField = requiredText(32, 'Enter the show ID').toUpperCase();
+export const ATTENDEES_PER_PAGE = 50;
+
+export const attendeeGroupSchema = z.enum(['everyone', 'vendor', 'collector', 'removed']);
+export type AttendeeGroup = z.infer<typeof attendeeGroupSchema>;
+
+export const attendeeSchema = z.object({
+  userId: idField,
+  displayName: z.string(),
+  roles: z.array(showRoleSchema),
+  /** Set for someone who attends as a vendor. */
+  businessName: z.string().nullable(),
+});
+export type Attendee = z.infer<typeof attendeeSchema>;
+
+const attendeeParams = idParams.extend({ userId: idField });
+
+export const attendeeRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/shows/:id/attendees',
+    summary: 'One page of the people at a show, by name, for its organizer',
+    params: idParams,
+    query: z.object({
+      group: attendeeGroupSchema.default('everyone'),
+      q: textField(80).default(''),
+      page: z.coerce.number<number>().int().min(1).max(10_000).default(1),
+    }),
+    reply: z.object({ attendees: z.array(attendeeSchema), total: z.number() }),
+  }),
+  count: route({
+    method: 'GET',
+    path: '/shows/:id/headcount',
+    summary: 'How many are at a show and how many wait for approval, for its organizer',
+    params: idParams,
+    reply: z.object({ vendors: z.number(), collectors: z.number(), waiting: z.number() }),
+  }),
+  remove: route({
+    method: 'PUT',
+    path: '/shows/:id/removals/:userId',
+    summary: 'Take someone out of a show, and keep them out',
+    params: attendeeParams,
+    reply: emptyReply,
+  }),
+  readmit: route({
+    method: 'DELETE',
+    path: '/shows/:id/removals/:userId',
+    summary: 'Let someone who was removed join again as a collector',
+    params: attendeeParams,
+    reply: emptyReply,
+  }),
+};
 
 export const attendanceCommands = {
   'show:join': {
@@ -40,4 +91,5 @@ export interface AttendanceEvents {
 export const attendanceRefusals = {
   NO_LIVE_SHOW: [404, 'No live show with that code'],
   NOT_ATTENDING: [403, 'Join the show first'],
+  REMOVED_FROM_SHOW: [403, 'The organizer has removed you from this show'],
 } as const satisfies RefusalTable;

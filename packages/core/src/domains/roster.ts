@@ -1,24 +1,85 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { emailField, idParams, requiredText, textField } from '../protocol/fields';
+import { emailField, emptyReply, idField, idParams, requiredText, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
+import { tableRefSchema } from './floor';
 
 export const MAX_ROSTER_ROWS = 5000;
+export const ROSTER_LIMITS = { fileBytes: 1_000_000, waiting: 1000, tablesEach: 20 } as const;
 
 export const entryStatusSchema = z.enum(['listed', 'pending', 'approved', 'denied']);
 export type EntryStatus = z.infer<typeof entryStatusSchema>;
 
+const businessNameField = requiredText(80, 'Enter the business name');
+const TABLE_LABEL_LENGTH = 20;
+
 export const rosterRowSchema = z.object({
   email: emailField,
-  businessName: requiredText(80, 'Enter the business name'),
-  table: textField(20).nullish(),
+  businessName: businessNameField,
+  table: textField(TABLE_LABEL_LENGTH).nullish(),
 });
 export type RosterRow = z.infer<typeof rosterRowSchema>;
 
-const rosterSchema = z.object({
-  vendors: z.array(z.object({ email: z.string(), businessName: z.string(), status: entryStatusSchema })),
+/** The labels in "B12, B13" or "B12 & B13". */
+export const splitTables = (text: string): string[] =>
+  text
+    .split(/[,;/&+|]|\sand\s/i)
+    .map((label) => label.trim())
+    .filter(Boolean);
+
+/** One vendor as an organizer writes them down, in a form or on a line of a sheet. */
+export const vendorDetailsSchema = z.object({
+  email: emailField,
+  businessName: businessNameField,
+  tables: textField(500)
+    .refine(
+      (text) => splitTables(text).length <= ROSTER_LIMITS.tablesEach,
+      `Give at most ${ROSTER_LIMITS.tablesEach} tables`,
+    )
+    .refine(
+      (text) => splitTables(text).every((label) => label.length <= TABLE_LABEL_LENGTH),
+      `Use at most ${TABLE_LABEL_LENGTH} characters for a table, with commas between tables`,
+    ),
 });
+export type VendorDetails = z.infer<typeof vendorDetailsSchema>;
+
+export function toRosterRows({ tables, ...vendor }: VendorDetails): RosterRow[] {
+  const labels = splitTables(tables);
+  return labels.length > 0 ? labels.map((table) => ({ ...vendor, table })) : [vendor];
+}
+
+const entrySchema = z.object({
+  businessName: z.string(),
+  status: entryStatusSchema,
+  /** They have asked for approval and have no answer yet. */
+  waiting: z.boolean(),
+  tables: z.array(tableRefSchema),
+});
+
+export const rosterEntrySchema = entrySchema.extend({
+  id: idField,
+  email: z.string(),
+  /** Null until the person with that email first tries to enter. */
+  userId: idField.nullable(),
+  /** They are at the show as a vendor now. */
+  present: z.boolean(),
+});
+export type RosterEntry = z.infer<typeof rosterEntrySchema>;
+
+export const ownEntrySchema = entrySchema.extend({ showId: idField });
+export type OwnEntry = z.infer<typeof ownEntrySchema>;
+
+export const rosterPreviewSchema = z.object({
+  vendors: z.array(z.object({ email: z.string(), businessName: z.string(), table: z.string().nullish() })),
+  errors: z.array(z.object({ line: z.number(), message: z.string() })),
+});
+export type RosterPreview = z.infer<typeof rosterPreviewSchema>;
+
+export const approvalRequestSchema = z.object({ businessName: businessNameField });
+
+const rosterSchema = z.object({ vendors: z.array(rosterEntrySchema) });
+const entryParams = idParams.extend({ entryId: idField });
 
 export const rosterRoutes = {
   read: route({
@@ -33,8 +94,57 @@ export const rosterRoutes = {
     path: '/shows/:id/roster',
     summary: 'List vendors, creating their tables by label',
     params: idParams,
-    body: z.object({ vendors: z.array(rosterRowSchema).max(MAX_ROSTER_ROWS) }),
+    body: z.object({
+      vendors: z.array(rosterRowSchema).max(MAX_ROSTER_ROWS, `Send at most ${MAX_ROSTER_ROWS} rows`),
+      /** A vendor who is given tables here gives up those that they had. */
+      replaceTables: z.boolean().optional(),
+    }),
     reply: rosterSchema,
+  }),
+  preview: route({
+    method: 'POST',
+    path: '/shows/:id/roster-previews',
+    summary: 'Read a roster CSV (email, business, table) into rows to list, changing nothing',
+    params: idParams,
+    upload: { maxBytes: ROSTER_LIMITS.fileBytes },
+    reply: rosterPreviewSchema,
+  }),
+  edit: route({
+    method: 'PUT',
+    path: '/shows/:id/roster/:entryId',
+    summary: "Change a vendor's email, business name and tables",
+    params: entryParams,
+    body: vendorDetailsSchema,
+    reply: emptyReply,
+  }),
+  decide: route({
+    method: 'PUT',
+    path: '/shows/:id/roster/:entryId/status',
+    summary: 'Approve or deny a vendor',
+    params: entryParams,
+    body: z.object({ status: entryStatusSchema.extract(['approved', 'denied']) }),
+    reply: emptyReply,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/shows/:id/roster/:entryId',
+    summary: 'Take a vendor off the list; one who has entered stays on it as denied',
+    params: entryParams,
+    reply: emptyReply,
+  }),
+  mine: route({
+    method: 'GET',
+    path: '/me/vendor-entries',
+    summary: "The caller's standing as a vendor at live and upcoming shows",
+    reply: z.object({ entries: z.array(ownEntrySchema) }),
+  }),
+  request: route({
+    method: 'POST',
+    path: '/shows/:id/approval-requests',
+    summary: 'Ask the organizer for approval as a vendor',
+    params: idParams,
+    body: approvalRequestSchema,
+    reply: emptyReply,
   }),
 };
 
@@ -42,4 +152,6 @@ export const rosterRefusals = {
   PASSCODE_REQUIRED: [403, 'Enter the vendor passcode, or ask the organizer for approval'],
   APPROVAL_PENDING: [403, 'The organizer has your request. You get in as soon as they approve it'],
   ENTRY_DENIED: [403, 'The organizer has declined your entry as a vendor'],
+  ROSTER_FULL: [409, `A show can list at most ${MAX_ROSTER_ROWS} vendors`],
+  BAD_ROSTER_FILE: [400, 'Choose a CSV with the columns email, business and table'],
 } as const satisfies RefusalTable;

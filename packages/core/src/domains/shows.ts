@@ -35,6 +35,23 @@ export const showSchema = z.object({
 });
 export type Show = z.infer<typeof showSchema>;
 
+/** A show with what a vendor needs to know at its door. */
+export const listedShowSchema = showSchema.extend({
+  passwordlessFrom: timeValue.nullable(),
+  passwordlessTo: timeValue.nullable(),
+  hasPasscode: z.boolean(),
+});
+export type ListedShow = z.infer<typeof listedShowSchema>;
+
+export const ownShowSchema = listedShowSchema.extend({
+  joinUrl: z.string(),
+  /** `joinUrl` as a QR code, in a `data:` URL. */
+  qrCode: z.string(),
+});
+export type OwnShow = z.infer<typeof ownShowSchema>;
+
+export const showCodeField = requiredText(32, 'Enter the show ID').toUpperCase();
+
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
@@ -46,33 +63,61 @@ function isTimeZone(timeZone: string): boolean {
 
 const radiusRange = `Enter ${FENCE_RADIUS_M.min} to ${FENCE_RADIUS_M.max} metres`;
 
-export const showSettingsSchema = z
-  .object({
-    name: requiredText(80, 'Enter the name of the show'),
-    venue: textField(120).default(''),
-    startsAt: timeField,
-    endsAt: timeField,
-    timeZone: textField(64).refine(isTimeZone, 'Enter a time zone such as America/Chicago'),
-    currency: textField(3)
-      .toUpperCase()
-      .regex(/^[A-Z]{3}$/, 'Enter a currency code such as USD')
-      .default('USD'),
-    ...positionSchema.shape,
-    radiusM: z.int(radiusRange).min(FENCE_RADIUS_M.min, radiusRange).max(FENCE_RADIUS_M.max, radiusRange),
-    status: z.enum(['draft', 'live']).default('draft'),
-    passwordlessFrom: timeField.nullish(),
-    passwordlessTo: timeField.nullish(),
-    vendorPasscode: requiredText(64, 'Enter a passcode').nullish(),
-  })
-  .refine((show) => show.endsAt > show.startsAt, { path: ['endsAt'], error: 'The show must end after it starts' });
+export const showFields = z.object({
+  name: requiredText(80, 'Enter the name of the show'),
+  venue: textField(120).default(''),
+  startsAt: timeField,
+  endsAt: timeField,
+  timeZone: textField(64).refine(isTimeZone, 'Enter a time zone such as America/Chicago'),
+  currency: textField(3)
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Enter a currency code such as USD')
+    .default('USD'),
+  ...positionSchema.shape,
+  radiusM: z.int(radiusRange).min(FENCE_RADIUS_M.min, radiusRange).max(FENCE_RADIUS_M.max, radiusRange),
+  passwordlessFrom: timeField.nullish(),
+  passwordlessTo: timeField.nullish(),
+  /** This and the floor plan stay as they are when left out, and are cleared by null. */
+  vendorPasscode: requiredText(64, 'Enter a passcode').nullish(),
+  floorPlanId: idField.nullish(),
+});
+
+type ShowTimes = Pick<z.infer<typeof showFields>, 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo'>;
+
+export function checkShowTimes(show: ShowTimes, check: z.RefinementCtx): void {
+  const { startsAt, endsAt, passwordlessFrom: from, passwordlessTo: to } = show;
+  const fault = (field: keyof ShowTimes, message: string): void =>
+    check.addIssue({ code: 'custom', path: [field], message });
+  if (endsAt <= startsAt) fault('endsAt', 'The show must end after it starts');
+  if (to && !from) fault('passwordlessFrom', 'Enter when the window opens');
+  if (from && !to) fault('passwordlessTo', 'Enter when the window closes');
+  if (from && to && to <= from) fault('passwordlessTo', 'The window must close after it opens');
+}
+
+export const showChangesSchema = showFields.superRefine(checkShowTimes);
+export type ShowChanges = z.infer<typeof showChangesSchema>;
+
+export const showSettingsSchema = showFields
+  .extend({ status: z.enum(['draft', 'live']).default('draft') })
+  .superRefine(checkShowTimes);
 export type ShowSettings = z.infer<typeof showSettingsSchema>;
 
+const showListSchema = z.object({ shows: z.array(listedShowSchema) });
+
 export const showRoutes = {
-  list: route({
+  list: route({ method: 'GET', path: '/shows', summary: 'Live and upcoming shows, by date', reply: showListSchema }),
+  byCode: route({
     method: 'GET',
-    path: '/shows',
-    summary: 'Live and upcoming shows, by date',
-    reply: z.object({ shows: z.array(showSchema) }),
+    path: '/show-codes/:code',
+    summary: 'The live or upcoming show with this code',
+    params: z.object({ code: showCodeField }),
+    reply: listedShowSchema,
+  }),
+  mine: route({
+    method: 'GET',
+    path: '/me/shows',
+    summary: 'The shows that the caller organizes, latest first',
+    reply: showListSchema,
   }),
   create: route({
     method: 'POST',
@@ -81,9 +126,39 @@ export const showRoutes = {
     body: showSettingsSchema,
     reply: z.object({ id: idField, code: z.string() }),
   }),
+  read: route({
+    method: 'GET',
+    path: '/shows/:id',
+    summary: "A show's settings and join link, for its organizer",
+    params: idParams,
+    reply: ownShowSchema,
+  }),
+  update: route({
+    method: 'PUT',
+    path: '/shows/:id',
+    summary: "Change a show's settings",
+    params: idParams,
+    body: showChangesSchema,
+    reply: emptyReply,
+  }),
+  publish: route({
+    method: 'POST',
+    path: '/shows/:id/publish',
+    summary: 'Publish a draft',
+    params: idParams,
+    reply: emptyReply,
+  }),
+  poster: route({
+    method: 'GET',
+    path: '/shows/:id/poster',
+    summary: "A page to print, with a published show's code and QR link",
+    public: true,
+    params: idParams,
+  }),
   end: route({ method: 'POST', path: '/shows/:id/end', summary: 'End a show', params: idParams, reply: emptyReply }),
 };
 
 export const showRefusals = {
   SHOW_ENDED: [409, 'This show has ended'],
+  SHOW_NOT_READY: [409, 'Finish the show settings first'],
 } as const satisfies RefusalTable;

@@ -21,6 +21,7 @@ export const topics = [
   'me',
   'shows',
   'roster',
+  'attendees',
   'entry',
   'floor',
   'buylists',

@@ -16,3 +16,6 @@ export function metresBetween(a: Position, b: Position): number {
 
 export const isInsideFence = (position: Position, fence: Fence): boolean =>
   metresBetween(position, fence) <= fence.radiusM;
+
+/** A draft made from a submission lies at 0, 0 until its organizer says where the venue is. */
+export const hasVenuePosition = ({ lat, lng }: Position): boolean => lat !== 0 || lng !== 0;

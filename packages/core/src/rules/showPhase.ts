@@ -1,4 +1,5 @@
-import type { Show } from '../domains/shows';
+import type { ShowRole } from '../domains/attendance';
+import type { ListedShow, Show } from '../domains/shows';
 import { addMs, HOUR, type IsoTime } from './time';
 
 /** A show ends by itself this long after `endsAt`. */
@@ -12,3 +13,18 @@ export function showPhase(show: Pick<Show, 'status' | 'startsAt' | 'endsAt'>, no
   if (now >= addMs(show.endsAt, SHOW_GRACE_MS)) return 'ended';
   return now < show.startsAt ? 'upcoming' : 'live';
 }
+
+type Hours = Pick<ListedShow, 'status' | 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo'>;
+
+/** Collectors come in from the start. Vendors may set up from the start of the passwordless window. */
+export const opensAt = (role: ShowRole, { startsAt, passwordlessFrom: from }: Hours): IsoTime =>
+  role === 'vendor' && from !== null && from < startsAt ? from : startsAt;
+
+/** Published, and not over. */
+export const isListed = (show: Hours, now: IsoTime): boolean => ['upcoming', 'live'].includes(showPhase(show, now));
+
+export const isOpenTo = (role: ShowRole, show: Hours, now: IsoTime): boolean =>
+  isListed(show, now) && now >= opensAt(role, show);
+
+export const isPasswordless = ({ passwordlessFrom: from, passwordlessTo: to }: Hours, now: IsoTime): boolean =>
+  from !== null && to !== null && from <= now && now <= to;

@@ -4,6 +4,7 @@ import { binderEndpoints } from './binders';
 import { buylistEndpoints } from './buylists';
 import { catalogEndpoints } from './catalog';
 import { floorEndpoints } from './floor';
+import { attendeeEndpoints } from './attendees';
 import { healthEndpoints } from './health';
 import { imageEndpoints } from './images';
 import { inventoryEndpoints } from './inventory';
@@ -17,6 +18,7 @@ export const endpoints: Endpoint[] = [
   ...buylistEndpoints,
   ...catalogEndpoints,
   ...floorEndpoints,
+  ...attendeeEndpoints,
   ...healthEndpoints,
   ...imageEndpoints,
   ...inventoryEndpoints,

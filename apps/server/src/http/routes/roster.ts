@@ -1,9 +1,20 @@
 import { rosterRoutes as routes } from '@card-show/core';
 
-import { listVendors, readRoster } from '../../roster/roster';
+import { decideEntry, removeVendor } from '../../roster/decisions';
+import { listOwnEntries, requestApproval } from '../../roster/entry';
+import { previewRoster } from '../../roster/preview';
+import { editVendor, listVendors, readRoster } from '../../roster/roster';
 import { on } from '../api';
 
 export const rosterEndpoints = [
   on(routes.read, ({ ctx, actor, params }) => readRoster(ctx, actor, params.id)),
-  on(routes.add, ({ ctx, actor, params, body }) => listVendors(ctx, actor, params.id, body.vendors)),
+  on(routes.add, ({ ctx, actor, params, body }) =>
+    listVendors(ctx, actor, params.id, body.vendors, body.replaceTables),
+  ),
+  on(routes.preview, ({ ctx, actor, params, body }) => previewRoster(ctx, actor, params.id, body)),
+  on(routes.edit, ({ ctx, actor, params, body }) => editVendor(ctx, actor, params, body)),
+  on(routes.decide, ({ ctx, actor, params, body }) => decideEntry(ctx, actor, params, body.status)),
+  on(routes.remove, ({ ctx, actor, params }) => removeVendor(ctx, actor, params)),
+  on(routes.mine, async ({ ctx, actor }) => ({ entries: await listOwnEntries(ctx, actor) })),
+  on(routes.request, ({ ctx, actor, params, body }) => requestApproval(ctx, actor, params.id, body.businessName)),
 ];

@@ -1,12 +1,24 @@
 import { showRoutes as routes } from '@card-show/core';
 
+import { readShowByCode } from '../../shows/codes';
 import { endShow } from '../../shows/end';
-import { createShow } from '../../shows/settings';
-import { listShows } from '../../shows/shows';
+import { readOwnShow, renderPoster } from '../../shows/poster';
+import { createShow, publishShow, updateShow } from '../../shows/settings';
+import { listOwnShows, listShows } from '../../shows/shows';
 import { on } from '../api';
 
 export const showEndpoints = [
   on(routes.list, async ({ ctx }) => ({ shows: await listShows(ctx) })),
+  on(routes.byCode, ({ ctx, actor, params }) => readShowByCode(ctx, actor, params.code)),
+  on(routes.mine, async ({ ctx, actor }) => ({ shows: await listOwnShows(ctx, actor) })),
   on(routes.create, ({ ctx, actor, body }) => createShow(ctx, actor, body)),
+  on(routes.read, ({ ctx, actor, params }) => readOwnShow(ctx, actor, params.id)),
+  on(routes.update, ({ ctx, actor, params, body }) => updateShow(ctx, actor, params.id, body)),
+  on(routes.publish, ({ ctx, actor, params }) => publishShow(ctx, actor, params.id)),
+  on(routes.poster, async ({ ctx, params, reply }) => {
+    const page = await renderPoster(ctx, params.id);
+    reply.type('text/html; charset=utf-8');
+    return page;
+  }),
   on(routes.end, ({ ctx, actor, params }) => endShow(ctx, actor, params.id)),
 ];

@@ -1,0 +1,27 @@
+import { rosterRoutes } from '@card-show/core';
+
+import { api, read, write } from '../api';
+
+const ROSTER_TOPICS = ['roster', 'attendees', 'floor'] as const;
+
+export const {
+  useRosterQuery,
+  useListVendorsMutation,
+  usePreviewRosterMutation,
+  useEditVendorMutation,
+  useDecideEntryMutation,
+  useRemoveVendorMutation,
+  useOwnEntriesQuery,
+  useRequestApprovalMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    roster: read(build, rosterRoutes.read, ['roster', 'floor']),
+    listVendors: write(build, rosterRoutes.add, ROSTER_TOPICS),
+    previewRoster: write(build, rosterRoutes.preview),
+    editVendor: write(build, rosterRoutes.edit, ROSTER_TOPICS),
+    decideEntry: write(build, rosterRoutes.decide, ROSTER_TOPICS),
+    removeVendor: write(build, rosterRoutes.remove, ROSTER_TOPICS),
+    ownEntries: read(build, rosterRoutes.mine, ['entry']),
+    requestApproval: write(build, rosterRoutes.request, ['entry']),
+  }),
+});

@@ -1,0 +1,105 @@
+import {
+  ATTENDEES_PER_PAGE,
+  type Attendee,
+  type AttendeeGroup,
+  type attendeeRoutes,
+  type RouteReply,
+  type ShowRole,
+} from '@card-show/core';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+
+import { users } from '../auth/schema';
+import type { Actor, Context } from '../lib/context';
+import { Refusal } from '../lib/refusal';
+import { postMessage } from '../messages/post';
+import { shutOut } from '../roster/decisions';
+import { attendsAsVendor } from '../roster/roster';
+import { vendorEntries } from '../roster/schema';
+import { isAttending } from './attendance';
+import { closeAttendance } from './leave';
+import { attendances, removals } from './schema';
+import { lockShowToChange, requireOwnShow } from './shows';
+
+export async function listAttendees(
+  { db }: Context,
+  actor: Actor,
+  showId: string,
+  { group, q, page }: { group: AttendeeGroup; q: string; page: number },
+): Promise<{ attendees: Attendee[]; total: number }> {
+  await requireOwnShow(db, actor, showId);
+  const isHere = and(eq(attendances.showId, showId), isAttending);
+  const members =
+    group === 'removed'
+      ? db.select({ id: removals.userId }).from(removals).where(eq(removals.showId, showId))
+      : db
+          .select({ id: attendances.userId })
+          .from(attendances)
+          .where(and(isHere, group === 'everyone' ? undefined : eq(attendances.role, group)));
+  const names = sql`lower(concat_ws(' ', ${users.displayName}, ${vendorEntries.businessName}))`;
+  const rows = await db
+    .select({
+      userId: users.id,
+      displayName: users.displayName,
+      businessName: vendorEntries.businessName,
+      roles: sql<ShowRole[]>`(
+        select coalesce(json_agg(${attendances.role} order by ${attendances.role}), '[]')
+        from ${attendances} where ${and(isHere, eq(attendances.userId, users.id))})`,
+      total: sql<number>`(count(*) over ())::int`,
+    })
+    .from(users)
+    .leftJoin(vendorEntries, and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, users.id), attendsAsVendor))
+    .where(and(inArray(users.id, members), sql`strpos(${names}, lower(${q})) > 0`))
+    .orderBy(sql`lower(${users.displayName})`, users.id)
+    .limit(ATTENDEES_PER_PAGE)
+    .offset((page - 1) * ATTENDEES_PER_PAGE);
+  return { attendees: rows, total: rows[0]?.total ?? 0 };
+}
+
+export async function countHeads(
+  { db }: Context,
+  actor: Actor,
+  showId: string,
+): Promise<RouteReply<typeof attendeeRoutes.count>> {
+  await requireOwnShow(db, actor, showId);
+  const attending = (role: ShowRole): PromiseLike<number> =>
+    db.$count(attendances, and(eq(attendances.showId, showId), eq(attendances.role, role), isAttending));
+  return {
+    vendors: await attending('vendor'),
+    collectors: await attending('collector'),
+    waiting: await db.$count(
+      vendorEntries,
+      and(eq(vendorEntries.showId, showId), isNotNull(vendorEntries.requestedAt)),
+    ),
+  };
+}
+
+/** Closes both roles and bars both ways back in. It also works on someone who has just slipped out. */
+export function removeAttendee(ctx: Context, actor: Actor, showId: string, userId: string): Promise<void> {
+  return ctx.transact(async (work) => {
+    const { tx, events } = work;
+    const show = await lockShowToChange(work, actor, showId);
+    if (userId === actor.id) throw new Refusal('INVALID_INPUT', 'To go yourself, use Leave');
+    if (!(await tx.$count(attendances, and(eq(attendances.userId, userId), eq(attendances.showId, showId))))) {
+      throw new Refusal('NOT_FOUND', 'That person has not been at this show');
+    }
+    const barred = await tx.insert(removals).values({ showId, userId }).onConflictDoNothing().returning();
+    await closeAttendance(work, showId, userId);
+    const [entry] = await tx
+      .select()
+      .from(vendorEntries)
+      .where(and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, userId)));
+    if (entry) await shutOut(work, show, entry);
+    events.stale({ user: actor.id }, 'attendees');
+    if (barred.length === 0) return;
+    const body = 'The organizer has removed you from this show.';
+    await postMessage(work, { user: userId }, { showId, kind: 'platform', title: show.name, body });
+  });
+}
+
+export function readmitAttendee(ctx: Context, actor: Actor, showId: string, userId: string): Promise<void> {
+  return ctx.transact(async (work) => {
+    await lockShowToChange(work, actor, showId);
+    await work.tx.delete(removals).where(and(eq(removals.showId, showId), eq(removals.userId, userId)));
+    work.events.stale({ user: actor.id }, 'attendees');
+  });
+}
