@@ -181,7 +181,8 @@ CREATE TABLE "vendor_entries" (
 	"email" text NOT NULL,
 	"user_id" uuid,
 	"business_name" text NOT NULL,
-	"status" text NOT NULL
+	"status" text NOT NULL,
+	"requested_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "attendances" (
@@ -191,6 +192,12 @@ CREATE TABLE "attendances" (
 	"role" text NOT NULL,
 	"joined_at" timestamp(3) with time zone NOT NULL,
 	"left_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "removals" (
+	"show_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "removals_show_id_user_id_pk" PRIMARY KEY("show_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "shows" (
@@ -251,6 +258,8 @@ ALTER TABLE "vendor_entries" ADD CONSTRAINT "vendor_entries_show_id_shows_id_fk"
 ALTER TABLE "vendor_entries" ADD CONSTRAINT "vendor_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removals" ADD CONSTRAINT "removals_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removals" ADD CONSTRAINT "removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shows" ADD CONSTRAINT "shows_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shows" ADD CONSTRAINT "shows_floor_plan_id_images_id_fk" FOREIGN KEY ("floor_plan_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_awards" ADD CONSTRAINT "xp_awards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +283,7 @@ CREATE INDEX "pings_live_by_show" ON "pings" USING btree ("show_id") WHERE "ping
 CREATE INDEX "pings_live_by_expiry" ON "pings" USING btree ("expires_at") WHERE "pings"."status" in ('open', 'answered');--> statement-breakpoint
 CREATE UNIQUE INDEX "vendor_entries_show_id_email_index" ON "vendor_entries" USING btree ("show_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "vendor_entries_show_id_user_id_index" ON "vendor_entries" USING btree ("show_id","user_id");--> statement-breakpoint
+CREATE INDEX "vendor_entries_email_index" ON "vendor_entries" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendances_open" ON "attendances" USING btree ("user_id","role") WHERE "attendances"."left_at" is null;--> statement-breakpoint
 CREATE INDEX "attendances_open_by_show" ON "attendances" USING btree ("show_id","role","user_id") WHERE "attendances"."left_at" is null;--> statement-breakpoint
 CREATE INDEX "attendances_user_id_show_id_index" ON "attendances" USING btree ("user_id","show_id");--> statement-breakpoint
