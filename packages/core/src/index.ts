@@ -21,6 +21,7 @@ export * from './protocol/events';
 export * from './protocol/fields';
 export * from './protocol/refusals';
 export * from './protocol/route';
+export * from './rules/amounts';
 export * from './rules/cardText';
 export * from './rules/fence';
 export * from './rules/showPhase';

@@ -1,4 +1,4 @@
-import { IMPORT_RULES, priceField } from '@card-show/core';
+import { amountReadings, IMPORT_RULES, priceField } from '@card-show/core';
 
 /** Why one row cannot be imported. Not an `Error`, since a file may hold 200,000 of them and stacks are slow. */
 export class RowFault {
@@ -16,30 +16,13 @@ export function readQty(cell: string): number | RowFault {
     : new RowFault(`Quantity ${quoted(cell)} is not a whole number from 0 to ${IMPORT_RULES.maxQty}`);
 }
 
-const CURRENCY = /(?:US|CA?|AU?|NZ)?\p{Sc}|\b(?:usd|eur|gbp|cad|aud|chf|jpy|kr|obo|each|ea|firm)\b|[\s'’円]/giu;
-const DOT_DECIMAL = /^(?:\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.\d*)?$/;
-const COMMA_DECIMAL = /^(?:\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d*)?$/;
-
-/** The amounts that a cell could mean. "1,250" and "1.250" each have two. */
-function readings(cell: string): { dot?: number; comma?: number } {
-  const digits = cell
-    .normalize('NFKC')
-    .replace(CURRENCY, '')
-    .replace(/(?<=\d[.,])-$/, '');
-  if (!/\d/.test(digits)) return {};
-  return {
-    dot: DOT_DECIMAL.test(digits) ? Number(digits.replaceAll(',', '')) : undefined,
-    comma: COMMA_DECIMAL.test(digits) ? Number(digits.replaceAll('.', '').replace(',', '.')) : undefined,
-  };
-}
-
 export type DecimalMark = 'dot' | 'comma' | undefined;
 
 /** The decimal mark that a file's clear prices agree on. With none, a comma-separated file uses the dot. */
 export function decimalMarkOf(cells: Iterable<string>, separator: string): DecimalMark {
   const marks = new Set<DecimalMark>();
   for (const cell of new Set(cells)) {
-    const { dot, comma } = readings(cell);
+    const { dot, comma } = amountReadings(cell);
     if ((dot === undefined) !== (comma === undefined)) marks.add(dot === undefined ? 'comma' : 'dot');
   }
   if (marks.size === 0 && separator === ',') return 'dot';
@@ -49,7 +32,7 @@ export function decimalMarkOf(cells: Iterable<string>, separator: string): Decim
 /** Exports write 0 where no price was set, so that is no price. */
 export function readPrice(cell: string, mark: DecimalMark): number | undefined | RowFault {
   if (!cell || /^\p{Sc}\s*-$/u.test(cell)) return undefined;
-  const { dot, comma } = readings(cell);
+  const { dot, comma } = amountReadings(cell);
   if (dot !== undefined && comma !== undefined && dot !== comma && !mark) {
     return new RowFault(`Price ${quoted(cell)} could mean ${dot} or ${comma}. Write it with two decimals`);
   }
