@@ -1,5 +1,5 @@
 import type { Attendance, FoundCard } from '@card-show/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { DescribeCard } from '../features/search/DescribeCard';
 import { CategoryRow, QueryField } from '../features/search/SearchControls';
 import { SearchResults } from '../features/search/SearchResults';
 import { useCardSearch } from '../features/search/useCardSearch';
+import { useDescription } from '../features/search/useDescription';
 import { useOpenCard } from '../features/search/useOpenCard';
 import { useAttendance } from '../hooks/session';
 import { goTo } from '../lib/navigate';
@@ -31,10 +32,9 @@ function SearchAtShow({ attendance }: { attendance: Attendance }): ReactElement 
   const { show } = attendance;
   const search = useCardSearch(show.id);
   const openCard = useOpenCard(attendance);
-  const [describing, setDescribing] = useState(false);
+  const description = useDescription(show.id, search, pick);
 
   function pick(card: FoundCard): void {
-    setDescribing(false);
     search.remember();
     openCard(card);
   }
@@ -49,9 +49,9 @@ function SearchAtShow({ attendance }: { attendance: Attendance }): ReactElement 
       <View style={styles.categories}>
         <CategoryRow search={search} />
       </View>
-      <SearchResults search={search} onPick={pick} onDescribe={() => setDescribing(true)} />
-      <Sheet visible={describing} title={t('describe.open')} onClose={() => setDescribing(false)}>
-        <DescribeCard showId={show.id} from={search} onPick={pick} />
+      <SearchResults search={search} onPick={pick} onDescribe={description.open} />
+      <Sheet visible={description.isOpen} title={t('describe.open')} onClose={description.close}>
+        <DescribeCard {...description} />
       </Sheet>
     </Page>
   );

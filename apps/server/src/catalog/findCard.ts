@@ -3,13 +3,17 @@ import { cardSchema, type Card } from '@card-show/core';
 import type { Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { findDescribedCard } from './described';
+import { findStockedCard } from './stocked';
 
 /** A card that this person may name at this show. A catalogue card takes no database trip. */
 export async function findCard(
   ctx: Context,
-  { userId, cardId }: { userId: string; showId: string; cardId: string },
+  { userId, showId, cardId }: { userId: string; showId: string; cardId: string },
 ): Promise<Card> {
-  const card = ctx.catalog.card(cardId) ?? (await findDescribedCard(ctx, userId, cardId));
+  const card =
+    ctx.catalog.card(cardId) ??
+    (await findDescribedCard(ctx, userId, cardId)) ??
+    (await findStockedCard(ctx, showId, cardId));
   if (!card) throw new Refusal('UNKNOWN_CARD');
   return cardSchema.parse(card);
 }

@@ -1,5 +1,5 @@
 import type { FoundCard } from '@card-show/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { PrintingRow } from './PrintingRow';
 import { CategoryRow, QueryField } from './SearchControls';
 import { AboveRows, BelowRows, NoRows, SearchHint } from './SearchStates';
 import { useCardSearch } from './useCardSearch';
+import { useDescription } from './useDescription';
 
 interface ChooserProps {
   showId: string;
@@ -32,16 +33,16 @@ export function CardPicker({
 function CardChooser({ showId, onPick }: ChooserProps): ReactElement {
   const { t } = useTranslation('search');
   const search = useCardSearch(showId);
-  const [describing, setDescribing] = useState(false);
+  const description = useDescription(showId, search, onPick);
   // A steady height, so that the field stays put as results come and go.
   const minHeight = useWindowDimensions().height * 0.75;
-  const parts = { search, onDescribe: () => setDescribing(true) };
+  const parts = { search, onDescribe: description.open };
 
-  if (describing) {
+  if (description.isOpen) {
     return (
       <>
-        <DescribeCard showId={showId} from={search} onPick={onPick} />
-        <Button kind="quiet" label={t('describe.back')} onPress={() => setDescribing(false)} />
+        <DescribeCard {...description} />
+        <Button kind="quiet" label={t('describe.back')} onPress={description.close} />
       </>
     );
   }

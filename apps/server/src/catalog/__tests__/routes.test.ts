@@ -1,4 +1,4 @@
-import { catalogRoutes, HOUR } from '@card-show/core';
+import { catalogRoutes, HOUR, inventoryRoutes } from '@card-show/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { spendAttempt } from '../../db/throttle';
@@ -73,5 +73,51 @@ describe('a described card', () => {
     await expect(describeCard(person, 'Mew')).rejects.toMatchObject({ code: 'TOO_MANY_DESCRIBED' });
     await server.advance(HOUR);
     expect(await describeCard(person, 'Mew')).toMatchObject({ name: 'Mew' });
+  });
+});
+
+describe('a stocked card that the catalogue lacks', () => {
+  async function stock(vendor: Person, ...rows: string[]) {
+    const file = ['name,set,number,qty,price', ...rows].join('\n');
+    await vendor.call(inventoryRoutes.confirm, { params: await vendor.call(inventoryRoutes.upload, { file }) });
+  }
+  const names = async (q: string, more = {}) => (await search(collector, q, more)).cards.map(({ name }) => name);
+
+  test('is offered once, without its vendor or price, and gives each stockist the badge', async () => {
+    const vendors = [await server.vendor(show), await server.vendor(show)];
+    await stock(vendors[0], 'Pikachu Illustrator,CoroCoro Promo,,1,987654', 'Charizard,Base Set,4/102,1,300');
+    await stock(vendors[1], 'PIKACHU ILLUSTRATOR,Corocoro promo,,2,987654');
+    const { cards } = await search(collector, 'ilustrator pikachu');
+    expect(cards[0].name).toMatch(/pikachu illustrator/i);
+    expect(cards.filter(({ name }) => /illustrator/i.test(name))).toHaveLength(1);
+    expect(JSON.stringify(cards)).not.toMatch(new RegExp(`987654|Mint Corner|${vendors[0].id}`));
+    expect(await names('charizard base 4/102')).toEqual(['Charizard']);
+
+    // Another process, or a restart, has never searched this show.
+    await server.restart();
+    for (const person of [collector, ...vendors]) await person.connect();
+    await collector.ping(show.id, cards[0].id);
+    for (const [at, vendor] of vendors.entries()) {
+      await expect
+        .poll(async () => (await vendor.events('ping:new')).flat())
+        .toMatchObject([{ card: { category: 'pokemon' }, match: { qty: at + 1 } }]);
+    }
+  });
+
+  test('belongs to its show, and goes with its vendor or the next import', async () => {
+    const vendor = await server.vendor(show);
+    await stock(vendor, 'Trophy Kangaskhan,Family Event,115,1,');
+    const [card] = (await search(collector, 'kangaskhan')).cards;
+    expect(await names('kangaskhan', { category: undefined })).toEqual(['Trophy Kangaskhan']);
+
+    const elsewhere = await server.show();
+    const stranger = await server.collector(elsewhere);
+    expect((await search(stranger, 'kangaskhan', { showId: elsewhere.id })).cards).toEqual([]);
+    await expect(stranger.ping(elsewhere.id, card.id)).rejects.toMatchObject({ code: 'UNKNOWN_CARD' });
+
+    await stock(vendor, 'Tropical Wind,Mega Battle,,1,');
+    expect([await names('kangaskhan'), await names('tropical wind')]).toEqual([[], ['Tropical Wind']]);
+    await vendor.send('show:leave', { showId: show.id });
+    expect(await names('tropical wind')).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import type { FoundCard } from '@card-show/core';
+import { CARDS_PER_PAGE, MAX_CARD_PAGES, type FoundCard } from '@card-show/core';
 
 import { cardAt, COLUMNS } from '../cardTable';
 import { findHits, type Hits } from './hits';
@@ -10,6 +10,9 @@ import type { SearchIndex } from './searchIndex';
 const FIT_MARGIN = 0.5;
 /** The least that a printing which lacks some of the words must fit, per word. */
 const LEAST_FIT = 0.45;
+
+/** Every page is cut from a ranking of the same depth, so that pages follow on from each other. */
+const DEPTH = CARDS_PER_PAGE * MAX_CARD_PAGES;
 
 interface Candidate {
   index: SearchIndex;
@@ -58,7 +61,7 @@ function promisingRows(found: Uint32Array, required: number): number[] {
   return rows.filter((row) => countBits((found[row] as number) & required) >= fewest);
 }
 
-function bestOf(index: SearchIndex, text: string, limit: number): Candidate[] {
+function bestOf(index: SearchIndex, text: string): Candidate[] {
   const query = readQuery(text, index.table.category);
   const required = query.tokens.reduce((mask, token, at) => (isRequired(token) ? mask | (1 << at) : mask), 0);
   if (required === 0) return [];
@@ -74,22 +77,21 @@ function bestOf(index: SearchIndex, text: string, limit: number): Candidate[] {
     if (!complete && fit < LEAST_FIT * query.tokens.length) continue;
     const score = fit + scorer.closeness() + (index.prior[row] as number);
     if (score <= floor || index.isOffered?.(row) === false) continue;
-    if (kept.push({ index, row, fit, score, complete }) < limit * 4) continue;
-    kept.sort(bestFirst).length = limit;
+    if (kept.push({ index, row, fit, score, complete }) < DEPTH * 2) continue;
+    kept.sort(bestFirst).length = DEPTH;
     floor = (kept.at(-1) as Candidate).score;
   }
   return kept;
 }
 
 /** One page of the printings that fit a query. Among equals, an earlier index comes first. */
-export function rank(indexes: SearchIndex[], text: string, offset: number, pageSize: number): Ranking {
-  const end = offset + pageSize;
-  const ranked = indexes.flatMap((index) => bestOf(index, text, end + 1)).sort(bestFirst);
+export function rank(indexes: SearchIndex[], text: string, page: number): Ranking {
+  const ranked = indexes.flatMap((index) => bestOf(index, text)).sort(bestFirst);
   const leastFit = (ranked[0]?.fit ?? 0) - FIT_MARGIN;
-  const cut = ranked.findIndex(({ fit }) => fit < leastFit);
-  const fitting = cut < 0 ? ranked : ranked.slice(0, cut);
+  const fitting = ranked.slice(0, DEPTH).filter(({ fit }) => fit >= leastFit);
+  const end = page * CARDS_PER_PAGE;
   return {
-    cards: fitting.slice(offset, end).map(({ index, row }) => cardAt(index.table, row)),
+    cards: fitting.slice(end - CARDS_PER_PAGE, end).map(({ index, row }) => cardAt(index.table, row)),
     more: fitting.length > end,
     approximate: fitting[0]?.complete === false,
   };

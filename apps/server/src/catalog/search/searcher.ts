@@ -1,18 +1,11 @@
-import {
-  CARDS_PER_PAGE,
-  categories,
-  HOUR,
-  MAX_CARD_PAGES,
-  type CardPage,
-  type CardSearch,
-  type FoundCard,
-} from '@card-show/core';
+import { categories, HOUR, type CardPage, type CardSearch, type FoundCard } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 
+import type { UnlistedCard } from '../../inventory/listing';
 import type { CardTable } from '../cardTable';
 import { rank } from './rank';
 import { buildIndex, type SearchIndex } from './searchIndex';
-import { StockShelf, type StockedCard } from './stockShelf';
+import { StockShelf } from './stockShelf';
 
 /** All that runs on the search thread. A show's stock here is a cache of the database. */
 export class Searcher {
@@ -35,7 +28,7 @@ export class Searcher {
     return shelf.keepOnly(inventoryIds);
   }
 
-  addStock(showId: string, inventories: Map<string, StockedCard[]>): void {
+  addStock(showId: string, inventories: Map<string, UnlistedCard[]>): void {
     this.shows.get(showId)?.add(inventories);
   }
 
@@ -49,12 +42,12 @@ export class Searcher {
       ...this.catalogue.filter(({ table }) => !category || table.category === category),
       ...(shelf?.indexes(category) ?? []),
     ];
-    const { cards, more, approximate } = rank(indexes, q, (page - 1) * CARDS_PER_PAGE, CARDS_PER_PAGE);
+    const { cards, more, approximate } = rank(indexes, q, page);
     // A stocked card with no category takes the one searched, or that of the catalogue's best result.
     const assumed = category ?? cards.find(({ id }) => !shelf?.card(id))?.category ?? categories[0];
     return {
       cards: cards.map((card) => shelf?.card(card.id, assumed) ?? card),
-      nextPage: more && page < MAX_CARD_PAGES ? page + 1 : null,
+      nextPage: more ? page + 1 : null,
       approximate,
     };
   }
