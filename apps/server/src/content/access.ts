@@ -1,0 +1,47 @@
+import type { Decision, ReviewStatus } from '@card-show/core';
+import { eq } from 'drizzle-orm';
+
+import { grantRole, lockPeople, requireRole } from '../auth/users';
+import type { Db } from '../db/database';
+import type { Actor, Context } from '../lib/context';
+import { Refusal } from '../lib/refusal';
+import { askAdmins, countApplication, decidable, tellApplicant } from './review';
+import { accessRequests } from './schema';
+
+const VERDICTS = {
+  approved: { title: 'You are an organizer', body: 'Open the Organizer Portal in Settings to set up your show.' },
+  rejected: { title: 'Organizer access was not granted', body: 'You can ask again in Settings, with more detail.' },
+} as const;
+
+export async function accessStatus(db: Db, userId: string): Promise<ReviewStatus | null> {
+  const [request] = await db.select().from(accessRequests).where(eq(accessRequests.userId, userId));
+  return request?.status ?? null;
+}
+
+/** A person has one request. Asking again changes its note, or reopens it. */
+export async function requestAccess(ctx: Context, actor: Actor, note: string): Promise<void> {
+  if (actor.roles.includes('organizer')) throw new Refusal('ALREADY_ORGANIZER');
+  await countApplication(ctx, actor);
+  await ctx.transact(async (work) => {
+    await lockPeople(work.tx, actor.id);
+    if ((await accessStatus(work.tx, actor.id)) !== 'pending')
+      await askAdmins(work, actor, { title: 'Someone asks for organizer access', body: note });
+    const request = { note, status: 'pending' as const, createdAt: work.now };
+    await work.tx
+      .insert(accessRequests)
+      .values({ ...request, userId: actor.id })
+      .onConflictDoUpdate({ target: accessRequests.userId, set: request });
+  });
+}
+
+export function decideAccess(ctx: Context, actor: Actor, id: string, status: Decision): Promise<void> {
+  requireRole(actor, 'admin');
+  return ctx.transact(async (work) => {
+    const [found] = await work.tx.select().from(accessRequests).where(eq(accessRequests.id, id)).for('update');
+    const request = decidable(found, status);
+    if (request.status === status) return;
+    await work.tx.update(accessRequests).set({ status }).where(eq(accessRequests.id, id));
+    if (status === 'approved') await grantRole(work, request.userId, 'organizer');
+    await tellApplicant(work, request.userId, { ...VERDICTS[status], showId: null });
+  });
+}

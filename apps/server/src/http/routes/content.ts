@@ -1,0 +1,22 @@
+import { adminRoutes as admin, contentRoutes as routes } from '@card-show/core';
+
+import { accessStatus, decideAccess, requestAccess } from '../../content/access';
+import { readQueue } from '../../content/review';
+import { addSponsor, listActiveSponsors, listAllSponsors, removeSponsor, updateSponsor } from '../../content/sponsors';
+import { decideSubmission, listMySubmissions, submitShow } from '../../content/submissions';
+import { on } from '../api';
+
+export const contentEndpoints = [
+  on(routes.sponsors, async ({ ctx }) => ({ sponsors: await listActiveSponsors(ctx) })),
+  on(routes.submitShow, ({ ctx, actor, body }) => submitShow(ctx, actor, body)),
+  on(routes.mySubmissions, async ({ ctx, actor }) => ({ submissions: await listMySubmissions(ctx, actor) })),
+  on(routes.requestAccess, ({ ctx, actor, body }) => requestAccess(ctx, actor, body.note)),
+  on(routes.myAccessRequest, async ({ ctx, actor }) => ({ status: await accessStatus(ctx.db, actor.id) })),
+  on(admin.queue, ({ ctx, actor }) => readQueue(ctx, actor)),
+  on(admin.decideSubmission, ({ ctx, actor, params, body }) => decideSubmission(ctx, actor, params.id, body.status)),
+  on(admin.decideAccess, ({ ctx, actor, params, body }) => decideAccess(ctx, actor, params.id, body.status)),
+  on(admin.sponsors, async ({ ctx, actor }) => ({ sponsors: await listAllSponsors(ctx, actor) })),
+  on(admin.addSponsor, ({ ctx, actor, body }) => addSponsor(ctx, actor, body)),
+  on(admin.updateSponsor, ({ ctx, actor, params, body }) => updateSponsor(ctx, actor, params.id, body)),
+  on(admin.removeSponsor, ({ ctx, actor, params }) => removeSponsor(ctx, actor, params.id)),
+];

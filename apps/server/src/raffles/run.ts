@@ -1,0 +1,87 @@
+import { randomInt } from 'node:crypto';
+
+import { MAX_RAFFLES } from '@card-show/core';
+import { and, eq } from 'drizzle-orm';
+
+import { users } from '../auth/schema';
+import { only } from '../db/columns';
+import type { Actor, Context, Work } from '../lib/context';
+import { Refusal } from '../lib/refusal';
+import { postMessage } from '../messages/post';
+import { isAttending } from '../shows/attendance';
+import { attendances, type ShowRow } from '../shows/schema';
+import { requireOwnShow } from '../shows/shows';
+import { raffleEntries, raffles, type RaffleRow } from './schema';
+
+export function createRaffle(ctx: Context, actor: Actor, showId: string, prize: string): Promise<{ id: string }> {
+  return ctx.transact(async ({ tx, now }) => {
+    const show = await requireOwnShow(tx, actor, showId, 'lock');
+    if (show.status === 'ended') throw new Refusal('SHOW_ENDED');
+    if ((await tx.$count(raffles, eq(raffles.showId, showId))) >= MAX_RAFFLES) throw new Refusal('TOO_MANY_RAFFLES');
+    const raffle = { showId, prize, status: 'draft' as const, createdAt: now, changedAt: now };
+    return only(await tx.insert(raffles).values(raffle).returning());
+  });
+}
+
+/** Runs `change` on one of the organizer's raffles, while entries and other changes wait. */
+function withOwnRaffle<T>(
+  ctx: Context,
+  actor: Actor,
+  raffleId: string,
+  change: (work: Work, raffle: RaffleRow, show: ShowRow) => Promise<T>,
+): Promise<T> {
+  return ctx.transact(async (work) => {
+    const [raffle] = await work.tx.select().from(raffles).where(eq(raffles.id, raffleId)).for('update');
+    if (!raffle) throw new Refusal('NOT_FOUND', "We couldn't find that raffle");
+    return change(work, raffle, await requireOwnShow(work.tx, actor, raffle.showId));
+  });
+}
+
+async function advance(work: Work, { id }: RaffleRow, show: ShowRow, to: Partial<RaffleRow>): Promise<void> {
+  await work.tx
+    .update(raffles)
+    .set({ ...to, changedAt: work.now })
+    .where(eq(raffles.id, id));
+  work.events.stale([{ show: show.id }, { user: show.organizerId }], 'raffles');
+}
+
+export function openRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
+  return withOwnRaffle(ctx, actor, raffleId, async (work, raffle, show) => {
+    if (raffle.status === 'open') return;
+    if (raffle.status === 'drawn') throw new Refusal('RAFFLE_STARTED', 'This raffle has already been drawn');
+    if (show.status === 'ended') throw new Refusal('SHOW_ENDED');
+    await advance(work, raffle, show, { status: 'open' });
+    const words = { title: 'A raffle is open', body: `Enter for free to win: ${raffle.prize}` };
+    await postMessage(work, { show: show.id }, { showId: show.id, kind: 'raffle', ...words });
+  });
+}
+
+export function drawRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<{ winnerId: string }> {
+  return withOwnRaffle(ctx, actor, raffleId, async (work, raffle, show) => {
+    if (raffle.winnerId) return { winnerId: raffle.winnerId };
+    // Distinct, so that attending in both roles is no second ticket.
+    const entrants = await work.tx
+      .selectDistinct({ id: users.id, name: users.displayName })
+      .from(raffleEntries)
+      .innerJoin(attendances, and(eq(attendances.userId, raffleEntries.userId), eq(attendances.showId, show.id)))
+      .innerJoin(users, eq(users.id, raffleEntries.userId))
+      .where(and(eq(raffleEntries.raffleId, raffleId), isAttending));
+    const winner = entrants.length > 0 ? entrants[randomInt(entrants.length)] : undefined;
+    if (!winner) throw new Refusal('NO_ENTRIES');
+
+    await advance(work, raffle, show, { status: 'drawn', winnerId: winner.id });
+    work.events.emit([{ show: show.id }, { user: actor.id }], 'raffle:drawn', { raffleId, winnerId: winner.id });
+    const about = { showId: show.id, kind: 'raffle', fromId: winner.id } as const;
+    const body = `Prize: ${raffle.prize}`;
+    await postMessage(work, { show: show.id }, { ...about, title: `${winner.name} won the raffle`, body });
+    await postMessage(work, { user: winner.id }, { ...about, title: 'You won! See the organizer to collect', body });
+    return { winnerId: winner.id };
+  });
+}
+
+export function removeRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
+  return withOwnRaffle(ctx, actor, raffleId, async ({ tx }, raffle) => {
+    if (raffle.status !== 'draft') throw new Refusal('RAFFLE_STARTED');
+    await tx.delete(raffles).where(eq(raffles.id, raffleId));
+  });
+}
