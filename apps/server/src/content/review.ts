@@ -27,7 +27,8 @@ export async function countApplication(ctx: Context, actor: Actor): Promise<void
 
 export async function askAdmins(work: Work, actor: Actor, words: { title: string; body: string }): Promise<void> {
   const ids = await adminIds(work);
-  for (const user of ids) await postMessage(work, { user }, { ...words, showId: null, kind: 'review', fromId: actor.id });
+  for (const user of ids)
+    await postMessage(work, { user }, { ...words, showId: null, kind: 'review', fromId: actor.id });
   work.events.stale({ users: ids }, 'admin');
 }
 

@@ -52,7 +52,12 @@ export function addSponsor(ctx: Context, actor: Actor, settings: SponsorSettings
   });
 }
 
-export async function updateSponsor({ db }: Context, actor: Actor, id: string, settings: SponsorSettings): Promise<void> {
+export async function updateSponsor(
+  { db }: Context,
+  actor: Actor,
+  id: string,
+  settings: SponsorSettings,
+): Promise<void> {
   requireRole(actor, 'admin');
   await requirePicture(db, settings);
   const changed = await db.update(sponsors).set(settings).where(eq(sponsors.id, id)).returning();

@@ -14,7 +14,7 @@ const holdRaffle = oncePer((db: Db) =>
     .from(raffles)
     .innerJoin(shows, eq(shows.id, raffles.showId))
     .where(eq(raffles.id, sql.placeholder('raffleId')))
-    .for('key share', { of: raffles })
+    .for('share', { of: raffles })
     .prepare('hold_raffle'),
 );
 

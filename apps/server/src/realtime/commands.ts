@@ -14,11 +14,12 @@ import { Refusal } from '../lib/refusal';
 import { answerPing } from '../pings/answer';
 import { closePing } from '../pings/close';
 import { sendPing } from '../pings/send';
+import { enterRaffle } from '../raffles/enter';
 import { joinShow } from '../shows/join';
 import { leaveShow } from '../shows/leave';
 
 type Handlers = {
-  [N in CommandName]?: (
+  [N in CommandName]: (
     ctx: Context,
     actor: Actor,
     payload: CommandPayload<N>,
@@ -35,6 +36,7 @@ const handlers: Handlers = {
   }),
   'ping:close': (ctx, actor, { pingId }) => closePing(ctx, actor, pingId),
   'ping:accept': (ctx, actor, { pingId, vendorId }) => acceptAnswer(ctx, actor, pingId, vendorId),
+  'raffle:enter': (ctx, actor, { raffleId }) => enterRaffle(ctx, actor, raffleId),
 };
 
 const isCommand = (name: unknown): name is CommandName => typeof name === 'string' && Object.hasOwn(handlers, name);
@@ -51,7 +53,7 @@ export async function runCommand(
     if (!isCommand(name)) throw new Refusal('UNKNOWN_COMMAND');
     const parsed = commands[name].payload.safeParse(payload);
     if (!parsed.success) throw Refusal.invalid(parsed.error.issues);
-    const reply = await handlers[name]?.(ctx, actor, parsed.data as never);
+    const reply = await handlers[name](ctx, actor, parsed.data as never);
     return { ok: true, ...(reply as object) } as Acknowledgement<CommandName>;
   } catch (error) {
     return { ok: false, ...asRefusal(ctx.log, error, String(name)).body };

@@ -3,12 +3,15 @@ import { accountEndpoints } from './accounts';
 import { binderEndpoints } from './binders';
 import { buylistEndpoints } from './buylists';
 import { catalogEndpoints } from './catalog';
+import { contentEndpoints } from './content';
 import { floorEndpoints } from './floor';
 import { attendeeEndpoints } from './attendees';
 import { healthEndpoints } from './health';
 import { imageEndpoints } from './images';
 import { inventoryEndpoints } from './inventory';
+import { messageEndpoints } from './messages';
 import { pingEndpoints } from './pings';
+import { raffleEndpoints } from './raffles';
 import { rosterEndpoints } from './roster';
 import { showEndpoints } from './shows';
 
@@ -17,12 +20,15 @@ export const endpoints: Endpoint[] = [
   ...binderEndpoints,
   ...buylistEndpoints,
   ...catalogEndpoints,
+  ...contentEndpoints,
   ...floorEndpoints,
   ...attendeeEndpoints,
   ...healthEndpoints,
   ...imageEndpoints,
   ...inventoryEndpoints,
+  ...messageEndpoints,
   ...pingEndpoints,
+  ...raffleEndpoints,
   ...rosterEndpoints,
   ...showEndpoints,
 ];

@@ -26,12 +26,19 @@ async function seenBy(person: Person) {
 const both = (...bodies: string[]) => ({ live: bodies, stored: bodies });
 
 async function list(show: TestShow, email: string, businessName = 'Slab Shack') {
-  await show.organizer.call(rosterRoutes.add, { params: { id: show.id }, body: { vendors: [{ email, businessName }] } });
+  await show.organizer.call(rosterRoutes.add, {
+    params: { id: show.id },
+    body: { vendors: [{ email, businessName }] },
+  });
 }
 
 test('a message reaches its audience once, live and in the inbox, and nobody else', async () => {
   const show = await server.show();
-  const [collector, vendor, dual] = [await server.collector(show), await server.vendor(show), await server.vendor(show)];
+  const [collector, vendor, dual] = [
+    await server.collector(show),
+    await server.vendor(show),
+    await server.vendor(show),
+  ];
   await server.collector(show, { person: dual });
   const elsewhere = await server.vendor(await server.show());
 
