@@ -48,6 +48,40 @@ CREATE TABLE "described_cards" (
 	CONSTRAINT "described_cards_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "access_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"note" text NOT NULL,
+	CONSTRAINT "access_requests_one_each" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sponsors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"text" text NOT NULL,
+	"image_id" uuid,
+	"link" text NOT NULL,
+	"active_from" timestamp(3) with time zone NOT NULL,
+	"active_to" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"venue" text NOT NULL,
+	"starts_at" timestamp(3) with time zone NOT NULL,
+	"ends_at" timestamp(3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"contact" text NOT NULL,
+	"show_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "facts" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -122,8 +156,15 @@ CREATE TABLE "inventory_unlisted" (
 	CONSTRAINT "inventory_unlisted_import_key_part_pk" PRIMARY KEY("import_key","part")
 );
 --> statement-breakpoint
+CREATE TABLE "message_reads" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "message_reads_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"show_id" uuid,
 	"from_id" uuid,
 	"audience" text NOT NULL,
@@ -167,6 +208,22 @@ CREATE TABLE "pings" (
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL,
 	"first_have_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "raffle_entries" (
+	"raffle_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "raffle_entries_raffle_id_user_id_pk" PRIMARY KEY("raffle_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "raffles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"show_id" uuid NOT NULL,
+	"prize" text NOT NULL,
+	"status" text NOT NULL,
+	"winner_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"changed_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
@@ -239,6 +296,10 @@ ALTER TABLE "buylist_entries" ADD CONSTRAINT "buylist_entries_entry_id_vendor_en
 ALTER TABLE "on_my_ways" ADD CONSTRAINT "on_my_ways_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "on_my_ways" ADD CONSTRAINT "on_my_ways_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "described_cards" ADD CONSTRAINT "described_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_requests" ADD CONSTRAINT "access_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "show_tables" ADD CONSTRAINT "show_tables_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_table_id_show_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."show_tables"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -246,6 +307,8 @@ ALTER TABLE "table_links" ADD CONSTRAINT "table_links_show_id_shows_id_fk" FOREI
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_imports" ADD CONSTRAINT "inventory_imports_vendor_id_users_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_unlisted" ADD CONSTRAINT "inventory_unlisted_import_key_inventory_imports_key_fk" FOREIGN KEY ("import_key") REFERENCES "public"."inventory_imports"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reads" ADD CONSTRAINT "message_reads_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_reads" ADD CONSTRAINT "message_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -254,6 +317,10 @@ ALTER TABLE "ping_responses" ADD CONSTRAINT "ping_responses_ping_id_pings_id_fk"
 ALTER TABLE "ping_responses" ADD CONSTRAINT "ping_responses_vendor_id_users_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pings" ADD CONSTRAINT "pings_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pings" ADD CONSTRAINT "pings_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raffle_entries" ADD CONSTRAINT "raffle_entries_raffle_id_raffles_id_fk" FOREIGN KEY ("raffle_id") REFERENCES "public"."raffles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raffle_entries" ADD CONSTRAINT "raffle_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raffles" ADD CONSTRAINT "raffles_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raffles" ADD CONSTRAINT "raffles_winner_id_users_id_fk" FOREIGN KEY ("winner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vendor_entries" ADD CONSTRAINT "vendor_entries_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vendor_entries" ADD CONSTRAINT "vendor_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendances" ADD CONSTRAINT "attendances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -269,18 +336,21 @@ CREATE INDEX "binders_show_id_index" ON "binders" USING btree ("show_id");--> st
 CREATE INDEX "binders_table_id_index" ON "binders" USING btree ("table_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "buylist_entries_entry_id_card_id_index" ON "buylist_entries" USING btree ("entry_id","card_id");--> statement-breakpoint
 CREATE INDEX "on_my_ways_collector_id_created_at_index" ON "on_my_ways" USING btree ("collector_id","created_at");--> statement-breakpoint
+CREATE INDEX "submissions_user_id_index" ON "submissions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "show_tables_label" ON "show_tables" USING btree ("show_id",lower("label"));--> statement-breakpoint
 CREATE INDEX "table_holders_table_id_index" ON "table_holders" USING btree ("table_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "inventory_imports_current" ON "inventory_imports" USING btree ("vendor_id") WHERE "inventory_imports"."status" = 'current';--> statement-breakpoint
 CREATE INDEX "inventory_imports_vendor_id_index" ON "inventory_imports" USING btree ("vendor_id");--> statement-breakpoint
 CREATE INDEX "inventory_rows_card" ON "inventory_rows" USING btree ("name_hash","number_hash");--> statement-breakpoint
 CREATE INDEX "inventory_rows_sold" ON "inventory_rows" USING btree ("import_key") WHERE "inventory_rows"."sold" > 0;--> statement-breakpoint
-CREATE INDEX "messages_to_id_sent_at_index" ON "messages" USING btree ("to_id","sent_at");--> statement-breakpoint
-CREATE INDEX "messages_show_id_sent_at_index" ON "messages" USING btree ("show_id","sent_at");--> statement-breakpoint
+CREATE INDEX "messages_to_id_index" ON "messages" USING btree ("to_id");--> statement-breakpoint
+CREATE INDEX "messages_from_id_show_id_index" ON "messages" USING btree ("from_id","show_id");--> statement-breakpoint
+CREATE INDEX "messages_broadcasts" ON "messages" USING btree ("show_id") WHERE "messages"."to_id" is null;--> statement-breakpoint
 CREATE INDEX "ping_responses_vendor_id_created_at_index" ON "ping_responses" USING btree ("vendor_id","created_at");--> statement-breakpoint
 CREATE INDEX "pings_collector_id_created_at_index" ON "pings" USING btree ("collector_id","created_at");--> statement-breakpoint
 CREATE INDEX "pings_live_by_show" ON "pings" USING btree ("show_id") WHERE "pings"."status" in ('open', 'answered');--> statement-breakpoint
 CREATE INDEX "pings_live_by_expiry" ON "pings" USING btree ("expires_at") WHERE "pings"."status" in ('open', 'answered');--> statement-breakpoint
+CREATE INDEX "raffles_show_id_index" ON "raffles" USING btree ("show_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vendor_entries_show_id_email_index" ON "vendor_entries" USING btree ("show_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "vendor_entries_show_id_user_id_index" ON "vendor_entries" USING btree ("show_id","user_id");--> statement-breakpoint
 CREATE INDEX "vendor_entries_email_index" ON "vendor_entries" USING btree ("email");--> statement-breakpoint
