@@ -14,7 +14,7 @@ export interface CardName {
 }
 
 const TAG = /[([（［]([^()[\]（）［］]*)[)\]）］]/g;
-const BACK_FACE = /\s*\/\/.*$/;
+const BACK_FACE = /(?:\/\/| \/ ).*$/;
 const NUMBER_TAG = /^#?(?!(?:19|20)\d\d$)\d{1,4}[a-z]?(?:\/\d+)?$/i;
 /** "Feebas - 198/191", "Samurott #23", "Charizard 4/102" and "Helmeppo EB04-047", but not "Stitch - Rock Star". */
 const NUMBER_SUFFIX =
@@ -29,6 +29,7 @@ function respell(name: string): string {
     .replace(/^(nidoran)\s*(?:(f)emale|(m)ale)\b/i, '$1 $2$3')
     .replace(/\(delta species\)/i, 'δ')
     .replace(/\bgold star(?=\s*(?:$|[(δ]))/i, 'Star')
+    .replace(/(?<=s['’])s\b/gi, '')
     .replace(/^the\s+(?=\S)|,\s*the$/i, '');
 }
 

@@ -1,0 +1,115 @@
+import { mkdtempSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** Printings as "name|set|set code|number/set size|variants|rarity|language|English name". */
+const PACKS: Record<string, string[]> = {
+  pokemon: [
+    'Charizard|Base Set|base1|4/102|Unlimited Holo,1st Edition Shadowless Holo,Shadowless Holo|Rare',
+    'Charizard|Base Set 2|base4|4/130|Holo',
+    'Lugia|Aquapolis|ecard2|149/147|Holo',
+    'Charizard ex|151|sv03.5|199/165|Holo',
+    'Charizard ex|151|sv03.5|183/165|Holo',
+    'Charizard ex|151|sv03.5|006/165|Holo',
+    'リザードンex|ポケモンカード151|SV2a|006/165|||jp|Charizard ex',
+    'エリカの招待|ポケモンカード151|SV2a|206/165|||jp',
+    'Umbreon VMAX|Evolving Skies|swsh7|215/203|Holo (Rainbow Foil)|Secret Rare',
+    'Umbreon ex|Prismatic Evolutions|sv08.5|060/131|Holo,Holo (Set Logo Stamp)',
+    'Eevee|Prismatic Evolutions|sv08.5|074/131|Normal,Reverse Holo,Reverse Holo (Poké Ball Foil),Reverse Holo (Master Ball Foil)',
+    'Pokémon Breeder|Base Set|base1|76/102',
+    'Nidoran♀|Jungle|base2|57/64',
+    'Nidoran♂|Base Set|base1|55/102',
+    'Drowzee|Aquapolis|ecard2|74a/147',
+    'Drowzee|Aquapolis|ecard2|74/147',
+    '喷火龙GX|对战派对组合 奖励包|CSMPiC|002|||cn',
+    '冰伊布GX|对战派对组合 奖励包|CSMPiC|008|||cn',
+    'Feebas|Surging Sparks|sv08|041/191|Normal,Reverse Holo',
+    'Solgaleo GX|Sun & Moon|sm1|89/149',
+    'Metagross δ|Delta Species|ex11|11/113',
+    'Entei ☆|Unseen Forces|ex10|113/115',
+    'Uxie|Legends Awakened|dp6|146/146',
+    'Unown [Z]|Neo Destiny|neo4|60/105',
+    'Mew|Crown Zenith Galarian Gallery|swsh12.5gg|GG10/70',
+    'Charizard V|SWSH Black Star Promos|swshp|SWSH050',
+  ],
+  mtg: [
+    "Vraska's Contempt|Ixalan|XLN|129",
+    'Aether Rift|Invasion|INV|227',
+    'Brazen Borrower|Throne of Eldraine|ELD|39',
+    'Baneslayer Angel|Magic 2010|M10|4',
+    'Sol Ring|Commander 2021|C21|263',
+    'Sol Ring|Bloomburrow Commander|BLC|129',
+    'Fire // Ice|Apocalypse|APC|128',
+    'Terror|Tenth Edition|10E|182',
+  ],
+  yugioh: [
+    "Evil★Twins Ki-sikil & Lil-la|Genesis Impact|GEIM|GEIM-EN017|1st Edition|Collector's Rare",
+    'Evil★Twins Ki-sikil & Lil-la|Genesis Impact|GEIM|GEIM-EN017|1st Edition|Ultra Rare',
+    'Raigeki|Battle Pack: Epic Dawn|BP01|BP01-EN032|1st Edition,Unlimited|Rare',
+    'Raigeki|Battle Pack: Epic Dawn|BP01|BP01-EN032|1st Edition,Unlimited|Starfoil Rare',
+    'Maxx "C"|25th Anniversary Rarity Collection II|RA02|RA02-EN008||Ultimate Rare',
+    'Maxx "C"|25th Anniversary Rarity Collection II|RA02|RA02-EN008||Secret Rare',
+    "Gradius' Option|Legacy of Darkness|LOD|LOD-060||Short Print",
+    "Dark Magician|Yugi's Legendary Decks|YGLD|YGLD-ENB02||Ultra Rare",
+  ],
+  lorcana: [
+    'Cinderella - Stouthearted|Rise of the Floodborn|2|177/204|Normal,Foil',
+    'Cinderella - Ballroom Sensation|Rise of the Floodborn|2|3/204|Normal,Foil',
+    'シンデレラ - 勇敢|Rise of the Floodborn|2|177/204|||jp|Cinderella - Stouthearted',
+  ],
+  riftbound: ['Jinx, Loose Cannon|Origins|OGN|251/298'],
+  'one-piece': [
+    'Monkey.D.Luffy|Awakening of the New Era|OP-05|OP05-119|Normal,Alternate Art,Alternate Art 2|Secret Rare',
+    'Monkey.D.Luffy|One Piece Card the Best|PRB-01|OP05-119|Alternate Art 4,Reprint|Secret Rare',
+    'モンキー・D・ルフィ|新時代の主役|OP-05|OP05-119|Normal|Secret Rare|jp|Monkey.D.Luffy',
+  ],
+  'dragon-ball': ['Son Goku|Fusion World: Awakened Pulse|FB01|FB01-139|Normal,Alternate Art|Secret Rare'],
+  sports: [
+    'Ken Griffey, Jr.|1989 Upper Deck Baseball - Low Series||1|Base',
+    'Michael Jordan|1986-87 Fleer Basketball||57|Base',
+    'Aaron Judge (New York Yankees)|2024 Topps Chrome Baseball||99|Base,Refractor,Gold Refractor /50',
+  ],
+  comics: [
+    'The Amazing Spider-Man|The Amazing Spider-Man (1963)||300',
+    'The Amazing Spider-Man|The Amazing Spider-Man (1963)||1',
+    'The Amazing Spider-Man|The Amazing Spider-Man (2022)||1',
+  ],
+  funko: [
+    'Darth Vader|Pop! Star Wars|||Standard,Chase',
+    'Darth Vader (Unmasked)|Pop! Star Wars|||Standard',
+    'Lugia|Pop! Games|||Standard',
+  ],
+  'video-games': [
+    "The Legend of Zelda - Ocarina of Time|Nintendo 64|||Standard,Collector's Edition",
+    'Halo 3|Xbox 360|||Standard,Limited Edition',
+    'Tetris|NES',
+    'Tetris|Game Boy',
+  ],
+};
+
+/** Writes the fixture catalogue to a new folder. */
+export function writePacks(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'card-show-packs-'));
+  for (const [category, printings] of Object.entries(PACKS)) {
+    const lines = printings.map((printing) => {
+      const [name, set, setCode, printed, variants, rarity, language, nameEn] = printing
+        .split('|')
+        .map((part) => part || undefined);
+      const [number, size] = printed?.split('/') ?? [];
+      const setSize = size ? Number(size) : null;
+      return JSON.stringify({
+        name,
+        set,
+        setCode,
+        number,
+        setSize,
+        variants: variants?.split(','),
+        rarity,
+        language,
+        nameEn,
+      });
+    });
+    writeFileSync(join(folder, `${category}.jsonl`), lines.join('\n'));
+  }
+  return folder;
+}
