@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Page } from '../components/ui';
+import { InventoryTab } from '../features/inventory/InventoryTab';
 
+/** For importing before a show. At one, the same is a tab of the Vendor screen. */
 export function InventoryScreen(): ReactElement {
-  return <Page title="Inventory" />;
+  const { t } = useTranslation('inventory');
+  return (
+    <Page title={t('title')} scroll={false}>
+      <InventoryTab />
+    </Page>
+  );
 }

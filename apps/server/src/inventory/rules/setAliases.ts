@@ -21,7 +21,7 @@ export const SET_ALIASES: Partial<Record<Category, Record<string, string[]>>> = 
     'HeartGold SoulSilver': ['HGSS'],
     'Sun & Moon': ['SM', 'SUM'],
     'Sword & Shield': ['SWSH', 'SSH'],
-    'Scarlet & Violet': ['SVI'],
+    'Scarlet & Violet': ['SV', 'SVI'],
     'Rebel Clash': ['RCL'],
     'Darkness Ablaze': ['DAA'],
     "Champion's Path": ['CPA'],

@@ -32,15 +32,17 @@ function wordBag(text: string): string {
 
 const CODE_PREFIX = /^([a-z]{1,5}-?\d{1,3}(?:\.\d)?[a-z+]{0,2}|[a-z]{1,4}-p)(?:\s*:\s*|\s+-\s+|\s+)(?=\S)/i;
 const ERA_PREFIX =
-  /^(?:pok[eé]mon )?(?:sv|swsh|sm|xy|bw|hgss|hs|dp|ex|me|sve|mee|scarlet (?:&|and) violet|sword (?:&|and) shield|sun (?:&|and) moon|black (?:&|and) white)(?:\s*[:—–-]\s*|\s+)(?!base\b|promo)/i;
+  /^(?:pok[eé]mon )?(?:sv|swsh|sm|xy|bw|hgss|hs|dp|ex|me|sve|mee|scarlet (?:&|and) violet|sword (?:&|and) shield|sun (?:&|and) moon|black (?:&|and) white)(?:\s*[:—–-]\s*|\s+)(?![\s:—–-]*(?:base\b|promo))/i;
 const ASIDE = /^(?:[A-Z\d-]{2,6}|.*\b(?:1st|first|unlimited|shadowless)\b.*)$/i;
 const isAside = (tag: string): boolean => (ASIDE.test(tag) && !/^\d{4}$/.test(tag)) || !!languageIn(tag);
 
 /** What sellers put around a set's name, by category. Each is taken off in turn until the name is known. */
 const WRAPPINGS: Partial<Record<Category, RegExp[]>> = {
   pokemon: [
+    // Twice, for "SV: Scarlet & Violet 151".
     ERA_PREFIX,
-    /(?<=\S) base(?: set)?$/i,
+    ERA_PREFIX,
+    /(?<=\w)[\s:—–-]+base(?: set)?$/i,
     /:? radiant collection$/i,
     / (?:unlimited|shadowless|1st edition)$/i,
   ],
@@ -109,7 +111,10 @@ function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: 
 
     const [prefix = '', code = text] = CODE_PREFIX.exec(text) ?? [];
     const coded = byCode.get(codeKey(code)) ?? [];
-    const rest = prefix ? unwrapped(text.slice(prefix.length)) : undefined;
+    const name = text.slice(prefix.length);
+    // Every era has a base set, which only the code tells apart.
+    if (prefix && /^base set$/i.test(name)) return { named: coded, implied: [] };
+    const rest = prefix ? unwrapped(name) : undefined;
     // Japanese sets are sold under English names that the catalogue lacks, or gives to another set: "SV2a: 151".
     const foreign = coded.filter(({ language }) => language !== 'en');
     if (foreign.length > 0 && prefix && !rest?.named.some((set) => coded.includes(set))) {

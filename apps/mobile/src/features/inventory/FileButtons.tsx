@@ -1,0 +1,27 @@
+import { IMPORT_RULES, INVENTORY_TEMPLATE } from '@card-show/core';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/ui';
+import { useOnline } from '../../hooks/session';
+import { useAppDispatch } from '../../hooks/store';
+import { useTask } from '../../hooks/useTask';
+import { pickCsv } from '../../services/files';
+import { saveCsv } from '../../services/files/saveCsv';
+import { previewFile } from '../../store/inventory/thunks';
+
+export function ChooseFileButton(look: Omit<ComponentProps<typeof Button>, 'onPress'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const { run } = useTask(async () => {
+    const file = await pickCsv(IMPORT_RULES.maxBytes);
+    if (file) void dispatch(previewFile(file));
+  });
+  return <Button icon="cloud-upload-outline" {...look} disabled={!online} onPress={run} />;
+}
+
+export function TemplateButton(): ReactElement {
+  const { t } = useTranslation('inventory');
+  const { run } = useTask(() => saveCsv(t('templateFile'), INVENTORY_TEMPLATE));
+  return <Button kind="quiet" icon="download-outline" label={t('template')} onPress={run} />;
+}

@@ -1,0 +1,60 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Blank, IconButton, Inline, List, Panel, Stack, Text, TextField } from '../../components/ui';
+import { joinFacts } from '../../lib/cardLabel';
+import { formatDayAndTime } from '../../lib/format';
+import type { Stock } from '../../store/inventory/thunks';
+import { ChooseFileButton, TemplateButton } from './FileButtons';
+import { StockRow } from './StockRow';
+import { stockFilter } from './stockSearch';
+import { counted } from './words';
+
+export function StockList({ stock }: { stock: Stock }): ReactElement {
+  const { t } = useTranslation('inventory');
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text);
+  const rows = useMemo(() => {
+    const isFound = stockFilter(stock.imported, query);
+    return stock.rows.filter((_, index) => isFound(index));
+  }, [stock, query]);
+
+  return (
+    <List
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Panel>
+          <StockRow row={item} />
+        </Panel>
+      )}
+      ListHeaderComponent={
+        <Stack gap="md">
+          <Inline spread wrap>
+            <Stack gap="xs">
+              <Text medium>{joinFacts(t('items', counted(stock.inventory.rowCount)), t('copies', counted(stock.totalQty)))}</Text>
+              <Text size="fine" tone="soft">
+                {t('importedAt', { time: formatDayAndTime(stock.inventory.confirmedAt) })}
+              </Text>
+            </Stack>
+            <ChooseFileButton kind="secondary" size="small" label={t('importNew')} spoken={t('importNewSpoken')} />
+          </Inline>
+          <TextField
+            label={t('search')}
+            hideLabel
+            icon="search"
+            placeholder={t('search')}
+            value={text}
+            onChangeText={setText}
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="search"
+            trailing={!!text && <IconButton icon="close-circle" tone="soft" label={t('clearSearch')} onPress={() => setText('')} />}
+          />
+        </Stack>
+      }
+      ListEmptyComponent={<Blank icon="search" title={t('noResults')} hint={t('noResultsHint')} />}
+      ListFooterComponent={query ? null : <TemplateButton />}
+    />
+  );
+}

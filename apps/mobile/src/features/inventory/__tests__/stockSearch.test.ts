@@ -1,0 +1,20 @@
+import { stockFilter } from '../stockSearch';
+
+const blank = { id: '', variant: null, condition: null, grade: null, qty: 1, price: null };
+const rows = [
+  { ...blank, name: 'Pokémon Breeder', set: 'Base Set', number: '076/102' },
+  { ...blank, name: 'Charizard', set: 'Base Set', number: '004/102', grade: { company: 'PSA', value: 10 } },
+  { ...blank, name: '喷火龙GX', set: null, number: '176' },
+];
+
+it.each([
+  ['', [0, 1, 2]],
+  ['POKEMON', [0]],
+  ['base 4', [1]],
+  ['76', [0]],
+  ['zard psa 10', [1]],
+  ['火龙', [2]],
+  ['mew', []],
+])('"%s" finds rows %j', (query, found) => {
+  expect([0, 1, 2].filter(stockFilter(rows, query))).toEqual(found);
+});

@@ -1,0 +1,101 @@
+import { readFileSync } from 'node:fs';
+
+import { INVENTORY_TEMPLATE, inventoryRoutes } from '@card-show/core';
+import type { Page } from '@playwright/test';
+
+import { template } from '../apps/server/src/inventory/__tests__/files';
+import { expect, expectAccessible, test } from './support';
+
+async function chooseFile(app: Page, button: string, text: string, name = 'stock.csv') {
+  const [chooser] = await Promise.all([app.waitForEvent('filechooser'), app.getByRole('button', { name: button }).click()]);
+  await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+test('acceptance 5: of three rows, two are imported and the one without a name is listed', async ({ server, openApp }) => {
+  const app = await openApp(await server.vendor(await server.show()), { path: 'vendor' });
+  await app.getByRole('tab', { name: 'Inventory' }).click();
+  await expect(app.getByText('Import a CSV to auto-match searches')).toBeVisible();
+  await expectAccessible(app);
+  await app.screenshot({ path: '/tmp/stock-1.png' });
+
+  await chooseFile(app, 'Choose a CSV file', template('Charizard,Base Set,4/102,Unlimited Holo,PSA,10,1,9000', ',Jungle,60,,,,1,', 'Pikachu,Jungle,60,,,,3,4.5'));
+  await expect(app.getByTestId('preview-inStock')).toHaveText('2In stock');
+  await expect(app.getByTestId('preview-errors')).toHaveText('1Errors');
+  await app.screenshot({ path: '/tmp/stock-2.png' });
+  await app.getByRole('heading', { name: '1 row will be skipped' }).scrollIntoViewIfNeeded();
+  await expect(app.getByTestId('import-error')).toHaveText('Line 3The name is missing');
+  await expectAccessible(app);
+
+  await app.getByRole('tab', { name: 'Incoming' }).click();
+  await app.getByRole('tab', { name: 'Inventory' }).click();
+  await app.getByRole('button', { name: 'Import 2 items' }).click();
+  await expect(app.getByText('2 items · 4 copies')).toBeVisible();
+  await expect(app.getByTestId('stock-row')).toContainText(['Charizard', 'Pikachu']);
+  await app.screenshot({ path: '/tmp/stock-3.png' });
+  await expectAccessible(app);
+});
+
+test('acceptance 4: a PSA 10 in stock gives the badge to a ping for the PSA 10, not the PSA 9', async ({ server, openApp }) => {
+  const show = await server.show();
+  const [vendor, collector] = [await server.vendor(show), await server.collector(show)];
+  const app = await openApp(vendor, { path: 'vendor' });
+  await app.getByRole('tab', { name: 'Inventory' }).click();
+  await chooseFile(app, 'Choose a CSV file', template('Charizard,Base Set,4/102,,PSA,10,1,9000'));
+  await app.getByRole('button', { name: 'Import 1 item' }).click();
+  await expect(app.getByText('1 item · 1 copy')).toBeVisible();
+  await app.getByRole('tab', { name: 'Incoming' }).click();
+
+  const card = await server.card(collector, show);
+  const list = app.getByRole('main');
+  await collector.ping(show.id, card.id, { grade: { company: 'PSA', value: 9 } });
+  await expect(list).toContainText('PSA 9');
+  await expect(list).not.toContainText('In your inventory');
+
+  await collector.ping(show.id, card.id, { grade: { company: 'PSA', value: 10 } });
+  await expect(list.getByText('In your inventory (qty 1)')).toHaveCount(1);
+});
+
+test('a refused file changes nothing, and a replacement says what it replaces', async ({ server, openApp }) => {
+  const vendor = await server.person();
+  const params = await vendor.call(inventoryRoutes.upload, { file: template('Mew,Promo,8,,,,1,', 'Eevee,Jungle,51,,,,1,') });
+  await vendor.call(inventoryRoutes.confirm, { params });
+  const app = await openApp(vendor, { path: 'inventory' });
+
+  await chooseFile(app, 'Import a new CSV file', 'PK\x03\x04', 'stock.xlsx');
+  await expect(app.getByRole('alert')).toContainText('This is a workbook');
+  await expectAccessible(app);
+  await app.screenshot({ path: '/tmp/stock-4.png' });
+  const [download] = await Promise.all([app.waitForEvent('download'), app.getByRole('button', { name: 'Download the template' }).click()]);
+  expect(readFileSync(await download.path(), 'utf8')).toBe(INVENTORY_TEMPLATE);
+
+  await chooseFile(app, 'Choose another file', template('Lugia,Aquapolis,149,,,,1,'));
+  await app.getByRole('button', { name: 'Import 1 item' }).click();
+  await expect(app.getByRole('dialog')).toContainText(/The 2 items that you imported .* replaced by 1 item from stock.csv/);
+  expect((await vendor.call(inventoryRoutes.current)).inventory?.id).toBe(params.id);
+  await app.screenshot({ path: '/tmp/stock-5.png' });
+  await app.getByRole('button', { name: 'Replace inventory' }).click();
+  await expect(app.getByText('1 item · 1 copy')).toBeVisible();
+  await expect(app.getByTestId('stock-row')).toContainText(['Lugia']);
+});
+
+test('20,000 rows can be searched offline, after a restart', async ({ server, openApp }) => {
+  const vendor = await server.person();
+  const rows = Array.from({ length: 20_000 }, (_, at) => `Card ${at},A set with a fairly long name,${at},Reverse Holo,,,1,2.50`);
+  const params = await vendor.call(inventoryRoutes.upload, { file: template(rows.join('\n')) });
+  await vendor.call(inventoryRoutes.confirm, { params });
+  const app = await openApp(vendor, { path: 'inventory' });
+  await expect(app.getByText('20,000 items')).toBeVisible();
+
+  // The copy is written in the background, so a restart that comes too soon is tried again with the link back.
+  await expect(async () => {
+    app.network.restore();
+    await expect(app.getByText('20,000 items')).toBeVisible();
+    app.network.cut();
+    await app.restart();
+    await expect(app.getByText('20,000 items')).toBeVisible();
+  }).toPass();
+  await app.getByRole('textbox', { name: 'Search your inventory' }).fill('card 19999');
+  await expect(app.getByTestId('stock-row').filter({ visible: true })).toContainText(['Card 19999']);
+  await expect(app.getByRole('button', { name: 'Import a new CSV file' })).toBeDisabled();
+  await app.screenshot({ path: '/tmp/stock-6.png' });
+});
