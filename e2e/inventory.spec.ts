@@ -7,18 +7,28 @@ import { template } from '../apps/server/src/inventory/__tests__/files';
 import { expect, expectAccessible, test } from './support';
 
 async function chooseFile(app: Page, button: string, text: string, name = 'stock.csv') {
-  const [chooser] = await Promise.all([app.waitForEvent('filechooser'), app.getByRole('button', { name: button }).click()]);
+  const [chooser] = await Promise.all([
+    app.waitForEvent('filechooser'),
+    app.getByRole('button', { name: button }).click(),
+  ]);
   await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
-test('acceptance 5: of three rows, two are imported and the one without a name is listed', async ({ server, openApp }) => {
+test('acceptance 5: of three rows, two are imported and the one without a name is listed', async ({
+  server,
+  openApp,
+}) => {
   const app = await openApp(await server.vendor(await server.show()), { path: 'vendor' });
   await app.getByRole('tab', { name: 'Inventory' }).click();
   await expect(app.getByText('Import a CSV to auto-match searches')).toBeVisible();
   await expectAccessible(app);
   await app.screenshot({ path: '/tmp/stock-1.png' });
 
-  await chooseFile(app, 'Choose a CSV file', template('Charizard,Base Set,4/102,Unlimited Holo,PSA,10,1,9000', ',Jungle,60,,,,1,', 'Pikachu,Jungle,60,,,,3,4.5'));
+  await chooseFile(
+    app,
+    'Choose a CSV file',
+    template('Charizard,Base Set,4/102,Unlimited Holo,PSA,10,1,9000', ',Jungle,60,,,,1,', 'Pikachu,Jungle,60,,,,3,4.5'),
+  );
   await expect(app.getByTestId('preview-inStock')).toHaveText('2In stock');
   await expect(app.getByTestId('preview-errors')).toHaveText('1Errors');
   await app.screenshot({ path: '/tmp/stock-2.png' });
@@ -35,7 +45,10 @@ test('acceptance 5: of three rows, two are imported and the one without a name i
   await expectAccessible(app);
 });
 
-test('acceptance 4: a PSA 10 in stock gives the badge to a ping for the PSA 10, not the PSA 9', async ({ server, openApp }) => {
+test('acceptance 4: a PSA 10 in stock gives the badge to a ping for the PSA 10, not the PSA 9', async ({
+  server,
+  openApp,
+}) => {
   const show = await server.show();
   const [vendor, collector] = [await server.vendor(show), await server.collector(show)];
   const app = await openApp(vendor, { path: 'vendor' });
@@ -57,7 +70,9 @@ test('acceptance 4: a PSA 10 in stock gives the badge to a ping for the PSA 10, 
 
 test('a refused file changes nothing, and a replacement says what it replaces', async ({ server, openApp }) => {
   const vendor = await server.person();
-  const params = await vendor.call(inventoryRoutes.upload, { file: template('Mew,Promo,8,,,,1,', 'Eevee,Jungle,51,,,,1,') });
+  const params = await vendor.call(inventoryRoutes.upload, {
+    file: template('Mew,Promo,8,,,,1,', 'Eevee,Jungle,51,,,,1,'),
+  });
   await vendor.call(inventoryRoutes.confirm, { params });
   const app = await openApp(vendor, { path: 'inventory' });
 
@@ -65,12 +80,17 @@ test('a refused file changes nothing, and a replacement says what it replaces', 
   await expect(app.getByRole('alert')).toContainText('This is a workbook');
   await expectAccessible(app);
   await app.screenshot({ path: '/tmp/stock-4.png' });
-  const [download] = await Promise.all([app.waitForEvent('download'), app.getByRole('button', { name: 'Download the template' }).click()]);
+  const [download] = await Promise.all([
+    app.waitForEvent('download'),
+    app.getByRole('button', { name: 'Download the template' }).click(),
+  ]);
   expect(readFileSync(await download.path(), 'utf8')).toBe(INVENTORY_TEMPLATE);
 
   await chooseFile(app, 'Choose another file', template('Lugia,Aquapolis,149,,,,1,'));
   await app.getByRole('button', { name: 'Import 1 item' }).click();
-  await expect(app.getByRole('dialog')).toContainText(/The 2 items that you imported .* replaced by 1 item from stock.csv/);
+  await expect(app.getByRole('dialog')).toContainText(
+    /The 2 items that you imported .* replaced by 1 item from stock.csv/,
+  );
   expect((await vendor.call(inventoryRoutes.current)).inventory?.id).toBe(params.id);
   await app.screenshot({ path: '/tmp/stock-5.png' });
   await app.getByRole('button', { name: 'Replace inventory' }).click();
@@ -80,7 +100,10 @@ test('a refused file changes nothing, and a replacement says what it replaces', 
 
 test('20,000 rows can be searched offline, after a restart', async ({ server, openApp }) => {
   const vendor = await server.person();
-  const rows = Array.from({ length: 20_000 }, (_, at) => `Card ${at},A set with a fairly long name,${at},Reverse Holo,,,1,2.50`);
+  const rows = Array.from(
+    { length: 20_000 },
+    (_, at) => `Card ${at},A set with a fairly long name,${at},Reverse Holo,,,1,2.50`,
+  );
   const params = await vendor.call(inventoryRoutes.upload, { file: template(rows.join('\n')) });
   await vendor.call(inventoryRoutes.confirm, { params });
   const app = await openApp(vendor, { path: 'inventory' });

@@ -1,6 +1,7 @@
 import { listenForPermissions } from './device';
+import { listenForInventory } from './inventory/listeners';
 import { listenForSession } from './session/listeners';
 import type { Listen } from './types';
 
 /** What the store does in answer to actions, whichever screen is open. */
-export const listeners: ((listen: Listen) => void)[] = [listenForPermissions, listenForSession];
+export const listeners: ((listen: Listen) => void)[] = [listenForInventory, listenForPermissions, listenForSession];

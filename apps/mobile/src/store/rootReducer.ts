@@ -6,6 +6,7 @@ import { signedOut } from './actions';
 import { alertsSlice } from './alerts';
 import { api } from './api';
 import { deviceSlice } from './device';
+import { inventorySlice, stockRowsSlice } from './inventory/slices';
 import { linkSlice } from './link';
 import { offlineCopiesSlice, startFromCopy } from './offlineCopies';
 import { searchHistorySlice } from './searchHistory';
@@ -15,10 +16,12 @@ const reducers = {
   alerts: alertsSlice.reducer,
   api: api.reducer,
   device: deviceSlice.reducer,
+  inventory: inventorySlice.reducer,
   link: linkSlice.reducer,
   offlineCopies: offlineCopiesSlice.reducer,
   searchHistory: searchHistorySlice.reducer,
   session: sessionSlice.reducer,
+  stockRows: stockRowsSlice.reducer,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
@@ -33,9 +36,11 @@ interface Keeping {
 /** The slices that survive a restart. */
 const kept: { [Name in keyof RootState]?: Keeping } = {
   alerts: { in: 'small' },
+  inventory: { in: 'small', except: ['problem', 'importing'] },
   offlineCopies: { in: 'large' },
   searchHistory: { in: 'small' },
   session: { in: 'small', except: ['status'] },
+  stockRows: { in: 'large' },
 };
 
 /** Raise this when a kept slice changes shape. What an older version stored is dropped, and fetched again. */

@@ -13,7 +13,9 @@ import { ChooseFileButton, TemplateButton } from './FileButtons';
 export function ImportProgress({ state }: { state: Exclude<ImportStep, { step: 'preview' }> }): ReactElement {
   const { t } = useTranslation(['inventory', 'common']);
   const dispatch = useAppDispatch();
-  const cancel = <Button kind="secondary" label={t('common:cancel')} onPress={() => dispatch(importMoved(undefined))} />;
+  const cancel = (
+    <Button kind="secondary" label={t('common:cancel')} onPress={() => dispatch(importMoved(undefined))} />
+  );
 
   if (state.step === 'failed') {
     return (
@@ -36,7 +38,14 @@ export function ImportProgress({ state }: { state: Exclude<ImportStep, { step: '
   return (
     <Scroll>
       <Panel title={state.fileName}>
-        <Meter share={state.sent} role="progressbar" aria-label={words} aria-valuenow={percent} aria-valuemin={0} aria-valuemax={100} />
+        <Meter
+          share={state.sent}
+          role="progressbar"
+          aria-label={words}
+          aria-valuenow={percent}
+          aria-valuemin={0}
+          aria-valuemax={100}
+        />
         <Inline>
           <ActivityIndicator aria-hidden color={colors.accent} />
           <Text tone="soft">{words}</Text>

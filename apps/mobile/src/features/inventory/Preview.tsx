@@ -46,7 +46,9 @@ export function Preview({ fileName, preview }: { fileName: string; preview: Impo
         </Stack>
       }
       ListFooterComponent={
-        errorCount > errors.length ? <Text tone="soft">{t('preview.moreErrors', counted(errorCount - errors.length))}</Text> : null
+        errorCount > errors.length ? (
+          <Text tone="soft">{t('preview.moreErrors', counted(errorCount - errors.length))}</Text>
+        ) : null
       }
     />
   );

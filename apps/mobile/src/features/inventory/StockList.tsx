@@ -32,7 +32,9 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
         <Stack gap="md">
           <Inline spread wrap>
             <Stack gap="xs">
-              <Text medium>{joinFacts(t('items', counted(stock.inventory.rowCount)), t('copies', counted(stock.totalQty)))}</Text>
+              <Text medium>
+                {joinFacts(t('items', counted(stock.inventory.rowCount)), t('copies', counted(stock.totalQty)))}
+              </Text>
               <Text size="fine" tone="soft">
                 {t('importedAt', { time: formatDayAndTime(stock.inventory.confirmedAt) })}
               </Text>
@@ -49,7 +51,11 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"
-            trailing={!!text && <IconButton icon="close-circle" tone="soft" label={t('clearSearch')} onPress={() => setText('')} />}
+            trailing={
+              !!text && (
+                <IconButton icon="close-circle" tone="soft" label={t('clearSearch')} onPress={() => setText('')} />
+              )
+            }
           />
         </Stack>
       }

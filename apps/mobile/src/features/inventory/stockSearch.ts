@@ -10,7 +10,10 @@ const texts = new WeakMap<readonly MatchedRow[], string[]>();
 function textsOf(rows: readonly MatchedRow[]): string[] {
   const known =
     texts.get(rows) ??
-    rows.map(({ name, set, number, variant, grade }) => ` ${words([name, set, number, variant, grade && gradeLabel(grade)].join(' '))} `);
+    rows.map(
+      ({ name, set, number, variant, grade }) =>
+        ` ${words([name, set, number, variant, grade && gradeLabel(grade)].join(' '))} `,
+    );
   texts.set(rows, known);
   return known;
 }

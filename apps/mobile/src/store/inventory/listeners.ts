@@ -18,7 +18,9 @@ const fetchInventory = (): AppThunk<Promise<void>> => async (dispatch, getState)
   try {
     const { inventory } = await dispatch(callRoute(inventoryRoutes.current, {}));
     const isHeld = !inventory || inventory.id === getState().stockRows.importId;
-    const fetched = isHeld ? undefined : await dispatch(callRoute(inventoryRoutes.rows, { params: { id: inventory.id } }));
+    const fetched = isHeld
+      ? undefined
+      : await dispatch(callRoute(inventoryRoutes.rows, { params: { id: inventory.id } }));
     if (isSameAccount()) dispatch(inventoryFetched({ inventory, rows: fetched?.rows }));
   } catch (thrown) {
     if (isSameAccount()) dispatch(inventoryFailed(toProblem(thrown)));

@@ -8,12 +8,24 @@ import { sampleMe } from '../../../testing/samples';
 import { startTestStore } from '../../../testing/testStore';
 
 const counts = { id: 'first', format: 'Spreadsheet', rowCount: 1, totalQty: 2, recognised: 1 };
-const row = { id: 'a', name: 'Mew', set: null, number: null, variant: null, condition: null, grade: null, qty: 2, price: null };
+const row = {
+  id: 'a',
+  name: 'Mew',
+  set: null,
+  number: null,
+  variant: null,
+  condition: null,
+  grade: null,
+  qty: 2,
+  price: null,
+};
 
 it('downloads the rows once, and subtracts sales from them', async () => {
   let sold = {};
   const server = new MemoryServer()
-    .onRoute(inventoryRoutes.current, () => ({ inventory: { ...counts, confirmedAt: '2027-01-01T10:00:00.000Z', sold } }))
+    .onRoute(inventoryRoutes.current, () => ({
+      inventory: { ...counts, confirmedAt: '2027-01-01T10:00:00.000Z', sold },
+    }))
     .onRoute(inventoryRoutes.rows, () => ({ rows: [row] }));
   const { store } = await startTestStore({ me: sampleMe(), server });
   store.dispatch(inventoryWanted());
