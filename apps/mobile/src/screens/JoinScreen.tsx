@@ -1,7 +1,72 @@
-import type { ReactElement } from 'react';
+import { showPhase, type ListedShow } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Blank, Button, Marquee, Page, Panel, QueryView } from '../components/ui';
+import { CollectorDoor } from '../features/shows/CollectorDoor';
+import { LeavesOtherShow } from '../features/shows/LeavesOtherShow';
+import { PHASE_TONES } from '../features/shows/ShowCard';
+import { ShowFacts } from '../features/shows/ShowFacts';
+import { VendorDoor } from '../features/vendorEntry/VendorDoor';
+import { useAttendance } from '../hooks/session';
+import { useDoorClock, usePositionChecks } from '../hooks/shows';
+import { goTo } from '../lib/navigate';
+import { toProblem } from '../lib/problem';
+import type { ScreenProps } from '../lib/routes';
+import { useOwnEntriesQuery } from '../store/endpoints/roster';
+import { useShowByCodeQuery } from '../store/endpoints/shows';
 
-export function JoinScreen(): ReactElement {
-  return <Page title="Join" />;
+/** One show's front door, opened from the list or by the QR link on its poster. */
+export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
+  const { t } = useTranslation('shows');
+  const query = useShowByCodeQuery({ params: { code: route.params.code } }, { refetchOnMountOrArgChange: true });
+  const problem = toProblem(query.error);
+  if (problem.code === 'NO_LIVE_SHOW') {
+    return (
+      <Page title={t('joinShow')}>
+        <Blank icon="help-circle-outline" title={problem.message} hint={t('door.unknownHint')}>
+          <Button label={t('door.toShows')} onPress={() => goTo({ screen: 'ForYou' })} />
+        </Blank>
+      </Page>
+    );
+  }
+  if (query.currentData) return <FrontDoor key={query.currentData.id} show={query.currentData} />;
+  return (
+    <Page title={t('joinShow')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Page>
+  );
+}
+
+function FrontDoor({ show }: { show: ListedShow }): ReactElement {
+  const { t } = useTranslation('shows');
+  const phase = showPhase(show, useDoorClock());
+  const attendance = useAttendance();
+  const [selling, setSelling] = useState(false);
+  const standing = useOwnEntriesQuery(undefined, { skip: !selling });
+  usePositionChecks({ repeat: false });
+  const isVendorHere = attendance?.show.id === show.id && attendance.roles.includes('vendor');
+  const subline = `${t(`phase.${phase}`)} · ${t('showId')} ${show.code}`;
+  return (
+    <Page header={<Marquee back headline={show.name} subline={subline} tone={PHASE_TONES[phase]} />}>
+      <LeavesOtherShow showId={show.id} />
+      {selling ? (
+        <QueryView query={standing}>{({ entries }) => <VendorDoor show={show} entries={entries} />}</QueryView>
+      ) : (
+        <>
+          <CollectorDoor show={show} />
+          <Button
+            kind="secondary"
+            icon="storefront-outline"
+            label={t(isVendorHere ? 'lobby.portal' : 'door.imVendor')}
+            onPress={() => (isVendorHere ? goTo({ screen: 'Vendor' }) : setSelling(true))}
+          />
+        </>
+      )}
+      <Panel rows>
+        <ShowFacts show={show} />
+      </Panel>
+      {selling && <Button kind="quiet" size="small" label={t('door.imCollector')} onPress={() => setSelling(false)} />}
+    </Page>
+  );
 }

@@ -1,7 +1,44 @@
+import { showPhase } from '@card-show/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Blank, Button, Page, QueryView } from '../components/ui';
+import { ShowCard } from '../features/shows/ShowCard';
+import { useMe } from '../hooks/session';
+import { useDoorClock } from '../hooks/shows';
+import { goTo } from '../lib/navigate';
+import { useOwnShowsQuery } from '../store/endpoints/shows';
 
 export function OrganizerScreen(): ReactElement {
-  return <Page title="Organizer" />;
+  const { t } = useTranslation(['organizer', 'shows']);
+  const mayCreate = useMe().roles.includes('organizer');
+  const query = useOwnShowsQuery(undefined, { refetchOnMountOrArgChange: true });
+  const now = useDoorClock();
+  const empty = mayCreate ? (
+    <Blank icon="calendar-outline" title={t('none')} hint={t('noneHint')} />
+  ) : (
+    <Blank icon="calendar-outline" title={t('noAccess')} hint={t('noAccessHint')}>
+      <Button label={t('submit')} onPress={() => goTo({ screen: 'SubmitShow' })} />
+    </Blank>
+  );
+  return (
+    <Page
+      title={t('portal')}
+      footer={mayCreate && <Button icon="add" label={t('create')} onPress={() => goTo({ screen: 'ShowSettings' })} />}
+    >
+      <QueryView query={query} isEmpty={({ shows }) => shows.length === 0} empty={empty}>
+        {({ shows }) =>
+          shows.map((show) => (
+            <ShowCard
+              key={show.id}
+              show={show}
+              phase={showPhase(show, now)}
+              note={`${t('shows:showId')} ${show.code}`}
+              onPress={() => goTo({ screen: 'OrganizerShow', params: { showId: show.id } })}
+            />
+          ))
+        }
+      </QueryView>
+    </Page>
+  );
 }

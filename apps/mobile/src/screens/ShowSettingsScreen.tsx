@@ -1,7 +1,23 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Page, QueryView } from '../components/ui';
+import { SettingsForm } from '../features/showSettings/SettingsForm';
+import type { ScreenProps } from '../lib/routes';
+import { useOwnShowQuery } from '../store/endpoints/shows';
 
-export function ShowSettingsScreen(): ReactElement {
-  return <Page title="ShowSettings" />;
+export function ShowSettingsScreen({ route }: ScreenProps<'ShowSettings'>): ReactElement {
+  const showId = route.params?.showId;
+  return showId ? <SavedShow showId={showId} /> : <SettingsForm />;
+}
+
+function SavedShow({ showId }: { showId: string }): ReactElement {
+  const { t } = useTranslation('organizer');
+  const query = useOwnShowQuery({ params: { id: showId } });
+  if (query.currentData) return <SettingsForm key={showId} show={query.currentData} />;
+  return (
+    <Page wide title={t('settings.title')}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Page>
+  );
 }

@@ -51,6 +51,7 @@ export const ownShowSchema = listedShowSchema.extend({
 export type OwnShow = z.infer<typeof ownShowSchema>;
 
 export const showCodeField = requiredText(32, 'Enter the show ID').toUpperCase();
+export const passcodeField = requiredText(64, 'Enter the passcode');
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -78,7 +79,7 @@ export const showFields = z.object({
   passwordlessFrom: timeField.nullish(),
   passwordlessTo: timeField.nullish(),
   /** This and the floor plan stay as they are when left out, and are cleared by null. */
-  vendorPasscode: requiredText(64, 'Enter a passcode').nullish(),
+  vendorPasscode: passcodeField.nullish(),
   floorPlanId: idField.nullish(),
 });
 

@@ -1,7 +1,81 @@
-import type { ReactElement } from 'react';
+import { showRoutes, type ListedShow } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../../components/ui';
+import { Button, CardBacks, ItemRow, Marquee, Page, Panel, QueryView } from '../../components/ui';
+import { useAttendance, useMe } from '../../hooks/session';
+import { useAppDispatch } from '../../hooks/store';
+import { goTo } from '../../lib/navigate';
+import { useOwnEntriesQuery } from '../../store/endpoints/roster';
+import { callRoute } from '../../store/server';
+import { LeavesOtherShow } from '../shows/LeavesOtherShow';
+import { ShowIdForm } from '../shows/ShowIdForm';
+import { ShowList } from '../shows/ShowList';
+import { showDates } from '../shows/showWords';
+import { useLobby } from '../shows/useLobby';
+import { likelyShow } from './doorState';
+import { VendorDoor } from './VendorDoor';
 
+/** The Vendor Portal for someone who is not in as a vendor: choose the show, then get through its door. */
 export function VendorEntry(): ReactElement {
-  return <Page title="Vendor" />;
+  const { t } = useTranslation('shows', { keyPrefix: 'entry' });
+  const dispatch = useAppDispatch();
+  const { roles } = useMe();
+  const attendedId = useAttendance()?.show.id;
+  const lobby = useLobby();
+  const standing = useOwnEntriesQuery(undefined, { refetchOnMountOrArgChange: true });
+  /** Undefined until there is a likely show or the vendor picks one, and null while they are picking. */
+  const [chosenId, setChosenId] = useState<string | null>();
+
+  const entries = standing.currentData?.entries;
+  const likely = entries && likelyShow(lobby.shows, entries, attendedId);
+  // The choice sticks, so that a later position or answer does not swap the show under the vendor's thumb.
+  if (chosenId === undefined && likely) setChosenId(likely.id);
+  const [lastAttendedId, setLastAttendedId] = useState(attendedId);
+  if (attendedId !== lastAttendedId) {
+    setLastAttendedId(attendedId);
+    setChosenId(attendedId);
+  }
+  const show = lobby.shows.find((nearby) => nearby.show.id === chosenId)?.show;
+  const choose = ({ id }: ListedShow): void => setChosenId(id);
+
+  async function chooseByCode(code: string): Promise<void> {
+    choose(await dispatch(callRoute(showRoutes.byCode, { params: { code } })));
+    await lobby.query.refetch();
+  }
+
+  const words = show
+    ? { headline: show.name, subline: showDates(show) }
+    : { headline: t('choose'), subline: t('chooseHint') };
+  return (
+    <Page header={<Marquee kicker={t('portal')} {...words} />}>
+      {show ? (
+        <>
+          <LeavesOtherShow showId={show.id} />
+          <QueryView query={standing}>
+            {(own) => <VendorDoor key={show.id} show={show} entries={own.entries} />}
+          </QueryView>
+          <Button kind="quiet" size="small" label={t('otherShow')} onPress={() => setChosenId(null)} />
+        </>
+      ) : standing.isLoading ? (
+        <CardBacks />
+      ) : (
+        <>
+          <ShowList lobby={lobby} onChoose={choose} />
+          <ShowIdForm action={t('next')} onSubmit={chooseByCode} />
+        </>
+      )}
+      <Panel rows>
+        <ItemRow
+          icon="albums-outline"
+          title={t('inventory')}
+          detail={t('inventoryHint')}
+          onPress={() => goTo({ screen: 'Inventory' })}
+        />
+        {roles.includes('vendor') && (
+          <ItemRow icon="star-outline" title={t('deals')} onPress={() => goTo({ screen: 'Deals' })} />
+        )}
+      </Panel>
+    </Page>
+  );
 }

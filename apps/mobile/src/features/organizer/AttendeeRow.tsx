@@ -1,0 +1,59 @@
+import type { Attendee } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AskSheet, Button, ItemRow, showToast } from '../../components/ui';
+import { useMe } from '../../hooks/session';
+import { useTask } from '../../hooks/useTask';
+import { useReadmitAttendeeMutation, useRemoveAttendeeMutation } from '../../store/endpoints/shows';
+
+interface Props {
+  showId: string;
+  attendee: Attendee;
+  removed: boolean;
+  readOnly: boolean;
+}
+
+export function AttendeeRow({ showId, attendee, removed, readOnly }: Props): ReactElement {
+  const { t } = useTranslation('organizer', { keyPrefix: 'attendees' });
+  const { userId, displayName: name, businessName, roles } = attendee;
+  const isMe = useMe().id === userId;
+  const [asking, setAsking] = useState(false);
+  const [remove] = useRemoveAttendeeMutation();
+  const [readmit] = useReadmitAttendeeMutation();
+  const params = { id: showId, userId };
+  const allowBack = useTask(async () => {
+    await readmit({ params }).unwrap();
+    showToast(t('readmitted', { name }), { detail: t('readmittedHint') });
+  });
+
+  const verb = removed ? 'readmit' : 'remove';
+  const button = (
+    <Button
+      kind="secondary"
+      size="small"
+      label={t(verb)}
+      spoken={t(`${verb}Named`, { name })}
+      busy={allowBack.busy}
+      onPress={removed ? allowBack.run : () => setAsking(true)}
+    />
+  );
+  return (
+    <>
+      <ItemRow
+        testID="attendee"
+        title={name}
+        detail={[...roles.map((role) => t(`roles.${role}`)), businessName].filter(Boolean).join(' · ')}
+        trailing={!readOnly && !isMe && button}
+      />
+      <AskSheet
+        visible={asking}
+        title={t('removeTitle', { name })}
+        body={t('removeBody')}
+        confirmLabel={t('remove')}
+        onConfirm={() => remove({ params }).unwrap()}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

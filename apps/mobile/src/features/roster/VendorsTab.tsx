@@ -1,0 +1,124 @@
+import { foldText, type RosterEntry } from '@card-show/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AskSheet, Blank, Button, Inline, List, QueryView, Sheet, Stack, TextField } from '../../components/ui';
+import { useDecideEntryMutation, useRemoveVendorMutation, useRosterQuery } from '../../store/endpoints/roster';
+import { useShowIsOver } from '../organizer/useShowIsOver';
+import { RosterImport } from './RosterImport';
+import { VendorCard } from './VendorCard';
+import { VendorForm } from './VendorForm';
+
+type OpenSheet = { kind: 'add' } | { kind: 'edit' | 'deny' | 'remove'; vendor: RosterEntry };
+
+/** Those who wait for an answer come first. */
+function matching(vendors: RosterEntry[], search: string): RosterEntry[] {
+  const wanted = foldText(search);
+  const fits = ({ businessName, email, tables }: RosterEntry): boolean =>
+    foldText([businessName, email, ...tables.map(({ label }) => label)].join(' ')).includes(wanted);
+  const found = wanted ? vendors.filter(fits) : vendors;
+  return [...found.filter(({ waiting }) => waiting), ...found.filter(({ waiting }) => !waiting)];
+}
+
+export function VendorsTab({ showId }: { showId: string }): ReactElement {
+  const query = useRosterQuery({ params: { id: showId } });
+  return (
+    <QueryView padded query={query}>
+      {({ vendors }) => <Roster showId={showId} vendors={vendors} />}
+    </QueryView>
+  );
+}
+
+function Roster({ showId, vendors }: { showId: string; vendors: RosterEntry[] }): ReactElement {
+  const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
+  const isOver = useShowIsOver(showId);
+  const [search, setSearch] = useState('');
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const shown = useMemo(() => matching(vendors, search), [vendors, search]);
+  const header = (
+    <Stack gap="md">
+      {!isOver && (
+        <Inline wrap>
+          <Button style={{ flexGrow: 1 }} icon="add" label={t('add')} onPress={() => setSheet({ kind: 'add' })} />
+          <RosterImport showId={showId} />
+        </Inline>
+      )}
+      {vendors.length > 0 && (
+        <TextField
+          label={t('search')}
+          hideLabel
+          icon="search"
+          placeholder={t('search')}
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+    </Stack>
+  );
+  return (
+    <>
+      <List
+        data={shown}
+        keyExtractor={({ id }) => id}
+        getItemType={({ waiting }) => (waiting ? 'request' : 'vendor')}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          vendors.length > 0 ? (
+            <Blank icon="search" title={t('noMatch')} />
+          ) : (
+            <Blank icon="storefront-outline" title={t('empty')} hint={t('emptyHint')} />
+          )
+        }
+        renderItem={({ item: vendor }) => (
+          <VendorCard
+            showId={showId}
+            vendor={vendor}
+            onOpen={isOver ? undefined : (kind) => setSheet({ kind, vendor })}
+          />
+        )}
+      />
+      {sheet && <RosterSheet showId={showId} vendors={vendors} sheet={sheet} onChange={setSheet} />}
+    </>
+  );
+}
+
+interface SheetProps {
+  showId: string;
+  vendors: RosterEntry[];
+  sheet: OpenSheet;
+  onChange: (sheet: OpenSheet | null) => void;
+}
+
+function RosterSheet({ showId, vendors, sheet, onChange }: SheetProps): ReactElement {
+  const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
+  const [decide] = useDecideEntryMutation();
+  const [remove] = useRemoveVendorMutation();
+  const close = (): void => onChange(null);
+  if (sheet.kind === 'add' || sheet.kind === 'edit') {
+    const vendor = sheet.kind === 'edit' ? sheet.vendor : undefined;
+    return (
+      <Sheet visible title={t(sheet.kind)} onClose={close}>
+        <VendorForm
+          showId={showId}
+          vendors={vendors}
+          vendor={vendor}
+          onDone={close}
+          onRemove={(gone) => onChange({ kind: 'remove', vendor: gone })}
+        />
+      </Sheet>
+    );
+  }
+  const { kind, vendor } = sheet;
+  const params = { id: showId, entryId: vendor.id };
+  return (
+    <AskSheet
+      visible
+      title={t(`${kind}Title`, { name: vendor.businessName })}
+      body={t(`${kind}Body`)}
+      confirmLabel={t(kind)}
+      onConfirm={() => (kind === 'deny' ? decide({ params, body: { status: 'denied' } }) : remove({ params })).unwrap()}
+      onClose={close}
+    />
+  );
+}

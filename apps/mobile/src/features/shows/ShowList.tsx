@@ -1,0 +1,60 @@
+import type { ListedShow } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Blank, Button, Panel, QueryView, Stack, Text } from '../../components/ui';
+import { useAttendance } from '../../hooks/session';
+import type { NearbyShow } from './nearbyShows';
+import { ShowCard } from './ShowCard';
+import { distanceAway } from './showWords';
+import type { Lobby } from './useLobby';
+
+const SHOWN_AT_FIRST = 4;
+
+export function ShowList({ lobby, onChoose }: { lobby: Lobby; onChoose: (show: ListedShow) => void }): ReactElement {
+  const { t } = useTranslation('shows');
+  const joinedId = useAttendance()?.show.id;
+  const [expanded, setExpanded] = useState(false);
+  const { query, shows } = lobby;
+  const shown = expanded ? shows : shows.slice(0, SHOWN_AT_FIRST);
+
+  function noteOn({ show, inside, metres }: NearbyShow): string | undefined {
+    if (show.id === joinedId) return t('list.joined');
+    if (inside) return t('list.here');
+    return metres === null ? undefined : distanceAway(metres);
+  }
+
+  const empty = (
+    <Panel>
+      <Blank icon="calendar-outline" title={t('list.empty')} hint={t('list.emptyHint')} />
+    </Panel>
+  );
+  return (
+    <Stack gap="md">
+      <Text role="heading" aria-level={2} size="heading">
+        {t('list.title')}
+      </Text>
+      <QueryView query={query} isEmpty={() => shows.length === 0} empty={empty}>
+        {() =>
+          shown.map((nearby) => (
+            <ShowCard
+              key={nearby.show.id}
+              show={nearby.show}
+              phase={nearby.live ? 'live' : 'upcoming'}
+              note={noteOn(nearby)}
+              onPress={() => onChoose(nearby.show)}
+            />
+          ))
+        }
+      </QueryView>
+      {shown.length < shows.length && (
+        <Button
+          kind="quiet"
+          size="small"
+          label={t('list.more', { count: shows.length })}
+          onPress={() => setExpanded(true)}
+        />
+      )}
+    </Stack>
+  );
+}
