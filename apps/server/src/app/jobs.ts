@@ -1,3 +1,4 @@
+import { forgetOldCodes } from '../auth/emailedCodes';
 import { forgetOldAttempts } from '../db/throttle';
 import { clearOldImports } from '../inventory/clearing';
 import type { Context, Job } from '../lib/context';
@@ -5,7 +6,7 @@ import { logFailure } from '../lib/failure';
 import { expirePings } from '../pings/close';
 import { endOverdueShows } from '../shows/end';
 
-export const jobs: Job[] = [endOverdueShows, expirePings, forgetOldAttempts, clearOldImports];
+export const jobs: Job[] = [endOverdueShows, expirePings, forgetOldAttempts, forgetOldCodes, clearOldImports];
 
 /** Repeats a job, never overlapping itself. Returns a stop that waits for a run in progress. */
 export function repeatJob(ctx: Context, job: Job): () => Promise<void> {

@@ -7,7 +7,7 @@ import type { Logger } from 'pino';
 import { openCatalog } from '../catalog/catalog';
 import { CommitInDoubt, openDatabase, type Database } from '../db/database';
 import { claimMode, type Mode } from '../db/mode';
-import { tidyEmbeddedDatabase } from '../db/upkeep';
+import { checkpointEmbedded, vacuumEmbedded } from '../db/upkeep';
 import { buildHttp, type HttpOptions } from '../http/server';
 import type { Context, SignInCodes } from '../lib/context';
 import { Outbox } from '../lib/outbox';
@@ -35,6 +35,7 @@ export interface CardShowServer {
   runJobs(): Promise<void>;
   /** Catches up on what fell due while the server was down, then starts the timers and listens. Returns the address. */
   listen(host: string, port: number): Promise<string>;
+  setPublicUrl(url: string): void;
   close(): Promise<void>;
 }
 
@@ -55,13 +56,13 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
     const services: typeof releases = [];
     releases.push(async () => void (await Promise.all(services.map((release) => release()))));
 
-    let address = '';
+    let { publicUrl = '' } = options;
     const ctx: Context = {
       db: database.db,
       catalog,
       codes: options.codes,
       log,
-      publicUrl: () => options.publicUrl ?? address,
+      publicUrl: () => publicUrl,
       now: () => toIso(options.clock()),
       async transact(run) {
         const { result, events } = await database
@@ -91,12 +92,13 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
     };
     const listen = async (host: string, port: number): Promise<string> => {
       await runJobs();
-      address = await http.listen({ host, port, backlog: 8192 });
-      const timed = database.embedded ? [...jobs, tidyEmbeddedDatabase] : jobs;
+      const address = await http.listen({ host, port, backlog: 8192 });
+      publicUrl ||= address;
+      const timed = database.embedded ? [...jobs, vacuumEmbedded, checkpointEmbedded] : jobs;
       releases.push(...timed.map((job) => repeatJob(ctx, job)));
       return address;
     };
-    return { ctx, http, database, runJobs, listen, close };
+    return { ctx, http, database, runJobs, listen, setPublicUrl: (url) => (publicUrl = url), close };
   } catch (error) {
     await close();
     throw error;

@@ -32,3 +32,17 @@ export const sessions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+
+/** One-time codes that real mode has emailed. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: uuid().primaryKey(),
+    email: text().notNull(),
+    /** An HMAC of the code, keyed by `id`. */
+    hash: text().notNull(),
+    tries: integer().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.email)],
+);

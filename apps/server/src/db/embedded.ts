@@ -1,24 +1,12 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
-import { join } from 'node:path';
 import { Duplex } from 'node:stream';
 import { MessageChannel, type MessagePort } from 'node:worker_threads';
 
 import { transfer } from 'comlink';
-import { tryLock } from 'fs-native-extensions';
 import type { PoolConfig } from 'pg';
 
-import { SetupError } from '../lib/refusal';
 import { startThread } from '../lib/threads';
+import { clusterFolder, lockDataDir } from './dataDir';
 import type { EmbeddedApi } from './embedded.worker';
-
-/** Holds a data folder for this process. The operating system lets go of it when the process dies. */
-export function lockDataDir(dataDir: string): () => void {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const fd = openSync(join(dataDir, 'lock'), 'a');
-  if (tryLock(fd)) return () => closeSync(fd);
-  closeSync(fd);
-  throw new SetupError(`Another server is using ${dataDir}. Stop it first, or set DATA_DIR to another folder.`);
-}
 
 /** What `pg` takes for a socket, over a port to the database's thread. */
 class PortSocket extends Duplex {
@@ -61,7 +49,7 @@ export async function startEmbedded(dataDir: string): Promise<EmbeddedDatabase> 
     await thread.stop();
     unlock();
   };
-  await thread.api.open(join(dataDir, 'database')).catch(async (error: unknown) => {
+  await thread.api.open(clusterFolder(dataDir)).catch(async (error: unknown) => {
     await close();
     throw error;
   });

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -8,20 +9,23 @@ import { countRequest, LIMITS } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
 import { addEndpoint } from './api';
 import { refusalFor } from './errors';
+import { serveOpenApi } from './openapi';
 import { endpoints } from './routes';
 import { serveWebApp } from './web';
 
 export interface HttpOptions {
   /** The exported web app. Without it, only the API is served. */
   webDir?: string;
+  /** The proxies whose X-Forwarded headers are believed. */
+  trustProxy?: string;
 }
 
-export async function buildHttp(ctx: Context, { webDir }: HttpOptions): Promise<FastifyInstance> {
+export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOptions): Promise<FastifyInstance> {
   const refuse = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply => {
     const refusal = refusalFor(error, request, ctx.log);
     return reply.status(refusal.status).send(refusal.body);
   };
-  const app = Fastify({ bodyLimit: LIMITS.jsonBodyBytes, frameworkErrors: refuse, return503OnClosing: false });
+  const app = Fastify({ bodyLimit: LIMITS.jsonBodyBytes, frameworkErrors: refuse, trustProxy, return503OnClosing: false });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
@@ -33,6 +37,7 @@ export async function buildHttp(ctx: Context, { webDir }: HttpOptions): Promise<
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
 
+  await app.register(compress, { encodings: ['gzip'], threshold: 4096, zlibOptions: { level: 1 }, globalDecompression: false });
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
@@ -51,6 +56,12 @@ export async function buildHttp(ctx: Context, { webDir }: HttpOptions): Promise<
     return countRequest(ctx, 'account', request.actor.id);
   });
 
+  // The route's pattern and not its address, which can hold a share link's token or a search.
+  app.addHook('onResponse', async ({ method, routeOptions, actor, ip }, { statusCode, elapsedTime }) => {
+    ctx.log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), user: actor?.id, ip }, 'request');
+  });
+
+  await serveOpenApi(app);
   for (const endpoint of endpoints) addEndpoint(app, ctx, endpoint);
   if (webDir) await serveWebApp(app, webDir);
   return app;

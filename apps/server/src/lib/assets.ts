@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 
-const ROOT = new URL(import.meta.url.endsWith('.ts') ? '../../' : './', import.meta.url);
+const IN_CHECKOUT = { migrations: '../../migrations', catalog: '../../catalog', web: '../../../mobile/dist' };
 
-/** A folder that ships with the server: in `apps/server` of a checkout, and beside the bundle in a package. */
-export const assetPath = (folder: 'migrations' | 'catalog' | 'web'): string => fileURLToPath(new URL(folder, ROOT));
+/** A folder that ships with the server. In a package, each lies beside the bundle. */
+export const assetPath = (folder: keyof typeof IN_CHECKOUT): string =>
+  fileURLToPath(new URL(import.meta.url.endsWith('.ts') ? IN_CHECKOUT[folder] : folder, import.meta.url));

@@ -9,6 +9,7 @@ import { freshStorage, type Storage } from './storage';
 export { ApiClient, Refused } from '../lib/client';
 export { Cast, VENUE, type TestShow } from './cast';
 export { Person } from './person';
+export { CARD_SHOW, LISTENING, Program, startServerProcess, type ServerProcess } from './serverProcess';
 export { freshStorage, type Storage } from './storage';
 
 type Options = Partial<Pick<ServerOptions, 'webDir' | 'catalogDir' | 'log'>> & {

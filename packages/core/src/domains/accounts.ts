@@ -56,5 +56,6 @@ export const accountRoutes = {
 };
 
 export const accountRefusals = {
+  MAIL_FAILED: [503, "We couldn't send the email. Check the address and try again"],
   WRONG_CODE: [401, 'That code is wrong or has expired'],
 } as const satisfies RefusalTable;

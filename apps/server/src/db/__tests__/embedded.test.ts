@@ -6,7 +6,7 @@ import { freshStorage, type Storage } from '../../testing';
 import { openDatabase, sqlState, type Database } from '../database';
 import { claimMode } from '../mode';
 import { facts } from '../schema';
-import { tidyEmbeddedDatabase } from '../upkeep';
+import { vacuumEmbedded } from '../upkeep';
 
 const log = pino({ level: 'silent' });
 let storage: Storage;
@@ -56,7 +56,8 @@ test('upkeep lets a table that is refilled again and again reuse its space', asy
     await database.db.execute(sql`insert into throttles select n::text, n, now() from generate_series(1, 5000) n`);
     sizes.push((await database.db.execute(sql`select pg_relation_size('throttles')::int as n`)).rows[0]!.n);
     await database.db.execute(sql`delete from throttles`);
-    await tidyEmbeddedDatabase.run(database as any);
+    await database.db.execute(sql`select pg_stat_force_next_flush()`);
+    await vacuumEmbedded.run(database as any);
   }
   expect(sizes[2]).toBe(sizes[0]);
 });

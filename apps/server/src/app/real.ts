@@ -1,0 +1,26 @@
+import { SECOND } from '@card-show/core';
+import { createTransport } from 'nodemailer';
+
+import { emailedCodes } from '../auth/emailedCodes';
+import { ensureUser, grantRole } from '../auth/users';
+import { buildServer, type CardShowServer, type ServerOptions } from './server';
+
+export interface RealOptions extends Omit<ServerOptions, 'mode' | 'codes'> {
+  smtpUrl: string;
+  mailFrom: string;
+  adminEmail: string;
+}
+
+/** Real mode: codes go out by email, and the only account made in advance is the admin's. */
+export async function buildRealServer({ smtpUrl, mailFrom, adminEmail, ...options }: RealOptions): Promise<CardShowServer> {
+  // The app gives up on a sign-in after 15 seconds, so a silent mail server has to fail sooner.
+  const patience = { connectionTimeout: 5 * SECOND, greetingTimeout: 5 * SECOND, socketTimeout: 10 * SECOND };
+  const mailer = createTransport({ url: smtpUrl, ...patience }, { from: mailFrom });
+  const server = await buildServer({ ...options, mode: 'real', codes: emailedCodes((mail) => mailer.sendMail(mail)) });
+  server.ctx.onClose(() => mailer.close());
+  await server.ctx.transact(async (work) => {
+    const adminId = await ensureUser(work, adminEmail);
+    for (const role of ['admin', 'organizer'] as const) await grantRole(work, adminId, role);
+  });
+  return server;
+}
