@@ -12,7 +12,12 @@ export interface RealOptions extends Omit<ServerOptions, 'mode' | 'codes'> {
 }
 
 /** Real mode: codes go out by email, and the only account made in advance is the admin's. */
-export async function buildRealServer({ smtpUrl, mailFrom, adminEmail, ...options }: RealOptions): Promise<CardShowServer> {
+export async function buildRealServer({
+  smtpUrl,
+  mailFrom,
+  adminEmail,
+  ...options
+}: RealOptions): Promise<CardShowServer> {
   // The app gives up on a sign-in after 15 seconds, so a silent mail server has to fail sooner.
   const patience = { connectionTimeout: 5 * SECOND, greetingTimeout: 5 * SECOND, socketTimeout: 10 * SECOND };
   const mailer = createTransport({ url: smtpUrl, ...patience }, { from: mailFrom });

@@ -37,11 +37,16 @@ export function emailedCodes(sendMail: SendMail): SignInCodes {
       await ctx.db.insert(signInCodes).values({ id, email, hash: hashOf(id, code), expiresAt });
 
       const text = `Your Card Show Trading sign-in code is ${code}.\n\nIt works once, for ten minutes. If you did not ask for it, ignore this email.\n`;
-      await sendMail({ to: email, subject: `${code} is your sign-in code`, text }).catch((error: Record<string, unknown>) => {
-        // The mail server's own words may quote the address.
-        ctx.log.error({ kind: error.code, status: error.responseCode }, 'the mail server did not take a sign-in email');
-        throw new Refusal('MAIL_FAILED');
-      });
+      await sendMail({ to: email, subject: `${code} is your sign-in code`, text }).catch(
+        (error: Record<string, unknown>) => {
+          // The mail server's own words may quote the address.
+          ctx.log.error(
+            { kind: error.code, status: error.responseCode },
+            'the mail server did not take a sign-in email',
+          );
+          throw new Refusal('MAIL_FAILED');
+        },
+      );
     },
 
     // Mail can be slow, so an earlier code still works after another is asked for. A try counts against all of them.

@@ -33,7 +33,9 @@ function optionsFrom(settings: z.output<typeof localSettings>): Omit<ServerOptio
 async function listen(server: CardShowServer, host: string, port: number, beforeClose?: () => void): Promise<string> {
   const address = await server.listen(host, port).catch(async (error: NodeJS.ErrnoException) => {
     await server.close();
-    throw error.syscall === 'listen' ? new SetupError(`Cannot listen on port ${port} (${error.code}). Set PORT to another.`) : error;
+    throw error.syscall === 'listen'
+      ? new SetupError(`Cannot listen on port ${port} (${error.code}). Set PORT to another.`)
+      : error;
   });
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
@@ -64,11 +66,15 @@ export async function runLocal(): Promise<void> {
   const settings = readSettings(localSettings);
   const port = await listen(await buildLocalServer(optionsFrom(settings)), LOOPBACK, settings.PORT);
   console.log(`Local mode is listening on http://${LOOPBACK}:${port}`);
-  console.log(`Any email signs in with ${LOCAL_CODE}. ${Object.values(LOCAL_ACCOUNTS).join(' and ')} have their roles.`);
+  console.log(
+    `Any email signs in with ${LOCAL_CODE}. ${Object.values(LOCAL_ACCOUNTS).join(' and ')} have their roles.`,
+  );
 }
 
 function lanAddress(): string {
-  const found = Object.values(networkInterfaces()).flat().find((each) => each?.family === 'IPv4' && !each.internal);
+  const found = Object.values(networkInterfaces())
+    .flat()
+    .find((each) => each?.family === 'IPv4' && !each.internal);
   if (!found) throw new SetupError('This computer is on no network, so --lan has nothing to open.');
   return found.address;
 }

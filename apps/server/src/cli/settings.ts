@@ -12,15 +12,27 @@ const expected = (what: string): { error: (issue: { input?: unknown }) => string
 });
 
 const shared = {
-  PORT: z.coerce.number(expected('a number')).pipe(z.int().min(0).max(65_535, expected('a port number'))).default(3000),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, ...expected('an address such as postgres://user:password@host/name') }).optional(),
+  PORT: z.coerce
+    .number(expected('a number'))
+    .pipe(z.int().min(0).max(65_535, expected('a port number')))
+    .default(3000),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, ...expected('an address such as postgres://user:password@host/name') })
+    .optional(),
   CATALOG_DIR: path.refine(existsSync, expected('a folder of catalogue packs')).optional(),
 };
 const logLevel = z.enum(['error', 'warn', 'info', 'silent'], expected('error, warn, info or silent'));
 
-export const localSettings = z.object({ ...shared, DATA_DIR: path.prefault('.data'), LOG_LEVEL: logLevel.default('warn') });
+export const localSettings = z.object({
+  ...shared,
+  DATA_DIR: path.prefault('.data'),
+  LOG_LEVEL: logLevel.default('warn'),
+});
 
-export const storageSettings = z.object({ DATA_DIR: path.prefault('card-show-data'), DATABASE_URL: shared.DATABASE_URL });
+export const storageSettings = z.object({
+  DATA_DIR: path.prefault('card-show-data'),
+  DATABASE_URL: shared.DATABASE_URL,
+});
 
 const adminEmail = expected("the first admin's email address");
 
@@ -30,11 +42,21 @@ export const realSettings = z.object({
   LOG_LEVEL: logLevel.default('info'),
   HOST: z.string().default('0.0.0.0'),
   TRUST_PROXY: z.string().default('loopback'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, ...expected('a mail server, such as smtps://user:password@mail.example.com') }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    ...expected('a mail server, such as smtps://user:password@mail.example.com'),
+  }),
   MAIL_FROM: z.string(expected('the sender of sign-in emails, such as "Card Show <codes@example.com>"')),
-  ADMIN_EMAIL: z.string(adminEmail).refine((email) => emailField.safeParse(email).success, adminEmail).pipe(emailField),
+  ADMIN_EMAIL: z
+    .string(adminEmail)
+    .refine((email) => emailField.safeParse(email).success, adminEmail)
+    .pipe(emailField),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, abort: true, ...expected('the address that people open, such as https://cards.example.com') })
+    .url({
+      protocol: /^https?$/,
+      abort: true,
+      ...expected('the address that people open, such as https://cards.example.com'),
+    })
     .refine((url) => new URL(url).pathname === '/', expected('an address with no path'))
     .transform((url) => new URL(url).origin),
 });

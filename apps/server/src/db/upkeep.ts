@@ -24,4 +24,8 @@ export const vacuumEmbedded: Job = {
 };
 
 /** Nor has it a checkpointer, without which the write-ahead log, and recovery after a crash, grow long. */
-export const checkpointEmbedded: Job = { name: 'checkpoint', everyMs: MINUTE, run: ({ db }) => db.execute(sql`checkpoint`) };
+export const checkpointEmbedded: Job = {
+  name: 'checkpoint',
+  everyMs: MINUTE,
+  run: ({ db }) => db.execute(sql`checkpoint`),
+};

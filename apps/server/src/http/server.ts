@@ -25,7 +25,12 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
     const refusal = refusalFor(error, request, ctx.log);
     return reply.status(refusal.status).send(refusal.body);
   };
-  const app = Fastify({ bodyLimit: LIMITS.jsonBodyBytes, frameworkErrors: refuse, trustProxy, return503OnClosing: false });
+  const app = Fastify({
+    bodyLimit: LIMITS.jsonBodyBytes,
+    frameworkErrors: refuse,
+    trustProxy,
+    return503OnClosing: false,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
@@ -37,7 +42,12 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
 
-  await app.register(compress, { encodings: ['gzip'], threshold: 4096, zlibOptions: { level: 1 }, globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 4096,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
@@ -58,7 +68,10 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
 
   // The route's pattern and not its address, which can hold a share link's token or a search.
   app.addHook('onResponse', async ({ method, routeOptions, actor, ip }, { statusCode, elapsedTime }) => {
-    ctx.log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), user: actor?.id, ip }, 'request');
+    ctx.log.info(
+      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime), user: actor?.id, ip },
+      'request',
+    );
   });
 
   await serveOpenApi(app);

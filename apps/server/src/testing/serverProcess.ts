@@ -5,7 +5,12 @@ import { fileURLToPath } from 'node:url';
 import type { Storage } from './storage';
 
 /** `card-show`, run from source. */
-export const CARD_SHOW = [process.execPath, '--import', 'tsx', fileURLToPath(new URL('../cli/main.ts', import.meta.url))];
+export const CARD_SHOW = [
+  process.execPath,
+  '--import',
+  'tsx',
+  fileURLToPath(new URL('../cli/main.ts', import.meta.url)),
+];
 
 const SETTINGS = /^(PORT|HOST|DATA_DIR|DATABASE_URL|CATALOG_DIR|SMTP_URL|MAIL_FROM|ADMIN_EMAIL|PUBLIC_URL)$/;
 
@@ -57,6 +62,11 @@ export async function startServerProcess(
   env: Record<string, string | undefined> = {},
   command = CARD_SHOW,
 ): Promise<ServerProcess> {
-  const program = new Program([...command, 'local'], { PORT: '0', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
+  const program = new Program([...command, 'local'], {
+    PORT: '0',
+    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
+    ...env,
+  });
   return Object.assign(program, { url: await program.printed(LISTENING) });
 }
