@@ -5,7 +5,8 @@ import { join } from 'node:path';
 export const REPO_DIR = join(import.meta.dirname, '..');
 export const APP_DIR = join(REPO_DIR, 'apps/mobile');
 
-const EXPO_CLI = createRequire(join(APP_DIR, 'package.json')).resolve('expo/bin/cli');
+export const appRequire = createRequire(join(APP_DIR, 'package.json'));
+const EXPO_CLI = appRequire.resolve('expo/bin/cli');
 
 /** Runs Expo's command line without its online services. Its output is shown only when it fails. */
 export function runExpo(args: string[], { cwd = APP_DIR, env = {} } = {}): void {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Blank, Button } from '../components/ui';
 import { i18n } from '../lib/i18n';
+import { reportCrash } from '../services/crashReports';
 import { colors } from '../theme';
 
 /** Catches a fault in rendering, and offers a reload in place of a blank screen. */
@@ -14,12 +15,16 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
     return { crashed: true };
   }
 
+  override componentDidCatch(error: Error): void {
+    void reportCrash(error);
+  }
+
   override render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
     return (
       <View style={styles.page}>
         <Blank icon="alert-circle-outline" title={i18n.t('crash.title')} hint={i18n.t('crash.body')}>
-          <Button label={i18n.t('crash.reload')} onPress={reloadAppAsync} />
+          <Button label={i18n.t('crash.reload')} onPress={() => reloadAppAsync()} />
         </Blank>
       </View>
     );

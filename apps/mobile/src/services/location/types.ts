@@ -1,4 +1,4 @@
-import type { Position } from '@card-show/core';
+import type { Fence, Position } from '@card-show/core';
 
 import type { Permission } from '../permission';
 
@@ -8,4 +8,17 @@ export interface Locator {
   ask(): Promise<Permission>;
   /** A fresh fix. It may never settle, so the caller sets the deadline. */
   position(): Promise<Position>;
+}
+
+/** The system's watch on regions, which goes on while the app is closed. */
+export interface Geofencing {
+  /** How many fences the system will watch for one app. */
+  limit: number;
+  /** The background permission. */
+  permission(): Promise<Permission>;
+  ask(): Promise<Permission>;
+  /** Must be called as the bundle loads: the system may start the app for this alone. */
+  onCrossing(listener: (fenceId: string, way: 'in' | 'out') => Promise<void>): void;
+  /** Replaces the watched fences. */
+  watch(fences: readonly (Fence & { id: string })[]): Promise<void>;
 }

@@ -5,4 +5,26 @@ export const device = {
     allow: 'Continue',
     decline: 'Not now',
   },
+  arrivals: {
+    switch: 'Tell me when I reach a show',
+    detail: 'Works while the app is closed',
+    askTitle: 'Use your location in the background?',
+    askBody:
+      'Your phone watches for nearby shows by itself, even while Card Show is closed, and sends your position nowhere. Choose "Always" or "Allow all the time" when it asks.',
+    refused: 'Set location to "Always" in your phone\'s settings, then try again',
+    title: "You're at {{show}}",
+    body: 'Tap to join',
+  },
+  channels: {
+    pings: 'Incoming pings',
+    answers: 'Answers to your pings',
+    deals: 'Deals and ratings',
+    searches: 'Searches for your stock',
+    messages: 'Messages',
+    raffles: 'Raffles',
+    arrivals: 'Arriving at a show',
+  },
+  buttons: { have: 'Have', not: "Don't have" },
+  answerFailed: "Your answer didn't get through",
+  watchAway: 'Enter a show as a vendor on your phone',
 } as const;
