@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Page } from '../components/ui';
+import { Feed } from '../features/inbox/Feed';
 
 export function InboxScreen(): ReactElement {
-  return <Page title="Inbox" />;
+  const { t } = useTranslation('inbox');
+  return (
+    <Page title={t('title')} scroll={false}>
+      <Feed />
+    </Page>
+  );
 }

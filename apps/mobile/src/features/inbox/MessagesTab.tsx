@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Panel } from '../../components/ui';
+import { useAttendance } from '../../hooks/session';
+import { Feed } from './Feed';
 
+/** What a vendor has been sent at this show. */
 export function MessagesTab(): ReactElement {
-  return <Panel title="Messages" />;
+  return <Feed showId={useAttendance()?.show.id} />;
 }

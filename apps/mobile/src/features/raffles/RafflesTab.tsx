@@ -1,11 +1,46 @@
+import { newRaffleSchema } from '@card-show/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Scroll, Text } from '../../components/ui';
+import {
+  Blank,
+  Button,
+  FormNotice,
+  FormText,
+  Panel,
+  QueryView,
+  Scroll,
+  submitWith,
+  useSchemaForm,
+} from '../../components/ui';
+import { useCreateRaffleMutation, useManagedRafflesQuery } from '../../store/endpoints/raffles';
+import { RaffleControls } from './RaffleControls';
 
-export function RafflesTab(_props: { showId: string }): ReactElement {
+/** The organizer's raffles: create, open, draw. */
+export function RafflesTab({ showId }: { showId: string }): ReactElement {
+  const { t } = useTranslation('raffles');
+  const params = { id: showId };
+  const query = useManagedRafflesQuery({ params });
+  const [createRaffle] = useCreateRaffleMutation();
+  const form = useSchemaForm(newRaffleSchema, { prize: '' });
+  const submit = submitWith(form, async (body) => {
+    await createRaffle({ params, body }).unwrap();
+    form.reset();
+  });
   return (
     <Scroll>
-      <Text size="heading">Raffles</Text>
+      <Panel title={t('manage.newTitle')}>
+        <FormText form={form} name="prize" label={t('manage.prize')} hint={t('manage.prizeHint')} onSubmitEditing={submit} />
+        <FormNotice form={form} />
+        <Button kind="secondary" icon="add" label={t('manage.create')} busy={form.formState.isSubmitting} onPress={submit} />
+      </Panel>
+      <QueryView
+        query={query}
+        isEmpty={({ raffles }) => raffles.length === 0}
+        empty={<Blank icon="ticket-outline" title={t('none')} hint={t('manage.emptyHint')} />}
+      >
+        {({ raffles }) => raffles.map((raffle) => <RaffleControls key={raffle.id} raffle={raffle} />)}
+      </QueryView>
     </Scroll>
   );
 }

@@ -1,1 +1,26 @@
-export const content = {} as const;
+export const content = {
+  sponsors: 'Sponsors',
+  position: '{{at}} of {{of}}',
+  previous: 'Previous sponsor',
+  next: 'Next sponsor',
+  sponsored: 'Sponsored',
+  spotlight: 'Community Spotlight',
+  submit: {
+    title: 'Submit your show',
+    invitation: 'Running a card show? Ask for it to be added',
+    intro: 'Once it is approved, you can set it up and publish it in the Organizer Portal.',
+    name: 'Show name',
+    venue: 'Venue',
+    startsAt: 'Starts',
+    endsAt: 'Ends',
+    timeZone: 'Time zone of the venue',
+    contact: 'Contact',
+    contactHint: 'An email address or a phone number. Only the platform admin sees it.',
+    send: 'Submit show',
+    sent: 'Your show was submitted',
+    sentHint: "You'll get a message when it has been reviewed.",
+    another: 'Submit another show',
+    mine: 'Your submissions',
+    status: { pending: 'In review', approved: 'Approved', rejected: 'Not approved' },
+  },
+} as const;

@@ -1,1 +1,39 @@
-export const inbox = {} as const;
+export const inbox = {
+  title: 'Inbox',
+  new: 'New',
+  older: 'Show older messages',
+  empty: 'Nothing here yet',
+  emptyHint: 'Answers to your pings, raffle results and messages from the organizer arrive here.',
+  emptyAtShow: 'No messages yet',
+  emptyAtShowHint: 'You will hear here from the organizer, and from collectors who are bringing a card.',
+  compose: {
+    title: 'New message',
+    audience: 'Send to',
+    everyone: 'Everyone',
+    vendors: 'Vendors',
+    user: 'One person',
+    body: 'Message',
+    hints: {
+      everyone: 'Everyone at the show is notified. Listed vendors and people who join later get it too.',
+      vendors: "Vendors at the show are notified, and so are listed vendors who haven't entered yet.",
+      user: 'Only this person sees it.',
+    },
+    send: 'Send message',
+    sent: 'Message sent',
+  },
+  recipient: {
+    search: 'Find a vendor or attendee',
+    collector: 'Collector',
+    none: 'Nobody by that name is on the vendor list or at the show',
+    more: 'Type more of the name to see others',
+    change: 'Change',
+  },
+  sent: {
+    title: 'Sent',
+    empty: 'Nothing sent yet',
+    emptyHint: 'Messages arrive as notifications and stay in the inbox.',
+    everyone: 'To everyone',
+    vendors: 'To vendors',
+    user: 'To {{name}}',
+  },
+} as const;

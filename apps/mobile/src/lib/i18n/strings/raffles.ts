@@ -1,1 +1,44 @@
-export const raffles = {} as const;
+export const raffles = {
+  title: 'Raffles',
+  none: 'No raffles yet',
+  noneHint: "You'll be notified when the organizer opens one.",
+  status: { draft: 'Draft', open: 'Open', drawn: 'Drawn' },
+  standing: {
+    open: 'Free to enter',
+    entered: "You're entered",
+    won: 'You won!',
+    drawn: '{{name}} won',
+  },
+  hints: {
+    open: 'One entry each. Stay at the show until the draw to win.',
+    entered: "Stay at the show until the draw. You'll be notified of the winner.",
+    won: 'Show this screen to the organizer to collect your prize.',
+    drawn: 'This raffle is over.',
+  },
+  banner: 'Raffle: {{prize}}',
+  enter: 'Enter',
+  enterFor: 'Enter the raffle for {{prize}}',
+  manage: {
+    newTitle: 'New raffle',
+    prize: 'Prize',
+    prizeHint: 'Nobody sees a raffle until you open it.',
+    create: 'Create raffle',
+    emptyHint: 'Name a prize above, open the raffle, then draw.',
+    entries_zero: 'No entries yet',
+    entries_one: '1 entry',
+    entries_other: '{{count}} entries',
+    winner: 'Winner: {{name}}',
+    spoken: '{{action}}: {{prize}}',
+    open: {
+      label: 'Open raffle',
+      title: 'Open this raffle?',
+      body: 'Everyone at the show is told that they can enter to win: {{prize}}',
+    },
+    draw: {
+      label: 'Draw winner',
+      title: 'Draw the winner?',
+      body: 'Entries close, and one entrant who is still at the show wins at random. Everyone is notified.',
+    },
+    remove: { label: 'Delete', title: 'Delete this raffle?', body: '{{prize}}' },
+  },
+} as const;

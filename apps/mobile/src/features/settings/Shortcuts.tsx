@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CountBadge, ItemRow, Panel } from '../../components/ui';
+import { useMe } from '../../hooks/session';
+import { useAppSelector } from '../../hooks/store';
+import { goTo } from '../../lib/navigate';
+import { selectBadgeCount } from '../../store/badges';
+import { AccessRequestRow } from './AccessRequestRow';
+
+/** The ways to the screens that have no place on the floating menu. */
+export function Shortcuts(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { roles } = useMe();
+  const unread = useAppSelector(selectBadgeCount);
+  return (
+    <Panel rows>
+      <ItemRow
+        icon="mail-outline"
+        title={t('inbox')}
+        trailing={<CountBadge count={unread} />}
+        onPress={() => goTo({ screen: 'Inbox' })}
+      />
+      <ItemRow icon="star-outline" title={t('deals')} onPress={() => goTo({ screen: 'Deals' })} />
+      <ItemRow icon="albums-outline" title={t('inventory')} onPress={() => goTo({ screen: 'Inventory' })} />
+      {roles.includes('organizer') ? (
+        <ItemRow icon="clipboard-outline" title={t('organizer')} onPress={() => goTo({ screen: 'Organizer' })} />
+      ) : (
+        <AccessRequestRow />
+      )}
+      {roles.includes('admin') && (
+        <ItemRow icon="shield-checkmark-outline" title={t('admin')} onPress={() => goTo({ screen: 'Admin' })} />
+      )}
+    </Panel>
+  );
+}

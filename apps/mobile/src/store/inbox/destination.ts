@@ -1,0 +1,21 @@
+import type { Me, Message } from '@card-show/core';
+
+import type { Destination } from '../../lib/routes';
+
+/** The screen on which a person can act on a message. Some need only be read. */
+export function destinationOf({ kind, showId }: Message, me: Me): Destination | undefined {
+  const isThere = me.attendance?.show.id === showId;
+  switch (kind) {
+    case 'raffle':
+      return isThere ? { screen: 'ForYou', params: { sheet: 'raffle' } } : undefined;
+    case 'entry':
+      return { screen: 'Vendor' };
+    case 'review':
+      return showId ? { screen: 'OrganizerShow', params: { showId, tab: 'vendors' } } : { screen: 'Admin' };
+    case 'platform':
+      return me.roles.includes('organizer') ? { screen: 'Organizer' } : undefined;
+    case 'organizer':
+    case 'on-my-way':
+      return undefined;
+  }
+}
