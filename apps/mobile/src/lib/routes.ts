@@ -2,7 +2,7 @@ import type { FoundCard } from '@card-show/core';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 export type TabParams = {
-  ForYou: undefined;
+  ForYou: { sheet?: 'raffle' } | undefined;
   Search: undefined;
   Vendor: { tab?: string } | undefined;
   Settings: undefined;

@@ -1,7 +1,43 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Blank, Page, Scroll, TabStrip } from '../components/ui';
+import { AccessQueue, SubmissionQueue } from '../features/admin/queues';
+import { SponsorManager } from '../features/admin/SponsorManager';
+import { useMe } from '../hooks/session';
+import { useReviewQueueQuery } from '../store/endpoints/content';
+
+const TABS = { shows: SubmissionQueue, access: AccessQueue, sponsors: SponsorManager };
 
 export function AdminScreen(): ReactElement {
-  return <Page title="Admin" />;
+  const { t } = useTranslation('admin');
+  const isAdmin = useMe().roles.includes('admin');
+  return (
+    <Page title={t('title')} scroll={false}>
+      {isAdmin ? <AdminTabs /> : <Blank icon="lock-closed-outline" title={t('notAdmin')} />}
+    </Page>
+  );
+}
+
+function AdminTabs(): ReactElement {
+  const { t } = useTranslation('admin');
+  const [tab, setTab] = useState<keyof typeof TABS>('shows');
+  const { data: queue } = useReviewQueueQuery();
+  const Content = TABS[tab];
+  return (
+    <>
+      <TabStrip
+        value={tab}
+        onChange={setTab}
+        tabs={[
+          { key: 'shows', label: t('tabs.shows'), count: queue?.submissions.length },
+          { key: 'access', label: t('tabs.access'), count: queue?.accessRequests.length },
+          { key: 'sponsors', label: t('tabs.sponsors') },
+        ]}
+      />
+      <Scroll key={tab}>
+        <Content />
+      </Scroll>
+    </>
+  );
 }

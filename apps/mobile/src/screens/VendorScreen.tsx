@@ -16,7 +16,7 @@ import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
-import { selectVendorBadge } from '../store/badges';
+import { selectMessagesBadge, selectVendorBadge } from '../store/badges';
 import type { RootState } from '../store/types';
 
 interface VendorTab {
@@ -33,7 +33,7 @@ const TABS: VendorTab[] = [
   { key: 'inventory', Content: InventoryTab },
   { key: 'buylist', Content: BuylistTab },
   { key: 'table', Content: MyTableTab },
-  { key: 'messages', Content: MessagesTab },
+  { key: 'messages', Content: MessagesTab, badge: selectMessagesBadge },
   { key: 'ratings', Content: RatingsTab },
 ];
 

@@ -6,6 +6,7 @@ import { signedOut } from './actions';
 import { alertsSlice } from './alerts';
 import { api } from './api';
 import { deviceSlice } from './device';
+import { inboxSlice } from './inbox/slice';
 import { inventorySlice, stockRowsSlice } from './inventory/slices';
 import { linkSlice } from './link';
 import { offlineCopiesSlice, startFromCopy } from './offlineCopies';
@@ -16,6 +17,7 @@ const reducers = {
   alerts: alertsSlice.reducer,
   api: api.reducer,
   device: deviceSlice.reducer,
+  inbox: inboxSlice.reducer,
   inventory: inventorySlice.reducer,
   link: linkSlice.reducer,
   offlineCopies: offlineCopiesSlice.reducer,
@@ -36,6 +38,7 @@ interface Keeping {
 /** The slices that survive a restart. */
 const kept: { [Name in keyof RootState]?: Keeping } = {
   alerts: { in: 'small' },
+  inbox: { in: 'large', except: ['problem'] },
   inventory: { in: 'small', except: ['problem', 'importing'] },
   offlineCopies: { in: 'large' },
   searchHistory: { in: 'small' },

@@ -30,7 +30,7 @@ export function AnnouncementsTab({ showId }: { showId: string }): ReactElement {
         </QueryView>
       }
       renderItem={({ item: { audience, toName, body, sentAt } }) => (
-        <FeedCard item={{ icon: ICONS[audience], title: t(audience, { name: toName }), body, at: sentAt }} />
+        <FeedCard item={{ icon: ICONS[audience], title: t(audience, { name: toName ?? '' }), body, at: sentAt }} />
       )}
     />
   );

@@ -5,9 +5,11 @@ import { Blank, Button, CardBacks, List, LoadFailed, Notice, Stack } from '../..
 import { useMe } from '../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useTask } from '../../hooks/useTask';
+import { problemOfKind } from '../../lib/problem';
 import { alertsRead, selectAlerts } from '../../store/alerts';
 import { messagesSeen, selectInbox } from '../../store/inbox/slice';
 import { fetchInbox } from '../../store/inbox/sync';
+import { selectReconnecting } from '../../store/link';
 import { space } from '../../theme';
 import { feedOf } from './feedItems';
 import { FeedCard } from './FeedCard';

@@ -38,7 +38,5 @@ export function feedOf(messages: InboxMessage[], alerts: Alert[], me: Me): FeedI
     ...messages.map((message) => ({ ...message, at: message.sentAt, destination: destinationOf(message, me) })),
     ...alerts,
   ];
-  return items
-    .map((item) => ({ ...item, icon: ICONS[item.kind] }))
-    .sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
+  return items.map((item) => ({ ...item, icon: ICONS[item.kind] })).sort((a, b) => Date.parse(b.at) - Date.parse(a.at));
 }

@@ -31,7 +31,7 @@ function ShowRaffles({ showId }: { showId: string }): ReactElement {
           <ItemRow
             icon="ticket-outline"
             title={t('banner', { prize: featured.prize })}
-            detail={t(`standing.${standingIn(featured, me.id)}`, { name: featured.winnerName })}
+            detail={t(`standing.${standingIn(featured, me.id)}`, { name: featured.winnerName ?? '' })}
             onPress={() => navigation.setParams({ sheet: 'raffle' })}
           />
         </Panel>

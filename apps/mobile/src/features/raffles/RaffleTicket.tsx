@@ -31,7 +31,7 @@ export function RaffleTicket({ raffle }: { raffle: AttendeeRaffle }): ReactEleme
       <Tag
         tone={STANDING_TONES[standing]}
         icon={ICONS[standing]}
-        label={t(`standing.${standing}`, { name: raffle.winnerName })}
+        label={t(`standing.${standing}`, { name: raffle.winnerName ?? '' })}
       />
       <Text size="title">{raffle.prize}</Text>
       <Text role="status" aria-live="polite" size="detail" tone="soft">

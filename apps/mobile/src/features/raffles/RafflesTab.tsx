@@ -30,9 +30,21 @@ export function RafflesTab({ showId }: { showId: string }): ReactElement {
   return (
     <Scroll>
       <Panel title={t('manage.newTitle')}>
-        <FormText form={form} name="prize" label={t('manage.prize')} hint={t('manage.prizeHint')} onSubmitEditing={submit} />
+        <FormText
+          form={form}
+          name="prize"
+          label={t('manage.prize')}
+          hint={t('manage.prizeHint')}
+          onSubmitEditing={submit}
+        />
         <FormNotice form={form} />
-        <Button kind="secondary" icon="add" label={t('manage.create')} busy={form.formState.isSubmitting} onPress={submit} />
+        <Button
+          kind="secondary"
+          icon="add"
+          label={t('manage.create')}
+          busy={form.formState.isSubmitting}
+          onPress={submit}
+        />
       </Panel>
       <QueryView
         query={query}

@@ -40,7 +40,9 @@ export function AccountRows(): ReactElement {
         onConfirm={erase}
         onClose={close}
       >
-        {roles.includes('organizer') && <Notice tone="caution" icon="warning-outline" message={t('deletion.organizer')} />}
+        {roles.includes('organizer') && (
+          <Notice tone="caution" icon="warning-outline" message={t('deletion.organizer')} />
+        )}
       </AskSheet>
     </Panel>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceRow, DateTimeField, FormText, Panel, Stack, Text } from '../../components/ui';
+import { Button, ChoiceRow, FormText, FormTime, Panel, Stack, Text } from '../../components/ui';
 import { useLocation } from '../../hooks/device';
 import { useTask } from '../../hooks/useTask';
 import { writeCoordinates } from './coordinates';
@@ -38,18 +38,9 @@ interface TimeProps extends Props {
   optional?: boolean;
 }
 
-function FormTime({ form: { control }, name, ...rest }: TimeProps): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const timeZone = useWatch({ control, name: 'timeZone' }).trim();
-  return (
-    <DateTimeField
-      {...rest}
-      timeZone={timeZone}
-      value={field.value || null}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
+/** A time on the venue's clock. */
+function VenueTime(props: TimeProps): ReactElement {
+  return <FormTime {...props} timeZone={useWatch({ control: props.form.control, name: 'timeZone' }).trim()} />;
 }
 
 export function DatesSection({ form }: Props): ReactElement {
@@ -57,8 +48,8 @@ export function DatesSection({ form }: Props): ReactElement {
   return (
     <Panel title={t('when')}>
       <FormText form={form} name="timeZone" label={t('timeZone')} hint={t('timeZoneHint')} {...VERBATIM} />
-      <FormTime form={form} name="startsAt" label={t('startsAt')} />
-      <FormTime form={form} name="endsAt" label={t('endsAt')} />
+      <VenueTime form={form} name="startsAt" label={t('startsAt')} />
+      <VenueTime form={form} name="endsAt" label={t('endsAt')} />
     </Panel>
   );
 }
@@ -91,8 +82,8 @@ export function EntrySection({ form, hasPasscode }: Props & { hasPasscode: boole
           {t('windowHint')}
         </Text>
       </Stack>
-      <FormTime form={form} name="passwordlessFrom" label={t('windowFrom')} optional />
-      <FormTime form={form} name="passwordlessTo" label={t('windowTo')} optional />
+      <VenueTime form={form} name="passwordlessFrom" label={t('windowFrom')} optional />
+      <VenueTime form={form} name="passwordlessTo" label={t('windowTo')} optional />
       {hasPasscode && (
         <ChoiceRow
           label={t('passcode')}

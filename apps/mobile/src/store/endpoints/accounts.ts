@@ -7,8 +7,7 @@ export const accountsApi = api.injectEndpoints({
     me: read(build, accountRoutes.me, ['me']),
     requestCode: write(build, accountRoutes.requestCode),
     updateProfile: write(build, accountRoutes.updateProfile, ['me']),
-    deleteAccount: write(build, accountRoutes.deleteAccount),
   }),
 });
 
-export const { useMeQuery, useRequestCodeMutation, useUpdateProfileMutation, useDeleteAccountMutation } = accountsApi;
+export const { useMeQuery, useRequestCodeMutation, useUpdateProfileMutation } = accountsApi;

@@ -44,7 +44,9 @@ export const fetchInbox =
       const page = await dispatch(callRoute(messageRoutes.inbox, { query: { before } }));
       if (asker && asker !== selectMe(getState())?.id) return [];
       const known = new Set(selectInbox(getState()).messages.map(({ id }) => id));
-      dispatch(before ? olderFetched({ page, before }) : newestFetched({ page, heldIds: messages.map(({ id }) => id) }));
+      dispatch(
+        before ? olderFetched({ page, before }) : newestFetched({ page, heldIds: messages.map(({ id }) => id) }),
+      );
       return page.messages.filter(({ id, read }) => !read && !known.has(id));
     } catch (thrown) {
       dispatch(fetchFailed(toProblem(thrown)));

@@ -61,6 +61,11 @@ export const signOut = (): AppThunk<Promise<void>> => (dispatch) => {
   return dispatch(forgetSession());
 };
 
+export const deleteAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
+  await dispatch(callRoute(accountRoutes.deleteAccount, {}));
+  await dispatch(forgetSession());
+};
+
 /** Resolves once `me` holds what the server says now, or the fetch has failed. */
 export const refreshMe = (): AppThunk<Promise<void>> => async (dispatch) => {
   // A request that is already in flight may predate the change that the caller just made.

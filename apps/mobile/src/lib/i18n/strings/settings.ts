@@ -43,7 +43,8 @@ export const settings = {
       unasked: 'Without them, alerts appear only inside the app.',
       ask: 'Turn on notifications',
       denied: "To enable them, open this app in your phone's settings and allow Notifications. Your inbox still works.",
-      deniedOnWeb: 'To enable them, tap the icon beside the address bar and allow Notifications. Your inbox still works.',
+      deniedOnWeb:
+        'To enable them, tap the icon beside the address bar and allow Notifications. Your inbox still works.',
     },
   },
   signOut: {
