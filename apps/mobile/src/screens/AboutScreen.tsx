@@ -12,7 +12,7 @@ export function AboutScreen(): ReactElement {
       <Panel title={t('common:appName')} gap="sm">
         <Text>{t('about.purpose')}</Text>
         <Text size="detail" tone="soft">
-          {t('about.version', { version: Constants.expoConfig?.version })}
+          {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </Panel>
       <Panel title={t('about.disclaimerTitle')} gap="sm">
