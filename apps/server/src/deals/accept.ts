@@ -1,13 +1,44 @@
-import type { Actor, Context } from '../lib/context';
+import { showPhase } from '@card-show/core';
+import { eq } from 'drizzle-orm';
+
+import { only } from '../db/columns';
+import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { holdAnswer, reviseAnswer } from '../pings/answer';
+import type { PingRow } from '../pings/schema';
+import { shows } from '../shows/schema';
+import { deals, ratings } from './schema';
+import { readDeal } from './views';
 
-/** The collector tapped Navigate. It works after the ping has closed or expired too. */
+async function openDeal(work: Work, ping: PingRow, vendorId: string, price: number | null): Promise<void> {
+  const { tx, now, events } = work;
+  const { id: pingId, collectorId, showId } = ping;
+  const { dealId } = only(
+    await tx
+      .insert(deals)
+      .values({ pingId, vendorId, collectorId, showId, price, createdAt: now })
+      .returning({ dealId: deals.id }),
+  );
+  await tx.insert(ratings).values([
+    { dealId, showId, role: 'vendor', raterId: vendorId, ratedId: collectorId },
+    { dealId, showId, role: 'collector', raterId: collectorId, ratedId: vendorId },
+  ]);
+  events.emit({ user: vendorId }, 'deal:new', await readDeal(tx, dealId, vendorId, now));
+}
+
+/** The collector tapped Navigate. It works after the ping has closed or expired too, until the show ends. */
 export function acceptAnswer(ctx: Context, actor: Actor, pingId: string, vendorId: string): Promise<void> {
   return ctx.transact(async (work) => {
     const held = await holdAnswer(work.tx, pingId, vendorId);
-    if (held.ping.collectorId !== actor.id) throw new Refusal('NOT_YOUR_PING');
-    if (held.state?.answer !== 'have') throw new Refusal('NO_HAVE_ANSWER');
-    await reviseAnswer(work, held, { ...held.state, accepted: true });
+    const { ping, state } = held;
+    if (ping.collectorId !== actor.id) throw new Refusal('NOT_YOUR_PING');
+    if (vendorId === actor.id) throw new Refusal('SELF_DEAL');
+    if (state?.answer !== 'have') throw new Refusal('NO_HAVE_ANSWER');
+    if (state.accepted) return;
+
+    const show = only(await work.tx.select().from(shows).where(eq(shows.id, ping.showId)));
+    if (showPhase(show, work.now) === 'ended') throw new Refusal('SHOW_ENDED');
+    await reviseAnswer(work, held, { ...state, accepted: true });
+    await openDeal(work, ping, vendorId, state.price);
   });
 }

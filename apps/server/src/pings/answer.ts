@@ -91,6 +91,7 @@ export async function reviseAnswer(work: Work, held: HeldAnswer, next: Omit<Answ
     notCount,
   });
   work.events.emit({ user: vendorId }, 'ping:answered', { pingId: ping.id, myAnswer: state });
+  if (state.accepted) work.events.stale({ users: [ping.collectorId, vendorId] }, 'deals');
   if (isFirstHave) await awardAnsweredPing(work, ping);
   return state;
 }

@@ -69,12 +69,14 @@ export interface Vendor {
   tables: TableRef[];
 }
 
+export const FORMER_VENDOR = 'Former vendor';
+
 export function asResponse(pingId: string, state: AnswerState, vendor: Vendor): PingResponse {
   return {
     ...state,
     pingId,
     vendorId: vendor.vendorId,
-    businessName: vendor.businessName ?? 'Former vendor',
+    businessName: vendor.businessName ?? FORMER_VENDOR,
     table: vendor.tables[0] ?? null,
     reputation: reputationOf(vendor.xp, vendor.stars),
   };

@@ -8,6 +8,7 @@ import { freshStorage, type Storage } from './storage';
 
 export { ApiClient, Refused } from '../lib/client';
 export { Cast, VENUE, type TestShow } from './cast';
+export { Pair, xpOf } from './deals';
 export { Person } from './person';
 export { CARD_SHOW, LISTENING, Program, startServerProcess, type ServerProcess } from './serverProcess';
 export { freshStorage, type Storage } from './storage';

@@ -1,41 +1,73 @@
-import { titleFor, XP_RULES, type XpReason } from '@card-show/core';
+import { titleFor, XP_RULES, xpForRating, type Card } from '@card-show/core';
 import { eq, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
-import { only } from '../db/columns';
-import type { Work } from '../lib/context';
+import type { Db } from '../db/database';
+import { oncePer, type Work } from '../lib/context';
+import { pingXpToday } from './dailyCap';
 import { xpAwards } from './schema';
 
-async function award(
-  work: Work,
-  cause: { userId: string; reason: XpReason; source: string; showId: string },
-): Promise<void> {
-  const { userId, reason } = cause;
-  const amount = XP_RULES.awards[reason];
-  const written = await work.tx
-    .insert(xpAwards)
-    .values({ ...cause, amount, createdAt: work.now })
-    .onConflictDoNothing()
-    .returning({ id: xpAwards.id });
-  if (written.length === 0) return;
-  const { xp } = only(
-    await work.tx
-      .update(users)
-      .set({ xp: sql`${users.xp} + ${amount}` })
-      .where(eq(users.id, userId))
-      .returning({ xp: users.xp }),
+type Entry = Omit<typeof xpAwards.$inferSelect, 'id' | 'createdAt'>;
+
+const { placeholder } = sql;
+
+const writeEntry = oncePer((db: Db) => {
+  const entry = db.$with('entry').as(
+    db
+      .insert(xpAwards)
+      .values({
+        userId: placeholder('userId'),
+        reason: placeholder('reason'),
+        source: placeholder('source'),
+        showId: placeholder('showId'),
+        cardName: placeholder('cardName'),
+        amount: placeholder('amount'),
+        createdAt: placeholder('now'),
+      })
+      .onConflictDoNothing()
+      .returning({ userId: xpAwards.userId, amount: xpAwards.amount }),
   );
-  work.events.emit({ user: userId }, 'xp:changed', { amount, reason, xp, title: titleFor(xp) });
-  work.events.stale({ user: userId }, 'me', 'xp');
+  return db
+    .with(entry)
+    .update(users)
+    .set({ xp: sql`${users.xp} + ${entry.amount}` })
+    .from(entry)
+    .where(eq(users.id, entry.userId))
+    .returning({ xp: users.xp })
+    .prepare('write_xp_entry');
+});
+
+/** Adds an entry and moves the person's total with it. A source that is in the ledger already changes nothing. */
+async function record({ tx, now, events }: Work, entry: Entry): Promise<void> {
+  const [written] = await writeEntry(tx).execute({ ...entry, now });
+  if (!written) return;
+  const { userId: user, amount, reason } = entry;
+  events.emit({ user }, 'xp:changed', { amount, reason, xp: written.xp, title: titleFor(written.xp) });
+  events.stale({ user }, 'me', 'xp');
 }
 
 /** For first joining a show as a collector. The caller holds the person's lock. */
-export const awardAttendance = (work: Work, userId: string, showId: string): Promise<void> =>
-  award(work, { userId, showId, reason: 'attendance', source: showId });
+export function awardAttendance(work: Work, userId: string, showId: string): Promise<void> {
+  const amount = XP_RULES.awards.attendance;
+  return record(work, { userId, showId, amount, reason: 'attendance', source: showId, cardName: null });
+}
 
-/** For a ping's first "have". The caller holds the collector's lock. */
-export const awardAnsweredPing = (
+/** For a ping's first "have", within the daily cap. The caller holds the collector's lock, which guards the cap. */
+export async function awardAnsweredPing(
   work: Work,
-  ping: { id: string; collectorId: string; showId: string },
-): Promise<void> =>
-  award(work, { userId: ping.collectorId, showId: ping.showId, reason: 'answeredPing', source: ping.id });
+  { id, collectorId: userId, showId, card }: { id: string; collectorId: string; showId: string; card: Card },
+): Promise<void> {
+  const amount = XP_RULES.awards.answeredPing;
+  if ((await pingXpToday(work.tx, userId, showId, work.now)) + amount > XP_RULES.dailyPingCap) return;
+  await record(work, { userId, showId, amount, reason: 'answeredPing', source: id, cardName: card.name });
+}
+
+/** Gives or takes the vendor's XP when a rating crosses the line. `source` names this one change of it. */
+export async function settleRating(
+  work: Work,
+  cause: Pick<Entry, 'userId' | 'showId' | 'source' | 'cardName'>,
+  stars: { before: number | null; after: number },
+): Promise<void> {
+  const amount = xpForRating(stars.after) - xpForRating(stars.before);
+  if (amount !== 0) await record(work, { ...cause, amount, reason: 'goodRating' });
+}

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+import { emptyReply, timeValue } from '../protocol/fields';
+import { pageOf, pageQuery } from '../protocol/paging';
+import { route } from '../protocol/route';
 import { XP_RULES, type Title, type XpReason } from '../rules/xp';
 
 export const titleSchema = z.enum(XP_RULES.titles.map(({ name }) => name));
@@ -8,7 +11,50 @@ export const titleSchema = z.enum(XP_RULES.titles.map(({ name }) => name));
 export const reputationSchema = z.object({ title: titleSchema, average: z.number().nullable(), count: z.number() });
 export type Reputation = z.infer<typeof reputationSchema>;
 
+export const xpEntrySchema = z.object({
+  id: z.number(),
+  reason: z.enum(Object.keys(XP_RULES.awards) as XpReason[]),
+  amount: z.number(),
+  showName: z.string(),
+  /** The card of the ping or deal that earned it. */
+  cardName: z.string().nullable(),
+  createdAt: timeValue,
+});
+export type XpEntry = z.infer<typeof xpEntrySchema>;
+
+export const xpStatusSchema = z.object({
+  xp: z.number(),
+  /** Counts toward the daily cap. "Today" is at the show that they attend, or else where they last earned XP. */
+  pingXpToday: z.number(),
+  /** A title that they hold and have not been shown yet, on any device. */
+  uncelebrated: titleSchema.nullable(),
+});
+export type XpStatus = z.infer<typeof xpStatusSchema>;
+
 export interface XpEvents {
   /** `amount` is negative when an edited rating takes its award back. */
   'xp:changed': { amount: number; reason: XpReason; xp: number; title: Title };
 }
+
+export const xpRoutes = {
+  status: route({
+    method: 'GET',
+    path: '/me/xp',
+    summary: "The caller's XP, today's part of the cap, and any title still to celebrate",
+    reply: xpStatusSchema,
+  }),
+  history: route({
+    method: 'GET',
+    path: '/me/xp/history',
+    summary: "A page of the caller's XP ledger, newest first",
+    query: pageQuery,
+    reply: pageOf(xpEntrySchema),
+  }),
+  celebrate: route({
+    method: 'PUT',
+    path: '/me/xp/celebrated',
+    summary: 'Record that the caller has been shown a new title',
+    body: z.object({ title: titleSchema }),
+    reply: emptyReply,
+  }),
+};

@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 
 import { attendanceCommands, type AttendanceEvents } from '../domains/attendance';
-import { dealCommands } from '../domains/deals';
+import { dealCommands, type DealEvents } from '../domains/deals';
 import type { MessageEvents } from '../domains/messages';
 import { pingCommands, type PingEvents } from '../domains/pings';
 import { raffleCommands, type RaffleEvents } from '../domains/raffles';
@@ -38,7 +38,7 @@ export const topics = [
 export type Topic = (typeof topics)[number];
 
 /** Every server event, by name, with its payload. */
-export interface ServerEvents extends AttendanceEvents, PingEvents, XpEvents, RaffleEvents, MessageEvents {
+export interface ServerEvents extends AttendanceEvents, PingEvents, DealEvents, XpEvents, RaffleEvents, MessageEvents {
   'data:stale': { topics: Topic[] };
 }
 export type ServerEventName = keyof ServerEvents;

@@ -6,6 +6,7 @@ import { catalogEndpoints } from './catalog';
 import { contentEndpoints } from './content';
 import { floorEndpoints } from './floor';
 import { attendeeEndpoints } from './attendees';
+import { dealEndpoints } from './deals';
 import { healthEndpoints } from './health';
 import { imageEndpoints } from './images';
 import { inventoryEndpoints } from './inventory';
@@ -14,6 +15,7 @@ import { pingEndpoints } from './pings';
 import { raffleEndpoints } from './raffles';
 import { rosterEndpoints } from './roster';
 import { showEndpoints } from './shows';
+import { xpEndpoints } from './xp';
 
 export const endpoints: Endpoint[] = [
   ...accountEndpoints,
@@ -23,6 +25,7 @@ export const endpoints: Endpoint[] = [
   ...contentEndpoints,
   ...floorEndpoints,
   ...attendeeEndpoints,
+  ...dealEndpoints,
   ...healthEndpoints,
   ...imageEndpoints,
   ...inventoryEndpoints,
@@ -31,4 +34,5 @@ export const endpoints: Endpoint[] = [
   ...raffleEndpoints,
   ...rosterEndpoints,
   ...showEndpoints,
+  ...xpEndpoints,
 ];

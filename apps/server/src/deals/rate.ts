@@ -1,0 +1,63 @@
+import { ratingDeadline, type Deal, type ShowRole } from '@card-show/core';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { users } from '../auth/schema';
+import { lockPeople } from '../auth/users';
+import { only } from '../db/columns';
+import type { Db } from '../db/database';
+import type { Actor, Context, Work } from '../lib/context';
+import { Refusal } from '../lib/refusal';
+import { pings } from '../pings/schema';
+import { settleRating } from '../xp/awards';
+import { ratings } from './schema';
+import { otherSide, readDeal, requireDeal, type FullDeal } from './views';
+
+/** The rater's side, with both people locked. A stranger is refused before learning whether there is a deal. */
+async function takeSide(tx: Db, raterId: string, pingId: string, vendorId: string): Promise<ShowRole> {
+  const [ping] = await tx.select({ collectorId: pings.collectorId }).from(pings).where(eq(pings.id, pingId));
+  if (!ping) throw new Refusal('NO_DEAL');
+  if (raterId !== vendorId && raterId !== ping.collectorId) throw new Refusal('NOT_YOUR_DEAL');
+  if (vendorId === ping.collectorId) throw new Refusal('SELF_DEAL');
+  await lockPeople(tx, vendorId, ping.collectorId);
+  return raterId === vendorId ? 'vendor' : 'collector';
+}
+
+/** Stores the stars, and moves the rated person's tally and the vendor's XP with them. */
+async function storeStars(work: Work, full: FullDeal, role: ShowRole, stars: number): Promise<void> {
+  const { tx, now, events } = work;
+  const { id, vendorId, collectorId, showId } = full.deal;
+  const before = full.ratingBy[role].stars;
+  const { rev, ratedId } = only(
+    await tx
+      .update(ratings)
+      .set({ stars, rev: sql`${ratings.rev} + 1`, ...(before === null && { ratedAt: now, place: sql`default` }) })
+      .where(and(eq(ratings.dealId, id), eq(ratings.role, role)))
+      .returning({ rev: ratings.rev, ratedId: ratings.ratedId }),
+  );
+
+  const rated = otherSide(role);
+  const tally = full[rated].stars.map((count, at) => count + Number(at + 1 === stars) - Number(at + 1 === before));
+  await tx
+    .update(users)
+    .set(rated === 'vendor' ? { vendorStars: tally } : { collectorStars: tally })
+    .where(eq(users.id, ratedId));
+
+  const cause = { userId: vendorId, showId, source: `${id}:${role}:${rev}`, cardName: full.want.card.name };
+  await settleRating(work, cause, { before, after: stars });
+  events.stale({ users: [vendorId, collectorId] }, 'deals');
+}
+
+/** Gives or changes one side's rating of the other. Repeating the stars that stand changes nothing, even when late. */
+export function rateDeal(ctx: Context, actor: Actor, pingId: string, vendorId: string, stars: number): Promise<Deal> {
+  return ctx.transact(async (work) => {
+    const role = await takeSide(work.tx, actor.id, pingId, vendorId);
+    const full = await requireDeal(work.tx, pingId, vendorId);
+    const { stars: before, ratedAt } = full.ratingBy[role];
+    if (stars !== before) {
+      if (work.now >= ratingDeadline(full.show, ratedAt))
+        throw new Refusal(ratedAt ? 'RATING_LOCKED' : 'RATING_CLOSED');
+      await storeStars(work, full, role, stars);
+    }
+    return readDeal(work.tx, full.deal.id, actor.id, work.now);
+  });
+}
