@@ -101,6 +101,34 @@ CREATE TABLE "throttles" (
 	"resets_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"place" bigint GENERATED ALWAYS AS IDENTITY (sequence name "deals_place_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"ping_id" uuid NOT NULL,
+	"vendor_id" uuid NOT NULL,
+	"collector_id" uuid NOT NULL,
+	"show_id" uuid NOT NULL,
+	"price" numeric(12, 2),
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"sold_at" timestamp(3) with time zone,
+	"sold_row_id" text,
+	CONSTRAINT "deals_two_people" CHECK ("deals"."vendor_id" <> "deals"."collector_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"deal_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"place" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ratings_place_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"rater_id" uuid NOT NULL,
+	"rated_id" uuid NOT NULL,
+	"show_id" uuid NOT NULL,
+	"stars" integer,
+	"rated_at" timestamp(3) with time zone,
+	"rev" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "ratings_deal_id_role_pk" PRIMARY KEY("deal_id","role"),
+	CONSTRAINT "ratings_stars" CHECK ("ratings"."stars" between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "show_tables" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"show_id" uuid NOT NULL,
@@ -287,14 +315,21 @@ CREATE TABLE "shows" (
 	CONSTRAINT "shows_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "celebrations" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"level" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "xp_awards" (
-	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "xp_awards_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "xp_awards_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
 	"reason" text NOT NULL,
 	"source" text NOT NULL,
 	"show_id" uuid NOT NULL,
+	"card_name" text,
 	"amount" integer NOT NULL,
-	"created_at" timestamp(3) with time zone NOT NULL
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "xp_awards_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +343,14 @@ ALTER TABLE "access_requests" ADD CONSTRAINT "access_requests_user_id_users_id_f
 ALTER TABLE "sponsors" ADD CONSTRAINT "sponsors_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_ping_id_pings_id_fk" FOREIGN KEY ("ping_id") REFERENCES "public"."pings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_vendor_id_users_id_fk" FOREIGN KEY ("vendor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_collector_id_users_id_fk" FOREIGN KEY ("collector_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_rater_id_users_id_fk" FOREIGN KEY ("rater_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_rated_id_users_id_fk" FOREIGN KEY ("rated_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "show_tables" ADD CONSTRAINT "show_tables_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_entry_id_vendor_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."vendor_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "table_holders" ADD CONSTRAINT "table_holders_table_id_show_tables_id_fk" FOREIGN KEY ("table_id") REFERENCES "public"."show_tables"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -337,6 +380,7 @@ ALTER TABLE "removals" ADD CONSTRAINT "removals_show_id_shows_id_fk" FOREIGN KEY
 ALTER TABLE "removals" ADD CONSTRAINT "removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shows" ADD CONSTRAINT "shows_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shows" ADD CONSTRAINT "shows_floor_plan_id_images_id_fk" FOREIGN KEY ("floor_plan_id") REFERENCES "public"."images"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "celebrations" ADD CONSTRAINT "celebrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_awards" ADD CONSTRAINT "xp_awards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_awards" ADD CONSTRAINT "xp_awards_show_id_shows_id_fk" FOREIGN KEY ("show_id") REFERENCES "public"."shows"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -346,6 +390,12 @@ CREATE INDEX "binders_table_id_index" ON "binders" USING btree ("table_id");--> 
 CREATE UNIQUE INDEX "buylist_entries_entry_id_card_id_index" ON "buylist_entries" USING btree ("entry_id","card_id");--> statement-breakpoint
 CREATE INDEX "on_my_ways_collector_id_created_at_index" ON "on_my_ways" USING btree ("collector_id","created_at");--> statement-breakpoint
 CREATE INDEX "submissions_user_id_index" ON "submissions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "deals_ping_id_vendor_id_index" ON "deals" USING btree ("ping_id","vendor_id");--> statement-breakpoint
+CREATE INDEX "deals_vendor_id_place_index" ON "deals" USING btree ("vendor_id","place");--> statement-breakpoint
+CREATE INDEX "deals_collector_id_place_index" ON "deals" USING btree ("collector_id","place");--> statement-breakpoint
+CREATE INDEX "ratings_waiting" ON "ratings" USING btree ("rater_id","role","show_id","place") WHERE "ratings"."stars" is null;--> statement-breakpoint
+CREATE INDEX "ratings_given" ON "ratings" USING btree ("rater_id","role","place") WHERE "ratings"."stars" is not null;--> statement-breakpoint
+CREATE INDEX "ratings_received" ON "ratings" USING btree ("rated_id","role","place") WHERE "ratings"."stars" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "show_tables_label" ON "show_tables" USING btree ("show_id",lower("label"));--> statement-breakpoint
 CREATE INDEX "table_holders_table_id_index" ON "table_holders" USING btree ("table_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "inventory_imports_current" ON "inventory_imports" USING btree ("vendor_id") WHERE "inventory_imports"."status" = 'current';--> statement-breakpoint
@@ -368,5 +418,5 @@ CREATE INDEX "attendances_open_by_show" ON "attendances" USING btree ("show_id",
 CREATE INDEX "attendances_user_id_show_id_index" ON "attendances" USING btree ("user_id","show_id");--> statement-breakpoint
 CREATE INDEX "shows_status_ends_at_index" ON "shows" USING btree ("status","ends_at");--> statement-breakpoint
 CREATE INDEX "shows_organizer_id_index" ON "shows" USING btree ("organizer_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "xp_awards_user_id_reason_source_index" ON "xp_awards" USING btree ("user_id","reason","source");--> statement-breakpoint
-CREATE INDEX "xp_awards_user_id_created_at_index" ON "xp_awards" USING btree ("user_id","created_at");
+CREATE UNIQUE INDEX "xp_awards_source_user_id_reason_index" ON "xp_awards" USING btree ("source","user_id","reason");--> statement-breakpoint
+CREATE INDEX "xp_awards_from_pings" ON "xp_awards" USING btree ("user_id","created_at") WHERE "xp_awards"."reason" = 'answeredPing';
