@@ -1,7 +1,81 @@
+import { MINUTE, PING_RULES, pingDraftSchema, type FoundCard, type Show } from '@card-show/core';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Blank, Button, Marquee, Notice, Page, Text } from '../components/ui';
+import { OpenLimitSheet } from '../features/composer/OpenLimitSheet';
+import { useSendPing } from '../features/composer/useSendPing';
+import { WishFields } from '../features/composer/WishFields';
+import { useAttendance, useOnline } from '../hooks/session';
+import { useAppDispatch, useAppSelector } from '../hooks/store';
+import { cardDetails, cardTitle } from '../lib/cardLabel';
+import { goTo } from '../lib/navigate';
+import type { ScreenProps } from '../lib/routes';
+import { selectDraftWish, wishDrafted } from '../store/pings/drafts';
+import { selectOpenPings } from '../store/pings/sentSelectors';
 
-export function ComposerScreen(): ReactElement {
-  return <Page title="Composer" />;
+export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement {
+  const { t } = useTranslation('pings');
+  const attendance = useAttendance();
+  if (attendance) return <Composer card={route.params.card} show={attendance.show} />;
+  return (
+    <Page title={t('composer.title')}>
+      <Blank icon="location-outline" title={t('composer.notJoined')}>
+        <Button label={t('composer.findShow')} onPress={() => goTo({ screen: 'ForYou' })} />
+      </Blank>
+    </Page>
+  );
+}
+
+const ANY_COPY = { variant: null, grade: null, condition: null, note: null };
+
+function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement {
+  const { t } = useTranslation('pings');
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const wish = useAppSelector((state) => selectDraftWish(state, card.id)) ?? { ...ANY_COPY, card };
+  const twinId = useAppSelector((state) => selectOpenPings(state).find((ping) => ping.card.id === card.id)?.id);
+  const sender = useSendPing(show.id, () => dispatch(wishDrafted(null)));
+  const noteError = pingDraftSchema.shape.note.safeParse(wish.note).error?.issues[0]?.message;
+
+  return (
+    <Page
+      header={<Marquee back kicker={t('composer.title')} headline={cardTitle(card)} subline={cardDetails(card)} />}
+      footer={
+        <>
+          <Notice message={sender.problem?.message} />
+          <Text size="fine" tone="soft" centered>
+            {online
+              ? t('composer.reach', { minutes: PING_RULES.lifetimeMs / MINUTE })
+              : t('composer.offline')}
+          </Text>
+          <Button
+            icon="radio-outline"
+            label={t('composer.send')}
+            busy={sender.busy}
+            disabled={!online || !!noteError}
+            onPress={() => sender.send(wish)}
+          />
+        </>
+      }
+    >
+      {twinId && !sender.busy && (
+        <Notice tone="accent" message={t('composer.alreadyOpen')}>
+          <Button
+            kind="secondary"
+            size="small"
+            label={t('composer.viewOpen')}
+            onPress={() => goTo({ screen: 'PingStatus', params: { pingId: twinId } })}
+          />
+        </Notice>
+      )}
+      <WishFields
+        card={card}
+        wish={wish}
+        noteError={noteError}
+        onChange={(change) => dispatch(wishDrafted({ ...wish, ...change }))}
+      />
+      <OpenLimitSheet sender={sender} />
+    </Page>
+  );
 }

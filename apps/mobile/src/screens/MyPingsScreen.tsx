@@ -1,7 +1,26 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Blank, Button, List, Page, QueryView } from '../components/ui';
+import { MyPingRow } from '../features/myPings/MyPingRow';
+import { usePingsQuery } from '../features/pings/usePingsQuery';
+import { useAppSelector } from '../hooks/store';
+import { goTo } from '../lib/navigate';
+import { selectMyPings } from '../store/pings/sentSelectors';
 
 export function MyPingsScreen(): ReactElement {
-  return <Page title="MyPings" />;
+  const { t } = useTranslation('pings');
+  const query = usePingsQuery('sent', useAppSelector(selectMyPings));
+  const empty = (
+    <Blank icon="radio-outline" title={t('mine.empty')} hint={t('mine.emptyHint')}>
+      <Button label={t('mine.search')} onPress={() => goTo({ screen: 'Search' })} />
+    </Blank>
+  );
+  return (
+    <Page title={t('mine.title')} scroll={false}>
+      <QueryView padded query={query} isEmpty={(pings) => pings.length === 0} empty={empty}>
+        {(pings) => <List data={pings} keyExtractor={({ id }) => id} renderItem={({ item }) => <MyPingRow ping={item} />} />}
+      </QueryView>
+    </Page>
+  );
 }

@@ -10,6 +10,13 @@ import { inboxSlice } from './inbox/slice';
 import { inventorySlice, stockRowsSlice } from './inventory/slices';
 import { linkSlice } from './link';
 import { offlineCopiesSlice, startFromCopy } from './offlineCopies';
+import { serverClockSlice } from './pings/clock';
+import { draftsSlice } from './pings/drafts';
+import { incomingSlice } from './pings/incoming';
+import { outboxSlice } from './pings/outbox';
+import { pingPreferencesSlice } from './pings/preferences';
+import { searchNoticesSlice } from './pings/searchNotices';
+import { sentSlice } from './pings/sent';
 import { searchHistorySlice } from './searchHistory';
 import { sessionSlice } from './session/slice';
 
@@ -19,9 +26,16 @@ const reducers = {
   device: deviceSlice.reducer,
   inbox: inboxSlice.reducer,
   inventory: inventorySlice.reducer,
+  drafts: draftsSlice.reducer,
+  incoming: incomingSlice.reducer,
   link: linkSlice.reducer,
   offlineCopies: offlineCopiesSlice.reducer,
+  outbox: outboxSlice.reducer,
+  pingPreferences: pingPreferencesSlice.reducer,
   searchHistory: searchHistorySlice.reducer,
+  searchNotices: searchNoticesSlice.reducer,
+  sent: sentSlice.reducer,
+  serverClock: serverClockSlice.reducer,
   session: sessionSlice.reducer,
   stockRows: stockRowsSlice.reducer,
 };
@@ -40,8 +54,14 @@ const kept: { [Name in keyof RootState]?: Keeping } = {
   alerts: { in: 'small' },
   inbox: { in: 'large', except: ['problem'] },
   inventory: { in: 'small', except: ['problem', 'importing'] },
+  incoming: { in: 'large', except: ['fetch', 'arrivedIn', 'earlyAnswers', 'ended', 'failure'] },
   offlineCopies: { in: 'large' },
+  outbox: { in: 'small' },
+  pingPreferences: { in: 'small' },
   searchHistory: { in: 'small' },
+  searchNotices: { in: 'small' },
+  sent: { in: 'large', except: ['overtaken', 'failure'] },
+  serverClock: { in: 'small' },
   session: { in: 'small', except: ['status'] },
   stockRows: { in: 'large' },
 };

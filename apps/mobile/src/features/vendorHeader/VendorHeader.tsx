@@ -1,8 +1,45 @@
 import type { Attendance } from '@card-show/core';
-import type { ReactElement } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
-import { Marquee } from '../../components/ui';
+import { IconButton, Marquee, Sheet } from '../../components/ui';
+import { useOnline } from '../../hooks/session';
+import { useAppSelector } from '../../hooks/store';
+import { isUnanswered, selectIncomingPings } from '../../store/pings/incomingSelectors';
+import { selectAlertsPaused } from '../../store/pings/preferences';
+import { AlertSettings } from './AlertSettings';
+import { describeBooth } from './describeBooth';
+
+const selectCounts = createSelector([selectIncomingPings], (pings) => {
+  const unanswered = pings.filter(isUnanswered);
+  return { toAnswer: unanswered.length, inStock: unanswered.filter(({ match }) => match).length };
+});
 
 export function VendorHeader({ attendance }: { attendance: Attendance }): ReactElement {
-  return <Marquee compact headline={attendance.show.name} />;
+  const { t } = useTranslation('vendor');
+  const online = useOnline();
+  const paused = useAppSelector(selectAlertsPaused);
+  const counts = useAppSelector(selectCounts, shallowEqual);
+  const [settingsOpen, setSettingsOpen] = useState(false);
+  return (
+    <>
+      <Marquee
+        compact
+        {...describeBooth({ online, paused, tables: attendance.booth?.tables ?? [], ...counts })}
+        action={
+          <IconButton
+            tone="white"
+            icon={paused ? 'notifications-off-outline' : 'options-outline'}
+            label={t('settings.title')}
+            onPress={() => setSettingsOpen(true)}
+          />
+        }
+      />
+      <Sheet visible={settingsOpen} title={t('settings.title')} onClose={() => setSettingsOpen(false)}>
+        <AlertSettings />
+      </Sheet>
+    </>
+  );
 }

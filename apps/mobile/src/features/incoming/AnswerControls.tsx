@@ -1,0 +1,149 @@
+import type { AnswerState, IncomingPing } from '@card-show/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button, Inline, showFailure, Text, TextField } from '../../components/ui';
+import { useOnline } from '../../hooks/session';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { cardTitle, joinFacts } from '../../lib/cardLabel';
+import { formatMoney } from '../../lib/format';
+import { priceDropped, priceTyped, selectAnswering, selectTypedPrice } from '../../store/pings/drafts';
+import { isOnTheWay, usualPrice } from '../../store/pings/incomingSelectors';
+import { selectCurrency } from '../../store/pings/sentSelectors';
+import { answerPing } from '../../store/pings/thunks';
+import { radii, sizes, space, tones, type Tone } from '../../theme';
+import { priceText, readTypedPrice } from './typedPrice';
+
+interface Props {
+  ping: IncomingPing;
+  over: boolean;
+  /** Who is asking, shown beside the price. */
+  asker: ReactNode;
+  onTyping: (typing: boolean) => void;
+}
+
+const MAX_PRICE_LENGTH = 14;
+
+/** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
+export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactElement {
+  const { t } = useTranslation('vendor');
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const currency = useAppSelector(selectCurrency);
+  const { id: pingId, myAnswer } = ping;
+  const text = useAppSelector((state) => selectTypedPrice(state, pingId)) ?? priceText(usualPrice(ping));
+  const sending = useAppSelector((state) => selectAnswering(state, pingId));
+  const { price, error } = readTypedPrice(text);
+  const [triedFor, setTriedFor] = useState<string>();
+
+  const card = cardTitle(ping.card);
+  const has = myAnswer?.answer === 'have';
+  const amount = price == null ? undefined : formatMoney(price, currency);
+
+  function send(answer: AnswerState['answer']): void {
+    if (answer === 'have' && error) return setTriedFor(pingId);
+    Keyboard.dismiss();
+    dispatch(answerPing({ pingId, answer, price })).then(
+      () => answer === 'have' && dispatch(priceDropped(pingId)),
+      showFailure,
+    );
+  }
+
+  const button = (answer: AnswerState['answer'], label: string): ReactElement => (
+    <Button
+      grow
+      size="huge"
+      kind={answer === 'have' ? 'primary' : 'secondary'}
+      label={label}
+      spoken={`${label}: ${card}`}
+      busy={sending === answer}
+      disabled={!online || (!!sending && sending !== answer)}
+      style={styles.half}
+      onPress={() => send(answer)}
+    />
+  );
+
+  function leftSide(): ReactElement {
+    if (myAnswer?.answer === 'not') return <Outcome tone="neutral" title={t('row.saidNot')} />;
+    return has ? button('withdrawn', t('row.withdraw')) : button('not', t('row.not'));
+  }
+
+  function rightSide(): ReactElement {
+    if (!has || price !== myAnswer.price) return button('have', joinFacts(t(has ? 'row.update' : 'row.have'), amount));
+    return isOnTheWay(ping) ? (
+      <Outcome tone="accent" title={t('onTheWay', { name: ping.collector.displayName })} />
+    ) : (
+      <Outcome tone="good" title={t('row.saidHave')} detail={amount} />
+    );
+  }
+
+  return (
+    <>
+      <Inline>
+        <View style={styles.asker}>
+          {error && triedFor === pingId ? (
+            <Text role="alert" size="detail" tone="bad">
+              {error}
+            </Text>
+          ) : (
+            asker
+          )}
+        </View>
+        <View style={styles.price}>
+          <TextField
+            // A recycled row must not keep the focus, or the rest of a price would go to another ping.
+            key={pingId}
+            hideLabel
+            label={t('row.priceSpoken', { card })}
+            placeholder={t('row.price')}
+            inputMode="decimal"
+            selectTextOnFocus
+            maxLength={MAX_PRICE_LENGTH}
+            readOnly={over}
+            value={text}
+            onFocus={() => onTyping(true)}
+            onBlur={() => onTyping(false)}
+            onChangeText={(typed) => {
+              onTyping(true);
+              dispatch(priceTyped({ pingId, text: typed }));
+            }}
+          />
+        </View>
+      </Inline>
+      <Inline style={styles.answers}>
+        {over ? (
+          <Outcome tone="neutral" title={t('row.over')} />
+        ) : (
+          <>
+            {leftSide()}
+            {rightSide()}
+          </>
+        )}
+      </Inline>
+    </>
+  );
+}
+
+function Outcome({ tone, title, detail }: { tone: Tone; title: string; detail?: string }): ReactElement {
+  return (
+    <View role="status" style={[styles.half, styles.outcome, { backgroundColor: tones[tone].ground }]}>
+      <Text medium centered tone={tone} numberOfLines={3}>
+        {title}
+      </Text>
+      {!!detail && (
+        <Text centered tone={tone} numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  asker: { flex: 1, minWidth: 0 },
+  price: { width: '34%' },
+  answers: { alignItems: 'stretch' },
+  half: { paddingHorizontal: space.sm },
+  outcome: { flex: 1, justifyContent: 'center', minHeight: sizes.answerButton, borderRadius: radii.control },
+});

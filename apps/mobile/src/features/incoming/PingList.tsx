@@ -1,0 +1,78 @@
+import type { IncomingPing } from '@card-show/core';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { List, Pill, Stack } from '../../components/ui';
+import { space } from '../../theme';
+import { ShiftGuard } from '../pings/ShiftGuard';
+import { arrange, countWaiting, type Row } from './arrange';
+import { MoreSheet } from './MoreSheet';
+import { PingRow } from './PingRow';
+import { useGrip } from './useGrip';
+
+interface Props {
+  /** What belongs in this view, out of all the live pings. */
+  listed: IncomingPing[];
+  live: IncomingPing[];
+  empty: ReactElement;
+}
+
+const rowId = ({ ping }: Row): string => ping.id;
+const rowType = ({ ping }: Row): string => (ping.match ? 'match' : 'plain');
+
+/** A list of pings that holds still while the vendor works in it. */
+export function PingList({ listed, live, empty }: Props): ReactElement {
+  const { t } = useTranslation('vendor');
+  const list = useRef<FlashListRef<Row>>(null);
+  const { grip, hands } = useGrip();
+  const [moreFor, setMoreFor] = useState<string>();
+
+  const [last, setLast] = useState(() => ({ listed, grip, rows: arrange([], listed, live, grip) }));
+  if (last.listed !== listed || last.grip !== grip) {
+    setLast({ listed, grip, rows: arrange(last.rows, listed, live, grip) });
+  }
+  const { rows } = last;
+  const ids = useMemo(() => rows.map(rowId), [rows]);
+  const waiting = countWaiting(rows, listed);
+
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => <PingRow {...item} onTyping={hands.onTyping} onMore={setMoreFor} />,
+    [hands],
+  );
+
+  function showWaiting(): void {
+    Keyboard.dismiss();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    hands.letGo();
+  }
+
+  return (
+    <Stack grow>
+      <Stack grow {...hands.touch}>
+        <List
+          ref={list}
+          testID="incoming-list"
+          data={rows}
+          keyExtractor={rowId}
+          getItemType={rowType}
+          renderItem={renderRow}
+          ListEmptyComponent={empty}
+          onScroll={hands.onScroll}
+        />
+        <ShiftGuard ids={ids} />
+      </Stack>
+      {waiting > 0 && (
+        <View style={styles.dock}>
+          <Pill icon="arrow-up" label={t('fresh', { count: waiting })} onPress={showWaiting} />
+        </View>
+      )}
+      <MoreSheet ping={live.find(({ id }) => id === moreFor)} onClose={() => setMoreFor(undefined)} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', top: space.xs, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,74 @@
+import { MINUTE, PING_RULES, SECOND, type IncomingPing } from '@card-show/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Inline, Panel, Stack, Text } from '../../components/ui';
+import { useAppSelector } from '../../hooks/store';
+import { useTimeLeft } from '../../hooks/useTimeLeft';
+import { cardTitle } from '../../lib/cardLabel';
+import { isOnTheWay } from '../../store/pings/incomingSelectors';
+import { isMuted, selectPingPreferences } from '../../store/pings/preferences';
+import { colors, space } from '../../theme';
+import { WishLines } from '../pings/WishLines';
+import { ReputationLabel } from '../reputation/ReputationLabel';
+import { AnswerControls } from './AnswerControls';
+import type { Row } from './arrange';
+import { StockLines } from './StockLines';
+
+interface Props extends Row {
+  onTyping: (typing: boolean) => void;
+  onMore: (pingId: string) => void;
+}
+
+/** A row keeps its height whether it is answered, accepted or over, so that nothing below it moves. */
+export const PingRow = memo(function PingRow({ ping, over, onTyping, onMore }: Props): ReactElement {
+  const { t } = useTranslation('vendor');
+  return (
+    <Panel testID="incoming-ping" gap="sm" style={isOnTheWay(ping) && styles.expected}>
+      <Inline style={styles.top}>
+        <Stack grow>
+          <WishLines wish={ping} />
+        </Stack>
+        <View style={styles.corner}>
+          <IconButton
+            icon="ellipsis-horizontal"
+            tone="soft"
+            label={t('row.more', { card: cardTitle(ping.card) })}
+            disabled={over}
+            onPress={() => onMore(ping.id)}
+          />
+        </View>
+      </Inline>
+      {ping.match && <StockLines match={ping.match} />}
+      <AnswerControls ping={ping} over={over} onTyping={onTyping} asker={<Asker ping={ping} />} />
+    </Panel>
+  );
+});
+
+function Asker({ ping }: { ping: IncomingPing }): ReactElement {
+  const { t } = useTranslation('vendor');
+  const muted = useAppSelector((state) => isMuted(ping, selectPingPreferences(state)));
+  const left = Math.min(useTimeLeft(ping.expiresAt, 20 * SECOND), PING_RULES.lifetimeMs);
+  const minutes = t('row.minutesLeft', { count: Math.max(1, Math.ceil(left / MINUTE)) });
+  return (
+    <>
+      <Inline gap="xs">
+        <Text size="detail" medium numberOfLines={1}>
+          {ping.collector.displayName}
+        </Text>
+        <Text size="detail" tone="soft" numberOfLines={1} style={styles.whole}>
+          {`· ${muted ? t('row.muted') : minutes}`}
+        </Text>
+      </Inline>
+      <ReputationLabel reputation={ping.collector.reputation} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  expected: { borderColor: colors.mark, boxShadow: `0 0 0 1px ${colors.mark}` },
+  top: { alignItems: 'flex-start' },
+  corner: { margin: -space.md },
+  whole: { flexShrink: 0, maxWidth: '70%' },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { List, Panel, Text } from '../../components/ui';
+import { useAppSelector } from '../../hooks/store';
+import { formatTime } from '../../lib/format';
+import { ANY_COPY } from '../../store/pings/outbox';
+import { selectSearchNotices } from '../../store/pings/searchNotices';
+import { WishLines } from '../pings/WishLines';
+import { StockLines } from './StockLines';
+
+/** Stocked cards that collectors have looked at. They are anonymous, and there is nothing to answer. */
+export function SearchNotices({ empty }: { empty: ReactElement }): ReactElement {
+  const { t } = useTranslation('vendor');
+  return (
+    <List
+      data={useAppSelector(selectSearchNotices)}
+      keyExtractor={({ card }) => card.id}
+      ListEmptyComponent={empty}
+      renderItem={({ item: { card, match, at } }) => (
+        <Panel testID="search-notice" gap="sm">
+          <WishLines wish={{ ...ANY_COPY, card }} />
+          <StockLines match={match} />
+          <Text size="fine" tone="soft">
+            {t('searches.lookedAt', { time: formatTime(at) })}
+          </Text>
+        </Panel>
+      )}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { isLiveStatus } from '@card-show/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, Inline, Panel, Stack, Tag, Text } from '../../components/ui';
+import { useAppSelector } from '../../hooks/store';
+import { joinFacts } from '../../lib/cardLabel';
+import { formatMoney, formatTime } from '../../lib/format';
+import { goTo } from '../../lib/navigate';
+import { isConfirmed, selectCurrency, type MyPing } from '../../store/pings/sentSelectors';
+import { Countdown } from '../pings/Countdown';
+import { describeStatus } from '../pings/describeStatus';
+import { WishLines } from '../pings/WishLines';
+
+export function MyPingRow({ ping }: { ping: MyPing }): ReactElement {
+  const { t } = useTranslation('pings');
+  const currency = useAppSelector(selectCurrency);
+  const { headline, tone } = describeStatus(ping);
+  const sent = isConfirmed(ping) ? ping : undefined;
+  const best = sent?.responses[0]?.price;
+  const from = best != null && t('mine.from', { price: formatMoney(best, currency) });
+  return (
+    <Panel testID="my-ping" onPress={() => goTo({ screen: 'PingStatus', params: { pingId: ping.id } })}>
+      <Inline>
+        <Stack grow>
+          <WishLines wish={{ ...ping, note: null }} />
+        </Stack>
+        <Icon name="chevron-forward" tone="soft" />
+      </Inline>
+      <Inline spread wrap>
+        <Tag tone={tone} label={joinFacts(headline, from)} />
+        {sent && (
+          <Inline gap="xs">
+            {isLiveStatus(sent.status) && <Icon name="time-outline" size={16} tone="soft" />}
+            <Text size="detail" tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
+              {isLiveStatus(sent.status) ? <Countdown until={sent.expiresAt} /> : formatTime(sent.createdAt)}
+            </Text>
+          </Inline>
+        )}
+      </Inline>
+    </Panel>
+  );
+}

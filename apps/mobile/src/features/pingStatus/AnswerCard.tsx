@@ -1,0 +1,72 @@
+import type { PingResponse } from '@card-show/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Icon, Inline, Panel, Stack, Tag, Text } from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { goTo } from '../../lib/navigate';
+import { priceLabel, tableLabel } from '../../lib/pingLabel';
+import { answerAccepted } from '../../store/pings/outbox';
+import { selectCurrency } from '../../store/pings/sentSelectors';
+import { ReputationLabel } from '../reputation/ReputationLabel';
+
+interface Props {
+  response: PingResponse;
+  /** The collector has set out, and the vendor has yet to be told. */
+  untold: boolean;
+  /** The screen's main action is to go to this vendor. */
+  leading: boolean;
+  /** False once the collector has left the show. */
+  reachable: boolean;
+}
+
+export const AnswerCard = memo(function AnswerCard({ response, untold, leading, reachable }: Props): ReactElement {
+  const { t } = useTranslation('pings');
+  const dispatch = useAppDispatch();
+  const currency = useAppSelector(selectCurrency);
+  const { pingId, vendorId, businessName, price, table, accepted } = response;
+
+  function navigate(): void {
+    if (!accepted) dispatch(answerAccepted({ pingId, vendorId }));
+    goTo({ screen: 'ShowMap', params: { pingId, vendorId, ...(table && { tableId: table.id }) } });
+  }
+
+  return (
+    <Panel testID="answer" gap="sm">
+      <Inline gap="md" style={styles.top}>
+        <Stack gap="xs" grow>
+          <Text size="heading">{businessName}</Text>
+          <ReputationLabel reputation={response.reputation} />
+        </Stack>
+        <Text size={price === null ? 'detail' : 'title'} tone={price === null ? 'soft' : 'plain'} style={styles.price}>
+          {priceLabel(price, currency)}
+        </Text>
+      </Inline>
+      <Inline spread wrap>
+        <Inline gap="xs" style={styles.table}>
+          <Icon name="location" tone="accent" />
+          <Text medium>{tableLabel(table)}</Text>
+        </Inline>
+        {reachable && (
+          <Button
+            kind={leading ? 'primary' : 'secondary'}
+            size="small"
+            icon="navigate"
+            label={t('answer.navigate')}
+            spoken={t('answer.navigateSpoken', { vendor: businessName })}
+            onPress={navigate}
+          />
+        )}
+      </Inline>
+      {accepted && <Tag tone="good" icon="walk" label={t('answer.told')} />}
+      {!accepted && untold && <Tag tone="caution" icon="time-outline" label={t('answer.untold')} />}
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  price: { flexShrink: 0, maxWidth: '50%', textAlign: 'right' },
+  table: { flexShrink: 1 },
+});

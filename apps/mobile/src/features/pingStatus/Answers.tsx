@@ -1,0 +1,52 @@
+import { isLiveStatus, type SentPing } from '@card-show/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Blank, Button, Stack } from '../../components/ui';
+import { useAttendance } from '../../hooks/session';
+import { useAppSelector } from '../../hooks/store';
+import { selectHasSetOut, selectUntoldVendors } from '../../store/pings/sentSelectors';
+import { ShiftGuard } from '../pings/ShiftGuard';
+import { AnswerCard } from './AnswerCard';
+
+const AT_FIRST = 10;
+
+/** The "have" answers, cheapest first. */
+export function Answers({ ping }: { ping: SentPing }): ReactElement {
+  const { t } = useTranslation('pings');
+  const { responses } = ping;
+  const [all, setAll] = useState(false);
+  const reachable = useAttendance()?.show.id === ping.showId;
+  const untold = useAppSelector((state) => selectUntoldVendors(state, ping.id));
+  const setOut = useAppSelector((state) => selectHasSetOut(state, ping.id));
+  const ids = useMemo(() => responses.map(({ vendorId }) => vendorId), [responses]);
+  const live = isLiveStatus(ping.status);
+
+  if (responses.length === 0) {
+    return live ? (
+      <Blank icon="radio-outline" title={t('status.listening')} hint={t('status.listeningHint')} />
+    ) : (
+      <Blank icon="hourglass-outline" title={t('status.unanswered')} hint={t('status.unansweredHint')} />
+    );
+  }
+  const shown = responses.filter(
+    ({ accepted, vendorId }, at) => all || at < AT_FIRST || accepted || untold.includes(vendorId),
+  );
+  return (
+    <Stack gap="md">
+      {shown.map((response, at) => (
+        <AnswerCard
+          key={response.vendorId}
+          response={response}
+          untold={untold.includes(response.vendorId)}
+          leading={at === 0 && !setOut}
+          reachable={reachable}
+        />
+      ))}
+      {shown.length < responses.length && (
+        <Button kind="quiet" label={t('status.showAll', { count: responses.length })} onPress={() => setAll(true)} />
+      )}
+      <ShiftGuard ids={ids} />
+    </Stack>
+  );
+}

@@ -1,0 +1,15 @@
+import type { IsoTime, PingResponse } from '@card-show/core';
+
+// Times and ids are plain ASCII, and `localeCompare` is slow on Hermes.
+const ascending = <T extends string | number>(a: T, b: T): number => Number(a > b) - Number(a < b);
+
+interface Dated {
+  id: string;
+  createdAt: IsoTime;
+}
+
+export const newestFirst = (a: Dated, b: Dated): number => ascending(b.createdAt, a.createdAt) || ascending(a.id, b.id);
+
+/** Answers with no price come last. */
+export const cheapestFirst = (a: PingResponse, b: PingResponse): number =>
+  ascending(a.price ?? Infinity, b.price ?? Infinity) || ascending(a.vendorId, b.vendorId);

@@ -1,0 +1,80 @@
+import { isLiveStatus, type PingResponse, type SentPing } from '@card-show/core';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import { selectAttendance, selectShowId } from '../session/slice';
+import type { RootState } from '../types';
+import { isDue, selectTimePassed } from './clock';
+import { cheapestFirst, newestFirst } from './order';
+import type { Unconfirmed } from './outbox';
+import type { SentEntry } from './sent';
+
+/** The whole account with what was heard after it. Memoized, so that an unchanged ping keeps its identity. */
+const combine = weakMapMemoize(({ later, ended }: SentEntry, ping: SentPing, due: boolean): SentPing => {
+  const { status, notCount, rev } = later.at(-1) ?? ping;
+  const unchanged = ping.responses.filter((old) => !later.some(({ vendorId }) => vendorId === old.vendorId));
+  const haves = later.filter(({ answer }) => answer === 'have').map(({ status, notCount, ...response }) => response);
+  return {
+    ...ping,
+    notCount,
+    rev,
+    status: ended ?? (due ? 'expired' : status),
+    responses: [...unchanged, ...haves].sort(cheapestFirst),
+  };
+});
+
+const viewOf = (entry: SentEntry | undefined, passed: string | null): SentPing | undefined =>
+  entry?.ping && combine(entry, entry.ping, isDue(entry.ping, passed));
+
+export const selectSentPing = (state: RootState, pingId: string | undefined): SentPing | undefined =>
+  viewOf(pingId ? state.sent.entries[pingId] : undefined, selectTimePassed(state));
+
+const NO_ANSWERS: PingResponse[] = [];
+
+/** A ping's "have" answers, cheapest first. */
+export const selectHaveAnswers = (state: RootState, pingId: string | undefined): PingResponse[] =>
+  selectSentPing(state, pingId)?.responses ?? NO_ANSWERS;
+
+/** The show that the person is at, or else the last one. */
+export const selectPingShowId = (state: RootState): string | null => selectShowId(state) ?? state.sent.showId;
+
+export const selectCurrency = (state: RootState): string => selectAttendance(state)?.show.currency ?? state.sent.currency;
+
+/** The collector's pings at that show, newest first. */
+export const selectSentPings = createSelector(
+  [(state: RootState) => state.sent.entries, selectTimePassed, selectPingShowId],
+  (entries, passed, showId) =>
+    Object.values(entries)
+      .flatMap((entry) => (entry.ping?.showId === showId && viewOf(entry, passed)) || [])
+      .sort(newestFirst),
+);
+
+export const selectOpenPings = createSelector([selectSentPings], (pings) =>
+  pings.filter(({ status }) => isLiveStatus(status)),
+);
+
+export type MyPing = SentPing | Unconfirmed;
+
+export const isConfirmed = (ping: MyPing): ping is SentPing => 'rev' in ping;
+
+export const selectMyPing = (state: RootState, pingId: string): MyPing | undefined =>
+  selectSentPing(state, pingId) ?? state.outbox.pings.find(({ id }) => id === pingId);
+
+/** What needs attention first: unconfirmed pings, then open ones, then the rest. */
+export const selectMyPings = createSelector(
+  [(state: RootState) => state.outbox.pings, selectOpenPings, selectSentPings, selectPingShowId],
+  (unconfirmed, open, sent, showId): MyPing[] => [
+    ...unconfirmed.filter((ping) => ping.showId === showId),
+    ...open,
+    ...sent.filter(({ status }) => !isLiveStatus(status)),
+  ],
+);
+
+/** The vendors whom the collector has set out for, though the server has yet to hear of it. */
+export const selectUntoldVendors = createSelector(
+  [(state: RootState) => state.outbox.acceptances, (_state: RootState, pingId: string) => pingId],
+  (acceptances, id) => acceptances.filter(({ pingId }) => pingId === id).map(({ vendorId }) => vendorId),
+);
+
+/** The collector has tapped Navigate on one of this ping's answers. */
+export const selectHasSetOut = (state: RootState, pingId: string): boolean =>
+  selectHaveAnswers(state, pingId).some(({ accepted }) => accepted) || selectUntoldVendors(state, pingId).length > 0;

@@ -1,0 +1,76 @@
+import type { AnswerState } from '@card-show/core';
+
+import { toProblem } from '../../lib/problem';
+import { sendCommand } from '../server';
+import { selectAttendance } from '../session/slice';
+import { refreshMe } from '../session/thunks';
+import type { AppThunk } from '../types';
+import { answerAcknowledged, endAcknowledged, refetchAsked, sendAcknowledged } from './actions';
+import { answerFinished, answerStarted } from './drafts';
+import { usualPrice } from './incomingSelectors';
+import { sendDropped, sendInDoubt, sendStarted, type Wish } from './outbox';
+import { isFinal } from './retry';
+
+/** Someone who attends only as a vendor becomes a collector too. */
+const joinAsCollector = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const attendance = selectAttendance(getState());
+  if (!attendance || attendance.roles.includes('collector')) return;
+  await dispatch(sendCommand('show:join', { code: attendance.show.code, role: 'collector' }));
+  void dispatch(refreshMe());
+};
+
+/**
+ * Sends a ping once. Rejects if it certainly was not sent. If nobody can tell, it resolves
+ * with the ping left as `checking`, and the server is asked what became of it.
+ */
+export const sendPing =
+  (id: string, showId: string, { card, variant, grade, condition, note }: Wish): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    await dispatch(joinAsCollector());
+    const fields = { id, showId, variant, grade, condition, note };
+    dispatch(sendStarted({ ...fields, card }));
+    try {
+      const { ping } = await dispatch(sendCommand('ping:send', { ...fields, cardId: card.id }));
+      dispatch(sendAcknowledged(ping));
+    } catch (thrown) {
+      const problem = toProblem(thrown);
+      if (problem.kind !== 'offline' && !isFinal(problem)) return void dispatch(sendInDoubt(id));
+      dispatch(sendDropped(id));
+      throw problem;
+    }
+  };
+
+export const closePing =
+  (pingId: string): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    const { status } = await dispatch(sendCommand('ping:close', { pingId }));
+    dispatch(endAcknowledged({ pingId, expired: status === 'expired' }));
+  };
+
+interface Answer {
+  pingId: string;
+  answer: AnswerState['answer'];
+  /** Left out, it is the price already given, or else the one in stock. */
+  price?: number | null;
+}
+
+/** Gives, changes or withdraws an answer, from the list, a notification or the watch. Rejects with a Problem. */
+export const answerPing =
+  ({ pingId, answer, price }: Answer): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const ping = getState().incoming.pings[pingId];
+    const asking = price === undefined ? ping && usualPrice(ping) : price;
+    dispatch(answerStarted({ pingId, answer }));
+    try {
+      const { myAnswer } = await (answer === 'withdrawn'
+        ? dispatch(sendCommand('ping:withdraw', { pingId }))
+        : dispatch(sendCommand('ping:answer', { pingId, answer, ...(answer === 'have' && { price: asking }) })));
+      dispatch(answerAcknowledged({ pingId, myAnswer }));
+    } catch (thrown) {
+      // The list was out of date.
+      if (toProblem(thrown).kind === 'refused') dispatch(refetchAsked());
+      throw thrown;
+    } finally {
+      dispatch(answerFinished(pingId));
+    }
+  };

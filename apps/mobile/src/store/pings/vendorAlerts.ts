@@ -1,0 +1,99 @@
+import { SECOND, type IncomingPing } from '@card-show/core';
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { cardDetails, cardTitle, joinFacts } from '../../lib/cardLabel';
+import { i18n } from '../../lib/i18n';
+import { wishLabel } from '../../lib/pingLabel';
+import type { Destination } from '../../lib/routes';
+import type { PushPayload } from '../../services/push/pushService';
+import { serverEvent } from '../actions';
+import { notify } from '../alerts';
+import type { Listen, RootState } from '../types';
+import { incomingFetched, isPingAnswered } from './actions';
+import { isOnTheWay, selectWaitingPings } from './incomingSelectors';
+
+export const INCOMING_LIST: Destination = { screen: 'Vendor', params: { tab: 'incoming' } };
+
+/** Pings this close together are one burst. One that never lets up still alerts at intervals. */
+export const BURST = { gapMs: 0.4 * SECOND, longestMs: 5 * SECOND } as const;
+
+/** `first` leads the list, so it is a match if any is. */
+function burstAlert(first: IncomingPing, pings: IncomingPing[]): PushPayload {
+  const card = cardTitle(first.card);
+  // A match keeps its own place in the inbox. Other pings take one another's.
+  const alert = { id: first.match ? `pings:${first.id}` : 'pings', kind: 'pings', destination: INCOMING_LIST } as const;
+  if (pings.length === 1) {
+    const stock = first.match && i18n.t('vendor:inStock', first.match);
+    const title = i18n.t('vendor:alerts.one', { name: first.collector.displayName, card });
+    return { ...alert, title, body: joinFacts(stock, wishLabel(first), cardDetails(first.card)), pingId: first.id };
+  }
+  const matches = pings.filter(({ match }) => match).length;
+  return {
+    ...alert,
+    title: i18n.t('vendor:alerts.several', { count: pings.length }),
+    body: joinFacts(
+      matches > 0 && i18n.t('vendor:alerts.matches', { count: matches }),
+      i18n.t('vendor:alerts.including', { card }),
+    ),
+  };
+}
+
+const isArrival = isAnyOf(serverEvent('ping:new'), incomingFetched);
+
+function listenForBursts(listen: Listen): void {
+  listen({
+    matcher: isArrival,
+    async effect(_action, { dispatch, getState, getOriginalState, take, unsubscribe, subscribe }) {
+      const known = getOriginalState().incoming.pings;
+      if (Object.keys(getState().incoming.pings).every((id) => known[id])) return;
+      unsubscribe();
+      const deadline = Date.now() + BURST.longestMs;
+      while ((await take(isArrival, BURST.gapMs)) && Date.now() < deadline);
+      subscribe();
+      const fresh = selectWaitingPings(getState()).filter(({ id }) => !known[id]);
+      if (fresh[0]) dispatch(notify(burstAlert(fresh[0], fresh)));
+    },
+  });
+}
+
+function onTheWayAlert(pingId: string, ping: IncomingPing | undefined): PushPayload {
+  const alert = { id: `on-the-way:${pingId}`, kind: 'deals' } as const;
+  // Navigate still works after a ping has left the list.
+  if (!ping) {
+    const destination: Destination = { screen: 'Vendor', params: { tab: 'ratings' } };
+    return { ...alert, title: i18n.t('vendor:alerts.someoneOnTheWay'), destination };
+  }
+  const title = i18n.t('vendor:onTheWay', { name: ping.collector.displayName });
+  return { ...alert, title, body: joinFacts(cardTitle(ping.card), wishLabel(ping)), destination: INCOMING_LIST };
+}
+
+const isAccepted = ({ incoming }: RootState, pingId: string): boolean => !!incoming.pings[pingId]?.myAnswer?.accepted;
+
+function listenForVisits(listen: Listen): void {
+  listen({
+    matcher: isAnyOf(isPingAnswered, incomingFetched),
+    effect(action, { dispatch, getState, getOriginalState }) {
+      const before = getOriginalState();
+      const { pings } = getState().incoming;
+      for (const ping of Object.values(pings)) {
+        if (isOnTheWay(ping) && !isAccepted(before, ping.id)) dispatch(notify(onTheWayAlert(ping.id, ping)));
+      }
+      if (!serverEvent('ping:answered').match(action)) return;
+      const { pingId, myAnswer } = action.payload;
+      if (myAnswer.accepted && !pings[pingId]) dispatch(notify(onTheWayAlert(pingId, undefined)));
+    },
+  });
+}
+
+export function listenForVendorAlerts(listen: Listen): void {
+  listenForBursts(listen);
+  listenForVisits(listen);
+  listen({
+    actionCreator: serverEvent('search:notice'),
+    effect({ payload: { card, match } }, { dispatch }) {
+      const title = i18n.t('vendor:alerts.searched', { card: cardTitle(card) });
+      const body = i18n.t('vendor:inStock', match);
+      dispatch(notify({ id: 'searches', kind: 'searches', quiet: true, title, body, destination: INCOMING_LIST }));
+    },
+  });
+}
