@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AlertToasts } from '../features/device/AlertToasts';
 import { LocationExplanation } from '../features/device/LocationExplanation';
+import { ExpiryWatcher } from '../features/pings/ExpiryWatcher';
 import { SignedInAs } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { selectMe } from '../store/session/slice';
@@ -13,6 +14,7 @@ export function Overlays(): ReactElement | null {
   return (
     <SignedInAs value={me}>
       <AlertToasts />
+      <ExpiryWatcher />
       <LocationExplanation />
     </SignedInAs>
   );

@@ -22,6 +22,12 @@ export function followEarlyDestination(): void {
   early = undefined;
 }
 
+export function isOpen({ screen, params = {} }: Destination): boolean {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  const open: Record<string, unknown> = { ...route?.params };
+  return route?.name === screen && Object.entries(params).every(([name, value]) => open[name] === value);
+}
+
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.goBack();
   else goTo({ screen: 'ForYou' });

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CountBadge, Icon, labelWithCount, showToast, Text, type IconName } from '../components/ui';
-import { useMenuLift } from '../components/ui/clearance';
+import { UnderPill, useMenuLift } from '../components/ui/clearance';
 import { LeaveSheet } from '../features/leave/LeaveSheet';
+import { MyPingsShortcut } from '../features/myPings/MyPingsShortcut';
 import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import type { TabParams } from '../lib/routes';
@@ -25,6 +26,7 @@ export function FloatingMenu({ state, navigation }: BottomTabBarProps): ReactEle
 
   return (
     <View style={[styles.dock, { bottom }]}>
+      {use(UnderPill) && <MyPingsShortcut />}
       <View role="navigation" aria-label={t('menu.label')} style={styles.menu}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParams;
@@ -82,7 +84,14 @@ function MenuItem({ label, icon, onPress, current, count }: ItemProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'box-none' },
+  dock: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
   menu: {
     flexDirection: 'row',
     width: '100%',

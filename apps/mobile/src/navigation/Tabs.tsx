@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { UnderMenu } from '../components/ui/clearance';
+import { UnderMenu, UnderPill } from '../components/ui/clearance';
+import { selectHasPingsHere } from '../features/myPings/MyPingsShortcut';
+import { useAppSelector } from '../hooks/store';
 import type { TabParams } from '../lib/routes';
 import { ForYouScreen } from '../screens/ForYouScreen';
 import { SearchScreen } from '../screens/SearchScreen';
@@ -15,16 +17,18 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactElement {
   return (
     <UnderMenu value>
-      <Tab.Navigator
-        tabBar={(props) => <FloatingMenu {...props} />}
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <HiddenWhenAway>{children}</HiddenWhenAway>}
-      >
-        <Tab.Screen name="ForYou" component={ForYouScreen} />
-        <Tab.Screen name="Search" component={SearchScreen} />
-        <Tab.Screen name="Vendor" component={VendorScreen} />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
-      </Tab.Navigator>
+      <UnderPill value={useAppSelector(selectHasPingsHere)}>
+        <Tab.Navigator
+          tabBar={(props) => <FloatingMenu {...props} />}
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <HiddenWhenAway>{children}</HiddenWhenAway>}
+        >
+          <Tab.Screen name="ForYou" component={ForYouScreen} />
+          <Tab.Screen name="Search" component={SearchScreen} />
+          <Tab.Screen name="Vendor" component={VendorScreen} initialParams={{ tab: 'incoming' }} />
+          <Tab.Screen name="Settings" component={SettingsScreen} />
+        </Tab.Navigator>
+      </UnderPill>
     </UnderMenu>
   );
 }

@@ -12,6 +12,7 @@ import { cardDetails, cardTitle } from '../lib/cardLabel';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
 import { selectDraftWish, wishDrafted } from '../store/pings/drafts';
+import { ANY_COPY } from '../store/pings/outbox';
 import { selectOpenPings } from '../store/pings/sentSelectors';
 
 export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement {
@@ -26,8 +27,6 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement
     </Page>
   );
 }
-
-const ANY_COPY = { variant: null, grade: null, condition: null, note: null };
 
 function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement {
   const { t } = useTranslation('pings');
@@ -45,9 +44,7 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
         <>
           <Notice message={sender.problem?.message} />
           <Text size="fine" tone="soft" centered>
-            {online
-              ? t('composer.reach', { minutes: PING_RULES.lifetimeMs / MINUTE })
-              : t('composer.offline')}
+            {online ? t('composer.reach', { minutes: PING_RULES.lifetimeMs / MINUTE }) : t('composer.offline')}
           </Text>
           <Button
             icon="radio-outline"

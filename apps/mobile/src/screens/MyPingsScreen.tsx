@@ -19,7 +19,9 @@ export function MyPingsScreen(): ReactElement {
   return (
     <Page title={t('mine.title')} scroll={false}>
       <QueryView padded query={query} isEmpty={(pings) => pings.length === 0} empty={empty}>
-        {(pings) => <List data={pings} keyExtractor={({ id }) => id} renderItem={({ item }) => <MyPingRow ping={item} />} />}
+        {(pings) => (
+          <List data={pings} keyExtractor={({ id }) => id} renderItem={({ item }) => <MyPingRow ping={item} />} />
+        )}
       </QueryView>
     </Page>
   );

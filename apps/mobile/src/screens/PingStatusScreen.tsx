@@ -5,17 +5,20 @@ import { Blank, Button, Page, QueryView } from '../components/ui';
 import { Answers } from '../features/pingStatus/Answers';
 import { StatusActions } from '../features/pingStatus/StatusActions';
 import { StatusHeader } from '../features/pingStatus/StatusHeader';
+import { useAlertsSeen } from '../features/pings/useAlertsSeen';
 import { usePingsQuery } from '../features/pings/usePingsQuery';
 import { WishLines } from '../features/pings/WishLines';
 import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
+import { pingAlertId } from '../store/pings/collectorAlerts';
 import { isConfirmed, selectMyPing } from '../store/pings/sentSelectors';
 
 export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactElement {
   const ping = useAppSelector((state) => selectMyPing(state, route.params.pingId));
   const showId = useAttendance()?.show.id;
+  useAlertsSeen('answers', pingAlertId(route.params.pingId));
   if (!ping) return <UnknownPing />;
   const actionable = ping.showId === showId && ping.status !== 'sending' && ping.status !== 'checking';
   return (

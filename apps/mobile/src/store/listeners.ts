@@ -1,6 +1,9 @@
 import { listenForPermissions } from './device';
 import { listenForMessages } from './inbox/sync';
 import { listenForInventory } from './inventory/listeners';
+import { listenForAnswers } from './pings/collectorAlerts';
+import { listenForPingSync } from './pings/sync';
+import { listenForVendorAlerts } from './pings/vendorAlerts';
 import { listenForSession } from './session/listeners';
 import type { Listen } from './types';
 
@@ -8,6 +11,9 @@ import type { Listen } from './types';
 export const listeners: ((listen: Listen) => void)[] = [
   listenForInventory,
   listenForMessages,
+  listenForAnswers,
+  listenForPingSync,
+  listenForVendorAlerts,
   listenForPermissions,
   listenForSession,
 ];

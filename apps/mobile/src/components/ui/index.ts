@@ -19,6 +19,7 @@ export { Marquee, type Figure } from './Marquee';
 export { Notice } from './Notice';
 export { Page, Scroll } from './Page';
 export { Divider, Panel } from './Panel';
+export { Pill } from './Pill';
 export { QueryView } from './QueryView';
 export { Sheet } from './Sheet';
 export { Inline, Stack } from './Stack';

@@ -17,7 +17,12 @@ import { WhileOnScreen } from './WhileOnScreen';
 const VIEWS = ['all', 'matches', 'answered', 'searches'] as const;
 type ViewName = (typeof VIEWS)[number];
 
-const ICONS = { all: 'radio-outline', matches: 'albums-outline', answered: 'checkmark-done', searches: 'eye-outline' } as const;
+const ICONS = {
+  all: 'radio-outline',
+  matches: 'albums-outline',
+  answered: 'checkmark-done',
+  searches: 'eye-outline',
+} as const;
 
 const sortIntoViews = (all: IncomingPing[]): Record<Exclude<ViewName, 'searches'>, IncomingPing[]> => ({
   all,
@@ -35,7 +40,10 @@ export function IncomingTab(): ReactElement {
 
   const options = VIEWS.map((value) => {
     const label = t(`views.${value}`);
-    return { value, label: value === 'searches' && searches > 0 ? t('views.counted', { label, count: searches }) : label };
+    return {
+      value,
+      label: value === 'searches' && searches > 0 ? t('views.counted', { label, count: searches }) : label,
+    };
   });
   const empty = useMemo(
     () => <Blank icon={ICONS[view]} title={t(`empty.${view}.title`)} hint={t(`empty.${view}.hint`)} />,

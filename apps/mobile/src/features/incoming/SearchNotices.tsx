@@ -6,12 +6,14 @@ import { useAppSelector } from '../../hooks/store';
 import { formatTime } from '../../lib/format';
 import { ANY_COPY } from '../../store/pings/outbox';
 import { selectSearchNotices } from '../../store/pings/searchNotices';
+import { useAlertsSeen } from '../pings/useAlertsSeen';
 import { WishLines } from '../pings/WishLines';
 import { StockLines } from './StockLines';
 
 /** Stocked cards that collectors have looked at. They are anonymous, and there is nothing to answer. */
 export function SearchNotices({ empty }: { empty: ReactElement }): ReactElement {
   const { t } = useTranslation('vendor');
+  useAlertsSeen('searches');
   return (
     <List
       data={useAppSelector(selectSearchNotices)}

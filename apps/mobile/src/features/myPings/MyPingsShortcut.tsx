@@ -10,7 +10,8 @@ import { selectMyPings, selectOpenPings } from '../../store/pings/sentSelectors'
 import { selectShowId } from '../../store/session/slice';
 import type { RootState } from '../../store/types';
 
-export const selectHasPingsHere = (state: RootState): boolean => !!selectShowId(state) && selectMyPings(state).length > 0;
+export const selectHasPingsHere = (state: RootState): boolean =>
+  !!selectShowId(state) && selectMyPings(state).length > 0;
 
 const selectPingsWithNews = (state: RootState): number =>
   selectAlerts(state).filter(({ kind, read }) => kind === 'answers' && !read).length;

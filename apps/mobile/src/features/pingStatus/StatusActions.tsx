@@ -30,7 +30,14 @@ function Finish({ pingId }: { pingId: string }): ReactElement {
     <Inline>
       <Button grow kind="secondary" label={t('status.close')} disabled={offline} onPress={() => setAsking(true)} />
       {setOut && (
-        <Button grow icon="checkmark" label={t('status.gotIt')} busy={gotIt.busy} disabled={offline} onPress={gotIt.run} />
+        <Button
+          grow
+          icon="checkmark"
+          label={t('status.gotIt')}
+          busy={gotIt.busy}
+          disabled={offline}
+          onPress={gotIt.run}
+        />
       )}
       <AskSheet
         visible={asking}

@@ -50,7 +50,9 @@ export function StatusHeader({ ping }: { ping: MyPing }): ReactElement {
       {...words}
       kicker={cardTitle(ping.card)}
       figures={isConfirmed(ping) ? figuresOf(ping) : []}
-      action={<IconButton icon="list" tone="white" label={t('mine.title')} onPress={() => goTo({ screen: 'MyPings' })} />}
+      action={
+        <IconButton icon="list" tone="white" label={t('mine.title')} onPress={() => goTo({ screen: 'MyPings' })} />
+      }
     />
   );
 }

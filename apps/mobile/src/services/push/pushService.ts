@@ -15,6 +15,8 @@ export interface PushPayload {
   destination?: Destination;
   /** Goes to the inbox and the badge without interrupting. */
   quiet?: boolean;
+  /** The destination shows it plainly, so there is no toast while that screen is open. */
+  evident?: boolean;
   /** False for what another list already holds, such as the server's messages. */
   inbox?: boolean;
   /** Gives the notification Have and Don't have buttons for this ping. */

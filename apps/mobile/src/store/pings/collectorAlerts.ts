@@ -5,6 +5,7 @@ import { cardTitle, joinFacts } from '../../lib/cardLabel';
 import { i18n } from '../../lib/i18n';
 import { priceLabel, tableLabel } from '../../lib/pingLabel';
 import type { Problem } from '../../lib/problem';
+import type { PushPayload } from '../../services/push/pushService';
 import { serverEvent } from '../actions';
 import { notify } from '../alerts';
 import type { AppThunk, Listen } from '../types';
@@ -15,14 +16,23 @@ import { selectCurrency, selectSentPing, selectSentPings } from './sentSelectors
 /** Each ping has one place in the inbox, which holds its latest news. */
 export const pingAlertId = (pingId: string): string => `answers:${pingId}`;
 
-const alertAbout = (pingId: string, title: string, body?: string): AppThunk =>
-  notify({ id: pingAlertId(pingId), kind: 'answers', title, body, destination: { screen: 'PingStatus', params: { pingId } } });
+const alertAbout = (pingId: string, words: Pick<PushPayload, 'title' | 'body' | 'evident'>): AppThunk =>
+  notify({
+    id: pingAlertId(pingId),
+    kind: 'answers',
+    ...words,
+    destination: { screen: 'PingStatus', params: { pingId } },
+  });
 
 export const alertUnsent = ({ id, card }: Unconfirmed): AppThunk =>
-  alertAbout(id, i18n.t('pings:alerts.unsent', { card: cardTitle(card) }), i18n.t('pings:alerts.unsentBody'));
+  alertAbout(id, {
+    title: i18n.t('pings:alerts.unsent', { card: cardTitle(card) }),
+    body: i18n.t('pings:alerts.unsentBody'),
+    evident: true,
+  });
 
 export const alertAcceptanceRefused = ({ pingId }: Acceptance, { message }: Problem): AppThunk =>
-  alertAbout(pingId, message);
+  alertAbout(pingId, { title: message });
 
 const missingFrom = (others: PingResponse[], responses: PingResponse[]): PingResponse[] =>
   responses.filter((response) => !others.some((other) => isSameAcceptance(other, response)));
@@ -36,7 +46,9 @@ const alertToChanges =
     const [fresh] = missingFrom(before?.responses ?? [], ping.responses);
     const withdrawn = missingFrom(ping.responses, before?.responses ?? []).find(({ accepted }) => accepted);
     if (withdrawn) {
-      dispatch(alertAbout(ping.id, i18n.t('pings:alerts.withdrawn', { vendor: withdrawn.businessName, card })));
+      dispatch(
+        alertAbout(ping.id, { title: i18n.t('pings:alerts.withdrawn', { vendor: withdrawn.businessName, card }) }),
+      );
     } else if (fresh) {
       const count = ping.responses.length;
       const body = joinFacts(
@@ -44,7 +56,8 @@ const alertToChanges =
         tableLabel(fresh.table),
         count > 1 && i18n.t('pings:status.have', { count }),
       );
-      dispatch(alertAbout(ping.id, i18n.t('pings:alerts.have', { vendor: fresh.businessName, card }), body));
+      const title = i18n.t('pings:alerts.have', { vendor: fresh.businessName, card });
+      dispatch(alertAbout(ping.id, { title, body, evident: true }));
     }
   };
 

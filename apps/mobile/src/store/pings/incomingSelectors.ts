@@ -49,7 +49,8 @@ export const selectWaitingPings = createSelector([selectIncomingPings, selectPin
   pings.filter((ping) => isUnanswered(ping) && isOfInterest(ping, preferences)),
 );
 
-export const selectUnseenCount = createSelector(
+/** Those of them that came since the vendor last had the list open. */
+export const selectUnseenPings = createSelector(
   [selectWaitingPings, (state: RootState) => state.incoming.seenThrough ?? ''],
-  (pings, seenThrough) => pings.filter(({ createdAt }) => createdAt > seenThrough).length,
+  (pings, seenThrough) => pings.filter(({ createdAt }) => createdAt > seenThrough),
 );

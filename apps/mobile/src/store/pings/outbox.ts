@@ -7,6 +7,8 @@ import { isPingSent, sentFetched } from './actions';
 /** What a collector asks for. */
 export type Wish = Pick<SentPing, 'card' | 'variant' | 'grade' | 'condition' | 'note'>;
 
+export const ANY_COPY: Omit<Wish, 'card'> = { variant: null, grade: null, condition: null, note: null };
+
 /** A ping that the server has not confirmed. `checking` is an unknown outcome, and `unsent` a known failure. */
 export interface Unconfirmed extends Wish {
   id: string;

@@ -73,7 +73,9 @@ export const sentSlice = createSlice({
       .addMatcher(isPingSent, (state, { payload }) => learn(state, payload))
       .addMatcher(isPingEnded, (state, action) => {
         const { pingId } = action.payload;
-        const expired = endAcknowledged.match(action) ? action.payload.expired : serverEvent('ping:expired').match(action);
+        const expired = endAcknowledged.match(action)
+          ? action.payload.expired
+          : serverEvent('ping:expired').match(action);
         const status = expired ? 'expired' : 'closed';
         const entry = state.entries[pingId];
         if (entry) entry.ended = status;

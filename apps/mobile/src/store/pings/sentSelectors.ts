@@ -37,7 +37,8 @@ export const selectHaveAnswers = (state: RootState, pingId: string | undefined):
 /** The show that the person is at, or else the last one. */
 export const selectPingShowId = (state: RootState): string | null => selectShowId(state) ?? state.sent.showId;
 
-export const selectCurrency = (state: RootState): string => selectAttendance(state)?.show.currency ?? state.sent.currency;
+export const selectCurrency = (state: RootState): string =>
+  selectAttendance(state)?.show.currency ?? state.sent.currency;
 
 /** The collector's pings at that show, newest first. */
 export const selectSentPings = createSelector(

@@ -10,7 +10,14 @@ import { incomingFetched, refetchAsked, sendAcknowledged, sentFetched, type Snap
 import { alertAcceptanceRefused, alertUnsent } from './collectorAlerts';
 import { incomingFetchFailed, incomingFetchStarted, vendorLeft } from './incoming';
 import { selectVendorShowId } from './incomingSelectors';
-import { acceptanceSettled, answerAccepted, sendInDoubt, sendRuledOut, type Acceptance, type Unconfirmed } from './outbox';
+import {
+  acceptanceSettled,
+  answerAccepted,
+  sendInDoubt,
+  sendRuledOut,
+  type Acceptance,
+  type Unconfirmed,
+} from './outbox';
 import { isFinal, keepTrying, type Effect } from './retry';
 import { sentFetchFailed } from './sent';
 import { selectCurrency, selectPingShowId } from './sentSelectors';
@@ -28,7 +35,11 @@ const callsForRefetch = (action: UnknownAction): boolean =>
     : isAnyOf(synced, refetchAsked, signedOut)(action);
 
 /** Runs `refetch` whenever events may have been missed. A newer run cancels the one before, whose reply is older. */
-function keepFresh(listen: Listen, selectSeat: (state: RootState) => unknown, refetch: (effect: Effect) => unknown): void {
+function keepFresh(
+  listen: Listen,
+  selectSeat: (state: RootState) => unknown,
+  refetch: (effect: Effect) => unknown,
+): void {
   listen({
     predicate: (action, now, before) =>
       callsForRefetch(action) || (before.session.status === 'signedIn' && selectSeat(now) !== selectSeat(before)),

@@ -21,7 +21,12 @@ export const BURST = { gapMs: 0.4 * SECOND, longestMs: 5 * SECOND } as const;
 function burstAlert(first: IncomingPing, pings: IncomingPing[]): PushPayload {
   const card = cardTitle(first.card);
   // A match keeps its own place in the inbox. Other pings take one another's.
-  const alert = { id: first.match ? `pings:${first.id}` : 'pings', kind: 'pings', destination: INCOMING_LIST } as const;
+  const alert = {
+    id: first.match ? `pings:${first.id}` : 'pings',
+    kind: 'pings',
+    evident: true,
+    destination: INCOMING_LIST,
+  } as const;
   if (pings.length === 1) {
     const stock = first.match && i18n.t('vendor:inStock', first.match);
     const title = i18n.t('vendor:alerts.one', { name: first.collector.displayName, card });
