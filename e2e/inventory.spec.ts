@@ -22,7 +22,6 @@ test('acceptance 5: of three rows, two are imported and the one without a name i
   await app.getByRole('tab', { name: 'Inventory' }).click();
   await expect(app.getByText('Import a CSV to auto-match searches')).toBeVisible();
   await expectAccessible(app);
-  await app.screenshot({ path: '/tmp/stock-1.png' });
 
   await chooseFile(
     app,
@@ -30,8 +29,7 @@ test('acceptance 5: of three rows, two are imported and the one without a name i
     template('Charizard,Base Set,4/102,Unlimited Holo,PSA,10,1,9000', ',Jungle,60,,,,1,', 'Pikachu,Jungle,60,,,,3,4.5'),
   );
   await expect(app.getByTestId('preview-inStock')).toHaveText('2In stock');
-  await expect(app.getByTestId('preview-errors')).toHaveText('1Errors');
-  await app.screenshot({ path: '/tmp/stock-2.png' });
+  await expect(app.getByTestId('preview-errors')).toHaveText('1Error');
   await app.getByRole('heading', { name: '1 row will be skipped' }).scrollIntoViewIfNeeded();
   await expect(app.getByTestId('import-error')).toHaveText('Line 3The name is missing');
   await expectAccessible(app);
@@ -41,7 +39,6 @@ test('acceptance 5: of three rows, two are imported and the one without a name i
   await app.getByRole('button', { name: 'Import 2 items' }).click();
   await expect(app.getByText('2 items · 4 copies')).toBeVisible();
   await expect(app.getByTestId('stock-row')).toContainText(['Charizard', 'Pikachu']);
-  await app.screenshot({ path: '/tmp/stock-3.png' });
   await expectAccessible(app);
 });
 
@@ -79,7 +76,6 @@ test('a refused file changes nothing, and a replacement says what it replaces', 
   await chooseFile(app, 'Import a new CSV file', 'PK\x03\x04', 'stock.xlsx');
   await expect(app.getByRole('alert')).toContainText('This is a workbook');
   await expectAccessible(app);
-  await app.screenshot({ path: '/tmp/stock-4.png' });
   const [download] = await Promise.all([
     app.waitForEvent('download'),
     app.getByRole('button', { name: 'Download the template' }).click(),
@@ -92,7 +88,6 @@ test('a refused file changes nothing, and a replacement says what it replaces', 
     /The 2 items that you imported .* replaced by 1 item from stock.csv/,
   );
   expect((await vendor.call(inventoryRoutes.current)).inventory?.id).toBe(params.id);
-  await app.screenshot({ path: '/tmp/stock-5.png' });
   await app.getByRole('button', { name: 'Replace inventory' }).click();
   await expect(app.getByText('1 item · 1 copy')).toBeVisible();
   await expect(app.getByTestId('stock-row')).toContainText(['Lugia']);
@@ -120,5 +115,4 @@ test('20,000 rows can be searched offline, after a restart', async ({ server, op
   await app.getByRole('textbox', { name: 'Search your inventory' }).fill('card 19999');
   await expect(app.getByTestId('stock-row').filter({ visible: true })).toContainText(['Card 19999']);
   await expect(app.getByRole('button', { name: 'Import a new CSV file' })).toBeDisabled();
-  await app.screenshot({ path: '/tmp/stock-6.png' });
 });

@@ -2,7 +2,7 @@ import { IMPORT_RULES, INVENTORY_TEMPLATE } from '@card-show/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/ui';
+import { Button, IconButton } from '../../components/ui';
 import { useOnline } from '../../hooks/session';
 import { useAppDispatch } from '../../hooks/store';
 import { useTask } from '../../hooks/useTask';
@@ -20,8 +20,9 @@ export function ChooseFileButton(look: Omit<ComponentProps<typeof Button>, 'onPr
   return <Button icon="cloud-upload-outline" {...look} disabled={!online} onPress={run} />;
 }
 
-export function TemplateButton(): ReactElement {
+export function TemplateButton({ compact }: { compact?: boolean }): ReactElement {
   const { t } = useTranslation('inventory');
   const { run } = useTask(() => saveCsv(t('templateFile'), INVENTORY_TEMPLATE));
-  return <Button kind="quiet" icon="download-outline" label={t('template')} onPress={run} />;
+  const button = { icon: 'download-outline', label: t('template'), onPress: run } as const;
+  return compact ? <IconButton {...button} /> : <Button kind="quiet" {...button} />;
 }

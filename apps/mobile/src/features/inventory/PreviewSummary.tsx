@@ -29,7 +29,7 @@ export function PreviewSummary({ fileName, preview }: { fileName: string; previe
               {formatCount(figures[name])}
             </Text>
             <Text size="detail" tone="soft">
-              {t(`preview.${name}`)}
+              {t(`preview.${name}`, { count: figures[name] })}
             </Text>
           </View>
         ))}

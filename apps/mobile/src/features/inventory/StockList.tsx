@@ -30,8 +30,8 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
       )}
       ListHeaderComponent={
         <Stack gap="md">
-          <Inline spread wrap>
-            <Stack gap="xs">
+          <Inline wrap>
+            <Stack gap="xs" grow style={{ minWidth: 140 }}>
               <Text medium>
                 {joinFacts(t('items', counted(stock.inventory.rowCount)), t('copies', counted(stock.totalQty)))}
               </Text>
@@ -39,6 +39,7 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
                 {t('importedAt', { time: formatDayAndTime(stock.inventory.confirmedAt) })}
               </Text>
             </Stack>
+            <TemplateButton compact />
             <ChooseFileButton kind="secondary" size="small" label={t('importNew')} spoken={t('importNewSpoken')} />
           </Inline>
           <TextField
@@ -60,7 +61,6 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
         </Stack>
       }
       ListEmptyComponent={<Blank icon="search" title={t('noResults')} hint={t('noResultsHint')} />}
-      ListFooterComponent={query ? null : <TemplateButton />}
     />
   );
 }

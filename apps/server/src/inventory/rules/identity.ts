@@ -6,7 +6,7 @@ import { languagesAgree } from './languages';
 import { readName, type CardName } from './names';
 import { numberNamesSet, resolveSet, setKey, type ResolvedSets } from './sets';
 import type { Target } from './target';
-import { hasCopyMarks, marksIn, treatmentOf } from './variants';
+import { marksIn, marksOfCopy, treatmentOf } from './variants';
 
 /** Products that reuse another set's numbers. */
 const REISSUE =
@@ -122,7 +122,8 @@ export function isPrinting(listing: Listing, target: Target): boolean {
   const name = [target.name, target.englishName].find((candidate) => candidate?.stem === stem);
   if (!name || (!numbered && !namesAgree(listing, name, target))) return false;
   if (target.listed) return isInListedSet(listing, target);
-  return isInDescribedSet(listing, target, numbered) && hasCopyMarks(listing, name.tags, target.card.category);
+  const needs = marksOfCopy(name.tags, target.card.category);
+  return isInDescribedSet(listing, target, numbered) && needs.every((word) => treatmentOf(listing).marks.includes(word));
 }
 
 /** A row under an English name, of no stated language, is the English printing if there is one. */

@@ -54,6 +54,12 @@ export function parseName(name: string): CardName {
 
 export const readName = memo(parseName);
 
+/** The name as a catalogue would give it: without the tags and the number that follow it, unless they are part of it. */
+export function bareName(name: string): string {
+  const bare = name.replace(/(?:\s+[([][^()[\]]*[)\]])+$/, '').replace(NUMBER_SUFFIX, '');
+  return readName(bare).key === readName(name).key ? bare : name;
+}
+
 export const tagsIn = (text: string): string[] => Array.from(text.matchAll(TAG), ([, tag = '']) => tag);
 
 export const dropTags = (text: string, unwanted: (tag: string) => boolean): string =>

@@ -75,11 +75,11 @@ export function treatmentOf({ name, variant = '', set = '' }: Listing): Treatmen
   return readTreatment([variant, ...tags, setEdition(set)].join(' '));
 }
 
-/** A described "Shanks (Parallel)" or "Pikachu (Staff)" asks for more than its number does. */
-export function hasCopyMarks(listing: Listing, tags: string[], category: Category): boolean {
-  return marksIn(tags.join(' '))
-    .filter((word) => (ART_HAS_OWN_NUMBER.includes(category) ? DONE_TO_A_COPY.test(word) : !/^\d+$/.test(word)))
-    .every((word) => treatmentOf(listing).marks.includes(word));
+/** What a name's tags say beyond its number: "Shanks (Parallel)" and "Pikachu (Staff)" do, "Sol Ring (Showcase)" not. */
+export function marksOfCopy(tags: string[], category: Category): string[] {
+  const isTelling = (word: string): boolean =>
+    ART_HAS_OWN_NUMBER.includes(category) ? DONE_TO_A_COPY.test(word) : !/^\d+$/.test(word);
+  return marksIn(tags.join(' ')).filter(isTelling);
 }
 
 function finishOf(
