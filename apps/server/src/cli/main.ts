@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { version } from '../../../../package.json';
 import { SetupError } from '../lib/refusal';
+import { pack } from './pack';
 import { runDemo, runLocal, serve } from './run';
 import { readSettings, storageSettings } from './settings';
 
@@ -38,6 +39,10 @@ program
   .option('--lan', 'open a throwaway copy of the demo to phones on this network')
   .action(runDemo);
 program.command('local').description('run local mode alone: any email signs in with 000000').action(runLocal);
+program
+  .command('pack <export.csv> <folder>')
+  .description('turn a TCGplayer export, out-of-stock rows included, into catalogue packs')
+  .action(pack);
 program
   .command('backup <file>')
   .description('save the embedded database, pictures included; stop the server first')

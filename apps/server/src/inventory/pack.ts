@@ -28,7 +28,14 @@ export interface PackReport {
 async function otherPacks(folder: string, isOwn: (path: string) => boolean): Promise<CatalogData> {
   const hasPacks = (await readdir(folder)).some((name) => name.includes('.jsonl'));
   const packs = hasPacks ? (await readPacks(folder)).filter(({ path }) => !isOwn(path)) : [];
-  const shelves = categories.map((category) => shelve(parsePacks(category, packs.filter((pack) => pack.category === category))));
+  const shelves = categories.map((category) =>
+    shelve(
+      parsePacks(
+        category,
+        packs.filter((pack) => pack.category === category),
+      ),
+    ),
+  );
   return { version: '', shelves };
 }
 
@@ -68,7 +75,13 @@ export async function packExport(file: string, folder: string): Promise<PackRepo
   const packs = new Map<Category, Map<string, PackLine>>();
   for (const { cells } of sheet.rows) {
     const listing = readListing(cells, sheet.format);
-    if (listing instanceof RowFault || !listing.set || !listing.category || listing.category === 'other' || listing.condition === 'Unopened') {
+    if (
+      listing instanceof RowFault ||
+      !listing.set ||
+      !listing.category ||
+      listing.category === 'other' ||
+      listing.condition === 'Unopened'
+    ) {
       report.skipped += 1;
     } else if (catalog.recognise(listing).card || catalog.nativeName(listing)) {
       report.known += 1;
@@ -76,18 +89,25 @@ export async function packExport(file: string, folder: string): Promise<PackRepo
       const { category } = listing;
       const sets = setsOf(listing, category, () => lookups.sets(category))?.named ?? [];
       const set = sets.find(({ language }) => language === listing.language) ?? sets[0];
-      const line = asPrinting(listing, category, { set: set?.name ?? listing.set, setCode: set?.code ?? listing.setCode ?? null });
+      const line = asPrinting(listing, category, {
+        set: set?.name ?? listing.set,
+        setCode: set?.code ?? listing.setCode ?? null,
+      });
       const pack = packs.get(category) ?? new Map<string, PackLine>();
       const key = [cardKey(line), line.number ? '' : line.name, line.rarity, line.language].join('|');
       line.variants = [...new Set([...(pack.get(key)?.variants ?? []), ...line.variants])];
       packs.set(category, pack.set(key, line));
     }
   }
-  if (packs.size + report.known === 0) throw new SetupError(`${file} has no row that names a supported game, a set and a card.`);
+  if (packs.size + report.known === 0)
+    throw new SetupError(`${file} has no row that names a supported game, a set and a card.`);
 
   for (const [category, pack] of packs) {
     const path = pathOf(category);
-    await writeFile(path, Array.from(pack.values(), (line) => `${JSON.stringify(line)}\n`)).catch(failAt(path));
+    await writeFile(
+      path,
+      Array.from(pack.values(), (line) => `${JSON.stringify(line)}\n`),
+    ).catch(failAt(path));
     report.written.push({ path, printings: pack.size });
   }
   return report;

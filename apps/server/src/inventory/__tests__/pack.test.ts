@@ -30,7 +30,10 @@ function exported(name: string, text: string) {
 }
 
 it("adds an export's cards, in stock or not, that the folder lacks, and does the same a second time", async () => {
-  const file = exported('My Pricing.csv', tcgplayerFile(...[...CARDS, ...NOT_CARDS].map((row) => tcgplayerRow(row, { qty: '0' }))));
+  const file = exported(
+    'My Pricing.csv',
+    tcgplayerFile(...[...CARDS, ...NOT_CARDS].map((row) => tcgplayerRow(row, { qty: '0' }))),
+  );
   const report = await packExport(file, folder);
   expect(report).toMatchObject({ known: 1, skipped: 2, written: [{ printings: 2 }, { printings: 1 }] });
   expect(await packExport(file, folder)).toEqual(report);
@@ -50,6 +53,8 @@ it("adds an export's cards, in stock or not, that the folder lacks, and does the
 
 it('says why a file gives no pack', async () => {
   await expect(packExport(exported('empty.csv', ''), folder)).rejects.toThrow('empty.csv: This file is empty');
-  await expect(packExport(exported('names.csv', 'name\nMew'), folder)).rejects.toThrow('no row that names a supported game');
+  await expect(packExport(exported('names.csv', 'name\nMew'), folder)).rejects.toThrow(
+    'no row that names a supported game',
+  );
   await expect(packExport(join(scratch, 'absent.csv'), folder)).rejects.toThrow('absent.csv');
 });

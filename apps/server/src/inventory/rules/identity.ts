@@ -123,7 +123,9 @@ export function isPrinting(listing: Listing, target: Target): boolean {
   if (!name || (!numbered && !namesAgree(listing, name, target))) return false;
   if (target.listed) return isInListedSet(listing, target);
   const needs = marksOfCopy(name.tags, target.card.category);
-  return isInDescribedSet(listing, target, numbered) && needs.every((word) => treatmentOf(listing).marks.includes(word));
+  return (
+    isInDescribedSet(listing, target, numbered) && needs.every((word) => treatmentOf(listing).marks.includes(word))
+  );
 }
 
 /** A row under an English name, of no stated language, is the English printing if there is one. */
