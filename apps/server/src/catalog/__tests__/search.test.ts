@@ -4,7 +4,9 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { assetPath } from '../../lib/assets';
 import { parsePacks, readPacks } from '../packs/packFiles';
+import { rank } from '../search/rank';
 import { Searcher } from '../search/searcher';
+import { StockShelf } from '../search/stockShelf';
 import { Vocabulary } from '../search/vocabulary';
 
 const searcher = new Searcher();
@@ -127,8 +129,9 @@ test('the vocabulary finds exactly the terms within reach', () => {
   );
 });
 
+const card = (name: string) => ({ category: null, name, set: null, number: null, rarity: null, language: null });
+
 test("a show's stock stays right through many arrivals and departures", () => {
-  const card = (name: string) => ({ category: null, name, set: null, number: null, rarity: null, language: null });
   const present: string[] = [];
   for (let vendor = 0; vendor < 20; vendor++) {
     present.push(`v${vendor}`);
@@ -141,4 +144,17 @@ test("a show's stock stays right through many arrivals and departures", () => {
   expect(titles('gabumon', 'pokemon', 1, 'busy').sort()).toEqual(['Gabumon 103', 'Gabumon 117']);
   expect(titles('agumon', 'pokemon', 1, 'busy')).toEqual(['Agumon']);
   expect(titles('agumon')).toEqual([]);
+});
+
+test('a full shelf takes no more cards, and makes room when their vendors have gone', () => {
+  const shelf = new StockShelf(3);
+  const stock = (id: string, ...names: string[]) =>
+    shelf.add(new Map([[id, names.map((name) => card(`${name} Egg`))]]));
+  const offered = () => rank(shelf.indexes('mtg'), 'egg', 1).cards.map(({ name }) => name.split(' ')[0]);
+  stock('a', 'Red');
+  stock('b', 'Red', 'Blue', 'Green', 'Gold');
+  expect(offered()).toEqual(['Red', 'Blue', 'Green']);
+  shelf.keepOnly(['a']);
+  stock('c', 'Black', 'White');
+  expect(offered()).toEqual(['Red', 'Black', 'White']);
 });

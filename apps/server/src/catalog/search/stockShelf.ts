@@ -17,7 +17,9 @@ interface Segment {
 }
 
 /** Small segments are merged up to this size, so that no vendor's arrival rebuilds a large index. */
-const LARGEST_MERGE = 16_000;
+const LARGEST_MERGE = 20_000;
+/** The most distinct cards that one show offers, which take about 150 MB. */
+const MAX_OFFERS = 250_000;
 
 /** The last digit of an id says which category the card was offered in, since the offer may have none. */
 const idIn = (id: string, category: Category): string => id.slice(0, -1) + categories.indexOf(category).toString(16);
@@ -28,61 +30,90 @@ function asCard({ id, name, set, number, rarity, language }: Offer, category: Ca
 }
 
 function segmentOf(offers: Offer[]): Segment {
-  const builder = tableBuilder(categories[0]);
+  const builder = tableBuilder(offers[0]?.category ?? categories[0]);
   for (const offer of offers) builder.add(asCard(offer, categories[0]));
-  return { offers, index: buildIndex(builder.finish()) };
+  const isOffered = (row: number): boolean => (offers[row] as Offer).holders > 0;
+  return { offers, index: { ...buildIndex(builder.finish()), isOffered } };
+}
+
+/** Adds a segment, taking in the last ones while they are about its size, which keeps their number logarithmic. */
+function extend(segments: Segment[], added: Offer[]): void {
+  let offers = added;
+  for (let last = segments.at(-1); last; last = segments.at(-1)) {
+    const size = last.offers.length;
+    if (size > 2 * offers.length || size + offers.length > LARGEST_MERGE) break;
+    offers = last.offers.concat(offers);
+    segments.pop();
+  }
+  segments.push(segmentOf(offers));
 }
 
 /** One show's stocked cards, kept searchable as inventories come and go. */
 export class StockShelf {
   private readonly offers = new Map<string, Offer>();
   private readonly inventories = new Map<string, Offer[]>();
-  private readonly segments: Segment[] = [];
+  private readonly segments = new Map<Category | null, Segment[]>();
+
+  constructor(private readonly capacity = MAX_OFFERS) {}
 
   /** Drops the inventories that are not among `present`, and returns those of them that it lacks. */
   keepOnly(present: string[]): string[] {
     const kept = new Set(present);
-    for (const [id, offers] of this.inventories) {
-      if (kept.has(id)) continue;
+    const gone = [...this.inventories].filter(([id]) => !kept.has(id));
+    for (const [id, offers] of gone) {
       for (const offer of offers) offer.holders--;
       this.inventories.delete(id);
     }
+    if (gone.length > 0) this.sweep();
     return [...kept].filter((id) => !this.inventories.has(id));
   }
 
   add(inventories: Map<string, UnlistedCard[]>): void {
-    let fresh: Offer[] = [];
-    const list = (card: UnlistedCard): Offer => {
+    const fresh: Offer[] = [];
+    const hold = (card: UnlistedCard): Offer[] => {
       const identity = ['stocked', card.category, cardKey(card), card.rarity && nameKey(card.rarity), card.language];
       const id = idIn(derivedId(identity), categories[0]);
-      const offer = this.offers.get(id) ?? { ...card, id, holders: 0 };
-      if (!this.offers.has(id)) fresh.push(offer);
-      this.offers.set(id, offer);
+      let offer = this.offers.get(id);
+      if (!offer) {
+        if (this.offers.size >= this.capacity) return [];
+        const { category, name, set, number, rarity, language } = card;
+        offer = { id, holders: 0, category, name, set, number, rarity, language };
+        this.offers.set(id, offer);
+        fresh.push(offer);
+      }
       offer.holders++;
-      return offer;
+      return [offer];
     };
-    for (const [id, cards] of inventories) if (!this.inventories.has(id)) this.inventories.set(id, cards.map(list));
-    if (fresh.length === 0) return;
+    for (const [id, cards] of inventories) if (!this.inventories.has(id)) this.inventories.set(id, cards.flatMap(hold));
+    this.index(fresh);
+  }
 
-    for (let last = this.segments.at(-1); last; last = this.segments.at(-1)) {
-      const size = last.offers.length;
-      if (size > 2 * fresh.length || size + fresh.length > LARGEST_MERGE) break;
-      fresh = last.offers.concat(fresh);
-      this.segments.pop();
+  private index(offers: Offer[]): void {
+    for (const category of new Set(offers.map((offer) => offer.category))) {
+      const segments = this.segments.get(category) ?? [];
+      this.segments.set(category, segments);
+      extend(
+        segments,
+        offers.filter((offer) => offer.category === category),
+      );
     }
-    this.segments.push(segmentOf(fresh));
+  }
+
+  /** Cards that nobody holds any more are only hidden, until they take up a fifth of the room. */
+  private sweep(): void {
+    const unheld = [...this.offers.values()].filter(({ holders }) => holders === 0);
+    if (unheld.length * 5 < this.capacity) return;
+    for (const { id } of unheld) this.offers.delete(id);
+    this.segments.clear();
+    this.index([...this.offers.values()]);
   }
 
   /** Indexes of what is in stock now, in one category or in all. Pass their results through `card`. */
   indexes(category: Category | undefined): SearchIndex[] {
-    return this.segments.map(({ offers, index }) => ({
-      ...index,
-      table: { ...index.table, category: category ?? index.table.category },
-      isOffered(row) {
-        const offer = offers[row] as Offer;
-        return offer.holders > 0 && (!category || (offer.category ?? category) === category);
-      },
-    }));
+    const groups = category ? [category, null] : [...this.segments.keys()];
+    return groups
+      .flatMap((group) => this.segments.get(group) ?? [])
+      .map(({ index }) => (category ? { ...index, table: { ...index.table, category } } : index));
   }
 
   /** The card with this id. One that has no category is given `assumed`, or else the one in its id. */
