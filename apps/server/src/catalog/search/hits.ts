@@ -23,6 +23,8 @@ export interface Hits {
    * The count is stored inverted, so that of two equally sure hits the one that claims fewer words is the greater.
    */
   best: Uint32Array;
+  /** The tokens that find any entry. */
+  found: number;
 }
 
 export const hitSureness = (hit: number): number => hit >>> 25;
@@ -30,7 +32,7 @@ export const hitSpan = (hit: number): number => 31 - ((hit >>> 20) & 31);
 export const hitStarts = (hit: number): number => hit & 0xfffff;
 
 // Searches run one at a time on their thread, so they share these rather than allocate megabytes each.
-let hits: Hits = { tokens: new Uint32Array(0), best: new Uint32Array(0) };
+let hits: Hits = { tokens: new Uint32Array(0), best: new Uint32Array(0), found: 0 };
 
 function record(index: SearchIndex, term: number, token: number, sureness: number, claimsWords = true): void {
   const { starts, items } = index.postings;
@@ -47,6 +49,7 @@ function record(index: SearchIndex, term: number, token: number, sureness: numbe
     if (rank > known >>> 20) best[slot] = hit;
     else if (rank === known >>> 20) best[slot] = known | hit;
     (tokens[entry] as number) |= 1 << token;
+    hits.found |= 1 << token;
   }
 }
 
@@ -87,13 +90,19 @@ function findJoined(index: SearchIndex, { text, start, span }: Term): void {
   for (let token = start; token < start + span; token++) record(index, term, token, SURE.joined, token === start);
 }
 
-export function findHits(index: SearchIndex, { tokens, joined }: Query): Hits {
+/** Gives up, with nothing, at the first of the `needed` tokens (a bit mask) that the index lacks altogether. */
+export function findHits(index: SearchIndex, { tokens, joined }: Query, needed: number): Hits | undefined {
   const entries = index.entryWords.length;
   if (hits.tokens.length < entries) {
-    hits = { tokens: new Uint32Array(entries), best: new Uint32Array(entries * MAX_WORDS) };
+    hits = { tokens: new Uint32Array(entries), best: new Uint32Array(entries * MAX_WORDS), found: 0 };
   }
   hits.tokens.fill(0, 0, entries);
-  tokens.forEach((token, at) => findToken(index, token, at, at === tokens.length - 1));
+  hits.found = 0;
   for (const term of joined) findJoined(index, term);
+  const longestFirst = [...tokens.entries()].sort(([, a], [, b]) => b.text.length - a.text.length);
+  for (const [at, token] of longestFirst) {
+    findToken(index, token, at, at === tokens.length - 1);
+    if (needed & ~hits.found & (1 << at)) return undefined;
+  }
   return hits;
 }

@@ -2,7 +2,7 @@ import { CARDS_PER_PAGE, MAX_CARD_PAGES, type FoundCard } from '@card-show/core'
 
 import { cardAt, COLUMNS } from '../cardTable';
 import { findHits, type Hits } from './hits';
-import { isRequired, readQuery } from './query';
+import { isRequired, readQuery, type Query } from './query';
 import { countBits, scorerFor } from './scoring';
 import type { SearchIndex } from './searchIndex';
 
@@ -10,6 +10,8 @@ import type { SearchIndex } from './searchIndex';
 const FIT_MARGIN = 0.5;
 /** The least that a printing which lacks some of the words must fit, per word. */
 const LEAST_FIT = 0.45;
+/** What a correctly typed word is worth, across the columns. */
+const USUAL_FIT = 0.95;
 
 /** Every page is cut from a ranking of the same depth, so that pages follow on from each other. */
 const DEPTH = CARDS_PER_PAGE * MAX_CARD_PAGES;
@@ -20,6 +22,8 @@ interface Candidate {
   fit: number;
   score: number;
   complete: boolean;
+  /** It has every word, and no printing that lacks one could fit nearly as well. */
+  convincing: boolean;
 }
 
 export interface Ranking {
@@ -61,13 +65,15 @@ function promisingRows(found: Uint32Array, required: number): number[] {
   return rows.filter((row) => countBits((found[row] as number) & required) >= fewest);
 }
 
-function bestOf(index: SearchIndex, text: string): Candidate[] {
-  const query = readQuery(text, index.table.category);
+/** With `strict`, an index that lacks one of the words altogether is not searched, and gives nothing. */
+function bestOf(index: SearchIndex, query: Query, strict: boolean): Candidate[] | undefined {
   const required = query.tokens.reduce((mask, token, at) => (isRequired(token) ? mask | (1 << at) : mask), 0);
   if (required === 0) return [];
-  const hits = findHits(index, query);
+  const hits = findHits(index, query, strict ? required : 0);
+  if (!hits) return undefined;
   const found = tokensByRow(index, hits);
   const scorer = scorerFor(index, query, hits);
+  const mostWithoutAWord = query.tokens.reduce((sum, { unmet = USUAL_FIT }) => sum + unmet, -USUAL_FIT);
   const kept: Candidate[] = [];
   let floor = -Infinity;
   for (const row of promisingRows(found, required)) {
@@ -77,7 +83,8 @@ function bestOf(index: SearchIndex, text: string): Candidate[] {
     if (!complete && fit < LEAST_FIT * query.tokens.length) continue;
     const score = fit + scorer.closeness() + (index.prior[row] as number);
     if (score <= floor || index.isOffered?.(row) === false) continue;
-    if (kept.push({ index, row, fit, score, complete }) < DEPTH * 2) continue;
+    const convincing = complete && fit >= mostWithoutAWord + FIT_MARGIN / 2;
+    if (kept.push({ index, row, fit, score, complete, convincing }) < DEPTH * 2) continue;
     kept.sort(bestFirst).length = DEPTH;
     floor = (kept.at(-1) as Candidate).score;
   }
@@ -86,7 +93,15 @@ function bestOf(index: SearchIndex, text: string): Candidate[] {
 
 /** One page of the printings that fit a query. Among equals, an earlier index comes first. */
 export function rank(indexes: SearchIndex[], text: string, page: number): Ranking {
-  const ranked = indexes.flatMap((index) => bestOf(index, text)).sort(bestFirst);
+  const searches = indexes.map((index) => {
+    const query = readQuery(text, index.table.category);
+    return { index, query, best: bestOf(index, query, indexes.length > 1) };
+  });
+  // Most queries fit one category, which spares reading the rows of the others.
+  const settled = searches.some(({ best }) => best?.some(({ convincing }) => convincing));
+  const ranked = searches
+    .flatMap(({ index, query, best }) => best ?? (settled ? [] : (bestOf(index, query, false) ?? [])))
+    .sort(bestFirst);
   const leastFit = (ranked[0]?.fit ?? 0) - FIT_MARGIN;
   const fitting = ranked.slice(0, DEPTH).filter(({ fit }) => fit >= leastFit);
   const end = page * CARDS_PER_PAGE;
