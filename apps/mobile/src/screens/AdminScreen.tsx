@@ -21,8 +21,11 @@ export function AdminScreen(): ReactElement {
 
 function AdminTabs(): ReactElement {
   const { t } = useTranslation('admin');
-  const [tab, setTab] = useState<keyof typeof TABS>('shows');
-  const { data: queue } = useReviewQueueQuery();
+  const { data: queue } = useReviewQueueQuery(undefined, { refetchOnMountOrArgChange: true });
+  const [chosen, setTab] = useState<keyof typeof TABS>();
+  // It opens where something waits, and then stays put.
+  if (queue && !chosen) setTab(queue.submissions.length === 0 && queue.accessRequests.length > 0 ? 'access' : 'shows');
+  const tab = chosen ?? 'shows';
   const Content = TABS[tab];
   return (
     <>

@@ -1,5 +1,5 @@
 import { titleFor, type Me } from '@card-show/core';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { only } from '../db/columns';
 import type { Db } from '../db/database';
@@ -22,7 +22,11 @@ export async function readMe({ db }: Context, { id, email }: Actor): Promise<Me>
 
 export async function rename(ctx: Context, actor: Actor, displayName: string): Promise<Me> {
   await ctx.transact(async ({ tx, events }) => {
-    await tx.update(users).set({ displayName, needsName: false }).where(eq(users.id, actor.id));
+    // The email is gone if the account was deleted while this request was on its way.
+    await tx
+      .update(users)
+      .set({ displayName, needsName: false })
+      .where(and(eq(users.id, actor.id), isNotNull(users.email)));
     events.stale({ user: actor.id }, 'me');
   });
   return readMe(ctx, actor);

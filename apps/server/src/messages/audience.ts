@@ -3,13 +3,14 @@ import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
 import type { Db } from '../db/database';
+import { isExpected } from '../floor/booths';
 import { vendorEntries } from '../roster/schema';
 import { attendances } from '../shows/schema';
 import { messages } from './schema';
 
 /** A vendor on the list who has yet to enter. Announcements reach them, since load-in notes go out before the doors open. */
-const isExpected = (userId: SQLWrapper): SQL => sql`
-  ${vendorEntries.status} in ('listed', 'approved') and not exists (
+const hasYetToEnter = (userId: SQLWrapper): SQL => sql`
+  ${isExpected} and not exists (
     select from ${attendances}
     where ${attendances.userId} = ${userId} and ${attendances.showId} = ${vendorEntries.showId}
       and ${attendances.role} = 'vendor')`;
@@ -19,7 +20,7 @@ export async function expectedVendorIds(db: Db, showId: string): Promise<string[
     .select({ id: users.id })
     .from(vendorEntries)
     .innerJoin(users, eq(users.email, vendorEntries.email))
-    .where(and(eq(vendorEntries.showId, showId), isExpected(users.id)));
+    .where(and(eq(vendorEntries.showId, showId), hasYetToEnter(users.id)));
   return rows.map(({ id }) => id);
 }
 
@@ -45,7 +46,7 @@ export function isInInboxOf(userId: SQLWrapper, email: SQLWrapper): SQL {
     .select({ id: messages.id })
     .from(vendorEntries)
     .innerJoin(messages, and(eq(messages.showId, vendorEntries.showId), isNull(messages.toId)))
-    .where(and(eq(vendorEntries.email, email), isAnnouncement, isExpected(userId)));
+    .where(and(eq(vendorEntries.email, email), isAnnouncement, hasYetToEnter(userId)));
   // As an array, the ids are found first and by index, whatever the planner guesses about their number.
   return sql`${messages.id} = any(array(${direct.unionAll(heard).unionAll(ahead)}))`;
 }

@@ -70,7 +70,11 @@ async function queueForApproval(
     .returning();
   await announceEntries(work, show, queued);
   const body = `${businessName} asks to enter as a vendor. Approve or deny them in the Organizer Portal.`;
-  await postMessage(work, { user: show.organizerId }, { showId, kind: 'platform', title: show.name, body });
+  await postMessage(
+    work,
+    { user: show.organizerId },
+    { showId, kind: 'review', title: show.name, body, fromId: actor.id },
+  );
 }
 
 /** Why the person may not enter as a vendor, or null if they may. The caller holds the show and the person. */

@@ -7,7 +7,7 @@ import { closeAttendance } from './leave';
 import { shows } from './schema';
 import { requireOwnShow } from './shows';
 
-async function finish(work: Work, showId: string, endedAt: IsoTime, onlyIf?: SQL): Promise<void> {
+export async function finishShow(work: Work, showId: string, endedAt: IsoTime, onlyIf?: SQL): Promise<void> {
   const [ended] = await work.tx
     .update(shows)
     .set({ status: 'ended', endedAt })
@@ -28,7 +28,7 @@ async function finish(work: Work, showId: string, endedAt: IsoTime, onlyIf?: SQL
 export function endShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
   return ctx.transact(async (work) => {
     await requireOwnShow(work.tx, actor, showId);
-    await finish(work, showId, work.now);
+    await finishShow(work, showId, work.now);
   });
 }
 
@@ -42,7 +42,7 @@ export const endOverdueShows: Job = {
       .where(and(eq(shows.status, 'live'), lte(shows.endsAt, addMs(ctx.now(), -SHOW_GRACE_MS))));
     for (const { id, endsAt } of overdue) {
       // The organizer may have just moved the end.
-      await ctx.transact((work) => finish(work, id, addMs(endsAt, SHOW_GRACE_MS), eq(shows.endsAt, endsAt)));
+      await ctx.transact((work) => finishShow(work, id, addMs(endsAt, SHOW_GRACE_MS), eq(shows.endsAt, endsAt)));
     }
   },
 };

@@ -1,5 +1,6 @@
 import { accountRoutes as routes } from '@card-show/core';
 
+import { deleteAccount } from '../../auth/deletion';
 import { readMe, rename } from '../../auth/profile';
 import { signIn, signOut } from '../../auth/sessions';
 import { on } from '../api';
@@ -10,4 +11,5 @@ export const accountEndpoints = [
   on(routes.signOut, ({ ctx, actor }) => signOut(ctx, actor)),
   on(routes.me, ({ ctx, actor }) => readMe(ctx, actor)),
   on(routes.updateProfile, ({ ctx, actor, body }) => rename(ctx, actor, body.displayName)),
+  on(routes.deleteAccount, ({ ctx, actor }) => deleteAccount(ctx, actor)),
 ];
