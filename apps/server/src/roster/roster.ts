@@ -1,4 +1,4 @@
-import { MAX_ROSTER_ROWS, splitTables, type RosterEntry, type RosterRow, type VendorDetails } from '@card-show/core';
+import { MAX_ROSTER_ROWS, splitTables, type RosterEntry, type RosterRow, type VendorChanges } from '@card-show/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
@@ -113,7 +113,7 @@ export function editVendor(
   ctx: Context,
   actor: Actor,
   target: { id: string; entryId: string },
-  { email, businessName, tables }: VendorDetails,
+  { email, businessName, tables }: VendorChanges,
 ): Promise<void> {
   return ctx.transact(async (work) => {
     const { tx } = work;
@@ -126,12 +126,13 @@ export function editVendor(
       }
     }
     await tx.update(vendorEntries).set({ email, businessName }).where(eq(vendorEntries.id, entry.id));
-    await freeTables(work, [entry.id]);
-    await assignTablesByLabel(
-      work,
-      show.id,
-      splitTables(tables).map((label) => ({ entryId: entry.id, label })),
-    );
+    if (tables !== undefined) {
+      const places = splitTables(tables).map((label) => ({ entryId: entry.id, label }));
+      if (places.length > 0 && entry.status === 'denied')
+        throw Refusal.field('tables', 'Approve this vendor before giving them a table');
+      await freeTables(work, [entry.id]);
+      await assignTablesByLabel(work, show.id, places);
+    }
     await announceEntries(work, show, [entry, { email }]);
   });
 }

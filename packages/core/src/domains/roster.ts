@@ -3,21 +3,20 @@ import * as z from 'zod';
 import type { RefusalTable } from '../protocol/command';
 import { emailField, emptyReply, idField, idParams, requiredText, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
-import { tableRefSchema } from './floor';
+import { TABLE_LIMITS, tableRefSchema } from './floor';
 
 export const MAX_ROSTER_ROWS = 5000;
-export const ROSTER_LIMITS = { fileBytes: 1_000_000, waiting: 1000, tablesEach: 20 } as const;
+export const ROSTER_LIMITS = { fileBytes: 1_000_000, waiting: 1000 } as const;
 
 export const entryStatusSchema = z.enum(['listed', 'pending', 'approved', 'denied']);
 export type EntryStatus = z.infer<typeof entryStatusSchema>;
 
 const businessNameField = requiredText(80, 'Enter the business name');
-const TABLE_LABEL_LENGTH = 20;
 
 export const rosterRowSchema = z.object({
   email: emailField,
   businessName: businessNameField,
-  table: textField(TABLE_LABEL_LENGTH).nullish(),
+  table: textField(TABLE_LIMITS.labelLength).nullish(),
 });
 export type RosterRow = z.infer<typeof rosterRowSchema>;
 
@@ -32,17 +31,21 @@ export const splitTables = (text: string): string[] =>
 export const vendorDetailsSchema = z.object({
   email: emailField,
   businessName: businessNameField,
-  tables: textField(500)
+  tables: textField(2500)
     .refine(
-      (text) => splitTables(text).length <= ROSTER_LIMITS.tablesEach,
-      `Give at most ${ROSTER_LIMITS.tablesEach} tables`,
+      (text) => splitTables(text).length <= TABLE_LIMITS.perVendor,
+      `Give at most ${TABLE_LIMITS.perVendor} tables`,
     )
     .refine(
-      (text) => splitTables(text).every((label) => label.length <= TABLE_LABEL_LENGTH),
-      `Use at most ${TABLE_LABEL_LENGTH} characters for a table, with commas between tables`,
+      (text) => splitTables(text).every((label) => label.length <= TABLE_LIMITS.labelLength),
+      `Use at most ${TABLE_LIMITS.labelLength} characters for a table, with commas between tables`,
     ),
 });
 export type VendorDetails = z.infer<typeof vendorDetailsSchema>;
+
+/** Tables that are left out stay as they are. */
+export const vendorChangesSchema = vendorDetailsSchema.partial({ tables: true });
+export type VendorChanges = z.infer<typeof vendorChangesSchema>;
 
 export function toRosterRows({ tables, ...vendor }: VendorDetails): RosterRow[] {
   const labels = splitTables(tables);
@@ -114,7 +117,7 @@ export const rosterRoutes = {
     path: '/shows/:id/roster/:entryId',
     summary: "Change a vendor's email, business name and tables",
     params: entryParams,
-    body: vendorDetailsSchema,
+    body: vendorChangesSchema,
     reply: emptyReply,
   }),
   decide: route({

@@ -8,6 +8,7 @@ import { formatCount, formatDayAndTime } from '../../lib/format';
 import { goTo } from '../../lib/navigate';
 import { useHeadcountQuery, useOwnShowQuery, usePublishShowMutation } from '../../store/endpoints/shows';
 import { ShowFacts } from '../shows/ShowFacts';
+import { writeCoordinates } from '../showSettings/coordinates';
 import { EndShow } from './EndShow';
 import { JoinCode } from './JoinCode';
 
@@ -89,7 +90,7 @@ function Summary({ show }: { show: OwnShow }): ReactElement {
   const { t } = useTranslation('organizer');
   const { passwordlessFrom: from, passwordlessTo: to, timeZone, radiusM: radius } = show;
   const notSet = t('overview.notSet');
-  const fence = t('overview.fenceDetail', { radius, lat: show.lat.toFixed(4), lng: show.lng.toFixed(4) });
+  const fence = t('overview.fenceDetail', { radius, centre: writeCoordinates(show) });
   const window = from && to ? `${formatDayAndTime(from, timeZone)} – ${formatDayAndTime(to, timeZone)}` : notSet;
   return (
     <>

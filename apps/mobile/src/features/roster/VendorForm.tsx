@@ -25,14 +25,15 @@ export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props)
     businessName: vendor?.businessName ?? '',
     tables: vendor?.tables.map(({ label }) => label).join(', ') ?? '',
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, dirtyFields, isSubmitting } = form.formState;
 
   const save = (andApprove: boolean): (() => Promise<void>) =>
     submitWith(form, async (details) => {
       if (vendor) {
         // A denied vendor holds no tables, so the approval goes first.
         if (andApprove) await approve(vendor);
-        if (isDirty) await editVendor({ params: { id: showId, entryId: vendor.id }, body: details }).unwrap();
+        const body = { ...details, tables: dirtyFields.tables ? details.tables : undefined };
+        if (isDirty) await editVendor({ params: { id: showId, entryId: vendor.id }, body }).unwrap();
       } else if (vendors.some(({ email, status }) => email === details.email && status !== 'pending')) {
         return form.setError('email', { message: t('roster.alreadyListed') });
       } else {

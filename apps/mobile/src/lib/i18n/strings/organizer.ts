@@ -31,7 +31,7 @@ export const organizer = {
     print: 'Open poster to print',
     share: 'Share join link',
     fence: 'Geofence',
-    fenceDetail: '{{radius}} m around {{lat}}, {{lng}}',
+    fenceDetail: '{{radius}} m around {{centre}}',
     notSet: 'Not set',
     isSet: 'Set',
     edit: 'Edit settings',
@@ -118,7 +118,8 @@ export const organizer = {
     previewTitle: 'Import {{file}}',
     previewCount_one: '{{count}} vendor to list',
     previewCount_other: '{{count}} vendors to list',
-    previewHint: 'Nobody is taken off the list. Vendors who are on it already get the name and tables in this file.',
+    previewHint:
+      'Nobody is taken off the list. For an email that is already on it, the name and tables in this file replace the old ones.',
     skipped_one: '{{count}} line is skipped',
     skipped_other: '{{count}} lines are skipped',
     line: 'Line {{line}}: {{message}}',

@@ -34,7 +34,7 @@ export const shows = {
     emptyHint: 'Shows appear here as soon as their organizers publish them.',
     more: 'See all {{count}} shows',
     joined: 'Joined',
-    here: "You're here",
+    here: "You're at the venue",
     km: '{{distance}} km away',
     miles: '{{distance}} mi away',
   },
@@ -87,7 +87,7 @@ export const shows = {
     request: 'Request approval',
     recheck: 'Check my location again',
     inventory: 'Inventory',
-    inventoryHint: 'Import your stock before the doors open',
+    inventoryHint: 'Import your stock ahead of time',
     deals: 'Deals to rate',
   },
 } as const;
