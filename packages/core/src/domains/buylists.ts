@@ -12,7 +12,14 @@ export const BUYLIST_SLOTS = [1, 2, 3] as const;
 export const ON_MY_WAY_RULES = { maxPerWindow: 20, windowMs: 10 * MINUTE, listed: 500 } as const;
 
 /** Just enough to name a printing: a full hall wants 3,000 of them. */
-export const wantedCardSchema = cardSchema.pick({ id: true, name: true, set: true, number: true, language: true });
+export const wantedCardSchema = cardSchema.pick({
+  id: true,
+  name: true,
+  nameEn: true,
+  set: true,
+  number: true,
+  language: true,
+});
 export type WantedCard = z.infer<typeof wantedCardSchema>;
 
 const slotRange = `Choose a slot from 1 to ${BUYLIST_SLOTS.length}`;
