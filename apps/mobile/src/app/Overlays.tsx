@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AlertToasts } from '../features/device/AlertToasts';
 import { LocationExplanation } from '../features/device/LocationExplanation';
 import { ExpiryWatcher } from '../features/pings/ExpiryWatcher';
+import { MapKeeper } from '../features/showMap/MapKeeper';
 import { SignedInAs } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { selectMe } from '../store/session/slice';
@@ -16,6 +17,7 @@ export function Overlays(): ReactElement | null {
       <AlertToasts />
       <ExpiryWatcher />
       <LocationExplanation />
+      <MapKeeper />
     </SignedInAs>
   );
 }

@@ -1,7 +1,80 @@
-import type { ReactElement } from 'react';
+import type { PingResponse, Show } from '@card-show/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Blank, Button, LoadFailed, Marquee, Page, QueryView, Scroll } from '../components/ui';
+import { tablesLine } from '../features/floorPlan/words';
+import { HeadingDetails } from '../features/showMap/Details';
+import { headingFor } from '../features/showMap/heading';
+import { MapViews } from '../features/showMap/MapViews';
+import { useShowMap } from '../features/showMap/useShowMap';
+import { useAttendance } from '../hooks/session';
+import { useAppDispatch, useAppSelector } from '../hooks/store';
+import { cardTitle, joinFacts } from '../lib/cardLabel';
+import { goTo } from '../lib/navigate';
+import { priceLabel } from '../lib/pingLabel';
+import type { ScreenProps, StackParams } from '../lib/routes';
+import { answerAccepted } from '../store/pings/outbox';
+import { selectSentPing } from '../store/pings/sentSelectors';
 
-export function ShowMapScreen(): ReactElement {
-  return <Page title="ShowMap" />;
+export function ShowMapScreen({ route }: ScreenProps<'ShowMap'>): ReactElement {
+  const { t } = useTranslation('floor');
+  const show = useAttendance()?.show;
+  if (show) return <AtShow show={show} {...route.params} />;
+  return (
+    <Page title={t('map.title')}>
+      <Blank icon="map-outline" title={t('map.notAtShow')}>
+        <Button label={t('map.findShow')} onPress={() => goTo({ screen: 'ForYou' })} />
+      </Blank>
+    </Page>
+  );
+}
+
+function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParams['ShowMap']): ReactElement {
+  const { t } = useTranslation('floor');
+  const dispatch = useAppDispatch();
+  const query = useShowMap(show.id);
+  const [lastFetchBeforeOpening] = useState(query.fulfilledTimeStamp);
+  const ping = useAppSelector((state) => selectSentPing(state, pingId));
+  const offers = ping?.responses;
+  const otherOffers = useMemo(() => offers?.filter((offer) => offer.vendorId !== vendorId) ?? [], [offers, vendorId]);
+  const map = query.currentData;
+  const fresh = query.fulfilledTimeStamp !== lastFetchBeforeOpening;
+  const heading = headingFor({ vendorId, tableId, offers, map, fresh });
+
+  function onNavigate(offer: PingResponse): void {
+    const answer = { pingId: offer.pingId, vendorId: offer.vendorId };
+    dispatch(answerAccepted(answer));
+    goTo({ screen: 'ShowMap', params: { ...answer, tableId: offer.table?.id } });
+  }
+
+  const headline = heading?.label ? tablesLine([heading.label]) : heading?.businessName;
+  const header = headline ? (
+    <Marquee
+      back
+      kicker={heading?.label ? heading.businessName : show.name}
+      headline={headline}
+      subline={
+        ping && joinFacts(cardTitle(ping.card), heading?.offer && priceLabel(heading.offer.price, show.currency))
+      }
+    />
+  ) : (
+    <Marquee back compact kicker={show.name} headline={t('map.title')} />
+  );
+  const hall = { showId: show.id, otherOffers, onNavigate };
+
+  return (
+    <Page scroll={false} header={header}>
+      {!map && heading && query.error ? (
+        <Scroll>
+          <HeadingDetails {...hall} heading={heading} />
+          <LoadFailed error={query.error} onRetry={query.refetch} />
+        </Scroll>
+      ) : (
+        <QueryView query={query} padded>
+          {(loaded) => <MapViews {...hall} map={loaded} heading={heading} />}
+        </QueryView>
+      )}
+    </Page>
+  );
 }

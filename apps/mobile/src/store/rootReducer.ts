@@ -8,6 +8,7 @@ import { api } from './api';
 import { deviceSlice } from './device';
 import { inboxSlice } from './inbox/slice';
 import { inventorySlice, stockRowsSlice } from './inventory/slices';
+import { keptPlanSlice } from './keptPlan';
 import { linkSlice } from './link';
 import { offlineCopiesSlice, startFromCopy } from './offlineCopies';
 import { serverClockSlice } from './pings/clock';
@@ -28,6 +29,7 @@ const reducers = {
   inventory: inventorySlice.reducer,
   drafts: draftsSlice.reducer,
   incoming: incomingSlice.reducer,
+  keptPlan: keptPlanSlice.reducer,
   link: linkSlice.reducer,
   offlineCopies: offlineCopiesSlice.reducer,
   outbox: outboxSlice.reducer,
@@ -55,6 +57,7 @@ const kept: { [Name in keyof RootState]?: Keeping } = {
   inbox: { in: 'large', except: ['problem'] },
   inventory: { in: 'small', except: ['problem', 'importing'] },
   incoming: { in: 'large', except: ['fetch', 'arrivedIn', 'earlyAnswers', 'ended', 'failure'] },
+  keptPlan: { in: 'large' },
   offlineCopies: { in: 'large' },
   outbox: { in: 'small' },
   pingPreferences: { in: 'small' },

@@ -30,7 +30,8 @@ export function AskSheet({ visible, title, ...question }: Props): ReactElement {
   );
 }
 
-function Question(props: Omit<Props, 'visible' | 'title'>): ReactElement {
+/** An AskSheet's content, for a sheet that is open already. */
+export function Question(props: Omit<Props, 'visible' | 'title'>): ReactElement {
   const { body, confirmLabel, cancelLabel, kind = 'danger', onConfirm, onClose, children } = props;
   const { t } = useTranslation();
   const [attempt, setAttempt] = useState<{ busy?: boolean; failure?: string }>({});

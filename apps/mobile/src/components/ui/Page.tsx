@@ -63,13 +63,15 @@ interface ScrollProps {
   header?: ReactNode;
   /** False above a footer, which keeps clear of the menu itself. */
   clear?: boolean;
+  /** Only as tall as its content, up to its parent's limit. */
+  snug?: boolean;
 }
 
 /** Scrolling content with the gutter and gaps, ending clear of the floating menu. */
-export function Scroll({ header, clear = true, children }: ScrollProps): ReactElement {
+export function Scroll({ header, clear = true, snug, children }: ScrollProps): ReactElement {
   const clearance = useBottomClearance();
   return (
-    <ScrollView {...KEYBOARD_SCROLLABLE} keyboardShouldPersistTaps="handled" style={styles.fill}>
+    <ScrollView {...KEYBOARD_SCROLLABLE} keyboardShouldPersistTaps="handled" style={!snug && styles.fill}>
       {header}
       <View style={[styles.content, clear && { paddingBottom: clearance + space.sm }]}>{children}</View>
     </ScrollView>

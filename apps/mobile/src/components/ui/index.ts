@@ -1,4 +1,4 @@
-export { AskSheet } from './AskSheet';
+export { AskSheet, Question } from './AskSheet';
 export { Blank, LoadFailed } from './Blank';
 export { Button } from './Button';
 export { CardBacks } from './CardBacks';

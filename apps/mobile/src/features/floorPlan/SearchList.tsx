@@ -41,7 +41,7 @@ interface Props<T> {
   label: string;
   items: readonly T[];
   textOf: (item: T) => string;
-  keyOf: (item: T) => string;
+  keyOf: (item: T, index: number) => string;
   children: (item: T) => ReactElement;
   /** In place of everything, when there is nothing to search. */
   empty: ReactNode;

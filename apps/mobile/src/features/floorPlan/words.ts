@@ -2,13 +2,11 @@ import { foldText, type Booth } from '@card-show/core';
 
 import { i18n } from '../../lib/i18n';
 
-const MAX_NAMED = 4;
-
 /** "Table B12", "Tables B12, B13", or "No table yet". */
-export function tablesLine(labels: readonly string[]): string {
+export function tablesLine(labels: readonly string[], most = 4): string {
   if (labels.length === 0) return i18n.t('floor:noTable');
-  const named = labels.slice(0, MAX_NAMED).join(', ');
-  const more = labels.length - MAX_NAMED;
+  const named = labels.slice(0, most).join(', ');
+  const more = labels.length - most;
   return more > 0
     ? i18n.t('floor:tablesAndMore', { labels: named, more })
     : i18n.t('floor:tables', { count: labels.length, labels: named });

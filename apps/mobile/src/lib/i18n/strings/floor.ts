@@ -95,9 +95,8 @@ export const floor = {
   },
   link: {
     title: 'Vendor tables',
-    yours: 'Your spot',
     signIn: 'Sign in to see your table',
-    notListed: "{{email}} isn't on this show's vendor list. Find your business below.",
+    notListed: "{{email}} isn't on this show's vendor list..",
     noVendors: 'No vendors are listed yet',
     noVendorsHint: 'Check again once the organizer has added them.',
     findYours: 'Find your business',
@@ -137,7 +136,6 @@ export const floor = {
     noTablesHint: 'Add them on the plan, or list vendors with their tables.',
     unplaced: 'Not on the plan',
     free: 'No vendor',
-    vendors: 'Vendors',
     assignSearch: 'Find a vendor to assign',
     assign: 'Assign',
     assignSpoken: 'Assign {{name}}',
