@@ -43,7 +43,7 @@ function Slot({ showId, slot, card, bringing }: BuylistSlot & { showId: string }
   });
   const common = { kind: 'secondary', size: 'small', grow: true, disabled: !online } as const;
   const picking = { ...common, busy: save.busy, onPress: () => setSheet('pick') };
-  const named = { card: card?.name };
+  const named = { card: card?.name ?? '' };
 
   return (
     <Panel>

@@ -19,8 +19,9 @@ import { useTableEditor } from './useTableEditor';
 const SIDE_BY_SIDE_FROM = 900;
 
 export function TablesTab({ showId }: { showId: string }): ReactElement {
+  const query = useLayoutQuery({ params: { id: showId } });
   return (
-    <QueryView query={useLayoutQuery({ params: { id: showId } })} padded>
+    <QueryView query={query} padded>
       {(layout) => <Editor showId={showId} layout={layout} />}
     </QueryView>
   );
@@ -62,7 +63,7 @@ function Editor({ showId, layout }: { showId: string; layout: Layout }): ReactEl
 
   const list = <TableList layout={layout} onOpen={openTable} />;
   const switchView = { to: listing ? 'plan' : 'list', onPress: () => setListing(!listing) } as const;
-  const displaced = { count: overwrite?.tables.length ?? 0, label: overwrite?.tables[0]?.label };
+  const displaced = { count: overwrite?.tables.length ?? 0, label: overwrite?.tables[0]?.label ?? '' };
 
   return (
     <View style={styles.columns}>

@@ -63,5 +63,5 @@ export function toolHint(tool: Tool, tables: Table[]): string {
   if (!isReady(tool)) return i18n.t('floor:editor.labelHint');
   const label = tool.label.trim();
   if (tool.kind !== 'row' || !tool.from) return i18n.t('floor:editor.placeHint', { label });
-  return i18n.t('floor:editor.rowEndHint', { label: labelAfter(label, Number(tool.count) - 1) });
+  return i18n.t('floor:editor.rowEndHint', { label: labelAfter(label, Number(tool.count) - 1) ?? label });
 }
