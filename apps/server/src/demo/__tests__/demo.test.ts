@@ -1,0 +1,51 @@
+import { contentRoutes, DAY, raffleRoutes, showMapRoutes, showRoutes } from '@card-show/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { startTestServer, type TestServer } from '../../testing';
+import { startDemo } from '../demo';
+
+let t: TestServer;
+let stop: AbortController;
+beforeAll(async () => void (t = await startTestServer()));
+afterAll(async () => {
+  stop.abort();
+  await t.close();
+});
+
+async function runDemo() {
+  stop?.abort();
+  stop = new AbortController();
+  const code = /Show code +(\w{6})/.exec(await startDemo(t.ctx, { localUrl: t.url, signal: stop.signal }))![1]!;
+  const collector = await t.person();
+  const { showId: id } = await collector.send('show:join', { code, role: 'collector' });
+  return { collector, show: { id, code, organizer: collector } };
+}
+
+test('simulated vendors answer the card to try from their stock, in a furnished hall', async () => {
+  const { collector, show } = await runDemo();
+  await collector.ping(show.id, (await t.card(collector, show)).id);
+
+  await expect.poll(() => collector.events('ping:response'), { timeout: 30_000 }).toHaveLength(4);
+  expect(
+    (await collector.events('ping:response')).map(({ answer, price, table }) => [answer, price, table?.label]).sort(),
+  ).toEqual([
+    ['have', 380, 'B7'],
+    ['have', 415, 'E2'],
+    ['have', 450, 'D9'],
+    ['not', null, 'A4'],
+  ]);
+  const params = { id: show.id };
+  const map = await collector.call(showMapRoutes.read, { params });
+  expect([map.tables.length, map.vendors.length, map.binders.length]).toEqual([60, 5, 4]);
+  expect((await collector.call(raffleRoutes.list, { params })).raffles).toMatchObject([{ status: 'open' }]);
+  expect((await collector.call(contentRoutes.sponsors)).sponsors).toHaveLength(4);
+});
+
+test('a second run keeps the show, and a run weeks later has a live one again', async () => {
+  const { show } = await runDemo();
+  expect((await runDemo()).show.code).toBe(show.code);
+  await t.advance(40 * DAY);
+  const later = await runDemo();
+  expect(later.show.code).not.toBe(show.code);
+  expect((await later.collector.call(showRoutes.list)).shows).toHaveLength(2);
+});
