@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 
 import { startTestServer, type TestServer } from '../../apps/server/src/testing';
 import { WEB_DIR } from '../../scripts/web-build';
-import { Wire } from './wire';
+import { Wire } from '../../apps/server/src/testing/wire';
 
 export { VENUE, type Person, type TestServer, type TestShow } from '../../apps/server/src/testing';
 export { expect };

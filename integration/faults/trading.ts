@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { accountRoutes, dealRoutes, inventoryRoutes, pingRoutes } from '@card-show/core';
+import { expect } from 'vitest';
+
+import { Cast, Refused, type Person, type TestShow } from '../../apps/server/src/testing';
+
+const WORTH_RETRYING = ['SERVER_ERROR', 'UNAVAILABLE', 'IMPORTS_BUSY'];
+
+interface Booth {
+  vendor: Person;
+  /** Everything here was acknowledged. */
+  deals: { collector: Person; pingId: string; price: number }[];
+  importId?: string;
+}
+
+/**
+ * Vendors and collectors who go through whole deals again and again, repeating each step until it is acknowledged.
+ * A step that was acknowledged and then lost makes the next one fail.
+ */
+export class Trading {
+  retries = 0;
+  private booths: Booth[] = [];
+  private loops: Promise<void>[] = [];
+  private isOpen = true;
+  private show!: TestShow;
+  private cardId = '';
+
+  /** `address` picks the server for each attempt, by role. */
+  constructor(private readonly address: (role: 'vendor' | 'collector') => string) {}
+
+  get deals(): number {
+    return this.booths.reduce((sum, { deals }) => sum + deals.length, 0);
+  }
+
+  async start(booths = 4): Promise<this> {
+    const cast = new Cast(this.address('vendor'));
+    this.show = await cast.show();
+    for (let n = 0; n < booths; n += 1)
+      this.booths.push({ vendor: await cast.vendor(this.show, { table: `T${n}` }), deals: [] });
+    this.cardId = (await cast.card(this.booths[0]!.vendor, this.show)).id;
+    this.show.organizer.socket!.close();
+    this.loops = this.booths.map(async (booth) => {
+      while (this.isOpen) await this.trade(booth);
+    });
+    return this;
+  }
+
+  /** Waits for more deals to go through, or throws what stopped them. */
+  async progress(deals = 1): Promise<void> {
+    for (const target = this.deals + deals; this.deals < target;) await Promise.race([sleep(10), ...this.loops]);
+  }
+
+  /** Stops, and holds what the server has against what it acknowledged. */
+  async finishAndAudit(): Promise<void> {
+    this.isOpen = false;
+    await Promise.all(this.loops);
+    for (const { vendor, deals, importId } of this.booths) {
+      const { me, standing, stock } = await this.insist('vendor', vendor, async () => ({
+        me: await vendor.call(accountRoutes.me),
+        standing: await vendor.call(dealRoutes.standing),
+        stock: await vendor.call(inventoryRoutes.current),
+      }));
+      expect([me.xp, standing.vendor.spread, stock.inventory?.id]).toEqual([
+        20 * deals.length,
+        [0, 0, 0, 0, deals.length],
+        importId,
+      ]);
+      vendor.socket!.close();
+
+      for (const { collector, pingId, price } of deals) {
+        const { xp, pings } = await this.insist('collector', collector, async () => ({
+          ...(await collector.call(accountRoutes.me)),
+          ...(await collector.call(pingRoutes.list, { params: this.show, query: { role: 'collector' } })),
+        }));
+        // Sent, answered, accepted and closed: four changes, each made once.
+        expect([xp, pings]).toMatchObject([
+          15,
+          [{ id: pingId, status: 'closed', rev: 4, responses: [{ vendorId: vendor.id, price, accepted: true }] }],
+        ]);
+        collector.socket!.close();
+      }
+    }
+  }
+
+  private async trade(booth: Booth): Promise<void> {
+    const { vendor } = booth;
+    const [pingId, email, price] = [randomUUID(), `${randomUUID()}@example.com`, booth.deals.length + 1];
+    const collector = await this.insist('collector', null, () => new Cast(this.address('collector')).person({ email }));
+    const asCollector = (step: () => Promise<unknown>) => this.insist('collector', collector, step);
+
+    await asCollector(() => collector.send('show:join', { code: this.show.code, role: 'collector' }));
+    await asCollector(() => collector.ping(this.show.id, this.cardId, { id: pingId }));
+    await this.insist('vendor', vendor, () => vendor.send('ping:answer', { pingId, answer: 'have', price }));
+    await asCollector(() => collector.send('ping:accept', { pingId, vendorId: vendor.id }));
+    await asCollector(() =>
+      collector.call(dealRoutes.rate, { params: { id: pingId, vendorId: vendor.id }, body: { stars: 5 } }),
+    );
+    await asCollector(() => collector.send('ping:close', { pingId }));
+    if (booth.deals.length % 4 === 0) {
+      const { inventory } = await this.insist('vendor', vendor, () => vendor.call(inventoryRoutes.current));
+      expect(inventory?.id).toBe(booth.importId);
+      booth.importId = await this.insist('vendor', vendor, async () => {
+        const params = await vendor.call(inventoryRoutes.upload, {
+          file: `name,set,number,qty\nCharizard,Base Set,4,${price}`,
+        });
+        return (await vendor.call(inventoryRoutes.confirm, { params })).id;
+      });
+    }
+    booth.deals.push({ collector, pingId, price });
+    collector.socket!.close();
+  }
+
+  private async insist<T>(role: 'vendor' | 'collector', person: Person | null, step: () => Promise<T>): Promise<T> {
+    for (; ; this.retries += 1) {
+      try {
+        if (person && (!person.socket?.connected || person.url !== this.address(role))) {
+          person.url = this.address(role);
+          await person.connect();
+        }
+        return await step();
+      } catch (error) {
+        if (error instanceof Refused && !WORTH_RETRYING.includes(error.code)) throw error;
+        await sleep(50);
+      }
+    }
+  }
+}
