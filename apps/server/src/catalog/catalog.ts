@@ -3,12 +3,17 @@ import type { Remote } from 'comlink';
 
 import { assetPath } from '../lib/assets';
 import { shareTable } from './cardTable';
+import { cached, digest } from './diskCache';
 import { catalogLookups, shelve, type CatalogData, type CatalogLookups } from './lookups';
 import { NO_CREDITS, readCredits, type Credits } from './packs/credits';
-import { readPacks } from './packs/packFiles';
-import { fingerprint, loadTable } from './packs/tableCache';
+import { parsePacks, readPacks, type Pack } from './packs/packFiles';
 import type { Searcher } from './search/searcher';
 import { startSearchThread } from './search/searchThread';
+
+/** Change this with the layout of a `CardTable`, or the way that a pack's line is read. */
+const TABLE_LAYOUT = '1';
+
+const fingerprint = (packs: Pack[]): string => digest(...packs.flatMap(({ category, bytes }) => [category, bytes]));
 
 export interface Catalog extends CatalogLookups {
   /** Hand this to a worker thread, which gets the same look-ups from `catalogLookups(data)`. */
@@ -36,8 +41,11 @@ export async function openCatalog({ packDir, cacheDir }: CatalogOptions): Promis
     const indexing: Promise<void>[] = [];
     for (const category of categories) {
       const ofCategory = packs.filter((pack) => pack.category === category);
-      const table = shareTable(await loadTable(category, ofCategory, cacheDir));
-      indexing.push(thread.api.addTable(table));
+      const slot = { folder: cacheDir, key: digest(TABLE_LAYOUT, fingerprint(ofCategory)) };
+      const table = shareTable(
+        await cached({ ...slot, name: `${category}-table` }, () => parsePacks(category, ofCategory)),
+      );
+      indexing.push(thread.api.addTable(table, { ...slot, name: `${category}-index` }));
       data.shelves.push(shelve(table));
     }
     await Promise.all(indexing);

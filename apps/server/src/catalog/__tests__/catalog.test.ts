@@ -69,7 +69,9 @@ test('the cache follows the packs, and survives being damaged', async () => {
   expect(changed.version).not.toBe(first.version);
   expect(changed.printings('charizard', 'pokemon')).toMatchObject([{ number: '5' }]);
   expect(changed.printings('blacklotus')).toEqual(first.printings('blacklotus'));
-  expect(await readdir(cacheDir)).toHaveLength(categories.length);
+  expect(await readdir(cacheDir)).toHaveLength(2 * categories.length);
+  const found = await changed.searcher.search({ showId: 'show', category: 'pokemon', q: 'charizard', page: 1 });
+  expect(found.cards).toMatchObject([{ number: '5' }]);
 });
 
 describe('a faulty folder is refused with the place and the cause', () => {

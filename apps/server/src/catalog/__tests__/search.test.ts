@@ -1,3 +1,7 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { CARDS_PER_PAGE, type Category } from '@card-show/core';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -16,7 +20,14 @@ const titles = (...query: Parameters<typeof search>) =>
   search(...query).cards.map(({ name, set, number }) => [name, set, number].filter(Boolean).join(' | '));
 
 beforeAll(async () => {
-  for (const pack of await readPacks(assetPath('catalog'))) searcher.addTable(parsePacks(pack.category, [pack]));
+  const folder = await mkdtemp(join(tmpdir(), 'card-show-index-'));
+  for (const pack of await readPacks(assetPath('catalog'))) {
+    // The second searcher, which the tests use, reads what the first one stored.
+    for (const each of [new Searcher(), searcher]) {
+      await each.addTable(parsePacks(pack.category, [pack]), { folder, name: pack.category, key: '' });
+    }
+  }
+  await rm(folder, { recursive: true });
 });
 
 describe('the intended printing comes first', () => {

@@ -101,7 +101,14 @@ function priors(table: CardTable): Float32Array {
   );
 }
 
-export function buildIndex(table: CardTable): SearchIndex {
+/** An index as plain data, which can be stored. */
+export type IndexData = Pick<SearchIndex, 'firstEntry' | 'entryWords' | 'postings' | 'prior'> & { terms: string[] };
+
+export function openIndex(table: CardTable, { terms, ...data } = indexData(table)): SearchIndex {
+  return { ...data, table, vocabulary: new Vocabulary(terms) };
+}
+
+export function indexData(table: CardTable): IndexData {
   const firstEntry = {} as Record<ColumnName, number>;
   const entryWords: number[] = [];
   const termIds = new Map<string, number>();
@@ -129,10 +136,9 @@ export function buildIndex(table: CardTable): SearchIndex {
   const places = new Uint32Array(sorted.length);
   sorted.forEach((text, place) => (places[termIds.get(text) as number] = place));
   return {
-    table,
     firstEntry,
     entryWords: new Uint32Array(entryWords),
-    vocabulary: new Vocabulary(sorted),
+    terms: sorted,
     postings: fillBuckets(
       sorted.length,
       homes.map((id) => places[id] as number),

@@ -1,15 +1,17 @@
-import { categories, HOUR, type CardPage, type CardSearch, type FoundCard } from '@card-show/core';
+import { categories, HOUR, type CardPage, type CardSearch, type Category, type FoundCard } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 
 import type { UnlistedCard } from '../../inventory/listing';
 import type { CardTable } from '../cardTable';
+import type { CacheSlot } from '../diskCache';
+import { loadIndex } from './indexCache';
 import { rank } from './rank';
-import { buildIndex, type SearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 import { StockShelf } from './stockShelf';
 
 /** All that runs on the search thread. A show's stock here is a cache of the database. */
 export class Searcher {
-  private readonly catalogue: SearchIndex[] = [];
+  private readonly catalogue = new Map<Category, SearchIndex>();
   private readonly shows = new LRUCache<string, StockShelf>({
     max: 200,
     ttl: 6 * HOUR,
@@ -17,8 +19,8 @@ export class Searcher {
     ttlAutopurge: true,
   });
 
-  addTable(table: CardTable): void {
-    this.catalogue.push(buildIndex(table));
+  async addTable(table: CardTable, cache: CacheSlot): Promise<void> {
+    this.catalogue.set(table.category, await loadIndex(table, cache));
   }
 
   /** Forgets the show's other inventories, and returns those of these that `addStock` has yet to be given. */
@@ -39,7 +41,7 @@ export class Searcher {
   search({ showId, category, q, page }: CardSearch): CardPage {
     const shelf = this.shows.get(showId);
     const indexes = [
-      ...this.catalogue.filter(({ table }) => !category || table.category === category),
+      ...(category ? [category] : categories).flatMap((searched) => this.catalogue.get(searched) ?? []),
       ...(shelf?.indexes(category) ?? []),
     ];
     const { cards, more, approximate } = rank(indexes, q, page);

@@ -3,7 +3,7 @@ import { cardKey, categories, nameKey, type Category, type FoundCard } from '@ca
 import type { UnlistedCard } from '../../inventory/listing';
 import { derivedId } from '../cardId';
 import { tableBuilder } from '../cardTable';
-import { buildIndex, type SearchIndex } from './searchIndex';
+import { openIndex, type SearchIndex } from './searchIndex';
 
 interface Offer extends UnlistedCard {
   id: string;
@@ -33,7 +33,7 @@ function segmentOf(offers: Offer[]): Segment {
   const builder = tableBuilder(offers[0]?.category ?? categories[0]);
   for (const offer of offers) builder.add(asCard(offer, categories[0]));
   const isOffered = (row: number): boolean => (offers[row] as Offer).holders > 0;
-  return { offers, index: { ...buildIndex(builder.finish()), isOffered } };
+  return { offers, index: { ...openIndex(builder.finish()), isOffered } };
 }
 
 /** Adds a segment, taking in the last ones while they are about its size, which keeps their number logarithmic. */
