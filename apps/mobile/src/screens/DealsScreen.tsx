@@ -1,7 +1,25 @@
-import type { ReactElement } from 'react';
+import { showRoleSchema, type ShowRole } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Page, Stack, TabStrip } from '../components/ui';
+import { DealList } from '../features/deals/DealList';
+import { useMe } from '../hooks/session';
+import { useDealStandingQuery } from '../store/endpoints/deals';
 
 export function DealsScreen(): ReactElement {
-  return <Page title="Deals" />;
+  const { t } = useTranslation('deals');
+  const sells = useMe().roles.includes('vendor');
+  const { data: standing } = useDealStandingQuery(undefined, { refetchOnMountOrArgChange: true });
+  const waitsOnlyAsCollector = standing?.vendor.toRate === 0 && standing.collector.toRate > 0;
+  const [role, setRole] = useState<ShowRole>(sells && !waitsOnlyAsCollector ? 'vendor' : 'collector');
+  const tabs = showRoleSchema.options.map((key) => ({ key, label: t(`roles.${key}`), count: standing?.[key].toRate }));
+  return (
+    <Page title={t('screen')} scroll={false}>
+      {sells && <TabStrip tabs={tabs} value={role} onChange={setRole} />}
+      <Stack grow>
+        <DealList key={role} role={role} />
+      </Stack>
+    </Page>
+  );
 }

@@ -1,7 +1,22 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Page } from '../components/ui';
+import { Page, Stack, TabStrip } from '../components/ui';
+import { XpGuide } from '../features/xp/XpGuide';
+import { XpHeader } from '../features/xp/XpHeader';
+import { XpHistory } from '../features/xp/XpHistory';
+import { useMe } from '../hooks/session';
+
+const TABS = ['history', 'guide'] as const;
 
 export function XpScreen(): ReactElement {
-  return <Page title="Xp" />;
+  const { t } = useTranslation('xp');
+  const { xp, title } = useMe();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('history');
+  return (
+    <Page scroll={false} header={<XpHeader xp={xp} />}>
+      <TabStrip tabs={TABS.map((key) => ({ key, label: t(`tabs.${key}`) }))} value={tab} onChange={setTab} />
+      <Stack grow>{tab === 'history' ? <XpHistory /> : <XpGuide held={title} />}</Stack>
+    </Page>
+  );
 }

@@ -1,8 +1,9 @@
-import { topics, type Route, type RouteInput, type RouteReply, type Topic } from '@card-show/core';
+import { topics, type PageOf, type Route, type RouteInput, type RouteReply, type Topic } from '@card-show/core';
 import {
   createApi,
   type BaseQueryFn,
   type EndpointBuilder,
+  type InfiniteQueryDefinition,
   type MutationDefinition,
   type QueryDefinition,
 } from '@reduxjs/toolkit/query/react';
@@ -51,6 +52,18 @@ export const read = <R extends Route>(
     query: (input: unknown) => ({ ...(input as object), ...options, route }),
     providesTags: about,
   } as never);
+
+/** A list that loads page by page. Its argument is the route's query without `before`. */
+export const readPages = <Item, Query extends object>(
+  build: Builder,
+  route: Route,
+  about: readonly [Topic, ...Topic[]],
+): InfiniteQueryDefinition<Query, number | null, BaseQuery, Topic, PageOf<Item>, 'api'> =>
+  build.infiniteQuery<PageOf<Item>, Query, number | null>({
+    infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ next }) => next },
+    query: ({ queryArg, pageParam }) => ({ route, query: { ...queryArg, before: pageParam ?? undefined } }),
+    providesTags: about,
+  });
 
 /** A mutation for a route. Its topics go stale on failure too, since a time-out may have gone through. */
 export const write = <R extends Route>(

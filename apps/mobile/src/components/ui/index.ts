@@ -18,6 +18,7 @@ export { List } from './List';
 export { Marquee, type Figure } from './Marquee';
 export { Notice } from './Notice';
 export { Page, Scroll } from './Page';
+export { PagedList } from './PagedList';
 export { Divider, Panel } from './Panel';
 export { Pill } from './Pill';
 export { QueryView } from './QueryView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Panel } from '../../components/ui';
+import { DealList } from './DealList';
 
 export function RatingsTab(): ReactElement {
-  return <Panel title="Ratings" />;
+  return <DealList role="vendor" />;
 }

@@ -1,0 +1,33 @@
+import type { Deal } from '@card-show/core';
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { dealsApi } from './endpoints/deals';
+import type { AppThunk, Listen, RootState } from './types';
+
+const { endpoints, util } = dealsApi;
+
+export const dealKey = ({ pingId, vendorId }: Deal): string => `${pingId}:${vendorId}`;
+
+const selectStanding = endpoints.dealStanding.select();
+
+/** Zero unless something on screen subscribes to the standing. */
+export const selectDealsToRateAsVendor = (state: RootState): number => selectStanding(state).data?.vendor.toRate ?? 0;
+
+const showSavedDeal =
+  (saved: Deal): AppThunk =>
+  (dispatch, getState) => {
+    const update = (deals: Deal[]): void => {
+      for (const deal of deals) if (dealKey(deal) === dealKey(saved)) Object.assign(deal, saved);
+    };
+    for (const args of util.selectCachedArgsForQuery(getState(), 'dealList'))
+      dispatch(util.updateQueryData('dealList', args, ({ pages }) => update(pages.flatMap(({ items }) => items))));
+    dispatch(util.updateQueryData('dealsOfPing', { params: { id: saved.pingId } }, ({ deals }) => update(deals)));
+  };
+
+/** A save shows at once, from its reply. On a weak signal the refetch that follows can take seconds. */
+export function listenForSavedDeals(listen: Listen): void {
+  listen({
+    matcher: isAnyOf(endpoints.rateDeal.matchFulfilled, endpoints.setSold.matchFulfilled),
+    effect: ({ payload }, { dispatch }) => dispatch(showSavedDeal(payload as Deal)),
+  });
+}

@@ -1,0 +1,21 @@
+import { dealRoutes, type Deal, type DealListName, type ShowRole } from '@card-show/core';
+
+import { api, read, readPages, write } from '../api';
+
+export const dealsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    dealList: readPages<Deal, { role: ShowRole; list: DealListName }>(build, dealRoutes.list, ['deals']),
+    dealStanding: read(build, dealRoutes.standing, ['deals'], { offline: true }),
+    dealsOfPing: read(build, dealRoutes.ofPing, ['deals']),
+    rateDeal: write(build, dealRoutes.rate, ['deals']),
+    setSold: write(build, dealRoutes.setSold, ['deals']),
+  }),
+});
+
+export const {
+  useDealListInfiniteQuery,
+  useDealStandingQuery,
+  useDealsOfPingQuery,
+  useRateDealMutation,
+  useSetSoldMutation,
+} = dealsApi;
