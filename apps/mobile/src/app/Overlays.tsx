@@ -4,6 +4,8 @@ import { AlertToasts } from '../features/device/AlertToasts';
 import { LocationExplanation } from '../features/device/LocationExplanation';
 import { ExpiryWatcher } from '../features/pings/ExpiryWatcher';
 import { MapKeeper } from '../features/showMap/MapKeeper';
+import { Celebration } from '../features/xp/Celebration';
+import { XpPill } from '../features/xp/XpPill';
 import { SignedInAs } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { selectMe } from '../store/session/slice';
@@ -18,6 +20,8 @@ export function Overlays(): ReactElement | null {
       <ExpiryWatcher />
       <LocationExplanation />
       <MapKeeper />
+      <XpPill />
+      <Celebration />
     </SignedInAs>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Blank, Button, Page, QueryView } from '../components/ui';
+import { RatingPrompts } from '../features/deals/RatingPrompts';
 import { Answers } from '../features/pingStatus/Answers';
 import { StatusActions } from '../features/pingStatus/StatusActions';
 import { StatusHeader } from '../features/pingStatus/StatusHeader';
@@ -24,6 +25,7 @@ export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactEle
   return (
     <Page key={ping.id} header={<StatusHeader ping={ping} />} footer={actionable && <StatusActions ping={ping} />}>
       <WishLines untitled wish={ping} />
+      {isConfirmed(ping) && <RatingPrompts pingId={ping.id} />}
       {isConfirmed(ping) && <Answers ping={ping} />}
     </Page>
   );

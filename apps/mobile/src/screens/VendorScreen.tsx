@@ -17,6 +17,8 @@ import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
 import { selectMessagesBadge, selectVendorBadge } from '../store/badges';
+import { selectDealsToRateAsVendor } from '../store/deals';
+import { useDealStandingQuery } from '../store/endpoints/deals';
 import type { RootState } from '../store/types';
 
 interface VendorTab {
@@ -34,7 +36,7 @@ const TABS: VendorTab[] = [
   { key: 'buylist', Content: BuylistTab },
   { key: 'table', Content: MyTableTab },
   { key: 'messages', Content: MessagesTab, badge: selectMessagesBadge },
-  { key: 'ratings', Content: RatingsTab },
+  { key: 'ratings', Content: RatingsTab, badge: selectDealsToRateAsVendor },
 ];
 
 export function VendorScreen({ route }: ScreenProps<'Vendor'>): ReactElement {
@@ -56,6 +58,7 @@ function VendorPortal({ attendance, tab }: { attendance: Attendance; tab: Vendor
 
 function VendorTabs({ value }: { value: VendorTab['key'] }): ReactElement {
   const { t } = useTranslation('vendor');
+  useDealStandingQuery();
   const counts = useAppSelector((state) => TABS.map(({ badge }) => badge?.(state)), shallowEqual);
   return (
     <TabStrip

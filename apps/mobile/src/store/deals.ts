@@ -1,5 +1,4 @@
 import type { Deal } from '@card-show/core';
-import { isAnyOf } from '@reduxjs/toolkit';
 
 import { dealsApi } from './endpoints/deals';
 import type { AppThunk, Listen, RootState } from './types';
@@ -26,8 +25,6 @@ const showSavedDeal =
 
 /** A save shows at once, from its reply. On a weak signal the refetch that follows can take seconds. */
 export function listenForSavedDeals(listen: Listen): void {
-  listen({
-    matcher: isAnyOf(endpoints.rateDeal.matchFulfilled, endpoints.setSold.matchFulfilled),
-    effect: ({ payload }, { dispatch }) => dispatch(showSavedDeal(payload as Deal)),
-  });
+  for (const { matchFulfilled } of [endpoints.rateDeal, endpoints.setSold])
+    listen({ matcher: matchFulfilled, effect: ({ payload }, { dispatch }) => dispatch(showSavedDeal(payload)) });
 }

@@ -1,3 +1,4 @@
+import { listenForSavedDeals } from './deals';
 import { listenForPermissions } from './device';
 import { listenForMessages } from './inbox/sync';
 import { listenForInventory } from './inventory/listeners';
@@ -14,6 +15,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   listenForAnswers,
   listenForPingSync,
   listenForVendorAlerts,
+  listenForSavedDeals,
   listenForPermissions,
   listenForSession,
 ];

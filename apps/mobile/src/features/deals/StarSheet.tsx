@@ -58,7 +58,7 @@ export function StarSheet({ deal, onClose }: Props): ReactElement {
           >
             <Star filled={stars <= lit} size={40} />
             <Text size="fine" tone="soft" maxFontSizeMultiplier={1.3}>
-              {t(`meanings.${stars}`)}
+              {t(`meanings.of${stars}`)}
             </Text>
           </Pressable>
         ))}

@@ -13,6 +13,7 @@ import { isOnTheWay, usualPrice } from '../../store/pings/incomingSelectors';
 import { selectCurrency } from '../../store/pings/sentSelectors';
 import { answerPing } from '../../store/pings/thunks';
 import { radii, sizes, space, tones, type Tone } from '../../theme';
+import { SoldTile } from '../deals/SoldTile';
 import { priceText, readTypedPrice } from './typedPrice';
 
 interface Props {
@@ -27,7 +28,7 @@ const MAX_PRICE_LENGTH = 14;
 
 /** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
 export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactElement {
-  const { t } = useTranslation('vendor');
+  const { t } = useTranslation(['vendor', 'deals']);
   const dispatch = useAppDispatch();
   const online = useOnline();
   const currency = useAppSelector(selectCurrency);
@@ -72,7 +73,11 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
   function rightSide(): ReactElement {
     if (!has || price !== myAnswer.price) return button('have', joinFacts(t(has ? 'row.update' : 'row.have'), amount));
     return isOnTheWay(ping) ? (
-      <Outcome tone="accent" title={t('onTheWay', { name: ping.collector.displayName })} />
+      <SoldTile
+        key={pingId}
+        ping={ping}
+        whenSold={<Outcome tone="good" title={t('deals:sale.sold')} detail={amount} />}
+      />
     ) : (
       <Outcome tone="good" title={t('row.saidHave')} detail={amount} />
     );

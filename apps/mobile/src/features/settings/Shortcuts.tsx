@@ -6,6 +6,7 @@ import { useMe } from '../../hooks/session';
 import { useAppSelector } from '../../hooks/store';
 import { goTo } from '../../lib/navigate';
 import { selectBadgeCount } from '../../store/badges';
+import { DealsRow } from '../deals/DealsRow';
 import { AccessRequestRow } from './AccessRequestRow';
 
 /** The ways to the screens that have no place on the floating menu. */
@@ -21,7 +22,7 @@ export function Shortcuts(): ReactElement {
         trailing={<CountBadge count={unread} />}
         onPress={() => goTo({ screen: 'Inbox' })}
       />
-      <ItemRow icon="star-outline" title={t('deals')} onPress={() => goTo({ screen: 'Deals' })} />
+      <DealsRow />
       <ItemRow icon="albums-outline" title={t('inventory')} onPress={() => goTo({ screen: 'Inventory' })} />
       {roles.includes('organizer') ? (
         <ItemRow icon="clipboard-outline" title={t('organizer')} onPress={() => goTo({ screen: 'Organizer' })} />

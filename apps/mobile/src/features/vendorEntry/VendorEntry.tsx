@@ -8,6 +8,7 @@ import { useAppDispatch } from '../../hooks/store';
 import { goTo } from '../../lib/navigate';
 import { useOwnEntriesQuery } from '../../store/endpoints/roster';
 import { callRoute } from '../../store/server';
+import { DealsRow } from '../deals/DealsRow';
 import { LeavesOtherShow } from '../shows/LeavesOtherShow';
 import { ShowIdForm } from '../shows/ShowIdForm';
 import { ShowList } from '../shows/ShowList';
@@ -72,9 +73,7 @@ export function VendorEntry(): ReactElement {
           detail={t('inventoryHint')}
           onPress={() => goTo({ screen: 'Inventory' })}
         />
-        {roles.includes('vendor') && (
-          <ItemRow icon="star-outline" title={t('deals')} onPress={() => goTo({ screen: 'Deals' })} />
-        )}
+        {roles.includes('vendor') && <DealsRow />}
       </Panel>
     </Page>
   );

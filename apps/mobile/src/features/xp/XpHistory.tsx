@@ -13,11 +13,12 @@ const EVERYTHING = {};
 /** The ledger, newest first. It scrolls by itself. */
 export function XpHistory(): ReactElement {
   const { t } = useTranslation('xp');
+  const query = useXpHistoryInfiniteQuery(EVERYTHING);
   const hint = t('history.emptyHint', { xp: XP_RULES.awards.attendance });
   return (
     <PagedList
       testID="xp-history"
-      query={useXpHistoryInfiniteQuery(EVERYTHING)}
+      query={query}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <Entry entry={item} />}
       empty={<Blank icon="sparkles-outline" title={t('history.empty')} hint={hint} />}

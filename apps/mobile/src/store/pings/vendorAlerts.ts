@@ -61,15 +61,13 @@ function listenForBursts(listen: Listen): void {
   });
 }
 
-function onTheWayAlert(pingId: string, ping: IncomingPing | undefined): PushPayload {
-  const alert = { id: `on-the-way:${pingId}`, kind: 'deals' } as const;
-  // Navigate still works after a ping has left the list.
-  if (!ping) {
-    const destination: Destination = { screen: 'Vendor', params: { tab: 'ratings' } };
-    return { ...alert, title: i18n.t('vendor:alerts.someoneOnTheWay'), destination };
-  }
-  const title = i18n.t('vendor:onTheWay', { name: ping.collector.displayName });
-  return { ...alert, title, body: joinFacts(cardTitle(ping.card), wishLabel(ping)), destination: INCOMING_LIST };
+function onTheWayAlert(
+  ping: Pick<IncomingPing, 'id' | 'card' | 'variant' | 'grade' | 'condition'>,
+  name: string,
+): PushPayload {
+  const title = i18n.t('vendor:onTheWay', { name });
+  const body = joinFacts(cardTitle(ping.card), wishLabel(ping));
+  return { id: `on-the-way:${ping.id}`, kind: 'deals', title, body, destination: INCOMING_LIST };
 }
 
 const isAccepted = ({ incoming }: RootState, pingId: string): boolean => !!incoming.pings[pingId]?.myAnswer?.accepted;
@@ -77,15 +75,22 @@ const isAccepted = ({ incoming }: RootState, pingId: string): boolean => !!incom
 function listenForVisits(listen: Listen): void {
   listen({
     matcher: isAnyOf(isPingAnswered, incomingFetched),
-    effect(action, { dispatch, getState, getOriginalState }) {
+    effect(_action, { dispatch, getState, getOriginalState }) {
       const before = getOriginalState();
       const { pings } = getState().incoming;
       for (const ping of Object.values(pings)) {
-        if (isOnTheWay(ping) && !isAccepted(before, ping.id)) dispatch(notify(onTheWayAlert(ping.id, ping)));
+        if (isOnTheWay(ping) && !isAccepted(before, ping.id))
+          dispatch(notify(onTheWayAlert(ping, ping.collector.displayName)));
       }
-      if (!serverEvent('ping:answered').match(action)) return;
-      const { pingId, myAnswer } = action.payload;
-      if (myAnswer.accepted && !pings[pingId]) dispatch(notify(onTheWayAlert(pingId, undefined)));
+    },
+  });
+  // Navigate still works after a ping has left the list.
+  listen({
+    actionCreator: serverEvent('deal:new'),
+    effect({ payload: deal }, { dispatch, getState }) {
+      if (getState().incoming.pings[deal.pingId]) return;
+      const alert = onTheWayAlert({ ...deal, id: deal.pingId, condition: null }, deal.partner.name);
+      dispatch(notify({ ...alert, destination: { screen: 'Vendor', params: { tab: 'ratings' } } }));
     },
   });
 }

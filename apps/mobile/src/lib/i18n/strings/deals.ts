@@ -20,7 +20,7 @@ export const deals = {
   },
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
-  meanings: { 1: 'Bad', 2: 'Poor', 3: 'Okay', 4: 'Good', 5: 'Great' },
+  meanings: { of1: 'Bad', of2: 'Poor', of3: 'Okay', of4: 'Good', of5: 'Great' },
   noPrice: 'No price',
   onTheWay: 'On the way',
   offer: {

@@ -2,7 +2,6 @@ export const settings = {
   title: 'Settings',
   profile: { name: 'Display name', hint: 'Others at a show see this name, never your email.', change: 'Change name' },
   inbox: 'Inbox',
-  deals: 'My deals',
   inventory: 'My inventory',
   organizer: 'Organizer Portal',
   admin: 'Platform admin',

@@ -88,6 +88,5 @@ export const shows = {
     recheck: 'Check my location again',
     inventory: 'Inventory',
     inventoryHint: 'Import your stock ahead of time',
-    deals: 'Deals to rate',
   },
 } as const;

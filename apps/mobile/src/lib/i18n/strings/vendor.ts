@@ -77,7 +77,6 @@ export const vendor = {
     several: '{{count}} new pings',
     matches: '{{count}} in your inventory',
     including: 'Including {{card}}',
-    someoneOnTheWay: 'A collector is on the way to your table',
     searched: 'A collector is looking at {{card}}',
   },
 } as const;
