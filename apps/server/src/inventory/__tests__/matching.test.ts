@@ -32,7 +32,7 @@ function wanting(card: Card, { variant, grade }: Wish): Want {
   return { card, variant: variant ?? null, grade: grade ? { company, value: Number(value) } : null };
 }
 
-/** The one catalogue printing of this name that has all of the "set|number|rarity" given. */
+/** The one catalogue printing of this name that has all of the "set|number|rarity|language" given. */
 const listed =
   (name: string, details = '', wish: Wish = {}): Ping =>
   (on) => {
@@ -40,7 +40,7 @@ const listed =
     const found = on.ctx.catalog
       .printings(nameKey(name))
       .filter(
-        (card) => card.name === name && parts.every((part) => [card.set, card.number, card.rarity].includes(part)),
+        (card) => card.name === name && parts.every((part) => [card.set, card.number, card.rarity, card.language].includes(part)),
       );
     expect(found).toHaveLength(1);
     return wanting(found[0], wish);
@@ -135,6 +135,7 @@ badges('finishes and editions', [
   ['a finish left out is no obstacle', row('Feebas,Surging Sparks,41'), [feebas('Normal'), feebas('Reverse Holo')], []],
   ['an edition left out is no obstacle', row('Charizard,Base Set,4', 'Holofoil,,'), [charizard({ variant: 'Unlimited Holo' })], [charizard({ variant: 'Reverse Holo' })]],
   ['an edition in the set', tcgplayer('Pokemon|Base Set (Shadowless)|Charizard|004/102|Holo Rare|Damaged Unlimited Holofoil'), [charizard({ variant: 'Shadowless Holo' })], [charizard({ variant: 'Unlimited Holo' }), charizard({ variant: '1st Edition Shadowless Holo' })]],
+  ['TCGplayer names every first edition', tcgplayer('Pokemon|Base Set|Charizard|004/102|Holo Rare|Near Mint Holofoil'), [charizard({ variant: 'Unlimited Holo' })], [charizard({ variant: '1st Edition Shadowless Holo' })]],
   ['a foil pattern', tcgplayer('Pokemon|SV: Prismatic Evolutions|Eevee (Master Ball Pattern)|074/131|Common|Near Mint Holofoil'), [eevee('Reverse Holo (Master Ball Foil)')], [eevee('Reverse Holo'), eevee('Reverse Holo (Poké Ball Foil)'), eevee('Normal')]],
   ['no stamp', row('Umbreon ex,Prismatic Evolutions,60', 'Holo,,'), [listed('Umbreon ex', '', { variant: 'Holo' })], [listed('Umbreon ex', '', { variant: 'Holo (Set Logo Stamp)' })]],
   ['cold foil is foil', tcgplayer('Lorcana TCG|Rise of the Floodborn|Cinderella - Stouthearted|177/204|Super Rare|Near Mint Cold Foil'), [cinderella('Foil')], [cinderella('Normal')]],
@@ -164,15 +165,17 @@ badges('other games and collectibles', [
   ['One Piece parallel', tcgplayer('One Piece Card Game|Awakening of the New Era|Monkey.D.Luffy (119) (Parallel)|OP05-119|SEC|Near Mint Foil'), [luffy('Alternate Art'), luffy()], [luffy('Normal'), luffy('Alternate Art 2')]],
   ['One Piece by number alone', row('Monkey.D.Luffy,,OP05-119'), [luffy()], [luffyReprint, listed('モンキー・D・ルフィ')]],
   ['One Piece promo of the same number', tcgplayer('One Piece Card Game|Awakening of the New Era: 1st Anniversary Tournament Cards|Monkey.D.Luffy|OP05-119'), [], [luffy()]],
+  ['One Piece promo arts', row('Nami,Promotion card,OP01-016', 'Alt Art,,'), [listed('Nami', '', { variant: 'Alternate Art' })], [listed('Nami', '', { variant: 'Alternate Art 2' })]],
+  ['a game with one title in two regions', row('Tetris,NES,'), [listed('Tetris', 'NES|en')], [listed('Tetris', 'jp')]],
   ['Dragon Ball', tcgplayer('Dragon Ball Super: Fusion World|Awakened Pulse|Son Goku - FB01-139 (Alternate Art)|FB01-139|Secret Rare|Near Mint Holofoil'), [listed('Son Goku', '', { variant: 'Alternate Art' })], [listed('Son Goku', '', { variant: 'Normal' })]],
   ['sports, with the year apart', 'Year,Brand,Player,Card #\n1989,Upper Deck,Ken Griffey Jr,1\n1986,Fleer,Michael Jordan,57', [listed('Ken Griffey, Jr.'), listed('Michael Jordan')], []],
-  ['a sports parallel', row('Aaron Judge,2024 Topps Chrome,99', 'Gold Refractor 12/50,,'), [judge('Gold Refractor /50')], [judge('Base'), judge('Refractor')]],
+  ['a sports parallel', row('Aaron Judge,2024 Topps Chrome,99', 'Gold Refractor 12/50,,'), [judge('Gold Refractor /50')], [judge('Base'), judge('Refractor'), judge('Holo Gold Refractor /10')]],
   ['a comic, where only one volume has the issue', row('Amazing Spider-Man,,300', ',CGC,9.8'), [spiderMan('300', { grade: 'CGC 9.8' })], []],
   ['a comic, where two volumes have it', row('Amazing Spider-Man,Amazing Spider-Man,1'), [], [spiderMan('The Amazing Spider-Man (1963)|1'), spiderMan('The Amazing Spider-Man (2022)')]],
   ['a comic with its year', 'Series,Issue\nAmazing Spider-Man (2022),1', [spiderMan('The Amazing Spider-Man (2022)')], [spiderMan('The Amazing Spider-Man (1963)|1')]],
   ["a figure's look", row('Darth Vader (Unmasked),Star Wars,43'), [listed('Darth Vader (Unmasked)')], [listed('Darth Vader')]],
   ['a chase figure', row('Darth Vader,Funko Pop Star Wars,01', 'Chase,,'), [listed('Darth Vader', '', { variant: 'Chase' })], [listed('Darth Vader', '', { variant: 'Standard' }), listed('Darth Vader (Unmasked)')]],
-  ['games by platform', template('Legend of Zelda: Ocarina of Time,N64,,CIB,,,1,', 'Tetris,Gameboy,,,,,1,', 'Halo 3,Xbox 360,,Limited Edition,,,1,'), [listed('The Legend of Zelda - Ocarina of Time'), listed('Tetris', 'Game Boy'), listed('Halo 3', '', { variant: 'Limited Edition' })], [listed('Tetris', 'NES'), listed('Halo 3', '', { variant: 'Standard' })]],
+  ['games by platform', template('Legend of Zelda: Ocarina of Time,N64,,CIB,,,1,', 'Tetris,Gameboy,,,,,1,', 'Halo 3,Xbox 360,,Limited Edition,,,1,'), [listed('The Legend of Zelda - Ocarina of Time'), listed('Tetris', 'Game Boy'), listed('Halo 3', '', { variant: 'Limited Edition' })], [listed('Tetris', 'NES|en'), listed('Halo 3', '', { variant: 'Standard' })]],
 ]);
 
 // prettier-ignore

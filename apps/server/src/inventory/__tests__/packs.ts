@@ -61,13 +61,14 @@ const PACKS: Record<string, string[]> = {
   'one-piece': [
     'Monkey.D.Luffy|Awakening of the New Era|OP-05|OP05-119|Normal,Alternate Art,Alternate Art 2|Secret Rare',
     'Monkey.D.Luffy|One Piece Card the Best|PRB-01|OP05-119|Alternate Art 4,Reprint|Secret Rare',
+    'Nami|Promotion card||OP01-016|Alternate Art,Alternate Art 2',
     'モンキー・D・ルフィ|新時代の主役|OP-05|OP05-119|Normal|Secret Rare|jp|Monkey.D.Luffy',
   ],
   'dragon-ball': ['Son Goku|Fusion World: Awakened Pulse|FB01|FB01-139|Normal,Alternate Art|Secret Rare'],
   sports: [
     'Ken Griffey, Jr.|1989 Upper Deck Baseball - Low Series||1|Base',
     'Michael Jordan|1986-87 Fleer Basketball||57|Base',
-    'Aaron Judge (New York Yankees)|2024 Topps Chrome Baseball||99|Base,Refractor,Gold Refractor /50',
+    'Aaron Judge (New York Yankees)|2024 Topps Chrome Baseball||99|Base,Refractor,Gold Refractor /50,Holo Gold Refractor /10',
   ],
   comics: [
     'The Amazing Spider-Man|The Amazing Spider-Man (1963)||300',
@@ -83,6 +84,7 @@ const PACKS: Record<string, string[]> = {
     "The Legend of Zelda - Ocarina of Time|Nintendo 64|||Standard,Collector's Edition",
     'Halo 3|Xbox 360|||Standard,Limited Edition',
     'Tetris|NES',
+    'Tetris|NES|||||jp',
     'Tetris|Game Boy',
   ],
 };

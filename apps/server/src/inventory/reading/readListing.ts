@@ -3,7 +3,7 @@ import { foldText, type Grade } from '@card-show/core';
 import type { Listing } from '../listing';
 import { gameOf } from '../rules/games';
 import { gradeIn, mentionsSlab, readGrade } from '../rules/grades';
-import { languageIn, languageOf } from '../rules/languages';
+import { hasAsianScript, languageIn, languageOf } from '../rules/languages';
 import { memo } from '../rules/memo';
 import { readName } from '../rules/names';
 import { quoted, RowFault } from './amounts';
@@ -95,7 +95,7 @@ function languageFor(cells: Cells, format: Format, inCondition: string | undefin
     (aside ? languageIn(aside) : undefined) ??
     readGame(game).language ??
     readSetLanguage(set).code ??
-    (format.explicit && !/[\p{sc=Han}\p{sc=Kana}\p{sc=Hira}\p{sc=Hang}]/u.test(name) ? 'en' : undefined)
+    (format.explicit && !hasAsianScript(name) ? 'en' : undefined)
   );
 }
 

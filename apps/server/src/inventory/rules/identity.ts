@@ -2,7 +2,7 @@ import { foldText, numberKey, type Card, type Category } from '@card-show/core';
 
 import type { CatalogSet } from '../../catalog/lookups';
 import type { Listing } from '../listing';
-import { languagesAgree } from './languages';
+import { hasAsianScript, languagesAgree } from './languages';
 import { readName, type CardName } from './names';
 import { numberNamesSet, resolveSet, setKey, type ResolvedSets } from './sets';
 import type { Target } from './target';
@@ -132,7 +132,7 @@ export function isPrinting(listing: Listing, target: Target): boolean {
 export function isInLanguage(listing: Listing, target: Target): boolean {
   const { card, kin } = target;
   if (listing.language) return languagesAgree(listing.language, card.language);
-  if ((card.language ?? 'en') === 'en' || nameOf(listing).stem !== target.englishName?.stem) return true;
+  if ((card.language ?? 'en') === 'en' || hasAsianScript(listing.name)) return true;
   const found = setsOf(listing, card.category, target.sets);
   return !kin().some(
     (other) => other.language === 'en' && couldBe(listing, other) && (!found || holds(found.named, other)),

@@ -36,6 +36,8 @@ export function languageIn(text: string): string | undefined {
   return CODES.get(IN_TEXT.exec(foldText(text))?.[0] ?? '');
 }
 
+export const hasAsianScript = (name: string): boolean => /[\p{sc=Han}\p{sc=Kana}\p{sc=Hira}\p{sc=Hang}]/u.test(name);
+
 export const withoutLanguages = (words: string): string => words.replace(IN_TEXT, '');
 
 export function languagesAgree(row: string | undefined, card: string | null): boolean {

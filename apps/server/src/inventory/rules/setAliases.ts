@@ -3,7 +3,6 @@ import type { Category } from '@card-show/core';
 /** Other names of catalogue sets, where no rule leads from one to the other. Keyed by the catalogue's name. */
 export const SET_ALIASES: Partial<Record<Category, Record<string, string[]>>> = {
   pokemon: {
-    'Base Set': ['Pokemon Game'],
     'Expedition Base Set': ['Expedition'],
     'Best of game': ['Best of Promos'],
     'Wizards Black Star Promos': ['WoTC Promo', 'WoTC Black Star Promos'],

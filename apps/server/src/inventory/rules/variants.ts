@@ -117,18 +117,23 @@ export function variantFits(listing: Listing, target: Target, variant: string): 
   const want = readTreatment(variant);
   const row = treatmentOf(listing);
   const finish = finishOf(listing, row.finish, want, target);
-  if (row.edition && want.edition && row.edition !== want.edition) return false;
+  const { category } = target.card;
+  // Marketplaces name every first-edition and shadowless Pokémon card, and call the others just "Holofoil".
+  const edition = row.edition ?? (listing.plain && category === 'pokemon' ? 'unlimited' : undefined);
+  if (edition && want.edition && edition !== want.edition) return false;
 
   const tells = tellingMarks(target, want, !!listing.number);
-  const marksOf = ({ marks, edition }: Treatment): string[] => {
-    // Outside the card games an edition is one more special version: a game's "Limited Edition" is not "Standard".
-    const all = edition && !ART_HAS_OWN_NUMBER.includes(target.card.category) ? [...marks, edition] : marks;
-    const telling = all.filter(tells);
+  const marksOf = (of: Treatment): string[] => {
+    // Elsewhere these name special versions: a game's "Limited Edition" is not "Standard", nor "Holo Gold" "Gold".
+    const extras = [!ART_HAS_OWN_NUMBER.includes(category) && of.edition, category === 'sports' && of.finish === 'foil' && 'foil'];
+    const telling = [...of.marks, ...extras.filter((word) => typeof word === 'string')].filter(tells);
     return telling.length > 1 ? telling.filter((word) => word !== 'stamp') : telling;
   };
   const [has, wanted] = [marksOf(row), marksOf(want)];
   const finishesAgree = !finish || !want.finish || finish === want.finish;
-  if (has.length === 0) return wanted.length === 0 ? finishesAgree : !finish;
-  if (wanted.length === 0) return !want.finish;
+  if (has.length === 0 && wanted.length === 0) return finishesAgree;
+  // One side has a mark. That is no obstacle only if the other side says nothing of the kind.
+  if (has.length === 0) return !finish && !row.marks.some((word) => want.marks.includes(word));
+  if (wanted.length === 0) return !want.finish && (want.marks.length === 0 || target.variants.length <= 1);
   return finishesAgree && has.length === wanted.length && has.every((word) => wanted.includes(word));
 }
