@@ -7,7 +7,7 @@ import type { Db } from '../db/database';
 import { oncePer, type Actor, type Context, type Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import type { PreparedImport } from './importing/prepare';
-import { stageRows, stageUnlisted } from './importing/stage';
+import { stageImport } from './importing/stage';
 import { importThread } from './importing/thread';
 import { inventoryImports } from './schema';
 import { asInventory, retireImports } from './stock';
@@ -26,20 +26,16 @@ async function lockVendor(tx: Db, vendorId: string): Promise<void> {
   if (email === null) throw new Refusal('UNAUTHENTICATED');
 }
 
-async function readFile(ctx: Context, vendorId: string, bytes: Uint8Array): Promise<PreparedImport> {
+async function holdingPlace<T>(ctx: Context, vendorId: string, work: () => Promise<T>): Promise<T> {
   const reading = filesBeingRead(ctx);
   const count = reading.get(vendorId) ?? 0;
   if (count >= LIMITS.reading) throw new Refusal('IMPORTS_BUSY');
   reading.set(vendorId, count + 1);
-  try {
-    const read = await importThread(ctx).api.prepare(bytes);
-    if ('problem' in read) throw new Refusal('UNREADABLE_FILE', read.problem);
-    return read;
-  } finally {
+  return work().finally(() => {
     const left = (reading.get(vendorId) ?? 1) - 1;
     if (left > 0) reading.set(vendorId, left);
     else reading.delete(vendorId);
-  }
+  });
 }
 
 async function openImport(
@@ -66,23 +62,23 @@ async function openImport(
       ),
     );
 
-  const { format, rowCount, totalQty, recognised } = preview;
+  const { format, rowCount, totalQty } = preview;
   return only(
     await tx
       .insert(inventoryImports)
-      .values({ vendorId, status: 'previewed', format, rowCount, totalQty, recognised, createdAt: now })
+      .values({ vendorId, status: 'previewed', format, rowCount, totalQty, recognised: 0, createdAt: now })
       .returning({ key: inventoryImports.key, id: inventoryImports.id }),
   );
 }
 
 /** Reads a file and stores its rows beside the current stock, in many short statements. */
 export async function previewImport(ctx: Context, actor: Actor, bytes: Uint8Array): Promise<ImportPreview> {
-  const { preview, rows, unlisted } = await readFile(ctx, actor.id, bytes);
-  const { key, id } = await ctx.transact((work) => openImport(work, actor.id, preview));
-  for (const batch of rows) await stageRows(ctx.db, [key], batch);
-  for (const [part, batch] of unlisted.entries()) await stageUnlisted(ctx.db, key, part, ctx.catalog.version, batch);
-  await ctx.db.update(inventoryImports).set({ staged: true }).where(eq(inventoryImports.key, key));
-  return { id, ...preview };
+  return holdingPlace(ctx, actor.id, async () => {
+    const read = await importThread(ctx).api.prepare(bytes);
+    if ('problem' in read) throw new Refusal('UNREADABLE_FILE', read.problem);
+    const { key, id } = await ctx.transact((work) => openImport(work, actor.id, read.preview));
+    return { id, ...read.preview, recognised: await stageImport(ctx, key, read.batches) };
+  });
 }
 
 /** Confirming twice is harmless, so a phone that missed the reply can ask again. */

@@ -12,29 +12,38 @@ export interface StockRow {
   nameHash: number;
   position: number;
   numberHash: number;
+  /** How many of the file's rows were merged into it. */
+  lines: number;
   qty: number;
   listing: Listing;
 }
 
 export type RowKey = { importKey: number } & Pick<StockRow, 'nameHash' | 'position'>;
 
+export const nameHashOf = (listing: Listing): number => hashOf(nameOf(listing).stem);
+
 /** Items as they are stored: equal ones merged, and in index order, which makes inserting them cheaper. */
 export function buildRows(items: readonly StockItem[]): StockRow[] {
   const rows = new Map<string, StockRow>();
   items.forEach(({ qty, ...listing }, position) => {
     const text = JSON.stringify(listing);
-    const equal = rows.get(text);
-    if (equal) equal.qty += qty;
-    else
-      rows.set(text, {
-        nameHash: hashOf(nameOf(listing).stem),
-        position,
-        numberHash: hashOf(numberOf(listing)),
-        qty,
-        listing,
-      });
+    const row = rows.get(text) ?? {
+      nameHash: nameHashOf(listing),
+      position,
+      numberHash: hashOf(numberOf(listing)),
+      lines: 0,
+      qty: 0,
+      listing,
+    };
+    row.lines += 1;
+    row.qty += qty;
+    rows.set(text, row);
   });
   return [...rows.values()].sort((a, b) => a.nameHash - b.nameHash);
+}
+
+export function inBatches<T>(list: readonly T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(list.length / size) }, (_, at) => list.slice(at * size, (at + 1) * size));
 }
 
 export const rowId = ({ importKey, nameHash, position }: RowKey): string => `${importKey}:${nameHash}:${position}`;

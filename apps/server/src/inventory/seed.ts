@@ -4,7 +4,7 @@ import { isAnyOf } from '../db/columns';
 import type { Context } from '../lib/context';
 import { stageRows } from './importing/stage';
 import type { StockItem } from './listing';
-import { buildRows } from './rows';
+import { buildRows, inBatches } from './rows';
 import { inventoryImports } from './schema';
 import { retireImports } from './stock';
 
@@ -17,8 +17,7 @@ const VENDORS_AT_ONCE = 50;
 export async function stockVendors(ctx: Context, vendorIds: string[], items: readonly StockItem[]): Promise<void> {
   const batch = JSON.stringify(buildRows(items));
   const totalQty = items.reduce((sum, { qty }) => sum + qty, 0);
-  for (let at = 0; at < vendorIds.length; at += VENDORS_AT_ONCE) {
-    const vendors = vendorIds.slice(at, at + VENDORS_AT_ONCE);
+  for (const vendors of inBatches(vendorIds, VENDORS_AT_ONCE)) {
     await ctx.transact(async ({ tx, now, events }) => {
       await retireImports(tx, and(isAnyOf(inventoryImports.vendorId, vendors), eq(inventoryImports.status, 'current')));
       const counts = { format: 'Generated', rowCount: items.length, totalQty, recognised: items.length };

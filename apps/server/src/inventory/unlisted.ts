@@ -5,6 +5,7 @@ import type { Context } from '../lib/context';
 import { attendances } from '../shows/schema';
 import { importThread } from './importing/thread';
 import type { UnlistedCard } from './listing';
+import { inBatches } from './rows';
 import { inventoryImports, inventoryUnlisted } from './schema';
 
 /** Keeps each query short. */
@@ -30,12 +31,12 @@ export async function inventoriesAt({ db }: Context, showId: string): Promise<st
 /** For each inventory, the cards in it that the catalogue lacks. Pinging one as it is gives that vendor the badge. */
 export async function unlistedCards(ctx: Context, inventoryIds: string[]): Promise<Map<string, UnlistedCard[]>> {
   const found = new Map(inventoryIds.map((id) => [id, [] as UnlistedCard[]]));
-  for (let at = 0; at < inventoryIds.length; at += INVENTORIES_AT_ONCE) {
+  for (const ids of inBatches(inventoryIds, INVENTORIES_AT_ONCE)) {
     const parts = await ctx.db
       .select({ id: inventoryImports.id, version: inventoryUnlisted.catalogVersion, cards: inventoryUnlisted.cards })
       .from(inventoryImports)
       .innerJoin(inventoryUnlisted, eq(inventoryUnlisted.importKey, inventoryImports.key))
-      .where(isAnyOf(inventoryImports.id, inventoryIds.slice(at, at + INVENTORIES_AT_ONCE)));
+      .where(isAnyOf(inventoryImports.id, ids));
     for (const { id, version, cards } of parts) {
       const lacking = version === ctx.catalog.version ? cards : await importThread(ctx).api.stillUnlisted(cards);
       found.get(id)?.push(...lacking);

@@ -40,7 +40,9 @@ const listed =
     const found = on.ctx.catalog
       .printings(nameKey(name))
       .filter(
-        (card) => card.name === name && parts.every((part) => [card.set, card.number, card.rarity, card.language].includes(part)),
+        (card) =>
+          card.name === name &&
+          parts.every((part) => [card.set, card.number, card.rarity, card.language].includes(part)),
       );
     expect(found).toHaveLength(1);
     return wanting(found[0], wish);

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 
 import { openCatalog } from '../../catalog/catalog';
-import { prepareImport } from '../importing/prepare';
+import { identifyBatch, prepareImport } from '../importing/prepare';
 import { recogniser } from '../importing/recognise';
 import { packExport } from '../pack';
 import { tcgplayerFile, tcgplayerRow } from './files';
@@ -46,9 +46,9 @@ it("adds an export's cards, in stock or not, that the folder lacks, and does the
 
   const catalog = await openCatalog({ packDir: folder, cacheDir: scratch });
   const inStock = Buffer.from(tcgplayerFile(...CARDS.map((row) => tcgplayerRow(row))));
-  const { preview } = prepareImport(inStock, recogniser(catalog.data));
+  const { recognised } = identifyBatch(prepareImport(inStock).batches[0], recogniser(catalog.data));
   await catalog.close();
-  expect(preview.recognised).toBe(CARDS.length);
+  expect(recognised).toBe(CARDS.length);
 });
 
 it('says why a file gives no pack', async () => {

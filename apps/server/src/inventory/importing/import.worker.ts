@@ -2,7 +2,7 @@ import type { CatalogData } from '../../catalog/lookups';
 import { serveThread } from '../../lib/threads';
 import { problemAsValue } from '../../sheets/problem';
 import type { UnlistedCard } from '../listing';
-import { prepareImport, stillUnlisted, type PreparedImport } from './prepare';
+import { identifyBatch, prepareImport, stillUnlisted, type IdentifiedBatch, type PreparedImport } from './prepare';
 import { recogniser, type Recogniser } from './recognise';
 
 let catalog: Recogniser;
@@ -12,8 +12,8 @@ const api = {
     catalog = recogniser(data);
   },
   warmUp: (): void => catalog.prepare(),
-  prepare: (bytes: Uint8Array): PreparedImport | { problem: string } =>
-    problemAsValue(() => prepareImport(bytes, catalog)),
+  prepare: (bytes: Uint8Array): PreparedImport | { problem: string } => problemAsValue(() => prepareImport(bytes)),
+  identify: (batch: string): IdentifiedBatch => identifyBatch(batch, catalog),
   stillUnlisted: (cards: UnlistedCard[]): UnlistedCard[] => stillUnlisted(cards, catalog),
 };
 export type ImportApi = typeof api;

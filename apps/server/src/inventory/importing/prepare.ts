@@ -1,25 +1,24 @@
 import { IMPORT_RULES, type ImportPreview } from '@card-show/core';
 
-import type { Listing, StockItem, UnlistedCard } from '../listing';
+import type { Listing, UnlistedCard } from '../listing';
 import { readStockFile } from '../reading/readStockFile';
-import { buildRows, showRow } from '../rows';
+import { buildRows, inBatches, nameHashOf, showRow, type StockRow } from '../rows';
 import { setTextOf } from '../rules/identity';
-import type { Recogniser, Recognition } from './recognise';
+import type { Recogniser } from './recognise';
 
 /** The embedded database is one connection, so a ping waits for whichever batch is being written. */
-const BATCH = { rows: 200, unlisted: 500 };
+const BATCH_ROWS = 200;
 
 export interface PreparedImport {
-  preview: Omit<ImportPreview, 'id'>;
-  /** Batches as JSON, which the main thread hands to the database unread. */
-  rows: string[];
-  unlisted: string[];
+  preview: Omit<ImportPreview, 'id' | 'recognised'>;
+  /** `StockRow`s as JSON, which the main thread passes on unread. */
+  batches: string[];
 }
 
-function inBatches(list: readonly unknown[], size: number): string[] {
-  return Array.from({ length: Math.ceil(list.length / size) }, (_, at) =>
-    JSON.stringify(list.slice(at * size, (at + 1) * size)),
-  );
+export interface IdentifiedBatch {
+  rows: string;
+  recognised: number;
+  unlisted: UnlistedCard[];
 }
 
 function asUnlisted(listing: Listing): UnlistedCard | undefined {
@@ -35,42 +34,43 @@ function asUnlisted(listing: Listing): UnlistedCard | undefined {
   };
 }
 
-/** Looks an item up, and notes on it what the catalogue adds. */
-function identify(item: StockItem, catalog: Recogniser): Recognition {
-  let found = catalog.recognise(item);
-  if (!found.card && (item.knownAs = catalog.nativeName(item))) found = catalog.recognise(item);
-  // Knowing its game keeps a Pikachu card from answering a ping for any Pikachu figure.
-  if (found.card && item.set) item.category ??= found.card.category;
-  return found;
-}
-
-/** All the slow work of an import. Throws `SheetProblem` where the file is refused. */
-export function prepareImport(bytes: Uint8Array, catalog: Recogniser): PreparedImport {
+/** Throws `SheetProblem` where the file is refused. */
+export function prepareImport(bytes: Uint8Array): PreparedImport {
   const { format, items, outOfStock, errors } = readStockFile(bytes);
-  const unlisted = new Map<string, UnlistedCard>();
-  let recognised = 0;
-  for (const item of items) {
-    const { card, listed } = identify(item, catalog);
-    if (card) recognised += 1;
-    const offer = listed ? undefined : asUnlisted(item);
-    if (offer) unlisted.set(JSON.stringify(offer), offer);
-  }
-
   return {
     preview: {
       format,
       rowCount: items.length,
       totalQty: items.reduce((sum, { qty }) => sum + qty, 0),
-      recognised,
       outOfStock,
       priced: items.filter(({ price }) => price !== undefined).length,
       errorCount: errors.length,
       errors: errors.slice(0, IMPORT_RULES.listedErrors),
       sample: items.slice(0, IMPORT_RULES.sampleRows).map((item, at) => showRow(String(at), item.qty, item)),
     },
-    rows: inBatches(buildRows(items), BATCH.rows),
-    unlisted: inBatches([...unlisted.values()], BATCH.unlisted),
+    batches: inBatches(buildRows(items), BATCH_ROWS).map((rows) => JSON.stringify(rows)),
   };
+}
+
+/** Looks a batch up in the catalogue, and notes on its rows what that adds. */
+export function identifyBatch(batch: string, catalog: Recogniser): IdentifiedBatch {
+  const rows = JSON.parse(batch) as StockRow[];
+  const unlisted = new Map<string, UnlistedCard>();
+  let recognised = 0;
+  for (const row of rows) {
+    const { listing } = row;
+    let found = catalog.recognise(listing);
+    if (!found.card && (listing.knownAs = catalog.nativeName(listing))) {
+      found = catalog.recognise(listing);
+      row.nameHash = nameHashOf(listing);
+    }
+    if (found.card) recognised += row.lines;
+    // Knowing its game keeps a Pikachu card from answering a ping for any Pikachu figure.
+    if (found.card && listing.set) listing.category ??= found.card.category;
+    const offer = found.listed ? undefined : asUnlisted(listing);
+    if (offer) unlisted.set(JSON.stringify(offer), offer);
+  }
+  return { rows: JSON.stringify(rows), recognised, unlisted: [...unlisted.values()] };
 }
 
 export function stillUnlisted(cards: UnlistedCard[], catalog: Recogniser): UnlistedCard[] {

@@ -56,7 +56,7 @@ const untranslatedOf = oncePer((table: CardTable) => {
   return rows;
 });
 
-export interface Recognition {
+interface Recognition {
   /** The catalogue's printing, possibly in another language than the row's. */
   card: FoundCard | undefined;
   /** A collector can find this very card in the catalogue. */
@@ -64,7 +64,6 @@ export interface Recognition {
 }
 
 export interface Recogniser {
-  version: string;
   recognise(listing: Listing): Recognition;
   /** A marketplace lists a Japanese trainer under an English name that the catalogue lacks. Set and number find it. */
   nativeName(listing: Listing): string | undefined;
@@ -79,7 +78,6 @@ export function recogniser(data: CatalogData): Recogniser {
   const setsIn = (category: Category) => () => catalog.sets(category);
 
   return {
-    version: data.version,
     recognise(listing) {
       const [{ stem }, number] = [nameOf(listing), numberOf(listing)];
       const candidates = tablesFor(listing).flatMap((table) => {

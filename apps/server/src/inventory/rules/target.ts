@@ -22,9 +22,9 @@ export interface Target extends Surroundings {
   number: string;
 }
 
-export function targetOf(card: Card, around: Surroundings): Target {
+export function targetOf(card: Card, { listed, variants, sets, kin }: Surroundings): Target {
   const name = readName(card.name);
   const englishName = card.nameEn ? readName(card.nameEn) : undefined;
-  const number = numberKey(card.number ?? (around.listed ? null : name.number));
-  return { ...around, card, name, englishName, number };
+  const number = numberKey(card.number ?? (listed ? null : name.number));
+  return { listed, variants, sets, kin, card, name, englishName, number };
 }

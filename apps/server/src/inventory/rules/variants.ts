@@ -125,7 +125,10 @@ export function variantFits(listing: Listing, target: Target, variant: string): 
   const tells = tellingMarks(target, want, !!listing.number);
   const marksOf = (of: Treatment): string[] => {
     // Elsewhere these name special versions: a game's "Limited Edition" is not "Standard", nor "Holo Gold" "Gold".
-    const extras = [!ART_HAS_OWN_NUMBER.includes(category) && of.edition, category === 'sports' && of.finish === 'foil' && 'foil'];
+    const extras = [
+      !ART_HAS_OWN_NUMBER.includes(category) && of.edition,
+      category === 'sports' && of.finish === 'foil' && 'foil',
+    ];
     const telling = [...of.marks, ...extras.filter((word) => typeof word === 'string')].filter(tells);
     return telling.length > 1 ? telling.filter((word) => word !== 'stamp') : telling;
   };
