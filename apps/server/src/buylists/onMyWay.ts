@@ -36,7 +36,9 @@ export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId
     if (sent > ON_MY_WAY_RULES.maxPerWindow) throw new Refusal('RATE_LIMITED');
 
     const { name } = only(await tx.select({ name: users.displayName }).from(users).where(eq(users.id, actor.id)));
-    const card = [wanted.card.name, wanted.card.set, wanted.card.number].filter(Boolean).join(' · ');
+    const card = [wanted.card.name, wanted.card.set, wanted.card.number && `#${wanted.card.number}`]
+      .filter(Boolean)
+      .join(' · ');
     await postMessage(
       work,
       { user: vendorId },

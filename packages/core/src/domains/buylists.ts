@@ -18,6 +18,7 @@ export const wantedCardSchema = cardSchema.pick({
   nameEn: true,
   set: true,
   number: true,
+  rarity: true,
   language: true,
 });
 export type WantedCard = z.infer<typeof wantedCardSchema>;

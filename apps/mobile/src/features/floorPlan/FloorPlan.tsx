@@ -19,7 +19,7 @@ import {
   stageFor,
   tableAt,
   toPlan,
-  WHOLE_PLAN,
+  wholePlan,
   type PlacedTable,
   type ScreenPoint,
   type Size,
@@ -61,7 +61,7 @@ export function FloorPlan({ style, ...props }: Props): ReactElement {
     if (layout.width > 0 && layout.height > 0) setViewport({ width: layout.width, height: layout.height });
   };
   return (
-    <View style={[styles.frame, style]} onLayout={measure}>
+    <View testID="floor-plan" style={[styles.frame, style]} onLayout={measure}>
       {viewport && <MeasuredPlan {...props} viewport={viewport} />}
     </View>
   );
@@ -78,7 +78,7 @@ function MeasuredPlan(props: Omit<Props, 'style'> & { viewport: Size }): ReactEl
     [viewport, floor.floorPlan, tables],
   );
 
-  const [rig] = useState(() => new CameraRig(stage, focus ? cameraOn(focus, stage) : WHOLE_PLAN));
+  const [rig] = useState(() => new CameraRig(stage, focus ? cameraOn(focus, stage) : wholePlan(stage)));
   useLayoutEffect(() => rig.restage(stage), [rig, stage]);
   useEffect(() => () => rig.halt(), [rig]);
   const follow = useEffectEvent(() => focus && rig.glideTo(cameraOn(focus, rig.stage), still));
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   frame: { flex: 1, minHeight: 160, overflow: 'hidden', backgroundColor: colors.line },
   scene: { flex: 1, pointerEvents: 'none' },
-  plan: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top', backgroundColor: colors.page },
+  plan: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top', backgroundColor: colors.panel },
 });
 
 /** For a plan among the panels of a page that scrolls. */

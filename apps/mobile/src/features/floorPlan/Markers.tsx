@@ -33,7 +33,8 @@ export const Markers = memo(function Markers({ rig, stage, tables, taken, marks 
   const size = markerSize(camera, stage);
   const corner = Math.min(4, size.width / 5);
   const inner = { width: size.width - 2 * corner, height: size.height - 2 * corner };
-  const drawn = tables.filter((table) => isWithin(centreOf(table), patch));
+  const tagged = new Set(marks.map(({ table }) => table.id));
+  const drawn = tables.filter((table) => !tagged.has(table.id) && isWithin(centreOf(table), patch));
   const lookOf = ({ label }: PlacedTable) => (taken.has(label) ? LOOKS.taken : LOOKS.free);
   const transform = [{ scale: 1 / camera.zoom }, { translateX: patch.left }, { translateY: patch.top }];
 
@@ -71,7 +72,7 @@ export const Markers = memo(function Markers({ rig, stage, tables, taken, marks 
         </G>
       </Svg>
       {marks.map((mark) => (
-        <MarkTag key={mark.table.id} mark={mark} at={centreOf(mark.table)} />
+        <MarkTag key={mark.table.id} mark={mark} at={centreOf(mark.table)} marker={size} />
       ))}
     </View>
   );

@@ -14,12 +14,12 @@ export interface Mark {
   spoken: string;
 }
 
-const TAG_BOX = { width: 160, height: 40 };
+const TAG_BOX = { width: 160, height: 48 };
 const PIN_BOX = { width: 280, height: 176 };
 const HALO = 64;
 
-/** A small tag in place of the table's marker. */
-export function MarkTag({ mark, at }: { mark: Mark; at: ScreenPoint }): ReactElement {
+/** A tag in place of the table's marker, readable at any zoom. */
+export function MarkTag({ mark, at, marker }: { mark: Mark; at: ScreenPoint; marker: Size }): ReactElement {
   const { table, icon, tone, spoken } = mark;
   return (
     <View style={[styles.box, TAG_BOX, { left: at.x - TAG_BOX.width / 2, top: at.y - TAG_BOX.height / 2 }]}>
@@ -27,7 +27,11 @@ export function MarkTag({ mark, at }: { mark: Mark; at: ScreenPoint }): ReactEle
         accessible
         role="img"
         aria-label={spoken}
-        style={[styles.tag, { backgroundColor: tones[tone].ground, borderColor: tones[tone].mark }]}
+        style={[
+          styles.tag,
+          { backgroundColor: tones[tone].ground, borderColor: tones[tone].mark },
+          { minWidth: marker.width, minHeight: marker.height },
+        ]}
       >
         <Icon name={icon} size={14} tone={tone} />
         <Text size="fine" medium tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -74,10 +78,11 @@ const styles = StyleSheet.create({
   tag: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
     maxWidth: '100%',
     paddingHorizontal: space.xs,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
     borderWidth: 2,
     borderRadius: radii.control,
   },
@@ -91,7 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   glow: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.25 },
-  dot: { width: 26, height: 26, borderWidth: 4, borderColor: colors.white, borderRadius: radii.pill },
+  dot: { width: 30, height: 30, borderWidth: 4, borderColor: colors.white, borderRadius: radii.pill },
   callout: { position: 'absolute', left: 0, right: 0, bottom: PIN_BOX.height / 2 + 10, alignItems: 'center' },
   flag: {
     flexDirection: 'row',

@@ -7,7 +7,7 @@ import { IconButton } from '../../components/ui';
 import { useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, radii, shadows, space } from '../../theme';
 import type { CameraRig } from './CameraRig';
-import { cameraOn, middleOf, WHOLE_PLAN, zoomed } from './geometry';
+import { cameraOn, middleOf, wholePlan, zoomed } from './geometry';
 
 const STEP = 1.7;
 
@@ -21,7 +21,11 @@ export function PlanControls({ rig, home }: { rig: CameraRig; home?: PlanPoint &
     <View style={styles.controls}>
       <IconButton icon="remove" label={t('plan.zoomOut')} onPress={() => zoomBy(1 / STEP)} />
       <IconButton icon="add" label={t('plan.zoomIn')} onPress={() => zoomBy(STEP)} />
-      <IconButton icon="scan-outline" label={t('plan.whole')} onPress={() => rig.glideTo(WHOLE_PLAN, still)} />
+      <IconButton
+        icon="scan-outline"
+        label={t('plan.whole')}
+        onPress={() => rig.glideTo(wholePlan(rig.stage), still)}
+      />
       {home && (
         <IconButton
           icon="locate"

@@ -26,10 +26,11 @@ export interface Stage {
   pitch: number;
 }
 
-export const WHOLE_PLAN: Camera = { x: 0.5, y: 0.5, zoom: 1 };
 export const BLANK_PLAN: Size = { width: 4, height: 3 };
 
 const PADDING = 12;
+/** Kept free under the whole plan, so that the buttons cover no table. */
+const CONTROLS = 52;
 const PITCH_SAMPLES = 64;
 /** Distances between tables on screen: close enough to read the neighbours' labels, and as close as is of any use. */
 const READING_PITCH = 44;
@@ -57,18 +58,23 @@ function measurePitch(tables: PlacedTable[], plan: Size): number {
 
 export function stageFor(viewport: Size, picture: Size, tables: PlacedTable[]): Stage {
   const room = (length: number): number => Math.max(1, length - 2 * PADDING);
-  const fit = Math.min(room(viewport.width) / picture.width, room(viewport.height) / picture.height);
+  const fit = Math.min(room(viewport.width) / picture.width, room(viewport.height - CONTROLS) / picture.height);
   const plan = { width: picture.width * fit, height: picture.height * fit };
   return { viewport, plan, pitch: measurePitch(tables, plan) };
 }
 
 const limitZoom = (zoom: number, { pitch }: Stage): number => clamp(zoom, 1, clamp(CLOSEST_PITCH / pitch, 4, 32));
 
+export const wholePlan = ({ plan }: Stage): Camera => ({ x: 0.5, y: 0.5 + CONTROLS / 2 / plan.height, zoom: 1 });
+
 /** The nearest camera that keeps the plan in sight. */
 export function limitCamera(camera: Camera, stage: Stage): Camera {
   const zoom = limitZoom(camera.zoom, stage);
-  const slack = 0.5 * Math.min(1, (zoom - 1) / (FREE_ZOOM - 1));
-  return { x: clamp(camera.x, 0.5 - slack, 0.5 + slack), y: clamp(camera.y, 0.5 - slack, 0.5 + slack), zoom };
+  const freedom = Math.min(1, (zoom - 1) / (FREE_ZOOM - 1));
+  const rest = wholePlan(stage);
+  const limit = (axis: 'x' | 'y'): number =>
+    clamp(camera[axis], rest[axis] * (1 - freedom), rest[axis] * (1 - freedom) + freedom);
+  return { x: limit('x'), y: limit('y'), zoom };
 }
 
 export const cameraOn = ({ x, y }: PlanPoint, stage: Stage): Camera =>

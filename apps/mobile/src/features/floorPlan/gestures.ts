@@ -1,7 +1,7 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { CameraRig } from './CameraRig';
-import { isFullyZoomed, middleOf, panned, WHOLE_PLAN, zoomed, type ScreenPoint } from './geometry';
+import { isFullyZoomed, middleOf, panned, wholePlan, zoomed, type ScreenPoint } from './geometry';
 
 /** A flick carries on for as far as it would have gone in this many seconds. */
 const COAST = 0.12;
@@ -37,6 +37,7 @@ export function planGestures(rig: CameraRig, { onTap, quickTaps, still }: Option
     .onEnd(() => rig.settle());
 
   const tap = Gesture.Tap()
+    .withTestId('plan-tap')
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
     .onEnd((point, done) => done && onTap(point));
@@ -49,7 +50,10 @@ export function planGestures(rig: CameraRig, { onTap, quickTaps, still }: Option
     .onEnd((point, done) => {
       if (!done) return;
       const { camera, stage } = rig;
-      rig.glideTo(isFullyZoomed(camera, stage) ? WHOLE_PLAN : zoomed(camera, DOUBLE_TAP.zoom, point, stage), still);
+      rig.glideTo(
+        isFullyZoomed(camera, stage) ? wholePlan(stage) : zoomed(camera, DOUBLE_TAP.zoom, point, stage),
+        still,
+      );
     });
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), quickTaps ? tap : Gesture.Exclusive(doubleTap, tap));

@@ -8,6 +8,7 @@ import { joinFacts } from '../../lib/cardLabel';
 import { formatMoney } from '../../lib/format';
 import { priceLabel, tableLabel } from '../../lib/pingLabel';
 import { selectCurrency } from '../../store/pings/sentSelectors';
+import { placedTables } from '../floorPlan/marks';
 import { tablesLine } from '../floorPlan/words';
 import type { Heading } from './heading';
 import { VendorLine, WantedList } from './VendorParts';
@@ -124,6 +125,9 @@ export function ChoiceDetails({
       {vendors.map((vendor, index) => (
         <ChosenVendor key={vendor.id} {...hall} vendor={vendor} close={index === 0 && close} />
       ))}
+      {vendorId && !placedTables(hall.map, [label])[0] && (
+        <Notice tone="neutral" message={label ? t('map.lookForSign', { label }) : t('map.askForVendor')} />
+      )}
       {binders.map(({ id, title, region }) => (
         <ItemRow key={id} icon="book-outline" title={title} detail={region} />
       ))}

@@ -18,12 +18,18 @@ export function MapViews({ heading, ...hall }: Hall & { heading: Heading | undef
   const { t } = useTranslation('floor');
   const { map, showId } = hall;
   const [view, setView] = useState<(typeof VIEWS)[number]>(heading || hasPlan(map) ? 'plan' : 'vendors');
-  const [choice, setChoice] = useState<Choice & { centre?: boolean }>();
+  const [choice, setChoice] = useState<Choice>();
+  const [centred, setCentred] = useState<string>();
 
   function reveal(chosen: Choice): void {
     Keyboard.dismiss();
-    setChoice({ ...chosen, centre: true });
+    setChoice(chosen);
+    setCentred(chosen.label);
     setView('plan');
+  }
+  function resume(): void {
+    setChoice(undefined);
+    setCentred(undefined);
   }
   const revealVendor = ({ id, tables }: MapVendor): void =>
     reveal({ vendorId: id, label: placedTables(map, tables)[0]?.label ?? tables[0] });
@@ -36,10 +42,12 @@ export function MapViews({ heading, ...hall }: Hall & { heading: Heading | undef
           {...hall}
           heading={heading}
           choice={choice}
+          centred={centred}
           onChoose={setChoice}
+          onResume={resume}
           onSeeVendors={() => setView('vendors')}
           onNavigate={(offer) => {
-            setChoice(undefined);
+            resume();
             hall.onNavigate(offer);
           }}
         />

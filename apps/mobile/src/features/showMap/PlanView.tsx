@@ -11,14 +11,17 @@ import type { Heading } from './heading';
 
 interface Props extends Hall {
   heading: Heading | undefined;
-  /** `centre` brings it to the middle, which a tap on the plan does not need. */
-  choice: (Choice & { centre?: boolean }) | undefined;
+  choice: Choice | undefined;
+  /** The label of the table that a list asked to see. A tap on the plan leaves the camera where it is. */
+  centred: string | undefined;
+  /** Back to the destination, if there is one. */
+  onResume: () => void;
   onChoose: (choice: Choice | undefined) => void;
   onSeeVendors: () => void;
 }
 
 /** The plan, over the details of the destination or of what was tapped. */
-export function PlanView({ heading, choice, onChoose, onSeeVendors, ...hall }: Props): ReactElement {
+export function PlanView({ heading, choice, centred, onChoose, onResume, onSeeVendors, ...hall }: Props): ReactElement {
   const { t } = useTranslation('floor');
   const { map, otherOffers } = hall;
   const goal = heading?.table;
@@ -39,7 +42,7 @@ export function PlanView({ heading, choice, onChoose, onSeeVendors, ...hall }: P
   }, [map, otherOffers, goal?.id, t]);
 
   const details = choice ? (
-    <ChoiceDetails {...hall} choice={choice} onClose={() => onChoose(undefined)} />
+    <ChoiceDetails {...hall} choice={choice} onClose={onResume} />
   ) : (
     heading && <HeadingDetails {...hall} heading={heading} />
   );
@@ -61,7 +64,7 @@ export function PlanView({ heading, choice, onChoose, onSeeVendors, ...hall }: P
         floor={map}
         pins={pins}
         marks={marks}
-        focus={choice ? (choice.centre ? chosen : undefined) : goal}
+        focus={placedTables(map, [centred])[0] ?? goal}
         home={goal ?? chosen}
         onTap={({ table }) => onChoose(table && table.id !== goal?.id ? { label: table.label } : undefined)}
       />

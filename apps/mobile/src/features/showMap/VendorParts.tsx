@@ -3,18 +3,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Inline, Stack, Text } from '../../components/ui';
+import { space } from '../../theme';
 import { tablesLine } from '../floorPlan/words';
 import { ReputationLabel } from '../reputation/ReputationLabel';
 import { WantedRow } from './WantedRow';
 
 type Named = Pick<MapVendor, 'businessName' | 'tables' | 'reputation'>;
 
+const FACTS = { columnGap: space.md, rowGap: 0 };
+
 export function VendorLine({ vendor, trailing }: { vendor: Named; trailing?: ReactNode }): ReactElement {
   return (
     <Inline>
       <Stack gap="xs" grow>
         <Text size="heading">{vendor.businessName}</Text>
-        <Inline wrap>
+        <Inline wrap style={FACTS}>
           <Text size="detail" medium tone={vendor.tables.length > 0 ? 'accent' : 'soft'}>
             {tablesLine(vendor.tables)}
           </Text>

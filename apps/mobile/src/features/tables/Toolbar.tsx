@@ -43,7 +43,6 @@ export function Toolbar({ layout, editor, onShare, switchView }: Props): ReactEl
           />
           <Button {...small} label={t('editor.addTable')} onPress={() => setTool({ kind: 'table', label })} />
           <Button {...small} label={t('link.share')} onPress={onShare} />
-          {undoButton}
         </Inline>
         <Inline>
           <Stack gap="xs" grow>
@@ -54,10 +53,13 @@ export function Toolbar({ layout, editor, onShare, switchView }: Props): ReactEl
                 seatless > 0 && t('editor.seatlessCount', { count: seatless }),
               )}
             </Text>
-            <Text size="detail" tone="soft">
-              {toolHint(tool, tables)}
-            </Text>
+            {!undo.possible && (
+              <Text size="detail" tone="soft">
+                {toolHint(tool, tables)}
+              </Text>
+            )}
           </Stack>
+          {undoButton}
           {switchView && (
             <Button
               kind="quiet"

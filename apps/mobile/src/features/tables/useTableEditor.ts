@@ -27,7 +27,7 @@ const restarted = (tool: Tool): Tool => (tool.kind === 'row' ? { ...tool, from: 
 
 export function useTableEditor(showId: string, tables: Table[]): TableEditor {
   const params = { id: showId };
-  const [place] = usePlaceTablesMutation();
+  const [place, { isLoading: placing }] = usePlaceTablesMutation();
   const [remove] = useRemoveTablesMutation();
   const [tool, setTool] = useState<Tool>(SELECT);
   const [steps, setSteps] = useState<Step[]>([]);
@@ -76,9 +76,10 @@ export function useTableEditor(showId: string, tables: Table[]): TableEditor {
 
   function changeTool(chosen: Tool): void {
     // Once tables can be renamed or assigned, undoing their placement would lose that work too.
-    if (chosen.kind === 'select') setSteps([]);
+    if (chosen.kind !== tool.kind || chosen.kind === 'select') setSteps([]);
     setTool(chosen);
   }
 
-  return { tool, setTool: changeTool, tap, overwrite, undo: { ...undo, possible: steps.length > 0 } };
+  const possible = steps.at(-1)?.tool.kind === tool.kind;
+  return { tool, setTool: changeTool, tap, overwrite, undo: { run: undo.run, busy: undo.busy || placing, possible } };
 }

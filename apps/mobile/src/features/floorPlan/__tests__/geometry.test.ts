@@ -8,7 +8,7 @@ import {
   tableAt,
   toPlan,
   toScreen,
-  WHOLE_PLAN,
+  wholePlan,
   zoomed,
   type PlacedTable,
 } from '../geometry';
@@ -26,12 +26,13 @@ const PHONE = { width: 390, height: 500 };
 const PICTURE = { width: 3000, height: 2250 };
 const hall = grid(25, 40);
 const stage = stageFor(PHONE, PICTURE, hall);
+const WHOLE_PLAN = wholePlan(stage);
 const near = ({ x, y }: { x: number; y: number }) => ({ x: expect.closeTo(x, 5), y: expect.closeTo(y, 5) });
 
 describe('the camera', () => {
-  test('starts with the whole plan in sight, in its own proportions', () => {
-    expect(toScreen({ x: 0, y: 0 }, WHOLE_PLAN, stage)).toEqual(near({ x: 12, y: 112.75 }));
-    expect(toScreen({ x: 1, y: 1 }, WHOLE_PLAN, stage)).toEqual(near({ x: 378, y: 387.25 }));
+  test('starts with the whole plan in sight, in its own proportions, above the buttons', () => {
+    expect(toScreen({ x: 0, y: 0 }, WHOLE_PLAN, stage)).toEqual(near({ x: 12, y: 86.75 }));
+    expect(toScreen({ x: 1, y: 1 }, WHOLE_PLAN, stage)).toEqual(near({ x: 378, y: 361.25 }));
   });
 
   test.each([0, 39, 517, 999])('centres table %i, even in a corner, close enough to read its label', (index) => {
@@ -42,7 +43,7 @@ describe('the camera', () => {
   });
 
   test.each([1.1, 2, 1000])('keeps what is under the fingers in place while zooming by %d', (factor) => {
-    const fingers = { x: 30, y: 380 };
+    const fingers = { x: 30, y: 350 };
     const held = toPlan(fingers, WHOLE_PLAN, stage);
     expect(toScreen(held, zoomed(WHOLE_PLAN, factor, fingers, stage), stage)).toEqual(near(fingers));
   });
