@@ -131,7 +131,7 @@ function PlanPicture({ picture }: { picture: StoredImage }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  frame: { flex: 1, minHeight: 160, overflow: 'hidden', backgroundColor: colors.line },
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.line },
   scene: { flex: 1, pointerEvents: 'none' },
   plan: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top', backgroundColor: colors.panel },
 });

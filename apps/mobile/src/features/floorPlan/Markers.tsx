@@ -4,7 +4,7 @@ import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { colors, fonts } from '../../theme';
 import type { CameraRig } from './CameraRig';
-import { fitLabel, inPatch, isWithin, markerPath, markerSize, patchFor, tablesToLabel } from './drawing';
+import { fitLabel, inPatch, isCrowded, isWithin, markerPath, markerSize, patchFor, tablesToLabel } from './drawing';
 import type { PlacedTable, Stage } from './geometry';
 import { MarkTag, type Mark } from './Pins';
 
@@ -33,6 +33,7 @@ export const Markers = memo(function Markers({ rig, stage, tables, taken, marks 
   const size = markerSize(camera, stage);
   const corner = Math.min(4, size.width / 5);
   const inner = { width: size.width - 2 * corner, height: size.height - 2 * corner };
+  const tags = marks.map((mark) => ({ mark, ...centreOf(mark.table) }));
   const tagged = new Set(marks.map(({ table }) => table.id));
   const drawn = tables.filter((table) => !tagged.has(table.id) && isWithin(centreOf(table), patch));
   const lookOf = ({ label }: PlacedTable) => (taken.has(label) ? LOOKS.taken : LOOKS.free);
@@ -71,8 +72,8 @@ export const Markers = memo(function Markers({ rig, stage, tables, taken, marks 
           })}
         </G>
       </Svg>
-      {marks.map((mark) => (
-        <MarkTag key={mark.table.id} mark={mark} at={centreOf(mark.table)} marker={size} />
+      {tags.map((tag) => (
+        <MarkTag key={tag.mark.table.id} mark={tag.mark} at={tag} marker={size} crowded={isCrowded(tag, tags)} />
       ))}
     </View>
   );

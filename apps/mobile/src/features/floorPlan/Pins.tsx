@@ -18,8 +18,16 @@ const TAG_BOX = { width: 160, height: 48 };
 const PIN_BOX = { width: 280, height: 176 };
 const HALO = 64;
 
+interface TagProps {
+  mark: Mark;
+  at: ScreenPoint;
+  marker: Size;
+  /** Leaves out the label. */
+  crowded: boolean;
+}
+
 /** A tag in place of the table's marker, readable at any zoom. */
-export function MarkTag({ mark, at, marker }: { mark: Mark; at: ScreenPoint; marker: Size }): ReactElement {
+export function MarkTag({ mark, at, marker, crowded }: TagProps): ReactElement {
   const { table, icon, tone, spoken } = mark;
   return (
     <View style={[styles.box, TAG_BOX, { left: at.x - TAG_BOX.width / 2, top: at.y - TAG_BOX.height / 2 }]}>
@@ -31,12 +39,15 @@ export function MarkTag({ mark, at, marker }: { mark: Mark; at: ScreenPoint; mar
           styles.tag,
           { backgroundColor: tones[tone].ground, borderColor: tones[tone].mark },
           { minWidth: marker.width, minHeight: marker.height },
+          crowded && styles.bare,
         ]}
       >
         <Icon name={icon} size={14} tone={tone} />
-        <Text size="fine" medium tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {table.label}
-        </Text>
+        {!crowded && (
+          <Text size="fine" medium tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {table.label}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -86,6 +97,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.control,
   },
+  bare: { paddingHorizontal: 0, paddingVertical: 0 },
   pin: { ...PIN_BOX, left: -PIN_BOX.width / 2, top: -PIN_BOX.height / 2 },
   halo: {
     width: HALO,

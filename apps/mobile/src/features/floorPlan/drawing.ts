@@ -13,6 +13,7 @@ export const MAX_BITMAP_EDGE = 4000;
 
 const MARKER = { min: 3, max: 56, ofPitch: 0.9, height: 0.8 };
 const LABEL = { min: 7.5, max: 15, letterWidth: 0.6, budget: 400 };
+const TAG = { width: 42, height: 24 };
 /** Room for a marker that stands on the plan's edge. */
 const BLEED = MARKER.max;
 /** How far a drawing may be stretched or shrunk in mid-gesture before it is made again. */
@@ -71,6 +72,10 @@ export function tablesToLabel(drawn: PlacedTable[], camera: Camera, stage: Stage
   if (drawn.length <= LABEL.budget) return drawn;
   return drawn.filter((table) => isWithin(toScreen(table, camera, stage), stage.viewport));
 }
+
+/** Whether a tag with its label would run into another. Neighbours at reading distance do not. */
+export const isCrowded = (at: ScreenPoint, all: ScreenPoint[]): boolean =>
+  all.some((other) => other !== at && Math.abs(other.x - at.x) < TAG.width && Math.abs(other.y - at.y) < TAG.height);
 
 /** Any number of markers as one SVG path. Its round-jointed stroke gives them their corners. */
 export function markerPath(centres: ScreenPoint[], { width, height }: Size): string {

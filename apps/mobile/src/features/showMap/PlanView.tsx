@@ -81,4 +81,4 @@ export function PlanView({ heading, choice, centred, onChoose, onResume, onSeeVe
   );
 }
 
-const styles = StyleSheet.create({ details: { maxHeight: '38%', backgroundColor: colors.panel } });
+const styles = StyleSheet.create({ details: { maxHeight: '34%', backgroundColor: colors.panel } });

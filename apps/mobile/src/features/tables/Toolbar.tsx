@@ -1,7 +1,7 @@
 import type { Layout } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, Inline, Stack, Text, TextField } from '../../components/ui';
 import { joinFacts } from '../../lib/cardLabel';
@@ -21,7 +21,16 @@ interface Props {
 const USUAL_ROW = '10';
 const small = { kind: 'secondary', size: 'small' } as const;
 
-export function Toolbar({ layout, editor, onShare, switchView }: Props): ReactElement {
+/** It scrolls on a small screen or with large text, rather than take the plan's room. */
+export function Toolbar(props: Props): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.frame}>
+      <Tools {...props} />
+    </ScrollView>
+  );
+}
+
+function Tools({ layout, editor, onShare, switchView }: Props): ReactElement {
   const { t } = useTranslation(['floor', 'common']);
   const { tool, setTool, undo } = editor;
   const { tables, vendors } = layout;
@@ -118,6 +127,7 @@ export function Toolbar({ layout, editor, onShare, switchView }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 0, maxHeight: '45%' },
   bar: { paddingHorizontal: space.gutter, paddingVertical: space.md },
   fields: { alignItems: 'flex-start' },
 });

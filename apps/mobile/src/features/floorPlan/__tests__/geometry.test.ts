@@ -1,4 +1,13 @@
-import { fitLabel, inPatch, markerSize, MAX_BITMAP_EDGE, patchFor, stillServes, tablesToLabel } from '../drawing';
+import {
+  fitLabel,
+  inPatch,
+  isCrowded,
+  markerSize,
+  MAX_BITMAP_EDGE,
+  patchFor,
+  stillServes,
+  tablesToLabel,
+} from '../drawing';
 import {
   cameraOn,
   limitCamera,
@@ -107,6 +116,11 @@ describe('the drawing', () => {
     const labelled = tablesToLabel(hall, camera, stage);
     expect(labelled).toContain(hall[500]);
     expect(labelled.length).toBeLessThan(150);
+  });
+
+  test('tags give up their labels only where they would overlap', () => {
+    const tags = [0, 30, 74].map((x) => ({ x, y: 0 }));
+    expect(tags.map((tag) => isCrowded(tag, tags))).toEqual([true, true, false]);
   });
 
   test('leaves out a label that could not be read, and cuts a long one short', () => {
