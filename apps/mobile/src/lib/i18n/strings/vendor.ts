@@ -35,12 +35,10 @@ export const vendor = {
   },
   fresh: '{{count}} new',
   row: {
-    wants: 'Wants {{wish}}',
     minutesLeft: '{{count}} min left',
     muted: 'Muted',
     more: 'More for {{card}}',
     qty: '×{{qty}}',
-    anyCopy: 'Ungraded',
     price: 'Price',
     priceSpoken: 'Price for {{card}}',
     badPrice: 'Enter a price like 12.50',
