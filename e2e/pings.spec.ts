@@ -2,6 +2,7 @@ import { MINUTE, pingRoutes, type FoundCard, type SentPing } from '@card-show/co
 
 import { giveStock } from '../apps/server/src/testing/stock';
 import { expect, expectAccessible, test, type AppPage, type Person, type TestServer, type TestShow } from './support';
+import { hallOf, placeTables } from './support/floor';
 
 async function openHall(server: TestServer) {
   const show = await server.show();
@@ -57,7 +58,7 @@ test('acceptance 3: both vendors get a push, and see the ping in their list', as
 
 test('acceptance 6: the collector sees the price and table, and Navigate highlights it', async ({ server, openApp }) => {
   const { show, collector, mint, slab, card } = await openHall(server);
-  await placeTables(show);
+  await placeTables(show, hallOf(3, 12));
   await giveStock(server.ctx, slab, card, { price: 400 });
   const ping = await collector.ping(show.id, card.id);
   const app = await openApp(collector, { path: `pings/${ping.id}` });
@@ -73,7 +74,7 @@ test('acceptance 6: the collector sees the price and table, and Navigate highlig
 
   await button(app, 'Navigate to Mint Corner').click();
   await expect(headline(app)).toHaveText('Table B12');
-  //MAP
+  await expect(app.getByRole('img', { name: 'Table B12, your destination' })).toBeInViewport({ ratio: 1 });
   await expect(rows(mintApp)).toContainText('Sam is on the way');
 
   await button(app, 'Back').click();
