@@ -10,6 +10,7 @@ import { inboxSlice } from './inbox/slice';
 import { inventorySlice, stockRowsSlice } from './inventory/slices';
 import { keptPlanSlice } from './keptPlan';
 import { linkSlice } from './link';
+import { messageDraftsSlice } from './messageDrafts';
 import { offlineCopiesSlice, startFromCopy } from './offlineCopies';
 import { serverClockSlice } from './pings/clock';
 import { draftsSlice } from './pings/drafts';
@@ -31,6 +32,7 @@ const reducers = {
   incoming: incomingSlice.reducer,
   keptPlan: keptPlanSlice.reducer,
   link: linkSlice.reducer,
+  messageDrafts: messageDraftsSlice.reducer,
   offlineCopies: offlineCopiesSlice.reducer,
   outbox: outboxSlice.reducer,
   pingPreferences: pingPreferencesSlice.reducer,

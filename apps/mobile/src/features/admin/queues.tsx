@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Blank, QueryView } from '../../components/ui';
+import { toWallClock } from '../../components/ui/wallClock';
 import {
   useDecideAccessMutation,
   useDecideSubmissionMutation,
@@ -26,7 +27,7 @@ export function SubmissionQueue(): ReactNode {
             key={show.id}
             queue="shows"
             name={show.name}
-            summary={`${show.venue}\n${showDates(show)}`}
+            summary={`${show.venue}\n${showDates(show)} (${toWallClock(show.startsAt, show.timeZone).slice(0, 4)})`}
             sender={`${t('from', { ...show.from, email: show.from.email ?? '' })}\n${t('shows.contact', { contact: show.contact })}`}
             decide={(status) => decide({ params: { id: show.id }, body: { status } }).unwrap()}
           />

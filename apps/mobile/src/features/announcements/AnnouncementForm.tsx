@@ -1,5 +1,5 @@
 import { announcementSchema, messageAudienceSchema, type MessageAudience, type Recipient } from '@card-show/core';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,16 +13,28 @@ import {
   submitWith,
   useSchemaForm,
 } from '../../components/ui';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { newId } from '../../lib/ids';
 import { useSendMessageMutation } from '../../store/endpoints/messages';
+import { draftPutAside, selectMessageDraft } from '../../store/messageDrafts';
+import { selectMe } from '../../store/session/slice';
 import { RecipientField } from './RecipientField';
 
 export function AnnouncementForm({ showId }: { showId: string }): ReactElement {
   const { t } = useTranslation('inbox', { keyPrefix: 'compose' });
   const [sendMessage] = useSendMessageMutation();
-  const form = useSchemaForm(announcementSchema, { audience: 'everyone', toId: null, body: '' });
+  const dispatch = useAppDispatch();
+  const { recipient: firstRecipient, ...draft } = useAppSelector((state) => selectMessageDraft(state, showId));
+  const form = useSchemaForm(announcementSchema, { ...draft, toId: firstRecipient?.id ?? null });
   const audience = useWatch({ control: form.control, name: 'audience' });
-  const [recipient, setRecipient] = useState<Recipient | null>(null);
+  const [recipient, setRecipient] = useState(firstRecipient);
+
+  const putAside = useEffectEvent(() => {
+    const body = form.getValues('body');
+    // Closing because of a sign-out must leave nothing for the next person.
+    dispatch((send, getState) => selectMe(getState()) && send(draftPutAside({ showId, audience, recipient, body })));
+  });
+  useEffect(() => () => putAside(), []);
 
   // Trying the same message again keeps its id, so that a lost reply cannot notify the hall twice.
   const unconfirmed = useRef(new Map<string, string>());
@@ -33,7 +45,8 @@ export function AnnouncementForm({ showId }: { showId: string }): ReactElement {
       unconfirmed.current.set(key, id);
       await sendMessage({ params: { id: showId }, body: { ...message, id } }).unwrap();
       unconfirmed.current.delete(key);
-      form.reset({ ...message, body: '' });
+      // On a slow network, the next message may have been started already.
+      if (form.getValues('body').trim() === message.body) form.reset({ ...form.getValues(), body: '' });
       showToast(t('sent'), { tone: 'good' });
     })();
 
