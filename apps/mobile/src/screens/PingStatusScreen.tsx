@@ -25,8 +25,8 @@ export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactEle
   return (
     <Page key={ping.id} header={<StatusHeader ping={ping} />} footer={actionable && <StatusActions ping={ping} />}>
       <WishLines untitled wish={ping} />
-      {isConfirmed(ping) && <RatingPrompts pingId={ping.id} />}
       {isConfirmed(ping) && <Answers ping={ping} />}
+      {isConfirmed(ping) && <RatingPrompts pingId={ping.id} />}
     </Page>
   );
 }

@@ -30,6 +30,7 @@ type Person = { name: string; xp: number; stars: number[] };
 const dealColumns = {
   deal: deals,
   want: related<Want>(sql`select card, variant, grade from pings where id = deals.ping_id`),
+  pingClosed: sql<boolean>`(select status = 'closed' from pings where id = deals.ping_id)`,
   offer: related<Pick<AnswerState, 'answer' | 'price'>>(
     sql`select answer, price from ping_responses where ping_id = deals.ping_id and vendor_id = deals.vendor_id`,
   ),
@@ -77,6 +78,7 @@ export function asDeal(full: FullDeal, readerId: string, now: IsoTime): Deal {
     createdAt: deal.createdAt,
     price: deal.price,
     offer: { available: offer.answer === 'have', price: offer.price },
+    pingClosed: full.pingClosed,
     sale: role === 'vendor' && deal.soldAt ? { stockLowered: deal.soldRowId !== null } : null,
     given: { stars, until, open: now < until },
     receivedStars: full.ratingBy[otherSide(role)].stars,

@@ -30,6 +30,8 @@ export const dealSchema = z.object({
   price: z.number().nullable(),
   /** The vendor's answer as it stands, which they may have changed or withdrawn since. */
   offer: z.object({ available: z.boolean(), price: z.number().nullable() }),
+  /** The collector has closed the ping, so nobody is on the way any more. */
+  pingClosed: z.boolean(),
   /** For the vendor alone. `stockLowered` is false where their inventory held no match. */
   sale: z.object({ stockLowered: z.boolean() }).nullable(),
   /** The reader's rating. It can be given or changed before `until`; `open` says so by the server's clock. */

@@ -28,7 +28,7 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
   const selling = useTask((sold: boolean) => setSold({ params: { id: pingId }, body: { sold } }).unwrap());
   const closing = useTask(() => dispatch(closePing(pingId)));
 
-  const names = { card: cardTitle(deal.card), name: deal.partner.name };
+  const names = { card: cardTitle(deal.card) };
   const canSell = role === 'vendor' && !sale;
   const quick = { kind: 'secondary', size: 'small', disabled: offline, style: styles.button } as const;
   return (
@@ -54,8 +54,8 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
           {canSell && (
             <Button
               {...quick}
-              label={t('sale.sold')}
-              spoken={t('sale.soldSpoken', names)}
+              label={t('sale.mark')}
+              spoken={t('sale.markSpoken', names)}
               busy={selling.busy}
               onPress={() => selling.run(true)}
             />

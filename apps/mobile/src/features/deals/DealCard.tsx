@@ -63,7 +63,7 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
 function OnTheWay({ deal }: { deal: Deal }): ReactElement | null {
   const { t } = useTranslation('deals');
   const recent = useTimeLeft(addMs(deal.createdAt, PING_RULES.lifetimeMs), MINUTE) > 0;
-  const settled = deal.sale ?? deal.given.stars ?? deal.receivedStars ?? !deal.offer.available;
+  const settled = deal.pingClosed || !deal.offer.available || deal.sale || deal.given.stars || deal.receivedStars;
   return deal.role === 'vendor' && recent && !settled ? <Tag tone="accent" icon="walk" label={t('onTheWay')} /> : null;
 }
 

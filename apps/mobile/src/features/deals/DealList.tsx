@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Blank, ChoiceRow, PagedList, Stack } from '../../components/ui';
+import { useOnAction } from '../../hooks/store';
+import { serverEvent } from '../../store/actions';
 import { dealKey } from '../../store/deals';
 import { useDealListInfiniteQuery, useDealStandingQuery } from '../../store/endpoints/deals';
 import { DealCard } from './DealCard';
@@ -17,6 +19,10 @@ export function DealList({ role }: { role: ShowRole }): ReactElement {
   const [rating, setRating] = useState<Deal>();
   const standing = useDealStandingQuery().data?.[role];
   const query = useDealListInfiniteQuery({ role, list }, { refetchOnMountOrArgChange: true });
+  useOnAction(serverEvent('ping:closed'), ({ payload }) => {
+    const listed = query.currentData?.pages.some(({ items }) => items.some(({ pingId }) => pingId === payload.pingId));
+    if (listed) void query.refetch();
+  });
 
   const waiting = standing?.toRate ?? 0;
   const number = waiting < RATING_RULES.maxCounted ? waiting : `${RATING_RULES.maxCounted - 1}+`;

@@ -37,6 +37,9 @@ export function StandingPanel({ role, standing }: { role: ShowRole; standing: St
     <Panel testID="standing">
       <Inline gap="xl" wrap style={styles.both}>
         <View accessible>
+          <Text size="fine" tone="soft">
+            {t('standing.yours')}
+          </Text>
           <Inline gap="xs">
             <Text size="headline">{formatAverage(reputation.average)}</Text>
             <Star filled size={22} />

@@ -7,7 +7,7 @@ import { space } from '../../theme';
 
 /** Springs in over the top of the screen, above the lists and their buttons. Taps beside its children pass through. */
 export function DropIn({ children }: { children: ReactNode }): ReactElement {
-  const top = useSafeAreaInsets().top + space.sm;
+  const top = useSafeAreaInsets().top + space.xs;
   const still = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(still ? 0 : -space.xxl));
   useEffect(() => {

@@ -60,8 +60,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    padding: space.md,
-    borderRadius: radii.sheet,
+    // Low enough to end where a toast begins.
+    padding: space.xs,
+    paddingRight: space.lg,
+    borderRadius: radii.pill,
     backgroundColor: colors.accent,
     boxShadow: shadows.floating,
   },

@@ -49,6 +49,7 @@ export function XpPill(): ReactElement | null {
 const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
+    marginTop: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radii.pill,

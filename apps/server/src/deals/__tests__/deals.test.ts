@@ -30,6 +30,14 @@ describe('a deal', () => {
     ]);
   });
 
+  test('says when the collector has closed its ping', async () => {
+    const pair = await Pair.meet(server);
+    const pingId = await pair.accept(await pair.answered());
+    expect(await dealsOn(pair.vendor, pingId)).toMatchObject([{ pingClosed: false }]);
+    await pair.collector.send('ping:close', { pingId });
+    expect(await dealsOn(pair.vendor, pingId)).toMatchObject([{ pingClosed: true }]);
+  });
+
   test('can be made with several vendors, none of whom sees the others', async () => {
     const pair = await Pair.meet(server);
     const rival = await server.vendor(pair.show, { businessName: 'Slab City' });

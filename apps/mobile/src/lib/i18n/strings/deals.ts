@@ -13,6 +13,7 @@ export const deals = {
     collector: "A deal begins when you tap Navigate on a vendor's answer. You can then rate each other.",
   },
   standing: {
+    yours: 'Your average',
     unrated: { vendor: 'No collector has rated you yet', collector: 'No vendor has rated you yet' },
     count_one: '{{number}} rating',
     count_other: '{{number}} ratings',
@@ -52,7 +53,6 @@ export const deals = {
   },
   sale: {
     sold: 'Sold',
-    soldSpoken: 'Sold {{card}} to {{name}}',
     mark: 'Mark sold',
     markSpoken: 'Mark sold: {{card}}',
     lowered: 'Stock lowered by 1',
