@@ -12,8 +12,9 @@ import { and, asc, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { describeImage, imageColumns } from '../images/images';
 import { images } from '../images/schema';
-import type { Actor, Context, Work } from '../lib/context';
+import { oncePer, type Actor, type Context, type Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
+import { sharedReads, type Packed } from '../lib/sharedRead';
 import { shows, type ShowRow } from './schema';
 
 const MAX_LISTED = 500;
@@ -50,7 +51,12 @@ export async function findShows(
   });
 }
 
-export const listShows = (ctx: Context): Promise<ListedShow[]> => findShows(ctx.db, isListedAt(ctx.now()));
+// A whole hall asks for the list at once: when the doors open, when the Wi-Fi returns, and when the show ends.
+const showLists = oncePer((ctx: Context) =>
+  sharedReads(async () => ({ shows: await findShows(ctx.db, isListedAt(ctx.now())) })),
+);
+
+export const listShows = (ctx: Context): Promise<Packed<{ shows: ListedShow[] }>> => showLists(ctx)('listed');
 
 export const listOwnShows = (ctx: Context, actor: Actor): Promise<ListedShow[]> =>
   findShows(ctx.db, eq(shows.organizerId, actor.id), desc(shows.startsAt));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AskSheet, Button, ItemRow, showToast } from '../../components/ui';
 import { useMe } from '../../hooks/session';
 import { useTask } from '../../hooks/useTask';
+import { joinFacts } from '../../lib/cardLabel';
 import { useReadmitAttendeeMutation, useRemoveAttendeeMutation } from '../../store/endpoints/shows';
 
 interface Props {
@@ -43,7 +44,7 @@ export function AttendeeRow({ showId, attendee, removed, readOnly }: Props): Rea
       <ItemRow
         testID="attendee"
         title={name}
-        detail={[...roles.map((role) => t(`roles.${role}`)), businessName].filter(Boolean).join(' · ')}
+        detail={joinFacts(...roles.map((role) => t(`roles.${role}`)), businessName)}
         trailing={!readOnly && !isMe && button}
       />
       <AskSheet

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AskSheet, Button, Notice, Sheet, showToast, Stack, Text, type TextTone } from '../../components/ui';
 import { useTask } from '../../hooks/useTask';
+import { joinFacts } from '../../lib/cardLabel';
 import { toProblem } from '../../lib/problem';
 import { pickCsv } from '../../services/files';
 import { useListVendorsMutation, usePreviewRosterMutation } from '../../store/endpoints/roster';
@@ -63,9 +64,7 @@ function Preview({ showId, read, onClose }: { showId: string; read: Read; onClos
     showToast(t('imported', { count }));
   }
 
-  const lines = vendors.map(({ businessName, email, table }) =>
-    [businessName, email, table].filter(Boolean).join(' · '),
-  );
+  const lines = vendors.map(({ businessName, email, table }) => joinFacts(businessName, email, table));
   return (
     <AskSheet
       visible

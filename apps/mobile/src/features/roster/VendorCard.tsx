@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Icon, Inline, Panel, Stack, Tag, Text } from '../../components/ui';
 import { useTask } from '../../hooks/useTask';
 import type { Tone } from '../../theme';
+import { tablesLine } from '../floorPlan/words';
 import { useApprove } from './useApprove';
 
 const STATUS_TONES: Record<EntryStatus, Tone> = {
@@ -48,8 +49,7 @@ function Details({
 }: {
   vendor: RosterEntry;
 }): ReactElement {
-  const { t } = useTranslation(['organizer', 'shows']);
-  const labels = tables.map(({ label }) => label).join(', ');
+  const { t } = useTranslation('organizer');
   return (
     <Stack gap="xs" style={{ flexGrow: 3, flexShrink: 1, flexBasis: 220, minWidth: 0 }}>
       <Text medium>{businessName}</Text>
@@ -60,7 +60,7 @@ function Details({
         {waiting && <Tag tone="caution" icon="time-outline" label={t('roster.waiting')} />}
         {present && <Tag tone="good" label={t('roster.present')} />}
         <Tag tone={STATUS_TONES[status]} label={t(`roster.status.${status}`)} />
-        {!!labels && <Tag label={t('shows:entry.tables', { count: tables.length, labels })} />}
+        {tables.length > 0 && <Tag label={tablesLine(tables.map(({ label }) => label))} />}
       </Inline>
     </Stack>
   );

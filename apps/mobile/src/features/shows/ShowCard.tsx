@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Inline, Panel, Stack, Tag, Text } from '../../components/ui';
+import { joinFacts } from '../../lib/cardLabel';
 import type { Tone } from '../../theme';
 import { showDates } from './showWords';
 
@@ -29,7 +30,7 @@ export function ShowCard({ show, phase, note, onPress }: Props): ReactElement {
         <Stack gap="xs" grow>
           <Text medium>{show.name}</Text>
           <Text size="detail" tone="soft">
-            {[showDates(show), show.venue].filter(Boolean).join(' · ')}
+            {joinFacts(showDates(show), show.venue)}
           </Text>
           <Inline wrap>
             <Tag label={t(`phase.${phase}`)} tone={PHASE_TONES[phase]} />

@@ -7,6 +7,7 @@ import { useAttendance, useMe, useOnline } from '../../hooks/session';
 import { useDoorClock } from '../../hooks/shows';
 import { useTask } from '../../hooks/useTask';
 import { formatDayAndTime } from '../../lib/format';
+import { tablesLine } from '../floorPlan/words';
 import { ApprovalForm } from './ApprovalForm';
 import { LockedDoor } from './LockedDoor';
 import { useVendorDoor, type Door } from './useVendorDoor';
@@ -47,7 +48,7 @@ export function VendorDoor({ show, entries }: { show: ListedShow; entries: reado
         <ItemRow
           icon="storefront-outline"
           title={entry.businessName}
-          detail={labels.length > 0 ? t('tables', { count: labels.length, labels: labels.join(', ') }) : undefined}
+          detail={labels.length > 0 ? tablesLine(labels) : undefined}
         />
       )}
       {state.step === 'unlisted' && (

@@ -6,9 +6,10 @@ import { readOwnShow, renderPoster } from '../../shows/poster';
 import { createShow, publishShow, updateShow } from '../../shows/settings';
 import { listOwnShows, listShows } from '../../shows/shows';
 import { on } from '../api';
+import { packedReply } from '../packed';
 
 export const showEndpoints = [
-  on(routes.list, async ({ ctx }) => ({ shows: await listShows(ctx) })),
+  on(routes.list, async ({ ctx, reply }) => packedReply(reply, await listShows(ctx))),
   on(routes.byCode, ({ ctx, actor, params }) => readShowByCode(ctx, actor, params.code)),
   on(routes.mine, async ({ ctx, actor }) => ({ shows: await listOwnShows(ctx, actor) })),
   on(routes.create, ({ ctx, actor, body }) => createShow(ctx, actor, body)),

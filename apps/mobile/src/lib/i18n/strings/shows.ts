@@ -78,8 +78,6 @@ export const shows = {
     noPosition: "We couldn't confirm that you're at the venue.",
     withPasscode: 'Enter the vendor passcode, or request approval.',
     withoutPasscode: 'Request approval from the organizer.',
-    tables_one: 'Table {{labels}}',
-    tables_other: 'Tables {{labels}}',
     businessName: 'Business name',
     businessHint: 'Collectors see it beside your answers',
     passcode: 'Vendor passcode',
