@@ -43,6 +43,7 @@ export function WishFields({ card, wish, noteError, onChange }: Props): ReactEle
       {grade ? (
         <>
           <ChoiceRow
+            scroll
             label={t('composer.company')}
             options={asOptions(companies)}
             value={grade.company}

@@ -14,6 +14,7 @@ import { selectCurrency } from '../../store/pings/sentSelectors';
 import { answerPing } from '../../store/pings/thunks';
 import { radii, sizes, space, tones, type Tone } from '../../theme';
 import { SoldTile } from '../deals/SoldTile';
+import { StockLines } from './StockLines';
 import { priceText, readTypedPrice } from './typedPrice';
 
 interface Props {
@@ -55,7 +56,7 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
     <Button
       grow
       size="huge"
-      kind={answer === 'have' ? 'primary' : 'secondary'}
+      kind={answer === 'have' && myAnswer?.answer !== 'not' ? 'primary' : 'secondary'}
       label={label}
       spoken={`${label}: ${card}`}
       busy={sending === answer}
@@ -71,7 +72,10 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
   }
 
   function rightSide(): ReactElement {
-    if (!has || price !== myAnswer.price) return button('have', joinFacts(t(has ? 'row.update' : 'row.have'), amount));
+    if (!has || price !== myAnswer.price) {
+      // The spinner needs the price's room.
+      return button('have', joinFacts(t(has ? 'row.update' : 'row.have'), sending !== 'have' && amount));
+    }
     return isOnTheWay(ping) ? (
       <SoldTile
         key={pingId}
@@ -85,6 +89,13 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
 
   return (
     <>
+      {ping.match && (
+        <StockLines
+          card={ping.card}
+          match={ping.match}
+          choice={{ price, onChoose: (chosen) => dispatch(priceTyped({ pingId, text: priceText(chosen) })) }}
+        />
+      )}
       <Inline>
         <View style={styles.asker}>
           {error && triedFor === pingId ? (

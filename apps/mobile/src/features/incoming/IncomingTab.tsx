@@ -51,7 +51,7 @@ export function IncomingTab(): ReactElement {
   );
 
   return (
-    <>
+    <View style={styles.tab}>
       {useIsFocused() && <WhileOnScreen />}
       <View style={styles.views}>
         <ChoiceRow scroll hideLabel label={t('views.label')} options={options} value={view} onChange={setView} />
@@ -63,8 +63,8 @@ export function IncomingTab(): ReactElement {
           {() => <PingList key={view} listed={lists[view]} live={live} empty={empty} />}
         </QueryView>
       )}
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ views: { paddingTop: space.xs, paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({ tab: { flex: 1 }, views: { paddingTop: space.xs, paddingHorizontal: space.gutter } });

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { List, Pill, Stack } from '../../components/ui';
+import { joinFacts } from '../../lib/cardLabel';
 import { space } from '../../theme';
 import { ShiftGuard } from '../pings/ShiftGuard';
-import { arrange, countWaiting, type Row } from './arrange';
+import { arrange, leftOut, type Row } from './arrange';
 import { MoreSheet } from './MoreSheet';
 import { PingRow } from './PingRow';
 import { useGrip } from './useGrip';
@@ -35,7 +36,8 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
   }
   const { rows } = last;
   const ids = useMemo(() => rows.map(rowId), [rows]);
-  const waiting = countWaiting(rows, listed);
+  const waiting = leftOut(rows, listed);
+  const inStock = waiting.filter(({ match }) => match).length;
 
   const renderRow = useCallback(
     ({ item }: { item: Row }) => <PingRow {...item} onTyping={hands.onTyping} onMore={setMoreFor} />,
@@ -63,9 +65,9 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
         />
         <ShiftGuard ids={ids} />
       </Stack>
-      {waiting > 0 && (
+      {waiting.length > 0 && (
         <View style={styles.dock}>
-          <Pill icon="arrow-up" label={t('fresh', { count: waiting })} onPress={showWaiting} />
+          <Pill icon="arrow-up" label={joinFacts(t('fresh', { count: waiting.length }), inStock > 0 && t('header.inStock', { count: inStock }))} onPress={showWaiting} />
         </View>
       )}
       <MoreSheet ping={live.find(({ id }) => id === moreFor)} onClose={() => setMoreFor(undefined)} />

@@ -14,7 +14,6 @@ import { WishLines } from '../pings/WishLines';
 import { ReputationLabel } from '../reputation/ReputationLabel';
 import { AnswerControls } from './AnswerControls';
 import type { Row } from './arrange';
-import { StockLines } from './StockLines';
 
 interface Props extends Row {
   onTyping: (typing: boolean) => void;
@@ -40,7 +39,6 @@ export const PingRow = memo(function PingRow({ ping, over, onTyping, onMore }: P
           />
         </View>
       </Inline>
-      {ping.match && <StockLines match={ping.match} />}
       <AnswerControls ping={ping} over={over} onTyping={onTyping} asker={<Asker ping={ping} />} />
     </Panel>
   );
@@ -51,6 +49,7 @@ function Asker({ ping }: { ping: IncomingPing }): ReactElement {
   const muted = useAppSelector((state) => isMuted(ping, selectPingPreferences(state)));
   const left = Math.min(useTimeLeft(ping.expiresAt, 20 * SECOND), PING_RULES.lifetimeMs);
   const minutes = t('row.minutesLeft', { count: Math.max(1, Math.ceil(left / MINUTE)) });
+  const standing = isOnTheWay(ping) ? t('row.onTheWay') : muted ? t('row.muted') : minutes;
   return (
     <>
       <Inline gap="xs">
@@ -58,7 +57,7 @@ function Asker({ ping }: { ping: IncomingPing }): ReactElement {
           {ping.collector.displayName}
         </Text>
         <Text size="detail" tone="soft" numberOfLines={1} style={styles.whole}>
-          {`· ${muted ? t('row.muted') : minutes}`}
+          {`· ${standing}`}
         </Text>
       </Inline>
       <ReputationLabel reputation={ping.collector.reputation} />

@@ -22,7 +22,7 @@ export function SearchNotices({ empty }: { empty: ReactElement }): ReactElement 
       renderItem={({ item: { card, match, at } }) => (
         <Panel testID="search-notice" gap="sm">
           <WishLines wish={{ ...ANY_COPY, card }} />
-          <StockLines match={match} />
+          <StockLines card={card} match={match} />
           <Text size="fine" tone="soft">
             {t('searches.lookedAt', { time: formatTime(at) })}
           </Text>

@@ -24,8 +24,8 @@ export function arrange(shown: Row[], listed: IncomingPing[], live: IncomingPing
   return kept.length > 0 ? kept : following();
 }
 
-/** How many pings wait behind the pill. */
-export function countWaiting(shown: Row[], listed: IncomingPing[]): number {
+/** The pings that wait behind the pill. */
+export function leftOut(shown: Row[], listed: IncomingPing[]): IncomingPing[] {
   const ids = new Set(shown.map(({ ping }) => ping.id));
-  return listed.filter(({ id }) => !ids.has(id)).length;
+  return listed.filter(({ id }) => !ids.has(id));
 }

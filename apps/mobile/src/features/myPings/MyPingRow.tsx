@@ -30,12 +30,9 @@ export function MyPingRow({ ping }: { ping: MyPing }): ReactElement {
       <Inline spread wrap>
         <Tag tone={tone} label={joinFacts(headline, from)} />
         {sent && (
-          <Inline gap="xs">
-            {isLiveStatus(sent.status) && <Icon name="time-outline" size={16} tone="soft" />}
-            <Text size="detail" tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
-              {isLiveStatus(sent.status) ? <Countdown until={sent.expiresAt} /> : formatTime(sent.createdAt)}
-            </Text>
-          </Inline>
+          <Text size="detail" tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
+            {isLiveStatus(sent.status) ? <Countdown until={sent.expiresAt} worded /> : formatTime(sent.createdAt)}
+          </Text>
         )}
       </Inline>
     </Panel>

@@ -36,6 +36,7 @@ export function StatusHeader({ ping }: { ping: MyPing }): ReactElement {
   const words = describeStatus(ping, useOtherVendors(ping));
 
   function figuresOf({ status, expiresAt, responses, notCount }: SentPing): Figure[] {
+    if (!isLiveStatus(status) && responses.length + notCount === 0) return [];
     const best = responses[0]?.price;
     return [
       ...(isLiveStatus(status) ? [{ label: t('status.timeLeft'), value: <Countdown until={expiresAt} /> }] : []),

@@ -10,7 +10,7 @@ import { serverEvent } from '../actions';
 import { notify } from '../alerts';
 import type { AppThunk, Listen } from '../types';
 import { isPingSent, sentFetched } from './actions';
-import { isSameAcceptance, type Acceptance, type Unconfirmed } from './outbox';
+import type { Acceptance, Unconfirmed } from './outbox';
 import { selectCurrency, selectSentPing, selectSentPings } from './sentSelectors';
 
 /** Each ping has one place in the inbox, which holds its latest news. */
@@ -34,31 +34,36 @@ export const alertUnsent = ({ id, card }: Unconfirmed): AppThunk =>
 export const alertAcceptanceRefused = ({ pingId }: Acceptance, { message }: Problem): AppThunk =>
   alertAbout(pingId, { title: message });
 
-const missingFrom = (others: PingResponse[], responses: PingResponse[]): PingResponse[] =>
-  responses.filter((response) => !others.some((other) => isSameAcceptance(other, response)));
+type News = { about: 'withdrawn' | 'repriced' | 'have'; response: PingResponse };
+
+/** What a collector most needs to hear: first what affects a table they are walking to, then a new "have". */
+function newsBetween(before: PingResponse[], now: PingResponse[]): News | undefined {
+  const sameVendor = (responses: PingResponse[], { vendorId }: PingResponse): PingResponse | undefined =>
+    responses.find((other) => other.vendorId === vendorId);
+  for (const old of before.filter(({ accepted }) => accepted)) {
+    const response = sameVendor(now, old);
+    if (!response) return { about: 'withdrawn', response: old };
+    if (response.price !== old.price) return { about: 'repriced', response };
+  }
+  const response = now.find((answer) => !sameVendor(before, answer));
+  return response && { about: 'have', response };
+}
 
 const alertToChanges =
   (ping: SentPing, before: SentPing | undefined): AppThunk =>
   (dispatch, getState) => {
     // On a new device, pings that are long over are not news.
-    if (!isLiveStatus((before ?? ping).status)) return;
-    const card = cardTitle(ping.card);
-    const [fresh] = missingFrom(before?.responses ?? [], ping.responses);
-    const withdrawn = missingFrom(ping.responses, before?.responses ?? []).find(({ accepted }) => accepted);
-    if (withdrawn) {
-      dispatch(
-        alertAbout(ping.id, { title: i18n.t('pings:alerts.withdrawn', { vendor: withdrawn.businessName, card }) }),
-      );
-    } else if (fresh) {
-      const count = ping.responses.length;
-      const body = joinFacts(
-        priceLabel(fresh.price, selectCurrency(getState())),
-        tableLabel(fresh.table),
-        count > 1 && i18n.t('pings:status.have', { count }),
-      );
-      const title = i18n.t('pings:alerts.have', { vendor: fresh.businessName, card });
-      dispatch(alertAbout(ping.id, { title, body, evident: true }));
-    }
+    if (ping === before || !isLiveStatus((before ?? ping).status)) return;
+    const news = newsBetween(before?.responses ?? [], ping.responses);
+    if (!news) return;
+    const { about, response } = news;
+    const count = ping.responses.length;
+    const title = i18n.t(`pings:alerts.${about}`, { vendor: response.businessName, card: cardTitle(ping.card) });
+    const body = joinFacts(
+      about !== 'withdrawn' && joinFacts(priceLabel(response.price, selectCurrency(getState())), tableLabel(response.table)),
+      (count > 1 || (count > 0 && about === 'withdrawn')) && i18n.t('pings:status.have', { count }),
+    );
+    dispatch(alertAbout(ping.id, { title, body, evident: about === 'have' }));
   };
 
 /** Compares states rather than reading events, so that an answer missed offline alerts too, and a repeat does not. */

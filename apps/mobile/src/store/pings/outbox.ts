@@ -30,7 +30,7 @@ interface Outbox {
 
 const MAX_UNCONFIRMED = 20;
 
-export const isSameAcceptance = (a: Acceptance, b: Acceptance): boolean =>
+const isSameAcceptance = (a: Acceptance, b: Acceptance): boolean =>
   a.pingId === b.pingId && a.vendorId === b.vendorId;
 
 function drop(state: Outbox, pingId: string): void {

@@ -49,6 +49,14 @@ test('Have is one tap with the price from stock, and can be changed and withdraw
   expect(lastSent(server)?.payload).toEqual({ pingId: 'Mew', answer: 'not' });
 });
 
+test('where copies differ in price, tapping one fills in its price', async () => {
+  const [cheap] = stocked(35).rows;
+  const match = { qty: 3, rows: [cheap!, { ...cheap!, condition: 'Sealed', qty: 1, price: 90 }] };
+  await open(new PingServer({ vendor: [incomingPing('Mew', { match })] }));
+  fireEvent.press(screen.getByRole('radio', { name: /Sealed/ }));
+  expect(screen.getByRole('button', { name: 'Have · $90: Mew' })).toBeEnabled();
+});
+
 test('a price that cannot be read is not sent, and a failed answer keeps what was typed', async () => {
   const server = await open(new PingServer({ vendor: [incomingPing('Mew')] }));
   fireEvent.changeText(price('Mew'), '1.2.3');

@@ -92,6 +92,7 @@ export const pings = {
     title: 'My pings',
     open: '{{count}} open',
     from: 'From {{price}}',
+    left: '{{time}} left',
     empty: 'No pings yet',
     emptyHint: 'Find the card you are chasing and ask every vendor at once.',
     search: 'Search for a card',
@@ -99,6 +100,7 @@ export const pings = {
   alerts: {
     have: '{{vendor}} has {{card}}',
     withdrawn: '{{vendor}} no longer has {{card}}',
+    repriced: '{{vendor}} changed the price of {{card}}',
     unsent: "Your ping for {{card}} wasn't sent",
     unsentBody: 'Send it again if you still want the card.',
   },
