@@ -18,7 +18,8 @@ const headline = (app: AppPage) => app.getByRole('heading', { level: 1 });
 const rows = (app: AppPage) => app.getByTestId('incoming-ping');
 
 const sentBy = async (collector: Person, show: TestShow) =>
-  (await collector.call(pingRoutes.list, { params: { id: show.id }, query: { role: 'collector' } })).pings as SentPing[];
+  (await collector.call(pingRoutes.list, { params: { id: show.id }, query: { role: 'collector' } }))
+    .pings as SentPing[];
 
 async function searchForCharizard(app: AppPage) {
   await app.getByLabel('Search cards').fill('charizard base 4/102');
@@ -56,7 +57,10 @@ test('acceptance 3: both vendors get a push, and see the ping in their list', as
   await expectAccessible(vendors[0]!);
 });
 
-test('acceptance 6: the collector sees the price and table, and Navigate highlights it', async ({ server, openApp }) => {
+test('acceptance 6: the collector sees the price and table, and Navigate highlights it', async ({
+  server,
+  openApp,
+}) => {
   const { show, collector, mint, slab, card } = await openHall(server);
   await placeTables(show, hallOf(3, 12));
   await giveStock(server.ctx, slab, card, { price: 400 });
@@ -69,7 +73,10 @@ test('acceptance 6: the collector sees the price and table, and Navigate highlig
   await mintApp.getByLabel('Price for Charizard').fill('349,50');
   await button(mintApp, 'Have · $349.50').click();
   await expect(headline(app)).toHaveText('2 vendors have it');
-  await expect(app.getByTestId('answer')).toHaveText([/Mint Corner.*\$349\.50.*Table B12/, /Slab City.*\$400.*Table C3/]);
+  await expect(app.getByTestId('answer')).toHaveText([
+    /Mint Corner.*\$349\.50.*Table B12/,
+    /Slab City.*\$400.*Table C3/,
+  ]);
   await expectAccessible(app);
 
   await button(app, 'Navigate to Mint Corner').click();
@@ -158,7 +165,10 @@ test('Navigate works offline, and the vendor is told on reconnecting', async ({ 
   expect(await mint.events('deal:new')).toHaveLength(1);
 });
 
-test('a vendor who loses the link in mid-answer catches up, and keeps a half-typed price', async ({ server, openApp }) => {
+test('a vendor who loses the link in mid-answer catches up, and keeps a half-typed price', async ({
+  server,
+  openApp,
+}) => {
   const { show, collector, mint, card } = await openHall(server);
   const ping = (note: string) => collector.ping(show.id, card.id, { note });
   const [closing] = [await ping('closing'), await ping('typing'), await ping('answering')];
@@ -216,7 +226,9 @@ test('the sixth ping offers to close one, and an expired ping goes again in one 
   await button(app, 'Send ping').click();
   await expect(app.getByRole('dialog')).toContainText('You have 5 open pings');
   await expectAccessible(app);
-  await button(app, /^Close Pikachu.* and send/).first().click();
+  await button(app, /^Close Pikachu.* and send/)
+    .first()
+    .click();
   await expect(headline(app)).toHaveText('Waiting for answers');
 
   await server.advance(15 * MINUTE);

@@ -66,7 +66,12 @@ export function stocked(price: number | null): Match {
 
 type ResponseEvent = ServerEvents['ping:response'];
 
-export const haveAnswer = (pingId: string, vendorId: string, rev: number, changes: Partial<ResponseEvent> = {}): ResponseEvent => ({
+export const haveAnswer = (
+  pingId: string,
+  vendorId: string,
+  rev: number,
+  changes: Partial<ResponseEvent> = {},
+): ResponseEvent => ({
   pingId,
   vendorId,
   rev,
@@ -96,8 +101,12 @@ export class PingServer extends MemoryServer {
       return reply;
     });
     let rev = 1;
-    this.onCommand('ping:answer', ({ answer, price = null }) => ({ myAnswer: { answer, price, accepted: false, rev: ++rev } }));
-    this.onCommand('ping:withdraw', () => ({ myAnswer: { answer: 'withdrawn', price: null, accepted: false, rev: ++rev } }));
+    this.onCommand('ping:answer', ({ answer, price = null }) => ({
+      myAnswer: { answer, price, accepted: false, rev: ++rev },
+    }));
+    this.onCommand('ping:withdraw', () => ({
+      myAnswer: { answer: 'withdrawn', price: null, accepted: false, rev: ++rev },
+    }));
     this.onCommand('ping:send', ({ id }) => ({ id, ping: sentPing(id) }));
     this.onCommand('ping:close', () => ({ status: 'closed' }));
     this.onCommand('ping:accept', () => ({}));

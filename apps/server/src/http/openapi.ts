@@ -9,7 +9,11 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Card Show Trading', version: manifest.version, description: 'An error is a 4xx or 5xx with `{ code, message }`.' },
+      info: {
+        title: 'Card Show Trading',
+        version: manifest.version,
+        description: 'An error is a 4xx or 5xx with `{ code, message }`.',
+      },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       security: [{ session: [] }],
     },

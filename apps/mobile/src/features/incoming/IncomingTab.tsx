@@ -67,4 +67,7 @@ export function IncomingTab(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tab: { flex: 1 }, views: { paddingTop: space.xs, paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  views: { paddingTop: space.xs, paddingHorizontal: space.gutter },
+});

@@ -67,7 +67,14 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
       </Stack>
       {waiting.length > 0 && (
         <View style={styles.dock}>
-          <Pill icon="arrow-up" label={joinFacts(t('fresh', { count: waiting.length }), inStock > 0 && t('header.inStock', { count: inStock }))} onPress={showWaiting} />
+          <Pill
+            icon="arrow-up"
+            label={joinFacts(
+              t('fresh', { count: waiting.length }),
+              inStock > 0 && t('header.inStock', { count: inStock }),
+            )}
+            onPress={showWaiting}
+          />
         </View>
       )}
       <MoreSheet ping={live.find(({ id }) => id === moreFor)} onClose={() => setMoreFor(undefined)} />

@@ -18,9 +18,13 @@ interface Presence {
 
 const t = i18n.getFixedT(null, 'pings', 'status');
 
-function describeLive({ responses, reached, notCount }: SentPing, presence: Presence | undefined): StatusWords {
-  // Vendors who join late get the ping too.
-  const count = Math.max(reached, presence?.vendors ?? 0, responses.length + notCount);
+/** Vendors who join late get the ping too. */
+const countReached = ({ reached, responses, notCount }: SentPing, presence?: Presence): number =>
+  Math.max(reached, presence?.vendors ?? 0, responses.length + notCount);
+
+function describeLive(ping: SentPing, presence: Presence | undefined): StatusWords {
+  const { responses, notCount } = ping;
+  const count = countReached(ping, presence);
   if (count === 0) return { headline: t('noVendors'), subline: t('noVendorsHint'), tone: 'caution' };
   const subline = joinFacts(t('reached', { count }), presence && t('online', { count: presence.online }));
   if (responses.length > 0) return { headline: t('have', { count: responses.length }), subline, tone: 'good' };
@@ -38,7 +42,7 @@ export function describeStatus(ping: MyPing, presence?: Presence): StatusWords {
   }
   if (isLiveStatus(ping.status)) return describeLive(ping, presence);
   const ending = t(ping.status === 'expired' ? 'expired' : 'closed');
-  const reached = t('reached', { count: ping.reached });
+  const reached = t('reached', { count: countReached(ping) });
   return ping.responses.length > 0
     ? { headline: t('had', { count: ping.responses.length }), subline: joinFacts(ending, reached), tone: 'neutral' }
     : { headline: ending, subline: reached, tone: 'neutral' };

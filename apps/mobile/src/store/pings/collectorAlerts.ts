@@ -60,7 +60,8 @@ const alertToChanges =
     const count = ping.responses.length;
     const title = i18n.t(`pings:alerts.${about}`, { vendor: response.businessName, card: cardTitle(ping.card) });
     const body = joinFacts(
-      about !== 'withdrawn' && joinFacts(priceLabel(response.price, selectCurrency(getState())), tableLabel(response.table)),
+      about !== 'withdrawn' &&
+        joinFacts(priceLabel(response.price, selectCurrency(getState())), tableLabel(response.table)),
       (count > 1 || (count > 0 && about === 'withdrawn')) && i18n.t('pings:status.have', { count }),
     );
     dispatch(alertAbout(ping.id, { title, body, evident: about === 'have' }));

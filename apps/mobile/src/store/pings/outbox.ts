@@ -30,8 +30,7 @@ interface Outbox {
 
 const MAX_UNCONFIRMED = 20;
 
-const isSameAcceptance = (a: Acceptance, b: Acceptance): boolean =>
-  a.pingId === b.pingId && a.vendorId === b.vendorId;
+const isSameAcceptance = (a: Acceptance, b: Acceptance): boolean => a.pingId === b.pingId && a.vendorId === b.vendorId;
 
 function drop(state: Outbox, pingId: string): void {
   const at = state.pings.findIndex(({ id }) => id === pingId);

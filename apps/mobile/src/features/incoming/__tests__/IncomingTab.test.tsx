@@ -27,7 +27,11 @@ async function open(server: PingServer) {
 
 const press = (name: string | RegExp) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const price = (card: string) => screen.getByLabelText(`Price for ${card}`);
-const listed = () => screen.queryAllByLabelText(/^Price for/).map(({ props }) => props['aria-label'].slice(10)).sort();
+const listed = () =>
+  screen
+    .queryAllByLabelText(/^Price for/)
+    .map(({ props }) => props['aria-label'].slice(10))
+    .sort();
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const lastSent = (server: PingServer) => server.commands.at(-1);
 
@@ -120,7 +124,9 @@ test("offline, answering is disabled and pings still expire, by the server's clo
 });
 
 test('a list that failed to load says so, and loads on a retry', async () => {
-  const server = new PingServer().onRoute(pingRoutes.list, () => Promise.reject(refusedProblem({ code: 'RATE_LIMITED' })));
+  const server = new PingServer().onRoute(pingRoutes.list, () =>
+    Promise.reject(refusedProblem({ code: 'RATE_LIMITED' })),
+  );
   await open(server);
   expect(screen.getByText("Couldn't load this")).toBeVisible();
   server.onRoute(pingRoutes.list, () => ({ now: new Date().toISOString(), pings: [] }));

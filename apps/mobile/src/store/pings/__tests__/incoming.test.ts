@@ -57,7 +57,10 @@ describe('the list', () => {
     server.emit('ping:new', [incomingPing('meanwhile')]);
     arrive();
     await pass();
-    expect(pings()).toMatchObject([{ id: 'meanwhile' }, { id: 'open', match: { qty: 2 }, myAnswer: { answer: 'have' } }]);
+    expect(pings()).toMatchObject([
+      { id: 'meanwhile' },
+      { id: 'open', match: { qty: 2 }, myAnswer: { answer: 'have' } },
+    ]);
   });
 
   test('ignores an older snapshot that arrives after a newer one', async () => {
@@ -83,7 +86,8 @@ describe('the list', () => {
       incomingPing('muted', { collector: pest, match: stocked(5) }),
     ];
     const { store, ids } = await start(new PingServer({ vendor }));
-    for (const action of [scopeChosen('categories'), categoryToggled('mtg'), collectorMuted(pest)]) store.dispatch(action);
+    for (const action of [scopeChosen('categories'), categoryToggled('mtg'), collectorMuted(pest)])
+      store.dispatch(action);
     expect(ids()).toEqual(['coming', 'match', 'newer chosen', 'older chosen', 'other', 'passed', 'muted']);
     expect(selectVendorBadge(store.getState())).toBe(3);
   });
