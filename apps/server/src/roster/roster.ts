@@ -25,6 +25,7 @@ export const standingColumns = {
   tables: heldTables,
 };
 
+/** Requests come first, oldest first, so that a new one never slides under a thumb that is on its way to Approve. */
 export async function readRoster({ db }: Context, actor: Actor, showId: string): Promise<{ vendors: RosterEntry[] }> {
   await requireOwnShow(db, actor, showId);
   const { id, email, userId } = vendorEntries;
@@ -32,7 +33,7 @@ export async function readRoster({ db }: Context, actor: Actor, showId: string):
     .select({ ...standingColumns, id, email, userId, present: attendsAsVendor })
     .from(vendorEntries)
     .where(eq(vendorEntries.showId, showId))
-    .orderBy(sql`lower(${vendorEntries.businessName})`, email);
+    .orderBy(vendorEntries.requestedAt, sql`lower(${vendorEntries.businessName})`, email);
   return { vendors };
 }
 

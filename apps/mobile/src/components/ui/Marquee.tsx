@@ -44,6 +44,7 @@ export function Marquee(props: Props): ReactElement {
       tone="white"
       size={compact || headline.length > LONG_HEADLINE ? 'title' : 'headline'}
       maxFontSizeMultiplier={1.5}
+      numberOfLines={compact ? 3 : undefined}
     >
       {headline}
     </Text>

@@ -11,13 +11,11 @@ import { VendorForm } from './VendorForm';
 
 type OpenSheet = { kind: 'add' } | { kind: 'edit' | 'deny' | 'remove'; vendor: RosterEntry };
 
-/** Those who wait for an answer come first. */
 function matching(vendors: RosterEntry[], search: string): RosterEntry[] {
   const wanted = foldText(search);
   const fits = ({ businessName, email, tables }: RosterEntry): boolean =>
     foldText([businessName, email, ...tables.map(({ label }) => label)].join(' ')).includes(wanted);
-  const found = wanted ? vendors.filter(fits) : vendors;
-  return [...found.filter(({ waiting }) => waiting), ...found.filter(({ waiting }) => !waiting)];
+  return wanted ? vendors.filter(fits) : vendors;
 }
 
 export function VendorsTab({ showId }: { showId: string }): ReactElement {

@@ -44,8 +44,22 @@ describe('listing', () => {
       { ...ana, email: approved.email },
       { ...bo, email: waiting.email },
     ]);
-    expect((await roster(show)).map(({ status }) => status)).toEqual(['approved', 'listed']);
+    expect((await roster(show)).map(({ status }) => status)).toEqual(['listed', 'approved']);
     expect(await knock(show, waiting, { position: VENUE })).toBe('enters');
+  });
+
+  test('puts requests first, in the order that they came', async () => {
+    const show = await hall.show();
+    await list(show, [ana]);
+    for (const name of ['Zed Cards', 'Moe Cards']) {
+      await ask(show, await hall.person(), name);
+      await hall.advance(1000);
+    }
+    expect((await roster(show)).map(({ businessName }) => businessName)).toEqual([
+      'Zed Cards',
+      'Moe Cards',
+      ana.businessName,
+    ]);
   });
 
   test('takes a full roster, and refuses one more', async () => {
