@@ -80,4 +80,4 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '40%', paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.sm } });
