@@ -5,14 +5,15 @@ import { and, eq } from 'drizzle-orm';
 
 import { only } from '../db/columns';
 import type { Db } from '../db/database';
-import { oncePer, type Actor, type Context } from '../lib/context';
+import type { Actor, Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
-import { sharedReads, type Packed } from '../lib/sharedRead';
+import type { Packed } from '../lib/sharedRead';
 import { vendorEntries } from '../roster/schema';
 import { shows } from '../shows/schema';
 import { requireOwnShow } from '../shows/shows';
 import { boothColumns, byBusinessName, isExpected } from './booths';
 import { changeFloor } from './changes';
+import { sharedByShow } from './revision';
 import { tableLinks } from './schema';
 import { readFloor } from './tables';
 
@@ -49,17 +50,15 @@ async function linkedShowId(db: Db, token: string): Promise<string> {
   return link.showId;
 }
 
-const sharedTables = oncePer(({ db }: Context) =>
-  sharedReads(async (showId): Promise<SharedTables> => {
-    const { name, venue, startsAt, timeZone } = only(await db.select().from(shows).where(eq(shows.id, showId)));
-    const vendors = await db
-      .select(boothColumns)
-      .from(vendorEntries)
-      .where(and(eq(vendorEntries.showId, showId), isExpected))
-      .orderBy(...byBusinessName);
-    return { show: { name, venue, startsAt, timeZone }, ...(await readFloor(db, showId)), vendors };
-  }),
-);
+const sharedTables = sharedByShow(async (db, showId): Promise<SharedTables> => {
+  const { name, venue, startsAt, timeZone } = only(await db.select().from(shows).where(eq(shows.id, showId)));
+  const vendors = await db
+    .select(boothColumns)
+    .from(vendorEntries)
+    .where(and(eq(vendorEntries.showId, showId), isExpected))
+    .orderBy(...byBusinessName);
+  return { show: { name, venue, startsAt, timeZone }, ...(await readFloor(db, showId)), vendors };
+});
 
 export async function openTableLink(ctx: Context, token: string): Promise<Packed<SharedTables>> {
   return sharedTables(ctx)(await linkedShowId(ctx.db, token));

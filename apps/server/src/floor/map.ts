@@ -4,13 +4,14 @@ import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../auth/schema';
 import { readBinders } from '../binders/binders';
 import type { Db } from '../db/database';
-import { oncePer, type Actor, type Context } from '../lib/context';
-import { sharedReads, type Packed } from '../lib/sharedRead';
+import type { Actor, Context } from '../lib/context';
+import type { Packed } from '../lib/sharedRead';
 import { vendorEntries } from '../roster/schema';
 import { isAttending, requireAttendance } from '../shows/attendance';
 import { attendances } from '../shows/schema';
 import { reputationOf } from '../xp/reputation';
 import { boothColumns, byBusinessName } from './booths';
+import { sharedByShow } from './revision';
 import { readFloor } from './tables';
 
 const wantedCards = sql<WantedCard[]>`(
@@ -28,13 +29,13 @@ async function readVendors(db: Db, showId: string): Promise<MapVendor[]> {
 }
 
 // Separate statements rather than a transaction, so that pings get their turn on the embedded database in between.
-const maps = oncePer(({ db }: Context) =>
-  sharedReads(async (showId): Promise<ShowMap> => ({
-    ...(await readFloor(db, showId)),
-    vendors: await readVendors(db, showId),
-    binders: await readBinders(db, showId),
-  })),
-);
+const buildMap = async (db: Db, showId: string): Promise<ShowMap> => ({
+  ...(await readFloor(db, showId)),
+  vendors: await readVendors(db, showId),
+  binders: await readBinders(db, showId),
+});
+
+const maps = sharedByShow(buildMap);
 
 export async function readShowMap(ctx: Context, actor: Actor, showId: string): Promise<Packed<ShowMap>> {
   await requireAttendance(ctx.db, actor.id, showId);

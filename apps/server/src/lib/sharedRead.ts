@@ -18,23 +18,32 @@ export interface Packed<Value> {
 const REST = { factor: 4, maxMs: 1000 };
 const MAX_KEYS = 100;
 
-function sharedRead<Value>(read: () => Promise<Value>): () => Promise<Packed<Value>> {
-  let last: Packed<Value> | undefined;
+async function pack<Value>(value: Value): Promise<Packed<Value>> {
+  const json = Buffer.from(JSON.stringify(value));
+  const etag = `W/"${createHash('sha256').update(json).digest('base64url').slice(0, 22)}"`;
+  return { etag, json, gzipped: await promisify(gzip)(json) };
+}
+
+function sharedRead<Value>(
+  read: () => Promise<Value>,
+  readRevision: () => Promise<string>,
+): () => Promise<Packed<Value>> {
+  let last: { revision: string; packed: Packed<Value> } | undefined;
   let next: Promise<Packed<Value>> | undefined;
   let rested: Promise<unknown> = Promise.resolve();
 
-  async function pack(value: Value): Promise<Packed<Value>> {
-    const json = Buffer.from(JSON.stringify(value));
-    const etag = `W/"${createHash('sha256').update(json).digest('base64url').slice(0, 22)}"`;
-    if (last?.etag !== etag) last = { etag, json, gzipped: await promisify(gzip)(json) };
-    return last;
+  async function refresh(): Promise<Packed<Value>> {
+    // The revision first: a change that lands in between then makes the next caller read again.
+    const revision = await readRevision();
+    if (last?.revision !== revision) last = { revision, packed: await pack(await read()) };
+    return last.packed;
   }
 
   function begin(): Promise<Packed<Value>> {
     // Whoever comes from here on may know of a change that this read misses.
     next = undefined;
     const began = performance.now();
-    const reading = read().then(pack);
+    const reading = refresh();
     const rest = (): Promise<void> => sleep(Math.min(REST.maxMs, (performance.now() - began) * REST.factor));
     rested = reading.then(rest, rest);
     return reading;
@@ -44,13 +53,20 @@ function sharedRead<Value>(read: () => Promise<Value>): () => Promise<Packed<Val
 }
 
 /**
- * Lets everyone who is waiting for the same key share one read. That read begins after they asked, so no reply is
- * stale and nothing needs invalidating, whichever server process made the last change.
+ * Lets everyone who is waiting for the same key share one look at its revision, and one read if that has changed.
+ * The look begins after they asked, so no reply is stale, whichever server process made the last change.
  */
-export function sharedReads<Value>(read: (key: string) => Promise<Value>): (key: string) => Promise<Packed<Value>> {
+export function sharedReads<Value>(
+  read: (key: string) => Promise<Value>,
+  revisionOf: (key: string) => Promise<string>,
+): (key: string) => Promise<Packed<Value>> {
   const readers = new LRUCache<string, () => Promise<Packed<Value>>>({
     max: MAX_KEYS,
-    memoMethod: (key) => sharedRead(() => read(key)),
+    memoMethod: (key) =>
+      sharedRead(
+        () => read(key),
+        () => revisionOf(key),
+      ),
   });
   return (key) => readers.memo(key)();
 }

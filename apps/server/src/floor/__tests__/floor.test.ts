@@ -2,17 +2,23 @@ import { randomUUID } from 'node:crypto';
 
 import {
   accountRoutes,
+  binderRoutes,
+  buylistRoutes,
+  dealRoutes,
+  imageRoutes,
   layRow,
   rosterRoutes,
   showMapRoutes,
+  showRoutes,
   TABLE_LIMITS,
   tableLinkRoutes,
   tableRoutes,
   type Placement,
 } from '@card-show/core';
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { ApiClient, startTestServer, type Person, type TestServer, type TestShow } from '../../testing';
+import { ApiClient, startTestServer, VENUE, type Person, type TestServer, type TestShow } from '../../testing';
 
 let hall: TestServer;
 beforeAll(async () => void (hall = await startTestServer()));
@@ -57,6 +63,48 @@ describe('the map', () => {
       ],
     });
     await expect(mapFor(gone, show)).rejects.toMatchObject({ code: 'NOT_ATTENDING' });
+  });
+
+  test('shows every kind of change on the very next read', async () => {
+    const show = await hall.show();
+    const { id, organizer } = show;
+    const [vendor, collector] = [await hall.vendor(show, { table: 'A1' }), await hall.collector(show)];
+    const card = await hall.card(collector, show);
+    const { tables, vendors } = await layout(show);
+    const holding = { id, tableId: tables[0]!.id, entryId: vendors[0]!.entryId };
+    const ping = await collector.ping(id, card.id);
+    await vendor.send('ping:answer', { pingId: ping.id, answer: 'have' });
+    await collector.send('ping:accept', { pingId: ping.id, vendorId: vendor.id });
+    const file = await sharp({ create: { width: 8, height: 6, channels: 3, background: 'white' } })
+      .png()
+      .toBuffer();
+    const plan = await organizer.call(imageRoutes.upload, { file });
+    const settings = await organizer.call(showRoutes.read, { params: { id } });
+    const fill = (cardId: string) => vendor.call(buylistRoutes.fill, { params: { id, slot: 1 }, body: { cardId } });
+
+    const changes = {
+      plan: () => organizer.call(showRoutes.update, { params: { id }, body: { ...settings, floorPlanId: plan.id } }),
+      place: () => place(show, [{ label: 'A1', at }]),
+      binder: () =>
+        organizer.call(binderRoutes.add, { params: { id }, body: { title: 'Holos', region: 'Kanto', table: 'A1' } }),
+      buylist: () => fill(card.id),
+      swap: async () => fill((await hall.card(collector, show, 'pikachu')).id),
+      unassign: () => organizer.call(tableRoutes.unassign, { params: holding }),
+      name: () =>
+        organizer.call(rosterRoutes.add, {
+          params: { id },
+          body: { vendors: [{ email: vendor.email, businessName: 'Renamed' }] },
+        }),
+      rating: () =>
+        collector.call(dealRoutes.rate, { params: { id: ping.id, vendorId: vendor.id }, body: { stars: 5 } }),
+      leave: () => vendor.send('show:leave', { showId: id }),
+      return: () => vendor.send('show:join', { code: show.code, role: 'vendor', position: VENUE }),
+    };
+    for (const [name, change] of Object.entries(changes)) {
+      const before = await mapFor(collector, show);
+      await change();
+      expect(await mapFor(collector, show), name).not.toEqual(before);
+    }
   });
 
   test('answers 304 until something changes, without telling the hall to refetch', async () => {

@@ -2,12 +2,22 @@ import { expect, test, vi } from 'vitest';
 
 import { sharedReads } from '../sharedRead';
 
-test('a crowd shares one read for each key', async () => {
+const unchanged = async () => '1';
+
+test('a crowd shares one read for each key, until its revision changes', async () => {
   const read = vi.fn(async (key: string) => ({ key }));
-  const shared = sharedReads(read);
+  const revisionOf = vi.fn(unchanged);
+  const shared = sharedReads(read, revisionOf);
   const replies = await Promise.all(Array.from({ length: 500 }, (_, n) => shared(n % 2 ? 'a' : 'b')));
   expect(read).toHaveBeenCalledTimes(2);
   expect(replies.slice(0, 2).map(({ json }) => JSON.parse(String(json)))).toEqual([{ key: 'b' }, { key: 'a' }]);
+  expect(revisionOf).toHaveBeenCalledTimes(2);
+
+  await shared('a');
+  expect(read).toHaveBeenCalledTimes(2);
+  revisionOf.mockResolvedValue('2');
+  await shared('a');
+  expect(read).toHaveBeenCalledTimes(3);
 });
 
 test('nobody is given a read that began before they asked', async () => {
@@ -18,7 +28,7 @@ test('nobody is given a read that began before they asked', async () => {
     if (seen === 1) await new Promise<void>((resolve) => (finish = resolve));
     return seen;
   });
-  const shared = sharedReads(read);
+  const shared = sharedReads(read, async () => String(version));
   const early = shared('a');
   await vi.waitFor(() => expect(read).toHaveBeenCalled());
   version = 2;
@@ -28,7 +38,7 @@ test('nobody is given a read that began before they asked', async () => {
 });
 
 test('a failed read does not spoil the next', async () => {
-  const shared = sharedReads(vi.fn().mockRejectedValueOnce(new Error('down')).mockResolvedValue('up'));
+  const shared = sharedReads(vi.fn().mockRejectedValueOnce(new Error('down')).mockResolvedValue('up'), unchanged);
   await expect(shared('a')).rejects.toThrow('down');
   expect(String((await shared('a')).json)).toBe('"up"');
 });
