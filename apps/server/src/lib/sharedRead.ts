@@ -18,24 +18,25 @@ export interface Packed<Value> {
 const REST = { factor: 4, maxMs: 1000 };
 const MAX_KEYS = 100;
 
-async function pack<Value>(value: Value): Promise<Packed<Value>> {
+async function pack<Value>(value: Value, former?: Packed<Value>): Promise<Packed<Value>> {
   const json = Buffer.from(JSON.stringify(value));
   const etag = `W/"${createHash('sha256').update(json).digest('base64url').slice(0, 22)}"`;
-  return { etag, json, gzipped: await promisify(gzip)(json) };
+  return former?.etag === etag ? former : { etag, json, gzipped: await promisify(gzip)(json) };
 }
 
 function sharedRead<Value>(
   read: () => Promise<Value>,
-  readRevision: () => Promise<string>,
+  readRevision: () => Promise<string> | undefined,
 ): () => Promise<Packed<Value>> {
-  let last: { revision: string; packed: Packed<Value> } | undefined;
+  let last: { revision: string | undefined; packed: Packed<Value> } | undefined;
   let next: Promise<Packed<Value>> | undefined;
   let rested: Promise<unknown> = Promise.resolve();
 
   async function refresh(): Promise<Packed<Value>> {
     // The revision first: a change that lands in between then makes the next caller read again.
     const revision = await readRevision();
-    if (last?.revision !== revision) last = { revision, packed: await pack(await read()) };
+    if (revision === undefined || last?.revision !== revision)
+      last = { revision, packed: await pack(await read(), last?.packed) };
     return last.packed;
   }
 
@@ -53,19 +54,19 @@ function sharedRead<Value>(
 }
 
 /**
- * Lets everyone who is waiting for the same key share one look at its revision, and one read if that has changed.
- * The look begins after they asked, so no reply is stale, whichever server process made the last change.
+ * Lets everyone who is waiting for the same key share one read. It begins after they asked, so no reply is stale,
+ * whichever server process made the last change. With `revisionOf`, the read is skipped while that stays the same.
  */
 export function sharedReads<Value>(
   read: (key: string) => Promise<Value>,
-  revisionOf: (key: string) => Promise<string>,
+  revisionOf?: (key: string) => Promise<string>,
 ): (key: string) => Promise<Packed<Value>> {
   const readers = new LRUCache<string, () => Promise<Packed<Value>>>({
     max: MAX_KEYS,
     memoMethod: (key) =>
       sharedRead(
         () => read(key),
-        () => revisionOf(key),
+        () => revisionOf?.(key),
       ),
   });
   return (key) => readers.memo(key)();

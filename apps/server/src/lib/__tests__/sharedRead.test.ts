@@ -28,7 +28,7 @@ test('nobody is given a read that began before they asked', async () => {
     if (seen === 1) await new Promise<void>((resolve) => (finish = resolve));
     return seen;
   });
-  const shared = sharedReads(read, async () => String(version));
+  const shared = sharedReads(read);
   const early = shared('a');
   await vi.waitFor(() => expect(read).toHaveBeenCalled());
   version = 2;
