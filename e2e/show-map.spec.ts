@@ -45,6 +45,8 @@ test('Navigate centres the table, marks the others who have the card, and can ch
   await expect(marker(app, 'C10, also has the card')).toBeInViewport();
   await expectAccessible(app);
 
+  // With motion allowed, the plan glides there.
+  await app.emulateMedia({ reducedMotion: 'no-preference' });
   await app.getByRole('button', { name: 'Navigate to Slab Café' }).click();
   await expect(app.getByRole('heading', { name: 'Table C10' })).toBeVisible();
   await expectCentred(app, marker(app, 'C10, your destination'));
