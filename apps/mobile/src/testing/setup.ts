@@ -10,6 +10,12 @@ afterEach(() => {
   stopTestStores();
 });
 
+// Unmounting a query makes the store ask for one more frame, which must run before Jest takes the environment down.
+afterAll(() => {
+  jest.useRealTimers();
+  return new Promise(requestAnimationFrame);
+});
+
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
