@@ -1,23 +1,31 @@
 import { titleFor, type Me } from '@card-show/core';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
-import { only } from '../db/columns';
-import type { Db } from '../db/database';
-import { oncePer, type Actor, type Context } from '../lib/context';
+import { isAnyOf, only } from '../db/columns';
+import { sharedLookup } from '../db/lookup';
+import type { Actor, Context } from '../lib/context';
 import { readAttendance } from '../shows/attendance';
 import { users } from './schema';
 
-const findProfile = oncePer((db: Db) =>
-  db
-    .select({ displayName: users.displayName, needsName: users.needsName, roles: users.roles, xp: users.xp })
-    .from(users)
-    .where(eq(users.id, sql.placeholder('id')))
-    .prepare('find_profile'),
+const findProfile = sharedLookup(
+  (db) =>
+    db
+      .select({
+        id: users.id,
+        displayName: users.displayName,
+        needsName: users.needsName,
+        roles: users.roles,
+        xp: users.xp,
+      })
+      .from(users)
+      .where(isAnyOf(users.id, sql.placeholder('keys')))
+      .prepare('find_profiles'),
+  (row) => row.id,
 );
 
 export async function readMe({ db }: Context, { id, email }: Actor): Promise<Me> {
-  const profile = only(await findProfile(db).execute({ id }));
-  return { id, email, ...profile, title: titleFor(profile.xp), attendance: await readAttendance(db, id) };
+  const profile = only(await findProfile(db, id));
+  return { email, ...profile, title: titleFor(profile.xp), attendance: await readAttendance(db, id) };
 }
 
 export async function rename(ctx: Context, actor: Actor, displayName: string): Promise<Me> {

@@ -1,9 +1,11 @@
 import { PING_RULES, type IsoTime, type SentPing } from '@card-show/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
 import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
+import { sharedLookup } from '../db/lookup';
+import { batcher } from '../lib/batcher';
 import { oncePer, type Actor, type Context } from '../lib/context';
 import { vendorEntries } from '../roster/schema';
 import { pingResponses, pings } from './schema';
@@ -20,7 +22,7 @@ const findWithAnswers = oncePer((db: Db) =>
     .leftJoin(users, eq(users.id, pingResponses.vendorId))
     .leftJoin(vendorEntries, and(eq(vendorEntries.showId, pings.showId), eq(vendorEntries.userId, users.id)))
     .where(isAnyOf(pings.id, placeholder('ids')))
-    .orderBy(desc(pings.createdAt), pings.id, pingResponses.price, pingResponses.vendorId)
+    .orderBy(pingResponses.price, pingResponses.vendorId)
     .prepare('pings_with_answers'),
 );
 
@@ -36,22 +38,31 @@ export async function readSentPings(db: Db, ids: string[], now: IsoTime): Promis
   return [...sent.values()];
 }
 
-const findOwnIds = oncePer((db: Db) =>
-  db
-    .select({ id: pings.id })
-    .from(pings)
-    .where(and(eq(pings.collectorId, placeholder('userId')), eq(pings.showId, placeholder('showId'))))
-    .orderBy(desc(pings.createdAt))
-    .limit(PING_RULES.historyLength)
-    .prepare('own_ping_ids'),
+// The key is a collector's id followed by a show's.
+const findOwnIds = sharedLookup(
+  (db) =>
+    db
+      .select({ key: sql<string>`asked.key`, id: sql<string>`own.id` })
+      .from(
+        sql`unnest(${placeholder('keys')}::text[]) as asked(key), lateral (
+          select id from pings
+          where collector_id = left(asked.key, 36)::uuid and show_id = right(asked.key, 36)::uuid
+          order by created_at desc, id limit ${sql.raw(String(PING_RULES.historyLength))}
+        ) as own`,
+      )
+      .prepare('own_ping_ids'),
+  (row) => row.key,
+);
+
+const readInGroups = oncePer((ctx: Context) =>
+  batcher<string[], SentPing[]>(100, async (lists) => {
+    const found = new Map((await readSentPings(ctx.db, lists.flat(), ctx.now())).map((ping) => [ping.id, ping]));
+    return lists.map((ids) => ids.flatMap((id) => found.get(id) ?? []));
+  }),
 );
 
 /** A collector's own pings stay readable after they leave. */
 export async function listSentPings(ctx: Context, actor: Actor, showId: string): Promise<SentPing[]> {
-  const own = await findOwnIds(ctx.db).execute({ userId: actor.id, showId });
-  return readSentPings(
-    ctx.db,
-    own.map(({ id }) => id),
-    ctx.now(),
-  );
+  const own = await findOwnIds(ctx.db, actor.id + showId);
+  return own.length === 0 ? [] : readInGroups(ctx)(own.map(({ id }) => id));
 }

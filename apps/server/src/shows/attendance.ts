@@ -1,10 +1,11 @@
 import type { Attendance, ShowRole } from '@card-show/core';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, isNull, sql } from 'drizzle-orm';
 
+import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
+import { sharedLookup } from '../db/lookup';
 import { readBooth } from '../floor/booths';
 import { images } from '../images/schema';
-import { oncePer } from '../lib/context';
 import type { Seat } from '../lib/outbox';
 import { Refusal } from '../lib/refusal';
 import { attendances, shows } from './schema';
@@ -12,18 +13,20 @@ import { describeShow, hasFloorPlan, showColumns } from './shows';
 
 export const isAttending = isNull(attendances.leftAt);
 
-const findOpen = oncePer((db: Db) =>
-  db
-    .select({ showId: attendances.showId, role: attendances.role })
-    .from(attendances)
-    .where(and(eq(attendances.userId, sql.placeholder('userId')), isAttending))
-    .orderBy(attendances.role)
-    .prepare('open_attendances'),
+const findOpen = sharedLookup(
+  (db) =>
+    db
+      .select({ userId: attendances.userId, showId: attendances.showId, role: attendances.role })
+      .from(attendances)
+      .where(and(isAnyOf(attendances.userId, sql.placeholder('keys')), isAttending))
+      .orderBy(attendances.role)
+      .prepare('open_attendances'),
+  (row) => row.userId,
 );
 
 /** The show that a person is at, and in which roles. */
 export async function whereabouts(db: Db, userId: string): Promise<{ showId: string; roles: ShowRole[] } | null> {
-  const rows = await findOpen(db).execute({ userId });
+  const rows = await findOpen(db, userId);
   return rows[0] ? { showId: rows[0].showId, roles: rows.map(({ role }) => role) } : null;
 }
 
@@ -39,18 +42,20 @@ export async function requireAttendance(db: Db, userId: string, showId: string, 
   if (role && !at.roles.includes(role)) throw new Refusal('NOT_ATTENDING', `Join the show as a ${role} first`);
 }
 
-const findShow = oncePer((db: Db) =>
-  db
-    .select(showColumns)
-    .from(shows)
-    .leftJoin(images, hasFloorPlan)
-    .where(eq(shows.id, sql.placeholder('showId')))
-    .prepare('attended_show'),
+const findShow = sharedLookup(
+  (db) =>
+    db
+      .select(showColumns)
+      .from(shows)
+      .leftJoin(images, hasFloorPlan)
+      .where(isAnyOf(shows.id, sql.placeholder('keys')))
+      .prepare('attended_show'),
+  (row) => row.show.id,
 );
 
 export async function readAttendance(db: Db, userId: string): Promise<Attendance | null> {
   const at = await whereabouts(db, userId);
-  const [row] = at ? await findShow(db).execute(at) : [];
+  const [row] = at ? await findShow(db, at.showId) : [];
   if (!at || !row) return null;
   const booth = at.roles.includes('vendor') ? await readBooth(db, at.showId, userId) : null;
   return { show: describeShow(row), roles: at.roles, booth };
