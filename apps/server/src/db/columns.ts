@@ -1,5 +1,5 @@
 import { toIso, type IsoTime } from '@card-show/core';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
 /** A moment, read and written as an ISO string. */
@@ -15,9 +15,16 @@ export const money = customType<{ data: number; driverData: string }>({
 
 export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
-/** `column = any(list)`: one parameter however long the list, which may be a placeholder. */
-export const isAnyOf = (column: SQLWrapper, list: readonly unknown[] | SQLWrapper): SQL =>
-  sql`${column} = any(${Array.isArray(list) ? sql.param(list) : list})`;
+/**
+ * A list as one parameter, however long. The inner select hides its length from the planner,
+ * which would otherwise plan a prepared statement afresh on every run.
+ */
+export const listOf = (type: string, list: readonly unknown[] | SQLWrapper): SQL =>
+  sql`(select ${Array.isArray(list) ? sql.param(list) : list}::${sql.raw(type)}[])::${sql.raw(type)}[]`;
+
+/** `column = any(list)`, where the list may be a placeholder. */
+export const isAnyOf = (column: Column, list: readonly unknown[] | SQLWrapper): SQL =>
+  sql`${column} = any(${listOf(column.getSQLType(), list)})`;
 
 /** The row of a statement that always returns one. */
 export function only<Row>(rows: Row[]): Row {

@@ -27,7 +27,7 @@ export interface Call<R extends Route> {
 
 /** A large reply that is JSON already. It skips the route's schema, so its writer answers for its fields. */
 export class WrittenJson {
-  constructor(readonly text: string) {}
+  constructor(readonly bytes: Buffer) {}
 }
 
 /** A route whose reply is `emptyReply` may return nothing. */
@@ -73,7 +73,7 @@ export function addEndpoint(app: FastifyInstance, ctx: Context, { route, handle 
         const result = await handle(call as never);
         if (!(result instanceof WrittenJson)) return result ?? {};
         reply.type('application/json');
-        return result.text;
+        return result.bytes;
       },
     });
   });

@@ -1,6 +1,8 @@
 import type { Match, Want } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 
+import { listOf } from '../db/columns';
+import type { Db } from '../db/database';
 import { oncePer, type Context } from '../lib/context';
 import { attendances } from '../shows/schema';
 import type { Listing } from './listing';
@@ -46,6 +48,34 @@ function addTo<K>(groups: Map<K, Found[]>, key: K, row: Found): void {
   if (!groups.get(key)?.push(row)) groups.set(key, [row]);
 }
 
+// Each `offset` and `limit` pins the order: card, then import, then attendance.
+const findInHall = oncePer((db: Db) => {
+  const probes = ['ats', 'names', 'lows', 'highs'].map((name) => listOf('int', sql.placeholder(name)));
+  return db
+    .select({
+      at: sql<number>`probe.at`,
+      vendorId: sql<string>`stock.vendor_id`,
+      importKey: sql<number>`found."importKey"`,
+      nameHash: sql<number>`probe.name`,
+      position: sql<number>`found.position`,
+      qty: sql<number>`found.qty`,
+      listing: sql<Listing>`found.listing`,
+    })
+    .from(
+      sql`unnest(${sql.join(probes, sql`, `)}) as probe (at, name, low, high),
+      lateral (
+        select ${FOUND} from ${inventoryRows}
+        where name_hash = probe.name and number_hash between probe.low and probe.high and sold < qty offset 0
+      ) found,
+      lateral (select vendor_id from ${inventoryImports} where key = found."importKey" and status = 'current' offset 0) stock,
+      lateral (
+        select from ${attendances}
+        where user_id = stock.vendor_id and show_id = ${sql.placeholder('showId')} and role = 'vendor' and left_at is null limit 1
+      ) attending`,
+    )
+    .prepare('find_in_hall');
+});
+
 /** For each want, the matches of the vendors attending the show, by vendor. */
 export async function matchShow(ctx: Context, showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
   const searches = wants.map((want) => ({
@@ -55,22 +85,8 @@ export async function matchShow(ctx: Context, showId: string, wants: Want[]): Pr
   }));
   const probes = searches.flatMap(({ target }, at) => probesFor(target).map((probe) => [at, ...probe]));
   if (probes.length === 0) return [];
-  const columns = [0, 1, 2, 3].map((column) => sql`${sql.param(probes.map((probe) => probe[column]))}::int[]`);
-
-  // Each `offset` and `limit` pins the order: card, then import, then attendance. The statement is planned every time,
-  // because a plan kept from when the tables were empty would read all of them once they are full.
-  const { rows } = await ctx.db.execute<Found & { at: number; vendorId: string }>(sql`
-    select probe.at, stock.vendor_id as "vendorId", found.*
-    from unnest(${sql.join(columns, sql`, `)}) as probe (at, name, low, high),
-      lateral (
-        select ${FOUND} from ${inventoryRows}
-        where name_hash = probe.name and number_hash between probe.low and probe.high and sold < qty offset 0
-      ) found,
-      lateral (select vendor_id from ${inventoryImports} where key = found."importKey" and status = 'current' offset 0) stock,
-      lateral (
-        select from ${attendances}
-        where user_id = stock.vendor_id and show_id = ${showId} and role = 'vendor' and left_at is null limit 1
-      ) attending`);
+  const [ats, names, lows, highs] = [0, 1, 2, 3].map((column) => probes.map((probe) => probe[column]));
+  const rows = await findInHall(ctx.db).execute({ ats, names, lows, highs, showId });
 
   for (const row of rows) {
     const search = searches[row.at];
@@ -87,11 +103,10 @@ export async function matchVendor(ctx: Context, vendorId: string, wants: Want[])
   const searches = wants.map((want) => ({ want, target: targetFor(ctx.catalog, want) }));
   const names = new Set(searches.flatMap(({ target }) => nameHashesOf(target)));
 
-  // The inner select hides the list from the planner, which would otherwise weigh each of hundreds of entries.
   const { rows } = await ctx.db.execute<Found>(sql`
     select ${FOUND} from ${inventoryRows}
     where import_key = (select key from ${inventoryImports} where vendor_id = ${vendorId} and status = 'current')
-      and name_hash = any((select ${`{${[...names].join()}}`}::int[])::int[]) and sold < qty`);
+      and name_hash = any(${listOf('int', [...names])}) and sold < qty`);
 
   const byName = new Map<number, Found[]>();
   for (const row of rows) addTo(byName, row.nameHash, row);

@@ -63,7 +63,7 @@ async function addMatches(
   }
 }
 
-type Lister = (vendorId: string) => string;
+type Lister = (vendorId: string) => Buffer[];
 
 async function readHall(ctx: Context, showId: string, vendorIds: string[]): Promise<Lister> {
   const rows = await findLive(ctx.db).execute({ showId, now: ctx.now() });
@@ -99,8 +99,8 @@ const readInGroups = oncePer((ctx: Context) =>
   }),
 );
 
-/** A vendor's live pings, oldest first, as a JSON list. */
-export async function listIncomingPings(ctx: Context, actor: Actor, showId: string): Promise<string> {
+/** A vendor's live pings, oldest first, as the pieces of a JSON list. */
+export async function listIncomingPings(ctx: Context, actor: Actor, showId: string): Promise<Buffer[]> {
   await requireAttendance(ctx.db, actor.id, showId, 'vendor');
   return (await readInGroups(ctx)({ showId, vendorId: actor.id }))(actor.id);
 }

@@ -3,26 +3,55 @@ import type { IncomingPing } from '@card-show/core';
 export type SharedPart = Omit<IncomingPing, 'match' | 'myAnswer'>;
 export type OwnPart = Pick<IncomingPing, 'match' | 'myAnswer'>;
 
-/** The same pings for many vendors, written as JSON once. Each vendor's copy only adds their matches and answers. */
+const NO_OWN_PART = '"match":null}';
+const [OPEN, CLOSE] = [Buffer.from('['), Buffer.from(']')];
+
+/** The same pings for many vendors, written as JSON once. A vendor's copy is cut from it around what is their own. */
 export class PingList {
-  private readonly entries: { id: string; collectorId: string; start: string; plain: string }[];
+  /** Every ping with no match, each after a comma. */
+  private readonly plain: Buffer;
+  private readonly spans = new Map<string, { start: number; end: number }>();
+  private readonly idsByCollector = new Map<string, string[]>();
 
   constructor(pings: SharedPart[]) {
-    this.entries = pings.map((ping) => {
-      const start = `${JSON.stringify(ping).slice(0, -1)},`;
-      return { id: ping.id, collectorId: ping.collector.id, start, plain: `${start}"match":null}` };
+    let start = 0;
+    const texts = pings.map((ping) => {
+      const text = `,${JSON.stringify(ping).slice(0, -1)},${NO_OWN_PART}`;
+      this.spans.set(ping.id, { start, end: (start += Buffer.byteLength(text)) });
+      this.idsByCollector.set(ping.collector.id, [...(this.idsByCollector.get(ping.collector.id) ?? []), ping.id]);
+      return text;
     });
+    this.plain = Buffer.from(texts.join(''));
   }
 
-  /** A JSON list of `IncomingPing`, without the vendor's own pings. `own` is keyed by ping id. */
-  jsonFor(vendorId: string | null, own?: Map<string, OwnPart>): string {
-    const parts: string[] = [];
-    for (const { id, collectorId, start, plain } of this.entries) {
-      if (collectorId === vendorId) continue;
-      const part = own?.get(id);
-      parts.push(part ? start + JSON.stringify(part).slice(1) : plain);
+  hasSentOne(vendorId: string): boolean {
+    return this.idsByCollector.has(vendorId);
+  }
+
+  hasSentAll(vendorId: string): boolean {
+    return this.idsByCollector.get(vendorId)?.length === this.spans.size;
+  }
+
+  /** The pieces of a JSON list of `IncomingPing`, without the pings that the vendor sent. `own` is keyed by ping id. */
+  jsonFor(vendorId: string, own: Map<string, OwnPart> = new Map()): Buffer[] {
+    const sent = this.idsByCollector.get(vendorId) ?? [];
+    const cuts = [...new Set([...sent, ...own.keys()])]
+      .flatMap((id) => {
+        const span = this.spans.get(id);
+        return span ? { span, part: sent.includes(id) ? undefined : own.get(id) } : [];
+      })
+      .sort((a, b) => a.span.start - b.span.start);
+
+    const pieces: Buffer[] = [];
+    let from = 0;
+    for (const { span, part } of cuts) {
+      pieces.push(this.plain.subarray(from, part ? span.end - NO_OWN_PART.length : span.start));
+      if (part) pieces.push(Buffer.from(JSON.stringify(part).slice(1)));
+      from = span.end;
     }
-    return `[${parts.join(',')}]`;
+    const [first, ...rest] = [...pieces, this.plain.subarray(from)].filter(({ length }) => length > 0);
+    // The first ping needs no comma.
+    return first ? [OPEN, first.subarray(1), ...rest, CLOSE] : [OPEN, CLOSE];
   }
 }
 

@@ -2,7 +2,7 @@ import { PING_RULES, type IsoTime, type SentPing } from '@card-show/core';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
-import { isAnyOf } from '../db/columns';
+import { isAnyOf, listOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { sharedLookup } from '../db/lookup';
 import { batcher } from '../lib/batcher';
@@ -44,7 +44,7 @@ const findOwnIds = sharedLookup(
     db
       .select({ key: sql<string>`asked.key`, id: sql<string>`own.id` })
       .from(
-        sql`unnest(${placeholder('keys')}::text[]) as asked(key), lateral (
+        sql`unnest(${listOf('text', placeholder('keys'))}) as asked(key), lateral (
           select id from pings
           where collector_id = left(asked.key, 36)::uuid and show_id = right(asked.key, 36)::uuid
           order by created_at desc, id limit ${sql.raw(String(PING_RULES.historyLength))}

@@ -2,7 +2,7 @@ import { addMs, PING_RULES, type Card, type PingDraft, type SentPing } from '@ca
 import { and, eq, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
-import { isAnyOf } from '../db/columns';
+import { isAnyOf, listOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { oncePer, type Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
@@ -42,14 +42,16 @@ const readStanding = oncePer((db: Db) =>
   db
     .select({
       ownerId: sql<string | null>`(select collector_id from pings where id = send.id)`,
-      abandoned: sql<boolean>`exists (select from abandoned_pings where collector_id = send.collector_id and ping_id = send.id)`,
+      abandoned: sql<
+        true | null
+      >`(select true from abandoned_pings where collector_id = send.collector_id and ping_id = send.id)`,
       open: sql<number>`recent.open::int`,
       inWindow: sql<number>`recent.in_window::int`,
-      alsoVendor: sql<boolean>`exists (
-        select from attendances where user_id = send.collector_id and role = 'vendor' and left_at is null)`,
+      alsoVendor: sql<true | null>`(
+        select true from attendances where user_id = send.collector_id and role = 'vendor' and left_at is null)`,
     })
     .from(
-      sql`unnest(${placeholder('ids')}::uuid[], ${placeholder('collectorIds')}::uuid[]) with ordinality as send(id, collector_id, place),
+      sql`unnest(${listOf('uuid', placeholder('ids'))}, ${listOf('uuid', placeholder('collectorIds'))}) with ordinality as send(id, collector_id, place),
       lateral (
         select count(*) filter (where status in ('open', 'answered') and expires_at > ${placeholder('now')}) as open,
           count(*) filter (where created_at > ${placeholder('windowStart')}) as in_window

@@ -63,7 +63,7 @@ export class Hall {
       case 'event': {
         const sockets = new Set(delivery.to.flatMap(roomsOf).flatMap((room) => this.socketsIn(room)));
         if (sockets.size === 0) return;
-        const event = encodeEvent(delivery.name, JSON.stringify(delivery.payload));
+        const event = encodeEvent(delivery.name, [Buffer.from(JSON.stringify(delivery.payload))]);
         for (const socket of sockets) writeEvent(socket, event);
         return;
       }
@@ -115,17 +115,17 @@ export class Hall {
 
   /** Vendors with no match, who are most, all get the same bytes. */
   private fanOut(showId: string, pings: MatchedPing[]): void {
-    const own = new OwnParts(pings.map(({ ping }) => [ping.collector.id, new Map()]));
+    const own = new OwnParts();
     for (const { ping, matches } of pings)
       for (const [vendorId, match] of matches) own.add(vendorId, ping.id, { match });
     const list = new PingList(pings.map(({ ping }) => ping));
-    const plain = encodeEvent('ping:new', list.jsonFor(null));
+    const plain = encodeEvent('ping:new', list.jsonFor(''));
 
     for (const socket of this.socketsIn(`vendors:${showId}`)) {
       const vendorId = socket.data.actor.id;
       const parts = own.get(vendorId);
-      const json = parts && list.jsonFor(vendorId, parts);
-      if (json !== '[]') writeEvent(socket, json ? encodeEvent('ping:new', json) : plain);
+      if (!parts && !list.hasSentOne(vendorId)) writeEvent(socket, plain);
+      else if (!list.hasSentAll(vendorId)) writeEvent(socket, encodeEvent('ping:new', list.jsonFor(vendorId, parts)));
     }
   }
 }
