@@ -12,6 +12,7 @@ import { arrange, leftOut, type Row } from './arrange';
 import { MoreSheet } from './MoreSheet';
 import { PingRow } from './PingRow';
 import { useGrip } from './useGrip';
+import { useOneByOne } from './useOneByOne';
 
 interface Props {
   /** What belongs in this view, out of all the live pings. */
@@ -19,6 +20,9 @@ interface Props {
   live: IncomingPing[];
   empty: ReactElement;
 }
+
+/** About a row beyond the edge of the screen. */
+const DRAW_DISTANCE = 250;
 
 const rowId = ({ ping }: Row): string => ping.id;
 const rowType = ({ ping }: Row): string => (ping.match ? 'match' : 'plain');
@@ -34,9 +38,9 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
   if (last.listed !== listed || last.grip !== grip) {
     setLast({ listed, grip, rows: arrange(last.rows, listed, live, grip) });
   }
-  const { rows } = last;
+  const rows = useOneByOne(last.rows);
   const ids = useMemo(() => rows.map(rowId), [rows]);
-  const waiting = leftOut(rows, listed);
+  const waiting = leftOut(last.rows, listed);
   const inStock = waiting.filter(({ match }) => match).length;
 
   const renderRow = useCallback(
@@ -60,7 +64,8 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
           keyExtractor={rowId}
           getItemType={rowType}
           renderItem={renderRow}
-          ListEmptyComponent={empty}
+          ListEmptyComponent={last.rows.length === 0 ? empty : null}
+          drawDistance={DRAW_DISTANCE}
           onScroll={hands.onScroll}
         />
         <ShiftGuard ids={ids} />
