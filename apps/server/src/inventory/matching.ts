@@ -34,11 +34,21 @@ function probesFor(target: Target): [nameHash: number, low: number, high: number
 const byPromise = ({ listing: a }: Found, { listing: b }: Found): number =>
   Number(!a.number) - Number(!b.number) || (a.price ?? Number.MAX_VALUE) - (b.price ?? Number.MAX_VALUE);
 
-function asMatch(rows: Found[]): Match {
+/** Whether a row is in the condition that was wished for: "Near Mint", which files also write as "NM". */
+function isInCondition({ listing }: Found, wish: string | null | undefined): boolean {
+  if (!wish || !listing.condition) return false;
+  const [written, wished] = [listing.condition.toLowerCase(), wish.toLowerCase()];
+  return written.startsWith(wished) || written === wished.replace(/(\S)\S*\s*/g, '$1');
+}
+
+/** The first row's price fills in the answer, so a copy in the wished condition goes before a cheaper one. */
+function asMatch(rows: Found[], { condition }: Want): Match {
+  const byWish = (a: Found, b: Found): number =>
+    Number(isInCondition(b, condition)) - Number(isInCondition(a, condition));
   return {
     qty: rows.reduce((sum, { qty }) => sum + qty, 0),
     rows: rows
-      .sort((a, b) => byPromise(a, b) || a.position - b.position)
+      .sort((a, b) => byWish(a, b) || byPromise(a, b) || a.position - b.position)
       .slice(0, SHOWN_ROWS)
       .map((row) => showRow(rowId(row), row.qty, row.listing)),
   };
@@ -93,7 +103,7 @@ export async function matchShow(ctx: Context, showId: string, wants: Want[]): Pr
     if (search && fits(row.listing, search.want, search.target)) addTo(search.byVendor, row.vendorId, row);
   }
   return searches.map(
-    ({ byVendor }) => new Map(Array.from(byVendor, ([vendorId, found]) => [vendorId, asMatch(found)])),
+    ({ byVendor, want }) => new Map(Array.from(byVendor, ([vendorId, found]) => [vendorId, asMatch(found, want)])),
   );
 }
 
@@ -114,6 +124,6 @@ export async function matchVendor(ctx: Context, vendorId: string, wants: Want[])
     const found = nameHashesOf(target)
       .flatMap((name) => byName.get(name) ?? [])
       .filter(({ listing }) => fits(listing, want, target));
-    return found.length > 0 ? asMatch(found) : null;
+    return found.length > 0 ? asMatch(found, want) : null;
   });
 }

@@ -47,4 +47,6 @@ export interface Want {
   card: Card;
   variant: string | null;
   grade: Grade | null;
+  /** It orders the matching rows, and never rules one out. */
+  condition?: string | null;
 }

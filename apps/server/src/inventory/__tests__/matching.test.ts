@@ -5,6 +5,7 @@ import { inventoryRoutes, nameKey, type Card, type Category, type Want } from '@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { freshStorage, startTestServer, type Person, type TestServer, type TestShow } from '../../testing';
+import { giveStock } from '../../testing/stock';
 import { matchShow, matchVendor } from '../matching';
 import { unlistedCards } from '../unlisted';
 import { collectr, tcgplayer, template } from './files';
@@ -193,6 +194,16 @@ it('adds up rows of one card, and leaves out those with none in stock', async ()
   );
   const wants = [listed('Lugia', '149'), feebas()].map((ping) => ping(server));
   expect(await matchVendor(server.ctx, vendor.id, wants)).toMatchObject([{ qty: 5 }, null]);
+});
+
+it('puts a copy in the wished condition first, since its price fills in the answer', async () => {
+  const want = charizard()(server);
+  const played = [1, 2, 3].map((price) => ({ price, condition: 'Heavily Played' }));
+  const copies = [...played, { price: 900, condition: 'NM' }, { price: 400, condition: 'Lightly played' }];
+  await giveStock(server.ctx, vendor, want.card, ...copies);
+  const wants = ['Near Mint', 'Lightly Played', 'Sealed', null].map((condition) => ({ ...want, condition }));
+  const matches = await matchVendor(server.ctx, vendor.id, wants);
+  expect(matches.map((match) => [match?.qty, match?.rows[0]?.price])).toEqual([900, 400, 1, 1].map((price) => [5, price]));
 });
 
 it('matches stock that was imported before its pack was added', async () => {
