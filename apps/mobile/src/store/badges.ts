@@ -1,7 +1,7 @@
 import { selectUnreadAlertCount } from './alerts';
 import { selectUnreadAtShow, selectUnreadMessageCount } from './inbox/slice';
 import { selectShowId } from './session/slice';
-import { selectUnseenPings } from './pings/incomingSelectors';
+import { selectUnseenCount } from './pings/incomingSelectors';
 import type { RootState } from './types';
 
 /** The number on the app's icon and on the inbox. */
@@ -12,4 +12,4 @@ export const selectBadgeCount = (state: RootState): number =>
 export const selectMessagesBadge = (state: RootState): number => selectUnreadAtShow(state, selectShowId(state));
 
 /** The number on the floating menu's Vendor item. */
-export const selectVendorBadge = (state: RootState): number => selectUnseenPings(state).length;
+export const selectVendorBadge = (state: RootState): number => selectUnseenCount(state);

@@ -58,7 +58,7 @@ const kept: { [Name in keyof RootState]?: Keeping } = {
   alerts: { in: 'small' },
   inbox: { in: 'large', except: ['problem'] },
   inventory: { in: 'small', except: ['problem', 'importing'] },
-  incoming: { in: 'large', except: ['fetch', 'arrivedIn', 'earlyAnswers', 'ended', 'failure'] },
+  incoming: { in: 'large', except: ['fetch', 'arrivedIn', 'earlyAnswers', 'ended', 'watched', 'failure'] },
   keptPlan: { in: 'large' },
   offlineCopies: { in: 'large' },
   outbox: { in: 'small' },

@@ -24,31 +24,23 @@ const ICONS = {
   searches: 'eye-outline',
 } as const;
 
-const sortIntoViews = (all: IncomingPing[]): Record<Exclude<ViewName, 'searches'>, IncomingPing[]> => ({
-  all,
-  matches: all.filter(({ match }) => match),
-  answered: all.filter((ping) => !isUnanswered(ping)),
-});
+const FILTERS: Record<Exclude<ViewName, 'searches'>, (ping: IncomingPing) => boolean> = {
+  all: () => true,
+  matches: ({ match }) => !!match,
+  answered: (ping) => !isUnanswered(ping),
+};
 
 export function IncomingTab(): ReactElement {
   const { t } = useTranslation('vendor');
   const [view, setView] = useState<ViewName>('all');
-  const live = useAppSelector(selectIncomingPings);
   const searches = useAppSelector((state) => selectSearchNotices(state).length);
-  const query = usePingsQuery('incoming', live);
-  const lists = useMemo(() => sortIntoViews(live), [live]);
 
   const options = VIEWS.map((value) => {
     const label = t(`views.${value}`);
-    return {
-      value,
-      label: value === 'searches' && searches > 0 ? t('views.counted', { label, count: searches }) : label,
-    };
+    const counted = value === 'searches' && searches > 0;
+    return { value, label: counted ? t('views.counted', { label, count: searches }) : label };
   });
-  const empty = useMemo(
-    () => <Blank icon={ICONS[view]} title={t(`empty.${view}.title`)} hint={t(`empty.${view}.hint`)} />,
-    [t, view],
-  );
+  const empty = <Blank icon={ICONS[view]} title={t(`empty.${view}.title`)} hint={t(`empty.${view}.hint`)} />;
 
   return (
     <View style={styles.tab}>
@@ -56,14 +48,18 @@ export function IncomingTab(): ReactElement {
       <View style={styles.views}>
         <ChoiceRow scroll hideLabel label={t('views.label')} options={options} value={view} onChange={setView} />
       </View>
-      {view === 'searches' ? (
-        <SearchNotices empty={empty} />
-      ) : (
-        <QueryView padded query={query}>
-          {() => <PingList key={view} listed={lists[view]} live={live} empty={empty} />}
-        </QueryView>
-      )}
+      {view === 'searches' ? <SearchNotices empty={empty} /> : <Pings key={view} fits={FILTERS[view]} empty={empty} />}
     </View>
+  );
+}
+
+function Pings({ fits, empty }: { fits: (ping: IncomingPing) => boolean; empty: ReactElement }): ReactElement {
+  const live = useAppSelector(selectIncomingPings);
+  const listed = useMemo(() => live.filter(fits), [live, fits]);
+  return (
+    <QueryView padded query={usePingsQuery('incoming', live)}>
+      {() => <PingList listed={listed} live={live} empty={empty} />}
+    </QueryView>
   );
 }
 

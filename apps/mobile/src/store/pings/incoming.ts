@@ -17,7 +17,9 @@ interface Incoming {
   earlyAnswers: Record<string, AnswerState>;
   /** The latest pings to close or expire, so that nothing older brings them back. */
   ended: string[];
-  /** The vendor has had the list in front of them up to the ping sent at this time. */
+  /** The list is in front of the vendor. */
+  watched: boolean;
+  /** The time of the newest ping when they last looked at it. */
   seenThrough: IsoTime | null;
   failure: Problem | null;
 }
@@ -29,6 +31,7 @@ const initialState: Incoming = {
   arrivedIn: {},
   earlyAnswers: {},
   ended: [],
+  watched: false,
   seenThrough: null,
   failure: null,
 };
@@ -52,8 +55,10 @@ export const incomingSlice = createSlice({
       state.failure = payload;
     },
     vendorLeft: (state) => (state.showId ? initialState : state),
-    incomingSeen(state, { payload }: PayloadAction<IsoTime>) {
-      if (payload > (state.seenThrough ?? '')) state.seenThrough = payload;
+    listWatched(state, { payload }: PayloadAction<boolean>) {
+      const times = Object.values(before(state).pings).map(({ createdAt }) => createdAt);
+      state.seenThrough = times.sort().at(-1) ?? state.seenThrough;
+      state.watched = payload;
     },
   },
   extraReducers: (builder) =>
@@ -90,4 +95,4 @@ export const incomingSlice = createSlice({
       }),
 });
 
-export const { incomingFetchStarted, incomingFetchFailed, vendorLeft, incomingSeen } = incomingSlice.actions;
+export const { incomingFetchStarted, incomingFetchFailed, vendorLeft, listWatched } = incomingSlice.actions;

@@ -49,8 +49,8 @@ export const selectWaitingPings = createSelector([selectIncomingPings, selectPin
   pings.filter((ping) => isUnanswered(ping) && isOfInterest(ping, preferences)),
 );
 
-/** Those of them that came since the vendor last had the list open. */
-export const selectUnseenPings = createSelector(
-  [selectWaitingPings, (state: RootState) => state.incoming.seenThrough ?? ''],
-  (pings, seenThrough) => pings.filter(({ createdAt }) => createdAt > seenThrough),
-);
+/** How many of them came since the vendor last had the list open. */
+export function selectUnseenCount(state: RootState): number {
+  const { watched, seenThrough } = state.incoming;
+  return watched ? 0 : selectWaitingPings(state).filter(({ createdAt }) => createdAt > (seenThrough ?? '')).length;
+}

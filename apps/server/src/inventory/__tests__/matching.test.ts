@@ -203,7 +203,9 @@ it('puts a copy in the wished condition first, since its price fills in the answ
   await giveStock(server.ctx, vendor, want.card, ...copies);
   const wants = ['Near Mint', 'Lightly Played', 'Sealed', null].map((condition) => ({ ...want, condition }));
   const matches = await matchVendor(server.ctx, vendor.id, wants);
-  expect(matches.map((match) => [match?.qty, match?.rows[0]?.price])).toEqual([900, 400, 1, 1].map((price) => [5, price]));
+  expect(matches.map((match) => [match?.qty, match?.rows[0]?.price])).toEqual(
+    [900, 400, 1, 1].map((price) => [5, price]),
+  );
 });
 
 it('matches stock that was imported before its pack was added', async () => {
