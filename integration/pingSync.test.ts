@@ -155,6 +155,18 @@ async function expectInSync({ show, sends }: Hall, phone: FlakyPhone) {
   }
 }
 
+test('a vendor who leaves and returns on another phone sees the pings sent in between', async () => {
+  const hall = await openHall();
+  const phone = hall.vendors[1]!;
+  // The phone hears of both moves together, so to it the vendor never left.
+  phone.hold('events');
+  await stepOut(hall, phone, 0);
+  phone.release('events');
+  await vi.waitUntil(() => selectIncomingPings(stateOf(phone)).length === 1, PATIENCE);
+  await expectInSync(hall, phone);
+  await Promise.all(hall.phones.map((each) => each.stop()));
+});
+
 test('whatever happens on the way, every phone ends up equal to a fresh snapshot', { timeout: 900_000 }, async () => {
   const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 50, maxLength: 80 }), async (steps) => {
     const hall = await openHall();

@@ -31,8 +31,10 @@ async function openAttendance(work: Work, userId: string, show: ShowRow, role: S
   await tx.insert(attendances).values({ userId, showId, role, joinedAt: now });
   events.seat([userId], { showId, vendor: [...roles, role].includes('vendor') });
   tellOrganizer(work, show.organizerId, [role]);
-  if (role === 'vendor') await grantRole(work, userId, 'vendor');
-  else await awardAttendance(work, userId, showId);
+  if (role === 'collector') return awardAttendance(work, userId, showId);
+  // A phone that never noticed the vendor's absence still has to fetch what was sent during it.
+  events.stale({ user: userId }, 'pings');
+  await grantRole(work, userId, 'vendor');
 }
 
 function admitCollector(ctx: Context, actor: Actor, showId: string): Promise<void> {
