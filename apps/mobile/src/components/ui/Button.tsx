@@ -15,6 +15,9 @@ const KINDS = {
 
 const HEIGHTS = { small: sizes.touch, regular: sizes.button, huge: sizes.answerButton } as const;
 
+/** Huge buttons come in pairs and their type is large already. Any larger, and a word would break. */
+export const HUGE_TEXT_SCALE = 1.4;
+
 interface Props {
   label: string;
   onPress: () => unknown;
@@ -53,7 +56,13 @@ export function Button(props: Props): ReactElement {
       ]}
     >
       {busy ? <ActivityIndicator aria-hidden color={textColors[tone]} /> : icon && <Icon name={icon} tone={tone} />}
-      <Text medium centered tone={tone} size={size === 'huge' ? 'heading' : size === 'small' ? 'detail' : 'body'}>
+      <Text
+        maxFontSizeMultiplier={size === 'huge' ? HUGE_TEXT_SCALE : undefined}
+        medium
+        centered
+        tone={tone}
+        size={size === 'huge' ? 'heading' : size === 'small' ? 'detail' : 'body'}
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,6 +1,6 @@
 export { AskSheet, Question } from './AskSheet';
 export { Blank, LoadFailed } from './Blank';
-export { Button } from './Button';
+export { Button, HUGE_TEXT_SCALE } from './Button';
 export { CardBacks } from './CardBacks';
 export { Chip, ChoiceRow } from './Chip';
 export { useBottomClearance } from './clearance';

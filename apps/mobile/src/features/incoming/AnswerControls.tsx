@@ -1,9 +1,9 @@
 import type { AnswerState, IncomingPing } from '@card-show/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Inline, showFailure, Text, TextField } from '../../components/ui';
+import { Button, HUGE_TEXT_SCALE, Inline, showFailure, Text, TextField } from '../../components/ui';
 import { useOnline } from '../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { cardTitle, joinFacts } from '../../lib/cardLabel';
@@ -22,7 +22,8 @@ interface Props {
   over: boolean;
   /** Who is asking, shown beside the price. */
   asker: ReactNode;
-  onTyping: (typing: boolean) => void;
+  /** With this ping's id while its price is being typed, and with null afterwards. */
+  onTyping: (pingId: string | null) => void;
 }
 
 const MAX_PRICE_LENGTH = 14;
@@ -39,6 +40,7 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
   const { price, error } = readTypedPrice(text);
   const [triedFor, setTriedFor] = useState<string>();
 
+  const minHeight = sizes.answerButton * Math.min(useWindowDimensions().fontScale, HUGE_TEXT_SCALE);
   const card = cardTitle(ping.card);
   const has = myAnswer?.answer === 'have';
   const amount = price == null ? undefined : formatMoney(price, currency);
@@ -118,16 +120,16 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
             maxLength={MAX_PRICE_LENGTH}
             readOnly={over}
             value={text}
-            onFocus={() => onTyping(true)}
-            onBlur={() => onTyping(false)}
+            onFocus={() => onTyping(pingId)}
+            onBlur={() => onTyping(null)}
             onChangeText={(typed) => {
-              onTyping(true);
+              onTyping(pingId);
               dispatch(priceTyped({ pingId, text: typed }));
             }}
           />
         </View>
       </Inline>
-      <Inline style={styles.answers}>
+      <Inline style={[styles.answers, { minHeight }]}>
         {over ? (
           <Outcome tone="neutral" title={t('row.over')} />
         ) : (
@@ -144,11 +146,11 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
 function Outcome({ tone, title, detail }: { tone: Tone; title: string; detail?: string }): ReactElement {
   return (
     <View role="status" style={[styles.half, styles.outcome, { backgroundColor: tones[tone].ground }]}>
-      <Text medium centered tone={tone} numberOfLines={3}>
+      <Text medium centered tone={tone} numberOfLines={2} maxFontSizeMultiplier={HUGE_TEXT_SCALE}>
         {title}
       </Text>
       {!!detail && (
-        <Text centered tone={tone} numberOfLines={1}>
+        <Text centered tone={tone} numberOfLines={1} maxFontSizeMultiplier={HUGE_TEXT_SCALE}>
           {detail}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import type { IncomingPing } from '@card-show/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { ShiftGuard } from '../pings/ShiftGuard';
 import { arrange, leftOut, type Row } from './arrange';
 import { MoreSheet } from './MoreSheet';
 import { PingRow } from './PingRow';
-import { useGrip } from './useGrip';
+import { HOLD_MS, useGrip } from './useGrip';
 import { useOneByOne } from './useOneByOne';
 
 interface Props {
@@ -53,6 +53,24 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
     list.current?.scrollToOffset({ offset: 0, animated: false });
     hands.letGo();
   }
+
+  // A phone that was put down with the list scrolled must not hide new pings all day.
+  const neglected = grip === 'reading' && waiting.length > 0;
+  const catchUp = useEffectEvent(showWaiting);
+  useEffect(() => {
+    if (!neglected) return;
+    const timer = setTimeout(() => catchUp(), HOLD_MS.lasting);
+    return () => clearTimeout(timer);
+  }, [neglected]);
+
+  const keepAnswerAboveKeyboard = useEffectEvent(() => {
+    const index = rows.findIndex((row) => rowId(row) === hands.typingIn());
+    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
+  });
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', () => keepAnswerAboveKeyboard());
+    return () => listener.remove();
+  }, []);
 
   return (
     <Stack grow>

@@ -16,7 +16,7 @@ import { AnswerControls } from './AnswerControls';
 import type { Row } from './arrange';
 
 interface Props extends Row {
-  onTyping: (typing: boolean) => void;
+  onTyping: (pingId: string | null) => void;
   onMore: (pingId: string) => void;
 }
 

@@ -12,7 +12,9 @@ export interface Hands {
   /** For the view around the list. */
   touch: Pick<ViewProps, 'onTouchStart' | 'onTouchEnd' | 'onTouchCancel' | 'onStartShouldSetResponderCapture'>;
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
-  onTyping(typing: boolean): void;
+  onTyping(pingId: string | null): void;
+  /** The ping whose price is being typed. */
+  typingIn(): string | null;
   /** The vendor asked for the latest list, which starts at the top. */
   letGo(): void;
 }
@@ -22,13 +24,13 @@ export function useGrip(): { grip: Grip; hands: Hands } {
   const [held, setHeld] = useState(false);
   const [scrolled, setScrolled] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const busy = useRef({ finger: false, typing: false });
+  const busy = useRef<{ finger: boolean; typing: string | null }>({ finger: false, typing: null });
   useEffect(() => () => clearTimeout(timer.current), []);
 
   const hands = useMemo((): Hands => {
     function release(): void {
       clearTimeout(timer.current);
-      busy.current = { finger: false, typing: false };
+      busy.current = { finger: false, typing: null };
       setHeld(false);
     }
     function hold(change?: Partial<typeof busy.current>): void {
@@ -53,6 +55,7 @@ export function useGrip(): { grip: Grip; hands: Hands } {
         if (contentOffset.y > 0) hold();
       },
       onTyping: (typing) => hold({ typing }),
+      typingIn: () => busy.current.typing,
       letGo() {
         release();
         setScrolled(false);

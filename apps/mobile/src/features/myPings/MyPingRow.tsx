@@ -7,6 +7,7 @@ import { useAppSelector } from '../../hooks/store';
 import { joinFacts } from '../../lib/cardLabel';
 import { formatMoney, formatTime } from '../../lib/format';
 import { goTo } from '../../lib/navigate';
+import { selectHasNews } from '../../store/pings/collectorAlerts';
 import { isConfirmed, selectCurrency, type MyPing } from '../../store/pings/sentSelectors';
 import { Countdown } from '../pings/Countdown';
 import { describeStatus } from '../pings/describeStatus';
@@ -16,6 +17,7 @@ export function MyPingRow({ ping }: { ping: MyPing }): ReactElement {
   const { t } = useTranslation('pings');
   const currency = useAppSelector(selectCurrency);
   const { headline, tone } = describeStatus(ping);
+  const hasNews = useAppSelector((state) => selectHasNews(state, ping.id));
   const sent = isConfirmed(ping) ? ping : undefined;
   const best = sent?.responses[0]?.price;
   const from = best != null && t('mine.from', { price: formatMoney(best, currency) });
@@ -25,6 +27,7 @@ export function MyPingRow({ ping }: { ping: MyPing }): ReactElement {
         <Stack grow>
           <WishLines wish={{ ...ping, note: null }} />
         </Stack>
+        {hasNews && <Tag tone="accent" icon="notifications" label={t('mine.news')} />}
         <Icon name="chevron-forward" tone="soft" />
       </Inline>
       <Inline spread wrap>

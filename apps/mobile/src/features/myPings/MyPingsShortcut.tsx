@@ -5,7 +5,7 @@ import { Pill } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
 import { joinFacts } from '../../lib/cardLabel';
 import { goTo } from '../../lib/navigate';
-import { selectAlerts } from '../../store/alerts';
+import { selectHasNews } from '../../store/pings/collectorAlerts';
 import { selectMyPings, selectOpenPings } from '../../store/pings/sentSelectors';
 import { selectShowId } from '../../store/session/slice';
 import type { RootState } from '../../store/types';
@@ -14,7 +14,7 @@ export const selectHasPingsHere = (state: RootState): boolean =>
   !!selectShowId(state) && selectMyPings(state).length > 0;
 
 const selectPingsWithNews = (state: RootState): number =>
-  selectAlerts(state).filter(({ kind, read }) => kind === 'answers' && !read).length;
+  selectMyPings(state).filter(({ id }) => selectHasNews(state, id)).length;
 
 /** Rides on the floating menu, so that a collector's pings are one tap from any tab. */
 export function MyPingsShortcut(): ReactElement {

@@ -7,14 +7,17 @@ import { priceLabel, tableLabel } from '../../lib/pingLabel';
 import type { Problem } from '../../lib/problem';
 import type { PushPayload } from '../../services/push/pushService';
 import { serverEvent } from '../actions';
-import { notify } from '../alerts';
-import type { AppThunk, Listen } from '../types';
+import { notify, selectAlerts } from '../alerts';
+import type { AppThunk, Listen, RootState } from '../types';
 import { isPingSent, sentFetched } from './actions';
 import type { Acceptance, Unconfirmed } from './outbox';
 import { selectCurrency, selectSentPing, selectSentPings } from './sentSelectors';
 
 /** Each ping has one place in the inbox, which holds its latest news. */
 export const pingAlertId = (pingId: string): string => `answers:${pingId}`;
+
+export const selectHasNews = (state: RootState, pingId: string): boolean =>
+  selectAlerts(state).some(({ id, read }) => !read && id === pingAlertId(pingId));
 
 const alertAbout = (pingId: string, words: Pick<PushPayload, 'title' | 'body' | 'evident'>): AppThunk =>
   notify({

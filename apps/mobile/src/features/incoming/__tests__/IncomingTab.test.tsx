@@ -97,15 +97,23 @@ test('under a finger, new pings wait and closed ones keep their place', async ()
   expect(screen.queryByTestId('shift-guard')).toBeNull();
 });
 
-test('a vendor who has scrolled down sees new pings when they ask', async () => {
+test('a vendor who has scrolled down sees new pings when they ask, or once they have left it alone', async () => {
   const server = await open(new PingServer({ vendor: [incomingPing('Mew')] }));
   jest.useFakeTimers();
-  fireEvent.scroll(screen.getByTestId('incoming-list'), { nativeEvent: { contentOffset: { x: 0, y: 60 } } });
+  const scrollDown = () =>
+    fireEvent.scroll(screen.getByTestId('incoming-list'), { nativeEvent: { contentOffset: { x: 0, y: 60 } } });
+  scrollDown();
   act(() => server.emit('ping:new', [incomingPing('Ditto')]));
-  await pass(2 * HOLD_MS.lasting);
+  await pass(2 * HOLD_MS.touch);
   expect(listed()).toEqual(['Mew']);
   await press('1 new');
   expect(listed()).toEqual(['Ditto', 'Mew']);
+
+  scrollDown();
+  act(() => server.emit('ping:new', [incomingPing('Eevee')]));
+  await pass(HOLD_MS.touch);
+  await pass(HOLD_MS.lasting);
+  expect(listed()).toEqual(['Ditto', 'Eevee', 'Mew']);
 });
 
 test("offline, answering is disabled and pings still expire, by the server's clock", async () => {

@@ -92,6 +92,7 @@ export const pings = {
     title: 'My pings',
     open: '{{count}} open',
     from: 'From {{price}}',
+    news: 'New',
     left: '{{time}} left',
     empty: 'No pings yet',
     emptyHint: 'Find the card you are chasing and ask every vendor at once.',
