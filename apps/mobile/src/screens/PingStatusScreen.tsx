@@ -1,3 +1,4 @@
+import { isLiveStatus, type SentPing } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
 import { pingAlertId } from '../store/pings/collectorAlerts';
+import type { Unconfirmed } from '../store/pings/outbox';
 import { isConfirmed, selectMyPing } from '../store/pings/sentSelectors';
 
 export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactElement {
@@ -25,10 +27,22 @@ export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactEle
   return (
     <Page key={ping.id} header={<StatusHeader ping={ping} />} footer={actionable && <StatusActions ping={ping} />}>
       <WishLines untitled wish={ping} />
-      {isConfirmed(ping) && <Answers ping={ping} />}
-      {isConfirmed(ping) && <RatingPrompts pingId={ping.id} />}
+      {isConfirmed(ping) ? <Outcome ping={ping} /> : <NotConfirmed status={ping.status} />}
     </Page>
   );
+}
+
+/** While the ping lives its answers come first. Afterwards, rating the deal is what is left to do. */
+function Outcome({ ping }: { ping: SentPing }): ReactElement[] {
+  const parts = [<Answers key="answers" ping={ping} />, <RatingPrompts key="ratings" pingId={ping.id} />];
+  return isLiveStatus(ping.status) ? parts : parts.reverse();
+}
+
+function NotConfirmed({ status }: Pick<Unconfirmed, 'status'>): ReactElement | null {
+  const { t } = useTranslation('pings');
+  if (status === 'sending') return null;
+  const icon = status === 'checking' ? 'sync-outline' : 'cloud-offline-outline';
+  return <Blank icon={icon} title={t(`unconfirmed.${status}.title`)} hint={t(`unconfirmed.${status}.hint`)} />;
 }
 
 function UnknownPing(): ReactElement {

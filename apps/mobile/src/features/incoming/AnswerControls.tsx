@@ -54,13 +54,14 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
     );
   }
 
-  const button = (answer: AnswerState['answer'], label: string): ReactElement => (
+  const button = (answer: AnswerState['answer'], verb: string, asking?: string): ReactElement => (
     <Button
       grow
       size="huge"
       kind={answer === 'have' && myAnswer?.answer !== 'not' ? 'primary' : 'secondary'}
-      label={label}
-      spoken={`${label}: ${card}`}
+      // The spinner needs the price's room.
+      label={asking && !sending ? `${verb}\n${asking}` : verb}
+      spoken={`${joinFacts(verb, asking)}: ${card}`}
       busy={sending === answer}
       disabled={!online || (!!sending && sending !== answer)}
       style={styles.half}
@@ -74,10 +75,7 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
   }
 
   function rightSide(): ReactElement {
-    if (!has || price !== myAnswer.price) {
-      // The spinner needs the price's room.
-      return button('have', joinFacts(t(has ? 'row.update' : 'row.have'), sending !== 'have' && amount));
-    }
+    if (!has || price !== myAnswer.price) return button('have', t(has ? 'row.update' : 'row.have'), amount);
     return isOnTheWay(ping) ? (
       <SoldTile
         key={pingId}
@@ -160,7 +158,7 @@ function Outcome({ tone, title, detail }: { tone: Tone; title: string; detail?: 
 
 const styles = StyleSheet.create({
   asker: { flex: 1, minWidth: 0 },
-  price: { width: '34%' },
+  price: { width: '34%', minWidth: 2 * sizes.touch },
   answers: { alignItems: 'stretch' },
   half: { paddingHorizontal: space.sm },
   outcome: { flex: 1, justifyContent: 'center', minHeight: sizes.answerButton, borderRadius: radii.control },

@@ -65,5 +65,5 @@ function Pings({ fits, empty }: { fits: (ping: IncomingPing) => boolean; empty: 
 
 const styles = StyleSheet.create({
   tab: { flex: 1 },
-  views: { paddingTop: space.xs, paddingHorizontal: space.gutter },
+  views: { paddingVertical: space.xs, paddingHorizontal: space.gutter },
 });

@@ -22,12 +22,13 @@ export function VendorHeader({ attendance }: { attendance: Attendance }): ReactE
   const online = useOnline();
   const paused = useAppSelector(selectAlertsPaused);
   const counts = useAppSelector(selectCounts, shallowEqual);
+  const fetched = useAppSelector((state) => state.incoming.showId === attendance.show.id);
   const [settingsOpen, setSettingsOpen] = useState(false);
   return (
     <>
       <Marquee
         compact
-        {...describeBooth({ online, paused, tables: attendance.booth?.tables ?? [], ...counts })}
+        {...describeBooth({ online, paused, fetched, tables: attendance.booth?.tables ?? [], ...counts })}
         action={
           <IconButton
             tone="white"

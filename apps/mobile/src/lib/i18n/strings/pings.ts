@@ -45,9 +45,9 @@ export const pings = {
     title: 'Ping status',
     sending: 'Sending…',
     checking: 'Checking…',
-    checkingHint: "The connection dropped while sending. We're finding out whether your ping went through.",
+    checkingHint: 'The connection dropped while sending',
     unsent: 'Not sent',
-    unsentHint: 'No vendor got this ping.',
+    unsentHint: 'No vendor got this ping',
     have_one: '1 vendor has it',
     have_other: '{{count}} vendors have it',
     had_one: '1 vendor had it',
@@ -78,6 +78,13 @@ export const pings = {
     sendAgain: 'Send again',
     discard: 'Discard',
     missing: "We couldn't find that ping",
+  },
+  unconfirmed: {
+    checking: {
+      title: 'Your ping may have gone through',
+      hint: "We'll find out as soon as the server can be reached, and never send it twice.",
+    },
+    unsent: { title: 'Still looking for this card?', hint: 'Send the ping again, with the same wishes and note.' },
   },
   answer: {
     table: 'Table {{label}}',

@@ -12,6 +12,7 @@ export const vendor = {
     liveAt_other: "You're live at tables {{tables}}",
     live: "You're live",
     offline: 'Pings catch up when you are back',
+    fetching: 'Fetching open pings…',
     quiet: 'No pings to answer',
     toAnswer: '{{count}} to answer',
     inStock: '{{count}} in stock',
