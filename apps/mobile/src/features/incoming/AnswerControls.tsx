@@ -35,7 +35,8 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
   const online = useOnline();
   const currency = useAppSelector(selectCurrency);
   const { id: pingId, myAnswer } = ping;
-  const text = useAppSelector((state) => selectTypedPrice(state, pingId)) ?? priceText(usualPrice(ping));
+  const draft = useAppSelector((state) => selectTypedPrice(state, pingId));
+  const text = draft ?? priceText(usualPrice(ping));
   const sending = useAppSelector((state) => selectAnswering(state, pingId));
   const { price, error } = readTypedPrice(text);
   const [triedFor, setTriedFor] = useState<string>();
@@ -114,7 +115,8 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
             label={t('row.priceSpoken', { card })}
             placeholder={t('row.price')}
             inputMode="decimal"
-            selectTextOnFocus
+            // Typing replaces a price that was filled in, and continues one that is half typed.
+            selectTextOnFocus={draft === undefined && text !== ''}
             maxLength={MAX_PRICE_LENGTH}
             readOnly={over}
             value={text}
