@@ -1,11 +1,15 @@
-import type { SentPing, TableRef } from '@card-show/core';
+import type { IncomingPing, TableRef } from '@card-show/core';
 
 import { gradeLabel, joinFacts } from './cardLabel';
 import { formatMoney } from './format';
 import { i18n } from './i18n';
 
 /** "PSA 10 · 1st Edition", or nothing when any copy will do. */
-export const wishLabel = ({ grade, variant, condition }: Pick<SentPing, 'grade' | 'variant' | 'condition'>): string =>
+export const wishLabel = ({
+  grade,
+  variant,
+  condition,
+}: Pick<IncomingPing, 'grade' | 'variant' | 'condition'>): string =>
   joinFacts(grade && gradeLabel(grade), variant, condition);
 
 export const priceLabel = (price: number | null, currency: string): string =>

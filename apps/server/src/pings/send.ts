@@ -14,7 +14,8 @@ import { abandonedPings, pings } from './schema';
 import { storePings, type Send, type Stored } from './store';
 import { asIncoming, asSent } from './views';
 
-const MAX_GROUP = 100;
+/** Matching a group holds the database, so a larger one would keep answers waiting. */
+const MAX_GROUP = 25;
 
 async function announce(ctx: Context, showId: string, fresh: Stored['fresh']): Promise<void> {
   const events = new Outbox();
@@ -37,6 +38,8 @@ async function announce(ctx: Context, showId: string, fresh: Stored['fresh']): P
     events.stale({ vendors: showId }, 'pings');
   }
   for (const { ping } of fresh) events.emit({ user: ping.collectorId }, 'ping:sent', asSent(ping, [], ping.createdAt));
+  // While the last group is still going out, new pings gather into the next one instead of each queuing for the hall.
+  await ctx.broadcastsWritten();
   ctx.publish(events.deliveries);
 }
 

@@ -41,8 +41,13 @@ export interface Collector {
   stars: number[];
 }
 
+/** Every phone in the hall parses this, so it leaves out what is unknown or not shown. */
 export function asIncoming(ping: PingRow, { id, displayName, xp, stars }: Collector): Omit<IncomingPing, 'match'> {
-  return { ...common(ping), collector: { id, displayName, reputation: reputationOf(xp, stars) } };
+  const { setCode, year, ...card } = ping.card;
+  const known = <T extends object>(facts: T): T =>
+    Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null)) as T;
+  const collector = { id, displayName, reputation: reputationOf(xp, stars) };
+  return { ...known(common(ping)), card: known(card), note: ping.note, collector };
 }
 
 export const answerColumns = {

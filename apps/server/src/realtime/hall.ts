@@ -5,6 +5,7 @@ import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Actor } from '../lib/context';
 import type { Audience, Delivery, MatchedPing, Seat } from '../lib/outbox';
 import { OwnParts, PingList } from '../pings/pingList';
+import { Courier } from './courier';
 import { encodeEvent, writeEvent } from './frames';
 
 export interface Visitor {
@@ -30,6 +31,7 @@ const seatRooms = (seat: Seat): string[] =>
 
 /** This process's connections: which rooms they are in, and what reaches them. Clients never choose a room. */
 export class Hall {
+  readonly courier = new Courier();
   /** Covers a seat that changes while it is being read. */
   private readonly recentSeats = new LRUCache<string, { seat: Seat; at: number }>({ max: 50_000, ttl: MINUTE });
 
@@ -64,8 +66,10 @@ export class Hall {
         const sockets = new Set(delivery.to.flatMap(roomsOf).flatMap((room) => this.socketsIn(room)));
         if (sockets.size === 0) return;
         const event = encodeEvent(delivery.name, [Buffer.from(JSON.stringify(delivery.payload))]);
-        for (const socket of sockets) writeEvent(socket, event);
-        return;
+        const write = (socket: HallSocket): void => writeEvent(socket, event);
+        // What is for one person does not queue behind what is for the hall.
+        if (delivery.to.every((audience) => 'user' in audience)) return sockets.forEach(write);
+        return this.courier.broadcast([...sockets], write);
       }
       case 'pings':
         return this.fanOut(delivery.showId, delivery.pings);
@@ -121,11 +125,11 @@ export class Hall {
     const list = new PingList(pings.map(({ ping }) => ping));
     const plain = encodeEvent('ping:new', list.jsonFor(''));
 
-    for (const socket of this.socketsIn(`vendors:${showId}`)) {
+    this.courier.broadcast(this.socketsIn(`vendors:${showId}`), (socket) => {
       const vendorId = socket.data.actor.id;
       const parts = own.get(vendorId);
       if (!parts && !list.hasSentOne(vendorId)) writeEvent(socket, plain);
       else if (!list.hasSentAll(vendorId)) writeEvent(socket, encodeEvent('ping:new', list.jsonFor(vendorId, parts)));
-    }
+    });
   }
 }

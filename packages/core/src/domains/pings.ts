@@ -73,8 +73,9 @@ export const sentPingSchema = pingBase.extend({
 });
 export type SentPing = z.infer<typeof sentPingSchema>;
 
-/** A live ping as one vendor sees it. `myAnswer` is absent until they answer. */
-export const incomingPingSchema = pingBase.extend({
+/** A live ping as one vendor sees it. Unknown facts are absent, and so is `myAnswer` until they answer. */
+export const incomingPingSchema = pingBase.partial({ variant: true, grade: true, condition: true }).extend({
+  card: cardSchema.omit({ setCode: true, year: true }).partial().required({ id: true, category: true, name: true }),
   collector: z.object({ id: idField, displayName: z.string(), reputation: reputationSchema }),
   match: matchSchema.nullable(),
   myAnswer: answerState.optional(),

@@ -1,4 +1,4 @@
-import type { Card, Match, MatchedRow } from '@card-show/core';
+import type { IncomingPing, Match, MatchedRow } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -11,14 +11,14 @@ import { selectCurrency } from '../../store/pings/sentSelectors';
 import { PRESSED_OPACITY, radii, sizes, space, tones } from '../../theme';
 
 interface Props {
-  card: Card;
+  card: IncomingPing['card'];
   match: Match;
   /** Lets the vendor pick which copy's price to answer with, where the prices differ. */
   choice?: { price: number | null | undefined; onChoose(price: number | null): void };
 }
 
 /** What sets a row apart. Its name and set are worth the room only where the vendor's file words them differently. */
-function describeRow({ name, set, grade, variant, condition }: MatchedRow, card: Card): string {
+function describeRow({ name, set, grade, variant, condition }: MatchedRow, card: IncomingPing['card']): string {
   const facts = joinFacts(
     name !== card.name && name,
     set !== card.set && set,

@@ -1,10 +1,12 @@
+import type { IncomingPing } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Stack, Text } from '../../components/ui';
 import { cardDetails, cardTitle } from '../../lib/cardLabel';
 import { wishLabel } from '../../lib/pingLabel';
-import type { Wish } from '../../store/pings/outbox';
+
+type Wish = Pick<IncomingPing, 'card' | 'variant' | 'grade' | 'condition' | 'note'>;
 
 /** A card, and what the collector asked of it. `untitled` leaves out a name that is shown already. */
 export function WishLines({ wish, untitled }: { wish: Wish; untitled?: boolean }): ReactElement {
