@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { only } from '../db/columns';
 import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
-import { holdAnswer, reviseAnswer } from '../pings/answer';
+import { AnswerBook } from '../pings/answerBook';
 import type { PingRow } from '../pings/schema';
 import { shows } from '../shows/schema';
 import { deals, ratings } from './schema';
@@ -29,7 +29,8 @@ async function openDeal(work: Work, ping: PingRow, vendorId: string, price: numb
 /** The collector tapped Navigate. It works after the ping has closed or expired too, until the show ends. */
 export function acceptAnswer(ctx: Context, actor: Actor, pingId: string, vendorId: string): Promise<void> {
   return ctx.transact(async (work) => {
-    const held = await holdAnswer(work.tx, pingId, vendorId);
+    const book = await AnswerBook.open(work, [{ pingId, vendorId }]);
+    const held = book.get({ pingId, vendorId });
     const { ping, state } = held;
     if (ping.collectorId !== actor.id) throw new Refusal('NOT_YOUR_PING');
     if (vendorId === actor.id) throw new Refusal('SELF_DEAL');
@@ -38,7 +39,8 @@ export function acceptAnswer(ctx: Context, actor: Actor, pingId: string, vendorI
 
     const show = only(await work.tx.select().from(shows).where(eq(shows.id, ping.showId)));
     if (showPhase(show, work.now) === 'ended') throw new Refusal('SHOW_ENDED');
-    await reviseAnswer(work, held, { ...state, accepted: true });
+    book.revise(held, { ...state, accepted: true });
+    await book.save();
     await openDeal(work, ping, vendorId, state.price);
   });
 }

@@ -73,7 +73,9 @@ export class ApiClient {
     });
     this.socket = socket;
     prepare?.(socket);
-    await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject).once('disconnect', reject));
+    await new Promise<void>((resolve, reject) =>
+      socket.once('connect', resolve).once('connect_error', reject).once('disconnect', reject),
+    );
     return socket;
   }
 

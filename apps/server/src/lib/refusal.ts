@@ -30,5 +30,15 @@ export class Refusal extends Error {
   }
 }
 
+/** Returns a refusal as a value, so that it fails one member of a group and not the rest. */
+export async function orRefusal<T>(attempt: () => T | Promise<T>): Promise<T | Refusal> {
+  try {
+    return await attempt();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
 /** A fault in how the server was started, which the operator can mend. It is printed without a stack. */
 export class SetupError extends Error {}

@@ -8,7 +8,7 @@ import { batcher } from '../lib/batcher';
 import { oncePer, type Actor, type Context } from '../lib/context';
 import { logFailure } from '../lib/failure';
 import { Outbox } from '../lib/outbox';
-import { Refusal } from '../lib/refusal';
+import { orRefusal } from '../lib/refusal';
 import { readSentPings } from './read';
 import { abandonedPings, pings } from './schema';
 import { storePings, type Send, type Stored } from './store';
@@ -60,10 +60,7 @@ const sendInGroups = oncePer((ctx: Context) =>
 
 export async function sendPing(ctx: Context, actor: Actor, draft: PingDraft): Promise<SentPing> {
   const { showId, cardId } = draft;
-  const card = await findCard(ctx, { userId: actor.id, showId, cardId }).catch((error: unknown) => {
-    if (error instanceof Refusal) return error;
-    throw error;
-  });
+  const card = await orRefusal(() => findCard(ctx, { userId: actor.id, showId, cardId }));
   return sendInGroups(ctx)({ collectorId: actor.id, draft, card });
 }
 
