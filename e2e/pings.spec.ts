@@ -218,6 +218,44 @@ test('rows hold still while the vendor types, whatever arrives, closes or is ans
   await expect(price).toHaveValue('15');
 });
 
+test('in a long list, a half-typed price stays with its ping, and new pings wait for the vendor', async ({
+  server,
+  openApp,
+}) => {
+  const { show, collector, mint, card } = await openHall(server);
+  const pikachu = await server.card(collector, show, 'pikachu');
+  for (let person = 0; person < 6; person++) {
+    const other = await server.collector(show);
+    for (let sent = 0; sent < 5; sent++) await other.ping(show.id, pikachu.id, { note: `Number ${person}.${sent}` });
+  }
+  await giveStock(server.ctx, mint, card, { price: 90, condition: 'Near Mint' }, { price: 40, condition: 'Damaged' });
+  await collector.ping(show.id, card.id, { condition: 'Near Mint' });
+  const app = await openApp(mint, { path: 'vendor' });
+  await expect(button(app, 'Have · $90')).toBeInViewport();
+  await expectAccessible(app);
+  const typed = rows(app).filter({ hasText: 'Number 5.4' }).getByRole('textbox');
+  await typed.fill('8');
+
+  await app.getByTestId('incoming-list').hover();
+  await expect(async () => {
+    await app.mouse.wheel(0, 3000);
+    await expect(rows(app).filter({ hasText: 'Number 0.0' })).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await expect(typed).toHaveCount(0);
+  for (const field of await app.getByLabel('Price for Pikachu').all()) await expect(field).toHaveValue('');
+
+  await collector.ping(show.id, pikachu.id);
+  await button(app, '1 new').click();
+  await expect(app.getByLabel('Price for Charizard')).toBeInViewport();
+  await expect(typed).toHaveValue('8');
+
+  await button(app, 'Ping alerts').click();
+  await app.getByRole('radio', { name: 'Categories' }).click();
+  await app.getByRole('switch', { name: 'Pause alerts' }).click();
+  await expectAccessible(app);
+  await expect(app.getByText('32 to answer · Alerts paused')).toBeVisible();
+});
+
 test('the sixth ping offers to close one, and an expired ping goes again in one tap', async ({ server, openApp }) => {
   const { show, collector, card } = await openHall(server);
   const pikachu = await server.card(collector, show, 'pikachu');
