@@ -1,5 +1,4 @@
 import type { IncomingPing } from '@card-show/core';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { useAppSelector } from '../../hooks/store';
 import { isUnanswered, selectIncomingPings } from '../../store/pings/incomingSelectors';
 import { selectSearchNotices } from '../../store/pings/searchNotices';
 import { space } from '../../theme';
+import { useInView } from '../pings/useInView';
 import { usePingsQuery } from '../pings/usePingsQuery';
 import { PingList } from './PingList';
 import { SearchNotices } from './SearchNotices';
@@ -44,7 +44,7 @@ export function IncomingTab(): ReactElement {
 
   return (
     <View style={styles.tab}>
-      {useIsFocused() && <WhileOnScreen />}
+      {useInView() && <WhileOnScreen />}
       <View style={styles.views}>
         <ChoiceRow scroll hideLabel label={t('views.label')} options={options} value={view} onChange={setView} />
       </View>

@@ -1,18 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import type { AlertKind } from '../../services/push/pushService';
 import { alertsRead, selectAlerts } from '../../store/alerts';
+import { useInView } from './useInView';
 
 /** Counts alerts as read while the screen that they lead to is open. */
 export function useAlertsSeen(kind: AlertKind, id?: string): void {
   const dispatch = useAppDispatch();
-  const focused = useIsFocused();
+  const inView = useInView();
   const unread = useAppSelector((state) =>
     selectAlerts(state).some((alert) => !alert.read && alert.kind === kind && (id ?? alert.id) === alert.id),
   );
   useEffect(() => {
-    if (focused && unread) dispatch(alertsRead({ kind, id }));
-  }, [dispatch, focused, unread, kind, id]);
+    if (inView && unread) dispatch(alertsRead({ kind, id }));
+  }, [dispatch, inView, unread, kind, id]);
 }

@@ -1,8 +1,10 @@
 import { MINUTE, pingRoutes } from '@card-show/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
 
 import { refusedProblem } from '../../../lib/problem';
+import { selectVendorBadge } from '../../../store/badges';
 import { charizard, incomingPing, PingServer, stocked } from '../../../testing/pings';
 import { renderPart } from '../../../testing/render';
 import { asVendor, sampleMe } from '../../../testing/samples';
@@ -129,6 +131,22 @@ test("offline, answering is disabled and pings still expire, by the server's clo
   expect(listed()).toEqual(['Mew']);
   await pass(2 * MINUTE);
   expect(screen.getByText('No pings right now')).toBeVisible();
+});
+
+test('pings count as unseen only while the list is out of sight', async () => {
+  const server = new PingServer();
+  const { store } = await renderPart(<IncomingTab />, { me: sampleMe({ attendance: asVendor }), server });
+  function moveApp(state: 'active' | 'background') {
+    AppState.currentState = state;
+    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+  }
+  act(() => server.emit('ping:new', [incomingPing('Mew')]));
+  expect(selectVendorBadge(store.getState())).toBe(0);
+  moveApp('background');
+  act(() => server.emit('ping:new', [incomingPing('Eevee')]));
+  expect(selectVendorBadge(store.getState())).toBe(1);
+  moveApp('active');
+  expect(selectVendorBadge(store.getState())).toBe(0);
 });
 
 test('a list that failed to load says so, and loads on a retry', async () => {
