@@ -78,7 +78,6 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
         return result;
       },
       publish: (deliveries) => realtime.publish(deliveries),
-      broadcastsWritten: () => realtime.broadcastsWritten(),
       vendorsOnline: (showId) => realtime.vendorsOnline(showId),
       onClose: (release) => void services.push(release),
     };

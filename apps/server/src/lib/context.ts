@@ -39,8 +39,6 @@ export interface Context {
   transact<T>(work: (work: Work) => Promise<T>): Promise<T>;
   /** For what follows from data that is committed already. */
   publish(deliveries: Delivery[]): void;
-  /** Resolves once the broadcasts published so far have been written to this process's connections. */
-  broadcastsWritten(): Promise<void>;
   vendorsOnline(showId: string): number;
   onClose(release: () => Promise<void> | void): void;
 }

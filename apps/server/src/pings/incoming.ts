@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import type { Match, Want } from '@card-show/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
@@ -15,7 +17,7 @@ import { answerColumns, asIncoming, collectorColumns } from './views';
 const { placeholder } = sql;
 
 /** From this many vendors on, matching the whole hall at once costs less than matching each. */
-const WHOLE_HALL_FROM = 40;
+const WHOLE_HALL_FROM = 100;
 const WANTS_PER_QUERY = 100;
 
 const findLive = oncePer((db: Db) =>
@@ -99,8 +101,13 @@ const readInGroups = oncePer((ctx: Context) =>
   }),
 );
 
+let lastTurn = Promise.resolve();
+
 /** A vendor's live pings, oldest first, as the pieces of a JSON list. */
 export async function listIncomingPings(ctx: Context, actor: Actor, showId: string): Promise<Buffer[]> {
   await requireAttendance(ctx.db, actor.id, showId, 'vendor');
-  return (await readInGroups(ctx)({ showId, vendorId: actor.id }))(actor.id);
+  const listFor = await readInGroups(ctx)({ showId, vendorId: actor.id });
+  // One vendor in each turn of the event loop: a thousand long lists at once would stall everyone else.
+  await (lastTurn = lastTurn.then(() => nextTurn()));
+  return listFor(actor.id);
 }

@@ -38,8 +38,6 @@ async function announce(ctx: Context, showId: string, fresh: Stored['fresh']): P
     events.stale({ vendors: showId }, 'pings');
   }
   for (const { ping } of fresh) events.emit({ user: ping.collectorId }, 'ping:sent', asSent(ping, [], ping.createdAt));
-  // While the last group is still going out, new pings gather into the next one instead of each queuing for the hall.
-  await ctx.broadcastsWritten();
   ctx.publish(events.deliveries);
 }
 

@@ -2,25 +2,51 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /** A few milliseconds of writing. */
 const SLICE = 128;
+/** How long an unhurried event waits for another to travel with. */
+const LINGER_MS = 100;
 
 /**
- * Writes to a crowd of connections, a slice in each turn of the event loop, so that a broadcast to thousands
- * does not hold up a vendor's answer. Broadcasts go out one after another, in order.
+ * Writes to a crowd, a slice in each turn of the event loop, so that a broadcast to thousands does not hold up
+ * a vendor's answer. Whatever has gathered for a recipient by their turn goes in one write, in order,
+ * so the busier the hall, the less each event costs.
  */
-export class Courier {
-  private pending = 0;
-  /** Resolves once everything so far has been written. */
-  idle: Promise<void> = Promise.resolve();
+export class Courier<Recipient, Item> {
+  private readonly waiting = new Map<Recipient, Item[]>();
+  private round: Promise<void> | undefined;
+  private timer: NodeJS.Timeout | undefined;
 
-  broadcast<T>(recipients: T[], write: (recipient: T) => void): void {
-    if (this.pending === 0 && recipients.length <= SLICE) return recipients.forEach((each) => write(each));
-    this.pending += 1;
-    this.idle = this.idle.then(async () => {
-      for (let from = 0; from < recipients.length; from += SLICE) {
-        if (from > 0) await nextTurn();
-        for (const recipient of recipients.slice(from, from + SLICE)) write(recipient);
-      }
-      this.pending -= 1;
-    });
+  constructor(private readonly write: (recipient: Recipient, items: Item[]) => void) {}
+
+  broadcast(recipients: Iterable<Recipient>, item: Item, { unhurried = false } = {}): void {
+    for (const recipient of recipients) {
+      if (!this.waiting.get(recipient)?.push(item)) this.waiting.set(recipient, [item]);
+    }
+    if (unhurried && this.waiting.size > SLICE) this.timer ??= setTimeout(() => void this.flush(), LINGER_MS);
+    else void this.flush();
+  }
+
+  /** Resolves once nothing is waiting. The first slice is written before it returns. */
+  async flush(): Promise<void> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    if (!this.round && !this.writeSlice()) this.round = this.writeRest();
+    await this.round;
+  }
+
+  private async writeRest(): Promise<void> {
+    do await nextTurn();
+    while (!this.writeSlice());
+    this.round = undefined;
+  }
+
+  /** Says whether that was the last. */
+  private writeSlice(): boolean {
+    let left = SLICE;
+    for (const [recipient, items] of this.waiting) {
+      if ((left -= 1) < 0) return false;
+      this.waiting.delete(recipient);
+      this.write(recipient, items);
+    }
+    return true;
   }
 }

@@ -2,10 +2,10 @@ import type { ServerEventName } from '@card-show/core';
 import type { Socket } from 'socket.io';
 import * as ws from 'ws';
 
+/** An event as an Engine.IO message, and as the WebSocket frame that ends with that message. */
 export interface EncodedEvent {
-  /** The Engine.IO message. */
   message: Buffer;
-  options: { compress: boolean; wsPreEncodedFrame: Buffer[] };
+  frame: Buffer;
 }
 
 // Exported by `ws`, and missing from its type declarations.
@@ -14,18 +14,20 @@ const { Sender } = ws as unknown as { Sender: { frame(data: Buffer, options: obj
 const ENGINE_MESSAGE = '4';
 const SOCKET_EVENT = '2';
 const END = Buffer.from(']');
-/** Up to this size, joining a frame's header and body costs less than writing the two. */
-const SMALL_BYTES = 4096;
 
 /** Encodes an event whose payload is JSON already, once for any number of connections, as Socket.IO's broadcast does. */
 export function encodeEvent(name: ServerEventName, json: Buffer[]): EncodedEvent {
   const message = Buffer.concat([Buffer.from(`${ENGINE_MESSAGE}${SOCKET_EVENT}["${name}",`), ...json, END]);
-  const frame = Sender.frame(message, { fin: true, opcode: 1, mask: false });
-  const wsPreEncodedFrame = message.length <= SMALL_BYTES ? [Buffer.concat(frame)] : frame;
-  return { message, options: { compress: false, wsPreEncodedFrame } };
+  return { message, frame: Buffer.concat(Sender.frame(message, { fin: true, opcode: 1, mask: false })) };
 }
 
-/** A WebSocket takes the frame as it is. Only long polling needs the text. */
-export function writeEvent({ conn }: Socket, { message, options }: EncodedEvent): void {
-  conn.write(conn.transport.name === 'websocket' ? '' : message.toString('utf8', ENGINE_MESSAGE.length), options);
+/** A WebSocket takes the frames as they are, in one write. Long polling takes each message as text. */
+export function writeEvents({ conn }: Socket, events: EncodedEvent[]): void {
+  if (conn.transport.name !== 'websocket') {
+    for (const { message } of events) conn.write(message.toString('utf8', ENGINE_MESSAGE.length));
+  } else if (events[0]) {
+    const bytes = events.length === 1 ? events[0].frame : Buffer.concat(events.map(({ frame }) => frame));
+    const options = { compress: false, wsPreEncodedFrame: [bytes] };
+    conn.write('', options);
+  }
 }

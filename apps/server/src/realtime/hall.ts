@@ -1,4 +1,4 @@
-import { MINUTE, topics } from '@card-show/core';
+import { MINUTE, topics, type ServerEventName } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
@@ -6,7 +6,7 @@ import type { Actor } from '../lib/context';
 import type { Audience, Delivery, MatchedPing, Seat } from '../lib/outbox';
 import { OwnParts, PingList } from '../pings/pingList';
 import { Courier } from './courier';
-import { encodeEvent, writeEvent } from './frames';
+import { encodeEvent, writeEvents, type EncodedEvent } from './frames';
 
 export interface Visitor {
   actor: Actor;
@@ -20,6 +20,8 @@ type Untyped = DefaultEventsMap;
 export type HallServer = Server<Untyped, Untyped, Untyped, Visitor>;
 export type HallSocket = Socket<Untyped, Untyped, Untyped, Visitor>;
 
+const UNHURRIED: ServerEventName[] = ['ping:closed', 'ping:expired'];
+
 function roomsOf(audience: Audience): string[] {
   if ('user' in audience) return [`user:${audience.user}`];
   if ('users' in audience) return audience.users.map((id) => `user:${id}`);
@@ -31,7 +33,12 @@ const seatRooms = (seat: Seat): string[] =>
 
 /** This process's connections: which rooms they are in, and what reaches them. Clients never choose a room. */
 export class Hall {
-  readonly courier = new Courier();
+  readonly courier = new Courier<HallSocket, (userId: string) => EncodedEvent | undefined>((socket, items) =>
+    writeEvents(
+      socket,
+      items.flatMap((eventFor) => eventFor(socket.data.actor.id) ?? []),
+    ),
+  );
   /** Covers a seat that changes while it is being read. */
   private readonly recentSeats = new LRUCache<string, { seat: Seat; at: number }>({ max: 50_000, ttl: MINUTE });
 
@@ -66,10 +73,10 @@ export class Hall {
         const sockets = new Set(delivery.to.flatMap(roomsOf).flatMap((room) => this.socketsIn(room)));
         if (sockets.size === 0) return;
         const event = encodeEvent(delivery.name, [Buffer.from(JSON.stringify(delivery.payload))]);
-        const write = (socket: HallSocket): void => writeEvent(socket, event);
         // What is for one person does not queue behind what is for the hall.
-        if (delivery.to.every((audience) => 'user' in audience)) return sockets.forEach(write);
-        return this.courier.broadcast([...sockets], write);
+        if (delivery.to.every((audience) => 'user' in audience))
+          return sockets.forEach((socket) => writeEvents(socket, [event]));
+        return this.courier.broadcast(sockets, () => event, { unhurried: UNHURRIED.includes(delivery.name) });
       }
       case 'pings':
         return this.fanOut(delivery.showId, delivery.pings);
@@ -125,11 +132,10 @@ export class Hall {
     const list = new PingList(pings.map(({ ping }) => ping));
     const plain = encodeEvent('ping:new', list.jsonFor(''));
 
-    this.courier.broadcast(this.socketsIn(`vendors:${showId}`), (socket) => {
-      const vendorId = socket.data.actor.id;
+    this.courier.broadcast(this.socketsIn(`vendors:${showId}`), (vendorId) => {
       const parts = own.get(vendorId);
-      if (!parts && !list.hasSentOne(vendorId)) writeEvent(socket, plain);
-      else if (!list.hasSentAll(vendorId)) writeEvent(socket, encodeEvent('ping:new', list.jsonFor(vendorId, parts)));
+      if (!parts && !list.hasSentOne(vendorId)) return plain;
+      return list.hasSentAll(vendorId) ? undefined : encodeEvent('ping:new', list.jsonFor(vendorId, parts));
     });
   }
 }

@@ -17,7 +17,6 @@ import { Hall, type HallServer, type HallSocket, type Visitor } from './hall';
 
 export interface Realtime {
   publish(deliveries: Delivery[]): void;
-  broadcastsWritten(): Promise<void>;
   vendorsOnline(showId: string): number;
   /** Lets running commands finish and be acknowledged, then drops every connection. */
   drain(): Promise<void>;
@@ -81,12 +80,11 @@ export async function startRealtime(
       cluster?.publish(deliveries);
       for (const delivery of deliveries) hall.deliver(delivery);
     },
-    broadcastsWritten: () => hall.courier.idle,
     vendorsOnline: (showId) => new Set([...hall.vendorIds(showId), ...(cluster?.vendorIds(showId) ?? [])]).size,
     async drain() {
       isDraining = true;
       await Promise.all(running);
-      await hall.courier.idle;
+      await hall.courier.flush();
       await nextTurn();
       io.engine.close();
     },
