@@ -145,6 +145,7 @@ describe('grades', () => {
     ['', 'CGC Pristine 10', 'CGC 10'],
     ['', 'PSA NM-MT 8', 'PSA 8'],
     ['', 'psa10', 'PSA 10'],
+    ['PSA', '９', 'PSA 9'],
     ['', 'ACE 10.0 GEM MINT', 'ACE 10'],
     ['', '9 SGC', 'SGC 9'],
     ['Beckett', '"9,5"', 'BGS 9.5'],

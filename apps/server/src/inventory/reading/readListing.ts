@@ -67,7 +67,8 @@ function spreadsheetFault(label: string, cell: string | undefined): RowFault | u
 
 /** A slab must never pass for a raw card, wherever its grade is written. */
 function gradeOf(cells: Cells, inCondition: Grade | undefined): Grade | undefined | RowFault {
-  const { gradeCompany = '', grade = '', title = '', variant = '' } = cells;
+  const { gradeCompany = '', title = '', variant = '' } = cells;
+  const grade = cells.grade?.normalize('NFKC') ?? '';
   const read = readGrade(
     gradeCompany,
     grade || (gradeCompany && /^\d/.test(cells.condition ?? '') ? (cells.condition ?? '') : ''),
