@@ -17,6 +17,8 @@ const project = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED.join('|')})`],
+  // Node has no XMLHttpRequest, so tests against the real server need axios's Node build.
+  moduleNameMapper: { '^axios$': require.resolve('axios') },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
 });

@@ -1,20 +1,26 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { watchNetwork } from '../services/network/watchNetwork';
 import type { Services } from '../services/types';
-import { foregrounded } from '../store/actions';
+import { backgrounded, foregrounded } from '../store/actions';
 import { startStore, type StartedStore } from '../store/createStore';
+import { connectDevice } from './device/connectDevice';
 
-/** Starts the store and ties it to the device. None of this needs a screen. */
+/** Starts the store and ties it to the device. It runs as the bundle loads, since the system can start the app with no screen. */
 export function launch(services: Services): StartedStore {
-  const started = startStore(services);
-  const { store, persistor } = started;
+  const app = startStore(services);
+  const { store, persistor } = app;
 
-  AppState.addEventListener('change', (state) => {
+  function onAppState(state: AppStateStatus): void {
     if (state === 'active') store.dispatch(foregrounded());
-    else void persistor.flush();
-  });
-  watchNetwork((connected) => (connected ? services.link.hurry() : services.link.renew()));
+    if (state !== 'background') return;
+    store.dispatch(backgrounded());
+    void persistor.flush();
+  }
+  AppState.addEventListener('change', onAppState);
+  if (AppState.currentState === 'background') store.dispatch(backgrounded());
 
-  return started;
+  watchNetwork((connected) => (connected ? services.link.hurry() : services.link.renew()));
+  connectDevice(app);
+  return app;
 }

@@ -14,6 +14,8 @@ export const synced = createAction('link/synced');
 /** The app came back to the foreground. */
 export const foregrounded = createAction('app/foregrounded');
 
+export const backgrounded = createAction('app/backgrounded');
+
 export const signedIn = createAction('session/signedIn');
 
 /** Every slice returns to its initial state on this, in memory and in storage. */

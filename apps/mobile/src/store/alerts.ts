@@ -44,11 +44,12 @@ export const alertsSlice = createSlice({
     selectAlerts: ({ items }) => items,
     selectUnreadAlertCount: ({ items }) => items.filter(({ read }) => !read).length,
     selectSilencedKinds: ({ silenced }) => silenced,
+    selectInterrupts: ({ silenced }, { kind, quiet }: PushPayload) => !quiet && !silenced.includes(kind),
   },
 });
 
 export const { alertReceived, alertsRead, alertKindToggled } = alertsSlice.actions;
-export const { selectAlerts, selectUnreadAlertCount, selectSilencedKinds } = alertsSlice.selectors;
+export const { selectAlerts, selectUnreadAlertCount, selectSilencedKinds, selectInterrupts } = alertsSlice.selectors;
 
 /** Alerts the person who is signed in, through the PushService. */
 export const notify =

@@ -20,9 +20,11 @@ export const arrivalsSlice = createSlice({
   reducers: {
     arrivalsWanted(state, { payload }: PayloadAction<boolean>) {
       state.wanted = payload;
+      if (!payload && state.watched.length > 0) state.watched = [];
     },
     fencesChosen(state, { payload }: PayloadAction<Show[]>) {
-      state.watched = payload;
+      // Registering fences again makes the system report each one again.
+      if (JSON.stringify(state.watched) !== JSON.stringify(payload)) state.watched = payload;
     },
     arrivalAnnounced(state, { payload }: PayloadAction<{ showId: string; at: IsoTime }>) {
       state.announcedAt[payload.showId] = payload.at;

@@ -10,13 +10,14 @@ import { listeners } from './listeners';
 import { createRootReducer } from './rootReducer';
 import { selectMe } from './session/slice';
 import { restoreSession } from './session/thunks';
-import type { AppDispatch, Extra, RootState } from './types';
+import type { AppDispatch, Extra, Listen, RootState } from './types';
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispatch };
 
 export interface StartedStore {
   store: AppStore;
   persistor: Persistor;
+  listen: Listen;
   /** Resolves once what was stored has been read, and the session is resumed or known to be absent. */
   restored: Promise<void>;
 }
@@ -45,5 +46,5 @@ export function startStore(services: Services): StartedStore {
   const restored = new Promise<void>((resolve) => (onRead = resolve)).then(() => store.dispatch(restoreSession()));
   const persistor = persistStore(store as Store, null, onRead);
   listening.startListening({ actionCreator: signedOut, effect: () => persistor.flush() });
-  return { store, persistor, restored };
+  return { store, persistor, restored, listen: listening.startListening };
 }

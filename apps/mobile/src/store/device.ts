@@ -2,7 +2,7 @@ import { SECOND, type Position } from '@card-show/core';
 import { addListener, createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Permission } from '../services/permission';
-import { foregrounded, signedIn } from './actions';
+import { backgrounded, foregrounded, signedIn } from './actions';
 import type { AppThunk, Listen } from './types';
 
 export const LOCATION_DEADLINE_MS = 20 * SECOND;
@@ -17,6 +17,8 @@ interface Permissions {
 }
 
 interface Device {
+  /** False in the background, where Android runs no timers. */
+  inFront: boolean;
   permissions: Permissions;
   explainingLocation: boolean;
   locating: boolean;
@@ -25,6 +27,7 @@ interface Device {
 }
 
 const initialState: Device = {
+  inFront: true,
   permissions: { location: null, notifications: null },
   explainingLocation: false,
   locating: false,
@@ -53,13 +56,18 @@ export const deviceSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(explanationAnswered, (state) => {
-      state.explainingLocation = false;
-    }),
+    builder
+      .addCase(explanationAnswered, (state) => {
+        state.explainingLocation = false;
+      })
+      .addMatcher(isAnyOf(foregrounded, backgrounded), (state, action) => {
+        state.inFront = foregrounded.match(action);
+      }),
   selectors: { selectDevice: (device) => device },
 });
 
-const { permissionsChecked, locationExplained, locateStarted, locateEnded } = deviceSlice.actions;
+const { permissionsChecked, locationExplained, locateStarted } = deviceSlice.actions;
+export const { locateEnded } = deviceSlice.actions;
 export const { selectDevice } = deviceSlice.selectors;
 
 /** Says what location is for, and resolves with whether the person wants to go on. */

@@ -5,6 +5,7 @@ import type { Services } from '../services/types';
 import { signedOut } from './actions';
 import { alertsSlice } from './alerts';
 import { api } from './api';
+import { arrivalsSlice } from './arrivals';
 import { deviceSlice } from './device';
 import { inboxSlice } from './inbox/slice';
 import { inventorySlice, stockRowsSlice } from './inventory/slices';
@@ -25,6 +26,7 @@ import { sessionSlice } from './session/slice';
 const reducers = {
   alerts: alertsSlice.reducer,
   api: api.reducer,
+  arrivals: arrivalsSlice.reducer,
   device: deviceSlice.reducer,
   inbox: inboxSlice.reducer,
   inventory: inventorySlice.reducer,
@@ -56,6 +58,7 @@ interface Keeping {
 /** The slices that survive a restart. */
 const kept: { [Name in keyof RootState]?: Keeping } = {
   alerts: { in: 'small' },
+  arrivals: { in: 'small' },
   inbox: { in: 'large', except: ['problem'] },
   inventory: { in: 'small', except: ['problem', 'importing'] },
   incoming: { in: 'large', except: ['fetch', 'arrivedIn', 'earlyAnswers', 'ended', 'watched', 'failure'] },

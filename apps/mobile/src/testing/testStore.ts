@@ -34,6 +34,8 @@ export interface TestStoreOptions {
   /** Pass the same one twice to restart the app. */
   disk?: ReturnType<typeof memoryStorage>;
   services?: Partial<Services>;
+  /** Pass `launch` to tie the store to the device, as the app does. */
+  start?: typeof startStore;
 }
 
 export type TestStore = StartedStore & Required<Pick<TestStoreOptions, 'server' | 'disk'>>;
@@ -50,12 +52,18 @@ export function stopTestStores(): void {
 
 /** The app's real store over the in-memory server, signed in and online. */
 export async function startTestStore(options: TestStoreOptions = {}): Promise<TestStore> {
-  const { me = sampleMe(), server = new MemoryServer(), disk = memoryStorage(), services } = options;
+  const {
+    me = sampleMe(),
+    server = new MemoryServer(),
+    disk = memoryStorage(),
+    services,
+    start = startStore,
+  } = options;
   if (me) {
     server.onRoute(accountRoutes.me, () => me);
     await disk.setItem(TOKEN_KEY, 'token');
   }
-  const started = startStore({ ...bareDevice(disk), transport: server.transport, link: server.link, ...services });
+  const started = start({ ...bareDevice(disk), transport: server.transport, link: server.link, ...services });
   running.push(started);
   await started.restored;
   await Promise.all(started.store.dispatch(api.util.getRunningQueriesThunk()));

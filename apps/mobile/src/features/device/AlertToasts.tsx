@@ -1,14 +1,17 @@
+import { useStore } from 'react-redux';
+
 import { showToast } from '../../components/ui';
-import { useAppDispatch, useAppSelector, useOnAction } from '../../hooks/store';
+import { useOnAction } from '../../hooks/store';
 import { goTo, isOpen } from '../../lib/navigate';
-import { alertReceived, alertsRead, selectSilencedKinds } from '../../store/alerts';
+import { alertReceived, alertsRead, selectInterrupts } from '../../store/alerts';
+import type { RootState } from '../../store/types';
 
 /** Shows an alert that arrives while the app is open. */
 export function AlertToasts(): null {
-  const dispatch = useAppDispatch();
-  const silenced = useAppSelector(selectSilencedKinds);
-  useOnAction(alertReceived, ({ payload: { id, kind, title, body, quiet, evident, destination } }) => {
-    if (quiet || silenced.includes(kind)) return;
+  const store = useStore<RootState>();
+  useOnAction(alertReceived, ({ payload }) => {
+    if (!selectInterrupts(store.getState(), payload)) return;
+    const { id, title, body, evident, destination } = payload;
     if (evident && destination && isOpen(destination)) return;
     showToast(title, {
       detail: body,
@@ -16,7 +19,7 @@ export function AlertToasts(): null {
       onPress:
         destination &&
         (() => {
-          dispatch(alertsRead({ id }));
+          store.dispatch(alertsRead({ id }));
           goTo(destination);
         }),
     });

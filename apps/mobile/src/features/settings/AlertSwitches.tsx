@@ -5,6 +5,7 @@ import { Panel, SwitchRow, Text } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { alertKinds } from '../../services/push/pushService';
 import { alertKindToggled, selectSilencedKinds } from '../../store/alerts';
+import { ArrivalAlertsRow } from '../device/ArrivalAlertsRow';
 
 export function AlertSwitches(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'alerts' });
@@ -23,6 +24,7 @@ export function AlertSwitches(): ReactElement {
           onChange={(on) => dispatch(alertKindToggled({ kind, on }))}
         />
       ))}
+      <ArrivalAlertsRow />
     </Panel>
   );
 }

@@ -76,10 +76,10 @@ export const tray: Tray = {
     handle(Notifications.getLastNotificationResponse());
   },
 
-  async show({ id, kind, title, body, destination, pingId, at }) {
+  async show({ id, kind, title, body, destination, pingId, notBefore }) {
     await declared;
     if (!(await Notifications.getPermissionsAsync()).granted) return;
-    const date = at && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(at) };
+    const date = notBefore && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(notBefore) };
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {

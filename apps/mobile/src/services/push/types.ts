@@ -10,8 +10,7 @@ export interface Notifier {
 
 export interface SystemNotice extends Pick<PushPayload, 'id' | 'title' | 'body' | 'destination' | 'pingId'> {
   kind: AlertKind | 'arrivals';
-  /** Holds it back until then. */
-  at?: IsoTime;
+  notBefore?: IsoTime;
 }
 
 export interface NoticeResponse extends Pick<SystemNotice, 'id' | 'destination' | 'pingId'> {

@@ -8,6 +8,7 @@ import type { Destination } from '../../lib/routes';
 import type { PushPayload } from '../../services/push/pushService';
 import { serverEvent } from '../actions';
 import { notify } from '../alerts';
+import { selectDevice } from '../device';
 import type { Listen, RootState } from '../types';
 import { incomingFetched, isPingAnswered } from './actions';
 import { isOnTheWay, selectWaitingPings } from './incomingSelectors';
@@ -53,7 +54,8 @@ function listenForBursts(listen: Listen): void {
       if (Object.keys(getState().incoming.pings).every((id) => known[id])) return;
       unsubscribe();
       const deadline = Date.now() + BURST.longestMs;
-      while ((await take(isArrival, BURST.gapMs)) && Date.now() < deadline);
+      // Android runs no timers in the background, so there the alert cannot wait for the burst to end.
+      while (selectDevice(getState()).inFront && (await take(isArrival, BURST.gapMs)) && Date.now() < deadline);
       subscribe();
       const fresh = selectWaitingPings(getState()).filter(({ id }) => !known[id]);
       if (fresh[0]) dispatch(notify(burstAlert(fresh[0], fresh)));

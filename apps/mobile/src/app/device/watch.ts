@@ -1,0 +1,51 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { describeBooth } from '../../features/vendorHeader/describeBooth';
+import { cardDetails, cardTitle, joinFacts } from '../../lib/cardLabel';
+import { formatMoney } from '../../lib/format';
+import { i18n } from '../../lib/i18n';
+import { wishLabel } from '../../lib/pingLabel';
+import type { Watch, WatchMessage } from '../../services/watch/messages';
+import type { StartedStore } from '../../store/createStore';
+import { selectOnline } from '../../store/link';
+import { selectClockAhead } from '../../store/pings/clock';
+import { selectIncomingPings, usualPrice } from '../../store/pings/incomingSelectors';
+import { selectAttendance } from '../../store/session/slice';
+import { answerFromOutside, wakeUp } from './answerFromOutside';
+import { follow } from './follow';
+
+/** The head of the list. It keeps a message far below WatchConnectivity's size limit. */
+const MAX_PINGS = 25;
+
+const selectSnapshot = createSelector(
+  [selectIncomingPings, selectAttendance, selectOnline, selectClockAhead],
+  (pings, attendance, online, clockAhead): WatchMessage<'WatchSnapshot'> => {
+    if (!attendance?.booth) return { headline: i18n.t('device:watchAway'), canAnswer: false, pings: [] };
+    const { tables } = attendance.booth;
+    return {
+      headline: describeBooth({ online, tables, toAnswer: 0, inStock: 0, paused: false }).headline,
+      canAnswer: online,
+      pings: pings.slice(0, MAX_PINGS).map((ping) => {
+        const price = usualPrice(ping);
+        return {
+          id: ping.id,
+          title: cardTitle(ping.card),
+          detail: joinFacts(wishLabel(ping), cardDetails(ping.card), ping.note),
+          badge: ping.match && i18n.t('vendor:inStock', ping.match),
+          price: price === null ? null : formatMoney(price, attendance.show.currency),
+          answer: ping.myAnswer?.answer === 'withdrawn' ? null : ping.myAnswer?.answer,
+          expiresAt: Date.parse(ping.expiresAt) - clockAhead,
+        };
+      }),
+    };
+  },
+);
+
+/** Keeps the watch's list the same as the phone's, and passes its answers on. */
+export function connectWatch(app: StartedStore, watch: Watch): void {
+  follow(app, selectSnapshot, watch.publish);
+  watch.onRequest(async ({ pingId, answer }) => {
+    const failure = pingId && answer ? await answerFromOutside(app, pingId, answer) : void (await wakeUp(app));
+    return { failure, snapshot: selectSnapshot(app.store.getState()) };
+  });
+}
