@@ -1,7 +1,7 @@
 /** The one normalizer behind import, search and pings. */
 
 const NON_ASCII = /[^ -~]/;
-const UNSPOKEN = /['`´‘’ʼ＇™®©\u00AD\u200B-\u200D\uFE00-\uFE0F]/g;
+const UNSPOKEN = /['`´‘’ʼ＇™®©\u00AD\u200B-\u200D]|[\uFE00-\uFE0F]/g;
 const LATIN_ACCENTS = /([a-z])[\u0300-\u036F]+/g;
 
 /** Letters that decomposition leaves whole, and symbols that tell cards apart, as sellers type them. */
