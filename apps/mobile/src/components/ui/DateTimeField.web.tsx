@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { colors, fonts, sizes, space, textSizes } from '../../theme';
 import { FieldFrame, fieldStyles } from './FieldFrame';
+import { scalable } from './textScale';
 import { fromWallClock, knownZone, toWallClock, type DateTimeFieldProps } from './wallClock';
 
 export function DateTimeField({ value, onChange, timeZone, optional, ...words }: DateTimeFieldProps): ReactElement {
@@ -41,5 +42,5 @@ const inputStyle = {
   background: 'transparent',
   color: colors.text,
   fontFamily: fonts.regular,
-  fontSize: textSizes.body.fontSize,
+  fontSize: scalable(textSizes.body.fontSize),
 };

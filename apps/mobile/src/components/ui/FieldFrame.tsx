@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { colors, fonts, radii, sizes, space, textSizes, tones } from '../../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { scalable } from './textScale';
 
 export interface FieldWords {
   label: string;
@@ -58,7 +59,7 @@ export const fieldStyles = StyleSheet.create({
     paddingRight: space.md,
     color: colors.text,
     fontFamily: fonts.regular,
-    fontSize: textSizes.body.fontSize,
+    fontSize: scalable(textSizes.body.fontSize),
     // The box shows focus.
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { colors, fonts, textSizes, tones, type TextSize } from '../../theme';
+import { scalable } from './textScale';
 
 export const textColors = {
   plain: colors.text,
@@ -24,11 +25,14 @@ interface Props extends TextProps {
 }
 
 export function Text({ size = 'body', tone = 'plain', medium, centered, style, ...rest }: Props): ReactElement {
+  const { fontSize, lineHeight } = textSizes[size];
+  const limit = rest.maxFontSizeMultiplier;
   return (
     <NativeText
       {...rest}
       style={[
         textSizes[size],
+        { fontSize: scalable(fontSize, limit), lineHeight: scalable(lineHeight, limit) },
         { color: textColors[tone], flexShrink: 1 },
         medium && { fontFamily: fonts.medium },
         centered && { textAlign: 'center' },

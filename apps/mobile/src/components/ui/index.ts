@@ -29,3 +29,4 @@ export { Tag } from './Tag';
 export { Text, type TextTone } from './Text';
 export { TextField } from './TextField';
 export { showFailure, showToast } from './toast';
+export { useTextScale } from './textScale';

@@ -1,9 +1,9 @@
 import type { AnswerState, IncomingPing } from '@card-show/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, HUGE_TEXT_SCALE, Inline, showFailure, Text, TextField } from '../../components/ui';
+import { Button, HUGE_TEXT_SCALE, Inline, showFailure, Text, TextField, useTextScale } from '../../components/ui';
 import { useOnline } from '../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { cardTitle, joinFacts } from '../../lib/cardLabel';
@@ -41,7 +41,7 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
   const { price, error } = readTypedPrice(text);
   const [triedFor, setTriedFor] = useState<string>();
 
-  const minHeight = sizes.answerButton * Math.min(useWindowDimensions().fontScale, HUGE_TEXT_SCALE);
+  const minHeight = sizes.answerButton * Math.min(useTextScale(), HUGE_TEXT_SCALE);
   const card = cardTitle(ping.card);
   const has = myAnswer?.answer === 'have';
   const amount = price == null ? undefined : formatMoney(price, currency);
