@@ -1,4 +1,4 @@
-/** Jest cannot run `import()`, so lazy screens are required in its place. */
+/** Jest cannot run `import()`, so the module is required in its place. */
 const importAsRequire = ({ template }) => ({
   visitor: {
     Import({ parentPath }) {

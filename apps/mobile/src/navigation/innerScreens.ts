@@ -1,0 +1,19 @@
+// Every screen past the lobby. They form one chunk on the web: Metro moves whatever two chunks share into the first load.
+export { AboutScreen } from '../screens/AboutScreen';
+export { AdminScreen } from '../screens/AdminScreen';
+export { ComposerScreen } from '../screens/ComposerScreen';
+export { DealsScreen } from '../screens/DealsScreen';
+export { InboxScreen } from '../screens/InboxScreen';
+export { InventoryScreen } from '../screens/InventoryScreen';
+export { MyPingsScreen } from '../screens/MyPingsScreen';
+export { OrganizerScreen } from '../screens/OrganizerScreen';
+export { OrganizerShowScreen } from '../screens/OrganizerShowScreen';
+export { PingStatusScreen } from '../screens/PingStatusScreen';
+export { SearchScreen } from '../screens/SearchScreen';
+export { SettingsScreen } from '../screens/SettingsScreen';
+export { ShowMapScreen } from '../screens/ShowMapScreen';
+export { ShowSettingsScreen } from '../screens/ShowSettingsScreen';
+export { SubmitShowScreen } from '../screens/SubmitShowScreen';
+export { TableLinkScreen } from '../screens/TableLinkScreen';
+export { VendorScreen } from '../screens/VendorScreen';
+export { XpScreen } from '../screens/XpScreen';
