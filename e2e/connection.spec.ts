@@ -60,3 +60,18 @@ test('a session that the server has ended leaves nothing of the account stored',
   await expect(app.getByLabel('Email')).toBeVisible();
   await expect.poll(stored).not.toMatch(new RegExp(`${collector.email}|${collector.token}|Harbor`));
 });
+
+test('a sheet closes when dragged down, and by its button', async ({ server, openApp }) => {
+  const app = await openApp(await server.collector(await server.show()));
+  const sheet = app.getByRole('dialog');
+  await app.menu('Leave');
+  await sheet.getByRole('heading').hover();
+  await app.mouse.down();
+  await app.mouse.move(195, 830, { steps: 5 });
+  await app.mouse.up();
+  await expect(sheet).toBeHidden();
+
+  await app.menu('Leave');
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  await expect(sheet).toBeHidden();
+});

@@ -70,6 +70,7 @@ export const test = base.extend<Fixtures>({
 
     await use(async (person, { path = '', position, viewport } = {}) => {
       const network = await new Wire(server.url).open();
+      network.appInstalled = true;
       const localStorage = person ? [{ name: TOKEN_KEY, value: person.token }] : [];
       const context = await browser.newContext({
         baseURL: `${network.url}/app/`,
@@ -87,10 +88,7 @@ export const test = base.extend<Fixtures>({
 
       const app: AppPage = Object.assign(page, {
         network,
-        async restart() {
-          network.appInstalled = true;
-          await page.reload();
-        },
+        restart: async () => void (await page.reload()),
         menu: (item: string) => page.getByRole('navigation').getByRole('button', { name: item }).click(),
       });
       opened.push(app);

@@ -1,12 +1,12 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- A mock's factory cannot use imports. */
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { stopTestStores } from './testStore';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   stopTestStores();
 });
 

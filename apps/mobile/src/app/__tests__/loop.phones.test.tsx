@@ -1,6 +1,6 @@
 import { phone } from '../../testing/phone';
 
-import { cleanup, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
@@ -36,8 +36,8 @@ async function launchPhone(token: string) {
   links.push(services.link);
   const { store } = await startTestStore({ me: null, disk, services, start: launch });
   await waitFor(() => expect(selectOnline(store.getState()) && selectMe(store.getState())).toBeTruthy());
-  return () => {
-    cleanup();
+  return async () => {
+    await cleanupAsync();
     render(<Root store={store} />);
   };
 }
@@ -49,7 +49,7 @@ test('a collector pings a card, the vendor who stocks it answers, and Navigate s
   const pickUpCollector = await launchPhone(stage.collectorToken);
   const pickUpVendor = await launchPhone(stage.vendorToken);
 
-  pickUpCollector();
+  await pickUpCollector();
   await press('Search');
   await userEvent.paste(await screen.findByLabelText('Search cards'), 'charizard base set 4');
   await press(/^Charizard.*Base Set · 4\/102/);
@@ -57,13 +57,13 @@ test('a collector pings a card, the vendor who stocks it answers, and Navigate s
   expect(await screen.findByText('Waiting for answers')).toBeOnTheScreen();
   await notified('In your inventory (qty 2)');
 
-  pickUpVendor();
+  await pickUpVendor();
   await press(/^Vendor/);
   expect(await screen.findByText('In your inventory (qty 2)')).toBeOnTheScreen();
   await press('Have · $350: Charizard');
   await notified('Mint Corner');
 
-  pickUpCollector();
+  await pickUpCollector();
   await press(/My pings/);
   await press(/Charizard/);
   expect(await screen.findByText('1 vendor has it')).toBeOnTheScreen();

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NATIVE_DRIVER, useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, radii, sizes, space } from '../../theme';
+import { DragDown, GestureRoot } from './gestures';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -43,18 +43,14 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
   );
   useEffect(settle, [settle]);
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate(({ translationY }) => drop.setValue(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      settle();
-      if (translationY > DISMISS.distance || velocityY > DISMISS.speed) onClose();
-    });
+  function release(distance: number, speed: number): void {
+    settle();
+    if (distance > DISMISS.distance || speed > DISMISS.speed) onClose();
+  }
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureRoot style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable
             accessible={false}
@@ -63,17 +59,15 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
             style={[styles.outside, { minHeight: insets.top + sizes.touch }]}
           />
           <Animated.View style={[styles.sheet, { transform: [{ translateY: drop }] }]}>
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
-                <View style={styles.grip} />
-                <View style={styles.head}>
-                  <Text role="heading" aria-level={2} size="heading" style={styles.fill}>
-                    {title}
-                  </Text>
-                  <IconButton icon="close" tone="soft" label={t('close')} onPress={onClose} />
-                </View>
+            <DragDown onMove={(distance) => drop.setValue(Math.max(0, distance))} onRelease={release}>
+              <View style={styles.grip} />
+              <View style={styles.head}>
+                <Text role="heading" aria-level={2} size="heading" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton icon="close" tone="soft" label={t('close')} onPress={onClose} />
               </View>
-            </GestureDetector>
+            </DragDown>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
@@ -82,7 +76,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
             </ScrollView>
           </Animated.View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }
