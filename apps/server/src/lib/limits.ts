@@ -19,9 +19,8 @@ const limiters = oncePer<Context, Record<'account' | 'address', RateLimiterMemor
 }));
 
 export async function countRequest(ctx: Context, by: 'account' | 'address', key: string): Promise<void> {
-  await limiters(ctx)
-    [by].consume(key)
-    .catch((error: unknown) => {
-      throw error instanceof RateLimiterRes ? new Refusal('RATE_LIMITED') : error;
-    });
+  const limiter = limiters(ctx)[by];
+  await limiter.consume(key).catch((error: unknown) => {
+    throw error instanceof RateLimiterRes ? new Refusal('RATE_LIMITED') : error;
+  });
 }
