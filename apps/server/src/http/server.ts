@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import { authenticate } from '../auth/sessions';
 import type { Context } from '../lib/context';
@@ -48,7 +48,8 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
-  await app.register(helmet, {
+  // Fastify's plugin for it would parse these options again for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         'img-src': ["'self'", 'data:', 'blob:'],
@@ -58,6 +59,7 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
 
   app.decorateRequest('actor', null);
   app.addHook('onRequest', async (request) => {
