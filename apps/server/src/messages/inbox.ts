@@ -2,6 +2,7 @@ import { MESSAGE_LIMITS, type InboxPage } from '@card-show/core';
 import { and, between, desc, eq, lt, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
+import { asPage, pageStart } from '../db/paging';
 import { oncePer, type Actor, type Context } from '../lib/context';
 import { isInInboxOf } from './audience';
 import { messageColumns } from './post';
@@ -24,11 +25,10 @@ const findPage = oncePer((db: Db) => {
     .prepare('inbox_page');
 });
 
-export async function readInbox({ db }: Context, actor: Actor, before = Number.MAX_SAFE_INTEGER): Promise<InboxPage> {
-  const rows = await findPage(db).execute({ userId: actor.id, email: actor.email, before });
-  const page = rows.slice(0, MESSAGE_LIMITS.page);
-  const last = rows.length > page.length ? page.at(-1) : undefined;
-  return { messages: page, unread: rows[0]?.unread ?? 0, next: last?.seq ?? null };
+export async function readInbox({ db }: Context, actor: Actor, before?: number): Promise<InboxPage> {
+  const rows = await findPage(db).execute({ userId: actor.id, email: actor.email, before: pageStart(before) });
+  const { items, next } = asPage(rows, ({ seq }) => seq, MESSAGE_LIMITS.page);
+  return { messages: items, unread: rows[0]?.unread ?? 0, next };
 }
 
 export async function markRead(

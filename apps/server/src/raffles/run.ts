@@ -10,13 +10,13 @@ import { Refusal } from '../lib/refusal';
 import { postMessage } from '../messages/post';
 import { isAttending } from '../shows/attendance';
 import { attendances, type ShowRow } from '../shows/schema';
-import { requireOwnShow } from '../shows/shows';
+import { lockShowToChange, requireOwnShow } from '../shows/shows';
 import { raffleEntries, raffles, type RaffleRow } from './schema';
 
 export function createRaffle(ctx: Context, actor: Actor, showId: string, prize: string): Promise<{ id: string }> {
-  return ctx.transact(async ({ tx, now }) => {
-    const show = await requireOwnShow(tx, actor, showId, 'lock');
-    if (show.status === 'ended') throw new Refusal('SHOW_ENDED');
+  return ctx.transact(async (work) => {
+    const { tx, now } = work;
+    await lockShowToChange(work, actor, showId);
     if ((await tx.$count(raffles, eq(raffles.showId, showId))) >= MAX_RAFFLES) throw new Refusal('TOO_MANY_RAFFLES');
     const raffle = { showId, prize, status: 'draft' as const, createdAt: now, changedAt: now };
     return only(await tx.insert(raffles).values(raffle).returning());

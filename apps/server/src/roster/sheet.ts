@@ -6,7 +6,7 @@ import {
   type RosterRow,
 } from '@card-show/core';
 
-import { SheetProblem } from '../sheets/problem';
+import { problemAsValue, SheetProblem } from '../sheets/problem';
 import { readSheet } from '../sheets/readSheet';
 
 const LAYOUT = {
@@ -73,10 +73,5 @@ function readVendors(bytes: Uint8Array, denied: Set<string>): RosterPreview {
 
 /** Importing an old sheet again must not undo a denial, so the `denied` emails come back as errors. */
 export function readRosterSheet(bytes: Uint8Array, denied: string[]): RosterPreview | { problem: string } {
-  try {
-    return readVendors(bytes, new Set(denied));
-  } catch (error) {
-    if (error instanceof SheetProblem) return { problem: error.message };
-    throw error;
-  }
+  return problemAsValue(() => readVendors(bytes, new Set(denied)));
 }
