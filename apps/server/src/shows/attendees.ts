@@ -84,11 +84,13 @@ export function removeAttendee(ctx: Context, actor: Actor, showId: string, userI
     }
     const barred = await tx.insert(removals).values({ showId, userId }).onConflictDoNothing().returning();
     await closeAttendance(work, showId, userId);
-    const [entry] = await tx
-      .select()
+    // By email, since a listing gets its account only when the vendor first tries to enter.
+    const [listed] = await tx
+      .select({ entry: vendorEntries })
       .from(vendorEntries)
-      .where(and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, userId)));
-    if (entry) await shutOut(work, show, entry);
+      .innerJoin(users, eq(users.email, vendorEntries.email))
+      .where(and(eq(vendorEntries.showId, showId), eq(users.id, userId)));
+    if (listed) await shutOut(work, show, listed.entry);
     events.stale({ user: actor.id }, 'attendees');
     if (barred.length === 0) return;
     const body = 'The organizer has removed you from this show.';

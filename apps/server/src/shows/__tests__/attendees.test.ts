@@ -87,3 +87,14 @@ test('removal reaches only this show, and only people who have been at it', asyn
   await remove(show, person);
   expect((await person.call(accountRoutes.me)).attendance?.show.id).toBe(other.id);
 });
+
+test('a listed vendor who was removed while only browsing cannot come back as a vendor', async () => {
+  const show = await hall.show();
+  const person = await hall.collector(show);
+  const vendors = [{ email: person.email, businessName: 'Mint Corner' }];
+  await show.organizer.call(rosterRoutes.add, { params: { id: show.id }, body: { vendors } });
+  await remove(show, person);
+  await expect(person.send('show:join', { code: show.code, role: 'vendor', position: VENUE })).rejects.toMatchObject({
+    code: 'ENTRY_DENIED',
+  });
+});
