@@ -2,6 +2,7 @@ import { cardSchema, type Card } from '@card-show/core';
 
 import type { Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
+import { whereabouts } from '../shows/attendance';
 import { findDescribedCard } from './described';
 import { findStockedCard } from './stocked';
 
@@ -10,10 +11,12 @@ export async function findCard(
   ctx: Context,
   { userId, showId, cardId }: { userId: string; showId: string; cardId: string },
 ): Promise<Card> {
+  // Stock is held in memory for a limited number of shows, which made-up show ids must not push out.
+  const isThere = async (): Promise<boolean> => (await whereabouts(ctx.db, userId))?.showId === showId;
   const card =
     ctx.catalog.card(cardId) ??
     (await findDescribedCard(ctx, userId, cardId)) ??
-    (await findStockedCard(ctx, showId, cardId));
+    ((await isThere()) ? await findStockedCard(ctx, showId, cardId) : undefined);
   if (!card) throw new Refusal('UNKNOWN_CARD');
   return cardSchema.parse(card);
 }
