@@ -214,6 +214,7 @@ CREATE TABLE "messages" (
 CREATE TABLE "abandoned_pings" (
 	"collector_id" uuid NOT NULL,
 	"ping_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "abandoned_pings_collector_id_ping_id_pk" PRIMARY KEY("collector_id","ping_id")
 );
 --> statement-breakpoint

@@ -4,9 +4,17 @@ import { clearOldImports } from '../inventory/clearing';
 import type { Context, Job } from '../lib/context';
 import { logFailure } from '../lib/failure';
 import { expirePings } from '../pings/close';
+import { forgetAbandonedPings } from '../pings/send';
 import { endOverdueShows } from '../shows/end';
 
-export const jobs: Job[] = [endOverdueShows, expirePings, forgetOldAttempts, forgetOldCodes, clearOldImports];
+export const jobs: Job[] = [
+  endOverdueShows,
+  expirePings,
+  forgetAbandonedPings,
+  forgetOldAttempts,
+  forgetOldCodes,
+  clearOldImports,
+];
 
 /** Repeats a job, never overlapping itself. Returns a stop that waits for a run in progress. */
 export function repeatJob(ctx: Context, job: Job): () => Promise<void> {

@@ -67,6 +67,7 @@ export const abandonedPings = pgTable(
       .notNull()
       .references(() => users.id),
     pingId: uuid().notNull(),
+    createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.collectorId, table.pingId] })],
 );

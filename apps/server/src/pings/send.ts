@@ -1,11 +1,11 @@
-import type { PingDraft, SentPing } from '@card-show/core';
-import { and, eq } from 'drizzle-orm';
+import { addMs, DAY, HOUR, type PingDraft, type SentPing } from '@card-show/core';
+import { and, eq, lte } from 'drizzle-orm';
 
 import { lockPeople } from '../auth/users';
 import { findCard } from '../catalog/findCard';
 import { matchShow } from '../inventory/matching';
 import { batcher } from '../lib/batcher';
-import { oncePer, type Actor, type Context } from '../lib/context';
+import { oncePer, type Actor, type Context, type Job } from '../lib/context';
 import { logFailure } from '../lib/failure';
 import { Outbox } from '../lib/outbox';
 import { orRefusal } from '../lib/refusal';
@@ -68,7 +68,14 @@ export function settlePing(ctx: Context, actor: Actor, pingId: string): Promise<
     await lockPeople(tx, actor.id);
     const stored = await tx.$count(pings, and(eq(pings.id, pingId), eq(pings.collectorId, actor.id)));
     if (stored > 0) return (await readSentPings(tx, [pingId], now))[0] ?? null;
-    await tx.insert(abandonedPings).values({ collectorId: actor.id, pingId }).onConflictDoNothing();
+    await tx.insert(abandonedPings).values({ collectorId: actor.id, pingId, createdAt: now }).onConflictDoNothing();
     return null;
   });
 }
+
+/** No copy of a send is still on its way after a day. */
+export const forgetAbandonedPings: Job = {
+  name: 'forget abandoned pings',
+  everyMs: HOUR,
+  run: (ctx) => ctx.db.delete(abandonedPings).where(lte(abandonedPings.createdAt, addMs(ctx.now(), -DAY))),
+};

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { MINUTE, pingRoutes, showRoutes } from '@card-show/core';
+import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { startTestServer, type Person, type TestServer, type TestShow } from '../../testing';
+import { abandonedPings } from '../schema';
 
 let t: TestServer;
 let show: TestShow;
@@ -112,6 +114,16 @@ test('settling finds a ping that was stored, and bars one that was not', async (
   expect(await settle(id)).toBeNull();
   await expect(collector.ping(show.id, cardId, { id })).rejects.toMatchObject({ code: 'PING_ID_USED' });
   expect((await vendor.call(pingRoutes.settle, { params: { id: sent.id } })).ping).toBeNull();
+});
+
+test('an id that was settled as not sent is kept for a day, and no longer', async () => {
+  const id = randomUUID();
+  await collector.call(pingRoutes.settle, { params: { id } });
+  const kept = () => t.ctx.db.$count(abandonedPings, eq(abandonedPings.pingId, id));
+  await t.advance(23 * 60 * MINUTE);
+  expect(await kept()).toBe(1);
+  await t.advance(60 * MINUTE);
+  expect(await kept()).toBe(0);
 });
 
 test('a ping expires after 15 minutes, and a vendor who comes late sees it until then', async () => {
