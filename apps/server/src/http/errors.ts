@@ -1,4 +1,7 @@
-import type { FastifyError, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
+import type { ConnectionError, FastifyError, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 
@@ -22,4 +25,16 @@ export function refusalFor(error: FastifyError, request: FastifyRequest, log: Lo
   }
   if (error.statusCode && error.statusCode < 500) return new Refusal('INVALID_INPUT', error.message);
   return asRefusal(log, error, `${request.method} ${request.routeOptions.url}`);
+}
+
+/** For a request that Node itself could not read, which reaches no route. */
+export function refuseUnreadable(error: ConnectionError, socket: Socket): void {
+  const { status, body } =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? new Refusal('TOO_LARGE', 'That address and its headers are too long. The limit is 16 KB')
+      : new Refusal('INVALID_INPUT', "We couldn't read that request");
+  const json = JSON.stringify(body);
+  const headers = `connection: close\r\ncontent-type: application/json\r\ncontent-length: ${Buffer.byteLength(json)}`;
+  if (socket.writable) socket.write(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\n\r\n${json}`);
+  socket.destroy();
 }

@@ -8,7 +8,7 @@ import type { Context } from '../lib/context';
 import { countRequest, LIMITS } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
 import { addEndpoint } from './api';
-import { refusalFor } from './errors';
+import { refusalFor, refuseUnreadable } from './errors';
 import { serveOpenApi } from './openapi';
 import { endpoints } from './routes';
 import { serveWebApp } from './web';
@@ -28,6 +28,7 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
   const app = Fastify({
     bodyLimit: LIMITS.jsonBodyBytes,
     frameworkErrors: refuse,
+    clientErrorHandler: refuseUnreadable,
     trustProxy,
     return503OnClosing: false,
   });

@@ -98,8 +98,15 @@ export function checkShowTimes(show: ShowTimes, check: z.RefinementCtx): void {
 export const showChangesSchema = showFields.superRefine(checkShowTimes);
 export type ShowChanges = z.infer<typeof showChangesSchema>;
 
+/** A window with one end given runs from the show's start, or to its end. */
+function completeWindow<Times extends ShowTimes>(show: Times): Times {
+  const { passwordlessFrom: from, passwordlessTo: to } = show;
+  return from || to ? { ...show, passwordlessFrom: from ?? show.startsAt, passwordlessTo: to ?? show.endsAt } : show;
+}
+
 export const showSettingsSchema = showFields
   .extend({ status: z.enum(['draft', 'live']).default('draft') })
+  .overwrite(completeWindow)
   .superRefine(checkShowTimes);
 export type ShowSettings = z.infer<typeof showSettingsSchema>;
 

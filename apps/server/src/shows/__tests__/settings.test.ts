@@ -49,8 +49,7 @@ describe('creating a show', () => {
     ['timeZone', { timeZone: 'Mars/Olympus' }],
     ['currency', { currency: '$' }],
     ['endsAt', { endsAt: '2020-01-01T00:00:00Z' }],
-    ['passwordlessTo', { passwordlessTo: null }],
-    ['passwordlessFrom', { passwordlessFrom: null }],
+    ['passwordlessTo', { passwordlessFrom: null, passwordlessTo: '2020-01-01T00:00:00Z' }],
     ['passwordlessTo', { passwordlessTo: '2020-01-01T00:00:00Z' }],
   ])('names the field %s for %j', async (field, settings) => {
     await expect(hall.show(settings)).rejects.toMatchObject({ status: 400, fields: { [field]: expect.any(String) } });
