@@ -44,11 +44,16 @@ export class Person extends ApiClient {
     });
   }
 
-  /** The payloads of this event so far, once all that the server has already sent has arrived. */
-  async events<N extends ServerEventName>(name: N): Promise<ServerEvents[N][]> {
+  /** Every event so far, once all that the server has already sent has arrived. */
+  async allEvents(): Promise<[name: string, payload: unknown][]> {
     // Any acknowledgement, even a refusal, comes behind the events sent before it.
     if (this.socket?.connected) await this.socket.emitWithAck('flush', {});
-    return this.received.filter(([received]) => received === name).map(([, payload]) => payload as ServerEvents[N]);
+    return this.received;
+  }
+
+  async events<N extends ServerEventName>(name: N): Promise<ServerEvents[N][]> {
+    const events = await this.allEvents();
+    return events.filter(([received]) => received === name).map(([, payload]) => payload as ServerEvents[N]);
   }
 
   async ping(showId: string, cardId: string, more: Partial<CommandInput<'ping:send'>> = {}): Promise<SentPing> {
