@@ -1,0 +1,98 @@
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { imageRoutes, type Me } from '@card-show/core';
+import { PGlite } from '@electric-sql/pglite';
+import { drizzle } from 'drizzle-orm/pglite';
+import { migrate } from 'drizzle-orm/pglite/migrator';
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+
+import { problemOfKind } from '../../apps/mobile/src/lib/problem';
+import { createSocketLink } from '../../apps/mobile/src/services/network/socketLink';
+import { createTransport } from '../../apps/mobile/src/services/network/transport';
+import { startStore } from '../../apps/mobile/src/store/createStore';
+import { selectMe } from '../../apps/mobile/src/store/session/slice';
+import { bareDevice, memoryStorage } from '../../apps/mobile/src/testing/testStore';
+import { clusterFolder } from '../../apps/server/src/db/dataDir';
+import { assetPath } from '../../apps/server/src/lib/assets';
+import { ApiClient, Pair, startTestServer, xpOf, type Storage, type TestServer } from '../../apps/server/src/testing';
+import { currentMigrations, readAs, RELEASES, type Release } from './release';
+
+/** An embedded database with only that release's migrations, and its rows. */
+async function storageOf({ migrations, tables, sequences }: Release): Promise<Storage> {
+  const dataDir = mkdtempSync(join(tmpdir(), 'card-show-release-'));
+  const migrationsFolder = join(dataDir, 'migrations');
+  cpSync(assetPath('migrations'), migrationsFolder, { recursive: true });
+  writeFileSync(join(migrationsFolder, 'meta/_journal.json'), JSON.stringify({ entries: migrations }));
+
+  const database = await PGlite.create(clusterFolder(dataDir));
+  await migrate(drizzle(database), { migrationsFolder });
+  // Foreign keys go unchecked, so that tables load in any order.
+  await database.exec('set session_replication_role = replica');
+  for (const [table, rows] of Object.entries(tables)) {
+    const stored = `select * from json_populate_recordset(null::${table}, $1::text::json)`;
+    await database.query(`insert into ${table} overriding system value ${stored}`, [JSON.stringify(rows)]);
+  }
+  for (const counter of Object.entries(sequences)) await database.query('select setval($1, $2)', counter);
+  await database.close();
+  return { dataDir, remove: async () => rmSync(dataDir, { recursive: true }) };
+}
+
+describe.each(readdirSync(RELEASES))('what %s recorded', (file) => {
+  const release: Release = JSON.parse(readFileSync(join(RELEASES, file), 'utf8'));
+
+  test('its migrations have not changed', () => {
+    expect(currentMigrations().slice(0, release.migrations.length)).toEqual(release.migrations);
+  });
+
+  describe('its database', () => {
+    let server: TestServer;
+    beforeAll(async () => {
+      server = await startTestServer({ storage: await storageOf(release), frozenAt: release.recordedAt });
+    });
+    afterAll(async () => {
+      await server.close();
+      await server.storage.remove();
+    });
+
+    test.each(release.replies)('tells the $who the same at $path', async ({ token, path, reply }) => {
+      expect(await readAs(server.url, token, path)).toMatchObject(reply);
+    });
+
+    test('keeps its pictures and passcode, and takes new deals', async () => {
+      const plan = await new ApiClient(server.url).call(imageRoutes.read, { params: { id: release.planId } });
+      expect(await sharp(plan as Buffer).metadata()).toMatchObject({ width: 8, height: 6 });
+
+      const { email, code, passcode } = release.door;
+      const vendor = await server.person({ email });
+      const { showId } = await vendor.send('show:join', { code, role: 'vendor', passcode });
+      const show = { id: showId, code, organizer: await server.organizer() };
+      const collector = await server.collector(show);
+      const pair = new Pair(show, collector, vendor, (await server.card(collector, show)).id);
+      await pair.rate(collector, await pair.deal(), 5);
+      expect([await xpOf(collector), await xpOf(vendor)]).toEqual([15, 20]);
+    });
+  });
+
+  test.each(Object.entries(release.devices))("the %s's app starts offline with all that it kept", async (who, disk) => {
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.parse(release.recordedAt) });
+    onTestFinished(() => void vi.useRealTimers());
+    const { store, persistor, restored } = startStore({
+      ...bareDevice(memoryStorage(new Map(Object.entries(disk)))),
+      link: { ...createSocketLink(''), open: () => {} },
+      transport: { ...createTransport(''), request: () => Promise.reject(problemOfKind('offline')) },
+    });
+    await restored;
+    persistor.pause();
+
+    const me = release.replies.find((read) => read.who === who && read.path === '/me')!.reply as Me;
+    expect(selectMe(store.getState())).toMatchObject(me);
+    for (const [key, text] of Object.entries(disk).filter(([name]) => name.startsWith('persist:'))) {
+      const fields = Object.entries<string>(JSON.parse(text)).filter(([field]) => field !== '_persist');
+      const kept = Object.fromEntries(fields.map(([field, json]) => [field, JSON.parse(json)]));
+      expect(store.getState(), key).toMatchObject({ [key.replace('persist:', '')]: kept });
+    }
+  });
+});
