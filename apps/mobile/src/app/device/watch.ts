@@ -23,7 +23,7 @@ const selectSnapshot = createSelector(
     if (!attendance?.booth) return { headline: i18n.t('device:watchAway'), canAnswer: false, pings: [] };
     const { tables } = attendance.booth;
     return {
-      headline: describeBooth({ online, tables, toAnswer: 0, inStock: 0, paused: false }).headline,
+      headline: describeBooth({ online, fetched: true, tables, toAnswer: 0, inStock: 0, paused: false }).headline,
       canAnswer: online,
       pings: pings.slice(0, MAX_PINGS).map((ping) => {
         const price = usualPrice(ping);
