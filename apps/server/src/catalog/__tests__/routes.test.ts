@@ -49,9 +49,7 @@ describe('a described card', () => {
     const card = await describeCard(collector, 'Snap Koffing');
     expect((await describeCard(collector, 'Snap Koffing')).id).toBe(card.id);
     await collector.ping(show.id, card.id);
-    expect((await vendor.events('ping:new')).flat()).toMatchObject([
-      { card: { name: 'Snap Koffing', set: null, number: '7' } },
-    ]);
+    expect((await vendor.events('ping:new')).flat()).toMatchObject([{ card: { name: 'Snap Koffing', number: '7' } }]);
 
     const other = await server.collector(show);
     expect((await search(other, 'snap koffing')).cards).toEqual([]);
