@@ -23,6 +23,7 @@ export * from './protocol/paging';
 export * from './protocol/refusals';
 export * from './protocol/route';
 export * from './rules/amounts';
+export * from './rules/askedGrade';
 export * from './rules/cardText';
 export * from './rules/fence';
 export * from './rules/ratings';

@@ -8,7 +8,7 @@ import { useSendPing } from '../features/composer/useSendPing';
 import { WishFields } from '../features/composer/WishFields';
 import { useAttendance, useOnline } from '../hooks/session';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
-import { cardDetails, cardTitle } from '../lib/cardLabel';
+import { cardDetails, cardTitle, gradeLabel, joinFacts } from '../lib/cardLabel';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
 import { selectDraftWish, wishDrafted } from '../store/pings/drafts';
@@ -36,6 +36,7 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
   const twinId = useAppSelector((state) => selectOpenPings(state).find((ping) => ping.card.id === card.id)?.id);
   const sender = useSendPing(show.id, () => dispatch(wishDrafted(null)));
   const noteError = pingDraftSchema.shape.note.safeParse(wish.note).error?.issues[0]?.message;
+  const reach = t('composer.reach', { minutes: PING_RULES.lifetimeMs / MINUTE });
 
   return (
     <Page
@@ -44,7 +45,7 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
         <>
           <Notice message={sender.problem?.message} />
           <Text size="fine" tone="soft" centered>
-            {online ? t('composer.reach', { minutes: PING_RULES.lifetimeMs / MINUTE }) : t('composer.offline')}
+            {online ? joinFacts(wish.grade && gradeLabel(wish.grade), reach) : t('composer.offline')}
           </Text>
           <Button
             icon="radio-outline"

@@ -36,7 +36,7 @@ function SearchAtShow({ attendance }: { attendance: Attendance }): ReactElement 
 
   function pick(card: FoundCard): void {
     search.remember();
-    openCard(card);
+    openCard(card, search.grade);
   }
 
   const header = (

@@ -16,6 +16,9 @@ interface Props {
 const asOptions = <V extends string | number>(values: readonly V[]): { value: V; label: string }[] =>
   values.map((value) => ({ value, label: String(value) }));
 
+/** A search can name a slab that is not among the usual choices. */
+const including = <V,>(values: V[], chosen: V): V[] => (values.includes(chosen) ? values : [chosen, ...values]);
+
 export function WishFields({ card, wish, noteError, onChange }: Props): ReactElement {
   const { t } = useTranslation('pings');
   const { grade, note } = wish;
@@ -45,14 +48,14 @@ export function WishFields({ card, wish, noteError, onChange }: Props): ReactEle
           <ChoiceRow
             scroll
             label={t('composer.company')}
-            options={asOptions(companies)}
+            options={asOptions(including(companies, grade.company))}
             value={grade.company}
             onChange={(company) => onChange({ grade: { ...grade, company } })}
           />
           <ChoiceRow
             scroll
             label={t('composer.grade')}
-            options={asOptions(grades)}
+            options={asOptions(including(grades, grade.value))}
             value={grade.value}
             onChange={(value) => onChange({ grade: { ...grade, value } })}
           />

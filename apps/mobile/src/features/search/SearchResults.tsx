@@ -8,7 +8,7 @@ import { Button, List, Notice, Scroll } from '../../components/ui';
 import { PrintingRow } from './PrintingRow';
 import type { ResultRow } from './resultRows';
 import { SearchHistory } from './SearchHistory';
-import { AboveRows, BelowRows, NoRows } from './SearchStates';
+import { AboveRows, AskedGrade, BelowRows, NoRows } from './SearchStates';
 import type { CardSearchState } from './useCardSearch';
 
 interface Props {
@@ -52,7 +52,12 @@ export function SearchResults({ search, onPick, onDescribe }: Props): ReactEleme
       getItemType={({ first }) => (first ? 'first' : 'other')}
       renderItem={({ item }) => <PrintingRow row={item} withCategory={!category} onPick={onPick} />}
       ItemSeparatorComponent={undefined}
-      ListHeaderComponent={<AboveRows {...parts} />}
+      ListHeaderComponent={
+        <>
+          <AskedGrade search={search} />
+          <AboveRows {...parts} />
+        </>
+      }
       ListHeaderComponentStyle={undefined}
       ListFooterComponent={<BelowRows {...parts} />}
       onEndReached={search.problem ? undefined : search.loadMore}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Blank, Button, CardBacks, LoadFailed, Notice, Stack, Text } from '../../components/ui';
+import { gradeLabel } from '../../lib/cardLabel';
 import { space } from '../../theme';
 import type { CardSearchState } from './useCardSearch';
 
@@ -31,6 +32,16 @@ export function NoRows({ search, onDescribe }: Props): ReactElement {
       <Button label={t('describe.open')} onPress={onDescribe} />
       {search.category && <Button kind="quiet" label={t('searchAll')} onPress={() => search.setCategory(null)} />}
     </Blank>
+  );
+}
+
+export function AskedGrade({ search: { grade } }: Pick<Props, 'search'>): ReactNode {
+  const { t } = useTranslation('search');
+  if (!grade) return null;
+  return (
+    <Stack style={{ paddingBottom: space.md }}>
+      <Notice tone="accent" icon="ribbon-outline" message={t('graded', { grade: gradeLabel(grade) })} />
+    </Stack>
   );
 }
 

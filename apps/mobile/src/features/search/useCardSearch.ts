@@ -1,4 +1,4 @@
-import type { Category } from '@card-show/core';
+import { splitAskedGrade, type Category, type Grade } from '@card-show/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -17,6 +17,8 @@ export interface CardSearchState extends RecentSearch {
   run(search: RecentSearch): void;
   /** Adds what is typed to the history. */
   remember(): void;
+  /** The slab that the text names, such as PSA 10. */
+  grade: Grade | null;
   status: 'idle' | 'loading' | 'failed' | 'found';
   /** The last results stay while the next ones load. */
   rows: ResultRow[];
@@ -64,6 +66,7 @@ export function useCardSearch(showId: string): CardSearchState {
       setCategory(search.category);
     },
     remember: () => void dispatch(searchMade({ text: typed, category })),
+    grade: splitAskedGrade(typed).grade,
     status: status(),
     rows,
     approximate: pages?.[0]?.approximate ?? false,

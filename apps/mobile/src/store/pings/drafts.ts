@@ -2,7 +2,7 @@ import type { AnswerState } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isPingEnded } from './actions';
-import type { Wish } from './outbox';
+import { ANY_COPY, type Wish } from './outbox';
 
 /** Work in progress. It lives here because rows are recycled and screens are left. */
 interface Drafts {
@@ -33,6 +33,11 @@ export const draftsSlice = createSlice({
     wishDrafted(state, { payload }: PayloadAction<Wish | null>) {
       state.wish = payload;
     },
+    /** The search named a slab. The rest of an unsent wish for the same card is kept. */
+    gradeAsked(state, { payload }: PayloadAction<Pick<Wish, 'card' | 'grade'>>) {
+      const rest = state.wish?.card.id === payload.card.id ? state.wish : ANY_COPY;
+      state.wish = { ...rest, ...payload, condition: null };
+    },
   },
   extraReducers: (builder) =>
     builder.addMatcher(isPingEnded, (state, { payload }) => void Reflect.deleteProperty(state.prices, payload.pingId)),
@@ -43,5 +48,5 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { priceTyped, priceDropped, answerStarted, answerFinished, wishDrafted } = draftsSlice.actions;
+export const { priceTyped, priceDropped, answerStarted, answerFinished, wishDrafted, gradeAsked } = draftsSlice.actions;
 export const { selectTypedPrice, selectAnswering, selectDraftWish } = draftsSlice.selectors;

@@ -42,6 +42,7 @@ describe('the intended printing comes first', () => {
       'base1 4',
       '1999 charizard #4',
       'pokemon charizard base set holo psa 10',
+      'charizard base set cgc 9.8',
       'charizard 1st edition shadowless',
       'chari',
       'charzi',

@@ -1,4 +1,4 @@
-import type { Category } from '@card-show/core';
+import { splitAskedGrade, type Category } from '@card-show/core';
 
 import { readPhrase, type Term } from './terms';
 import { CATEGORY_WORDS, DESCRIBING_WORDS, FILLER_WORDS } from './wording';
@@ -16,14 +16,11 @@ export interface Query {
   joined: Term[];
 }
 
-const GRADE = /\b(?:psa|bgs|cgc|sgc) ?(?:10|[1-9](?:\.5)?)\b(?![/-])/gi;
 const OUT_OF = /^(?:#?(\S*\d[^\s/]?))?\/[a-z]*(\d+)$/i;
 
 function readChunks(text: string): { text: string; role: Token['role'] }[] {
-  return text
-    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
-    .replace(GRADE, ' ')
-    .replace(/(?<=\d)\s+\/\s+(?=\d)/g, '/')
+  return splitAskedGrade(text)
+    .rest.replace(/(?<=\d)\s+\/\s+(?=\d)/g, '/')
     .replace(/(?<=\p{L}{5})(?=#?\d+\/)/gu, ' ')
     .split(/\s+/)
     .flatMap((chunk): ReturnType<typeof readChunks> => {

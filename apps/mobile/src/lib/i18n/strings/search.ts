@@ -62,6 +62,7 @@ export const search = {
     body: 'Recent searches and recently opened cards are removed from this device.',
   },
   offline: 'Search needs a connection. It runs again as soon as you have one.',
+  graded: 'Pick a card to ask for it in {{grade}}.',
   approximate: 'No exact match. These are the closest.',
   none: { title: 'No cards found', hint: "Check the spelling, or describe the card if it isn't listed." },
   searchAll: 'Search all categories',
