@@ -1,4 +1,5 @@
 import { binderRoutes, buylistRoutes, rosterRoutes, tableLinkRoutes, tableRoutes } from '@card-show/core';
+import sharp from 'sharp';
 
 import { expect, expectAccessible, test, type AppPage, type TestShow } from './support';
 import { hallOf, placeTables, planOf, uploadPlan } from './support/floor';
@@ -111,6 +112,11 @@ test('the share link shows a vendor their spot before and after signing in, unti
   await button(organizer, 'Share link').click();
   const { token, url } = await show.organizer.call(tableLinkRoutes.read, { params });
   await expect(organizer.getByText(url)).toBeVisible();
+  const [picture] = await Promise.all([
+    organizer.waitForEvent('download'),
+    button(organizer, 'Share as a QR code').click(),
+  ]);
+  expect(await sharp(await picture.path()).metadata()).toMatchObject({ format: 'png' });
   await expectAccessible(organizer);
 
   const app = await openApp(null, { path: `tables/${token}` });

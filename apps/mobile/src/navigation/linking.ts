@@ -1,5 +1,6 @@
 import { foundCardSchema } from '@card-show/core';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { addEventListener, getInitialURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import type { RootParams } from '../lib/routes';
@@ -7,6 +8,11 @@ import { appLink } from '../services/urls';
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['cardshow://', appLink('')],
+  getInitialURL,
+  subscribe(follow) {
+    const links = addEventListener('url', ({ url }) => follow(url));
+    return () => links.remove();
+  },
   config: {
     // The server keeps the paths outside /app for its API.
     path: Platform.OS === 'web' ? 'app' : undefined,

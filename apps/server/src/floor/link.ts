@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import type { Booth, SharedTables } from '@card-show/core';
 import { and, eq } from 'drizzle-orm';
+import QRCode from 'qrcode';
 
 import { only } from '../db/columns';
 import type { Db } from '../db/database';
@@ -20,28 +21,34 @@ import { readFloor } from './tables';
 interface TableLink {
   token: string;
   url: string;
+  qrPng: string;
 }
 
 /** Makes the show's link if it has none. Hex, because chat apps drop a dash or underscore from the end of a link. */
-async function ensureLink(ctx: Context, db: Db, showId: string): Promise<TableLink> {
+async function ensureToken(db: Db, showId: string): Promise<string> {
   await db
     .insert(tableLinks)
     .values({ showId, token: randomBytes(16).toString('hex') })
     .onConflictDoNothing();
-  const { token } = only(await db.select().from(tableLinks).where(eq(tableLinks.showId, showId)));
-  return { token, url: `${ctx.publicUrl()}/app/tables/${token}` };
+  return only(await db.select().from(tableLinks).where(eq(tableLinks.showId, showId))).token;
+}
+
+async function linkOf(ctx: Context, token: string): Promise<TableLink> {
+  const url = `${ctx.publicUrl()}/app/tables/${token}`;
+  return { token, url, qrPng: (await QRCode.toBuffer(url, { scale: 12 })).toString('base64') };
 }
 
 export async function readTableLink(ctx: Context, actor: Actor, showId: string): Promise<TableLink> {
   await requireOwnShow(ctx.db, actor, showId);
-  return ensureLink(ctx, ctx.db, showId);
+  return linkOf(ctx, await ensureToken(ctx.db, showId));
 }
 
-export function replaceTableLink(ctx: Context, actor: Actor, showId: string): Promise<TableLink> {
-  return changeFloor(ctx, actor, showId, async ({ tx }) => {
+export async function replaceTableLink(ctx: Context, actor: Actor, showId: string): Promise<TableLink> {
+  const token = await changeFloor(ctx, actor, showId, async ({ tx }) => {
     await tx.delete(tableLinks).where(eq(tableLinks.showId, showId));
-    return ensureLink(ctx, tx, showId);
+    return ensureToken(tx, showId);
   });
+  return linkOf(ctx, token);
 }
 
 async function linkedShowId(db: Db, token: string): Promise<string> {

@@ -61,7 +61,12 @@ export type SharedTables = z.infer<typeof sharedTablesSchema>;
 const tableParams = idParams.extend({ tableId: idField });
 const holderParams = tableParams.extend({ entryId: idField });
 const tokenParams = z.object({ token: requiredText(64, 'That link is not valid') });
-const linkReply = z.object({ token: z.string(), url: z.string() });
+const linkReply = z.object({
+  token: z.string(),
+  url: z.string(),
+  /** `url` as a QR code: a PNG file in base64. */
+  qrPng: z.string(),
+});
 
 export const tableRoutes = {
   layout: route({

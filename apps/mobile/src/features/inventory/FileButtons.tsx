@@ -7,7 +7,7 @@ import { useOnline } from '../../hooks/session';
 import { useAppDispatch } from '../../hooks/store';
 import { useTask } from '../../hooks/useTask';
 import { pickCsv } from '../../services/files';
-import { saveCsv } from '../../services/files/saveCsv';
+import { saveFile } from '../../services/files/saveFile';
 import { previewFile } from '../../store/inventory/thunks';
 
 export function ChooseFileButton(look: Omit<ComponentProps<typeof Button>, 'onPress'>): ReactElement {
@@ -22,7 +22,7 @@ export function ChooseFileButton(look: Omit<ComponentProps<typeof Button>, 'onPr
 
 export function TemplateButton({ compact }: { compact?: boolean }): ReactElement {
   const { t } = useTranslation('inventory');
-  const { run } = useTask(() => saveCsv(t('templateFile'), INVENTORY_TEMPLATE));
+  const { run } = useTask(() => saveFile(t('templateFile'), 'csv', INVENTORY_TEMPLATE));
   const button = { icon: 'download-outline', label: t('template'), onPress: run } as const;
   return compact ? <IconButton {...button} /> : <Button kind="quiet" {...button} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Panel, QueryView, Question, Sheet, Text } from '../../components/ui';
 import { useTask } from '../../hooks/useTask';
+import { saveFile } from '../../services/files/saveFile';
 import { shareLink } from '../../services/share';
 import { useReplaceTableLinkMutation, useTableLinkQuery } from '../../store/endpoints/floor';
 
@@ -23,17 +24,27 @@ export function LinkSheet({ showId, onClose }: { showId: string; onClose: () => 
         />
       ) : (
         <QueryView query={query}>
-          {({ url }) => <Link key={url} url={url} checking={query.isFetching} onReplace={() => setAsking(true)} />}
+          {({ url, qrPng }) => (
+            <Link key={url} url={url} qrPng={qrPng} checking={query.isFetching} onReplace={() => setAsking(true)} />
+          )}
         </QueryView>
       )}
     </Sheet>
   );
 }
 
-function Link({ url, checking, onReplace }: { url: string; checking: boolean; onReplace: () => void }): ReactElement {
+interface LinkProps {
+  url: string;
+  qrPng: string;
+  checking: boolean;
+  onReplace: () => void;
+}
+
+function Link({ url, qrPng, checking, onReplace }: LinkProps): ReactElement {
   const { t } = useTranslation(['floor', 'common']);
   const [outcome, setOutcome] = useState<string>();
   const share = useTask(async () => setOutcome(await shareLink(url)), { inline: true });
+  const shareQr = useTask(() => saveFile(t('link.qrFile'), 'png', qrPng), { inline: true });
   return (
     <>
       <Text tone="soft">{t('link.shareBody')}</Text>
@@ -43,8 +54,9 @@ function Link({ url, checking, onReplace }: { url: string; checking: boolean; on
         </Text>
       </Panel>
       <Notice tone="good" message={outcome === 'copied' ? t('common:linkCopied') : undefined} />
-      <Notice message={share.problem?.message} />
+      <Notice message={(share.problem ?? shareQr.problem)?.message} />
       <Button icon="share-outline" label={t('link.share')} busy={checking} onPress={share.run} />
+      <Button kind="secondary" icon="qr-code-outline" label={t('link.qr')} disabled={checking} onPress={shareQr.run} />
       <Button kind="quiet" label={t('link.replace')} onPress={onReplace} />
     </>
   );

@@ -96,13 +96,15 @@ export const floor = {
   link: {
     title: 'Vendor tables',
     signIn: 'Sign in to see your table',
-    notListed: "{{email}} isn't on this show's vendor list..",
+    notListed: "{{email}} isn't on this show's vendor list.",
     noVendors: 'No vendors are listed yet',
     noVendorsHint: 'Check again once the organizer has added them.',
     findYours: 'Find your business',
     dead: 'This link no longer works',
     deadHint: 'Ask the organizer for the new one.',
     share: 'Share link',
+    qr: 'Share as a QR code',
+    qrFile: 'vendor-tables.png',
     shareTitle: 'Table link',
     shareBody:
       'Anyone with this link sees the floor plan, business names and tables, without signing in. It shows no emails.',
