@@ -119,3 +119,24 @@ test('a removed attendee is sent to For You, and stays out until allowed back', 
   await collector.getByTestId('join-banner').click();
   await expect(collector.getByRole('heading', { name: "You're at Harbor City Card Show" })).toBeVisible();
 });
+
+test('an organizer finds the portal on For You, and is warned of a show that no vendor can walk into', async ({
+  server,
+  openApp,
+}) => {
+  const show = await server.show({
+    name: 'Lakeside Card Fair',
+    passwordlessFrom: null,
+    passwordlessTo: null,
+  });
+  const app = await openApp(show.organizer);
+  await app.getByRole('button', { name: 'Organizer Portal' }).click();
+  await app.getByRole('button', { name: /Lakeside Card Fair/ }).click();
+  const warning = app.getByText('you have to approve every vendor');
+  await expect(warning).toBeVisible();
+  await app.getByRole('button', { name: 'Set up vendor entry' }).click();
+  await app.getByRole('textbox', { name: 'Vendor passcode' }).fill('dock-door');
+  await app.getByRole('button', { name: 'Save settings' }).click();
+  await expect(app.getByTestId('show-code')).toBeVisible();
+  await expect(warning).toBeHidden();
+});

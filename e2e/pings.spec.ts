@@ -84,10 +84,23 @@ test('acceptance 6: the collector sees the price and table, and Navigate highlig
   await expect(app.getByRole('img', { name: 'Table B12, your destination' })).toBeInViewport({ ratio: 1 });
   await expect(rows(mintApp)).toContainText('Sam is on the way');
 
-  await button(app, 'Back').click();
   await button(app, 'I got it').click();
   await expect(headline(app)).toHaveText('2 vendors had it');
+  await expect(button(app, 'Rate Mint Corner')).toBeInViewport();
+  await expect(app.getByTestId('answer').first()).toContainText('You chose this vendor');
   await expect(rows(slabApp)).toHaveCount(0);
+});
+
+test('a grade typed into the search is the grade that is pinged', async ({ server, openApp }) => {
+  const { show, collector } = await openHall(server);
+  const app = await openApp(collector, { path: 'search' });
+  await app.getByLabel('Search cards').fill('bgs 9.5 charizard base 4/102');
+  await expect(app.getByText('Pick a card to ask for it in BGS 9.5.')).toBeVisible();
+  await button(app, /^Charizard.*Base Set · 4\/102/).click();
+  await expect(app.getByRole('radio', { name: 'BGS' })).toBeChecked();
+  await button(app, 'Send ping').click();
+  await expect(headline(app)).toHaveText('Waiting for answers');
+  expect(await sentBy(collector, show)).toMatchObject([{ grade: { company: 'BGS', value: 9.5 } }]);
 });
 
 test('acceptance 12: offline, Search shows the banner and Send ping is disabled', async ({ server, openApp }) => {

@@ -80,11 +80,37 @@ test('from a ping to a sale, two ratings and a new title', async ({ server, open
   await expect(vendor.getByTestId('celebration')).toContainText("You're now a Regular");
   await expect(shown(vendor, 'standing')).toContainText(/4\.0.*1 rating/);
   await expect(shown(collector, 'rating-prompt')).toContainText('You rated Mint Corner');
+  await expect(shown(collector, 'answer').getByRole('img', { name: /4\.0 stars from 1 rating/ })).toBeVisible();
   await button(collector, 'I got it').click();
   await expect(button(collector, 'I got it')).toBeHidden();
   await vendor.getByRole('tab', { name: 'Incoming' }).click();
   await expect(incoming).toHaveCount(0);
   expect(await xpOf(pair.vendor)).toBe(100);
+});
+
+test('a vendor rates the buyer from the sold row, even as the ping closes', async ({ server, openApp }) => {
+  const pair = await Pair.meet(server);
+  const pingId = await pair.accept(await pair.answered(40));
+  const app = await openApp(pair.vendor, { path: 'vendor' });
+  await button(app, 'Mark sold').click();
+  await button(app, 'Rate Sam').click();
+  await pair.collector.send('ping:close', { pingId });
+  await expect(app.getByTestId('incoming-ping')).toHaveCount(0);
+  await tapStars(app, '5 stars');
+  await expect.poll(() => xpOf(pair.vendor)).toBe(20);
+});
+
+test('an unrated deal is announced on For You, and at the edge of the tabs', async ({ server, openApp }) => {
+  const pair = await Pair.meet(server);
+  await pair.deal(40);
+  const collector = await openApp(pair.collector);
+  await button(collector, /Deals and ratings.*Waiting for your rating/).click();
+  await expect(button(collector, 'Rate Mint Corner')).toBeVisible();
+
+  const vendor = await openApp(pair.vendor, { path: 'vendor' });
+  await button(vendor, 'More tabs, 1 new').click();
+  await expect(vendor.getByRole('tab', { name: 'Ratings, 1 new' })).toBeInViewport({ ratio: 0.9 });
+  await expect(button(vendor, 'More tabs')).toBeHidden();
 });
 
 test('a title earned offline is celebrated on return, and only once', async ({ server, openApp }) => {

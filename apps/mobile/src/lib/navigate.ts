@@ -17,6 +17,11 @@ export function goTo(destination: Destination, { replace = false } = {}): void {
   else navigationRef.dispatch(replace ? StackActions.replace(screen, params) : CommonActions.navigate(screen, params));
 }
 
+/** Returns to a screen below this one, or puts it in this one's place. */
+export function goBackTo({ screen, params }: Destination): void {
+  navigationRef.dispatch(StackActions.popTo(screen, params));
+}
+
 export function followEarlyDestination(): void {
   if (early) goTo(early);
   early = undefined;

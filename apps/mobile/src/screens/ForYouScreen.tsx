@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Page } from '../components/ui';
 import { InboxButton } from '../features/inbox/InboxButton';
 import { RaffleBanner } from '../features/raffles/RaffleBanner';
+import { Errands } from '../features/shows/Errands';
 import { LobbyHeader } from '../features/shows/LobbyHeader';
 import { ShowFinder } from '../features/shows/ShowFinder';
 import { useLobby } from '../features/shows/useLobby';
@@ -14,6 +15,7 @@ export function ForYouScreen(): ReactElement {
   return (
     <Page header={<LobbyHeader status={lobby.status} action={<InboxButton />} />}>
       <RaffleBanner />
+      <Errands />
       <ShowFinder lobby={lobby} />
       <SponsorShelf />
       <SubmitShowRow />

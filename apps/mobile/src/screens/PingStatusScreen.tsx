@@ -34,8 +34,12 @@ export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactEle
 
 /** While the ping lives its answers come first. Afterwards, rating the deal is what is left to do. */
 function Outcome({ ping }: { ping: SentPing }): ReactElement[] {
-  const parts = [<Answers key="answers" ping={ping} />, <RatingPrompts key="ratings" pingId={ping.id} />];
-  return isLiveStatus(ping.status) ? parts : parts.reverse();
+  const live = isLiveStatus(ping.status);
+  const parts = [
+    <Answers key="answers" ping={ping} />,
+    <RatingPrompts key="ratings" pingId={ping.id} leading={!live} />,
+  ];
+  return live ? parts : parts.reverse();
 }
 
 function NotConfirmed({ status }: Pick<Unconfirmed, 'status'>): ReactElement | null {

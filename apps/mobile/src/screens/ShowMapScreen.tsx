@@ -1,9 +1,10 @@
-import type { PingResponse, Show } from '@card-show/core';
+import { isLiveStatus, type PingResponse, type Show } from '@card-show/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Blank, Button, LoadFailed, Marquee, Page, QueryView, Scroll } from '../components/ui';
 import { tablesLine } from '../features/floorPlan/words';
+import { GotItButton } from '../features/pings/GotItButton';
 import { HeadingDetails } from '../features/showMap/Details';
 import { headingFor } from '../features/showMap/heading';
 import { MapViews } from '../features/showMap/MapViews';
@@ -11,7 +12,7 @@ import { useShowMap } from '../features/showMap/useShowMap';
 import { useAttendance } from '../hooks/session';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { cardTitle, joinFacts } from '../lib/cardLabel';
-import { goTo } from '../lib/navigate';
+import { goBackTo, goTo } from '../lib/navigate';
 import { priceLabel } from '../lib/pingLabel';
 import type { ScreenProps, StackParams } from '../lib/routes';
 import { answerAccepted } from '../store/pings/outbox';
@@ -61,10 +62,18 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
   ) : (
     <Marquee back compact kicker={show.name} headline={t('map.title')} />
   );
+  // The collector is on this screen when they reach the table.
+  const footer = ping && isLiveStatus(ping.status) && (
+    <GotItButton
+      icon="checkmark"
+      pingId={ping.id}
+      onClosed={() => goBackTo({ screen: 'PingStatus', params: { pingId: ping.id } })}
+    />
+  );
   const hall = { showId: show.id, otherOffers, onNavigate };
 
   return (
-    <Page scroll={false} header={header}>
+    <Page scroll={false} header={header} footer={footer}>
       {!map && heading && query.error ? (
         <Scroll>
           <HeadingDetails {...hall} heading={heading} />

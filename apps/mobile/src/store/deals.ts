@@ -1,6 +1,7 @@
 import type { Deal } from '@card-show/core';
 
 import { dealsApi } from './endpoints/deals';
+import { refetchAsked } from './pings/actions';
 import type { AppThunk, Listen, RootState } from './types';
 
 const { endpoints, util } = dealsApi;
@@ -27,4 +28,11 @@ const showSavedDeal =
 export function listenForSavedDeals(listen: Listen): void {
   for (const { matchFulfilled } of [endpoints.rateDeal, endpoints.setSold])
     listen({ matcher: matchFulfilled, effect: ({ payload }, { dispatch }) => dispatch(showSavedDeal(payload)) });
+  // The vendor's answer carries their average, which this rating has just changed.
+  listen({
+    matcher: endpoints.rateDeal.matchFulfilled,
+    effect: ({ payload }, { dispatch }) => {
+      if (payload.role === 'collector') dispatch(refetchAsked());
+    },
+  });
 }

@@ -5,32 +5,30 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Inline, Stack, Tag, Text } from '../../components/ui';
 import { useOnline } from '../../hooks/session';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppSelector } from '../../hooks/store';
 import { useTask } from '../../hooks/useTask';
 import { cardTitle, joinFacts } from '../../lib/cardLabel';
 import { useSetSoldMutation } from '../../store/endpoints/deals';
 import { selectSentPing } from '../../store/pings/sentSelectors';
-import { closePing } from '../../store/pings/thunks';
 import { space } from '../../theme';
+import { GotItButton } from '../pings/GotItButton';
 import { describeStock } from './describeDeal';
 import { RateButton } from './RateButton';
 import { useRatingWindow } from './useRatingWindow';
 
 /** Sold and its undo for the vendor, "I got it" for the collector, and the way to the stars for both. */
 export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal) => void }): ReactElement {
-  const { t } = useTranslation(['deals', 'pings']);
+  const { t } = useTranslation('deals');
   const { pingId, role, sale } = deal;
-  const dispatch = useAppDispatch();
   const offline = !useOnline();
   const { open, words } = useRatingWindow(deal);
   const pingLives = useAppSelector((state) => isLiveStatus(selectSentPing(state, pingId)?.status ?? 'closed'));
   const [setSold] = useSetSoldMutation();
   const selling = useTask((sold: boolean) => setSold({ params: { id: pingId }, body: { sold } }).unwrap());
-  const closing = useTask(() => dispatch(closePing(pingId)));
 
   const names = { card: cardTitle(deal.card) };
   const canSell = role === 'vendor' && !sale;
-  const quick = { kind: 'secondary', size: 'small', disabled: offline, style: styles.button } as const;
+  const quick = { kind: 'secondary', size: 'small', style: styles.button } as const;
   return (
     <Stack gap="sm">
       {sale && (
@@ -54,13 +52,14 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
           {canSell && (
             <Button
               {...quick}
+              disabled={offline}
               label={t('sale.mark')}
               spoken={t('sale.markSpoken', names)}
               busy={selling.busy}
               onPress={() => selling.run(true)}
             />
           )}
-          {pingLives && <Button {...quick} label={t('pings:status.gotIt')} busy={closing.busy} onPress={closing.run} />}
+          {pingLives && <GotItButton {...quick} pingId={pingId} />}
           {open && (
             <RateButton
               kind={deal.given.stars ? 'secondary' : 'primary'}

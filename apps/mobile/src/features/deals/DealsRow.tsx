@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { CountBadge, ItemRow } from '../../components/ui';
 import { goTo } from '../../lib/navigate';
-import { useDealStandingQuery } from '../../store/endpoints/deals';
+import { useDealsToRate } from './useDealsToRate';
 
 /** The way to a person's deals, at a show or away from one, with the number that wait for a rating. */
 export function DealsRow(): ReactElement {
   const { t } = useTranslation('deals');
-  const { data } = useDealStandingQuery();
-  const count = data ? data.collector.toRate + data.vendor.toRate : 0;
+  const count = useDealsToRate();
   return (
     <ItemRow
       icon="star-outline"

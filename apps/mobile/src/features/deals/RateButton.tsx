@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/ui';
 
-interface Props extends Pick<ComponentProps<typeof Button>, 'kind' | 'style'> {
+interface Props extends Pick<ComponentProps<typeof Button>, 'kind' | 'size' | 'grow' | 'style'> {
   deal: Deal;
   onRate: (deal: Deal) => void;
 }
@@ -14,8 +14,9 @@ export function RateButton({ deal, onRate, ...look }: Props): ReactElement {
   const verb = deal.given.stars ? 'change' : 'rate';
   return (
     <Button
-      {...look}
       size="small"
+      {...look}
+      icon={deal.given.stars ? undefined : 'star'}
       label={t(verb)}
       spoken={t(`${verb}Name`, { name: deal.partner.name })}
       onPress={() => onRate(deal)}

@@ -1,4 +1,4 @@
-import type { AnswerState, IncomingPing } from '@card-show/core';
+import type { AnswerState, Deal, IncomingPing } from '@card-show/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -13,6 +13,7 @@ import { isOnTheWay, usualPrice } from '../../store/pings/incomingSelectors';
 import { selectCurrency } from '../../store/pings/sentSelectors';
 import { answerPing } from '../../store/pings/thunks';
 import { radii, sizes, space, tones, type Tone } from '../../theme';
+import { RateWhenSold } from '../deals/RateWhenSold';
 import { SoldTile } from '../deals/SoldTile';
 import { StockLines } from './StockLines';
 import { priceText, readTypedPrice } from './typedPrice';
@@ -24,12 +25,13 @@ interface Props {
   asker: ReactNode;
   /** With this ping's id while its price is being typed, and with null afterwards. */
   onTyping: (pingId: string | null) => void;
+  onRate: (deal: Deal) => void;
 }
 
 const MAX_PRICE_LENGTH = 14;
 
 /** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
-export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactElement {
+export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): ReactElement {
   const { t } = useTranslation(['vendor', 'deals']);
   const dispatch = useAppDispatch();
   const online = useOnline();
@@ -72,7 +74,14 @@ export function AnswerControls({ ping, over, asker, onTyping }: Props): ReactEle
 
   function leftSide(): ReactElement {
     if (myAnswer?.answer === 'not') return <Outcome tone="neutral" title={t('row.saidNot')} />;
-    return has ? button('withdrawn', t('row.withdraw')) : button('not', t('row.not'));
+    if (!has) return button('not', t('row.not'));
+    const withdraw = button('withdrawn', t('row.withdraw'));
+    if (!isOnTheWay(ping)) return withdraw;
+    return (
+      <RateWhenSold pingId={pingId} onRate={onRate}>
+        {withdraw}
+      </RateWhenSold>
+    );
   }
 
   function rightSide(): ReactElement {

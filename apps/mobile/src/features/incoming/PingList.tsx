@@ -1,4 +1,4 @@
-import type { IncomingPing } from '@card-show/core';
+import type { Deal, IncomingPing } from '@card-show/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { List, Pill, Stack } from '../../components/ui';
 import { joinFacts } from '../../lib/cardLabel';
 import { space } from '../../theme';
+import { StarSheet } from '../deals/StarSheet';
 import { ShiftGuard } from '../pings/ShiftGuard';
 import { arrange, leftOut, type Row } from './arrange';
 import { MoreSheet } from './MoreSheet';
@@ -33,6 +34,8 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
   const { grip, hands } = useGrip();
   const [moreFor, setMoreFor] = useState<string>();
+  // Kept here because a row leaves the list when its collector closes the ping.
+  const [rating, setRating] = useState<Deal>();
 
   const [last, setLast] = useState(() => ({ listed, grip, rows: arrange([], listed, live, grip) }));
   if (last.listed !== listed || last.grip !== grip) {
@@ -44,7 +47,7 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
   const inStock = waiting.filter(({ match }) => match).length;
 
   const renderRow = useCallback(
-    ({ item }: { item: Row }) => <PingRow {...item} onTyping={hands.onTyping} onMore={setMoreFor} />,
+    ({ item }: { item: Row }) => <PingRow {...item} onTyping={hands.onTyping} onMore={setMoreFor} onRate={setRating} />,
     [hands],
   );
 
@@ -101,6 +104,7 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
         </View>
       )}
       <MoreSheet ping={live.find(({ id }) => id === moreFor)} onClose={() => setMoreFor(undefined)} />
+      {rating && <StarSheet deal={rating} onClose={() => setRating(undefined)} />}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { MINUTE, PING_RULES, SECOND, type IncomingPing } from '@card-show/core';
+import { MINUTE, PING_RULES, SECOND, type Deal, type IncomingPing } from '@card-show/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,10 +18,11 @@ import type { Row } from './arrange';
 interface Props extends Row {
   onTyping: (pingId: string | null) => void;
   onMore: (pingId: string) => void;
+  onRate: (deal: Deal) => void;
 }
 
 /** A row keeps its height whether it is answered, accepted or over, so that nothing below it moves. */
-export const PingRow = memo(function PingRow({ ping, over, onTyping, onMore }: Props): ReactElement {
+export const PingRow = memo(function PingRow({ ping, over, onTyping, onMore, onRate }: Props): ReactElement {
   const { t } = useTranslation('vendor');
   return (
     <Panel testID="incoming-ping" gap="sm" style={isOnTheWay(ping) && styles.expected}>
@@ -39,7 +40,7 @@ export const PingRow = memo(function PingRow({ ping, over, onTyping, onMore }: P
           />
         </View>
       </Inline>
-      <AnswerControls ping={ping} over={over} onTyping={onTyping} asker={<Asker ping={ping} />} />
+      <AnswerControls ping={ping} over={over} onTyping={onTyping} onRate={onRate} asker={<Asker ping={ping} />} />
     </Panel>
   );
 });

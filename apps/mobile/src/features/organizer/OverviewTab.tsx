@@ -24,6 +24,7 @@ export function OverviewTab({ showId }: { showId: string }): ReactElement {
           <Columns
             first={
               <>
+                {show.status !== 'ended' && <DoorWarning show={show} />}
                 {show.status === 'draft' && <Publish show={show} />}
                 {show.status === 'ended' && <Notice tone="neutral" message={t('overview.ended')} />}
                 {show.status === 'live' && <Headcount showId={showId} />}
@@ -64,6 +65,17 @@ function Publish({ show }: { show: OwnShow }): ReactElement {
         <Button label={t('setUp')} onPress={() => editSettings(show)} />
       )}
     </Panel>
+  );
+}
+
+/** With neither a window nor a passcode, even a listed vendor has to ask, and a full hall makes hundreds of requests. */
+function DoorWarning({ show }: { show: OwnShow }): ReactElement | null {
+  const { t } = useTranslation('organizer', { keyPrefix: 'overview' });
+  if (show.passwordlessFrom || show.hasPasscode) return null;
+  return (
+    <Notice tone="caution" icon="key-outline" message={t('noWayIn')}>
+      <Button kind="secondary" size="small" label={t('setUpEntry')} onPress={() => editSettings(show)} />
+    </Notice>
   );
 }
 

@@ -17,11 +17,19 @@ interface Props {
   untold: boolean;
   /** The screen's main action is to go to this vendor. */
   leading: boolean;
+  /** The ping is closed, so an accepted answer is no longer a walk in progress. */
+  closed: boolean;
   /** False once the collector has left the show. */
   reachable: boolean;
 }
 
-export const AnswerCard = memo(function AnswerCard({ response, untold, leading, reachable }: Props): ReactElement {
+export const AnswerCard = memo(function AnswerCard({
+  response,
+  untold,
+  leading,
+  closed,
+  reachable,
+}: Props): ReactElement {
   const { t } = useTranslation('pings');
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
@@ -59,7 +67,9 @@ export const AnswerCard = memo(function AnswerCard({ response, untold, leading, 
           />
         )}
       </Inline>
-      {accepted && <Tag tone="good" icon="walk" label={t('answer.told')} />}
+      {accepted && (
+        <Tag tone="good" icon={closed ? 'checkmark' : 'walk'} label={t(closed ? 'answer.chosen' : 'answer.told')} />
+      )}
       {!accepted && untold && <Tag tone="caution" icon="time-outline" label={t('answer.untold')} />}
     </Panel>
   );

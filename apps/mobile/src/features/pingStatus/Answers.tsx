@@ -40,6 +40,7 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
           response={response}
           untold={untold.includes(response.vendorId)}
           leading={at === 0 && !setOut}
+          closed={ping.status === 'closed'}
           reachable={reachable}
         />
       ))}

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { AskSheet, Button, Inline, Notice } from '../../components/ui';
 import { useOnline } from '../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { useTask } from '../../hooks/useTask';
 import { goBack } from '../../lib/navigate';
 import { sendDropped } from '../../store/pings/outbox';
 import { isConfirmed, selectHasSetOut, type MyPing } from '../../store/pings/sentSelectors';
 import { closePing } from '../../store/pings/thunks';
 import { OpenLimitSheet } from '../composer/OpenLimitSheet';
 import { useSendPing } from '../composer/useSendPing';
+import { GotItButton } from '../pings/GotItButton';
 
 /** What can be done with a ping whose fate is known. */
 export function StatusActions({ ping }: { ping: MyPing }): ReactElement {
@@ -25,20 +25,10 @@ function Finish({ pingId }: { pingId: string }): ReactElement {
   const setOut = useAppSelector((state) => selectHasSetOut(state, pingId));
   const [asking, setAsking] = useState(false);
   const close = (): Promise<void> => dispatch(closePing(pingId));
-  const gotIt = useTask(close);
   return (
     <Inline>
       <Button grow kind="secondary" label={t('status.close')} disabled={offline} onPress={() => setAsking(true)} />
-      {setOut && (
-        <Button
-          grow
-          icon="checkmark"
-          label={t('status.gotIt')}
-          busy={gotIt.busy}
-          disabled={offline}
-          onPress={gotIt.run}
-        />
-      )}
+      {setOut && <GotItButton grow icon="checkmark" pingId={pingId} />}
       <AskSheet
         visible={asking}
         title={t('status.closeTitle')}

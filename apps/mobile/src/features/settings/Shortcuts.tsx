@@ -8,6 +8,7 @@ import { goTo } from '../../lib/navigate';
 import { selectBadgeCount } from '../../store/badges';
 import { DealsRow } from '../deals/DealsRow';
 import { AccessRequestRow } from './AccessRequestRow';
+import { OrganizerRow } from './OrganizerRow';
 
 /** The ways to the screens that have no place on the floating menu. */
 export function Shortcuts(): ReactElement {
@@ -24,11 +25,7 @@ export function Shortcuts(): ReactElement {
       />
       <DealsRow />
       <ItemRow icon="albums-outline" title={t('inventory')} onPress={() => goTo({ screen: 'Inventory' })} />
-      {roles.includes('organizer') ? (
-        <ItemRow icon="clipboard-outline" title={t('organizer')} onPress={() => goTo({ screen: 'Organizer' })} />
-      ) : (
-        <AccessRequestRow />
-      )}
+      {roles.includes('organizer') ? <OrganizerRow /> : <AccessRequestRow />}
       {roles.includes('admin') && (
         <ItemRow icon="shield-checkmark-outline" title={t('admin')} onPress={() => goTo({ screen: 'Admin' })} />
       )}

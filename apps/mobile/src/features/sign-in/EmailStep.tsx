@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormText, Marquee, Page, submitWith, useSchemaForm } from '../../components/ui';
 import { useRequestCodeMutation } from '../../store/endpoints/accounts';
+import { HowItWorks } from './HowItWorks';
 import { SubmitStep } from './SubmitStep';
 
 export function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactElement {
@@ -29,6 +30,7 @@ export function EmailStep({ email, onSent }: { email: string; onSent: (email: st
         onSubmitEditing={submit}
       />
       <SubmitStep form={form} label={t('sendCode')} onPress={submit} />
+      <HowItWorks />
     </Page>
   );
 }

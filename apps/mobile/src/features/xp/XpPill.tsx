@@ -48,6 +48,8 @@ export function XpPill(): ReactElement | null {
 
 const styles = StyleSheet.create({
   pill: {
+    // Headers start at the left, and their words should stay readable.
+    alignSelf: 'flex-end',
     maxWidth: '100%',
     marginTop: space.sm,
     paddingHorizontal: space.md,

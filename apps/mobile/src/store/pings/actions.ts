@@ -14,7 +14,7 @@ export interface Snapshot<Ping> {
 export const sentFetched = createAction<Snapshot<SentPing> & { currency: string }>('pings/sentFetched');
 export const incomingFetched = createAction<Snapshot<IncomingPing>>('pings/incomingFetched');
 
-/** Someone tapped "Try again". */
+/** Someone tapped "Try again", or the lists are known to be out of date. */
 export const refetchAsked = createAction('pings/refetchAsked');
 
 /** An acknowledgement says the same as the event that comes with it, and either may be lost. */

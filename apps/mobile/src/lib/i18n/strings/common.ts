@@ -12,6 +12,7 @@ export const common = {
   loadOffline: "You're offline",
   loadOfflineHint: 'This loads as soon as the connection is back.',
   withCount: '{{label}}, {{count}} new',
+  moreTabs: 'More tabs',
   chooseTime: 'Choose a date and time',
   clear: 'Clear {{label}}',
   linkCopied: 'Link copied',

@@ -58,7 +58,7 @@ export const deals = {
     lowered: 'Stock lowered by 1',
     unmatched: 'No matching stock to lower',
     done: 'Marked as sold',
-    next: '{{stock}}. Rate or undo in Ratings.',
+    next: '{{stock}}. Undo it in Ratings.',
     undo: 'Undo',
     undoSpoken: 'Undo the sale of {{card}}',
   },

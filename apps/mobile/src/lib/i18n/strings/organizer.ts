@@ -20,6 +20,8 @@ export const organizer = {
     draftHint: 'Publishing lists it in For You and lets vendors ask for approval.',
     needsPlace: "Set the venue's location, then publish.",
     setUp: 'Set up the show',
+    noWayIn: 'With no passwordless window and no passcode, you have to approve every vendor, even those on your list.',
+    setUpEntry: 'Set up vendor entry',
     publish: 'Publish show',
     published: 'Your show is published',
     ended: 'This show has ended, and everyone has been taken out of it.',

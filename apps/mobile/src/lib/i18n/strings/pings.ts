@@ -93,6 +93,7 @@ export const pings = {
     navigate: 'Navigate',
     navigateSpoken: 'Navigate to {{vendor}}',
     told: "They know you're coming",
+    chosen: 'You chose this vendor',
     untold: "We'll tell them you're coming",
   },
   mine: {
