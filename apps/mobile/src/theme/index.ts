@@ -44,6 +44,9 @@ export const textSizes = {
 } as const satisfies Record<string, TextStyle>;
 export type TextSize = keyof typeof textSizes;
 
+/** How far text may grow where it is large already, or pinned over the content whose room it takes. */
+export const HEADER_TEXT_SCALE = 1.5;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 export type Space = keyof typeof space;
 

@@ -42,5 +42,6 @@ const inputStyle = {
   background: 'transparent',
   color: colors.text,
   fontFamily: fonts.regular,
-  fontSize: scalable(textSizes.body.fontSize),
+  // The browser's own control cannot wrap.
+  fontSize: scalable(textSizes.body.fontSize, 1.35),
 };

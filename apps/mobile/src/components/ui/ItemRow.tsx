@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { colors, PRESSED_OPACITY, radii, space } from '../../theme';
+import { Beside } from './Beside';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 
 interface RowWords {
   title: string;
@@ -19,32 +21,35 @@ interface ItemRowProps extends RowWords {
   testID?: string;
 }
 
-function RowContent({ title, detail, icon, danger }: RowWords & { danger?: boolean }): ReactElement {
+/** From this text size on, the words need the icon's room. */
+const ICONLESS_FROM = 1.5;
+
+function RowContent({ title, detail, icon, danger, trailing }: Omit<ItemRowProps, 'onPress'>): ReactElement {
+  const roomy = useTextScale() < ICONLESS_FROM;
   return (
     <>
-      {icon && (
+      {icon && roomy && (
         <View style={styles.icon}>
           <Icon name={icon} tone={danger ? 'bad' : 'accent'} />
         </View>
       )}
-      <View style={styles.words}>
+      <Beside aside={trailing} style={styles.words}>
         <Text tone={danger ? 'bad' : 'plain'}>{title}</Text>
         {!!detail && (
           <Text size="detail" tone="soft">
             {detail}
           </Text>
         )}
-      </View>
+      </Beside>
     </>
   );
 }
 
-export function ItemRow({ trailing, onPress, testID, ...words }: ItemRowProps): ReactElement {
+export function ItemRow({ onPress, testID, ...words }: ItemRowProps): ReactElement {
   if (!onPress) {
     return (
       <View testID={testID} style={styles.row}>
         <RowContent {...words} />
-        {trailing}
       </View>
     );
   }
@@ -56,7 +61,6 @@ export function ItemRow({ trailing, onPress, testID, ...words }: ItemRowProps): 
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <RowContent {...words} />
-      {trailing}
       <Icon name="chevron-forward" tone="soft" />
     </Pressable>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '../../lib/navigate';
-import { colors, radii, sizes, space, tones, type Tone } from '../../theme';
+import { colors, HEADER_TEXT_SCALE, radii, sizes, space, tones, type Tone } from '../../theme';
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
 import { Text } from './Text';
@@ -37,13 +37,14 @@ const LONG_HEADLINE = 44;
 export function Marquee(props: Props): ReactElement {
   const { headline, kicker, subline, tone, figures = [], action, back, compact, children } = props;
   const { t } = useTranslation();
+  const growth = { maxFontSizeMultiplier: compact ? HEADER_TEXT_SCALE : undefined };
   const heading = (
     <Text
       role="heading"
       aria-level={1}
       tone="white"
       size={compact || headline.length > LONG_HEADLINE ? 'title' : 'headline'}
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={HEADER_TEXT_SCALE}
       numberOfLines={compact ? 3 : undefined}
     >
       {headline}
@@ -59,7 +60,7 @@ export function Marquee(props: Props): ReactElement {
         )}
         <View style={styles.lead}>
           {!!kicker && (
-            <Text size="detail" tone="navySoft" numberOfLines={compact ? 1 : 2}>
+            <Text size="detail" tone="navySoft" numberOfLines={2} {...growth}>
               {kicker}
             </Text>
           )}
@@ -71,7 +72,7 @@ export function Marquee(props: Props): ReactElement {
       {!!subline && (
         <Inline>
           {tone && <View style={[styles.dot, { backgroundColor: tones[tone].mark }]} />}
-          <Text size="detail" tone="navySoft">
+          <Text size="detail" tone="navySoft" {...growth}>
             {subline}
           </Text>
         </Inline>
@@ -80,10 +81,10 @@ export function Marquee(props: Props): ReactElement {
         <View style={styles.figures}>
           {figures.slice(0, 3).map(({ label, value }) => (
             <View key={label} accessible style={[styles.figure, compact && styles.compactFigure]}>
-              <Text size={compact ? 'body' : 'heading'} medium tone="white" style={styles.value}>
+              <Text size={compact ? 'body' : 'heading'} medium tone="white" style={styles.value} {...growth}>
                 {value}
               </Text>
-              <Text size="fine" tone="navySoft">
+              <Text size="fine" tone="navySoft" {...growth}>
                 {label}
               </Text>
             </View>
@@ -114,8 +115,7 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
   figure: {
     flexGrow: 1,
-    minWidth: 84,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm + 2,
     paddingVertical: space.sm,
     borderRadius: radii.control,
     backgroundColor: colors.navyRaised,

@@ -6,7 +6,7 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '../../lib/navigate';
-import { colors, sizes, space } from '../../theme';
+import { colors, HEADER_TEXT_SCALE, sizes, space } from '../../theme';
 import { UnderMenu, useBottomClearance } from './clearance';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -84,7 +84,7 @@ function TitleBar({ title, action }: { title: string; action: ReactNode }): Reac
   return (
     <View style={[styles.bar, isTab && styles.tabBar]}>
       {!isTab && <IconButton icon="chevron-back" label={t('back')} onPress={goBack} />}
-      <Text role="heading" aria-level={1} size="title" numberOfLines={2} style={styles.fill}>
+      <Text role="heading" aria-level={1} size="title" maxFontSizeMultiplier={HEADER_TEXT_SCALE} style={styles.fill}>
         {title}
       </Text>
       {action}

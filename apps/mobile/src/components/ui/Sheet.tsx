@@ -4,7 +4,7 @@ import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleShee
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NATIVE_DRIVER, useReducedMotion } from '../../lib/useReducedMotion';
-import { colors, radii, sizes, space } from '../../theme';
+import { colors, HEADER_TEXT_SCALE, radii, sizes, space } from '../../theme';
 import { DragDown, GestureRoot } from './gestures';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -62,7 +62,13 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
             <DragDown onMove={(distance) => drop.setValue(Math.max(0, distance))} onRelease={release}>
               <View style={styles.grip} />
               <View style={styles.head}>
-                <Text role="heading" aria-level={2} size="heading" style={styles.fill}>
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  size="heading"
+                  maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <IconButton icon="close" tone="soft" label={t('close')} onPress={onClose} />
@@ -102,6 +108,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.line,
   },
+  title: { flex: 1, paddingVertical: space.sm },
   head: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.gutter, paddingRight: space.sm },
   content: { gap: space.lg, paddingHorizontal: space.gutter, paddingTop: space.xs },
 });

@@ -28,7 +28,7 @@ export function TabStrip<K extends string>({ tabs, value, onChange }: Props<K>):
   const offset = frames[value]?.x ?? 0;
   useEffect(() => {
     scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK), animated });
-  }, [offset, animated]);
+  }, [offset, width, animated]);
 
   const isBeyond = (frame?: LayoutRectangle): boolean => !!frame && frame.x + frame.width > scrolled + width;
   const unseen = tabs.reduce((sum, { key, count = 0 }) => sum + (isBeyond(frames[key]) ? count : 0), 0);

@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm + 2,
     paddingVertical: space.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
   },
 });

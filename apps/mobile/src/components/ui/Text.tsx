@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { colors, fonts, textSizes, tones, type TextSize } from '../../theme';
+import { colors, fonts, HEADER_TEXT_SCALE, textSizes, tones, type TextSize } from '../../theme';
 import { scalable } from './textScale';
 
 export const textColors = {
@@ -26,14 +26,15 @@ interface Props extends TextProps {
 
 export function Text({ size = 'body', tone = 'plain', medium, centered, style, ...rest }: Props): ReactElement {
   const { fontSize, lineHeight } = textSizes[size];
-  const limit = rest.maxFontSizeMultiplier;
+  const limit = rest.maxFontSizeMultiplier ?? (size === 'headline' ? HEADER_TEXT_SCALE : undefined);
   return (
     <NativeText
       {...rest}
+      maxFontSizeMultiplier={limit}
       style={[
         textSizes[size],
         { fontSize: scalable(fontSize, limit), lineHeight: scalable(lineHeight, limit) },
-        { color: textColors[tone], flexShrink: 1 },
+        { color: textColors[tone], flexShrink: 1, minWidth: 0 },
         medium && { fontFamily: fonts.medium },
         centered && { textAlign: 'center' },
         style,

@@ -1,4 +1,5 @@
 export { AskSheet, Question } from './AskSheet';
+export { Beside } from './Beside';
 export { Blank, LoadFailed } from './Blank';
 export { Button, HUGE_TEXT_SCALE } from './Button';
 export { CardBacks } from './CardBacks';

@@ -5,7 +5,7 @@ import ToastContainer from 'react-native-toast-notifications';
 
 import { toProblem } from '../../lib/problem';
 import { useReducedMotion } from '../../lib/useReducedMotion';
-import { colors, radii, shadows, sizes, space, tones, type Tone } from '../../theme';
+import { colors, HEADER_TEXT_SCALE, radii, shadows, sizes, space, tones, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Text } from './Text';
@@ -63,11 +63,11 @@ function ToastCard(props: ToastOptions & { message: string; onHide: () => void }
       >
         <Icon name={icon} size={24} color={tones[tone].text} />
         <View style={styles.words}>
-          <Text medium numberOfLines={4}>
+          <Text medium numberOfLines={4} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
             {message}
           </Text>
           {!!detail && (
-            <Text size="detail" tone="soft" numberOfLines={2}>
+            <Text size="detail" tone="soft" numberOfLines={3} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
               {detail}
             </Text>
           )}

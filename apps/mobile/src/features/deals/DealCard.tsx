@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Inline, Notice, Panel, Stack, Tag, Text } from '../../components/ui';
+import { Beside, Inline, Notice, Panel, Stack, Tag, Text } from '../../components/ui';
 import { useTimeLeft } from '../../hooks/useTimeLeft';
 import { cardDetails, cardTitle, joinFacts } from '../../lib/cardLabel';
 import { formatDayAndTime, formatMoney } from '../../lib/format';
@@ -21,18 +21,22 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
   const { partner, card, price, show, table, given, receivedStars } = deal;
   return (
     <Panel testID="deal">
-      <Inline gap="md" style={styles.top}>
-        <Stack gap="xs" grow>
+      <Beside
+        top
+        aside={
+          <Text {...(price === null ? { size: 'detail', tone: 'soft' } : { size: 'title' })}>
+            {price === null ? t('noPrice') : formatMoney(price, show.currency)}
+          </Text>
+        }
+      >
+        <Stack gap="xs">
           <Inline wrap>
             <Text size="heading">{partner.name}</Text>
             <OnTheWay deal={deal} />
           </Inline>
           <ReputationLabel reputation={partner.reputation} />
         </Stack>
-        <Text style={styles.price} {...(price === null ? { size: 'detail', tone: 'soft' } : { size: 'title' })}>
-          {price === null ? t('noPrice') : formatMoney(price, show.currency)}
-        </Text>
-      </Inline>
+      </Beside>
       <View>
         <Text medium>{joinFacts(cardTitle(card), wishLabel({ ...deal, condition: null }))}</Text>
         <Text size="detail" tone="soft">
@@ -80,8 +84,6 @@ function Verdict({ label, stars }: { label: string; stars: number | null }): Rea
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
-  price: { flexShrink: 0, maxWidth: '50%', textAlign: 'right' },
   where: { marginTop: space.xs },
   verdicts: { rowGap: space.sm },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { showToast, Text } from '../../components/ui';
+import { HUGE_TEXT_SCALE, showToast, Text } from '../../components/ui';
 import { useOnline } from '../../hooks/session';
 import { useTask } from '../../hooks/useTask';
 import { cardTitle } from '../../lib/cardLabel';
@@ -12,7 +12,7 @@ import { useDealsOfPingQuery, useSetSoldMutation } from '../../store/endpoints/d
 import { colors, PRESSED_OPACITY, radii, sizes, space } from '../../theme';
 import { describeStock } from './describeDeal';
 
-/** Says who is coming, and marks the card sold. `whenSold` then takes its place, so a double tap undoes nothing. */
+/** Marks the card sold to whoever is coming. `whenSold` then takes its place, so a double tap undoes nothing. */
 export function SoldTile({ ping, whenSold }: { ping: IncomingPing; whenSold: ReactNode }): ReactNode {
   const { t } = useTranslation(['deals', 'vendor']);
   const params = { id: ping.id };
@@ -40,10 +40,7 @@ export function SoldTile({ ping, whenSold }: { ping: IncomingPing; whenSold: Rea
       onPress={() => selling.run()}
       style={({ pressed }) => [styles.tile, (pressed || disabled) && { opacity: PRESSED_OPACITY }]}
     >
-      <Text size="detail" tone="accent" centered numberOfLines={2}>
-        {coming}
-      </Text>
-      <Text size="heading" tone="accent" centered numberOfLines={1}>
+      <Text size="heading" tone="accent" centered maxFontSizeMultiplier={HUGE_TEXT_SCALE}>
         {t('sale.mark')}
       </Text>
     </Pressable>

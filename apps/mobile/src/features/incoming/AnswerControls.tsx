@@ -3,7 +3,16 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button, HUGE_TEXT_SCALE, Inline, showFailure, Text, TextField, useTextScale } from '../../components/ui';
+import {
+  Beside,
+  Button,
+  HUGE_TEXT_SCALE,
+  Inline,
+  showFailure,
+  Text,
+  TextField,
+  useTextScale,
+} from '../../components/ui';
 import { useOnline } from '../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { cardTitle, joinFacts } from '../../lib/cardLabel';
@@ -29,6 +38,7 @@ interface Props {
 }
 
 const MAX_PRICE_LENGTH = 14;
+const PRICE_WIDTH = 104;
 
 /** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
 export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): ReactElement {
@@ -43,7 +53,8 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
   const { price, error } = readTypedPrice(text);
   const [triedFor, setTriedFor] = useState<string>();
 
-  const minHeight = sizes.answerButton * Math.min(useTextScale(), HUGE_TEXT_SCALE);
+  const textScale = useTextScale();
+  const minHeight = sizes.answerButton * Math.min(textScale, HUGE_TEXT_SCALE);
   const card = cardTitle(ping.card);
   const has = myAnswer?.answer === 'have';
   const amount = price == null ? undefined : formatMoney(price, currency);
@@ -97,6 +108,30 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
     );
   }
 
+  const priceField = (
+    <View style={{ width: PRICE_WIDTH * textScale, maxWidth: '100%' }}>
+      <TextField
+        // A recycled row must not keep the focus, or the rest of a price would go to another ping.
+        key={pingId}
+        hideLabel
+        label={t('row.priceSpoken', { card })}
+        placeholder={t('row.price')}
+        inputMode="decimal"
+        // Typing replaces a price that was filled in, and continues one that is half typed.
+        selectTextOnFocus={draft === undefined && text !== ''}
+        maxLength={MAX_PRICE_LENGTH}
+        readOnly={over}
+        value={text}
+        onFocus={() => onTyping(pingId)}
+        onBlur={() => onTyping(null)}
+        onChangeText={(typed) => {
+          onTyping(pingId);
+          dispatch(priceTyped({ pingId, text: typed }));
+        }}
+      />
+    </View>
+  );
+
   return (
     <>
       {ping.match && (
@@ -106,38 +141,15 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
           choice={{ price, onChoose: (chosen) => dispatch(priceTyped({ pingId, text: priceText(chosen) })) }}
         />
       )}
-      <Inline>
-        <View style={styles.asker}>
-          {error && triedFor === pingId ? (
-            <Text role="alert" size="detail" tone="bad">
-              {error}
-            </Text>
-          ) : (
-            asker
-          )}
-        </View>
-        <View style={styles.price}>
-          <TextField
-            // A recycled row must not keep the focus, or the rest of a price would go to another ping.
-            key={pingId}
-            hideLabel
-            label={t('row.priceSpoken', { card })}
-            placeholder={t('row.price')}
-            inputMode="decimal"
-            // Typing replaces a price that was filled in, and continues one that is half typed.
-            selectTextOnFocus={draft === undefined && text !== ''}
-            maxLength={MAX_PRICE_LENGTH}
-            readOnly={over}
-            value={text}
-            onFocus={() => onTyping(pingId)}
-            onBlur={() => onTyping(null)}
-            onChangeText={(typed) => {
-              onTyping(pingId);
-              dispatch(priceTyped({ pingId, text: typed }));
-            }}
-          />
-        </View>
-      </Inline>
+      <Beside aside={priceField}>
+        {error && triedFor === pingId ? (
+          <Text role="alert" size="detail" tone="bad">
+            {error}
+          </Text>
+        ) : (
+          asker
+        )}
+      </Beside>
       <Inline style={[styles.answers, { minHeight }]}>
         {over ? (
           <Outcome tone="neutral" title={t('row.over')} />
@@ -168,8 +180,6 @@ function Outcome({ tone, title, detail }: { tone: Tone; title: string; detail?: 
 }
 
 const styles = StyleSheet.create({
-  asker: { flex: 1, minWidth: 0 },
-  price: { width: '34%', minWidth: 2 * sizes.touch },
   answers: { alignItems: 'stretch' },
   half: { paddingHorizontal: space.sm },
   outcome: { flex: 1, justifyContent: 'center', minHeight: sizes.answerButton, borderRadius: radii.control },

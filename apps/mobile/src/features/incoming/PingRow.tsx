@@ -53,14 +53,13 @@ function Asker({ ping }: { ping: IncomingPing }): ReactElement {
   const standing = isOnTheWay(ping) ? t('row.onTheWay') : muted ? t('row.muted') : minutes;
   return (
     <>
-      <Inline gap="xs">
-        <Text size="detail" medium numberOfLines={1}>
-          {ping.collector.displayName}
+      <Text size="detail" medium>
+        {ping.collector.displayName}
+        {'\n'}
+        <Text size="detail" tone={isOnTheWay(ping) ? 'accent' : 'soft'} medium={isOnTheWay(ping)}>
+          {standing}
         </Text>
-        <Text size="detail" tone="soft" numberOfLines={1} style={styles.whole}>
-          {`· ${standing}`}
-        </Text>
-      </Inline>
+      </Text>
       <ReputationLabel reputation={ping.collector.reputation} />
     </>
   );
@@ -70,5 +69,4 @@ const styles = StyleSheet.create({
   expected: { borderColor: colors.mark, boxShadow: `0 0 0 1px ${colors.mark}` },
   top: { alignItems: 'flex-start' },
   corner: { margin: -space.md },
-  whole: { flexShrink: 0, maxWidth: '70%' },
 });

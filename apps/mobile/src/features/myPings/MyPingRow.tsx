@@ -27,11 +27,11 @@ export function MyPingRow({ ping }: { ping: MyPing }): ReactElement {
         <Stack grow>
           <WishLines wish={{ ...ping, note: null }} />
         </Stack>
-        {hasNews && <Tag tone="accent" icon="notifications" label={t('mine.news')} />}
         <Icon name="chevron-forward" tone="soft" />
       </Inline>
       <Inline spread wrap>
         <Tag tone={tone} label={joinFacts(headline, from)} />
+        {hasNews && <Tag tone="accent" icon="notifications" label={t('mine.news')} />}
         {sent && (
           <Text size="detail" tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
             {isLiveStatus(sent.status) ? <Countdown until={sent.expiresAt} worded /> : formatTime(sent.createdAt)}

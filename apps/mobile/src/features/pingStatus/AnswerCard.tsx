@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Icon, Inline, Panel, Stack, Tag, Text } from '../../components/ui';
+import { Beside, Button, Icon, Inline, Panel, Stack, Tag, Text } from '../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { goTo } from '../../lib/navigate';
 import { priceLabel, tableLabel } from '../../lib/pingLabel';
@@ -42,15 +42,19 @@ export const AnswerCard = memo(function AnswerCard({
 
   return (
     <Panel testID="answer" gap="sm">
-      <Inline gap="md" style={styles.top}>
-        <Stack gap="xs" grow>
+      <Beside
+        top
+        aside={
+          <Text size={price === null ? 'detail' : 'title'} tone={price === null ? 'soft' : 'plain'}>
+            {priceLabel(price, currency)}
+          </Text>
+        }
+      >
+        <Stack gap="xs">
           <Text size="heading">{businessName}</Text>
           <ReputationLabel reputation={response.reputation} />
         </Stack>
-        <Text size={price === null ? 'detail' : 'title'} tone={price === null ? 'soft' : 'plain'} style={styles.price}>
-          {priceLabel(price, currency)}
-        </Text>
-      </Inline>
+      </Beside>
       <Inline spread wrap>
         <Inline gap="xs" style={styles.table}>
           <Icon name="location" tone="accent" />
@@ -76,7 +80,5 @@ export const AnswerCard = memo(function AnswerCard({
 });
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
-  price: { flexShrink: 0, maxWidth: '50%', textAlign: 'right' },
   table: { flexShrink: 1 },
 });

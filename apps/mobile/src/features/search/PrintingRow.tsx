@@ -38,7 +38,7 @@ export function PrintingRow({ row: { card, first, last }, withCategory, onPick }
           <Text medium>{card.set ?? card.name}</Text>
           {!!facts && <Text size="detail">{facts}</Text>}
           {!!variants && (
-            <Text size="fine" tone="soft" numberOfLines={2}>
+            <Text size="fine" tone="soft">
               {variants}
             </Text>
           )}

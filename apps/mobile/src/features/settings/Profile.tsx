@@ -24,7 +24,6 @@ export function Profile(): ReactElement {
   return (
     <Panel rows>
       <ItemRow
-        icon="person-outline"
         title={displayName}
         detail={email}
         trailing={<IconButton icon="pencil" tone="accent" label={t('change')} onPress={() => setEditing(true)} />}

@@ -47,13 +47,19 @@ function Tools({ layout, editor, onShare, switchView }: Props): ReactElement {
         <Inline wrap>
           <Button
             size="small"
+            style={styles.tool}
             label={t('editor.addRow')}
             onPress={() => setTool({ kind: 'row', label, count: USUAL_ROW })}
           />
-          <Button {...small} label={t('editor.addTable')} onPress={() => setTool({ kind: 'table', label })} />
-          <Button {...small} label={t('link.share')} onPress={onShare} />
+          <Button
+            {...small}
+            style={styles.tool}
+            label={t('editor.addTable')}
+            onPress={() => setTool({ kind: 'table', label })}
+          />
+          <Button {...small} style={styles.tool} label={t('link.share')} onPress={onShare} />
         </Inline>
-        <Inline>
+        <Inline style={styles.top}>
           <Stack gap="xs" grow>
             <Text size="detail" medium>
               {joinFacts(
@@ -87,7 +93,7 @@ function Tools({ layout, editor, onShare, switchView }: Props): ReactElement {
   return (
     <Stack gap="sm" style={styles.bar}>
       {tool.kind !== 'move' && (
-        <Inline style={styles.fields}>
+        <Inline style={styles.top}>
           <TextField
             grow
             label={t(tool.kind === 'row' ? 'editor.firstLabel' : 'editor.label')}
@@ -129,5 +135,6 @@ function Tools({ layout, editor, onShare, switchView }: Props): ReactElement {
 const styles = StyleSheet.create({
   frame: { flexGrow: 0, maxHeight: '45%' },
   bar: { paddingHorizontal: space.gutter, paddingVertical: space.md },
-  fields: { alignItems: 'flex-start' },
+  tool: { flexGrow: 1, maxWidth: 240, paddingHorizontal: space.sm },
+  top: { alignItems: 'flex-start' },
 });

@@ -38,7 +38,8 @@ export const vendor = {
   row: {
     minutesLeft: '{{count}} min left',
     muted: 'Muted',
-    onTheWay: 'On the way',
+    /** Follows the collector's name. */
+    onTheWay: 'is on the way',
     copy: 'Which copy',
     more: 'More for {{card}}',
     qty: '×{{qty}}',
