@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   edged: { borderWidth: 1, borderColor: colors.line },
-  grow: { flex: 1 },
+  grow: { flex: 1, paddingHorizontal: space.sm },
   disabled: { opacity: 0.45 },
 });

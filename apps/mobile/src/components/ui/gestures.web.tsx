@@ -27,7 +27,7 @@ export function DragDown({ onMove, onRelease, children }: DragDownProps): ReactE
 
   return (
     <div
-      style={{ touchAction: 'none', userSelect: 'none' }}
+      style={{ display: 'flex', flexDirection: 'column', touchAction: 'none', userSelect: 'none' }}
       onPointerDown={press}
       onPointerMove={({ clientY }) => start.current && onMove(clientY - start.current.y)}
       onPointerUp={release}

@@ -54,11 +54,10 @@ function Asker({ ping }: { ping: IncomingPing }): ReactElement {
   return (
     <>
       <Text size="detail" medium>
-        {ping.collector.displayName}
-        {'\n'}
-        <Text size="detail" tone={isOnTheWay(ping) ? 'accent' : 'soft'} medium={isOnTheWay(ping)}>
-          {standing}
-        </Text>
+        {`${ping.collector.displayName} `}
+      </Text>
+      <Text size="detail" tone={isOnTheWay(ping) ? 'accent' : 'soft'} medium={isOnTheWay(ping)}>
+        {standing}
       </Text>
       <ReputationLabel reputation={ping.collector.reputation} />
     </>

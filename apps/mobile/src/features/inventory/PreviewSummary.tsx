@@ -3,15 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Inline, Notice, Panel, Stack, Text } from '../../components/ui';
+import { Inline, Notice, Panel, Stack, Text, useTextScale } from '../../components/ui';
 import { formatCount } from '../../lib/format';
 import { colors, radii, space } from '../../theme';
 import { counted } from './words';
+
+const FIGURE_WIDTH = 104;
 
 export function PreviewSummary({ fileName, preview }: { fileName: string; preview: ImportPreview }): ReactElement {
   const { t } = useTranslation('inventory');
   const { format, rowCount, outOfStock, recognised, errorCount, priced } = preview;
   const figures = { inStock: rowCount, outOfStock, recognised, errors: errorCount };
+  const flexBasis = FIGURE_WIDTH * useTextScale();
   return (
     <Panel>
       <Stack gap="xs">
@@ -24,7 +27,7 @@ export function PreviewSummary({ fileName, preview }: { fileName: string; previe
       </Stack>
       <Inline wrap>
         {(Object.keys(figures) as (keyof typeof figures)[]).map((name) => (
-          <View key={name} accessible style={styles.figure} testID={`preview-${name}`}>
+          <View key={name} accessible style={[styles.figure, { flexBasis }]} testID={`preview-${name}`}>
             <Text size="heading" tone={name === 'errors' && errorCount > 0 ? 'bad' : 'plain'}>
               {formatCount(figures[name])}
             </Text>
@@ -50,7 +53,7 @@ const Hint = ({ text }: { text: string }): ReactElement => (
 const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
-    flexBasis: '40%',
+    minWidth: '40%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, IconButton, Inline, List, Panel, Stack, Text, TextField } from '../../components/ui';
+import { Beside, Blank, IconButton, Inline, List, Panel, Stack, Text, TextField } from '../../components/ui';
 import { joinFacts } from '../../lib/cardLabel';
 import { formatDayAndTime } from '../../lib/format';
 import type { Stock } from '../../store/inventory/thunks';
@@ -30,8 +30,15 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
       )}
       ListHeaderComponent={
         <Stack gap="md">
-          <Inline wrap>
-            <Stack gap="xs" grow style={{ minWidth: 140 }}>
+          <Beside
+            aside={
+              <Inline>
+                <TemplateButton compact />
+                <ChooseFileButton kind="secondary" size="small" label={t('importNew')} spoken={t('importNewSpoken')} />
+              </Inline>
+            }
+          >
+            <Stack gap="xs">
               <Text medium>
                 {joinFacts(t('items', counted(stock.inventory.rowCount)), t('copies', counted(stock.totalQty)))}
               </Text>
@@ -39,9 +46,7 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
                 {t('importedAt', { time: formatDayAndTime(stock.inventory.confirmedAt) })}
               </Text>
             </Stack>
-            <TemplateButton compact />
-            <ChooseFileButton kind="secondary" size="small" label={t('importNew')} spoken={t('importNewSpoken')} />
-          </Inline>
+          </Beside>
           <TextField
             label={t('search')}
             hideLabel

@@ -69,7 +69,6 @@ function VendorRow({ showId, table, vendor }: Omit<Props, 'vendors'> & { vendor:
   return (
     <>
       <ItemRow
-        icon={action === 'unassign' ? 'storefront' : undefined}
         title={name}
         detail={joinFacts(tablesLine(vendor.tables), vendor.email)}
         trailing={
