@@ -109,6 +109,8 @@ export async function expectAccessible(page: Page): Promise<void> {
   const audit = async (): Promise<string[]> => {
     const { violations } = await new AxeBuilder({ page })
       .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      // The app has no frames, and this spares opening a second page for each audit.
+      .setLegacyMode()
       .analyze();
     return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
   };
