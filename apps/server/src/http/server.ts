@@ -11,6 +11,7 @@ import { addEndpoint } from './api';
 import { refusalFor, refuseUnreadable } from './errors';
 import { serveOpenApi } from './openapi';
 import { endpoints } from './routes';
+import { closePromptly } from './shutdown';
 import { serveWebApp } from './web';
 
 export interface HttpOptions {
@@ -32,6 +33,7 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
     trustProxy,
     return503OnClosing: false,
   });
+  closePromptly(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
