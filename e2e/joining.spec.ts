@@ -116,7 +116,10 @@ test('acceptance 10: End returns every client to For You, and pinging is disable
 
   const portal = await openApp(show.organizer, { path: `organizer/${show.id}` });
   await portal.getByRole('button', { name: 'End show' }).click();
-  await portal.getByRole('dialog').getByRole('button', { name: 'End show' }).click();
+  await Promise.all([
+    ...apps.slice(0, 2).map((app) => expect(app.getByText('Harbor City Card Show has ended')).toBeVisible()),
+    portal.getByRole('dialog').getByRole('button', { name: 'End show' }).click(),
+  ]);
   await expect(portal.getByText('This show has ended')).toBeVisible();
   offline.network.restore();
 

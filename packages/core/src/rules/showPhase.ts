@@ -1,3 +1,5 @@
+import { isWithinInterval } from 'date-fns/isWithinInterval';
+
 import type { ShowRole } from '../domains/attendance';
 import type { ListedShow, Show } from '../domains/shows';
 import { addMs, HOUR, type IsoTime } from './time';
@@ -27,4 +29,4 @@ export const isOpenTo = (role: ShowRole, show: Hours, now: IsoTime): boolean =>
   isListed(show, now) && now >= opensAt(role, show);
 
 export const isPasswordless = ({ passwordlessFrom: from, passwordlessTo: to }: Hours, now: IsoTime): boolean =>
-  from !== null && to !== null && from <= now && now <= to;
+  from !== null && to !== null && isWithinInterval(now, { start: from, end: to });

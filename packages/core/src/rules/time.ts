@@ -1,3 +1,5 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+
 /** ISO 8601 in UTC with milliseconds. Two of these compare correctly as strings. */
 export type IsoTime = string;
 
@@ -8,4 +10,4 @@ export const DAY = 24 * HOUR;
 
 export const toIso = (epochMs: number): IsoTime => new Date(epochMs).toISOString();
 
-export const addMs = (time: IsoTime, ms: number): IsoTime => toIso(Date.parse(time) + ms);
+export const addMs = (time: IsoTime, ms: number): IsoTime => addMilliseconds(time, ms).toISOString();
