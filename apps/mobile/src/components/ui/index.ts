@@ -23,6 +23,7 @@ export { PagedList } from './PagedList';
 export { Divider, Panel } from './Panel';
 export { Pill } from './Pill';
 export { QueryView } from './QueryView';
+export { SearchField } from './SearchField';
 export { Sheet } from './Sheet';
 export { Inline, Stack } from './Stack';
 export { TabStrip } from './TabStrip';

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Blank, IconButton, List, Stack, TextField } from '../../components/ui';
+import { Blank, List, SearchField, Stack } from '../../components/ui';
 import { space } from '../../theme';
 import { searchOver } from './words';
 
@@ -13,28 +13,10 @@ interface Search<T> {
 
 /** A search box over a list that is already here. `textOf` must keep its identity between renders. */
 export function useSearch<T>(items: readonly T[], textOf: (item: T) => string, label: string): Search<T> {
-  const { t } = useTranslation('floor');
   const [query, setQuery] = useState('');
   const search = useMemo(() => searchOver(items, textOf), [items, textOf]);
   const found = useMemo(() => search(query), [search, query]);
-  const field = (
-    <TextField
-      label={label}
-      hideLabel
-      placeholder={label}
-      icon="search"
-      value={query}
-      onChangeText={setQuery}
-      maxLength={80}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      trailing={
-        !!query && <IconButton icon="close-circle" tone="soft" label={t('clearSearch')} onPress={() => setQuery('')} />
-      }
-    />
-  );
-  return { found, field };
+  return { found, field: <SearchField label={label} value={query} onChangeText={setQuery} /> };
 }
 
 interface Props<T> {

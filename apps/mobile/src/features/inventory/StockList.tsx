@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Beside, Blank, IconButton, Inline, List, Panel, Stack, Text, TextField } from '../../components/ui';
+import { Beside, Blank, Inline, List, Panel, SearchField, Stack, Text } from '../../components/ui';
 import { joinFacts } from '../../lib/cardLabel';
 import { formatDayAndTime } from '../../lib/format';
 import type { Stock } from '../../store/inventory/thunks';
@@ -47,22 +47,7 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
               </Text>
             </Stack>
           </Beside>
-          <TextField
-            label={t('search')}
-            hideLabel
-            icon="search"
-            placeholder={t('search')}
-            value={text}
-            onChangeText={setText}
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="search"
-            trailing={
-              !!text && (
-                <IconButton icon="close-circle" tone="soft" label={t('clearSearch')} onPress={() => setText('')} />
-              )
-            }
-          />
+          <SearchField label={t('search')} value={text} onChangeText={setText} />
         </Stack>
       }
       ListEmptyComponent={<Blank icon="search" title={t('noResults')} hint={t('noResultsHint')} />}

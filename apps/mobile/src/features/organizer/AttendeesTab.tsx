@@ -2,7 +2,7 @@ import { attendeeGroupSchema, ATTENDEES_PER_PAGE, type AttendeeGroup } from '@ca
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, ChoiceRow, IconButton, Inline, Panel, QueryView, Scroll, Text, TextField } from '../../components/ui';
+import { Blank, ChoiceRow, IconButton, Inline, Panel, QueryView, Scroll, SearchField, Text } from '../../components/ui';
 import { useAttendeesQuery } from '../../store/endpoints/shows';
 import { AttendeeRow } from './AttendeeRow';
 import { useShowIsOver } from './useShowIsOver';
@@ -18,14 +18,7 @@ export function AttendeesTab({ showId }: { showId: string }): ReactElement {
 
   return (
     <Scroll>
-      <TextField
-        label={t('search')}
-        hideLabel
-        icon="search"
-        placeholder={t('search')}
-        maxLength={80}
-        autoCorrect={false}
-        value={q}
+      <SearchField label={t('search')} value={q}
         onChangeText={(text) => setWanted({ group, q: text, page: 1 })}
       />
       <ChoiceRow

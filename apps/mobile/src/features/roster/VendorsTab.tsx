@@ -1,9 +1,10 @@
-import { foldText, type RosterEntry } from '@card-show/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { RosterEntry } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AskSheet, Blank, Button, Inline, List, QueryView, Sheet, Stack, TextField } from '../../components/ui';
+import { AskSheet, Blank, Button, Inline, List, QueryView, Sheet, Stack } from '../../components/ui';
 import { useDecideEntryMutation, useRemoveVendorMutation, useRosterQuery } from '../../store/endpoints/roster';
+import { useSearch } from '../floorPlan/SearchList';
 import { useShowIsOver } from '../organizer/useShowIsOver';
 import { RosterImport } from './RosterImport';
 import { VendorCard } from './VendorCard';
@@ -11,12 +12,8 @@ import { VendorForm } from './VendorForm';
 
 type OpenSheet = { kind: 'add' } | { kind: 'edit' | 'deny' | 'remove'; vendor: RosterEntry };
 
-function matching(vendors: RosterEntry[], search: string): RosterEntry[] {
-  const wanted = foldText(search);
-  const fits = ({ businessName, email, tables }: RosterEntry): boolean =>
-    foldText([businessName, email, ...tables.map(({ label }) => label)].join(' ')).includes(wanted);
-  return wanted ? vendors.filter(fits) : vendors;
-}
+const textOf = ({ businessName, email, tables }: RosterEntry): string =>
+  [businessName, email, ...tables.map(({ label }) => label)].join(' ');
 
 export function VendorsTab({ showId }: { showId: string }): ReactElement {
   const query = useRosterQuery({ params: { id: showId } });
@@ -30,9 +27,8 @@ export function VendorsTab({ showId }: { showId: string }): ReactElement {
 function Roster({ showId, vendors }: { showId: string; vendors: RosterEntry[] }): ReactElement {
   const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
   const isOver = useShowIsOver(showId);
-  const [search, setSearch] = useState('');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const shown = useMemo(() => matching(vendors, search), [vendors, search]);
+  const { found, field } = useSearch(vendors, textOf, t('search'));
   const header = (
     <Stack gap="md">
       {!isOver && (
@@ -41,23 +37,13 @@ function Roster({ showId, vendors }: { showId: string; vendors: RosterEntry[] })
           <RosterImport showId={showId} />
         </Inline>
       )}
-      {vendors.length > 0 && (
-        <TextField
-          label={t('search')}
-          hideLabel
-          icon="search"
-          placeholder={t('search')}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
-      )}
+      {vendors.length > 0 && field}
     </Stack>
   );
   return (
     <>
       <List
-        data={shown}
+        data={found}
         keyExtractor={({ id }) => id}
         getItemType={({ waiting }) => (waiting ? 'request' : 'vendor')}
         ListHeaderComponent={header}

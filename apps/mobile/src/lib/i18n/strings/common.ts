@@ -15,6 +15,7 @@ export const common = {
   moreTabs: 'More tabs',
   chooseTime: 'Choose a date and time',
   clear: 'Clear {{label}}',
+  clearSearch: 'Clear search',
   linkCopied: 'Link copied',
   discard: {
     title: 'Discard your changes?',

@@ -3,7 +3,6 @@ export const floor = {
   tables_other: 'Tables {{labels}}',
   tablesAndMore: 'Tables {{labels}} and {{more}} more',
   noTable: 'No table yet',
-  clearSearch: 'Clear search',
   noMatch: 'Nothing matches that',
   noMatchHint: 'Check the spelling, or try fewer words.',
   findVendor: 'Find a vendor or table',

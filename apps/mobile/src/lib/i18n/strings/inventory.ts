@@ -15,7 +15,6 @@ export const inventory = {
   copies_other: '{{shown}} copies',
   importedAt: 'Imported {{time}}',
   search: 'Search your inventory',
-  clearSearch: 'Clear the search',
   noResults: 'Nothing in your inventory matches',
   noResultsHint: 'Try fewer words, or part of the name, set or number.',
   qty: 'Qty {{qty}}',
