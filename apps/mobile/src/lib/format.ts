@@ -25,6 +25,8 @@ export function formatMoney(amount: number, currency: string): string {
 const counts = new Intl.NumberFormat();
 export const formatCount = (count: number): string => counts.format(count);
 
+export const deviceTimeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 const DAY_PARTS = { weekday: 'short', month: 'short', day: 'numeric' } as const;
 const CLOCK_PARTS = { hour: 'numeric', minute: '2-digit' } as const;
 

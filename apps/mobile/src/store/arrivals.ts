@@ -1,4 +1,4 @@
-import { HOUR, metresBetween, showPhase, type IsoTime, type Position, type Show } from '@card-show/core';
+import { HOUR, isListed, metresBetween, showPhase, type IsoTime, type Position, type Show } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** Someone in the queue this long before the doors open is told when they do. */
@@ -40,7 +40,7 @@ export const { selectArrivals } = arrivalsSlice.selectors;
 export function chooseFences(shows: readonly Show[], from: Position | null, now: IsoTime, limit: number): Show[] {
   const rank = (show: Show): number => (from ? metresBetween(from, show) : Date.parse(show.startsAt));
   return shows
-    .filter((show) => ['live', 'upcoming'].includes(showPhase(show, now)))
+    .filter((show) => isListed(show, now))
     .sort((a, b) => rank(a) - rank(b))
     .slice(0, limit)
     .sort((a, b) => (a.id < b.id ? -1 : 1));

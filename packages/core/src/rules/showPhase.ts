@@ -7,23 +7,25 @@ import { addMs, HOUR, type IsoTime } from './time';
 /** A show ends by itself this long after `endsAt`. */
 export const SHOW_GRACE_MS = HOUR;
 
+type Dates = Pick<Show, 'status' | 'startsAt' | 'endsAt'>;
+
 export type ShowPhase = 'draft' | 'upcoming' | 'live' | 'ended';
 
 /** The stored status `live` means published; this says what that amounts to at `now`. */
-export function showPhase(show: Pick<Show, 'status' | 'startsAt' | 'endsAt'>, now: IsoTime): ShowPhase {
+export function showPhase(show: Dates, now: IsoTime): ShowPhase {
   if (show.status !== 'live') return show.status;
   if (now >= addMs(show.endsAt, SHOW_GRACE_MS)) return 'ended';
   return now < show.startsAt ? 'upcoming' : 'live';
 }
 
-type Hours = Pick<ListedShow, 'status' | 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo'>;
+type Hours = Dates & Pick<ListedShow, 'passwordlessFrom' | 'passwordlessTo'>;
 
 /** Collectors come in from the start. Vendors may set up from the start of the passwordless window. */
 export const opensAt = (role: ShowRole, { startsAt, passwordlessFrom: from }: Hours): IsoTime =>
   role === 'vendor' && from !== null && from < startsAt ? from : startsAt;
 
 /** Published, and not over. */
-export const isListed = (show: Hours, now: IsoTime): boolean => ['upcoming', 'live'].includes(showPhase(show, now));
+export const isListed = (show: Dates, now: IsoTime): boolean => ['upcoming', 'live'].includes(showPhase(show, now));
 
 export const isOpenTo = (role: ShowRole, show: Hours, now: IsoTime): boolean =>
   isListed(show, now) && now >= opensAt(role, show);

@@ -4,7 +4,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../../lib/i18n';
 import type { Geofencing } from '../../services/location/types';
 import { tray } from '../../services/push/notifier';
-import { serverEvent, synced } from '../../store/actions';
+import { makesStale, synced } from '../../store/actions';
 import {
   announceTime,
   arrivalAnnounced,
@@ -70,12 +70,9 @@ export function connectArrivals(app: StartedStore, geofencing: Geofencing): void
     await app.persistor.flush();
   });
 
-  const showsChanged = serverEvent('data:stale');
   app.listen({
     predicate: (action) =>
-      showsChanged.match(action)
-        ? action.payload.topics.includes('shows')
-        : isAnyOf(synced, arrivalsWanted, locateEnded)(action),
+      makesStale(action, 'shows') || isAnyOf(synced, arrivalsWanted, locateEnded)(action),
     effect: async (_action, { dispatch }) => void (await dispatch(chooseAgain(geofencing))),
   });
 

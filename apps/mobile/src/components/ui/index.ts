@@ -8,7 +8,7 @@ export { useBottomClearance } from './clearance';
 export { Columns } from './Columns';
 export { CountBadge, labelWithCount } from './CountBadge';
 export { DateTimeField } from './DateTimeField';
-export { DiscardGuard } from './DiscardGuard';
+export { DiscardGuard, DiscardQuestion } from './DiscardGuard';
 export { FieldFrame } from './FieldFrame';
 export { FormNotice, FormText, submitWith, useSchemaForm, type Form } from './form';
 export { FormTime } from './FormTime';

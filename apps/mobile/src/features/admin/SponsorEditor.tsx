@@ -3,18 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ChoiceRow,
-  FormNotice,
-  FormText,
-  FormTime,
-  Sheet,
-  showToast,
-  submitWith,
-  Text,
-  useSchemaForm,
-} from '../../components/ui';
+import { Button, ChoiceRow, DiscardQuestion, FormNotice, FormText, FormTime, Sheet, showToast, submitWith, useSchemaForm } from '../../components/ui';
 import { useAddSponsorMutation, useUpdateSponsorMutation } from '../../store/endpoints/content';
 import { PictureField } from './PictureField';
 
@@ -44,14 +33,11 @@ export function SponsorEditor({ sponsor, onClose }: { sponsor?: Sponsor; onClose
     onClose();
   });
 
-  // The question takes the form's place in this sheet, because iOS shows one sheet at a time.
   if (leaving) {
     return (
       <Sheet visible title={t('common:discard.title')} onClose={() => setLeaving(false)}>
-        <Text tone="soft">{t('common:discard.body')}</Text>
-        <Button kind="danger" label={t('common:discard.confirm')} onPress={onClose} />
-        <Button kind="secondary" label={t('common:discard.keep')} onPress={() => setLeaving(false)} />
-      </Sheet>
+        <DiscardQuestion onDiscard={onClose} onKeep={() => setLeaving(false)} />
+</Sheet>
     );
   }
   return (

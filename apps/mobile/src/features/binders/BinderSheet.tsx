@@ -2,17 +2,7 @@ import { binderDraftSchema, type Binder } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Chip,
-  FormNotice,
-  FormText,
-  Inline,
-  Question,
-  Sheet,
-  submitWith,
-  useSchemaForm,
-} from '../../components/ui';
+import { Button, Chip, DiscardQuestion, FormNotice, FormText, Inline, Question, Sheet, submitWith, useSchemaForm } from '../../components/ui';
 import { useAddBinderMutation, useChangeBinderMutation, useRemoveBinderMutation } from '../../store/endpoints/floor';
 
 interface Props {
@@ -45,16 +35,9 @@ export function BinderSheet({ showId: id, binder, regions, onClose }: Props): Re
   const back = (): void => setAsking(undefined);
 
   if (asking === 'discard') {
-    const words = t('common:discard', { returnObjects: true });
     return (
-      <Sheet visible title={words.title} onClose={back}>
-        <Question
-          body={words.body}
-          confirmLabel={words.confirm}
-          cancelLabel={words.keep}
-          onConfirm={onClose}
-          onClose={back}
-        />
+      <Sheet visible title={t('common:discard.title')} onClose={back}>
+        <DiscardQuestion onDiscard={onClose} onKeep={back} />
       </Sheet>
     );
   }

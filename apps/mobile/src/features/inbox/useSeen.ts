@@ -1,9 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
 
-import { useOnAction } from '../../hooks/store';
-import { foregrounded } from '../../store/actions';
+import { useInView } from '../../lib/useInView';
 import type { FeedItem } from './feedItems';
 
 /**
@@ -11,16 +8,14 @@ import type { FeedItem } from './feedItems';
  * during this visit, so that they can still be told apart once the badge has cleared.
  */
 export function useSeen(items: FeedItem[], markRead: () => void): ReadonlySet<string> {
-  const focused = useIsFocused();
+  const inView = useInView();
   const [fresh, setFresh] = useState<ReadonlySet<string>>(new Set());
   const unread = items.filter(({ read }) => !read).map(({ id }) => id);
   if (unread.some((id) => !fresh.has(id))) setFresh(new Set([...fresh, ...unread]));
 
-  function look(): void {
-    if (focused && unread.length > 0 && AppState.currentState !== 'background') markRead();
-  }
-  const onChange = useEffectEvent(look);
-  useEffect(() => onChange(), [focused, items]);
-  useOnAction(foregrounded, look);
+  const look = useEffectEvent(() => unread.length > 0 && markRead());
+  useEffect(() => {
+    if (inView) look();
+  }, [inView, items]);
   return fresh;
 }

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Blank, ChoiceRow, QueryView } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
+import { useInView } from '../../lib/useInView';
 import { isUnanswered, selectIncomingPings } from '../../store/pings/incomingSelectors';
 import { selectSearchNotices } from '../../store/pings/searchNotices';
 import { space } from '../../theme';
-import { useInView } from '../pings/useInView';
 import { usePingsQuery } from '../pings/usePingsQuery';
 import { PingList } from './PingList';
 import { SearchNotices } from './SearchNotices';

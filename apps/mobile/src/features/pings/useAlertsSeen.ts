@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useInView } from '../../lib/useInView';
 import type { AlertKind } from '../../services/push/pushService';
 import { alertsRead, selectAlerts } from '../../store/alerts';
-import { useInView } from './useInView';
 
 /** Counts alerts as read while the screen that they lead to is open. */
 export function useAlertsSeen(kind: AlertKind, id?: string): void {

@@ -10,6 +10,7 @@ import {
 import * as z from 'zod';
 
 import type { Form } from '../../components/ui';
+import { deviceTimeZone } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 import { parseCoordinates, writeCoordinates } from './coordinates';
 
@@ -50,7 +51,7 @@ export function settingsValues(show?: OwnShow): SettingsValues {
     name: show?.name ?? '',
     venue: show?.venue ?? '',
     currency: show?.currency ?? 'USD',
-    timeZone: show?.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: show?.timeZone ?? deviceTimeZone(),
     startsAt: show?.startsAt ?? '',
     endsAt: show?.endsAt ?? '',
     centre: show && hasVenuePosition(show) ? writeCoordinates(show) : '',

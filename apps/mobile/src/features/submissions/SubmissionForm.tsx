@@ -15,6 +15,7 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useMe } from '../../hooks/session';
+import { deviceTimeZone } from '../../lib/format';
 import { useSubmitShowMutation } from '../../store/endpoints/content';
 
 export function SubmissionForm({ onSent }: { onSent: () => void }): ReactElement {
@@ -25,7 +26,7 @@ export function SubmissionForm({ onSent }: { onSent: () => void }): ReactElement
     venue: '',
     startsAt: '',
     endsAt: '',
-    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: deviceTimeZone(),
     contact: useMe().email,
   });
   const timeZone = useWatch({ control: form.control, name: 'timeZone' }).trim();

@@ -1,14 +1,15 @@
 import { inventoryRoutes } from '@card-show/core';
 
 import { toProblem } from '../../lib/problem';
-import { serverEvent, synced } from '../actions';
+import { makesStale, synced } from '../actions';
+import { selectVendorShowId } from '../pings/incomingSelectors';
 import { callRoute } from '../server';
-import { selectAttendance, selectMe } from '../session/slice';
+import { selectMe } from '../session/slice';
 import type { AppThunk, Listen, RootState } from '../types';
 import { inventoryFailed, inventoryFetched } from './slices';
 import { inventoryWanted } from './thunks';
 
-const isVendor = (state: RootState): boolean => !!selectAttendance(state)?.roles.includes('vendor');
+const isVendor = (state: RootState): boolean => !!selectVendorShowId(state);
 
 const fetchInventory = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const owner = selectMe(getState())?.id;
@@ -35,7 +36,7 @@ export function listenForInventory(listen: Listen): void {
   listen({
     predicate: (action, now, before) =>
       inventoryWanted.match(action) ||
-      (serverEvent('data:stale').match(action) && action.payload.topics.includes('inventory')) ||
+      makesStale(action, 'inventory') ||
       (synced.match(action) && (isVendor(now) || now.inventory.current !== undefined || !!now.inventory.problem)) ||
       (isVendor(now) && !isVendor(before)),
     // One fetch at a time, so that the rows are downloaded once and an older reply never lands last.

@@ -1,7 +1,7 @@
 import { pingRoutes, type IncomingPing, type SentPing, type ShowRole } from '@card-show/core';
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
-import { serverEvent, signedOut, synced } from '../actions';
+import { makesStale, signedOut, synced } from '../actions';
 import { selectOnline } from '../link';
 import { callRoute, sendCommand } from '../server';
 import { selectShowId } from '../session/slice';
@@ -30,9 +30,7 @@ const fetchPings =
   };
 
 const callsForRefetch = (action: UnknownAction): boolean =>
-  serverEvent('data:stale').match(action)
-    ? action.payload.topics.includes('pings')
-    : isAnyOf(synced, refetchAsked, signedOut)(action);
+  makesStale(action, 'pings') || isAnyOf(synced, refetchAsked, signedOut)(action);
 
 /** Runs `refetch` whenever events may have been missed. A newer run cancels the one before, whose reply is older. */
 function keepFresh(
