@@ -15,7 +15,7 @@ export const gradeLabel = ({ company, value }: Grade): string => `${company} ${v
 const isNamedLanguage = (code: string): code is keyof typeof search.languages =>
   Object.keys(search.languages).includes(code);
 
-export const languageLabel = (code: string): string =>
+const languageLabel = (code: string): string =>
   isNamedLanguage(code) ? i18n.t(`search:languages.${code}`) : code.toUpperCase();
 
 /** The name, followed by the English one where it differs: "リザードンex (Charizard ex)". */

@@ -42,9 +42,3 @@ export interface ServerEvents extends AttendanceEvents, PingEvents, DealEvents, 
   'data:stale': { topics: Topic[] };
 }
 export type ServerEventName = keyof ServerEvents;
-
-/** The two maps in the shape that Socket.IO's generics take. */
-export type ServerToClient = { [N in ServerEventName]: (payload: ServerEvents[N]) => void };
-export type ClientToServer = {
-  [N in CommandName]: (payload: CommandInput<N>, acknowledge: (reply: Acknowledgement<N>) => void) => void;
-};

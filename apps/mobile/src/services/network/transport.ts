@@ -3,7 +3,7 @@ import { create, isAxiosError } from 'axios';
 
 import { problemOfKind, refusedProblem, type Problem } from '../../lib/problem';
 
-export const REQUEST_TIMEOUT_MS = 15 * SECOND;
+const REQUEST_TIMEOUT_MS = 15 * SECOND;
 /** Ten megabytes take longer than that on a hall's Wi-Fi. */
 const UPLOAD_TIMEOUT_MS = 180 * SECOND;
 
@@ -28,7 +28,7 @@ export interface Transport {
 }
 
 function problemFrom(error: unknown): Problem {
-  if (!isAxiosError<Partial<RefusalBody> | undefined>(error)) return problemOfKind('unexpected');
+  if (!isAxiosError<Partial<RefusalBody> | undefined>(error)) return problemOfKind('offline');
   if (!error.response) return problemOfKind(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   const body = error.response.data;
   // A reply without a code comes from something in between, such as a proxy.
@@ -64,7 +64,7 @@ export function createTransport(baseURL: string): Transport {
         if (route.reply && typeof data !== 'object') throw problemOfKind('offline');
         return data;
       } catch (error) {
-        const problem = isAxiosError(error) ? problemFrom(error) : problemOfKind('offline');
+        const problem = problemFrom(error);
         if (problem.code === 'UNAUTHENTICATED' && session === current) session?.onRejected();
         throw problem;
       }

@@ -2,7 +2,7 @@ import { binderRoutes, buylistRoutes, showMapRoutes, tableLinkRoutes, tableRoute
 
 import { api, read, write } from '../api';
 
-export const floorApi = api.injectEndpoints({
+const floorApi = api.injectEndpoints({
   endpoints: (build) => ({
     showMap: read(build, showMapRoutes.read, ['floor'], { offline: true }),
 

@@ -2,7 +2,7 @@ import { xpRoutes, type XpEntry } from '@card-show/core';
 
 import { api, read, readPages, write } from '../api';
 
-export const xpApi = api.injectEndpoints({
+const xpApi = api.injectEndpoints({
   endpoints: (build) => ({
     xpStatus: read(build, xpRoutes.status, ['xp']),
     xpHistory: readPages<XpEntry, object>(build, xpRoutes.history, ['xp']),

@@ -31,7 +31,7 @@ export const selectSentPing = (state: RootState, pingId: string | undefined): Se
 const NO_ANSWERS: PingResponse[] = [];
 
 /** A ping's "have" answers, cheapest first. */
-export const selectHaveAnswers = (state: RootState, pingId: string | undefined): PingResponse[] =>
+const selectHaveAnswers = (state: RootState, pingId: string | undefined): PingResponse[] =>
   selectSentPing(state, pingId)?.responses ?? NO_ANSWERS;
 
 /** The show that the person is at, or else the last one. */

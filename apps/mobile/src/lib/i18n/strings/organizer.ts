@@ -32,7 +32,6 @@ export const organizer = {
     qr: 'QR code for the join link',
     print: 'Open poster to print',
     share: 'Share join link',
-    fence: 'Geofence',
     fenceDetail: '{{radius}} m around {{centre}}',
     notSet: 'Not set',
     isSet: 'Set',
