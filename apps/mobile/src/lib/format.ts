@@ -39,7 +39,7 @@ const timeFormatter =
 
 /** Each takes a time and, optionally, the zone to show it in. */
 export const formatDay = timeFormatter('day', DAY_PARTS);
-export const formatTime = timeFormatter('clock', CLOCK_PARTS);
+export const formatClock = timeFormatter('clock', CLOCK_PARTS);
 export const formatDayAndTime = timeFormatter('both', { ...DAY_PARTS, ...CLOCK_PARTS });
 
 /** "14:05", never below "0:00". */

@@ -2,11 +2,14 @@ import axios from 'axios';
 
 import { serverUrl } from './urls';
 
-const TIMEOUT_MS = 120_000;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** A stored picture as a data URL, which can be kept as text and shown with no network. */
 export async function downloadPicture(path: string): Promise<string> {
-  const { data, headers } = await axios.get<Blob>(serverUrl(path), { responseType: 'blob', timeout: TIMEOUT_MS });
+  const { data, headers } = await axios.get<Blob>(serverUrl(path), {
+    responseType: 'blob',
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
   // A Wi-Fi login page answers anything with a 200.
   if (!String(headers['content-type']).startsWith('image/')) throw new Error('Not a picture');
   return new Promise((resolve, reject) => {

@@ -49,7 +49,7 @@ export function decidable<Row extends { status: ReviewStatus }>(row: Row | undef
   return row;
 }
 
-export async function readQueue({ db }: Context, actor: Actor): Promise<ReviewQueue> {
+export async function readReviewQueue({ db }: Context, actor: Actor): Promise<ReviewQueue> {
   requireRole(actor, 'admin');
   const from = { displayName: users.displayName, email: users.email };
   return {

@@ -4,14 +4,14 @@ export interface Fence extends Position {
   radiusM: number;
 }
 
-const EARTH_RADIUS_M = 6_371_008.8;
+const GLOBE_RADIUS_M = 6_371_008.8;
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
 /** Great-circle distance in metres. */
 export function metresBetween(a: Position, b: Position): number {
   const north = Math.sin(radians(b.lat - a.lat) / 2) ** 2;
   const east = Math.sin(radians(b.lng - a.lng) / 2) ** 2 * Math.cos(radians(a.lat)) * Math.cos(radians(b.lat));
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(north + east)));
+  return 2 * GLOBE_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(north + east)));
 }
 
 export const isInsideFence = (position: Position, fence: Fence): boolean =>

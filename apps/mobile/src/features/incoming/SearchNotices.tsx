@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { List, Panel, Text } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
-import { formatTime } from '../../lib/format';
+import { formatClock } from '../../lib/format';
 import { ANY_COPY } from '../../store/pings/outbox';
 import { selectSearchNotices } from '../../store/pings/searchNotices';
 import { useAlertsSeen } from '../pings/useAlertsSeen';
@@ -24,7 +24,7 @@ export function SearchNotices({ empty }: { empty: ReactElement }): ReactElement 
           <WishLines wish={{ ...ANY_COPY, card }} />
           <StockLines card={card} match={match} />
           <Text size="fine" tone="soft">
-            {t('searches.lookedAt', { time: formatTime(at) })}
+            {t('searches.lookedAt', { time: formatClock(at) })}
           </Text>
         </Panel>
       )}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Inline, Panel, Stack, Tag, Text } from '../../components/ui';
 import { useAppSelector } from '../../hooks/store';
 import { joinFacts } from '../../lib/cardLabel';
-import { formatMoney, formatTime } from '../../lib/format';
+import { formatClock, formatMoney } from '../../lib/format';
 import { goTo } from '../../lib/navigate';
 import { selectHasNews } from '../../store/pings/collectorAlerts';
 import { isConfirmed, selectCurrency, type MyPing } from '../../store/pings/sentSelectors';
@@ -34,7 +34,7 @@ export function MyPingRow({ ping }: { ping: MyPing }): ReactElement {
         {hasNews && <Tag tone="accent" icon="notifications" label={t('mine.news')} />}
         {sent && (
           <Text size="detail" tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
-            {isLiveStatus(sent.status) ? <Countdown until={sent.expiresAt} worded /> : formatTime(sent.createdAt)}
+            {isLiveStatus(sent.status) ? <Countdown until={sent.expiresAt} worded /> : formatClock(sent.createdAt)}
           </Text>
         )}
       </Inline>

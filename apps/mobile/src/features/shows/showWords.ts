@@ -1,13 +1,13 @@
 import type { Show } from '@card-show/core';
 
-import { formatCount, formatDay, formatTime } from '../../lib/format';
+import { formatClock, formatCount, formatDay } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 
 /** "Sat, Jan 9, 9:00 AM – 5:00 PM" or "Sat, Jan 9 – Sun, Jan 10", by the venue's clock. */
 export function showDates({ startsAt, endsAt, timeZone }: Pick<Show, 'startsAt' | 'endsAt' | 'timeZone'>): string {
   const [first, last] = [formatDay(startsAt, timeZone), formatDay(endsAt, timeZone)];
   if (first !== last) return `${first} – ${last}`;
-  return `${first}, ${formatTime(startsAt, timeZone)} – ${formatTime(endsAt, timeZone)}`;
+  return `${first}, ${formatClock(startsAt, timeZone)} – ${formatClock(endsAt, timeZone)}`;
 }
 
 const METRES = { km: 1000, miles: 1609.344 };

@@ -6,7 +6,7 @@ import { NATIVE_DRIVER } from '../../lib/useReducedMotion';
 import { colors, space, tones } from '../../theme';
 
 const FALL_MS = 1.8 * SECOND;
-const COLORS = [colors.mark, tones.caution.mark, colors.navySoft, tones.good.mark];
+const CARD_FACES = [colors.mark, tones.caution.mark, colors.navySoft, tones.good.mark];
 const COUNT = 20;
 
 // Multiples of the golden ratio scatter evenly, with no randomness to differ between renders.
@@ -14,7 +14,7 @@ const CARDS = Array.from({ length: COUNT }, (_, at) => {
   const scatter = (at * 0.618) % 1;
   return {
     left: `${(100 * (at + 0.5)) / COUNT}%` as const,
-    backgroundColor: COLORS[at % COLORS.length],
+    backgroundColor: CARD_FACES[at % CARD_FACES.length],
     fall: 160 + 240 * scatter,
     turn: `${(at % 2 ? 1 : -1) * (180 + 360 * scatter)}deg`,
   };

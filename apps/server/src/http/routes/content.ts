@@ -1,7 +1,7 @@
 import { adminRoutes as admin, contentRoutes as routes } from '@card-show/core';
 
 import { accessStatus, decideAccess, requestAccess } from '../../content/access';
-import { readQueue } from '../../content/review';
+import { readReviewQueue } from '../../content/review';
 import { addSponsor, listActiveSponsors, listAllSponsors, removeSponsor, updateSponsor } from '../../content/sponsors';
 import { decideSubmission, listMySubmissions, submitShow } from '../../content/submissions';
 import { on } from '../api';
@@ -12,7 +12,7 @@ export const contentEndpoints = [
   on(routes.mySubmissions, async ({ ctx, actor }) => ({ submissions: await listMySubmissions(ctx, actor) })),
   on(routes.requestAccess, ({ ctx, actor, body }) => requestAccess(ctx, actor, body.note)),
   on(routes.myAccessRequest, async ({ ctx, actor }) => ({ status: await accessStatus(ctx.db, actor.id) })),
-  on(admin.queue, ({ ctx, actor }) => readQueue(ctx, actor)),
+  on(admin.queue, ({ ctx, actor }) => readReviewQueue(ctx, actor)),
   on(admin.decideSubmission, ({ ctx, actor, params, body }) => decideSubmission(ctx, actor, params.id, body.status)),
   on(admin.decideAccess, ({ ctx, actor, params, body }) => decideAccess(ctx, actor, params.id, body.status)),
   on(admin.sponsors, async ({ ctx, actor }) => ({ sponsors: await listAllSponsors(ctx, actor) })),
