@@ -71,8 +71,7 @@ export function connectArrivals(app: StartedStore, geofencing: Geofencing): void
   });
 
   app.listen({
-    predicate: (action) =>
-      makesStale(action, 'shows') || isAnyOf(synced, arrivalsWanted, locateEnded)(action),
+    predicate: (action) => makesStale(action, 'shows') || isAnyOf(synced, arrivalsWanted, locateEnded)(action),
     effect: async (_action, { dispatch }) => void (await dispatch(chooseAgain(geofencing))),
   });
 

@@ -24,7 +24,9 @@ export function SearchField({ label, value, onChangeText }: Props): ReactElement
       autoCorrect={false}
       enterKeyHint="search"
       trailing={
-        !!value && <IconButton icon="close-circle" tone="soft" label={t('clearSearch')} onPress={() => onChangeText('')} />
+        !!value && (
+          <IconButton icon="close-circle" tone="soft" label={t('clearSearch')} onPress={() => onChangeText('')} />
+        )
       }
     />
   );

@@ -3,7 +3,18 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceRow, DiscardQuestion, FormNotice, FormText, FormTime, Sheet, showToast, submitWith, useSchemaForm } from '../../components/ui';
+import {
+  Button,
+  ChoiceRow,
+  DiscardQuestion,
+  FormNotice,
+  FormText,
+  FormTime,
+  Sheet,
+  showToast,
+  submitWith,
+  useSchemaForm,
+} from '../../components/ui';
 import { useAddSponsorMutation, useUpdateSponsorMutation } from '../../store/endpoints/content';
 import { PictureField } from './PictureField';
 
@@ -37,7 +48,7 @@ export function SponsorEditor({ sponsor, onClose }: { sponsor?: Sponsor; onClose
     return (
       <Sheet visible title={t('common:discard.title')} onClose={() => setLeaving(false)}>
         <DiscardQuestion onDiscard={onClose} onKeep={() => setLeaving(false)} />
-</Sheet>
+      </Sheet>
     );
   }
   return (

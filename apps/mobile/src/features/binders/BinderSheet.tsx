@@ -2,7 +2,18 @@ import { binderDraftSchema, type Binder } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, DiscardQuestion, FormNotice, FormText, Inline, Question, Sheet, submitWith, useSchemaForm } from '../../components/ui';
+import {
+  Button,
+  Chip,
+  DiscardQuestion,
+  FormNotice,
+  FormText,
+  Inline,
+  Question,
+  Sheet,
+  submitWith,
+  useSchemaForm,
+} from '../../components/ui';
 import { useAddBinderMutation, useChangeBinderMutation, useRemoveBinderMutation } from '../../store/endpoints/floor';
 
 interface Props {

@@ -18,9 +18,7 @@ export function AttendeesTab({ showId }: { showId: string }): ReactElement {
 
   return (
     <Scroll>
-      <SearchField label={t('search')} value={q}
-        onChangeText={(text) => setWanted({ group, q: text, page: 1 })}
-      />
+      <SearchField label={t('search')} value={q} onChangeText={(text) => setWanted({ group, q: text, page: 1 })} />
       <ChoiceRow
         scroll
         label={t('group')}

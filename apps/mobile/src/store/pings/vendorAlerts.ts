@@ -13,7 +13,7 @@ import type { Listen, RootState } from '../types';
 import { incomingFetched, isPingAnswered } from './actions';
 import { isOnTheWay, selectWaitingPings } from './incomingSelectors';
 
-export const INCOMING_LIST: Destination = { screen: 'Vendor', params: { tab: 'incoming' } };
+const INCOMING_LIST: Destination = { screen: 'Vendor', params: { tab: 'incoming' } };
 
 /** Pings this close together are one burst. One that never lets up still alerts at intervals. */
 export const BURST = { gapMs: 0.4 * SECOND, longestMs: 5 * SECOND } as const;
