@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { inventoriesAt, unlistedCards } from '../inventory/unlisted';
 import { batcher } from '../lib/batcher';
 import { oncePer, type Context } from '../lib/context';
+import { inBatches } from '../lib/lists';
 
 /** Above this many inventories, listing them for every search would cost the database more than the pings do. */
 const LARGE_SHOW = 200;
@@ -38,8 +39,8 @@ class StockSync {
     const present = await inventoriesAt(ctx, showId);
     this.inventories = present.length;
     const lacking = await ctx.catalog.searcher.keepStock(showId, present);
-    for (let at = 0; at < lacking.length; at += INVENTORIES_AT_ONCE) {
-      const cards = await unlistedCards(ctx, lacking.slice(at, at + INVENTORIES_AT_ONCE));
+    for (const ids of inBatches(lacking, INVENTORIES_AT_ONCE)) {
+      const cards = await unlistedCards(ctx, ids);
       await ctx.catalog.searcher.addStock(showId, cards);
     }
   }

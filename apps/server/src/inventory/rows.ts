@@ -42,10 +42,6 @@ export function buildRows(items: readonly StockItem[]): StockRow[] {
   return [...rows.values()].sort((a, b) => a.nameHash - b.nameHash);
 }
 
-export function inBatches<T>(list: readonly T[], size: number): T[][] {
-  return Array.from({ length: Math.ceil(list.length / size) }, (_, at) => list.slice(at * size, (at + 1) * size));
-}
-
 export const rowId = ({ importKey, nameHash, position }: RowKey): string => `${importKey}:${nameHash}:${position}`;
 
 export function parseRowId(id: string): RowKey | undefined {

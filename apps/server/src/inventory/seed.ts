@@ -2,9 +2,10 @@ import { and, eq } from 'drizzle-orm';
 
 import { isAnyOf } from '../db/columns';
 import type { Context } from '../lib/context';
+import { inBatches } from '../lib/lists';
 import { stageRows } from './importing/stage';
 import type { StockItem } from './listing';
-import { buildRows, inBatches } from './rows';
+import { buildRows } from './rows';
 import { inventoryImports } from './schema';
 import { retireImports } from './stock';
 

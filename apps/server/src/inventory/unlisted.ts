@@ -2,10 +2,10 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../db/columns';
 import type { Context } from '../lib/context';
+import { inBatches } from '../lib/lists';
 import { attendances } from '../shows/schema';
 import { importThread } from './importing/thread';
 import type { UnlistedCard } from './listing';
-import { inBatches } from './rows';
 import { inventoryImports, inventoryUnlisted } from './schema';
 
 /** Keeps each query short. */

@@ -9,6 +9,7 @@ import type { Db } from '../db/database';
 import { matchShow, matchVendor } from '../inventory/matching';
 import { batcher } from '../lib/batcher';
 import { oncePer, type Actor, type Context } from '../lib/context';
+import { inBatches } from '../lib/lists';
 import { requireAttendance } from '../shows/attendance';
 import { OwnParts, PingList } from './pingList';
 import { hasLiveStatus, pingResponses, pings } from './schema';
@@ -57,8 +58,7 @@ async function addMatches(
     for (const id of vendorIds) (await matchVendor(ctx, id, live)).forEach((match, at) => add(id, live[at], match));
     return;
   }
-  for (let from = 0; from < live.length; from += WANTS_PER_QUERY) {
-    const wants = live.slice(from, from + WANTS_PER_QUERY);
+  for (const wants of inBatches(live, WANTS_PER_QUERY)) {
     (await matchShow(ctx, showId, wants)).forEach((matches, at) =>
       matches.forEach((match, id) => add(id, wants[at], match)),
     );

@@ -1,8 +1,9 @@
 import { IMPORT_RULES, type ImportPreview } from '@card-show/core';
 
+import { inBatches } from '../../lib/lists';
 import type { Listing, UnlistedCard } from '../listing';
 import { readStockFile } from '../reading/readStockFile';
-import { buildRows, inBatches, nameHashOf, showRow, type StockRow } from '../rows';
+import { buildRows, nameHashOf, showRow, type StockRow } from '../rows';
 import { setTextOf } from '../rules/identity';
 import type { Recogniser } from './recognise';
 

@@ -2,8 +2,8 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import type { Context } from '../../lib/context';
+import { inBatches } from '../../lib/lists';
 import type { UnlistedCard } from '../listing';
-import { inBatches } from '../rows';
 import { inventoryImports, inventoryRows, inventoryUnlisted } from '../schema';
 import { importThread } from './thread';
 
