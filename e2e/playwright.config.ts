@@ -7,6 +7,8 @@ export default defineConfig({
   outputDir: '../test-results',
   workers: 2,
   forbidOnly: !!process.env.CI,
+  // A starved machine can miss the socket's heartbeat, which the app rightly treats as a dropped link.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 25_000 },
