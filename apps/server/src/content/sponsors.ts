@@ -8,6 +8,7 @@ import { describeImage, imageColumns } from '../images/images';
 import { images } from '../images/schema';
 import { oncePer, type Actor, type Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
+import { sharedReads, type Packed } from '../lib/sharedRead';
 import { sponsors } from './schema';
 
 const selectSponsors = (db: Db) =>
@@ -28,9 +29,12 @@ const describe = (row: Omit<Sponsor, 'image'> & { image: Omit<StoredImage, 'url'
   image: row.image && describeImage(row.image),
 });
 
-export async function listActiveSponsors(ctx: Context): Promise<Sponsor[]> {
-  return (await findActive(ctx.db).execute({ now: ctx.now() })).map(describe);
-}
+const activeLists = oncePer((ctx: Context) =>
+  sharedReads(async () => ({ sponsors: (await findActive(ctx.db).execute({ now: ctx.now() })).map(describe) })),
+);
+
+export const listActiveSponsors = (ctx: Context): Promise<Packed<{ sponsors: Sponsor[] }>> =>
+  activeLists(ctx)('active');
 
 export async function listAllSponsors({ db }: Context, actor: Actor): Promise<Sponsor[]> {
   requireRole(actor, 'admin');

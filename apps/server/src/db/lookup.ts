@@ -4,21 +4,26 @@ import type { Db } from './database';
 
 const MAX_KEYS = 500;
 
+type Values = Record<string, unknown>;
+
 /**
  * A read by key that everybody makes at once when a hall reconnects. Callers who are waiting share one query,
  * which starts after they asked, so none sees older data than by asking alone.
+ * `values` fill its other placeholders. They must suit every caller, as the time does: the latest caller's are used.
  */
 export function sharedLookup<Row>(
   prepare: (db: Db) => { execute(values: { keys: string[] }): Promise<Row[]> },
   keyOf: (row: Row) => string | null,
-): (db: Db, key: string) => Promise<Row[]> {
+): (db: Db, key: string, values?: Values) => Promise<Row[]> {
   const lookups = oncePer((db: Db) => {
     const query = prepare(db);
-    return batcher<string, Row[]>(MAX_KEYS, async (keys) => {
+    return batcher<{ key: string; values?: Values }, Row[]>(MAX_KEYS, async (asked) => {
+      const keys = asked.map(({ key }) => key);
       const found = new Map<string | null, Row[]>(keys.map((key) => [key, []]));
-      for (const row of await query.execute({ keys: [...new Set(keys)] })) found.get(keyOf(row))?.push(row);
+      const rows = await query.execute({ ...asked.at(-1)?.values, keys: [...found.keys()] as string[] });
+      for (const row of rows) found.get(keyOf(row))?.push(row);
       return keys.map((key) => found.get(key) ?? []);
     });
   });
-  return (db, key) => lookups(db)(key);
+  return (db, key, values) => lookups(db)({ key, values });
 }

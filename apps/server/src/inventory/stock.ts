@@ -1,7 +1,9 @@
 import type { Inventory, MatchedRow } from '@card-show/core';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 
+import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
+import { sharedLookup } from '../db/lookup';
 import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { parseRowId, rowId, showRow } from './rows';
@@ -12,8 +14,30 @@ type Import = typeof inventoryImports.$inferSelect;
 /** Small enough that a ping never waits long behind one. */
 const PAGE_ROWS = 400;
 
-const isCurrentOf = (vendorId: string): SQL | undefined =>
-  and(eq(inventoryImports.vendorId, vendorId), sql`${inventoryImports.status} = 'current'`);
+const isCurrent = sql`${inventoryImports.status} = 'current'`;
+const isCurrentOf = (vendorId: string): SQL | undefined => and(eq(inventoryImports.vendorId, vendorId), isCurrent);
+
+const findCurrent = sharedLookup(
+  (db) =>
+    db
+      .select()
+      .from(inventoryImports)
+      .where(and(isAnyOf(inventoryImports.vendorId, sql.placeholder('keys')), isCurrent))
+      .prepare('current_imports'),
+  (row) => row.vendorId,
+);
+
+const findSales = sharedLookup(
+  (db) => {
+    const { importKey, nameHash, position, sold } = inventoryRows;
+    return db
+      .select({ importKey, nameHash, position, sold })
+      .from(inventoryRows)
+      .where(and(isAnyOf(importKey, sql.placeholder('keys')), sql`${sold} > 0`))
+      .prepare('sold_rows');
+  },
+  (row) => String(row.importKey),
+);
 
 /** Retired imports match nothing, and a job deletes them. */
 export async function retireImports(db: Db, which: SQL | undefined): Promise<void> {
@@ -27,23 +51,19 @@ export async function deleteInventory({ tx }: Pick<Work, 'tx'>, userId: string):
 
 export async function asInventory(db: Db, found: Import): Promise<Inventory> {
   const { key, id, format, rowCount, totalQty, recognised, confirmedAt, createdAt } = found;
-  const { importKey, nameHash, position, sold } = inventoryRows;
-  const sales = await db
-    .select({ importKey, nameHash, position, sold })
-    .from(inventoryRows)
-    .where(and(eq(importKey, key), sql`${sold} > 0`));
+  const sales = await findSales(db, String(key));
   const soldById = Object.fromEntries(sales.map((row) => [rowId(row), row.sold]));
   return { id, format, rowCount, totalQty, recognised, confirmedAt: confirmedAt ?? createdAt, sold: soldById };
 }
 
 export async function currentInventory(ctx: Context, actor: Actor): Promise<Inventory | null> {
-  const [found] = await ctx.db.select().from(inventoryImports).where(isCurrentOf(actor.id));
+  const [found] = await findCurrent(ctx.db, actor.id);
   return found ? asInventory(ctx.db, found) : null;
 }
 
 export async function listStock(ctx: Context, actor: Actor, id: string): Promise<MatchedRow[]> {
   const requireCurrent = async (): Promise<Import> => {
-    const [found] = await ctx.db.select().from(inventoryImports).where(isCurrentOf(actor.id));
+    const [found] = await findCurrent(ctx.db, actor.id);
     if (found?.id !== id) throw new Refusal('NO_SUCH_IMPORT');
     return found;
   };

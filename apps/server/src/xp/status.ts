@@ -1,37 +1,42 @@
 import { levelOf, rankFor, type Title, type XpStatus } from '@card-show/core';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
-import { only } from '../db/columns';
-import type { Db } from '../db/database';
-import { oncePer, type Actor, type Context } from '../lib/context';
-import { pingXpToday } from './dailyCap';
+import { isAnyOf, only } from '../db/columns';
+import { sharedLookup } from '../db/lookup';
+import type { Actor, Context } from '../lib/context';
+import { earnedToday, lookBackFrom, recentAwards } from './dailyCap';
 import { celebrations } from './schema';
 
 /** Everybody starts at this level, so it is no cause to celebrate. */
 const FIRST_LEVEL = 1;
 
-const findStatus = oncePer((db: Db) =>
-  db
-    .select({
-      xp: users.xp,
-      celebrated: celebrations.level,
-      showId: sql<string | null>`coalesce(
-        (select show_id from attendances where user_id = users.id and left_at is null limit 1),
-        (select show_id from xp_awards where user_id = users.id order by xp_awards.id desc limit 1))`,
-    })
-    .from(users)
-    .leftJoin(celebrations, eq(celebrations.userId, users.id))
-    .where(eq(users.id, sql.placeholder('id')))
-    .prepare('xp_status'),
+const latestShow = sql`coalesce(
+  (select show_id from attendances where user_id = users.id and left_at is null limit 1),
+  (select show_id from xp_awards where user_id = users.id order by xp_awards.id desc limit 1))`;
+
+const findStatus = sharedLookup(
+  (db) =>
+    db
+      .select({
+        id: users.id,
+        xp: users.xp,
+        celebrated: sql<number | null>`(select level from celebrations where user_id = users.id)`,
+        recent: recentAwards(sql`users.id`, latestShow),
+      })
+      .from(users)
+      .where(isAnyOf(users.id, sql.placeholder('keys')))
+      .prepare('xp_status'),
+  (row) => row.id,
 );
 
 export async function readXpStatus(ctx: Context, { id }: Actor): Promise<XpStatus> {
-  const { xp, celebrated, showId } = only(await findStatus(ctx.db).execute({ id }));
+  const now = ctx.now();
+  const { xp, celebrated, recent } = only(await findStatus(ctx.db, id, { since: lookBackFrom(now) }));
   const { level, title } = rankFor(xp);
   return {
     xp,
-    pingXpToday: showId ? await pingXpToday(ctx.db, id, showId, ctx.now()) : 0,
+    pingXpToday: earnedToday(recent, now),
     uncelebrated: level > (celebrated ?? FIRST_LEVEL) ? title : null,
   };
 }
