@@ -3,6 +3,8 @@ import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 import { sep } from 'node:path';
 
+import { markInstalled } from '../install-stamp.js';
+
 const { npm_command: command, INIT_CWD: startedIn = '.' } = process.env;
 const isInCheckout = (realpathSync(startedIn) + sep).startsWith(realpathSync('.') + sep);
 
@@ -12,4 +14,6 @@ if (command === 'pack' || command === 'publish' || !isInCheckout) {
     Object.entries(process.env).filter(([name]) => !/^npm_config_(dry_run|global|json)$/.test(name)),
   );
   execSync('npm run -s setup && npm run -s build:package', { env, stdio: ['ignore', process.stderr, process.stderr] });
+} else {
+  markInstalled();
 }
