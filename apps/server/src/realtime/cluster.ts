@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND } from '@card-show/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { PoolClient } from 'pg';
+import type { Client, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 import { createPool } from '../db/database';
@@ -119,9 +119,12 @@ export function joinCluster(io: HallServer, hall: Hall, url: string, log: Logger
       // The publishing connection takes its queue in order, and a large message takes two turns.
       for (let turn = 0; turn < 2; turn += 1) await pool.query('select 1').catch(() => {});
       await io.sockets.adapter.close();
-      const ended = pool.end();
-      for (const client of held) client.release(true);
-      await ended;
+      // Closing publishes a message too, which must not be left waiting for a connection.
+      await pool.query('select 1').catch(() => {});
+      // A listener that was just reconnecting is never given back.
+      const cutOff = setTimeout(() => held.forEach((client) => void (client as unknown as Client).end()), SECOND);
+      await pool.end();
+      clearTimeout(cutOff);
     },
   };
 }
