@@ -9,6 +9,7 @@ import { CommitInDoubt, openDatabase, type Database } from '../db/database';
 import { claimMode, type Mode } from '../db/mode';
 import { checkpointEmbedded, vacuumEmbedded } from '../db/upkeep';
 import { buildHttp, type HttpOptions } from '../http/server';
+import { indexSets } from '../inventory/rules/sets';
 import type { Context, SignInCodes } from '../lib/context';
 import { Outbox } from '../lib/outbox';
 import { startRealtime } from '../realtime/realtime';
@@ -48,11 +49,15 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
   };
 
   try {
-    const database = await openDatabase({ url: options.databaseUrl, dataDir, log });
-    releases.push(database.close);
+    const opened = <T extends { close(): Promise<void> }>(part: T): T => (releases.push(() => part.close()), part);
+    // Side by side, as each mostly waits for a thread of its own.
+    const opening = [
+      openDatabase({ url: options.databaseUrl, dataDir, log }).then(opened),
+      openCatalog({ packDir: options.catalogDir, cacheDir: join(dataDir, 'cache') }, indexSets).then(opened),
+    ] as const;
+    await Promise.allSettled(opening);
+    const [database, catalog] = await Promise.all(opening);
     await claimMode(database.db, options.mode);
-    const catalog = await openCatalog({ packDir: options.catalogDir, cacheDir: join(dataDir, 'cache') });
-    releases.push(() => catalog.close());
     const services: typeof releases = [];
     releases.push(async () => void (await Promise.all(services.map((release) => release()))));
 

@@ -29,7 +29,11 @@ export interface CatalogOptions {
   cacheDir: string;
 }
 
-export async function openCatalog({ packDir, cacheDir }: CatalogOptions): Promise<Catalog> {
+/** `meanwhile` runs while the search thread loads its indexes. */
+export async function openCatalog(
+  { packDir, cacheDir }: CatalogOptions,
+  meanwhile?: (lookups: CatalogLookups) => void,
+): Promise<Catalog> {
   const own = packDir ? await readPacks(packDir) : [];
   const credits = packDir ? await readCredits(packDir, own) : NO_CREDITS;
   const starter = await readPacks(assetPath('catalog'));
@@ -48,8 +52,10 @@ export async function openCatalog({ packDir, cacheDir }: CatalogOptions): Promis
       indexing.push(thread.api.addTable(table, { ...slot, name: `${category}-index` }));
       data.shelves.push(shelve(table));
     }
+    const lookups = catalogLookups(data);
+    meanwhile?.(lookups);
     await Promise.all(indexing);
-    return { ...catalogLookups(data), data, credits, searcher: thread.api, close: thread.stop };
+    return { ...lookups, data, credits, searcher: thread.api, close: thread.stop };
   } catch (error) {
     await thread.stop();
     throw error;

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { assetPath } from '../lib/assets';
+import { oncePer } from '../lib/context';
 import { SetupError } from '../lib/refusal';
 import { startEmbedded, type EmbeddedDatabase } from './embedded';
 
@@ -52,38 +53,43 @@ const onConnect = async (client: pg.ClientBase): Promise<void> =>
 /** Opens PostgreSQL at `url`, or else the embedded database in `dataDir`, and brings its schema up to date. */
 export async function openDatabase(options: { url?: string; dataDir: string; log: Logger }): Promise<Database> {
   const embedded = options.url ? undefined : await startEmbedded(options.dataDir);
+  // With `pipeline`, statements that are issued together share one trip. They still run one after another.
   const pool = createPool(
-    { ...(embedded?.poolConfig ?? { connectionString: options.url, max: 10 }), onConnect },
+    { ...(embedded?.poolConfig ?? { connectionString: options.url, max: 10 }), onConnect, pipeline: true },
     options.log,
   );
 
   // One Drizzle instance for each connection, so that prepared statements can be kept with it.
-  const instances = new WeakMap<pg.PoolClient, Db>();
-  async function withConnection<T>(use: (db: Db, client: pg.PoolClient) => Promise<T>): Promise<T> {
+  const drizzleOn = oncePer((client: pg.PoolClient): Db => drizzle({ client, casing: 'snake_case' }));
+
+  /**
+   * `use` ends by sending its last statement. The embedded database's one connection passes on at that point,
+   * so the next statements are there when it finishes. In a pool they are better off on an idle connection.
+   */
+  async function withConnection<T>(use: (client: pg.PoolClient) => Promise<{ last: Promise<T> }>): Promise<T> {
     const client = await pool.connect();
     try {
-      const db = instances.get(client) ?? drizzle({ client, casing: 'snake_case' });
-      instances.set(client, db);
-      return await use(db, client);
+      const { last } = await use(client);
+      return embedded ? last : await last;
     } finally {
       client.release();
     }
   }
 
   const transaction = <T>(work: (tx: Db) => Promise<T>): Promise<T> =>
-    withConnection(async (tx, client) => {
+    withConnection(async (client) => {
       for (let attempt = 1; ; attempt += 1) {
-        await client.query('begin');
-        let result: T;
-        try {
-          result = await work(tx);
-        } catch (error) {
-          await client.query('rollback');
-          if (sqlState(error) === DEADLOCK && attempt < 3) continue;
-          throw error;
+        const [begun, worked] = await Promise.allSettled([client.query('begin'), work(drizzleOn(client))]);
+        if (begun.status === 'rejected') throw begun.reason;
+        if (worked.status === 'fulfilled') {
+          const last = client.query('commit').then(
+            () => worked.value,
+            (cause: unknown) => Promise.reject(new CommitInDoubt(cause)),
+          );
+          return { last };
         }
-        await client.query('commit').catch((cause: unknown) => Promise.reject(new CommitInDoubt(cause)));
-        return result;
+        await client.query('rollback');
+        if (sqlState(worked.reason) !== DEADLOCK || attempt === 3) throw worked.reason;
       }
     });
 
@@ -96,10 +102,10 @@ export async function openDatabase(options: { url?: string; dataDir: string; log
     await close();
     throw new SetupError(`Cannot reach the database: ${error.message || error.code}. Check DATABASE_URL.`);
   });
-  await withConnection(async (db, client) => {
+  await withConnection(async (client) => {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(db, { migrationsFolder: assetPath('migrations') });
-    await client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzleOn(client), { migrationsFolder: assetPath('migrations') });
+    return { last: client.query('select pg_advisory_unlock($1)', [MIGRATION_LOCK]) };
   }).catch(async (error: unknown) => {
     await close();
     throw error;
@@ -107,7 +113,7 @@ export async function openDatabase(options: { url?: string; dataDir: string; log
 
   // `pool.query` discards its connection after any failed statement, and the embedded database has only the one.
   const query = (config: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> =>
-    withConnection((_, client) => client.query(config, values));
+    withConnection(async (client) => ({ last: client.query(config, values) }));
   const db = drizzle({ client: { query } as pg.Client, casing: 'snake_case' });
 
   return { db, embedded, transaction, close };

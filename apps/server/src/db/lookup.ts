@@ -1,8 +1,19 @@
+import { sql } from 'drizzle-orm';
+
 import { batcher } from '../lib/batcher';
 import { oncePer } from '../lib/context';
+import { listOf } from './columns';
 import type { Db } from './database';
 
 const MAX_KEYS = 500;
+
+/** For a lookup whose key is a person's id followed by a show's. Select from `list`. */
+export const personAtShow = {
+  list: sql`unnest(${listOf('text', sql.placeholder('keys'))}) as asked(key)`,
+  key: sql<string>`asked.key`,
+  userId: sql`left(asked.key, 36)::uuid`,
+  showId: sql`right(asked.key, 36)::uuid`,
+};
 
 type Values = Record<string, unknown>;
 

@@ -1,14 +1,34 @@
 import { addMs, MINUTE } from '@card-show/core';
 import { lte, sql } from 'drizzle-orm';
 
-import type { Context, Job } from '../lib/context';
+import { oncePer, type Context, type Job } from '../lib/context';
 import { only } from './columns';
+import type { Db } from './database';
 import { throttles } from './schema';
+
+const { placeholder } = sql;
 
 export interface Allowance {
   limit: number;
   windowMs: number;
 }
+
+const addAttempt = oncePer((db: Db) => {
+  const cost = sql`${placeholder('cost')}::int`;
+  const isOver = sql`${throttles.resetsAt} <= ${placeholder('now')}`;
+  return db
+    .insert(throttles)
+    .values({ key: placeholder('key'), used: sql`greatest(${cost}, 0)`, resetsAt: placeholder('resetsAt') })
+    .onConflictDoUpdate({
+      target: throttles.key,
+      set: {
+        used: sql`case when ${isOver} then excluded.used else ${throttles.used} + ${cost} end`,
+        resetsAt: sql`case when ${isOver} then excluded.resets_at else ${throttles.resetsAt} end`,
+      },
+    })
+    .returning({ used: throttles.used })
+    .prepare('add_attempt');
+});
 
 /**
  * Counts one attempt under `key`, for all server processes together, and says whether it is within the allowance.
@@ -22,21 +42,7 @@ export async function spendAttempt(
   cost = 1,
 ): Promise<boolean> {
   const now = ctx.now();
-  const first = Math.max(cost, 0);
-  const isOver = lte(throttles.resetsAt, now);
-  const { used } = only(
-    await ctx.db
-      .insert(throttles)
-      .values({ key, used: first, resetsAt: addMs(now, windowMs) })
-      .onConflictDoUpdate({
-        target: throttles.key,
-        set: {
-          used: sql`case when ${isOver} then excluded.used else ${throttles.used} + ${cost} end`,
-          resetsAt: sql`case when ${isOver} then excluded.resets_at else ${throttles.resetsAt} end`,
-        },
-      })
-      .returning({ used: throttles.used }),
-  );
+  const { used } = only(await addAttempt(ctx.db).execute({ key, cost, now, resetsAt: addMs(now, windowMs) }));
   return used <= limit;
 }
 

@@ -2,7 +2,7 @@ import type { Attendance, TableRef } from '@card-show/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
-import { oncePer } from '../lib/context';
+import { personAtShow, sharedLookup } from '../db/lookup';
 import { vendorEntries } from '../roster/schema';
 
 /** The tables of the `vendor_entries` row in scope, by label, with B9 before B10. */
@@ -24,16 +24,19 @@ export const isExpected = inArray(vendorEntries.status, ['listed', 'approved']);
 
 export const byBusinessName = [sql`lower(${vendorEntries.businessName})`, vendorEntries.id];
 
-const findBooth = oncePer((db: Db) =>
-  db
-    .select({ businessName: vendorEntries.businessName, tables: heldTables })
-    .from(vendorEntries)
-    .where(
-      and(eq(vendorEntries.showId, sql.placeholder('showId')), eq(vendorEntries.userId, sql.placeholder('userId'))),
-    )
-    .prepare('find_booth'),
+const findBooth = sharedLookup(
+  (db) =>
+    db
+      .select({ key: personAtShow.key, booth: { businessName: vendorEntries.businessName, tables: heldTables } })
+      .from(vendorEntries)
+      .innerJoin(
+        personAtShow.list,
+        and(eq(vendorEntries.showId, personAtShow.showId), eq(vendorEntries.userId, personAtShow.userId)),
+      )
+      .prepare('find_booths'),
+  (row) => row.key,
 );
 
 export async function readBooth(db: Db, showId: string, userId: string): Promise<Attendance['booth']> {
-  return (await findBooth(db).execute({ showId, userId }))[0] ?? null;
+  return (await findBooth(db, userId + showId))[0]?.booth ?? null;
 }

@@ -1,9 +1,10 @@
 import type { Match, Want } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 
-import { listOf } from '../db/columns';
+import { listOf, only } from '../db/columns';
 import type { Db } from '../db/database';
 import { oncePer, type Context } from '../lib/context';
+import { inBatches } from '../lib/lists';
 import { attendances } from '../shows/schema';
 import type { Listing } from './listing';
 import { hashOf, rowId, showRow } from './rows';
@@ -12,6 +13,8 @@ import type { Target } from './rules/target';
 import { inventoryImports, inventoryRows } from './schema';
 
 const SHOWN_ROWS = 3;
+/** The rows of one query are judged while the database finds those of the next. */
+const WANTS_PER_QUERY = 5;
 const INT = { min: -(2 ** 31), max: 2 ** 31 - 1 };
 
 type Found = { importKey: number; nameHash: number; position: number; qty: number; listing: Listing };
@@ -42,13 +45,14 @@ function isInCondition({ listing }: Found, wish: string | null | undefined): boo
 }
 
 /** The first row's price fills in the answer, so a copy in the wished condition goes before a cheaper one. */
+const byWish = (a: Found, b: Found, wish: Want['condition']): number =>
+  Number(isInCondition(b, wish)) - Number(isInCondition(a, wish));
+
 function asMatch(rows: Found[], { condition }: Want): Match {
-  const byWish = (a: Found, b: Found): number =>
-    Number(isInCondition(b, condition)) - Number(isInCondition(a, condition));
   return {
     qty: rows.reduce((sum, { qty }) => sum + qty, 0),
     rows: rows
-      .sort((a, b) => byWish(a, b) || byPromise(a, b) || a.position - b.position)
+      .sort((a, b) => byWish(a, b, condition) || byPromise(a, b) || a.position - b.position)
       .slice(0, SHOWN_ROWS)
       .map((row) => showRow(rowId(row), row.qty, row.listing)),
   };
@@ -58,18 +62,24 @@ function addTo<K>(groups: Map<K, Found[]>, key: K, row: Found): void {
   if (!groups.get(key)?.push(row)) groups.set(key, [row]);
 }
 
+type FoundInHall = [
+  at: number,
+  vendorId: string,
+  importKey: number,
+  nameHash: number,
+  position: number,
+  qty: number,
+  listing: Listing,
+];
+
 // Each `offset` and `limit` pins the order: card, then import, then attendance.
+// The rows travel as one JSON text, which takes half the time that sending them one by one does.
 const findInHall = oncePer((db: Db) => {
   const probes = ['ats', 'names', 'lows', 'highs'].map((name) => listOf('int', sql.placeholder(name)));
   return db
     .select({
-      at: sql<number>`probe.at`,
-      vendorId: sql<string>`stock.vendor_id`,
-      importKey: sql<number>`found."importKey"`,
-      nameHash: sql<number>`probe.name`,
-      position: sql<number>`found.position`,
-      qty: sql<number>`found.qty`,
-      listing: sql<Listing>`found.listing`,
+      rows: sql<string | null>`string_agg('[' || concat_ws(',', probe.at, '"' || stock.vendor_id || '"',
+        found."importKey", probe.name, found.position, found.qty, found.listing) || ']', ',')`,
     })
     .from(
       sql`unnest(${sql.join(probes, sql`, `)}) as probe (at, name, low, high),
@@ -86,25 +96,31 @@ const findInHall = oncePer((db: Db) => {
     .prepare('find_in_hall');
 });
 
-/** For each want, the matches of the vendors attending the show, by vendor. */
-export async function matchShow(ctx: Context, showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
+async function matchSome(ctx: Context, showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
   const searches = wants.map((want) => ({
     want,
     target: targetFor(ctx.catalog, want),
     byVendor: new Map<string, Found[]>(),
   }));
   const probes = searches.flatMap(({ target }, at) => probesFor(target).map((probe) => [at, ...probe]));
-  if (probes.length === 0) return [];
   const [ats, names, lows, highs] = [0, 1, 2, 3].map((column) => probes.map((probe) => probe[column]));
-  const rows = await findInHall(ctx.db).execute({ ats, names, lows, highs, showId });
+  const { rows } = only(await findInHall(ctx.db).execute({ ats, names, lows, highs, showId }));
 
-  for (const row of rows) {
-    const search = searches[row.at];
-    if (search && fits(row.listing, search.want, search.target)) addTo(search.byVendor, row.vendorId, row);
+  for (const [at, vendorId, importKey, nameHash, position, qty, listing] of JSON.parse(
+    `[${rows ?? ''}]`,
+  ) as FoundInHall[]) {
+    const search = searches[at];
+    if (search && fits(listing, search.want, search.target))
+      addTo(search.byVendor, vendorId, { importKey, nameHash, position, qty, listing });
   }
   return searches.map(
     ({ byVendor, want }) => new Map(Array.from(byVendor, ([vendorId, found]) => [vendorId, asMatch(found, want)])),
   );
+}
+
+/** For each want, the matches of the vendors attending the show, by vendor. */
+export async function matchShow(ctx: Context, showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
+  return (await Promise.all(inBatches(wants, WANTS_PER_QUERY).map((some) => matchSome(ctx, showId, some)))).flat();
 }
 
 /** For each want, this vendor's match. */

@@ -25,7 +25,7 @@ const lockPings = oncePer((db: Db) =>
 );
 
 const findAnswers = oncePer((db: Db) => {
-  const lists = ['pingIds', 'showIds', 'vendorIds'].map((name) => listOf('uuid', placeholder(name)));
+  const lists = ['pingIds', 'vendorIds'].map((name) => listOf('uuid', placeholder(name)));
   return db
     .select({
       ...vendorColumns,
@@ -37,7 +37,10 @@ const findAnswers = oncePer((db: Db) => {
     })
     .from(users)
     .innerJoin(
-      sql`unnest(${sql.join(lists, sql`, `)}) as asked(ping_id, show_id, vendor_id)`,
+      sql`(
+        select *, (select show_id from pings where id = ping_id)
+        from unnest(${sql.join(lists, sql`, `)}) as pair(ping_id, vendor_id) offset 0
+      ) as asked`,
       eq(users.id, sql`asked.vendor_id`),
     )
     .leftJoin(vendorEntries, and(eq(vendorEntries.userId, users.id), eq(vendorEntries.showId, sql`asked.show_id`)))
@@ -94,14 +97,12 @@ export class AnswerBook {
   static async open(work: Work, keys: AnswerKey[]): Promise<AnswerBook> {
     const book = new AnswerBook(work);
     const pingIds = keys.map(({ pingId }) => pingId);
-    for (const { ping } of await lockPings(work.tx).execute({ pingIds })) book.pings.set(ping.id, ping);
-    const showIds = pingIds.map((id) => book.pings.get(id)?.showId ?? null);
-    const vendorIds = keys.map(({ vendorId }) => vendorId);
-    for (const { pingId, state, isAttending, ...vendor } of await findAnswers(work.tx).execute({
-      pingIds,
-      showIds,
-      vendorIds,
-    })) {
+    const [locked, answers] = await Promise.all([
+      lockPings(work.tx).execute({ pingIds }),
+      findAnswers(work.tx).execute({ pingIds, vendorIds: keys.map(({ vendorId }) => vendorId) }),
+    ]);
+    for (const { ping } of locked) book.pings.set(ping.id, ping);
+    for (const { pingId, state, isAttending, ...vendor } of answers) {
       const ping = book.pings.get(pingId);
       if (ping) book.held.set(pingId + vendor.vendorId, { ping, vendor, state, isAttending: isAttending ?? false });
     }

@@ -19,7 +19,7 @@ const { placeholder } = sql;
 
 /** From this many vendors on, matching the whole hall at once costs less than matching each. */
 const WHOLE_HALL_FROM = 100;
-const WANTS_PER_QUERY = 100;
+const WANTS_AT_ONCE = 50;
 
 const findLive = oncePer((db: Db) =>
   db
@@ -58,7 +58,7 @@ async function addMatches(
     for (const id of vendorIds) (await matchVendor(ctx, id, live)).forEach((match, at) => add(id, live[at], match));
     return;
   }
-  for (const wants of inBatches(live, WANTS_PER_QUERY)) {
+  for (const wants of inBatches(live, WANTS_AT_ONCE)) {
     (await matchShow(ctx, showId, wants)).forEach((matches, at) =>
       matches.forEach((match, id) => add(id, wants[at], match)),
     );

@@ -2,9 +2,9 @@ import { PING_RULES, type IsoTime, type SentPing } from '@card-show/core';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
-import { isAnyOf, listOf } from '../db/columns';
+import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
-import { sharedLookup } from '../db/lookup';
+import { personAtShow, sharedLookup } from '../db/lookup';
 import { batcher } from '../lib/batcher';
 import { oncePer, type Actor, type Context } from '../lib/context';
 import { vendorEntries } from '../roster/schema';
@@ -38,15 +38,14 @@ export async function readSentPings(db: Db, ids: string[], now: IsoTime): Promis
   return [...sent.values()];
 }
 
-// The key is a collector's id followed by a show's.
 const findOwnIds = sharedLookup(
   (db) =>
     db
-      .select({ key: sql<string>`asked.key`, id: sql<string>`own.id` })
+      .select({ key: personAtShow.key, id: sql<string>`own.id` })
       .from(
-        sql`unnest(${listOf('text', placeholder('keys'))}) as asked(key), lateral (
+        sql`${personAtShow.list}, lateral (
           select id from pings
-          where collector_id = left(asked.key, 36)::uuid and show_id = right(asked.key, 36)::uuid
+          where collector_id = ${personAtShow.userId} and show_id = ${personAtShow.showId}
           order by created_at desc, id limit ${sql.raw(String(PING_RULES.historyLength))}
         ) as own`,
       )

@@ -84,18 +84,20 @@ const insertPings = oncePer((db: Db) =>
 /** Checks and stores a group of sends as if they had come one after another. */
 export async function storePings({ tx, now }: Work, sends: Send[]): Promise<Stored> {
   const collectorIds = sends.map(({ collectorId }) => collectorId);
-  const senders = new Map((await lockSenders(tx).execute({ ids: collectorIds })).map((row) => [row.id, row]));
-  const standings = await readStanding(tx).execute({
-    ids: sends.map(({ draft }) => draft.id),
-    collectorIds,
-    now,
-    windowStart: addMs(now, -PING_RULES.windowMs),
-    oldestLive: addMs(now, -PING_RULES.lifetimeMs),
-  });
-  const vendorsAt = new Map<string, number>();
-  for (const showId of new Set([...senders.values()].map((sender) => sender.showId))) {
-    vendorsAt.set(showId, (await countVendors(tx).execute({ showId }))[0]?.vendors ?? 0);
-  }
+  const showIds = [...new Set(sends.map(({ draft }) => draft.showId))];
+  const [locked, standings, ...counts] = await Promise.all([
+    lockSenders(tx).execute({ ids: collectorIds }),
+    readStanding(tx).execute({
+      ids: sends.map(({ draft }) => draft.id),
+      collectorIds,
+      now,
+      windowStart: addMs(now, -PING_RULES.windowMs),
+      oldestLive: addMs(now, -PING_RULES.lifetimeMs),
+    }),
+    ...showIds.map((showId) => countVendors(tx).execute({ showId })),
+  ]);
+  const senders = new Map(locked.map((row) => [row.id, row]));
+  const vendorsAt = new Map(showIds.map((showId, at) => [showId, counts[at]?.[0]?.vendors]));
   const repeatIds = sends
     .filter((send, at) => standings[at]?.ownerId === send.collectorId)
     .map(({ draft }) => draft.id);

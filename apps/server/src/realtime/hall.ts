@@ -20,7 +20,7 @@ type Untyped = DefaultEventsMap;
 export type HallServer = Server<Untyped, Untyped, Untyped, Visitor>;
 export type HallSocket = Socket<Untyped, Untyped, Untyped, Visitor>;
 
-const UNHURRIED: ServerEventName[] = ['ping:closed', 'ping:expired'];
+const UNHURRIED: ServerEventName[] = ['ping:closed', 'ping:expired', 'search:notice'];
 
 function roomsOf(audience: Audience): string[] {
   if ('user' in audience) return [`user:${audience.user}`];
@@ -73,10 +73,11 @@ export class Hall {
         const sockets = new Set(delivery.to.flatMap(roomsOf).flatMap((room) => this.socketsIn(room)));
         if (sockets.size === 0) return;
         const event = encodeEvent(delivery.name, [Buffer.from(JSON.stringify(delivery.payload))]);
-        // What is for one person does not queue behind what is for the hall.
-        if (delivery.to.every((audience) => 'user' in audience))
+        const unhurried = UNHURRIED.includes(delivery.name);
+        // What one person is waiting for does not queue behind what is for the hall.
+        if (!unhurried && delivery.to.every((audience) => 'user' in audience))
           return sockets.forEach((socket) => writeEvents(socket, [event]));
-        return this.courier.broadcast(sockets, () => event, { unhurried: UNHURRIED.includes(delivery.name) });
+        return this.courier.broadcast(sockets, () => event, { unhurried });
       }
       case 'pings':
         return this.fanOut(delivery.showId, delivery.pings);

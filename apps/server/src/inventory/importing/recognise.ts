@@ -1,4 +1,4 @@
-import { categories, numberKey, type Category, type FoundCard } from '@card-show/core';
+import { numberKey, type Category, type FoundCard } from '@card-show/core';
 
 import { hashRows, rowsHashed } from '../../catalog/buckets';
 import { cardAt, cell, columnValues, type CardTable } from '../../catalog/cardTable';
@@ -9,6 +9,7 @@ import { hashOf } from '../rows';
 import { isPrinting, nameOf, numberOf, setsOf } from '../rules/identity';
 import { languagesAgree } from '../rules/languages';
 import { parseName } from '../rules/names';
+import { indexSets } from '../rules/sets';
 import { targetOf } from '../rules/target';
 
 /** Finds a row's few possible printings without building a card for each of a name's hundreds. */
@@ -111,7 +112,7 @@ export function recogniser(data: CatalogData): Recogniser {
     },
     prepare() {
       for (const { table } of data.shelves) indexOf(table);
-      for (const category of categories) setsOf({ name: '', set: category }, category, setsIn(category));
+      indexSets(catalog);
     },
   };
 }

@@ -1,6 +1,6 @@
-import { foldText, nameKey, numberKey, type Category } from '@card-show/core';
+import { categories, foldText, nameKey, numberKey, type Category } from '@card-show/core';
 
-import type { CatalogSet } from '../../catalog/lookups';
+import type { CatalogLookups, CatalogSet } from '../../catalog/lookups';
 import { oncePer } from '../../lib/context';
 import { languageIn } from './languages';
 import { memo } from './memo';
@@ -132,6 +132,11 @@ export function resolveSet(category: Category, sets: readonly CatalogSet[], text
   let resolve = known.get(category);
   if (!resolve) known.set(category, (resolve = buildResolver(category, sets)));
   return resolve(text);
+}
+
+/** Builds every category's index of sets, which the first ping or import would otherwise wait for. */
+export function indexSets(catalog: CatalogLookups): void {
+  for (const category of categories) resolveSet(category, catalog.sets(category), '');
 }
 
 /** Whether a number such as OP05-119 or LOB-EN001 names this set, rather than one that reprints the card. */
