@@ -54,6 +54,7 @@ const onConnect = async (client: pg.ClientBase): Promise<void> =>
 export async function openDatabase(options: { url?: string; dataDir: string; log: Logger }): Promise<Database> {
   const embedded = options.url ? undefined : await startEmbedded(options.dataDir);
   // With `pipeline`, statements that are issued together share one trip. They still run one after another.
+  // In a transaction, issue only single statements together: a longer branch could outlive another's failure.
   const pool = createPool(
     { ...(embedded?.poolConfig ?? { connectionString: options.url, max: 10 }), onConnect, pipeline: true },
     options.log,

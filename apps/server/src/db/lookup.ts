@@ -6,6 +6,8 @@ import { listOf } from './columns';
 import type { Db } from './database';
 
 const MAX_KEYS = 500;
+/** Node accepts one connection in each turn of its event loop, so without a pause a crowd would ask one by one. */
+const CROWD_REST_MS = 10;
 
 /** For a lookup whose key is a person's id followed by a show's. Select from `list`. */
 export const personAtShow = {
@@ -28,13 +30,17 @@ export function sharedLookup<Row>(
 ): (db: Db, key: string, values?: Values) => Promise<Row[]> {
   const lookups = oncePer((db: Db) => {
     const query = prepare(db);
-    return batcher<{ key: string; values?: Values }, Row[]>(MAX_KEYS, async (asked) => {
-      const keys = asked.map(({ key }) => key);
-      const found = new Map<string | null, Row[]>(keys.map((key) => [key, []]));
-      const rows = await query.execute({ ...asked.at(-1)?.values, keys: [...found.keys()] as string[] });
-      for (const row of rows) found.get(keyOf(row))?.push(row);
-      return keys.map((key) => found.get(key) ?? []);
-    });
+    return batcher<{ key: string; values?: Values }, Row[]>(
+      MAX_KEYS,
+      async (asked) => {
+        const keys = asked.map(({ key }) => key);
+        const found = new Map<string | null, Row[]>(keys.map((key) => [key, []]));
+        const rows = await query.execute({ ...asked.at(-1)?.values, keys: [...found.keys()] as string[] });
+        for (const row of rows) found.get(keyOf(row))?.push(row);
+        return keys.map((key) => found.get(key) ?? []);
+      },
+      ({ wasCrowded }) => (wasCrowded ? CROWD_REST_MS : 0),
+    );
   });
   return (db, key, values) => lookups(db)({ key, values });
 }

@@ -48,7 +48,7 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
-    zlibOptions: { level: 1 },
+    zlibOptions: { level: 1, chunkSize: 128 * 1024 },
     globalDecompression: false,
   });
   // Fastify's plugin for it would parse these options again for every request.

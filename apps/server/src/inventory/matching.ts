@@ -14,7 +14,7 @@ import { inventoryImports, inventoryRows } from './schema';
 
 const SHOWN_ROWS = 3;
 /** The rows of one query are judged while the database finds those of the next. */
-const WANTS_PER_QUERY = 5;
+const WANTS_PER_QUERY = { everyone: 5, some: 25 };
 const INT = { min: -(2 ** 31), max: 2 ** 31 - 1 };
 
 type Found = { importKey: number; nameHash: number; position: number; qty: number; listing: Listing };
@@ -76,6 +76,7 @@ type FoundInHall = [
 // The rows travel as one JSON text, which takes half the time that sending them one by one does.
 const findInHall = oncePer((db: Db) => {
   const probes = ['ats', 'names', 'lows', 'highs'].map((name) => listOf('int', sql.placeholder(name)));
+  const among = listOf('uuid', sql.placeholder('among'));
   return db
     .select({
       rows: sql<string | null>`string_agg('[' || concat_ws(',', probe.at, '"' || stock.vendor_id || '"',
@@ -87,7 +88,11 @@ const findInHall = oncePer((db: Db) => {
         select ${FOUND} from ${inventoryRows}
         where name_hash = probe.name and number_hash between probe.low and probe.high and sold < qty offset 0
       ) found,
-      lateral (select vendor_id from ${inventoryImports} where key = found."importKey" and status = 'current' offset 0) stock,
+      lateral (
+        select vendor_id from ${inventoryImports}
+        where key = found."importKey" and status = 'current' and (${among} is null or vendor_id in (select unnest(${among})))
+        offset 0
+      ) stock,
       lateral (
         select from ${attendances}
         where user_id = stock.vendor_id and show_id = ${sql.placeholder('showId')} and role = 'vendor' and left_at is null limit 1
@@ -96,7 +101,12 @@ const findInHall = oncePer((db: Db) => {
     .prepare('find_in_hall');
 });
 
-async function matchSome(ctx: Context, showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
+async function matchSome(
+  ctx: Context,
+  showId: string,
+  wants: Want[],
+  among: string[] | null,
+): Promise<Map<string, Match>[]> {
   const searches = wants.map((want) => ({
     want,
     target: targetFor(ctx.catalog, want),
@@ -104,7 +114,7 @@ async function matchSome(ctx: Context, showId: string, wants: Want[]): Promise<M
   }));
   const probes = searches.flatMap(({ target }, at) => probesFor(target).map((probe) => [at, ...probe]));
   const [ats, names, lows, highs] = [0, 1, 2, 3].map((column) => probes.map((probe) => probe[column]));
-  const { rows } = only(await findInHall(ctx.db).execute({ ats, names, lows, highs, showId }));
+  const { rows } = only(await findInHall(ctx.db).execute({ ats, names, lows, highs, showId, among }));
 
   for (const [at, vendorId, importKey, nameHash, position, qty, listing] of JSON.parse(
     `[${rows ?? ''}]`,
@@ -118,9 +128,15 @@ async function matchSome(ctx: Context, showId: string, wants: Want[]): Promise<M
   );
 }
 
-/** For each want, the matches of the vendors attending the show, by vendor. */
-export async function matchShow(ctx: Context, showId: string, wants: Want[]): Promise<Map<string, Match>[]> {
-  return (await Promise.all(inBatches(wants, WANTS_PER_QUERY).map((some) => matchSome(ctx, showId, some)))).flat();
+/** For each want, the matches of the vendors attending the show, or of those of them in `among`, by vendor. */
+export async function matchShow(
+  ctx: Context,
+  showId: string,
+  wants: Want[],
+  among: string[] | null = null,
+): Promise<Map<string, Match>[]> {
+  const queries = inBatches(wants, among ? WANTS_PER_QUERY.some : WANTS_PER_QUERY.everyone);
+  return (await Promise.all(queries.map((some) => matchSome(ctx, showId, some, among)))).flat();
 }
 
 /** For each want, this vendor's match. */

@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
+
+import { batcher } from './batcher';
 
 /** A reply that is serialized and compressed once, however many people get it. */
 export interface Packed<Value> {
@@ -14,8 +15,8 @@ export interface Packed<Value> {
   of?: Value;
 }
 
-/** The pause after a read, in multiples of its length: a crowd takes at most a fifth of the database's time. */
-const REST = { factor: 4, maxMs: 1000 };
+/** A crowd takes at most a fifth of the database's time. */
+const REST = 4;
 const MAX_KEYS = 100;
 
 async function pack<Value>(value: Value, former?: Packed<Value>): Promise<Packed<Value>> {
@@ -29,8 +30,6 @@ function sharedRead<Value>(
   readRevision: () => Promise<string> | undefined,
 ): () => Promise<Packed<Value>> {
   let last: { revision: string | undefined; packed: Packed<Value> } | undefined;
-  let next: Promise<Packed<Value>> | undefined;
-  let rested: Promise<unknown> = Promise.resolve();
 
   async function refresh(): Promise<Packed<Value>> {
     // The revision first: a change that lands in between then makes the next caller read again.
@@ -40,17 +39,8 @@ function sharedRead<Value>(
     return last.packed;
   }
 
-  function begin(): Promise<Packed<Value>> {
-    // Whoever comes from here on may know of a change that this read misses.
-    next = undefined;
-    const began = performance.now();
-    const reading = refresh();
-    const rest = (): Promise<void> => sleep(Math.min(REST.maxMs, (performance.now() - began) * REST.factor));
-    rested = reading.then(rest, rest);
-    return reading;
-  }
-
-  return () => (next ??= rested.then(begin));
+  const readForAll = async (callers: void[]): Promise<Packed<Value>[]> => Array(callers.length).fill(await refresh());
+  return batcher(Infinity, readForAll, ({ tookMs }) => tookMs * REST);
 }
 
 /**

@@ -5,8 +5,12 @@ import type { Actor, Context, Job, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { hasLiveStatus, pings } from './schema';
 
-/** Ends the live pings that fit `where`. One whose time is up counts as expired, whoever gets to it first. */
-async function finish({ tx, now, events }: Work, where: SQL | undefined, announce = true): Promise<void> {
+/** Ends the live pings that fit `where`, and returns them. One whose time is up counts as expired, whoever gets to it first. */
+async function finish(
+  { tx, now, events }: Work,
+  where: SQL | undefined,
+  announce = true,
+): Promise<{ status: PingStatus }[]> {
   const ended = await tx
     .update(pings)
     .set({
@@ -19,17 +23,19 @@ async function finish({ tx, now, events }: Work, where: SQL | undefined, announc
     const name = status === 'expired' ? 'ping:expired' : 'ping:closed';
     events.emit([{ vendors: showId }, { user: collectorId }], name, { pingId: id });
   }
+  return ended;
 }
 
 /** Closes one collector's pings at a show, or, silently, everyone's when the show ends. */
-export const closePingsAt = (work: Work, showId: string, collectorId?: string): Promise<void> =>
+export const closePingsAt = (work: Work, showId: string, collectorId?: string): Promise<unknown> =>
   collectorId
     ? finish(work, and(eq(pings.showId, showId), eq(pings.collectorId, collectorId)))
     : finish(work, eq(pings.showId, showId), false);
 
 /** Closes a ping for its collector. Closing it again changes nothing. */
 export async function closeOwnPing(work: Work, collectorId: string, pingId: string): Promise<{ status: PingStatus }> {
-  await finish(work, and(eq(pings.id, pingId), eq(pings.collectorId, collectorId)));
+  const [ended] = await finish(work, and(eq(pings.id, pingId), eq(pings.collectorId, collectorId)));
+  if (ended) return { status: ended.status };
   const [ping] = await work.tx.select().from(pings).where(eq(pings.id, pingId));
   if (!ping) throw new Refusal('NO_SUCH_PING');
   if (ping.collectorId !== collectorId) throw new Refusal('NOT_YOUR_PING');

@@ -18,8 +18,8 @@ import { answerColumns, asIncoming, collectorColumns } from './views';
 const { placeholder } = sql;
 
 /** From this many vendors on, matching the whole hall at once costs less than matching each. */
-const WHOLE_HALL_FROM = 100;
-const WANTS_AT_ONCE = 50;
+const WHOLE_HALL_FROM = 10;
+const WANTS_AT_ONCE = 100;
 
 const findLive = oncePer((db: Db) =>
   db
@@ -59,7 +59,7 @@ async function addMatches(
     return;
   }
   for (const wants of inBatches(live, WANTS_AT_ONCE)) {
-    (await matchShow(ctx, showId, wants)).forEach((matches, at) =>
+    (await matchShow(ctx, showId, wants, vendorIds)).forEach((matches, at) =>
       matches.forEach((match, id) => add(id, wants[at], match)),
     );
   }
@@ -91,14 +91,18 @@ async function readHall(ctx: Context, showId: string, vendorIds: string[]): Prom
 
 // After an outage every vendor asks at once, and those who are waiting share one reading.
 const readInGroups = oncePer((ctx: Context) =>
-  batcher<{ showId: string; vendorId: string }, Lister>(Infinity, async (asks) => {
-    const halls = new Map<string, Lister>();
-    for (const showId of new Set(asks.map((ask) => ask.showId))) {
-      const vendorIds = asks.filter((ask) => ask.showId === showId).map((ask) => ask.vendorId);
-      halls.set(showId, await readHall(ctx, showId, vendorIds));
-    }
-    return asks.map(({ showId }) => halls.get(showId) as Lister);
-  }),
+  batcher<{ showId: string; vendorId: string }, Lister>(
+    Infinity,
+    async (asks) => {
+      const halls = new Map<string, Lister>();
+      for (const showId of new Set(asks.map((ask) => ask.showId))) {
+        const vendorIds = asks.filter((ask) => ask.showId === showId).map((ask) => ask.vendorId);
+        halls.set(showId, await readHall(ctx, showId, vendorIds));
+      }
+      return asks.map(({ showId }) => halls.get(showId) as Lister);
+    },
+    ({ tookMs, wasCrowded }) => (wasCrowded ? 2 * tookMs : 0),
+  ),
 );
 
 let lastTurn = Promise.resolve();

@@ -78,6 +78,8 @@ const insertPings = oncePer((db: Db) =>
         id uuid, "showId" uuid, "collectorId" uuid, card jsonb, variant text, grade jsonb, condition text, note text,
         status text, reached int, "notCount" int, rev int, "createdAt" timestamptz, "expiresAt" timestamptz, "firstHaveAt" timestamptz)`,
     )
+    .onConflictDoNothing()
+    .returning({ id: pings.id })
     .prepare('insert_pings'),
 );
 
@@ -140,6 +142,13 @@ export async function storePings({ tx, now }: Work, sends: Send[]): Promise<Stor
     return asSent(ping, [], now);
   });
 
-  if (fresh.length > 0) await insertPings(tx).execute({ rows: JSON.stringify(fresh.map(({ ping }) => ping)) });
-  return { outcomes, fresh };
+  if (fresh.length === 0) return { outcomes, fresh };
+  const inserted = await insertPings(tx).execute({ rows: JSON.stringify(fresh.map(({ ping }) => ping)) });
+  // Somebody else's send in another process may have taken an id meanwhile.
+  const taken = new Set(fresh.map(({ ping }) => ping.id));
+  for (const { id } of inserted) taken.delete(id);
+  return {
+    outcomes: outcomes.map((sent) => ('id' in sent && taken.has(sent.id) ? new Refusal('PING_ID_USED') : sent)),
+    fresh: fresh.filter(({ ping }) => !taken.has(ping.id)),
+  };
 }

@@ -31,14 +31,21 @@ function roomsOf(audience: Audience): string[] {
 const seatRooms = (seat: Seat): string[] =>
   seat ? [...roomsOf({ show: seat.showId }), ...(seat.vendor ? roomsOf({ vendors: seat.showId }) : [])] : [];
 
+/** An event, or a way to make each person's own copy of one. */
+type Parcel = EncodedEvent | ((userId: string) => EncodedEvent | undefined);
+
+function writeParcels(socket: HallSocket, parcels: Parcel[]): void {
+  const events: EncodedEvent[] = [];
+  for (const parcel of parcels) {
+    const event = typeof parcel === 'function' ? parcel(socket.data.actor.id) : parcel;
+    if (event) events.push(event);
+  }
+  writeEvents(socket, events);
+}
+
 /** This process's connections: which rooms they are in, and what reaches them. Clients never choose a room. */
 export class Hall {
-  readonly courier = new Courier<HallSocket, (userId: string) => EncodedEvent | undefined>((socket, items) =>
-    writeEvents(
-      socket,
-      items.flatMap((eventFor) => eventFor(socket.data.actor.id) ?? []),
-    ),
-  );
+  readonly courier = new Courier(writeParcels);
   /** Covers a seat that changes while it is being read. */
   private readonly recentSeats = new LRUCache<string, { seat: Seat; at: number }>({ max: 50_000, ttl: MINUTE });
 
@@ -70,14 +77,15 @@ export class Hall {
   deliver(delivery: Delivery): void {
     switch (delivery.kind) {
       case 'event': {
-        const sockets = new Set(delivery.to.flatMap(roomsOf).flatMap((room) => this.socketsIn(room)));
+        const sockets = new Set<HallSocket>();
+        for (const room of delivery.to.flatMap(roomsOf)) for (const socket of this.socketsIn(room)) sockets.add(socket);
         if (sockets.size === 0) return;
         const event = encodeEvent(delivery.name, [Buffer.from(JSON.stringify(delivery.payload))]);
         const unhurried = UNHURRIED.includes(delivery.name);
         // What one person is waiting for does not queue behind what is for the hall.
         if (!unhurried && delivery.to.every((audience) => 'user' in audience))
           return sockets.forEach((socket) => writeEvents(socket, [event]));
-        return this.courier.broadcast(sockets, () => event, { unhurried });
+        return this.courier.broadcast(sockets, event, { unhurried });
       }
       case 'pings':
         return this.fanOut(delivery.showId, delivery.pings);
