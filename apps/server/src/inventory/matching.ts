@@ -13,8 +13,8 @@ import type { Target } from './rules/target';
 import { inventoryImports, inventoryRows } from './schema';
 
 const SHOWN_ROWS = 3;
-/** The rows of one query are judged while the database finds those of the next. */
-const WANTS_PER_QUERY = { everyone: 5, some: 25 };
+/** Keeps each query short, since on the embedded database a vendor's answer waits for it. */
+const WANTS_PER_QUERY = { everyone: 5, some: 50 };
 const INT = { min: -(2 ** 31), max: 2 ** 31 - 1 };
 
 type Found = { importKey: number; nameHash: number; position: number; qty: number; listing: Listing };
@@ -135,8 +135,10 @@ export async function matchShow(
   wants: Want[],
   among: string[] | null = null,
 ): Promise<Map<string, Match>[]> {
-  const queries = inBatches(wants, among ? WANTS_PER_QUERY.some : WANTS_PER_QUERY.everyone);
-  return (await Promise.all(queries.map((some) => matchSome(ctx, showId, some, among)))).flat();
+  const matches: Map<string, Match>[] = [];
+  for (const some of inBatches(wants, among ? WANTS_PER_QUERY.some : WANTS_PER_QUERY.everyone))
+    matches.push(...(await matchSome(ctx, showId, some, among)));
+  return matches;
 }
 
 /** For each want, this vendor's match. */

@@ -9,7 +9,6 @@ import type { Db } from '../db/database';
 import { matchShow, matchVendor } from '../inventory/matching';
 import { batcher } from '../lib/batcher';
 import { oncePer, type Actor, type Context } from '../lib/context';
-import { inBatches } from '../lib/lists';
 import { requireAttendance } from '../shows/attendance';
 import { OwnParts, PingList } from './pingList';
 import { hasLiveStatus, pingResponses, pings } from './schema';
@@ -19,7 +18,6 @@ const { placeholder } = sql;
 
 /** From this many vendors on, matching the whole hall at once costs less than matching each. */
 const WHOLE_HALL_FROM = 10;
-const WANTS_AT_ONCE = 100;
 
 const findLive = oncePer((db: Db) =>
   db
@@ -58,11 +56,9 @@ async function addMatches(
     for (const id of vendorIds) (await matchVendor(ctx, id, live)).forEach((match, at) => add(id, live[at], match));
     return;
   }
-  for (const wants of inBatches(live, WANTS_AT_ONCE)) {
-    (await matchShow(ctx, showId, wants, vendorIds)).forEach((matches, at) =>
-      matches.forEach((match, id) => add(id, wants[at], match)),
-    );
-  }
+  (await matchShow(ctx, showId, live, vendorIds)).forEach((matches, at) =>
+    matches.forEach((match, id) => add(id, live[at], match)),
+  );
 }
 
 type Lister = (vendorId: string) => Buffer[];

@@ -3,6 +3,8 @@ import type { IncomingPing } from '@card-show/core';
 export type SharedPart = Omit<IncomingPing, 'match' | 'myAnswer'>;
 export type OwnPart = Pick<IncomingPing, 'match' | 'myAnswer'>;
 
+type Span = { start: number; end: number };
+
 const NO_OWN_PART = '"match":null}';
 const [OPEN, CLOSE] = [Buffer.from('['), Buffer.from(']')];
 
@@ -10,7 +12,7 @@ const [OPEN, CLOSE] = [Buffer.from('['), Buffer.from(']')];
 export class PingList {
   /** Every ping with no match, each after a comma. */
   private readonly plain: Buffer;
-  private readonly spans = new Map<string, { start: number; end: number }>();
+  private readonly spans = new Map<string, Span>();
   private readonly idsByCollector = new Map<string, string[]>();
 
   constructor(pings: SharedPart[]) {
@@ -35,23 +37,28 @@ export class PingList {
   /** The pieces of a JSON list of `IncomingPing`, without the pings that the vendor sent. `own` is keyed by ping id. */
   jsonFor(vendorId: string, own: Map<string, OwnPart> = new Map()): Buffer[] {
     const sent = this.idsByCollector.get(vendorId) ?? [];
-    const cuts = [...new Set([...sent, ...own.keys()])]
-      .flatMap((id) => {
-        const span = this.spans.get(id);
-        return span ? { span, part: sent.includes(id) ? undefined : own.get(id) } : [];
-      })
-      .sort((a, b) => a.span.start - b.span.start);
+    const cuts: { span: Span; part: OwnPart | undefined }[] = [];
+    for (const id of sent.length > 0 ? new Set([...sent, ...own.keys()]) : own.keys()) {
+      const span = this.spans.get(id);
+      if (span) cuts.push({ span, part: sent.includes(id) ? undefined : own.get(id) });
+    }
+    cuts.sort((a, b) => a.span.start - b.span.start);
 
-    const pieces: Buffer[] = [];
+    const pieces: Buffer[] = [OPEN];
     let from = 0;
     for (const { span, part } of cuts) {
-      pieces.push(this.plain.subarray(from, part ? span.end - NO_OWN_PART.length : span.start));
+      this.keep(pieces, from, part ? span.end - NO_OWN_PART.length : span.start);
       if (part) pieces.push(Buffer.from(JSON.stringify(part).slice(1)));
       from = span.end;
     }
-    const [first, ...rest] = [...pieces, this.plain.subarray(from)].filter(({ length }) => length > 0);
-    // The first ping needs no comma.
-    return first ? [OPEN, first.subarray(1), ...rest, CLOSE] : [OPEN, CLOSE];
+    this.keep(pieces, from, this.plain.length);
+    pieces.push(CLOSE);
+    return pieces;
+  }
+
+  /** The list's first ping needs no comma. */
+  private keep(pieces: Buffer[], start: number, end: number): void {
+    if (end > start) pieces.push(this.plain.subarray(pieces.length === 1 ? start + 1 : start, end));
   }
 }
 

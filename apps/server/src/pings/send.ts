@@ -14,7 +14,7 @@ import { abandonedPings, pings } from './schema';
 import { storePings, type Send, type Stored } from './store';
 import { asIncoming, asSent } from './views';
 
-/** Matching a group holds the database, so a larger one would keep answers waiting. */
+/** Vendors receive one group while the next is being stored and matched. */
 const MAX_GROUP = 25;
 
 async function announce(ctx: Context, showId: string, fresh: Stored['fresh']): Promise<void> {

@@ -23,13 +23,22 @@ export function encodeEvent(name: ServerEventName, json: Buffer[]): EncodedEvent
   return { frame: Buffer.concat([header, ...message]), headerLength: header.length };
 }
 
+/** Engine.IO's WebSocket transport, as its own source reaches into it to send a frame that is ready. */
+interface WebSocketTransport {
+  socket: { _sender: { sendFrame(frame: [Buffer]): void } };
+}
+
 /** A WebSocket takes the frames as they are, in one write. Long polling takes each message as text. */
 export function writeEvents({ conn }: Socket, events: EncodedEvent[]): void {
-  if (conn.transport.name !== 'websocket') {
+  const { transport } = conn;
+  if (transport.name !== 'websocket') {
     for (const { frame, headerLength } of events)
       conn.write(frame.toString('utf8', headerLength + ENGINE_MESSAGE.length));
   } else if (events[0]) {
     const bytes = events.length === 1 ? events[0].frame : Buffer.concat(events.map(({ frame }) => frame));
+    // A writable transport has nothing queued to overtake, and the queue's bookkeeping is a sixth of a write's cost.
+    if (transport.writable && conn.readyState === 'open')
+      return (transport as unknown as WebSocketTransport).socket._sender.sendFrame([bytes]);
     const options = { compress: false, wsPreEncodedFrame: [bytes] };
     conn.write('', options);
   }

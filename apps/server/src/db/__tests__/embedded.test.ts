@@ -44,6 +44,21 @@ test('a failed statement rolls back, and the queries behind it get their own res
   expect(await database.db.$count(facts, sql`name = 'twice'`)).toBe(0);
 });
 
+test('statements that are sent together stay inside their own transaction', async () => {
+  const add = (tx, name) => tx.insert(facts).values({ name: `together ${name}`, value: '' });
+  const outcomes = await Promise.allSettled([
+    database.transaction((tx) => Promise.all([add(tx, 'a'), add(tx, 'b')])),
+    add(database.db, 'c').execute(),
+    database.transaction((tx) => Promise.all([add(tx, 'd'), add(tx, 'a'), add(tx, 'e')])),
+    add(database.db, 'f').execute(),
+  ]);
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected', 'fulfilled']);
+  const { rows } = await database.db.execute(
+    sql`select right(name, 1) from facts where name like 'together%' order by 1`,
+  );
+  expect(rows.map(({ right }) => right).join('')).toBe('abcf');
+});
+
 test('a large value goes in and comes out whole', async () => {
   const value = '喷火龙'.repeat(1_000_000);
   const [row] = await database.db.insert(facts).values({ name: 'large', value }).returning();

@@ -72,6 +72,9 @@ function badges(title: string, cases: [string, string, Ping[], Ping[]][]) {
       const own = await matchVendor(server.ctx, vendor.id, wants);
       expect(own.map(Boolean)).toEqual([...yes.map(() => true), ...no.map(() => false)]);
       expect((await matchShow(server.ctx, show.id, wants)).map((found) => found.get(vendor.id) ?? null)).toEqual(own);
+      const among = (ids: string[]) => matchShow(server.ctx, show.id, wants, ids);
+      expect((await among([randomUUID(), vendor.id])).map((found) => found.get(vendor.id) ?? null)).toEqual(own);
+      expect((await among([randomUUID()])).map(({ size }) => size)).toEqual(wants.map(() => 0));
     });
   });
 }

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { accountRoutes, MINUTE, pingRoutes, showRoutes } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { storePings } from '../../pings/store';
 import {
   freshStorage,
   startTestServer,
@@ -60,6 +63,29 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
     await Promise.all([east.advance(15 * MINUTE), west.advance(15 * MINUTE)]);
     await eventually(() => vendor.events('ping:expired')).toHaveLength(5);
     expect(new Set((await vendor.events('ping:expired')).map(({ pingId }) => pingId)).size).toBe(5);
+  });
+
+  test('when two people use one id at the same moment, one is refused, and the rest of their group is stored', async () => {
+    const [rival, other] = [await west.collector(show), await west.collector(show)];
+    const card = east.ctx.catalog.card(cardId)!;
+    const send = ({ id: collectorId }: Person, id: string) => ({
+      collectorId,
+      card,
+      draft: { id, showId: show.id, cardId },
+    });
+    const [contested, free] = [randomUUID(), randomUUID()];
+    const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'`;
+
+    const { second } = await east.ctx.transact(async (work) => {
+      await storePings(work, [send(collector, contested)]);
+      const second = west.ctx.transact((later) => storePings(later, [send(rival, contested), send(other, free)]));
+      await eventually(async () => (await east.ctx.db.execute(waiting)).rowCount).toBe(1);
+      return { second };
+    });
+    expect(await second).toMatchObject({
+      outcomes: [{ code: 'PING_ID_USED' }, { id: free }],
+      fresh: [{ ping: { id: free } }],
+    });
   });
 
   test("signing out on one ends the session's connection on the other", async () => {
