@@ -3,8 +3,9 @@ import { createHash, createHmac, randomInt, randomUUID } from 'node:crypto';
 import { addMs, DAY, MINUTE } from '@card-show/core';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
+import type { Db } from '../db/database';
 import { spendAttempt } from '../db/throttle';
-import type { Job, SignInCodes } from '../lib/context';
+import { oncePer, type Job, type SignInCodes } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { signInCodes } from './schema';
 
@@ -21,6 +22,28 @@ export type SendMail = (mail: { to: string; subject: string; text: string }) => 
 
 const hashOf = (id: string, code: string): string => createHmac('sha256', id).update(code).digest('base64url');
 
+const { placeholder } = sql;
+const isTheirs = eq(signInCodes.email, placeholder('email'));
+
+const statements = oncePer((db: Db) => ({
+  add: db
+    .insert(signInCodes)
+    .values({
+      id: placeholder('id'),
+      email: placeholder('email'),
+      hash: placeholder('hash'),
+      expiresAt: placeholder('expiresAt'),
+    })
+    .prepare('add_sign_in_code'),
+  countTry: db
+    .update(signInCodes)
+    .set({ tries: sql`${signInCodes.tries} + 1` })
+    .where(and(isTheirs, gt(signInCodes.expiresAt, placeholder('now')), lt(signInCodes.tries, CODE_RULES.tries)))
+    .returning({ id: signInCodes.id, hash: signInCodes.hash })
+    .prepare('try_sign_in_codes'),
+  useUp: db.delete(signInCodes).where(isTheirs).returning({ id: signInCodes.id }).prepare('use_sign_in_codes'),
+}));
+
 /** Real mode's codes. Nothing here looks at accounts, so no reply can tell who has one. */
 export function emailedCodes(sendMail: SendMail): SignInCodes {
   return {
@@ -34,7 +57,7 @@ export function emailedCodes(sendMail: SendMail): SignInCodes {
       // From 1, since 000000 is local mode's code.
       const code = String(randomInt(1, 1_000_000)).padStart(6, '0');
       const expiresAt = addMs(ctx.now(), CODE_RULES.lifetimeMs);
-      await ctx.db.insert(signInCodes).values({ id, email, hash: hashOf(id, code), expiresAt });
+      await statements(ctx.db).add.execute({ id, email, hash: hashOf(id, code), expiresAt });
 
       const text = `Your Card Show Trading sign-in code is ${code}.\n\nIt works once, for ten minutes. If you did not ask for it, ignore this email.\n`;
       await sendMail({ to: email, subject: `${code} is your sign-in code`, text }).catch(
@@ -51,15 +74,10 @@ export function emailedCodes(sendMail: SendMail): SignInCodes {
 
     // Mail can be slow, so an earlier code still works after another is asked for. A try counts against all of them.
     async redeem(ctx, email, code) {
-      const mine = eq(signInCodes.email, email);
-      const live = await ctx.db
-        .update(signInCodes)
-        .set({ tries: sql`${signInCodes.tries} + 1` })
-        .where(and(mine, gt(signInCodes.expiresAt, ctx.now()), lt(signInCodes.tries, CODE_RULES.tries)))
-        .returning();
+      const live = await statements(ctx.db).countTry.execute({ email, now: ctx.now() });
       const right = live.find(({ id, hash }) => hash === hashOf(id, code.replace(/\s/g, '')));
       if (!right) return false;
-      const used = await ctx.db.delete(signInCodes).where(mine).returning({ id: signInCodes.id });
+      const used = await statements(ctx.db).useUp.execute({ email });
       return used.some(({ id }) => id === right.id);
     },
   };

@@ -1,31 +1,39 @@
 import { randomInt } from 'node:crypto';
 
 import type { Role } from '@card-show/core';
-import { and, arrayContains, eq, not, sql } from 'drizzle-orm';
+import { and, arrayContains, not, sql } from 'drizzle-orm';
 
-import { isAnyOf, only } from '../db/columns';
+import { isAnyOf, listOf, only } from '../db/columns';
 import type { Db } from '../db/database';
 import { oncePer, type Actor, type Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { users } from './schema';
 
-/** The id of the account with this email, which is made if there is none. */
-export async function ensureUser({ tx, now }: Work, email: string): Promise<string> {
-  const rows = await tx
-    .insert(users)
-    .values({ email, displayName: `Collector ${randomInt(1000, 10_000)}`, createdAt: now })
-    .onConflictDoUpdate({ target: users.email, set: { email } })
-    .returning({ id: users.id });
-  return only(rows).id;
+/** The accounts with these emails, locked. Those that do not exist are made. */
+export async function ensureUsers({ tx, now }: Work, emails: string[]): Promise<{ id: string; email: string }[]> {
+  const wanted = [...new Set(emails)];
+  const names = wanted.map(() => `Collector ${randomInt(1000, 10_000)}`);
+  // In the order of `lockPeople`, so that the two cannot deadlock.
+  const { rows } = await tx.execute<{ id: string; email: string }>(sql`
+    insert into ${users} (email, display_name, created_at)
+    select *, ${now} from unnest(${listOf('text', wanted)}, ${listOf('text', names)}) wanted (email, name)
+    order by (select id from ${users} where email = wanted.email), email
+    on conflict (email) do update set created_at = users.created_at
+    returning id, email`);
+  return rows;
 }
 
-export async function grantRole({ tx, events }: Work, userId: string, role: Role): Promise<void> {
+/** The id of the account with this email, which is made if there is none. */
+export const ensureUser = async (work: Work, email: string): Promise<string> =>
+  only(await ensureUsers(work, [email])).id;
+
+export async function grantRole({ tx, events }: Work, userIds: string | string[], role: Role): Promise<void> {
   const changed = await tx
     .update(users)
     .set({ roles: sql`array_append(${users.roles}, ${role})` })
-    .where(and(eq(users.id, userId), not(arrayContains(users.roles, [role]))))
+    .where(and(isAnyOf(users.id, [userIds].flat()), not(arrayContains(users.roles, [role]))))
     .returning({ id: users.id });
-  if (changed.length > 0) events.stale({ user: userId }, 'me');
+  if (changed.length > 0) events.stale({ users: changed.map(({ id }) => id) }, 'me');
 }
 
 export function requireRole(actor: Actor, ...anyOf: Role[]): void {

@@ -1,9 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { listOf } from '../db/columns';
 import type { Db } from '../db/database';
 import { oncePer, type Actor, type Context } from '../lib/context';
-import { Refusal } from '../lib/refusal';
+import { orRefusal, Refusal } from '../lib/refusal';
 import { requireAttendance } from '../shows/attendance';
+import { inCrowds } from '../shows/crowds';
 import { shows } from '../shows/schema';
 import { raffleEntries, raffles } from './schema';
 
@@ -18,23 +20,31 @@ const holdRaffle = oncePer((db: Db) =>
     .prepare('hold_raffle'),
 );
 
-const addEntry = oncePer((db: Db) =>
+// In order, so that two processes with the same people in their groups cannot deadlock.
+const addEntries = oncePer((db: Db) =>
   db
     .insert(raffleEntries)
-    .values({ raffleId: sql.placeholder('raffleId'), userId: sql.placeholder('userId') })
+    .select(
+      sql`select ${sql.placeholder('raffleId')}::uuid, unnest(${listOf('uuid', sql.placeholder('ids'))}) order by 2`,
+    )
     .onConflictDoNothing()
-    .returning()
-    .prepare('add_raffle_entry'),
+    .returning({ userId: raffleEntries.userId })
+    .prepare('add_raffle_entries'),
 );
 
-export function enterRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
-  return ctx.transact(async ({ tx, events }) => {
-    const [raffle] = await holdRaffle(tx).execute({ raffleId });
-    if (!raffle) throw new Refusal('NOT_FOUND', "We couldn't find that raffle");
-    await requireAttendance(tx, actor.id, raffle.showId);
-    if (raffle.status !== 'open') throw new Refusal('RAFFLE_NOT_OPEN');
-    const added = await addEntry(tx).execute({ raffleId, userId: actor.id });
-    if (added.length === 0) throw new Refusal('ALREADY_ENTERED');
-    events.stale({ users: [actor.id, raffle.organizerId] }, 'raffles');
-  });
+const enterTogether = inCrowds<string, null>(async ({ tx, events }, raffleId, userIds) => {
+  const [raffle] = await holdRaffle(tx).execute({ raffleId });
+  if (!raffle) throw new Refusal('NOT_FOUND', "We couldn't find that raffle");
+  const absences = await Promise.all(userIds.map((id) => orRefusal(() => requireAttendance(tx, id, raffle.showId))));
+  if (raffle.status !== 'open') return absences.map((absence) => absence || new Refusal('RAFFLE_NOT_OPEN'));
+
+  const rows = await addEntries(tx).execute({ raffleId, ids: userIds.filter((_, at) => !absences[at]) });
+  const added = new Set(rows.map(({ userId }) => userId));
+  if (added.size > 0) events.stale({ users: [...added, raffle.organizerId] }, 'raffles');
+  // Of a person's taps in one group, the first is the entry.
+  return userIds.map((id, at) => absences[at] || (added.delete(id) ? null : new Refusal('ALREADY_ENTERED')));
+});
+
+export async function enterRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
+  await enterTogether(ctx, raffleId, actor.id);
 }

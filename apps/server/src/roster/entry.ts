@@ -1,12 +1,14 @@
 import { isInsideFence, isPasswordless, MINUTE, ROSTER_LIMITS, type OwnEntry, type Position } from '@card-show/core';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
 import { lockPeople } from '../auth/users';
-import { only } from '../db/columns';
+import { isAnyOf, only } from '../db/columns';
+import type { Db } from '../db/database';
+import { sharedLookup } from '../db/lookup';
 import { spendAttempt } from '../db/throttle';
-import type { Actor, Context, Work } from '../lib/context';
-import { Refusal } from '../lib/refusal';
+import { oncePer, type Actor, type Context, type Work } from '../lib/context';
+import { orRefusal, Refusal } from '../lib/refusal';
 import { postMessage } from '../messages/post';
 import { isPasscode } from '../shows/passcode';
 import { shows, type ShowRow } from '../shows/schema';
@@ -16,7 +18,10 @@ import { vendorEntries, type EntryRow } from './schema';
 
 export const WRONG_PASSCODES = { limit: 10, windowMs: 10 * MINUTE };
 
-export interface Credentials {
+const { placeholder } = sql;
+
+export interface VendorAtDoor {
+  actor: Actor;
   position?: Position | null;
   businessName?: string | null;
   /** The stored hash that the vendor's passcode was found to fit. */
@@ -36,14 +41,18 @@ export async function provePasscode(ctx: Context, guesser: string, passcode: str
   await spendAttempt(ctx, key, WRONG_PASSCODES, -1);
 }
 
-/** The entry for this person's email, which from now on belongs to their account. */
-async function claimEntry({ tx }: Work, actor: Actor, showId: string): Promise<EntryRow | undefined> {
-  const rows = await tx
+const claim = oncePer((db: Db) =>
+  db
     .update(vendorEntries)
-    .set({ userId: actor.id })
-    .where(and(eq(vendorEntries.showId, showId), eq(vendorEntries.email, actor.email)))
-    .returning();
-  return rows[0];
+    .set({ userId: sql`${placeholder('userId')}` })
+    .where(and(eq(vendorEntries.showId, placeholder('showId')), eq(vendorEntries.email, placeholder('email'))))
+    .returning()
+    .prepare('claim_entry'),
+);
+
+/** The entry for this person's email, which from now on belongs to their account. */
+async function claimEntry({ tx }: Work, { id: userId, email }: Actor, showId: string): Promise<EntryRow | undefined> {
+  return (await claim(tx).execute({ userId, showId, email }))[0];
 }
 
 /** Puts the person before the organizer, once. A listed vendor keeps the listing, and the name on it. */
@@ -77,12 +86,11 @@ async function queueForApproval(
   );
 }
 
-/** Why the person may not enter as a vendor, or null if they may. The caller holds the show and the person. */
-export async function checkVendorIn(
+/** Why the person may not enter as a vendor, or null if they may. */
+async function checkVendorIn(
   work: Work,
-  actor: Actor,
   show: ShowRow,
-  { position, businessName, provenHash }: Credentials,
+  { actor, position, businessName, provenHash }: VendorAtDoor,
 ): Promise<Refusal | null> {
   const entry = await claimEntry(work, actor, show.id);
   if (!entry || entry.status === 'pending') {
@@ -104,6 +112,13 @@ export async function checkVendorIn(
   return null;
 }
 
+/** A refusal or null for each vendor, in order. The caller holds the show and the people. */
+export async function checkVendorsIn(work: Work, show: ShowRow, vendors: VendorAtDoor[]): Promise<(Refusal | null)[]> {
+  const refusals: (Refusal | null)[] = [];
+  for (const vendor of vendors) refusals.push(await orRefusal(() => checkVendorIn(work, show, vendor)));
+  return refusals;
+}
+
 /** Works from publication on, so that a vendor can ask days before the doors open. */
 export function requestApproval(ctx: Context, actor: Actor, showId: string, businessName: string): Promise<void> {
   return ctx.transact(async (work) => {
@@ -120,11 +135,17 @@ export function requestApproval(ctx: Context, actor: Actor, showId: string, busi
   });
 }
 
-export function listOwnEntries({ db, now }: Context, actor: Actor): Promise<OwnEntry[]> {
-  return db
-    .select({ ...standingColumns, showId: vendorEntries.showId })
-    .from(vendorEntries)
-    .innerJoin(shows, eq(shows.id, vendorEntries.showId))
-    .where(and(eq(vendorEntries.email, actor.email), isListedAt(now())))
-    .orderBy(shows.startsAt);
-}
+const findOwnEntries = sharedLookup(
+  (db) =>
+    db
+      .select({ ...standingColumns, showId: vendorEntries.showId, email: vendorEntries.email })
+      .from(vendorEntries)
+      .innerJoin(shows, eq(shows.id, vendorEntries.showId))
+      .where(and(isAnyOf(vendorEntries.email, placeholder('keys')), isListedAt(placeholder('now'))))
+      .orderBy(shows.startsAt)
+      .prepare('own_entries'),
+  (row) => row.email,
+);
+
+export const listOwnEntries = ({ db, now }: Context, actor: Actor): Promise<OwnEntry[]> =>
+  findOwnEntries(db, actor.email, { now: now() });

@@ -1,15 +1,21 @@
 import { isListed, MINUTE, type ListedShow } from '@card-show/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
-import { only } from '../db/columns';
+import { isAnyOf } from '../db/columns';
+import { throttles } from '../db/schema';
 import { spendAttempt } from '../db/throttle';
-import type { Actor, Context } from '../lib/context';
+import { images } from '../images/schema';
+import { batcher } from '../lib/batcher';
+import { oncePer, type Actor, type Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { vendorEntries } from '../roster/schema';
-import { attendances, shows, type ShowRow } from './schema';
-import { findShows } from './shows';
+import { attendances, shows } from './schema';
+import { describeListedShow, hasFloorPlan, showColumns, type ShowWithPlan } from './shows';
 
 export const WRONG_CODES = { limit: 20, windowMs: 10 * MINUTE };
+const MAX_GROUP = 200;
+
+const { placeholder } = sql;
 
 /** Someone who has been at a show, or is on its roster, is not guessing its code. */
 async function knowsShow({ db }: Context, actor: Actor, showId: string): Promise<boolean> {
@@ -19,21 +25,49 @@ async function knowsShow({ db }: Context, actor: Actor, showId: string): Promise
 }
 
 /**
- * The live or upcoming show with this code. Only wrong codes are counted, but right ones take their turn at the
- * same counter, so that a burst of guesses learns no more than a slow series.
+ * Only wrong codes are counted. A right one is judged once the wrong ones before it and beside it have been,
+ * so that a burst of guesses learns no more than a slow series.
  */
-export async function requireShowWithCode(ctx: Context, actor: Actor, code: string): Promise<ShowRow> {
-  const [found] = await ctx.db.select().from(shows).where(eq(shows.code, code));
-  const show = found && isListed(found, ctx.now()) ? found : undefined;
-  const allowed = await spendAttempt(ctx, `show-code:${actor.id}`, WRONG_CODES, show ? 0 : 1);
-  if (!allowed && !(show && (await knowsShow(ctx, actor, show.id)))) {
+const tryCode = oncePer((ctx: Context) => {
+  const withCodes = ctx.db
+    .select(showColumns)
+    .from(shows)
+    .leftJoin(images, hasFloorPlan)
+    .where(isAnyOf(shows.code, placeholder('codes')))
+    .prepare('shows_with_codes');
+  const isSpent = and(gt(throttles.used, WRONG_CODES.limit), gt(throttles.resetsAt, placeholder('now')));
+  const spentKeys = ctx.db
+    .select({ key: throttles.key })
+    .from(throttles)
+    .where(and(isAnyOf(throttles.key, placeholder('keys')), isSpent))
+    .prepare('spent_code_tries');
+
+  return batcher<{ key: string; code: string }, { found?: ShowWithPlan; allowed: boolean }>(
+    MAX_GROUP,
+    async (tries) => {
+      const now = ctx.now();
+      const rows = await withCodes.execute({ codes: tries.map(({ code }) => code) });
+      const listed = new Map(rows.filter(({ show }) => isListed(show, now)).map((row) => [row.show.code, row]));
+      const counted = await Promise.all(
+        tries.map(({ key, code }) => (listed.has(code) ? undefined : spendAttempt(ctx, key, WRONG_CODES))),
+      );
+      const spent = new Set(
+        (await spentKeys.execute({ keys: tries.map(({ key }) => key), now })).map(({ key }) => key),
+      );
+      return tries.map(({ key, code }, at) => ({ found: listed.get(code), allowed: counted[at] ?? !spent.has(key) }));
+    },
+  );
+});
+
+/** The live or upcoming show with this code. */
+export async function requireShowWithCode(ctx: Context, actor: Actor, code: string): Promise<ShowWithPlan> {
+  const { found, allowed } = await tryCode(ctx)({ key: `show-code:${actor.id}`, code });
+  if (!allowed && !(found && (await knowsShow(ctx, actor, found.show.id)))) {
     throw new Refusal('RATE_LIMITED', 'Too many wrong codes. Try again in 10 minutes');
   }
-  if (!show) throw new Refusal('NO_LIVE_SHOW');
-  return show;
+  if (!found) throw new Refusal('NO_LIVE_SHOW');
+  return found;
 }
 
-export async function readShowByCode(ctx: Context, actor: Actor, code: string): Promise<ListedShow> {
-  const { id } = await requireShowWithCode(ctx, actor, code);
-  return only(await findShows(ctx.db, eq(shows.id, id)));
-}
+export const readShowByCode = async (ctx: Context, actor: Actor, code: string): Promise<ListedShow> =>
+  describeListedShow(await requireShowWithCode(ctx, actor, code));

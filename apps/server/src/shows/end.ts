@@ -3,7 +3,7 @@ import { and, eq, isNotNull, lte, ne, type SQL } from 'drizzle-orm';
 
 import type { Actor, Context, Job, Work } from '../lib/context';
 import { vendorEntries } from '../roster/schema';
-import { closeAttendance } from './leave';
+import { emptyHall } from './leave';
 import { shows } from './schema';
 import { requireOwnShow } from './shows';
 
@@ -22,7 +22,7 @@ export async function finishShow(work: Work, showId: string, endedAt: IsoTime, o
     .where(and(eq(vendorEntries.showId, showId), isNotNull(vendorEntries.requestedAt)))
     .returning({ userId: vendorEntries.userId });
   work.events.stale([...everyone, { users: waiting.flatMap(({ userId }) => userId ?? []) }], 'shows', 'entry');
-  await closeAttendance(work, showId);
+  await emptyHall(work, showId);
 }
 
 export function endShow(ctx: Context, actor: Actor, showId: string): Promise<void> {

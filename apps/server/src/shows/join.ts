@@ -1,83 +1,108 @@
 import { isOpenTo, type CommandPayload, type ShowRole } from '@card-show/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { grantRole, lockPeople } from '../auth/users';
-import { only } from '../db/columns';
-import type { Actor, Context, Work } from '../lib/context';
-import { Refusal } from '../lib/refusal';
-import { checkVendorIn, provePasscode, type Credentials } from '../roster/entry';
+import { isAnyOf, listOf, only } from '../db/columns';
+import type { Db } from '../db/database';
+import { oncePer, type Actor, type Context, type Work } from '../lib/context';
+import { orRefusal, Refusal } from '../lib/refusal';
+import { checkVendorsIn, provePasscode, type VendorAtDoor } from '../roster/entry';
 import { awardAttendance } from '../xp/awards';
 import { whereabouts } from './attendance';
 import { requireShowWithCode } from './codes';
+import { inCrowds } from './crowds';
 import { closeAttendance, tellOrganizer } from './leave';
-import { attendances, removals, shows, type ShowRow } from './schema';
+import { attendances, removals, type ShowRow } from './schema';
+import { holdShow } from './shows';
 
-/** Until the commit, the show cannot end and its organizer cannot deny or remove anyone. */
-async function holdDoor({ tx, now }: Work, showId: string, role: ShowRole): Promise<ShowRow> {
-  const show = only(await tx.select().from(shows).where(eq(shows.id, showId)).for('share'));
+const { placeholder } = sql;
+
+const findRemoved = oncePer((db: Db) =>
+  db
+    .select({ userId: removals.userId })
+    .from(removals)
+    .where(and(eq(removals.showId, placeholder('showId')), isAnyOf(removals.userId, placeholder('ids'))))
+    .prepare('removed_people'),
+);
+
+const addAttendances = oncePer((db: Db) =>
+  db
+    .insert(attendances)
+    .select(
+      sql`select gen_random_uuid(), unnest(${listOf('uuid', placeholder('ids'))}), ${placeholder('showId')}::uuid,
+        ${placeholder('role')}::text, ${placeholder('now')}::timestamptz, null`,
+    )
+    .prepare('add_attendances'),
+);
+
+/** Locks these people. Until the commit, the show cannot end and its organizer cannot deny or remove anyone. */
+async function holdDoor({ tx, now }: Work, showId: string, role: ShowRole, ids: string[]): Promise<ShowRow> {
+  const show = only(await holdShow(tx, showId));
   if (!isOpenTo(role, show, now)) throw new Refusal('NO_LIVE_SHOW');
+  await lockPeople(tx, ...ids);
   return show;
 }
 
-/** Puts a person who has been let in at the show, and out of any other. The caller holds the person's lock. */
-async function openAttendance(work: Work, userId: string, show: ShowRow, role: ShowRole): Promise<void> {
+/** Puts people who have been let in at the show, and out of any other. Returns those who are new to it in this role. */
+async function openAttendances(work: Work, userIds: string[], show: ShowRow, role: ShowRole): Promise<string[]> {
   const { tx, now, events } = work;
   const showId = show.id;
-  const at = await whereabouts(tx, userId);
-  const roles = at?.showId === showId ? at.roles : [];
-  if (roles.includes(role)) return;
-  if (at && at.showId !== showId) await closeAttendance(work, at.showId, userId);
-
-  await tx.insert(attendances).values({ userId, showId, role, joinedAt: now });
-  events.seat([userId], { showId, vendor: [...roles, role].includes('vendor') });
+  const people = await Promise.all([...new Set(userIds)].map(async (id) => ({ id, at: await whereabouts(tx, id) })));
+  const ids: string[] = [];
+  for (const { id, at } of people) {
+    const roles = at?.showId === showId ? at.roles : [];
+    if (roles.includes(role)) continue;
+    if (at && at.showId !== showId) await closeAttendance(work, at.showId, id);
+    events.seat([id], { showId, vendor: [...roles, role].includes('vendor') });
+    ids.push(id);
+  }
+  if (ids.length === 0) return ids;
+  await addAttendances(tx).execute({ ids, showId, role, now });
   tellOrganizer(work, show.organizerId, [role]);
-  if (role === 'collector') return awardAttendance(work, userId, showId);
+  return ids;
+}
+
+const admitCollector = inCrowds<string, null>(async (work, showId, ids) => {
+  const show = await holdDoor(work, showId, 'collector', ids);
+  const removed = new Set((await findRemoved(work.tx).execute({ showId, ids })).map(({ userId }) => userId));
+  const welcome = ids.filter((id) => !removed.has(id));
+  const arrived = await openAttendances(work, welcome, show, 'collector');
+  await Promise.all(arrived.map((id) => awardAttendance(work, id, showId)));
+  return ids.map((id) => (removed.has(id) ? new Refusal('REMOVED_FROM_SHOW') : null));
+});
+
+/** A vendor who is refused may have been put before the organizer, which commits all the same. */
+const admitVendor = inCrowds<VendorAtDoor, null>(async (work, showId, vendors) => {
+  const ids = vendors.map(({ actor }) => actor.id);
+  const show = await holdDoor(work, showId, 'vendor', ids);
+  const refusals = await checkVendorsIn(work, show, vendors);
+  const welcome = ids.filter((_, at) => !refusals[at]);
+  const arrived = await openAttendances(work, welcome, show, 'vendor');
+  if (arrived.length === 0) return refusals;
   // A phone that never noticed the vendor's absence still has to fetch what was sent during it.
-  events.stale({ user: userId }, 'pings');
-  await grantRole(work, userId, 'vendor');
-}
-
-function admitCollector(ctx: Context, actor: Actor, showId: string): Promise<void> {
-  return ctx.transact(async (work) => {
-    const show = await holdDoor(work, showId, 'collector');
-    await lockPeople(work.tx, actor.id);
-    const removed = await work.tx.$count(removals, and(eq(removals.showId, showId), eq(removals.userId, actor.id)));
-    if (removed) throw new Refusal('REMOVED_FROM_SHOW');
-    await openAttendance(work, actor.id, show, 'collector');
-  });
-}
-
-/** A refusal is returned rather than thrown, because the request for approval behind it has to commit. */
-function admitVendor(ctx: Context, actor: Actor, showId: string, offered: Credentials): Promise<Refusal | null> {
-  return ctx.transact(async (work) => {
-    const show = await holdDoor(work, showId, 'vendor');
-    await lockPeople(work.tx, actor.id);
-    const refusal = await checkVendorIn(work, actor, show, offered);
-    if (!refusal) await openAttendance(work, actor.id, show, 'vendor');
-    return refusal;
-  });
-}
+  work.events.stale({ users: arrived }, 'pings');
+  await grantRole(work, arrived, 'vendor');
+  return refusals;
+});
 
 export async function joinShow(
   ctx: Context,
   actor: Actor,
   { code, role, passcode, ...offered }: CommandPayload<'show:join'>,
 ): Promise<{ showId: string }> {
-  const show = await requireShowWithCode(ctx, actor, code);
-  const showId = show.id;
+  const { id: showId, vendorPasscodeHash: hash } = (await requireShowWithCode(ctx, actor, code)).show;
   const at = await whereabouts(ctx.db, actor.id);
   if (at?.showId === showId && at.roles.includes(role)) return { showId };
 
   if (role === 'collector') {
-    await admitCollector(ctx, actor, showId);
+    await admitCollector(ctx, showId, actor.id);
     return { showId };
   }
-  let refusal = await admitVendor(ctx, actor, showId, offered);
+  const refusal = await orRefusal(() => admitVendor(ctx, showId, { actor, ...offered }));
+  if (!refusal) return { showId };
+  if (refusal.code !== 'PASSCODE_REQUIRED' || !passcode || !hash) throw refusal;
   // The slow hash is worked out only when it matters, and outside a transaction.
-  if (refusal?.code === 'PASSCODE_REQUIRED' && passcode && show.vendorPasscodeHash) {
-    await provePasscode(ctx, `${showId}:${actor.id}`, passcode, show.vendorPasscodeHash);
-    refusal = await admitVendor(ctx, actor, showId, { ...offered, provenHash: show.vendorPasscodeHash });
-  }
-  if (refusal) throw refusal;
+  await provePasscode(ctx, `${showId}:${actor.id}`, passcode, hash);
+  await admitVendor(ctx, showId, { actor, ...offered, provenHash: hash });
   return { showId };
 }

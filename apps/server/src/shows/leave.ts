@@ -2,11 +2,14 @@ import type { ShowRole } from '@card-show/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { lockPeople } from '../auth/users';
-import { only } from '../db/columns';
+import { isAnyOf, only } from '../db/columns';
 import type { Actor, Context, Work } from '../lib/context';
 import { closePingsAt } from '../pings/close';
+import { hasLiveStatus, pings } from '../pings/schema';
 import { isAttending, readSeat } from './attendance';
+import { inCrowds } from './crowds';
 import { attendances, shows } from './schema';
+import { holdShow } from './shows';
 
 /** Only the organizer hears of each arrival and departure: a whole hall refetching on each would swamp the server. */
 export function tellOrganizer({ events }: Work, organizerId: string, roles: ShowRole[]): void {
@@ -32,13 +35,24 @@ async function close(work: Work, showId: string, where?: SQL): Promise<string[]>
   return [...new Set(closed.map(({ userId }) => userId))];
 }
 
-/** Takes one person out of a show in both roles, or everyone if none is named, and closes their pings. */
-export async function closeAttendance(work: Work, showId: string, userId?: string): Promise<void> {
-  if (userId) await lockPeople(work.tx, userId);
-  const people = await close(work, showId, userId ? eq(attendances.userId, userId) : undefined);
+/** Takes these people out of a show in both roles, and closes their pings. */
+export async function closeAttendance(work: Work, showId: string, ...userIds: string[]): Promise<void> {
+  await lockPeople(work.tx, ...userIds);
+  const people = await close(work, showId, isAnyOf(attendances.userId, userIds));
   if (people.length === 0) return;
   work.events.seat(people, null);
-  await closePingsAt(work, showId, userId);
+  const asking = await work.tx
+    .selectDistinct({ id: pings.collectorId })
+    .from(pings)
+    .where(and(isAnyOf(pings.collectorId, people), hasLiveStatus));
+  for (const { id } of asking) await closePingsAt(work, showId, id);
+}
+
+export async function emptyHall(work: Work, showId: string): Promise<void> {
+  const people = await close(work, showId);
+  if (people.length === 0) return;
+  work.events.seat(people, null);
+  await closePingsAt(work, showId);
 }
 
 /** Ends a person's attendance as a vendor. If they also attend as a collector, that goes on. */
@@ -51,6 +65,13 @@ export async function closeVendorAttendance(work: Work, showId: string, userId: 
   if (!seat) await closePingsAt(work, showId, userId);
 }
 
-export function leaveShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
-  return ctx.transact((work) => closeAttendance(work, showId, actor.id));
+const leaveTogether = inCrowds<string, null>(async (work, showId, userIds) => {
+  // The show's end closes the same rows, in another order.
+  await holdShow(work.tx, showId);
+  await closeAttendance(work, showId, ...userIds);
+  return userIds.map(() => null);
+});
+
+export async function leaveShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
+  await leaveTogether(ctx, showId, actor.id);
 }

@@ -1,13 +1,5 @@
-import {
-  addMs,
-  SHOW_GRACE_MS,
-  showPhase,
-  type IsoTime,
-  type ListedShow,
-  type Show,
-  type StoredImage,
-} from '@card-show/core';
-import { and, asc, desc, eq, gt, type SQL } from 'drizzle-orm';
+import { SHOW_GRACE_MS, showPhase, type IsoTime, type ListedShow, type Show, type StoredImage } from '@card-show/core';
+import { and, asc, desc, eq, gt, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { describeImage, imageColumns } from '../images/images';
@@ -23,15 +15,25 @@ const MAX_LISTED = 500;
 export const showColumns = { show: shows, floorPlan: imageColumns };
 export const hasFloorPlan = eq(images.id, shows.floorPlanId);
 
-export function describeShow({ show, floorPlan }: { show: ShowRow; floorPlan: Omit<StoredImage, 'url'> | null }): Show {
+export interface ShowWithPlan {
+  show: ShowRow;
+  floorPlan: Omit<StoredImage, 'url'> | null;
+}
+
+export function describeShow({ show, floorPlan }: ShowWithPlan): Show {
   const { id, code, name, venue, startsAt, endsAt, timeZone, currency, lat, lng, radiusM, status } = show;
   const known = { id, code, name, venue, startsAt, endsAt, timeZone, currency, lat, lng, radiusM, status };
   return { ...known, floorPlan: floorPlan && describeImage(floorPlan) };
 }
 
+export function describeListedShow(row: ShowWithPlan): ListedShow {
+  const { passwordlessFrom, passwordlessTo, vendorPasscodeHash } = row.show;
+  return { ...describeShow(row), passwordlessFrom, passwordlessTo, hasPasscode: vendorPasscodeHash !== null };
+}
+
 /** Published, and not over. */
-export const isListedAt = (now: IsoTime): SQL | undefined =>
-  and(eq(shows.status, 'live'), gt(shows.endsAt, addMs(now, -SHOW_GRACE_MS)));
+export const isListedAt = (now: IsoTime | Placeholder): SQL | undefined =>
+  and(eq(shows.status, 'live'), gt(shows.endsAt, sql`${now}::timestamptz - ${`${SHOW_GRACE_MS} ms`}::interval`));
 
 export async function findShows(
   db: Db,
@@ -45,10 +47,7 @@ export async function findShows(
     .where(where)
     .orderBy(order, shows.id)
     .limit(MAX_LISTED);
-  return rows.map((row) => {
-    const { passwordlessFrom, passwordlessTo, vendorPasscodeHash } = row.show;
-    return { ...describeShow(row), passwordlessFrom, passwordlessTo, hasPasscode: vendorPasscodeHash !== null };
-  });
+  return rows.map(describeListedShow);
 }
 
 // A whole hall asks for the list at once: when the doors open, when the Wi-Fi returns, and when the show ends.
@@ -62,6 +61,18 @@ export const listOwnShows = (ctx: Context, actor: Actor): Promise<ListedShow[]> 
   findShows(ctx.db, eq(shows.organizerId, actor.id), desc(shows.startsAt));
 
 export const noSuchShow = (): Refusal => new Refusal('NOT_FOUND', "We couldn't find that show");
+
+const shareShow = oncePer((db: Db) =>
+  db
+    .select()
+    .from(shows)
+    .where(eq(shows.id, sql.placeholder('showId')))
+    .for('share')
+    .prepare('hold_show'),
+);
+
+/** The show, if there is one, which cannot end or change until this transaction commits. */
+export const holdShow = (tx: Db, showId: string): Promise<ShowRow[]> => shareShow(tx).execute({ showId });
 
 /** The show, for its own organizer only. With `lock`, other changes to the show, and entries to it, wait for this transaction. */
 export async function requireOwnShow(db: Db, actor: Actor, showId: string, lock?: 'lock'): Promise<ShowRow> {

@@ -1,7 +1,8 @@
 import { accountRoutes as routes } from '@card-show/core';
 
 import { deleteAccount } from '../../auth/deletion';
-import { readMe, rename } from '../../auth/profile';
+import { readMe } from '../../auth/profile';
+import { rename } from '../../auth/rename';
 import { signIn, signOut } from '../../auth/sessions';
 import { on } from '../api';
 
