@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import { listOf } from '../db/columns';
 import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { vendorEntries } from '../roster/schema';
@@ -16,10 +17,9 @@ export async function assignTablesByLabel(
 ): Promise<void> {
   if (places.length === 0) return;
   const { tx } = work;
-  await tx
-    .insert(showTables)
-    .values(places.map(({ label }) => ({ showId, label })))
-    .onConflictDoNothing();
+  const labels = places.map(({ label }) => label);
+  await tx.execute(sql`
+    insert into ${showTables} (show_id, label) select ${showId}, unnest(${listOf('text', labels)}) on conflict do nothing`);
   await checkTableCount(tx, showId);
   const { rows } = await tx.execute<{ table_id: string }>(sql`
     insert into ${tableHolders} (entry_id, table_id)

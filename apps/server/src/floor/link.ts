@@ -1,15 +1,17 @@
 import { randomBytes } from 'node:crypto';
 
 import type { Booth, SharedTables } from '@card-show/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import QRCode from 'qrcode';
 
-import { only } from '../db/columns';
+import { isAnyOf, only } from '../db/columns';
 import type { Db } from '../db/database';
-import type { Actor, Context } from '../lib/context';
+import { sharedLookup } from '../db/lookup';
+import { oncePer, type Actor, type Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import type { Packed } from '../lib/sharedRead';
 import { vendorEntries } from '../roster/schema';
+import { readEntries } from '../roster/slices';
 import { shows } from '../shows/schema';
 import { requireOwnShow } from '../shows/shows';
 import { boothColumns, byBusinessName, isExpected } from './booths';
@@ -51,19 +53,30 @@ export async function replaceTableLink(ctx: Context, actor: Actor, showId: strin
   return linkOf(ctx, token);
 }
 
+const findLink = sharedLookup(
+  (db) =>
+    db
+      .select()
+      .from(tableLinks)
+      .where(isAnyOf(tableLinks.token, sql.placeholder('keys')))
+      .prepare('table_links'),
+  (row) => row.token,
+);
+
 async function linkedShowId(db: Db, token: string): Promise<string> {
-  const [link] = await db.select().from(tableLinks).where(eq(tableLinks.token, token));
+  const [link] = await findLink(db, token);
   if (!link) throw new Refusal('DEAD_TABLE_LINK');
   return link.showId;
 }
 
 const sharedTables = sharedByShow(async (db, showId): Promise<SharedTables> => {
   const { name, venue, startsAt, timeZone } = only(await db.select().from(shows).where(eq(shows.id, showId)));
-  const vendors = await db
-    .select(boothColumns)
-    .from(vendorEntries)
-    .where(and(eq(vendorEntries.showId, showId), isExpected))
-    .orderBy(...byBusinessName);
+  const vendors = await readEntries(
+    db,
+    boothColumns,
+    and(eq(vendorEntries.showId, showId), isExpected),
+    byBusinessName,
+  );
   return { show: { name, venue, startsAt, timeZone }, ...(await readFloor(db, showId)), vendors };
 });
 
@@ -71,12 +84,22 @@ export async function openTableLink(ctx: Context, token: string): Promise<Packed
   return sharedTables(ctx)(await linkedShowId(ctx.db, token));
 }
 
-/** By email, since a vendor may look before they have ever entered the show. */
-export async function readOwnBooth({ db }: Context, actor: Actor, token: string): Promise<Booth | null> {
-  const showId = await linkedShowId(db, token);
-  const [booth] = await db
+// By email, since a vendor may look before they have ever entered the show.
+const findBooth = oncePer((db: Db) =>
+  db
     .select(boothColumns)
     .from(vendorEntries)
-    .where(and(eq(vendorEntries.showId, showId), eq(vendorEntries.email, actor.email), isExpected));
+    .where(
+      and(
+        eq(vendorEntries.showId, sql.placeholder('showId')),
+        eq(vendorEntries.email, sql.placeholder('email')),
+        isExpected,
+      ),
+    )
+    .prepare('booth_by_email'),
+);
+
+export async function readOwnBooth({ db }: Context, { email }: Actor, token: string): Promise<Booth | null> {
+  const [booth] = await findBooth(db).execute({ showId: await linkedShowId(db, token), email });
   return booth ?? null;
 }

@@ -1,14 +1,14 @@
 import type { MapVendor, ShowMap, WantedCard } from '@card-show/core';
 import { and, eq, sql } from 'drizzle-orm';
 
-import { users } from '../auth/schema';
 import { readBinders } from '../binders/binders';
 import type { Db } from '../db/database';
 import type { Actor, Context } from '../lib/context';
 import type { Packed } from '../lib/sharedRead';
+import { attendsAsVendor } from '../roster/roster';
 import { vendorEntries } from '../roster/schema';
-import { isAttending, requireAttendance } from '../shows/attendance';
-import { attendances } from '../shows/schema';
+import { readEntries } from '../roster/slices';
+import { requireAttendance } from '../shows/attendance';
 import { reputationOf } from '../xp/reputation';
 import { boothColumns, byBusinessName } from './booths';
 import { sharedByShow } from './revision';
@@ -17,15 +17,25 @@ import { readFloor } from './tables';
 const wantedCards = sql<WantedCard[]>`(
   select coalesce(json_agg(b.card order by b.slot), '[]') from buylist_entries b where b.entry_id = vendor_entries.id)`;
 
+const vendorColumns = {
+  ...boothColumns,
+  wanted: wantedCards,
+  account: sql<{ id: string; xp: number; stars: number[] }>`(
+    select json_build_object('id', u.id, 'xp', u.xp, 'stars', u.vendor_stars) from users u where u.id = vendor_entries.user_id)`,
+};
+
 async function readVendors(db: Db, showId: string): Promise<MapVendor[]> {
-  const rows = await db
-    .select({ id: users.id, ...boothColumns, wanted: wantedCards, xp: users.xp, stars: users.vendorStars })
-    .from(attendances)
-    .innerJoin(vendorEntries, and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, attendances.userId)))
-    .innerJoin(users, eq(users.id, attendances.userId))
-    .where(and(eq(attendances.showId, showId), eq(attendances.role, 'vendor'), isAttending))
-    .orderBy(...byBusinessName);
-  return rows.map(({ xp, stars, ...vendor }) => ({ ...vendor, reputation: reputationOf(xp, stars) }));
+  const rows = await readEntries(
+    db,
+    vendorColumns,
+    and(eq(vendorEntries.showId, showId), attendsAsVendor),
+    byBusinessName,
+  );
+  return rows.map(({ account: { id, xp, stars }, ...vendor }) => ({
+    id,
+    ...vendor,
+    reputation: reputationOf(xp, stars),
+  }));
 }
 
 // Separate statements rather than a transaction, so that pings get their turn on the embedded database in between.

@@ -1,27 +1,42 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { oncePer, type Context } from '../lib/context';
 import { sharedReads, type Packed } from '../lib/sharedRead';
 
+const theShow = sql.placeholder('showId');
+const ofEntries = (column: string): SQL =>
+  sql`any(array(select ${sql.raw(column)} from vendor_entries where show_id = ${theShow}))`;
+
+/** The rows behind a show's map, in parts that are each quick to read. A table that it comes to depend on goes here. */
+const BEHIND_THE_MAP = [
+  sql`select xmin from shows where id = ${theShow}
+    union all select xmin from vendor_entries where show_id = ${theShow}
+    union all select xmin from show_tables where show_id = ${theShow}
+    union all select xmin from binders where show_id = ${theShow}
+    union all select xmin from attendances where show_id = ${theShow} and role = 'vendor' and left_at is null`,
+  sql`select xmin from users where id = ${ofEntries('user_id')}`,
+  sql`select xmin from table_holders where entry_id = ${ofEntries('id')}`,
+  sql`select xmin from buylist_entries where entry_id = ${ofEntries('id')}`,
+];
+
+const digests = oncePer((db: Db) =>
+  BEHIND_THE_MAP.map((rows, part) =>
+    db
+      .select({ count: sql`count(*)`, writers: sql`sum(hashtext(xmin::text))` })
+      .from(sql`(${rows}) behind`)
+      .prepare(`map_revision_${part}`),
+  ),
+);
+
 /**
  * Changes whenever a row behind a show's map is added, changed or deleted, whichever domain or process did it:
- * `xmin` is the transaction that last wrote a row. A table that the map comes to depend on must be added here.
+ * `xmin` is the transaction that last wrote a row.
  */
 async function mapRevision(db: Db, showId: string): Promise<string> {
-  const { rows } = await db.execute(sql`
-    with entries as (select id, user_id, xmin as written from vendor_entries where show_id = ${showId})
-    select count(*) as rows, sum(hashtext(written::text)) as writers from (
-      select written from entries
-      union all select xmin from shows where id = ${showId}
-      union all select xmin from show_tables where show_id = ${showId}
-      union all select xmin from binders where show_id = ${showId}
-      union all select xmin from attendances where show_id = ${showId} and role = 'vendor' and left_at is null
-      union all select xmin from users where id in (select user_id from entries)
-      union all select xmin from table_holders where entry_id in (select id from entries)
-      union all select xmin from buylist_entries where entry_id in (select id from entries)
-    ) as behind`);
-  return JSON.stringify(rows);
+  const parts = [];
+  for (const digest of digests(db)) parts.push(await digest.execute({ showId }));
+  return JSON.stringify(parts);
 }
 
 /** A view of a show's floor that a whole hall can ask for at once. It is built again only after a change. */

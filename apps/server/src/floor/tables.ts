@@ -8,6 +8,7 @@ import { images } from '../images/schema';
 import type { Actor, Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { vendorEntries } from '../roster/schema';
+import { readEntries } from '../roster/slices';
 import { shows } from '../shows/schema';
 import { hasFloorPlan, requireOwnShow } from '../shows/shows';
 import { boothColumns, byBusinessName, isExpected } from './booths';
@@ -29,11 +30,8 @@ export async function readFloor(db: Db, showId: string): Promise<Floor> {
 
 export async function readLayout({ db }: Context, actor: Actor, showId: string): Promise<Layout> {
   await requireOwnShow(db, actor, showId);
-  const vendors = await db
-    .select({ ...boothColumns, entryId: vendorEntries.id, email: vendorEntries.email })
-    .from(vendorEntries)
-    .where(and(eq(vendorEntries.showId, showId), isExpected))
-    .orderBy(...byBusinessName);
+  const columns = { ...boothColumns, entryId: vendorEntries.id, email: vendorEntries.email };
+  const vendors = await readEntries(db, columns, and(eq(vendorEntries.showId, showId), isExpected), byBusinessName);
   return { ...(await readFloor(db, showId)), vendors };
 }
 

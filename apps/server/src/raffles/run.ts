@@ -1,10 +1,11 @@
 import { randomInt } from 'node:crypto';
 
 import { MAX_RAFFLES } from '@card-show/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
 import { only } from '../db/columns';
+import type { Db } from '../db/database';
 import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { postMessage } from '../messages/post';
@@ -56,17 +57,29 @@ export function openRaffle(ctx: Context, actor: Actor, raffleId: string): Promis
   });
 }
 
+/** The largest range that `randomInt` takes. Its remainders favour nobody by more than one part in a billion. */
+const ROLL_RANGE = 2 ** 48 - 1;
+
+/** One of the entrants who are still at the show. Attending in both roles is no second ticket. */
+async function pickWinner(tx: Db, { id, showId }: RaffleRow): Promise<{ id: string; name: string } | undefined> {
+  const present = tx
+    .select({ id: attendances.userId })
+    .from(attendances)
+    .where(and(eq(attendances.showId, showId), isAttending));
+  const drawn = tx
+    .select({
+      id: sql`(array_agg(${raffleEntries.userId}))[1 + ${randomInt(ROLL_RANGE)}::bigint % nullif(count(*), 0)]`,
+    })
+    .from(raffleEntries)
+    .where(and(eq(raffleEntries.raffleId, id), inArray(raffleEntries.userId, present)));
+  const [winner] = await tx.select({ id: users.id, name: users.displayName }).from(users).where(eq(users.id, drawn));
+  return winner;
+}
+
 export function drawRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<{ winnerId: string }> {
   return withOwnRaffle(ctx, actor, raffleId, async (work, raffle, show) => {
     if (raffle.winnerId) return { winnerId: raffle.winnerId };
-    // Distinct, so that attending in both roles is no second ticket.
-    const entrants = await work.tx
-      .selectDistinct({ id: users.id, name: users.displayName })
-      .from(raffleEntries)
-      .innerJoin(attendances, and(eq(attendances.userId, raffleEntries.userId), eq(attendances.showId, show.id)))
-      .innerJoin(users, eq(users.id, raffleEntries.userId))
-      .where(and(eq(raffleEntries.raffleId, raffleId), isAttending));
-    const winner = entrants.length > 0 ? entrants[randomInt(entrants.length)] : undefined;
+    const winner = await pickWinner(work.tx, raffle);
     if (!winner) throw new Refusal('NO_ENTRIES');
 
     await advance(work, raffle, show, { status: 'drawn', winnerId: winner.id });

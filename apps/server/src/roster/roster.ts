@@ -2,7 +2,7 @@ import { MAX_ROSTER_ROWS, splitTables, type RosterEntry, type RosterRow, type Ve
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
-import { isAnyOf } from '../db/columns';
+import { isAnyOf, listOf } from '../db/columns';
 import { assignTablesByLabel } from '../floor/assign';
 import { heldTables } from '../floor/booths';
 import { tableHolders } from '../floor/schema';
@@ -11,6 +11,7 @@ import { Refusal } from '../lib/refusal';
 import type { ShowRow } from '../shows/schema';
 import { lockShowToChange, requireOwnShow } from '../shows/shows';
 import { vendorEntries, type EntryRow } from './schema';
+import { readEntries } from './slices';
 
 /** Whether the person behind the `vendor_entries` row in scope is at its show as a vendor. */
 export const attendsAsVendor = sql<boolean>`exists (
@@ -29,12 +30,9 @@ export const standingColumns = {
 export async function readRoster({ db }: Context, actor: Actor, showId: string): Promise<{ vendors: RosterEntry[] }> {
   await requireOwnShow(db, actor, showId);
   const { id, email, userId } = vendorEntries;
-  const vendors = await db
-    .select({ ...standingColumns, id, email, userId, present: attendsAsVendor })
-    .from(vendorEntries)
-    .where(eq(vendorEntries.showId, showId))
-    .orderBy(vendorEntries.requestedAt, sql`lower(${vendorEntries.businessName})`, email);
-  return { vendors };
+  const columns = { ...standingColumns, id, email, userId, present: attendsAsVendor };
+  const order = [vendorEntries.requestedAt, sql`lower(${vendorEntries.businessName})`, email];
+  return { vendors: await readEntries(db, columns, eq(vendorEntries.showId, showId), order) };
 }
 
 /** Tells the organizer, and those of these vendors who have an account, that their entries changed. */
@@ -82,7 +80,10 @@ export async function listVendors(
     const names = new Map(rows.map(({ email, businessName }) => [email, businessName]));
     const entries = await work.tx
       .insert(vendorEntries)
-      .values([...names].map(([email, businessName]) => ({ showId, email, businessName, status: 'listed' as const })))
+      .select(
+        sql`select gen_random_uuid(), ${showId}, email, null, name, 'listed', null
+          from unnest(${listOf('text', [...names.keys()])}, ${listOf('text', [...names.values()])}) listed (email, name)`,
+      )
       .onConflictDoUpdate({
         target: [vendorEntries.showId, vendorEntries.email],
         set: {

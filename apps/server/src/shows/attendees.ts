@@ -1,59 +1,16 @@
-import {
-  ATTENDEES_PER_PAGE,
-  type Attendee,
-  type AttendeeGroup,
-  type attendeeRoutes,
-  type RouteReply,
-  type ShowRole,
-} from '@card-show/core';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import type { attendeeRoutes, RouteReply, ShowRole } from '@card-show/core';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
 import type { Actor, Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { postMessage } from '../messages/post';
 import { shutOut } from '../roster/decisions';
-import { attendsAsVendor } from '../roster/roster';
 import { vendorEntries } from '../roster/schema';
 import { isAttending } from './attendance';
 import { closeAttendance } from './leave';
 import { attendances, removals } from './schema';
 import { lockShowToChange, requireOwnShow } from './shows';
-
-export async function listAttendees(
-  { db }: Context,
-  actor: Actor,
-  showId: string,
-  { group, q, page }: { group: AttendeeGroup; q: string; page: number },
-): Promise<{ attendees: Attendee[]; total: number }> {
-  await requireOwnShow(db, actor, showId);
-  const isHere = and(eq(attendances.showId, showId), isAttending);
-  const members =
-    group === 'removed'
-      ? db.select({ id: removals.userId }).from(removals).where(eq(removals.showId, showId))
-      : db
-          .select({ id: attendances.userId })
-          .from(attendances)
-          .where(and(isHere, group === 'everyone' ? undefined : eq(attendances.role, group)));
-  const names = sql`lower(concat_ws(' ', ${users.displayName}, ${vendorEntries.businessName}))`;
-  const rows = await db
-    .select({
-      userId: users.id,
-      displayName: users.displayName,
-      businessName: vendorEntries.businessName,
-      roles: sql<ShowRole[]>`(
-        select coalesce(json_agg(${attendances.role} order by ${attendances.role}), '[]')
-        from ${attendances} where ${and(isHere, eq(attendances.userId, users.id))})`,
-      total: sql<number>`(count(*) over ())::int`,
-    })
-    .from(users)
-    .leftJoin(vendorEntries, and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, users.id), attendsAsVendor))
-    .where(and(inArray(users.id, members), sql`strpos(${names}, lower(${q})) > 0`))
-    .orderBy(sql`lower(${users.displayName})`, users.id)
-    .limit(ATTENDEES_PER_PAGE)
-    .offset((page - 1) * ATTENDEES_PER_PAGE);
-  return { attendees: rows, total: rows[0]?.total ?? 0 };
-}
 
 export async function countHeads(
   { db }: Context,

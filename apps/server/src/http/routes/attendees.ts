@@ -1,6 +1,7 @@
 import { attendeeRoutes as routes } from '@card-show/core';
 
-import { countHeads, listAttendees, readmitAttendee, removeAttendee } from '../../shows/attendees';
+import { listAttendees } from '../../shows/attendeeList';
+import { countHeads, readmitAttendee, removeAttendee } from '../../shows/attendees';
 import { on } from '../api';
 
 export const attendeeEndpoints = [
