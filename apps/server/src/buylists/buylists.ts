@@ -1,14 +1,16 @@
 import { BUYLIST_SLOTS, wantedCardSchema, type BuylistSlot } from '@card-show/core';
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { lockPeople } from '../auth/users';
 import { findCard } from '../catalog/findCard';
-import { only } from '../db/columns';
+import { isAnyOf, only } from '../db/columns';
 import type { Db } from '../db/database';
+import { sharedLookup } from '../db/lookup';
 import type { Actor, Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { vendorEntries } from '../roster/schema';
-import { requireAttendance } from '../shows/attendance';
+import { isAttending, requireAttendance } from '../shows/attendance';
+import { attendances } from '../shows/schema';
 import { buylistEntries, onMyWays } from './schema';
 
 async function ownEntryId(db: Db, actor: Actor, showId: string): Promise<string> {
@@ -17,14 +19,32 @@ async function ownEntryId(db: Db, actor: Actor, showId: string): Promise<string>
   return only(await db.select({ id: vendorEntries.id }).from(vendorEntries).where(own)).id;
 }
 
+const findFilled = sharedLookup(
+  (db) =>
+    db
+      .select({
+        vendorId: attendances.userId,
+        slot: buylistEntries.slot,
+        card: buylistEntries.card,
+        bringing: db.$count(
+          onMyWays,
+          and(eq(onMyWays.entryId, buylistEntries.entryId), eq(onMyWays.cardId, buylistEntries.cardId)),
+        ),
+      })
+      .from(attendances)
+      .innerJoin(
+        vendorEntries,
+        and(eq(vendorEntries.showId, attendances.showId), eq(vendorEntries.userId, attendances.userId)),
+      )
+      .innerJoin(buylistEntries, eq(buylistEntries.entryId, vendorEntries.id))
+      .where(and(isAnyOf(attendances.userId, sql.placeholder('keys')), eq(attendances.role, 'vendor'), isAttending))
+      .prepare('filled_buylist_slots'),
+  (row) => row.vendorId,
+);
+
 export async function readBuylist({ db }: Context, actor: Actor, showId: string): Promise<BuylistSlot[]> {
-  const entryId = await ownEntryId(db, actor, showId);
-  const filled = await db
-    .select({ slot: buylistEntries.slot, card: buylistEntries.card, bringing: count(onMyWays.collectorId) })
-    .from(buylistEntries)
-    .leftJoin(onMyWays, and(eq(onMyWays.entryId, entryId), eq(onMyWays.cardId, buylistEntries.cardId)))
-    .where(eq(buylistEntries.entryId, entryId))
-    .groupBy(buylistEntries.entryId, buylistEntries.slot);
+  await requireAttendance(db, actor.id, showId, 'vendor');
+  const filled = await findFilled(db, actor.id);
   return BUYLIST_SLOTS.map((slot) => filled.find((row) => row.slot === slot) ?? { slot, card: null, bringing: 0 });
 }
 

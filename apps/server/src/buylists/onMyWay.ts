@@ -3,13 +3,56 @@ import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
 import { users } from '../auth/schema';
 import { lockPeople } from '../auth/users';
-import { only } from '../db/columns';
-import type { Actor, Context } from '../lib/context';
+import { isAnyOf, only } from '../db/columns';
+import type { Db } from '../db/database';
+import { sharedLookup } from '../db/lookup';
+import { oncePer, type Actor, type Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { postMessage } from '../messages/post';
+import { attendsAsVendor } from '../roster/roster';
 import { vendorEntries } from '../roster/schema';
-import { readSeat, requireAttendance } from '../shows/attendance';
+import { isAttending, requireAttendance } from '../shows/attendance';
+import { attendances } from '../shows/schema';
 import { buylistEntries, onMyWays } from './schema';
+
+const { placeholder } = sql;
+
+const statements = oncePer((db: Db) => ({
+  wanted: db
+    .select({ entryId: buylistEntries.entryId, card: buylistEntries.card, isPresent: attendsAsVendor })
+    .from(buylistEntries)
+    .innerJoin(vendorEntries, eq(vendorEntries.id, buylistEntries.entryId))
+    .where(
+      and(
+        eq(vendorEntries.showId, placeholder('showId')),
+        eq(vendorEntries.userId, placeholder('vendorId')),
+        eq(buylistEntries.cardId, placeholder('cardId')),
+      ),
+    )
+    .prepare('wanted_card'),
+  add: db
+    .insert(onMyWays)
+    .values({
+      entryId: placeholder('entryId'),
+      cardId: placeholder('cardId'),
+      collectorId: placeholder('collectorId'),
+      createdAt: placeholder('now'),
+    })
+    .onConflictDoNothing()
+    .returning({ cardId: onMyWays.cardId })
+    .prepare('add_on_my_way'),
+  sender: db
+    .select({
+      name: users.displayName,
+      sent: db.$count(
+        onMyWays,
+        and(eq(onMyWays.collectorId, placeholder('id')), gt(onMyWays.createdAt, placeholder('since'))),
+      ),
+    })
+    .from(users)
+    .where(eq(users.id, placeholder('id')))
+    .prepare('on_my_way_sender'),
+}));
 
 export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId, cardId }: OnMyWay): Promise<void> {
   return ctx.transact(async (work) => {
@@ -18,24 +61,17 @@ export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId
     await requireAttendance(tx, actor.id, showId);
     if (vendorId === actor.id) throw new Refusal('OWN_BUYLIST');
 
-    const [wanted] = await tx
-      .select({ entryId: buylistEntries.entryId, card: buylistEntries.card })
-      .from(buylistEntries)
-      .innerJoin(vendorEntries, eq(vendorEntries.id, buylistEntries.entryId))
-      .where(
-        and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, vendorId), eq(buylistEntries.cardId, cardId)),
-      );
+    const prepared = statements(tx);
+    const [wanted] = await prepared.wanted.execute({ showId, vendorId, cardId });
     if (!wanted) throw new Refusal('NO_LONGER_WANTED');
-    const seat = await readSeat(tx, vendorId);
-    if (seat?.showId !== showId || !seat.vendor) throw new Refusal('NO_LONGER_WANTED', 'That vendor has left the show');
+    if (!wanted.isPresent) throw new Refusal('NO_LONGER_WANTED', 'That vendor has left the show');
 
-    const notice = { entryId: wanted.entryId, cardId, collectorId: actor.id, createdAt: now };
-    if ((await tx.insert(onMyWays).values(notice).onConflictDoNothing().returning()).length === 0) return;
-    const isRecent = gt(onMyWays.createdAt, addMs(now, -ON_MY_WAY_RULES.windowMs));
-    const sent = await tx.$count(onMyWays, and(eq(onMyWays.collectorId, actor.id), isRecent));
+    if ((await prepared.add.execute({ entryId: wanted.entryId, cardId, collectorId: actor.id, now })).length === 0)
+      return;
+    const since = addMs(now, -ON_MY_WAY_RULES.windowMs);
+    const { name, sent } = only(await prepared.sender.execute({ id: actor.id, since }));
     if (sent > ON_MY_WAY_RULES.maxPerWindow) throw new Refusal('RATE_LIMITED');
 
-    const { name } = only(await tx.select({ name: users.displayName }).from(users).where(eq(users.id, actor.id)));
     const card = [wanted.card.name, wanted.card.set, wanted.card.number && `#${wanted.card.number}`]
       .filter(Boolean)
       .join(' · ');
@@ -48,13 +84,31 @@ export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId
   });
 }
 
+/** What each person is bringing at the show that they attend. */
+const findBringing = sharedLookup(
+  (db) =>
+    db
+      .select({
+        collectorId: onMyWays.collectorId,
+        vendorId: sql<string>`${vendorEntries.userId}`,
+        cardId: onMyWays.cardId,
+      })
+      .from(onMyWays)
+      .innerJoin(vendorEntries, eq(vendorEntries.id, onMyWays.entryId))
+      .where(
+        and(
+          isAnyOf(onMyWays.collectorId, placeholder('keys')),
+          isNotNull(vendorEntries.userId),
+          sql`${vendorEntries.showId} = (
+            select show_id from ${attendances} where user_id = ${onMyWays.collectorId} and ${isAttending} limit 1)`,
+        ),
+      )
+      .orderBy(desc(onMyWays.createdAt))
+      .prepare('bringing'),
+  (row) => row.collectorId,
+);
+
 export async function readBringing({ db }: Context, actor: Actor, showId: string): Promise<OnMyWay[]> {
   await requireAttendance(db, actor.id, showId);
-  return db
-    .select({ vendorId: sql<string>`${vendorEntries.userId}`, cardId: onMyWays.cardId })
-    .from(onMyWays)
-    .innerJoin(vendorEntries, eq(vendorEntries.id, onMyWays.entryId))
-    .where(and(eq(onMyWays.collectorId, actor.id), eq(vendorEntries.showId, showId), isNotNull(vendorEntries.userId)))
-    .orderBy(desc(onMyWays.createdAt))
-    .limit(ON_MY_WAY_RULES.listed);
+  return (await findBringing(db, actor.id)).slice(0, ON_MY_WAY_RULES.listed);
 }

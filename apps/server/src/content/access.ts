@@ -1,8 +1,10 @@
 import type { Decision, ReviewStatus } from '@card-show/core';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { grantRole, lockPeople, requireRole } from '../auth/users';
+import { isAnyOf } from '../db/columns';
 import type { Db } from '../db/database';
+import { sharedLookup } from '../db/lookup';
 import type { Actor, Context } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { askAdmins, countApplication, decidable, tellApplicant } from './review';
@@ -13,8 +15,18 @@ const VERDICTS = {
   rejected: { title: 'Organizer access was not granted', body: 'You can ask again in Settings, with more detail.' },
 } as const;
 
+const findRequest = sharedLookup(
+  (db) =>
+    db
+      .select({ userId: accessRequests.userId, status: accessRequests.status })
+      .from(accessRequests)
+      .where(isAnyOf(accessRequests.userId, sql.placeholder('keys')))
+      .prepare('access_requests'),
+  (row) => row.userId,
+);
+
 export async function accessStatus(db: Db, userId: string): Promise<ReviewStatus | null> {
-  const [request] = await db.select().from(accessRequests).where(eq(accessRequests.userId, userId));
+  const [request] = await findRequest(db, userId);
   return request?.status ?? null;
 }
 

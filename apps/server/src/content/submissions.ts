@@ -1,8 +1,9 @@
 import { CONTENT_LIMITS, type Decision, type NewSubmission, type Submission } from '@card-show/core';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { grantRole, lockPeople, requireRole } from '../auth/users';
-import { only } from '../db/columns';
+import { isAnyOf, only } from '../db/columns';
+import { sharedLookup } from '../db/lookup';
 import type { Actor, Context, Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { insertShow } from '../shows/settings';
@@ -32,14 +33,19 @@ export async function submitShow(ctx: Context, actor: Actor, show: NewSubmission
   });
 }
 
-export function listMySubmissions({ db }: Context, actor: Actor): Promise<Submission[]> {
-  return db
-    .select()
-    .from(submissions)
-    .where(eq(submissions.userId, actor.id))
-    .orderBy(desc(submissions.createdAt))
-    .limit(CONTENT_LIMITS.listed);
-}
+const findSubmissions = sharedLookup(
+  (db) =>
+    db
+      .select()
+      .from(submissions)
+      .where(isAnyOf(submissions.userId, sql.placeholder('keys')))
+      .orderBy(desc(submissions.createdAt))
+      .prepare('own_submissions'),
+  (row) => row.userId,
+);
+
+export const listMySubmissions = async ({ db }: Context, actor: Actor): Promise<Submission[]> =>
+  (await findSubmissions(db, actor.id)).slice(0, CONTENT_LIMITS.listed);
 
 async function createDraft(work: Work, submission: typeof submissions.$inferSelect): Promise<string> {
   const { userId, name, venue, startsAt, endsAt, timeZone } = submission;

@@ -3,7 +3,7 @@ import { and, desc, eq, lt, sql } from 'drizzle-orm';
 
 import type { Db } from '../db/database';
 import { asPage, PAGE_FETCH, pageStart } from '../db/paging';
-import type { Actor, Context } from '../lib/context';
+import { oncePer, type Actor, type Context } from '../lib/context';
 import { deals, isGiven, ratings } from './schema';
 import { otherSide, readDeals } from './views';
 import { oldestRatableEnd, selectWaiting } from './waiting';
@@ -54,14 +54,24 @@ export async function listDeals(
   return { items: await readDeals(db, ids, userId, now), next };
 }
 
-/** A vendor's own deal on a ping, or the latest of its collector's. */
-export async function listDealsOfPing(ctx: Context, { id: userId }: Actor, pingId: string): Promise<Deal[]> {
-  const keys = await ctx.db
+const findOfPing = oncePer((db: Db) =>
+  db
     .select({ id: deals.id })
     .from(deals)
-    .where(and(eq(deals.pingId, pingId), sql`${userId} in (${deals.vendorId}, ${deals.collectorId})`))
+    .where(
+      and(
+        eq(deals.pingId, sql.placeholder('pingId')),
+        sql`${sql.placeholder('userId')} in (${deals.vendorId}, ${deals.collectorId})`,
+      ),
+    )
     .orderBy(desc(deals.place))
-    .limit(PAGE_LENGTH);
+    .limit(PAGE_LENGTH)
+    .prepare('own_deals_of_ping'),
+);
+
+/** A vendor's own deal on a ping, or the latest of its collector's. */
+export async function listDealsOfPing(ctx: Context, { id: userId }: Actor, pingId: string): Promise<Deal[]> {
+  const keys = await findOfPing(ctx.db).execute({ pingId, userId });
   const ids = keys.map(({ id }) => id);
   return readDeals(ctx.db, ids, userId, ctx.now());
 }

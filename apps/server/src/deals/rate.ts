@@ -5,16 +5,44 @@ import { users } from '../auth/schema';
 import { lockPeople } from '../auth/users';
 import { only } from '../db/columns';
 import type { Db } from '../db/database';
-import type { Actor, Context, Work } from '../lib/context';
+import { oncePer, type Actor, type Context, type Work } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { pings } from '../pings/schema';
 import { settleRating } from '../xp/awards';
 import { ratings } from './schema';
 import { otherSide, readDeal, requireDeal, type FullDeal } from './views';
 
+const { placeholder } = sql;
+
+const statements = oncePer((db: Db) => {
+  const rate = (name: string, more = {}) =>
+    db
+      .update(ratings)
+      .set({ stars: sql`${placeholder('stars')}`, rev: sql`${ratings.rev} + 1`, ...more })
+      .where(and(eq(ratings.dealId, placeholder('id')), eq(ratings.role, placeholder('role'))))
+      .returning({ rev: ratings.rev, ratedId: ratings.ratedId })
+      .prepare(name);
+  const setTally = (role: ShowRole) =>
+    db
+      .update(users)
+      .set({ [`${role}Stars`]: sql`${placeholder('tally')}` })
+      .where(eq(users.id, placeholder('ratedId')))
+      .prepare(`set_${role}_tally`);
+  return {
+    collectorOf: db
+      .select({ collectorId: pings.collectorId })
+      .from(pings)
+      .where(eq(pings.id, placeholder('pingId')))
+      .prepare('collector_of_ping'),
+    give: rate('give_rating', { ratedAt: sql`${placeholder('now')}`, place: sql`default` }),
+    change: rate('change_rating'),
+    tally: { vendor: setTally('vendor'), collector: setTally('collector') },
+  };
+});
+
 /** The rater's side, with both people locked. A stranger is refused before learning whether there is a deal. */
 async function takeSide(tx: Db, raterId: string, pingId: string, vendorId: string): Promise<ShowRole> {
-  const [ping] = await tx.select({ collectorId: pings.collectorId }).from(pings).where(eq(pings.id, pingId));
+  const [ping] = await statements(tx).collectorOf.execute({ pingId });
   if (!ping) throw new Refusal('NO_DEAL');
   if (raterId !== vendorId && raterId !== ping.collectorId) throw new Refusal('NOT_YOUR_DEAL');
   if (vendorId === ping.collectorId) throw new Refusal('SELF_DEAL');
@@ -27,20 +55,12 @@ async function storeStars(work: Work, full: FullDeal, role: ShowRole, stars: num
   const { tx, now, events } = work;
   const { id, vendorId, collectorId, showId } = full.deal;
   const before = full.ratingBy[role].stars;
-  const { rev, ratedId } = only(
-    await tx
-      .update(ratings)
-      .set({ stars, rev: sql`${ratings.rev} + 1`, ...(before === null && { ratedAt: now, place: sql`default` }) })
-      .where(and(eq(ratings.dealId, id), eq(ratings.role, role)))
-      .returning({ rev: ratings.rev, ratedId: ratings.ratedId }),
-  );
+  const write = statements(tx)[before === null ? 'give' : 'change'];
+  const { rev, ratedId } = only(await write.execute({ id, role, stars, now }));
 
   const rated = otherSide(role);
   const tally = full[rated].stars.map((count, at) => count + Number(at + 1 === stars) - Number(at + 1 === before));
-  await tx
-    .update(users)
-    .set(rated === 'vendor' ? { vendorStars: tally } : { collectorStars: tally })
-    .where(eq(users.id, ratedId));
+  await statements(tx).tally[rated].execute({ tally, ratedId });
 
   const cause = { userId: vendorId, showId, source: `${id}:${role}:${rev}`, cardName: full.want.card.name };
   await settleRating(work, cause, { before, after: stars });

@@ -12,6 +12,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, only } from '../db/columns';
 import type { Db } from '../db/database';
 import { heldTables } from '../floor/booths';
+import { oncePer } from '../lib/context';
 import { Refusal } from '../lib/refusal';
 import { FORMER_VENDOR } from '../pings/views';
 import { reputationOf } from '../xp/reputation';
@@ -49,13 +50,27 @@ const dealColumns = {
   ratingBy: { vendor: ratingBy('vendor'), collector: ratingBy('collector') },
 };
 
-const selectDeals = (db: Db, where: SQL | undefined) => db.select(dealColumns).from(deals).where(where);
+const findOfPing = oncePer((db: Db) =>
+  db
+    .select(dealColumns)
+    .from(deals)
+    .where(and(eq(deals.pingId, sql.placeholder('pingId')), eq(deals.vendorId, sql.placeholder('vendorId'))))
+    .prepare('deal_of_ping'),
+);
+
+const findByIds = oncePer((db: Db) =>
+  db
+    .select(dealColumns)
+    .from(deals)
+    .where(isAnyOf(deals.id, sql.placeholder('ids')))
+    .prepare('deals_by_id'),
+);
 
 /** A deal with all that either side may be shown. */
-export type FullDeal = Awaited<ReturnType<typeof selectDeals>>[number];
+export type FullDeal = Awaited<ReturnType<ReturnType<typeof findByIds>['execute']>>[number];
 
 export async function requireDeal(db: Db, pingId: string, vendorId: string): Promise<FullDeal> {
-  const [found] = await selectDeals(db, and(eq(deals.pingId, pingId), eq(deals.vendorId, vendorId)));
+  const [found] = await findOfPing(db).execute({ pingId, vendorId });
   if (!found) throw new Refusal('NO_DEAL');
   return found;
 }
@@ -88,7 +103,7 @@ export function asDeal(full: FullDeal, readerId: string, now: IsoTime): Deal {
 /** In the order of `ids`. The reader must be a side of each. */
 export async function readDeals(db: Db, ids: string[], readerId: string, now: IsoTime): Promise<Deal[]> {
   if (ids.length === 0) return [];
-  const found = await selectDeals(db, isAnyOf(deals.id, ids));
+  const found = await findByIds(db).execute({ ids });
   return found
     .sort((a, b) => ids.indexOf(a.deal.id) - ids.indexOf(b.deal.id))
     .map((full) => asDeal(full, readerId, now));

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Message } from '@card-show/core';
+import { sql } from 'drizzle-orm';
 
 import { only } from '../db/columns';
-import type { Work } from '../lib/context';
+import type { Db } from '../db/database';
+import { oncePer, type Work } from '../lib/context';
 import { expectedVendorIds } from './audience';
 import { messages } from './schema';
 
@@ -13,15 +17,32 @@ type Content = Omit<Message, 'id' | 'seq' | 'sentAt'> & { id?: string; fromId?: 
 const { id, seq, showId, kind, title, body, sentAt } = messages;
 export const messageColumns = { id, seq, showId, kind, title, body, sentAt };
 
+const { placeholder } = sql;
+
+const addMessage = oncePer((db: Db) =>
+  db
+    .insert(messages)
+    .values({
+      id: placeholder('id'),
+      showId: placeholder('showId'),
+      fromId: placeholder('fromId'),
+      audience: placeholder('audience'),
+      toId: placeholder('toId'),
+      kind: placeholder('kind'),
+      title: placeholder('title'),
+      body: placeholder('body'),
+      sentAt: placeholder('now'),
+    })
+    .returning(messageColumns)
+    .prepare('add_message'),
+);
+
 /** Puts a message in its recipients' inboxes, and notifies those who are connected. */
 export async function postMessage({ tx, now, events }: Work, to: Recipients, content: Content): Promise<Message> {
   const audience = 'user' in to ? 'user' : 'vendors' in to ? 'vendors' : 'everyone';
-  const message = only(
-    await tx
-      .insert(messages)
-      .values({ ...content, audience, toId: 'user' in to ? to.user : null, sentAt: now })
-      .returning(messageColumns),
-  );
+  const toId = 'user' in to ? to.user : null;
+  const { id = randomUUID(), fromId = null } = content;
+  const message = only(await addMessage(tx).execute({ ...content, id, fromId, audience, toId, now }));
   const isAnnouncement = audience !== 'user' && content.kind === 'organizer';
   const expected = isAnnouncement && content.showId ? await expectedVendorIds(tx, content.showId) : [];
   events.emit([to, { users: expected }], 'message:new', message);

@@ -1,7 +1,8 @@
 import { messageRoutes as routes } from '@card-show/core';
 
 import { announce, findRecipients, listSent } from '../../messages/announce';
-import { markRead, readInbox } from '../../messages/inbox';
+import { readInbox } from '../../messages/inbox';
+import { markRead } from '../../messages/reads';
 import { on } from '../api';
 
 export const messageEndpoints = [
