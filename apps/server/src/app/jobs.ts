@@ -1,5 +1,6 @@
 import { forgetOldCodes } from '../auth/emailedCodes';
 import { forgetOldAttempts } from '../db/throttle';
+import { clearUnusedImages } from '../images/clearing';
 import { clearOldImports } from '../inventory/clearing';
 import type { Context, Job } from '../lib/context';
 import { logFailure } from '../lib/failure';
@@ -14,6 +15,7 @@ export const jobs: Job[] = [
   forgetOldAttempts,
   forgetOldCodes,
   clearOldImports,
+  clearUnusedImages,
 ];
 
 /** Repeats a job, never overlapping itself. Returns a stop that waits for a run in progress. */

@@ -53,6 +53,8 @@ const recentImages = oncePer(
   ({ db }: Context) =>
     new LRUCache<string, Buffer>({
       maxSize: 64_000_000,
+      // So that one which has been cleared away stops being served.
+      ttl: HOUR,
       sizeCalculation: (webp) => webp.length,
       fetchMethod: async (id) =>
         (await db.select({ webp: images.webp }).from(images).where(eq(images.id, id)))[0]?.webp,
