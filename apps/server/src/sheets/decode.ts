@@ -1,10 +1,13 @@
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 
 import { SheetProblem } from './problem';
 
 const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xD0\xCF\x11\xE0'];
 const NOT_A_TABLE = /\0|^\s*(?:%PDF|<[?!a-z]|\{\\rtf)/i;
+
+/** What spreadsheets save. Among more code pages, a short Western file would often be taken for a neighbour's. */
+const ENCODINGS = 'utf-8 utf-16-le utf-16-be cp1252 mac-roman cp932 gb18030 big5hkscs cp949'.split(' ');
 
 /** A file's text, with `\n` ending every line. */
 export function decodeSheet(bytes: Uint8Array): string {
@@ -14,8 +17,8 @@ export function decodeSheet(bytes: Uint8Array): string {
       'This is a workbook or a zip file, not a CSV. Open it and choose Save As or Export, then CSV',
     );
   }
-  const encoding = chardet.detect(buffer) ?? 'utf8';
-  const text = iconv.encodingExists(encoding) ? iconv.decode(buffer, encoding) : null;
+  const { encoding } = chardet.detect(buffer, { includeEncodings: ENCODINGS, maxBytes: buffer.length || 1 });
+  const text = encoding && iconv.encodingExists(encoding) ? iconv.decode(buffer, encoding) : null;
   if (text === null || NOT_A_TABLE.test(text)) {
     throw new SheetProblem('This file is not a CSV. Save your sheet as "CSV UTF-8" and choose that file');
   }
