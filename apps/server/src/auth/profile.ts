@@ -1,5 +1,5 @@
 import { titleFor, type Me } from '@card-show/core';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../db/columns';
 import { sharedLookup } from '../db/lookup';
@@ -26,16 +26,4 @@ const findProfile = sharedLookup(
 export async function readMe({ db }: Context, { id, email }: Actor): Promise<Me> {
   const profile = only(await findProfile(db, id));
   return { email, ...profile, title: titleFor(profile.xp), attendance: await readAttendance(db, id) };
-}
-
-export async function rename(ctx: Context, actor: Actor, displayName: string): Promise<Me> {
-  await ctx.transact(async ({ tx, events }) => {
-    // The email is gone if the account was deleted while this request was on its way.
-    await tx
-      .update(users)
-      .set({ displayName, needsName: false })
-      .where(and(eq(users.id, actor.id), isNotNull(users.email)));
-    events.stale({ user: actor.id }, 'me');
-  });
-  return readMe(ctx, actor);
 }

@@ -11,6 +11,8 @@ import { startEmbedded, type EmbeddedDatabase } from './embedded';
 /** The pool, or one connection inside a transaction: queries look the same on both. */
 export type Db = NodePgDatabase;
 
+export const isTransaction = (db: Db): boolean => '$client' in db && db.$client instanceof pg.Client;
+
 export interface Database {
   db: Db;
   embedded: EmbeddedDatabase | undefined;

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { batcher } from '../lib/batcher';
 import { oncePer } from '../lib/context';
 import { listOf } from './columns';
-import type { Db } from './database';
+import { isTransaction, type Db } from './database';
 
 const MAX_KEYS = 500;
 /** Node accepts one connection in each turn of its event loop, so without a pause a crowd would ask one by one. */
@@ -27,11 +27,12 @@ type Values = Record<string, unknown>;
 export function sharedLookup<Row>(
   prepare: (db: Db) => { execute(values: { keys: string[] }): Promise<Row[]> },
   keyOf: (row: Row) => string | null,
+  maxKeys = MAX_KEYS,
 ): (db: Db, key: string, values?: Values) => Promise<Row[]> {
   const lookups = oncePer((db: Db) => {
     const query = prepare(db);
     return batcher<{ key: string; values?: Values }, Row[]>(
-      MAX_KEYS,
+      maxKeys,
       async (asked) => {
         const keys = asked.map(({ key }) => key);
         const found = new Map<string | null, Row[]>(keys.map((key) => [key, []]));
@@ -39,7 +40,7 @@ export function sharedLookup<Row>(
         for (const row of rows) found.get(keyOf(row))?.push(row);
         return keys.map((key) => found.get(key) ?? []);
       },
-      ({ wasCrowded }) => (wasCrowded ? CROWD_REST_MS : 0),
+      ({ wasCrowded }) => (wasCrowded && !isTransaction(db) ? CROWD_REST_MS : 0),
     );
   });
   return (db, key, values) => lookups(db)({ key, values });

@@ -1,5 +1,5 @@
 import { MESSAGE_LIMITS, type InboxPage } from '@card-show/core';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { isAnyOf, listOf, only } from '../db/columns';
 import type { Db } from '../db/database';
@@ -8,7 +8,10 @@ import { pageStart } from '../db/paging';
 import type { Actor, Context } from '../lib/context';
 import { isInInboxOf } from './audience';
 import { messageColumns } from './post';
-import { messageReads, messages } from './schema';
+import { messages } from './schema';
+
+/** Each inbox may hold dozens of broadcasts, and a ping waits behind the group on the embedded database. */
+const MAX_GROUP = 100;
 
 const newestFirst = (column: string): string =>
   `coalesce(to_json((array_agg(${column} order by seq desc))[1:${MESSAGE_LIMITS.page}]), '[]')`;
@@ -69,28 +72,9 @@ const findPage = sharedLookup(
     };
   },
   ({ key }) => key,
+  MAX_GROUP,
 );
 
 export async function readInbox({ db }: Context, actor: Actor, before?: number): Promise<InboxPage> {
   return only(await findPage(db, `${actor.id} ${pageStart(before)}`)).page;
-}
-
-export async function markRead(
-  { db }: Context,
-  actor: Actor,
-  { from, through, showId }: { from: number; through: number; showId?: string },
-): Promise<void> {
-  const userId = sql`${actor.id}::uuid`;
-  const marks = db
-    .select({ messageId: messages.id, userId: userId.as('user_id') })
-    .from(messages)
-    .where(
-      and(
-        isInInboxOf(userId, sql.param(actor.email)),
-        between(messages.seq, from, through),
-        showId ? eq(messages.showId, showId) : undefined,
-      ),
-    )
-    .orderBy(messages.seq);
-  await db.insert(messageReads).select(marks).onConflictDoNothing();
 }

@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import { oncePer, type Actor, type Context } from '../lib/context';
 import { orRefusal, Refusal } from '../lib/refusal';
 import { requireAttendance } from '../shows/attendance';
-import { inCrowds } from '../shows/crowds';
+import { inCrowds } from '../lib/crowds';
 import { shows } from '../shows/schema';
 import { raffleEntries, raffles } from './schema';
 

@@ -10,7 +10,7 @@ import { checkVendorsIn, provePasscode, type VendorAtDoor } from '../roster/entr
 import { awardAttendance } from '../xp/awards';
 import { whereabouts } from './attendance';
 import { requireShowWithCode } from './codes';
-import { inCrowds } from './crowds';
+import { inCrowds } from '../lib/crowds';
 import { closeAttendance, tellOrganizer } from './leave';
 import { attendances, removals, type ShowRow } from './schema';
 import { holdShow } from './shows';

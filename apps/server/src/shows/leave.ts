@@ -7,7 +7,7 @@ import type { Actor, Context, Work } from '../lib/context';
 import { closePingsAt } from '../pings/close';
 import { hasLiveStatus, pings } from '../pings/schema';
 import { isAttending, readSeat } from './attendance';
-import { inCrowds } from './crowds';
+import { inCrowds } from '../lib/crowds';
 import { attendances, shows } from './schema';
 import { holdShow } from './shows';
 

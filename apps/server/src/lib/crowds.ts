@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
-import { batcher } from '../lib/batcher';
-import { oncePer, type Context, type Work } from '../lib/context';
+import { batcher } from './batcher';
+import { oncePer, type Context, type Work } from './context';
 
 /** Small enough that a ping never waits long behind one group on the embedded database. */
 const MAX_GROUP = 50;
