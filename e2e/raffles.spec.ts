@@ -59,3 +59,20 @@ test('Enter waits for the connection', async ({ server, openApp }) => {
   await enter.click();
   await expect(app.getByRole('dialog').getByText("You're entered")).toBeVisible();
 });
+
+test('a raffle that opened while the signal was gone reaches someone on another tab', async ({ server, openApp }) => {
+  const show = await server.show();
+  const app = await openApp(await server.collector(show));
+  await untilListening(app);
+  await app.menu('Search');
+
+  app.network.cut();
+  await expect(app.getByTestId('link-banner')).toBeVisible();
+  const raffle = await show.organizer.call(raffleRoutes.create, { params: { id: show.id }, body: { prize: 'A slab' } });
+  await show.organizer.call(raffleRoutes.open, { params: raffle });
+  app.network.restore();
+
+  await app.getByTestId('toast').getByText('A raffle is open').click();
+  await app.getByRole('button', { name: 'Enter the raffle' }).click();
+  await expect(app.getByRole('dialog').getByText("You're entered")).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { foregrounded } from '../store/actions';
 import { useShowListQuery } from '../store/endpoints/shows';
 import { sendCommand } from '../store/server';
 import { refreshMe } from '../store/session/thunks';
+import { useCatchUp } from './catchUp';
 import { useLocation } from './device';
 import { useAttendance } from './session';
 import { useAppDispatch, useOnAction } from './store';
@@ -35,6 +36,7 @@ export function useShowList(): ShowListQuery {
   const [focused, attendance] = [useIsFocused(), useAttendance()];
   const query = useShowListQuery(undefined, { pollingInterval: focused && !attendance ? MINUTE : 0 });
   const { refetch } = query;
+  useCatchUp('shows');
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
   return query;
 }

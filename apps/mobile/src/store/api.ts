@@ -17,6 +17,11 @@ export interface ReadOptions {
   offline?: boolean;
 }
 
+/** When a query catches up after a sync: at once, or when a screen that calls `useCatchUp` for it is in view. */
+const CATCH_UPS = ['atOnce', 'inView'] as const;
+type CatchUp = (typeof CATCH_UPS)[number];
+type Tag = Topic | CatchUp;
+
 type BaseQuery = BaseQueryFn<Call & ReadOptions, unknown, Problem, object, ReadOptions>;
 
 const baseQuery: BaseQuery = async ({ offline, ...call }, { extra, signal }) => {
@@ -30,13 +35,13 @@ const baseQuery: BaseQuery = async ({ offline, ...call }, { extra, signal }) => 
 /** Each domain injects its endpoints. The tags are the topics that the server names in `data:stale`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: topics,
+  tagTypes: [...topics, ...CATCH_UPS],
   // One slow request must not hold back other refetches. A query invalidated in flight runs again when it lands.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 
-type Builder = EndpointBuilder<BaseQuery, Topic, 'api'>;
+type Builder = EndpointBuilder<BaseQuery, Tag, 'api'>;
 type Input<R extends Route> = RouteInput<R> & (R extends { upload: object } ? Upload : unknown);
 // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- RTK Query's way to say "no argument".
 type Argument<R extends Route> = unknown extends Input<R> ? void : Input<R>;
@@ -46,11 +51,11 @@ export const read = <R extends Route>(
   build: Builder,
   route: R,
   about: readonly [Topic, ...Topic[]],
-  options: ReadOptions = {},
-): QueryDefinition<Argument<R>, BaseQuery, Topic, RouteReply<R>, 'api'> =>
+  { catchUp = 'atOnce', ...options }: ReadOptions & { catchUp?: CatchUp } = {},
+): QueryDefinition<Argument<R>, BaseQuery, Tag, RouteReply<R>, 'api'> =>
   build.query<RouteReply<R>, Argument<R>>({
     query: (input: unknown) => ({ ...(input as object), ...options, route }),
-    providesTags: about,
+    providesTags: [...about, { type: catchUp, id: about[0] }],
   } as never);
 
 /** A list that loads page by page. Its argument is the route's query without `before`. */
@@ -58,11 +63,11 @@ export const readPages = <Item, Query extends object>(
   build: Builder,
   route: Route,
   about: readonly [Topic, ...Topic[]],
-): InfiniteQueryDefinition<Query, number | null, BaseQuery, Topic, PageOf<Item>, 'api'> =>
+): InfiniteQueryDefinition<Query, number | null, BaseQuery, Tag, PageOf<Item>, 'api'> =>
   build.infiniteQuery<PageOf<Item>, Query, number | null>({
     infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ next }) => next },
     query: ({ queryArg, pageParam }) => ({ route, query: { ...queryArg, before: pageParam ?? undefined } }),
-    providesTags: about,
+    providesTags: [...about, 'atOnce'],
   });
 
 /** A mutation for a route. Its topics go stale on failure too, since a time-out may have gone through. */
@@ -70,7 +75,7 @@ export const write = <R extends Route>(
   build: Builder,
   route: R,
   changes: readonly Topic[] = [],
-): MutationDefinition<Argument<R>, BaseQuery, Topic, RouteReply<R>, 'api'> =>
+): MutationDefinition<Argument<R>, BaseQuery, Tag, RouteReply<R>, 'api'> =>
   build.mutation<RouteReply<R>, Argument<R>>({
     query: (input: unknown) => ({ ...(input as object), route }),
     invalidatesTags: changes,

@@ -1,5 +1,5 @@
-import { accountRoutes } from '@card-show/core';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { accountRoutes, contentRoutes, raffleRoutes, showRoutes } from '@card-show/core';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { refusedProblem } from '../../lib/problem';
 import { MemoryServer } from '../../testing/memoryServer';
@@ -46,4 +46,36 @@ test('returns to For You when the show ends', async () => {
   await act(async () => server.emit('show:ended', { showId: sampleShow.id }));
   expect(await button('For You')).toBeSelected();
   expect(await screen.findByText('Harbor City Card Show has ended')).toBeOnTheScreen();
+});
+
+describe('after a reconnection', () => {
+  const lists: object[] = [showRoutes.list, contentRoutes.sponsors, raffleRoutes.list];
+  const timesAsked = ({ calls }: MemoryServer) =>
+    lists.map((list) => calls.filter(({ route }) => route === list).length);
+
+  async function reconnect(server: MemoryServer) {
+    await act(async () => server.setOnline(false));
+    server.calls.length = 0;
+    await act(async () => server.setOnline(true));
+    await waitFor(() => expect(server.calls.map(({ route }) => route)).toContain(accountRoutes.me));
+  }
+
+  test('For You catches up only while it is in view', async () => {
+    const { server } = await renderApp({ me: sampleMe({ attendance: asCollector }) });
+    await userEvent.press(await button('Settings'));
+    await reconnect(server);
+    expect(timesAsked(server)).toEqual([0, 0, 0]);
+    await userEvent.press(await button('For You'));
+    await waitFor(() => expect(timesAsked(server)).toEqual([1, 1, 1]));
+
+    await reconnect(server);
+    await waitFor(() => expect(timesAsked(server)).toEqual([1, 1, 1]));
+  });
+
+  test("the vendor's door catches up on the shows", async () => {
+    const { server } = await renderApp({ me: sampleMe({ attendance: asCollector }) });
+    await userEvent.press(await button('Vendor'));
+    await reconnect(server);
+    await waitFor(() => expect(timesAsked(server)).toEqual([1, 0, 0]));
+  });
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Blank, ItemRow, Panel, QueryView, Sheet } from '../../components/ui';
+import { useCatchUp } from '../../hooks/catchUp';
 import { useAttendance, useMe } from '../../hooks/session';
 import type { ScreenProps, TabParams } from '../../lib/routes';
 import { useRafflesQuery } from '../../store/endpoints/raffles';
@@ -22,6 +23,7 @@ function ShowRaffles({ showId }: { showId: string }): ReactElement {
   const navigation = useNavigation<NavigationProp<TabParams, 'ForYou'>>();
   const focused = useIsFocused();
   const query = useRafflesQuery({ params: { id: showId } }, { refetchOnMountOrArgChange: true });
+  useCatchUp('raffles');
   const raffles = byUrgency(query.currentData?.raffles ?? [], me.id);
   const featured = raffles.find((raffle) => standingIn(raffle, me.id) === 'open') ?? raffles[0];
   return (
@@ -42,7 +44,8 @@ function ShowRaffles({ showId }: { showId: string }): ReactElement {
         onClose={() => navigation.setParams({ sheet: undefined })}
       >
         <QueryView
-          query={query}
+          // An alert can open the sheet before the list has caught up with its raffle.
+          query={query.isFetching && !featured ? { ...query, currentData: undefined } : query}
           isEmpty={() => !featured}
           empty={<Blank icon="ticket-outline" title={t('none')} hint={t('noneHint')} />}
         >

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Panel, QueryView } from '../../components/ui';
+import { useCatchUp } from '../../hooks/catchUp';
 import { useNow } from '../../lib/useNow';
 import { useSponsorsQuery } from '../../store/endpoints/content';
 import { sponsorPhase } from './phase';
@@ -13,6 +14,7 @@ import { SponsorCarousel } from './SponsorCarousel';
 export function SponsorShelf(): ReactNode {
   const { t } = useTranslation('content');
   const query = useSponsorsQuery();
+  useCatchUp('content');
   const now = useNow(MINUTE);
   // What was fetched earlier, or kept for offline use, may have run out since.
   const current = query.currentData?.sponsors.filter((sponsor) => sponsorPhase(sponsor, now) !== 'over') ?? [];

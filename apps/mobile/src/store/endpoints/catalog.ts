@@ -7,7 +7,7 @@ export const catalogApi = api.injectEndpoints({
     searchCards: build.infiniteQuery<CardPage, Omit<CardSearch, 'page'>, number>({
       infiniteQueryOptions: { initialPageParam: 1, getNextPageParam: ({ nextPage }) => nextPage },
       query: ({ queryArg, pageParam }) => ({ route: catalogRoutes.search, query: { ...queryArg, page: pageParam } }),
-      providesTags: ['inventory'],
+      providesTags: ['inventory', 'atOnce'],
       // Vendors arrive and import all day, and nothing tells collectors so.
       keepUnusedDataFor: 10,
     }),

@@ -17,7 +17,7 @@ export const {
   useRemoveSponsorMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    sponsors: read(build, contentRoutes.sponsors, ['content'], { offline: true }),
+    sponsors: read(build, contentRoutes.sponsors, ['content'], { offline: true, catchUp: 'inView' }),
     mySubmissions: read(build, contentRoutes.mySubmissions, ['content']),
     submitShow: write(build, contentRoutes.submitShow, ['content']),
     myAccessRequest: read(build, contentRoutes.myAccessRequest, ['content']),

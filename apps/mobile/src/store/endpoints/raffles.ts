@@ -11,7 +11,7 @@ export const {
   useRemoveRaffleMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    raffles: read(build, routes.list, ['raffles'], { offline: true }),
+    raffles: read(build, routes.list, ['raffles'], { offline: true, catchUp: 'inView' }),
     managedRaffles: read(build, routes.manage, ['raffles']),
     createRaffle: write(build, routes.create, ['raffles']),
     openRaffle: write(build, routes.open, ['raffles']),

@@ -17,7 +17,7 @@ export const {
   useReadmitAttendeeMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    showList: read(build, showRoutes.list, ['shows'], { offline: true }),
+    showList: read(build, showRoutes.list, ['shows'], { offline: true, catchUp: 'inView' }),
     showByCode: read(build, showRoutes.byCode, ['shows']),
     ownShows: read(build, showRoutes.mine, ['shows']),
     ownShow: read(build, showRoutes.read, ['shows']),

@@ -1,5 +1,3 @@
-import { topics } from '@card-show/core';
-
 import { foregrounded, serverEvent, showLeft, synced } from '../actions';
 import { api } from '../api';
 import { selectOnline } from '../link';
@@ -14,7 +12,7 @@ export function listenForSession(listen: Listen): void {
 
   listen({
     actionCreator: synced,
-    effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags([...topics])),
+    effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags(['atOnce'])),
   });
 
   listen({
