@@ -37,7 +37,7 @@ const timeFormatter =
       new Date(time),
     );
 
-/** Each takes a time and, optionally, the zone to show it in. */
+/** A show's schedule is given in the show's zone. When something happened is left to the device's. */
 export const formatDay = timeFormatter('day', DAY_PARTS);
 export const formatClock = timeFormatter('clock', CLOCK_PARTS);
 export const formatDayAndTime = timeFormatter('both', { ...DAY_PARTS, ...CLOCK_PARTS });

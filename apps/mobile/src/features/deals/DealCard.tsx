@@ -46,7 +46,7 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
           {joinFacts(
             deal.role === 'collector' && table && tableLabel(table),
             show.name,
-            formatDayAndTime(deal.createdAt, show.timeZone),
+            formatDayAndTime(deal.createdAt),
           )}
         </Text>
       </View>

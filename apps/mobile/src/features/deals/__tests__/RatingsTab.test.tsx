@@ -1,6 +1,7 @@
 import { dealRoutes, type Deal } from '@card-show/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { formatDayAndTime } from '../../../lib/format';
 import { problemOfKind } from '../../../lib/problem';
 import { MemoryServer } from '../../../testing/memoryServer';
 import { renderPart } from '../../../testing/render';
@@ -44,4 +45,10 @@ test('a rating that fails keeps the sheet open with the reason, and the next tap
   await press('4 stars');
   expect(await screen.findByRole('button', { name: 'Change rating of Riley' })).toBeOnTheScreen();
   expect(screen.queryByText('Great')).toBeNull();
+});
+
+test("a deal's time is on the device's clock, as the inbox's are", async () => {
+  const deal = sampleDeal();
+  await openWith({ ...deal, show: { ...deal.show, timeZone: 'Pacific/Chatham' } });
+  expect(screen.getByText(formatDayAndTime(deal.createdAt), { exact: false })).toBeOnTheScreen();
 });
