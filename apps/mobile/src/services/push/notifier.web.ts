@@ -1,3 +1,4 @@
+import chimeUrl from '../../../assets/chime.wav';
 import type { Permission } from '../permission';
 import type { NoticeResponse, Notifier, Tray } from './types';
 
@@ -17,18 +18,7 @@ export const notifier: Notifier = {
 
 const showing = new Map<string, Notification>();
 let respond: ((response: NoticeResponse) => void) | undefined;
-let audio: AudioContext | undefined;
-
-function chime(): void {
-  audio ??= new AudioContext();
-  const now = audio.currentTime;
-  const volume = new GainNode(audio);
-  volume.gain.setValueAtTime(0.2, now).exponentialRampToValueAtTime(0.001, now + 0.4);
-  const tone = new OscillatorNode(audio, { frequency: 988 });
-  tone.connect(volume).connect(audio.destination);
-  tone.start();
-  tone.stop(now + 0.4);
-}
+let chime: HTMLAudioElement | undefined;
 
 export const tray: Tray = {
   start(onResponse) {
@@ -62,6 +52,8 @@ export const tray: Tray = {
     // Browsers allow neither sound nor vibration before the page's first tap.
     if (!navigator.userActivation?.hasBeenActive) return;
     navigator.vibrate?.(120);
-    chime();
+    // Opening an AudioContext would hold the page up just as a burst of pings is being drawn.
+    chime ??= new Audio(chimeUrl);
+    await chime.play().catch(() => (chime = undefined));
   },
 };
