@@ -1,6 +1,6 @@
 import type { Attendance } from '@card-show/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
@@ -18,17 +18,26 @@ const selectCounts = createSelector([selectIncomingPings], (pings) => {
 });
 
 export function VendorHeader({ attendance }: { attendance: Attendance }): ReactElement {
+  const figures = useAppSelector(
+    (state) => ({ ...selectCounts(state), fetched: state.incoming.showId === attendance.show.id }),
+    shallowEqual,
+  );
+  // Deferred, so that the header is not drawn in the task that takes in a burst.
+  return <BoothMarquee attendance={attendance} {...useDeferredValue(figures)} />;
+}
+
+type Props = ReturnType<typeof selectCounts> & { attendance: Attendance; fetched: boolean };
+
+const BoothMarquee = memo(function BoothMarquee({ attendance, ...figures }: Props): ReactElement {
   const { t } = useTranslation('vendor');
   const online = useOnline();
   const paused = useAppSelector(selectAlertsPaused);
-  const counts = useAppSelector(selectCounts, shallowEqual);
-  const fetched = useAppSelector((state) => state.incoming.showId === attendance.show.id);
   const [settingsOpen, setSettingsOpen] = useState(false);
   return (
     <>
       <Marquee
         compact
-        {...describeBooth({ online, paused, fetched, tables: attendance.booth?.tables ?? [], ...counts })}
+        {...describeBooth({ online, paused, tables: attendance.booth?.tables ?? [], ...figures })}
         action={
           <IconButton
             tone="white"
@@ -43,4 +52,4 @@ export function VendorHeader({ attendance }: { attendance: Attendance }): ReactE
       </Sheet>
     </>
   );
-}
+});
