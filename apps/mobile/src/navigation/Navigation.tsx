@@ -9,6 +9,7 @@ import type { RootParams } from '../lib/routes';
 import { JoinScreen } from '../screens/JoinScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { colors } from '../theme';
+import { HiddenWhenAway, STACK_PRESENTATION } from './HiddenWhenAway';
 import { inner, useInnerScreensReady } from './inner';
 import { linking } from './linking';
 import { Tabs } from './Tabs';
@@ -19,7 +20,7 @@ const Stack = createNativeStackNavigator<RootParams>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.accent } };
 
 function frame({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-  return route.name === 'TableLink' ? children : <Door>{children}</Door>;
+  return <HiddenWhenAway>{route.name === 'TableLink' ? children : <Door>{children}</Door>}</HiddenWhenAway>;
 }
 
 export function Navigation(): ReactElement {
@@ -34,7 +35,7 @@ export function Navigation(): ReactElement {
       documentTitle={{ formatter: () => t('appName') }}
       onReady={followEarlyDestination}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={frame}>
+      <Stack.Navigator screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }} screenLayout={frame}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Composer" component={inner.ComposerScreen} />
         <Stack.Screen name="PingStatus" component={inner.PingStatusScreen} />

@@ -56,7 +56,7 @@ const NO_MARKS: Mark[] = [];
 /** The organizer's picture with the tables drawn over it, or the tables alone. It fills its parent. */
 export function FloorPlan({ style, ...props }: Props): ReactElement {
   const [viewport, setViewport] = useState<Size>();
-  // A screen that is hidden behind another measures nothing, and keeps its camera for when it returns.
+  // A screen that is out of the layout measures nothing, and keeps its camera for when it returns.
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     if (layout.width > 0 && layout.height > 0) setViewport({ width: layout.width, height: layout.height });
   };
