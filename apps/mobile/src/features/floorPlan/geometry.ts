@@ -42,8 +42,9 @@ export const clamp = (value: number, low: number, high: number): number => Math.
 
 export const isPlaced = (table: Table | undefined): table is PlacedTable => table?.x != null && table.y != null;
 
+/** Math.hypot is several times slower, and finding the pitch measures 64 distances for each table. */
 const apart = (a: PlanPoint, b: PlanPoint, plan: Size): number =>
-  Math.hypot((a.x - b.x) * plan.width, (a.y - b.y) * plan.height);
+  Math.sqrt(((a.x - b.x) * plan.width) ** 2 + ((a.y - b.y) * plan.height) ** 2);
 
 /** From a sample, and on the tight side of it, so that markers seldom overlap. */
 function measurePitch(tables: PlacedTable[], plan: Size): number {

@@ -1,4 +1,5 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import type { MatchedRow } from '@card-show/core';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Beside, Blank, Inline, List, Panel, SearchField, Stack, Text } from '../../components/ui';
@@ -7,13 +8,21 @@ import { formatDayAndTime } from '../../lib/format';
 import type { Stock } from '../../store/inventory/thunks';
 import { ChooseFileButton, TemplateButton } from './FileButtons';
 import { StockRow } from './StockRow';
-import { stockFilter } from './stockSearch';
+import { prepareSearch, stockFilter } from './stockSearch';
 import { counted } from './words';
+
+/** Outside the component, so that typing does not draw every row again. */
+const renderRow = ({ item }: { item: MatchedRow }): ReactElement => (
+  <Panel>
+    <StockRow row={item} />
+  </Panel>
+);
 
 export function StockList({ stock }: { stock: Stock }): ReactElement {
   const { t } = useTranslation('inventory');
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
+  useEffect(() => prepareSearch(stock.imported), [stock.imported]);
   const rows = useMemo(() => {
     const isFound = stockFilter(stock.imported, query);
     return stock.rows.filter((_, index) => isFound(index));
@@ -23,11 +32,7 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
     <List
       data={rows}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <Panel>
-          <StockRow row={item} />
-        </Panel>
-      )}
+      renderItem={renderRow}
       ListHeaderComponent={
         <Stack gap="md">
           <Beside

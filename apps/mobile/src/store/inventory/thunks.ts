@@ -18,9 +18,9 @@ export const selectStock = createSelector(
   (inventory, { importId, rows }) => {
     if (!inventory) return inventory;
     if (inventory.id !== importId) return undefined;
-    const left = rows.map((row) =>
-      inventory.sold[row.id] ? { ...row, qty: row.qty - (inventory.sold[row.id] ?? 0) } : row,
-    );
+    // Using 20,000 ids as an object's keys would intern each of them.
+    const sold = new Map(Object.entries(inventory.sold));
+    const left = rows.map((row) => (sold.has(row.id) ? { ...row, qty: row.qty - (sold.get(row.id) ?? 0) } : row));
     return { inventory, imported: rows, rows: left, totalQty: left.reduce((sum, { qty }) => sum + qty, 0) };
   },
 );

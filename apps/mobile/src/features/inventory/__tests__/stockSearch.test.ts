@@ -1,4 +1,4 @@
-import { stockFilter } from '../stockSearch';
+import { prepareSearch, stockFilter } from '../stockSearch';
 
 const blank = { id: '', variant: null, condition: null, grade: null, qty: 1, price: null };
 const rows = [
@@ -17,4 +17,16 @@ it.each([
   ['mew', []],
 ])('"%s" finds rows %j', (query, found) => {
   expect([0, 1, 2].filter(stockFilter(rows, query))).toEqual(found);
+});
+
+it('a search that comes before the rows are prepared finds them all the same', () => {
+  jest.useFakeTimers();
+  const many = Array.from({ length: 2500 }, (_, n) => ({ ...blank, name: `Card ${n}x`, set: null, number: null }));
+  prepareSearch(many);
+  jest.advanceTimersToNextTimer();
+  const found = (query: string) => [...many.keys()].filter(stockFilter(many, query));
+  expect([found('7x'), found('2499x')]).toEqual([[7], [2499]]);
+  jest.runAllTimers();
+  expect(found('1000x')).toEqual([1000]);
+  jest.useRealTimers();
 });
