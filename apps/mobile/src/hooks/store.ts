@@ -7,7 +7,10 @@ import type { AppDispatch, RootState } from '../store/types';
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
-/** Runs `effect` after each such action, while the component is mounted. */
+/**
+ * Runs `effect` after each such action, while the component is mounted.
+ * Not for a `memo` component, where React 19.2 keeps the first render's `effect`.
+ */
 export function useOnAction<A extends UnknownAction>(
   creator: { type: string; match(action: unknown): action is A },
   effect: (action: A) => void,

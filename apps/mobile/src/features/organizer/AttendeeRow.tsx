@@ -1,5 +1,5 @@
 import type { Attendee } from '@card-show/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AskSheet, Button, ItemRow, showToast } from '../../components/ui';
@@ -15,7 +15,7 @@ interface Props {
   readOnly: boolean;
 }
 
-export function AttendeeRow({ showId, attendee, removed, readOnly }: Props): ReactElement {
+export const AttendeeRow = memo(function AttendeeRow({ showId, attendee, removed, readOnly }: Props): ReactElement {
   const { t } = useTranslation('organizer', { keyPrefix: 'attendees' });
   const { userId, displayName: name, businessName, roles } = attendee;
   const isMe = useMe().id === userId;
@@ -57,4 +57,4 @@ export function AttendeeRow({ showId, attendee, removed, readOnly }: Props): Rea
       />
     </>
   );
-}
+});

@@ -2,7 +2,18 @@ import { attendeeGroupSchema, ATTENDEES_PER_PAGE, type AttendeeGroup } from '@ca
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, ChoiceRow, IconButton, Inline, Panel, QueryView, Scroll, SearchField, Text } from '../../components/ui';
+import {
+  Blank,
+  ChoiceRow,
+  Gradually,
+  IconButton,
+  Inline,
+  Panel,
+  QueryView,
+  Scroll,
+  SearchField,
+  Text,
+} from '../../components/ui';
 import { useAttendeesQuery } from '../../store/endpoints/shows';
 import { AttendeeRow } from './AttendeeRow';
 import { useShowIsOver } from './useShowIsOver';
@@ -35,15 +46,17 @@ export function AttendeesTab({ showId }: { showId: string }): ReactElement {
         {({ attendees, total }) => (
           <>
             <Panel rows>
-              {attendees.map((attendee) => (
-                <AttendeeRow
-                  key={attendee.userId}
-                  showId={showId}
-                  attendee={attendee}
-                  removed={group === 'removed'}
-                  readOnly={isOver}
-                />
-              ))}
+              <Gradually>
+                {attendees.map((attendee) => (
+                  <AttendeeRow
+                    key={attendee.userId}
+                    showId={showId}
+                    attendee={attendee}
+                    removed={group === 'removed'}
+                    readOnly={isOver}
+                  />
+                ))}
+              </Gradually>
             </Panel>
             <Pager page={page} total={total} onTurn={(to) => setWanted({ ...wanted, page: to })} />
           </>

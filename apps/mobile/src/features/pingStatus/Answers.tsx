@@ -2,7 +2,7 @@ import { isLiveStatus, type SentPing } from '@card-show/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, Stack } from '../../components/ui';
+import { Blank, Button, Gradually, Stack } from '../../components/ui';
 import { useAttendance } from '../../hooks/session';
 import { useAppSelector } from '../../hooks/store';
 import { selectHasSetOut, selectUntoldVendors } from '../../store/pings/sentSelectors';
@@ -34,16 +34,18 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
   );
   return (
     <Stack gap="md">
-      {shown.map((response, at) => (
-        <AnswerCard
-          key={response.vendorId}
-          response={response}
-          untold={untold.includes(response.vendorId)}
-          leading={at === 0 && !setOut}
-          closed={ping.status === 'closed'}
-          reachable={reachable}
-        />
-      ))}
+      <Gradually>
+        {shown.map((response, at) => (
+          <AnswerCard
+            key={response.vendorId}
+            response={response}
+            untold={untold.includes(response.vendorId)}
+            leading={at === 0 && !setOut}
+            closed={ping.status === 'closed'}
+            reachable={reachable}
+          />
+        ))}
+      </Gradually>
       {shown.length < responses.length && (
         <Button kind="quiet" label={t('status.showAll', { count: responses.length })} onPress={() => setAll(true)} />
       )}

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation, useRoute, type NavigationProp } from '@rea
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, ItemRow, Panel, QueryView, Sheet } from '../../components/ui';
+import { Blank, Gradually, ItemRow, Panel, QueryView, Sheet } from '../../components/ui';
 import { useCatchUp } from '../../hooks/catchUp';
 import { useAttendance, useMe } from '../../hooks/session';
 import type { ScreenProps, TabParams } from '../../lib/routes';
@@ -49,7 +49,13 @@ function ShowRaffles({ showId }: { showId: string }): ReactElement {
           isEmpty={() => !featured}
           empty={<Blank icon="ticket-outline" title={t('none')} hint={t('noneHint')} />}
         >
-          {() => raffles.map((raffle) => <RaffleTicket key={raffle.id} raffle={raffle} />)}
+          {() => (
+            <Gradually>
+              {raffles.map((raffle) => (
+                <RaffleTicket key={raffle.id} raffle={raffle} />
+              ))}
+            </Gradually>
+          )}
         </QueryView>
       </Sheet>
     </>

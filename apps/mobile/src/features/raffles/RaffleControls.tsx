@@ -1,5 +1,5 @@
 import type { ManagedRaffle } from '@card-show/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AskSheet, Button, Inline, Notice, Panel, Stack, Tag, Text } from '../../components/ui';
@@ -13,7 +13,7 @@ const STAGES = {
   drawn: { tone: 'accent', actions: [] },
 } as const;
 
-export function RaffleControls({ raffle }: { raffle: ManagedRaffle }): ReactElement {
+export const RaffleControls = memo(function RaffleControls({ raffle }: { raffle: ManagedRaffle }): ReactElement {
   const { t } = useTranslation('raffles');
   const { id, prize, status, entries, winnerName } = raffle;
   const { tone, actions } = STAGES[status];
@@ -62,4 +62,4 @@ export function RaffleControls({ raffle }: { raffle: ManagedRaffle }): ReactElem
       )}
     </Panel>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { AttendeeRaffle } from '@card-show/core';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Panel, Tag, Text } from '../../components/ui';
@@ -12,7 +12,7 @@ import { STANDING_TONES, standingIn } from './standing';
 const ICONS = { open: 'ticket-outline', entered: 'checkmark', won: 'trophy-outline', drawn: 'trophy-outline' } as const;
 
 /** One raffle as someone at the show sees it: Enter, and then the result. */
-export function RaffleTicket({ raffle }: { raffle: AttendeeRaffle }): ReactElement {
+export const RaffleTicket = memo(function RaffleTicket({ raffle }: { raffle: AttendeeRaffle }): ReactElement {
   const { t } = useTranslation(['raffles', 'common']);
   const dispatch = useAppDispatch();
   const online = useOnline();
@@ -52,4 +52,4 @@ export function RaffleTicket({ raffle }: { raffle: AttendeeRaffle }): ReactEleme
       )}
     </Panel>
   );
-}
+});

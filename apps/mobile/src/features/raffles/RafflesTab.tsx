@@ -7,6 +7,7 @@ import {
   Button,
   FormNotice,
   FormText,
+  Gradually,
   Panel,
   QueryView,
   Scroll,
@@ -51,7 +52,13 @@ export function RafflesTab({ showId }: { showId: string }): ReactElement {
         isEmpty={({ raffles }) => raffles.length === 0}
         empty={<Blank icon="ticket-outline" title={t('none')} hint={t('manage.emptyHint')} />}
       >
-        {({ raffles }) => raffles.map((raffle) => <RaffleControls key={raffle.id} raffle={raffle} />)}
+        {({ raffles }) => (
+          <Gradually>
+            {raffles.map((raffle) => (
+              <RaffleControls key={raffle.id} raffle={raffle} />
+            ))}
+          </Gradually>
+        )}
       </QueryView>
     </Scroll>
   );

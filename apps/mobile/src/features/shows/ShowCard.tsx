@@ -1,5 +1,5 @@
 import type { Show, ShowPhase } from '@card-show/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Inline, Panel, Stack, Tag, Text } from '../../components/ui';
@@ -19,13 +19,13 @@ interface Props {
   phase: ShowPhase;
   /** Beside the phase: a distance, or the show's code. */
   note?: string;
-  onPress: () => unknown;
+  onPress: (show: Show) => unknown;
 }
 
-export function ShowCard({ show, phase, note, onPress }: Props): ReactElement {
+export const ShowCard = memo(function ShowCard({ show, phase, note, onPress }: Props): ReactElement {
   const { t } = useTranslation('shows');
   return (
-    <Panel onPress={onPress} testID="show-card">
+    <Panel onPress={() => onPress(show)} testID="show-card">
       <Inline>
         <Stack gap="xs" grow>
           <Text medium>{show.name}</Text>
@@ -45,4 +45,4 @@ export function ShowCard({ show, phase, note, onPress }: Props): ReactElement {
       </Inline>
     </Panel>
   );
-}
+});

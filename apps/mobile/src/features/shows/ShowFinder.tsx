@@ -1,3 +1,4 @@
+import type { Show } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,8 @@ import { JoinBanner } from './JoinBanner';
 import { ShowIdForm } from './ShowIdForm';
 import { ShowList } from './ShowList';
 import type { Lobby } from './useLobby';
+
+const openDoor = ({ code }: Show): void => goTo({ screen: 'Join', params: { code } });
 
 /** The top of For You: the three ways into a show. */
 export function ShowFinder({ lobby }: { lobby: Lobby }): ReactElement {
@@ -23,7 +26,7 @@ export function ShowFinder({ lobby }: { lobby: Lobby }): ReactElement {
       {!attendance && (
         <ShowIdForm open={needsCode} action={t('join')} onSubmit={(code) => joinShow({ code, role: 'collector' })} />
       )}
-      <ShowList lobby={lobby} onChoose={({ code }) => goTo({ screen: 'Join', params: { code } })} />
+      <ShowList lobby={lobby} onChoose={openDoor} />
     </>
   );
 }

@@ -1,8 +1,8 @@
-import type { ListedShow } from '@card-show/core';
+import type { Show } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, Panel, QueryView, Stack, Text } from '../../components/ui';
+import { Blank, Button, Gradually, Panel, QueryView, Stack, Text } from '../../components/ui';
 import { useAttendance } from '../../hooks/session';
 import type { NearbyShow } from './nearbyShows';
 import { ShowCard } from './ShowCard';
@@ -11,7 +11,7 @@ import type { Lobby } from './useLobby';
 
 const SHOWN_AT_FIRST = 4;
 
-export function ShowList({ lobby, onChoose }: { lobby: Lobby; onChoose: (show: ListedShow) => void }): ReactElement {
+export function ShowList({ lobby, onChoose }: { lobby: Lobby; onChoose: (show: Show) => void }): ReactElement {
   const { t } = useTranslation('shows');
   const joinedId = useAttendance()?.show.id;
   const [expanded, setExpanded] = useState(false);
@@ -35,17 +35,19 @@ export function ShowList({ lobby, onChoose }: { lobby: Lobby; onChoose: (show: L
         {t('list.title')}
       </Text>
       <QueryView query={query} isEmpty={() => shows.length === 0} empty={empty}>
-        {() =>
-          shown.map((nearby) => (
-            <ShowCard
-              key={nearby.show.id}
-              show={nearby.show}
-              phase={nearby.live ? 'live' : 'upcoming'}
-              note={noteOn(nearby)}
-              onPress={() => onChoose(nearby.show)}
-            />
-          ))
-        }
+        {() => (
+          <Gradually>
+            {shown.map((nearby) => (
+              <ShowCard
+                key={nearby.show.id}
+                show={nearby.show}
+                phase={nearby.live ? 'live' : 'upcoming'}
+                note={noteOn(nearby)}
+                onPress={onChoose}
+              />
+            ))}
+          </Gradually>
+        )}
       </QueryView>
       {shown.length < shows.length && (
         <Button

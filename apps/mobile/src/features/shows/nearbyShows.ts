@@ -18,6 +18,15 @@ export interface NearbyShow {
   inside: boolean;
 }
 
+/** Reading a zone's clock is slow, and the list is sorted again every few seconds. */
+const firstDays = new WeakMap<ListedShow, string>();
+
+function firstDayOf(show: ListedShow): string {
+  const day = firstDays.get(show) ?? toWallClock(show.startsAt, show.timeZone).slice(0, 10);
+  firstDays.set(show, day);
+  return day;
+}
+
 /** Live shows first, then day by day, and the nearest first within each. The position never leaves the device. */
 export function nearbyShows(shows: readonly ListedShow[], position: Position | null, now: IsoTime): NearbyShow[] {
   return shows
@@ -25,7 +34,7 @@ export function nearbyShows(shows: readonly ListedShow[], position: Position | n
     .map((show) => {
       const live = showPhase(show, now) === 'live';
       const metres = position && metresBetween(position, show);
-      const day = live ? '' : toWallClock(show.startsAt, show.timeZone).slice(0, 10);
+      const day = live ? '' : firstDayOf(show);
       return { day, nearby: { show, live, metres, inside: !!position && isInsideFence(position, show) } };
     })
     .sort((a, b) => a.day.localeCompare(b.day) || (a.nearby.metres ?? 0) - (b.nearby.metres ?? 0))

@@ -1,6 +1,6 @@
 import type { Sponsor, StoredImage } from '@card-show/core';
 import { Image } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Linking, Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon, Inline, showFailure, Stack, Text } from '../../components/ui';
@@ -30,7 +30,11 @@ function SponsorLink({ link, children }: { link: string; children: ReactNode }):
 }
 
 /** A sponsor's picture and words, leading to its link. A banner's picture goes on top. */
-export function SponsorCard({ sponsor: { kind, image, title, text, link } }: { sponsor: Sponsor }): ReactElement {
+export const SponsorCard = memo(function SponsorCard({
+  sponsor: { kind, image, title, text, link },
+}: {
+  sponsor: Sponsor;
+}): ReactElement {
   const banner = kind === 'carousel';
   const picture = image && <SponsorPicture image={image} banner={banner} />;
   return (
@@ -52,7 +56,7 @@ export function SponsorCard({ sponsor: { kind, image, title, text, link } }: { s
       </Stack>
     </SponsorLink>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picture: { overflow: 'hidden', backgroundColor: colors.field },

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { IconButton, Inline, Stack, Text } from '../../components/ui';
+import { Gradually, IconButton, Inline, Stack, Text } from '../../components/ui';
 import { KEYBOARD_SCROLLABLE } from '../../components/ui/Page';
 import { useReducedMotion } from '../../lib/useReducedMotion';
 import { SponsorCard } from './SponsorCard';
@@ -46,11 +46,13 @@ export function SponsorCarousel({ sponsors }: { sponsors: Sponsor[] }): ReactEle
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
         >
-          {sponsors.map((sponsor) => (
-            <View key={sponsor.id} style={{ width }}>
-              <SponsorCard sponsor={sponsor} />
-            </View>
-          ))}
+          <Gradually>
+            {sponsors.map((sponsor) => (
+              <View key={sponsor.id} style={{ width }}>
+                <SponsorCard sponsor={sponsor} />
+              </View>
+            ))}
+          </Gradually>
         </ScrollView>
       )}
     </Stack>

@@ -2,7 +2,7 @@ import { MINUTE, type Sponsor, type SponsorKind } from '@card-show/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Panel, QueryView } from '../../components/ui';
+import { Gradually, Panel, QueryView } from '../../components/ui';
 import { useCatchUp } from '../../hooks/catchUp';
 import { useNow } from '../../lib/useNow';
 import { useSponsorsQuery } from '../../store/endpoints/content';
@@ -37,9 +37,11 @@ function SponsorBox({ title, sponsors }: { title: string; sponsors: Sponsor[] })
   if (sponsors.length === 0) return null;
   return (
     <Panel title={title}>
-      {sponsors.map((sponsor) => (
-        <SponsorCard key={sponsor.id} sponsor={sponsor} />
-      ))}
+      <Gradually>
+        {sponsors.map((sponsor) => (
+          <SponsorCard key={sponsor.id} sponsor={sponsor} />
+        ))}
+      </Gradually>
     </Panel>
   );
 }

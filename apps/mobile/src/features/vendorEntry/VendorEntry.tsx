@@ -1,5 +1,5 @@
-import { showRoutes, type ListedShow } from '@card-show/core';
-import { useState, type ReactElement } from 'react';
+import { showRoutes, type Show } from '@card-show/core';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, CardBacks, ItemRow, Marquee, Page, Panel, QueryView } from '../../components/ui';
@@ -38,7 +38,7 @@ export function VendorEntry(): ReactElement {
     setChosenId(attendedId);
   }
   const show = lobby.shows.find((nearby) => nearby.show.id === chosenId)?.show;
-  const choose = ({ id }: ListedShow): void => setChosenId(id);
+  const choose = useCallback(({ id }: Show) => setChosenId(id), []);
 
   async function chooseByCode(code: string): Promise<void> {
     choose(await dispatch(callRoute(showRoutes.byCode, { params: { code } })));
