@@ -1,10 +1,11 @@
 import { isLiveStatus, type SentPing } from '@card-show/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Blank, Button, Gradually, Stack } from '../../components/ui';
 import { useAttendance } from '../../hooks/session';
 import { useAppSelector } from '../../hooks/store';
+import { ROWS_PER_UNFOLD, useUnfolding } from '../../lib/useUnfolding';
 import { selectHasSetOut, selectUntoldVendors } from '../../store/pings/sentSelectors';
 import { ShiftGuard } from '../pings/ShiftGuard';
 import { AnswerCard } from './AnswerCard';
@@ -15,7 +16,7 @@ const AT_FIRST = 10;
 export function Answers({ ping }: { ping: SentPing }): ReactElement {
   const { t } = useTranslation('pings');
   const { responses } = ping;
-  const [all, setAll] = useState(false);
+  const { limit, isLast, unfold } = useUnfolding(responses.length, AT_FIRST);
   const reachable = useAttendance()?.show.id === ping.showId;
   const untold = useAppSelector((state) => selectUntoldVendors(state, ping.id));
   const setOut = useAppSelector((state) => selectHasSetOut(state, ping.id));
@@ -29,9 +30,7 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
       <Blank icon="hourglass-outline" title={t('status.unanswered')} hint={t('status.unansweredHint')} />
     );
   }
-  const shown = responses.filter(
-    ({ accepted, vendorId }, at) => all || at < AT_FIRST || accepted || untold.includes(vendorId),
-  );
+  const shown = responses.filter(({ accepted, vendorId }, at) => at < limit || accepted || untold.includes(vendorId));
   return (
     <Stack gap="md">
       <Gradually>
@@ -47,7 +46,13 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
         ))}
       </Gradually>
       {shown.length < responses.length && (
-        <Button kind="quiet" label={t('status.showAll', { count: responses.length })} onPress={() => setAll(true)} />
+        <Button
+          kind="quiet"
+          label={
+            isLast ? t('status.showAll', { count: responses.length }) : t('status.showNext', { count: ROWS_PER_UNFOLD })
+          }
+          onPress={unfold}
+        />
       )}
       <ShiftGuard ids={ids} />
     </Stack>

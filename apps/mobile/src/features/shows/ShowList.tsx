@@ -1,9 +1,10 @@
 import type { Show } from '@card-show/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Blank, Button, Gradually, Panel, QueryView, Stack, Text } from '../../components/ui';
 import { useAttendance } from '../../hooks/session';
+import { ROWS_PER_UNFOLD, useUnfolding } from '../../lib/useUnfolding';
 import type { NearbyShow } from './nearbyShows';
 import { ShowCard } from './ShowCard';
 import { distanceAway } from './showWords';
@@ -14,9 +15,9 @@ const SHOWN_AT_FIRST = 4;
 export function ShowList({ lobby, onChoose }: { lobby: Lobby; onChoose: (show: Show) => void }): ReactElement {
   const { t } = useTranslation('shows');
   const joinedId = useAttendance()?.show.id;
-  const [expanded, setExpanded] = useState(false);
   const { query, shows } = lobby;
-  const shown = expanded ? shows : shows.slice(0, SHOWN_AT_FIRST);
+  const { limit, isLast, unfold } = useUnfolding(shows.length, SHOWN_AT_FIRST);
+  const shown = shows.slice(0, limit);
 
   function noteOn({ show, inside, metres }: NearbyShow): string | undefined {
     if (show.id === joinedId) return t('list.joined');
@@ -53,8 +54,8 @@ export function ShowList({ lobby, onChoose }: { lobby: Lobby; onChoose: (show: S
         <Button
           kind="quiet"
           size="small"
-          label={t('list.more', { count: shows.length })}
-          onPress={() => setExpanded(true)}
+          label={isLast ? t('list.more', { count: shows.length }) : t('list.next', { count: ROWS_PER_UNFOLD })}
+          onPress={unfold}
         />
       )}
     </Stack>

@@ -70,6 +70,7 @@ export const pings = {
     unanswered: 'No vendor said they have it',
     unansweredHint: 'Stock changes hands all day, so it is worth asking again later.',
     showAll: 'Show all {{count}} answers',
+    showNext: 'Show {{count}} more answers',
     gotIt: 'I got it',
     close: 'Close ping',
     closeTitle: 'Close this ping?',

@@ -33,6 +33,7 @@ export const shows = {
     empty: 'No shows nearby yet',
     emptyHint: 'Shows appear here as soon as their organizers publish them.',
     more: 'See all {{count}} shows',
+    next: 'See {{count}} more shows',
     joined: 'Joined',
     here: "You're at the venue",
     km: '{{distance}} km away',
