@@ -2,7 +2,8 @@ import { MINUTE, type Sponsor, type SponsorKind } from '@card-show/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Panel, QueryView } from '../../components/ui';
+import { Gradually, Panel, QueryView } from '../../components/ui';
+import { useCatchUp } from '../../hooks/catchUp';
 import { useNow } from '../../lib/useNow';
 import { useSponsorsQuery } from '../../store/endpoints/content';
 import { sponsorPhase } from './phase';
@@ -13,6 +14,7 @@ import { SponsorCarousel } from './SponsorCarousel';
 export function SponsorShelf(): ReactNode {
   const { t } = useTranslation('content');
   const query = useSponsorsQuery();
+  useCatchUp('content');
   const now = useNow(MINUTE);
   // What was fetched earlier, or kept for offline use, may have run out since.
   const current = query.currentData?.sponsors.filter((sponsor) => sponsorPhase(sponsor, now) !== 'over') ?? [];
@@ -35,9 +37,11 @@ function SponsorBox({ title, sponsors }: { title: string; sponsors: Sponsor[] })
   if (sponsors.length === 0) return null;
   return (
     <Panel title={title}>
-      {sponsors.map((sponsor) => (
-        <SponsorCard key={sponsor.id} sponsor={sponsor} />
-      ))}
+      <Gradually>
+        {sponsors.map((sponsor) => (
+          <SponsorCard key={sponsor.id} sponsor={sponsor} />
+        ))}
+      </Gradually>
     </Panel>
   );
 }
