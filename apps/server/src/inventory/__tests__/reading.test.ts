@@ -184,6 +184,7 @@ it.each([
   ['Mew,Promo,8,,PSA,11,1,', 'from 0.5 to 10'],
   ['Mew,Promo,8,,PSA,BGS 9,1,', 'does not agree'],
   ['Total,,,,,,12,', 'a total'],
+  ['Total,,202,,,,12,', 'a total'],
   [`${'M'.repeat(301)},Promo,8,,,,1,`, 'longer than 300'],
 ])('lists %s as an error', (row, cause) => expect(errorOf(template(row))).toContain(cause));
 

@@ -107,7 +107,7 @@ export function readListing(cells: Cells, format: Format): Listing | RowFault {
     const max = field === 'name' || field === 'number' ? MAX_LENGTH[field] : MAX_LENGTH.other;
     if (cell.length > max) return new RowFault(`${quoted(cell)} is longer than ${max} characters`);
   }
-  if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.name) && !cells.set && !cells.number) {
+  if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.name) && !cells.set) {
     return new RowFault('This row is a total, not a card');
   }
   const damaged = spreadsheetFault('Number', cells.number) ?? spreadsheetFault('Grade', cells.grade);
