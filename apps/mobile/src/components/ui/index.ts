@@ -10,7 +10,7 @@ export { DiscardGuard, DiscardQuestion } from './DiscardGuard';
 export { FieldFrame } from './FieldFrame';
 export { FormNotice, FormText, submitWith, useSchemaForm, type Form } from './form';
 export { FormTime } from './FormTime';
-export { Gradually } from './Gradually';
+export { Gradually, useGradually } from './Gradually';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ItemRow, SwitchRow } from './ItemRow';

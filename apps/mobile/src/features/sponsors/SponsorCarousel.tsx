@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Gradually, IconButton, Inline, Stack, Text } from '../../components/ui';
+import { IconButton, Inline, Stack, Text, useGradually } from '../../components/ui';
 import { KEYBOARD_SCROLLABLE } from '../../components/ui/Page';
 import { useReducedMotion } from '../../lib/useReducedMotion';
 import { SponsorCard } from './SponsorCard';
@@ -15,6 +15,7 @@ export function SponsorCarousel({ sponsors }: { sponsors: Sponsor[] }): ReactEle
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState(0);
+  const drawn = useGradually(sponsors);
   const at = Math.max(0, Math.min(page, sponsors.length - 1));
   const turn = (by: number): void =>
     scroller.current?.scrollTo({ x: ((at + by + sponsors.length) % sponsors.length) * width, animated });
@@ -46,13 +47,11 @@ export function SponsorCarousel({ sponsors }: { sponsors: Sponsor[] }): ReactEle
           scrollEventThrottle={50}
           onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
         >
-          <Gradually>
-            {sponsors.map((sponsor) => (
-              <View key={sponsor.id} style={{ width }}>
-                <SponsorCard sponsor={sponsor} />
-              </View>
-            ))}
-          </Gradually>
+          {drawn.map((sponsor) => (
+            <View key={sponsor.id} style={{ width }}>
+              <SponsorCard sponsor={sponsor} />
+            </View>
+          ))}
         </ScrollView>
       )}
     </Stack>
