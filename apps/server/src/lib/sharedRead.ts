@@ -39,8 +39,10 @@ function sharedRead<Value>(
     return last.packed;
   }
 
-  const readForAll = async (callers: void[]): Promise<Packed<Value>[]> => Array(callers.length).fill(await refresh());
-  return batcher(Infinity, readForAll, ({ tookMs }) => tookMs * REST);
+  const readForAll = async (callers: unknown[]): Promise<Packed<Value>[]> =>
+    Array(callers.length).fill(await refresh());
+  const ask = batcher(Infinity, readForAll, ({ tookMs }) => tookMs * REST);
+  return () => ask(null);
 }
 
 /**
