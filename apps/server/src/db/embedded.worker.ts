@@ -41,7 +41,13 @@ const api = {
   },
   /** Answers PostgreSQL's wire protocol on the port. */
   connect(port: MessagePort): void {
-    port.on('message', (request: Uint8Array) => port.postMessage(database?.execProtocolRawSync(request).slice()));
+    // The bytes are a view of the database's memory.
+    const onRawData = (bytes: Uint8Array): void => port.postMessage(bytes.slice());
+    // The other raw calls parse every reply as well, and keep it for good.
+    port.on(
+      'message',
+      (request: Uint8Array) => void database?.execProtocolRawStream(request, { onRawData, syncToFs: false }),
+    );
   },
   syncCount: (): number => syncs,
   async close(): Promise<void> {

@@ -65,6 +65,15 @@ test('a large value goes in and comes out whole', async () => {
   expect(row!.value === value).toBe(true);
 });
 
+test('replies are not kept in memory', async () => {
+  const readMegabytes = async (count) => {
+    for (let n = 0; n < count; n += 1) await database.db.execute(sql`select repeat('x', 1000000)`);
+    return process.memoryUsage.rss() / 1e6;
+  };
+  const before = await readMegabytes(100);
+  expect((await readMegabytes(600)) - before).toBeLessThan(300);
+});
+
 test('upkeep lets a table that is refilled again and again reuse its space', async () => {
   const sizes = [];
   for (let round = 0; round < 3; round += 1) {
