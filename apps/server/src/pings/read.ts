@@ -8,34 +8,48 @@ import { personAtShow, sharedLookup } from '../db/lookup';
 import { batcher } from '../lib/batcher';
 import { oncePer, type Actor, type Context } from '../lib/context';
 import { vendorEntries } from '../roster/schema';
-import { pingResponses, pings } from './schema';
-import { answerColumns, asResponse, asSent, vendorColumns } from './views';
+import { pings } from './schema';
+import { asResponse, asSent, vendorColumns } from './views';
 
 const { placeholder } = sql;
 
 // One statement, so that the answers and the ping's `rev` come from the same moment.
-const findWithAnswers = oncePer((db: Db) =>
+const findWithHaves = oncePer((db: Db) =>
   db
-    .select({ ping: pings, state: answerColumns, ...vendorColumns })
+    .select({
+      ping: pings,
+      haves: sql<[vendorId: string, price: number | null, accepted: boolean, rev: number][]>`(
+        select coalesce(json_agg(json_build_array(r.vendor_id, r.price, r.accepted, r.rev) order by r.price, r.vendor_id), '[]')
+        from ping_responses r where r.ping_id = pings.id and r.answer = 'have')`,
+    })
     .from(pings)
-    .leftJoin(pingResponses, and(eq(pingResponses.pingId, pings.id), eq(pingResponses.answer, 'have')))
-    .leftJoin(users, eq(users.id, pingResponses.vendorId))
-    .leftJoin(vendorEntries, and(eq(vendorEntries.showId, pings.showId), eq(vendorEntries.userId, users.id)))
     .where(isAnyOf(pings.id, placeholder('ids')))
-    .orderBy(pingResponses.price, pingResponses.vendorId)
-    .prepare('pings_with_answers'),
+    .prepare('pings_with_haves'),
+);
+
+const findVendors = oncePer((db: Db) =>
+  db
+    .select({ key: personAtShow.key, vendor: vendorColumns })
+    .from(users)
+    .innerJoin(personAtShow.list, eq(users.id, personAtShow.userId))
+    .leftJoin(vendorEntries, and(eq(vendorEntries.showId, personAtShow.showId), eq(vendorEntries.userId, users.id)))
+    .prepare('answering_vendors'),
 );
 
 export async function readSentPings(db: Db, ids: string[], now: IsoTime): Promise<SentPing[]> {
   if (ids.length === 0) return [];
-  const sent = new Map<string, SentPing>();
-  for (const { ping, state, vendorId, xp, stars, ...booth } of await findWithAnswers(db).execute({ ids })) {
-    const view = sent.get(ping.id) ?? asSent(ping, [], now);
-    sent.set(ping.id, view);
-    if (state && vendorId && stars)
-      view.responses.push(asResponse(ping.id, state, { vendorId, xp: xp ?? 0, stars, ...booth }));
-  }
-  return [...sent.values()];
+  const rows = await findWithHaves(db).execute({ ids });
+  // A hall's pings are answered by the same vendors again and again, so each is read once.
+  const keys = [...new Set(rows.flatMap(({ ping, haves }) => haves.map(([vendorId]) => vendorId + ping.showId)))];
+  const found = keys.length === 0 ? [] : await findVendors(db).execute({ keys });
+  const vendors = new Map(found.map(({ key, vendor }) => [key, vendor]));
+  return rows.map(({ ping, haves }) => {
+    const responses = haves.flatMap(([vendorId, price, accepted, rev]) => {
+      const vendor = vendors.get(vendorId + ping.showId);
+      return vendor ? asResponse(ping.id, { answer: 'have', price, accepted, rev }, vendor) : [];
+    });
+    return asSent(ping, responses, now);
+  });
 }
 
 const findOwnIds = sharedLookup(
@@ -54,7 +68,7 @@ const findOwnIds = sharedLookup(
 );
 
 const readInGroups = oncePer((ctx: Context) =>
-  batcher<string[], SentPing[]>(100, async (lists) => {
+  batcher<string[], SentPing[]>(500, async (lists) => {
     const found = new Map((await readSentPings(ctx.db, lists.flat(), ctx.now())).map((ping) => [ping.id, ping]));
     return lists.map((ids) => ids.flatMap((id) => found.get(id) ?? []));
   }),
