@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { INVENTORY_TEMPLATE, inventoryRoutes } from '@card-show/core';
 import type { Page } from '@playwright/test';
 
-import { template } from '../apps/server/src/inventory/__tests__/files';
+import { template } from '../apps/server/src/domains/inventory/__tests__/files';
 import { expect, expectAccessible, test } from './support';
 
 async function chooseFile(app: Page, button: string, text: string, name = 'stock.csv') {

@@ -5,7 +5,7 @@ import { seedContent } from '../../apps/server/src/demo/content';
 import { OWN_VENDOR, SIMULATED_VENDORS } from '../../apps/server/src/demo/people';
 import { ensureDemoShow } from '../../apps/server/src/demo/show';
 import { setUpBooth } from '../../apps/server/src/demo/vendors';
-import { ask } from '../../apps/server/src/roster/__tests__/door';
+import { ask } from '../../apps/server/src/domains/roster/__tests__/door';
 
 /** The demo's show in mid-afternoon: stock, answers, deals and someone at the door, with long names and high prices. */
 export async function busyShow(server: TestServer) {

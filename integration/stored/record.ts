@@ -14,7 +14,7 @@ import { selectSentPings } from '../../apps/mobile/src/store/pings/sentSelectors
 import { cardOpened, searchMade } from '../../apps/mobile/src/store/searchHistory';
 import type { RootState } from '../../apps/mobile/src/store/types';
 import { bareDevice, memoryStorage } from '../../apps/mobile/src/testing/testStore';
-import { emailedCodes } from '../../apps/server/src/auth/emailedCodes';
+import { emailedCodes } from '../../apps/server/src/domains/auth/emailedCodes';
 import { startTestServer, type Person, type TestServer } from '../../apps/server/src/testing';
 import { buildWorld, type World } from '../world';
 import { currentMigrations, readAs, RELEASES, type Release } from './release';

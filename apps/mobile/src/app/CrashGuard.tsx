@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { Component, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Blank, Button } from '../components/ui';
+import { EmptyView, Button } from '../components/ui';
 import { i18n } from '../lib/i18n';
 import { reportCrash } from '../services/crashReports';
 import { colors } from '../theme';
@@ -23,9 +23,9 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
     if (!this.state.crashed) return this.props.children;
     return (
       <View style={styles.page}>
-        <Blank icon="alert-circle-outline" title={i18n.t('crash.title')} hint={i18n.t('crash.body')}>
+        <EmptyView icon="alert-circle-outline" title={i18n.t('crash.title')} hint={i18n.t('crash.body')}>
           <Button label={i18n.t('crash.reload')} onPress={() => reloadAppAsync()} />
-        </Blank>
+        </EmptyView>
       </View>
     );
   }

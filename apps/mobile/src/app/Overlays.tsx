@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AlertToasts } from '../features/device/AlertToasts';
-import { LocationExplanation } from '../features/device/LocationExplanation';
-import { ExpiryWatcher } from '../features/pings/ExpiryWatcher';
-import { MapKeeper } from '../features/showMap/MapKeeper';
-import { Celebration } from '../features/xp/Celebration';
-import { XpPill } from '../features/xp/XpPill';
+import { AlertToasts } from '../features/account/device/AlertToasts';
+import { LocationExplanation } from '../features/account/device/LocationExplanation';
+import { ExpiryWatcher } from '../features/shared/pings/ExpiryWatcher';
+import { MapKeeper } from '../features/shared/showMap/MapKeeper';
+import { Celebration } from '../features/account/xp/Celebration';
+import { XpPill } from '../features/account/xp/XpPill';
 import { SignedInAs } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { selectMe } from '../store/session/slice';

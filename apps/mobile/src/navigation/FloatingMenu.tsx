@@ -5,8 +5,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { CountBadge, Icon, labelWithCount, showToast, Text, type IconName } from '../components/ui';
 import { UnderPill, useMenuLift } from '../components/ui/clearance';
-import { LeaveSheet } from '../features/leave/LeaveSheet';
-import { MyPingsShortcut } from '../features/myPings/MyPingsShortcut';
+import { LeaveSheet } from '../features/shared/leave/LeaveSheet';
+import { MyPingsShortcut } from '../features/collector/myPings/MyPingsShortcut';
 import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import type { TabParams } from '../lib/routes';

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Door } from '../features/signIn/Door';
+import { Door } from '../features/account/signIn/Door';
 import { followEarlyDestination, navigationRef } from '../lib/navigate';
 import type { RootParams } from '../lib/routes';
 import { JoinScreen } from '../screens/JoinScreen';

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { UnderMenu, UnderPill } from '../components/ui/clearance';
-import { selectHasPingsHere } from '../features/myPings/MyPingsShortcut';
+import { selectHasPingsHere } from '../features/collector/myPings/MyPingsShortcut';
 import { useAppSelector } from '../hooks/store';
 import type { TabParams } from '../lib/routes';
 import { ForYouScreen } from '../screens/ForYouScreen';

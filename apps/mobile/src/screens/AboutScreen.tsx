@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page, Panel, Text } from '../components/ui';
-import { CatalogCredits } from '../features/search/CatalogCredits';
+import { CatalogCredits } from '../features/shared/search/CatalogCredits';
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Page, Scroll, TabStrip } from '../components/ui';
+import { EmptyView, Page, Scroll, TabStrip } from '../components/ui';
 import { AccessQueue, SubmissionQueue } from '../features/admin/queues';
 import { SponsorManager } from '../features/admin/SponsorManager';
 import { useMe } from '../hooks/session';
@@ -14,7 +14,7 @@ export function AdminScreen(): ReactElement {
   const isAdmin = useMe().roles.includes('admin');
   return (
     <Page title={t('title')} scroll={false}>
-      {isAdmin ? <AdminTabs /> : <Blank icon="lock-closed-outline" title={t('notAdmin')} />}
+      {isAdmin ? <AdminTabs /> : <EmptyView icon="lock-closed-outline" title={t('notAdmin')} />}
     </Page>
   );
 }

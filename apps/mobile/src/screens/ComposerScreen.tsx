@@ -2,10 +2,10 @@ import { MINUTE, PING_RULES, pingDraftSchema, type FoundCard, type Show } from '
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, Marquee, Notice, Page, Text } from '../components/ui';
-import { OpenLimitSheet } from '../features/composer/OpenLimitSheet';
-import { useSendPing } from '../features/composer/useSendPing';
-import { WishFields } from '../features/composer/WishFields';
+import { EmptyView, Button, NavyHeader, Notice, Page, Text } from '../components/ui';
+import { OpenLimitSheet } from '../features/collector/composer/OpenLimitSheet';
+import { useSendPing } from '../features/collector/composer/useSendPing';
+import { WishFields } from '../features/collector/composer/WishFields';
 import { useAttendance, useOnline } from '../hooks/session';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { cardDetails, cardTitle, gradeLabel, joinFacts } from '../lib/cardLabel';
@@ -21,9 +21,9 @@ export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement
   if (attendance) return <Composer card={route.params.card} show={attendance.show} />;
   return (
     <Page title={t('composer.title')}>
-      <Blank icon="location-outline" title={t('composer.notJoined')}>
+      <EmptyView icon="location-outline" title={t('composer.notJoined')}>
         <Button label={t('composer.findShow')} onPress={() => goTo({ screen: 'ForYou' })} />
-      </Blank>
+      </EmptyView>
     </Page>
   );
 }
@@ -40,7 +40,7 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
 
   return (
     <Page
-      header={<Marquee back kicker={t('composer.title')} headline={cardTitle(card)} subline={cardDetails(card)} />}
+      header={<NavyHeader back kicker={t('composer.title')} headline={cardTitle(card)} subline={cardDetails(card)} />}
       footer={
         <>
           <Notice message={sender.problem?.message} />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page, Stack, TabStrip } from '../components/ui';
-import { DealList } from '../features/deals/DealList';
+import { DealList } from '../features/shared/deals/DealList';
 import { useMe } from '../hooks/session';
 import { useDealStandingQuery } from '../store/endpoints/deals';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../components/ui';
-import { InboxButton } from '../features/inbox/InboxButton';
-import { RaffleBanner } from '../features/raffles/RaffleBanner';
-import { Errands } from '../features/shows/Errands';
-import { LobbyHeader } from '../features/shows/LobbyHeader';
-import { ShowFinder } from '../features/shows/ShowFinder';
-import { useLobby } from '../features/shows/useLobby';
-import { SponsorShelf } from '../features/sponsors/SponsorShelf';
-import { SubmitShowRow } from '../features/submissions/SubmitShowRow';
+import { InboxButton } from '../features/shared/inbox/InboxButton';
+import { RaffleBanner } from '../features/shared/raffles/RaffleBanner';
+import { Errands } from '../features/shared/shows/Errands';
+import { LobbyHeader } from '../features/shared/shows/LobbyHeader';
+import { ShowFinder } from '../features/shared/shows/ShowFinder';
+import { useLobby } from '../features/shared/shows/useLobby';
+import { SponsorShelf } from '../features/shared/sponsors/SponsorShelf';
+import { SubmitShowRow } from '../features/shared/submissions/SubmitShowRow';
 
 export function ForYouScreen(): ReactElement {
   const lobby = useLobby();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '../components/ui';
-import { Feed } from '../features/inbox/Feed';
+import { Feed } from '../features/shared/inbox/Feed';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation('inbox');

@@ -2,12 +2,12 @@ import { showPhase, type ListedShow } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, Marquee, Page, Panel, QueryView } from '../components/ui';
-import { CollectorDoor } from '../features/shows/CollectorDoor';
-import { LeavesOtherShow } from '../features/shows/LeavesOtherShow';
-import { PHASE_TONES } from '../features/shows/ShowCard';
-import { ShowFacts } from '../features/shows/ShowFacts';
-import { VendorDoor } from '../features/vendorEntry/VendorDoor';
+import { EmptyView, Button, NavyHeader, Page, Panel, QueryView } from '../components/ui';
+import { CollectorDoor } from '../features/shared/shows/CollectorDoor';
+import { LeavesOtherShow } from '../features/shared/shows/LeavesOtherShow';
+import { PHASE_TONES } from '../features/shared/shows/ShowCard';
+import { ShowFacts } from '../features/shared/shows/ShowFacts';
+import { VendorDoor } from '../features/vendor/entry/VendorDoor';
 import { useAttendance } from '../hooks/session';
 import { useDoorClock, usePositionChecks } from '../hooks/shows';
 import { goTo } from '../lib/navigate';
@@ -24,9 +24,9 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
   if (problem.code === 'NO_LIVE_SHOW') {
     return (
       <Page title={t('joinShow')}>
-        <Blank icon="help-circle-outline" title={problem.message} hint={t('door.unknownHint')}>
+        <EmptyView icon="help-circle-outline" title={problem.message} hint={t('door.unknownHint')}>
           <Button label={t('door.toShows')} onPress={() => goTo({ screen: 'ForYou' })} />
-        </Blank>
+        </EmptyView>
       </Page>
     );
   }
@@ -48,7 +48,7 @@ function FrontDoor({ show }: { show: ListedShow }): ReactElement {
   const isVendorHere = attendance?.show.id === show.id && attendance.roles.includes('vendor');
   const subline = `${t(`phase.${phase}`)} · ${t('showId')} ${show.code}`;
   return (
-    <Page header={<Marquee back headline={show.name} subline={subline} tone={PHASE_TONES[phase]} />}>
+    <Page header={<NavyHeader back headline={show.name} subline={subline} tone={PHASE_TONES[phase]} />}>
       <LeavesOtherShow showId={show.id} />
       {selling ? (
         <QueryView query={standing}>{({ entries }) => <VendorDoor show={show} entries={entries} />}</QueryView>

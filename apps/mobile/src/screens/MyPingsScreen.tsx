@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, List, Page, QueryView } from '../components/ui';
-import { MyPingRow } from '../features/myPings/MyPingRow';
-import { usePingsQuery } from '../features/pings/usePingsQuery';
+import { EmptyView, Button, List, Page, QueryView } from '../components/ui';
+import { MyPingRow } from '../features/collector/myPings/MyPingRow';
+import { usePingsQuery } from '../features/shared/pings/usePingsQuery';
 import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
 import { selectMyPings } from '../store/pings/sentSelectors';
@@ -12,9 +12,9 @@ export function MyPingsScreen(): ReactElement {
   const { t } = useTranslation('pings');
   const query = usePingsQuery('sent', useAppSelector(selectMyPings));
   const empty = (
-    <Blank icon="radio-outline" title={t('mine.empty')} hint={t('mine.emptyHint')}>
+    <EmptyView icon="radio-outline" title={t('mine.empty')} hint={t('mine.emptyHint')}>
       <Button label={t('mine.search')} onPress={() => goTo({ screen: 'Search' })} />
-    </Blank>
+    </EmptyView>
   );
   return (
     <Page title={t('mine.title')} scroll={false}>

@@ -2,8 +2,8 @@ import { showPhase } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, Page, QueryView } from '../components/ui';
-import { ShowCard } from '../features/shows/ShowCard';
+import { EmptyView, Button, Page, QueryView } from '../components/ui';
+import { ShowCard } from '../features/shared/shows/ShowCard';
 import { useMe } from '../hooks/session';
 import { useDoorClock } from '../hooks/shows';
 import { goTo } from '../lib/navigate';
@@ -15,11 +15,11 @@ export function OrganizerScreen(): ReactElement {
   const query = useOwnShowsQuery(undefined, { refetchOnMountOrArgChange: true });
   const now = useDoorClock();
   const empty = mayCreate ? (
-    <Blank icon="calendar-outline" title={t('none')} hint={t('noneHint')} />
+    <EmptyView icon="calendar-outline" title={t('none')} hint={t('noneHint')} />
   ) : (
-    <Blank icon="calendar-outline" title={t('noAccess')} hint={t('noAccessHint')}>
+    <EmptyView icon="calendar-outline" title={t('noAccess')} hint={t('noAccessHint')}>
       <Button label={t('submit')} onPress={() => goTo({ screen: 'SubmitShow' })} />
-    </Blank>
+    </EmptyView>
   );
   return (
     <Page

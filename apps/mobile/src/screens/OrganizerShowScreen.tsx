@@ -2,16 +2,16 @@ import { showPhase, type OwnShow } from '@card-show/core';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Marquee, Page, QueryView, Stack, TabStrip } from '../components/ui';
-import { AnnouncementsTab } from '../features/announcements/AnnouncementsTab';
-import { BindersTab } from '../features/binders/BindersTab';
-import { AttendeesTab } from '../features/organizer/AttendeesTab';
-import { OverviewTab } from '../features/organizer/OverviewTab';
-import { RafflesTab } from '../features/raffles/RafflesTab';
-import { VendorsTab } from '../features/roster/VendorsTab';
-import { PHASE_TONES } from '../features/shows/ShowCard';
-import { showDates } from '../features/shows/showWords';
-import { TablesTab } from '../features/tables/TablesTab';
+import { NavyHeader, Page, QueryView, Stack, TabStrip } from '../components/ui';
+import { AnnouncementsTab } from '../features/organizer/announcements/AnnouncementsTab';
+import { BindersTab } from '../features/shared/binders/BindersTab';
+import { AttendeesTab } from '../features/organizer/overview/AttendeesTab';
+import { OverviewTab } from '../features/organizer/overview/OverviewTab';
+import { RafflesTab } from '../features/shared/raffles/RafflesTab';
+import { VendorsTab } from '../features/organizer/roster/VendorsTab';
+import { PHASE_TONES } from '../features/shared/shows/ShowCard';
+import { showDates } from '../features/shared/shows/showWords';
+import { TablesTab } from '../features/organizer/tables/TablesTab';
 import { useDoorClock } from '../hooks/shows';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
@@ -56,7 +56,9 @@ function Header({ show }: { show: OwnShow }): ReactElement {
   const { t } = useTranslation(['organizer', 'shows']);
   const phase = showPhase(show, useDoorClock());
   const subline = `${t(`shows:phase.${phase}`)} · ${showDates(show)}`;
-  return <Marquee compact back kicker={t('portal')} headline={show.name} subline={subline} tone={PHASE_TONES[phase]} />;
+  return (
+    <NavyHeader compact back kicker={t('portal')} headline={show.name} subline={subline} tone={PHASE_TONES[phase]} />
+  );
 }
 
 function Tabs({ showId, value }: { showId: string; value: keyof typeof TABS }): ReactElement {

@@ -2,14 +2,14 @@ import { isLiveStatus, type SentPing } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, Page, QueryView } from '../components/ui';
-import { RatingPrompts } from '../features/deals/RatingPrompts';
-import { Answers } from '../features/pingStatus/Answers';
-import { StatusActions } from '../features/pingStatus/StatusActions';
-import { StatusHeader } from '../features/pingStatus/StatusHeader';
-import { useAlertsSeen } from '../features/pings/useAlertsSeen';
-import { usePingsQuery } from '../features/pings/usePingsQuery';
-import { WishLines } from '../features/pings/WishLines';
+import { EmptyView, Button, Page, QueryView } from '../components/ui';
+import { RatingPrompts } from '../features/shared/deals/RatingPrompts';
+import { Answers } from '../features/collector/pingStatus/Answers';
+import { StatusActions } from '../features/collector/pingStatus/StatusActions';
+import { StatusHeader } from '../features/collector/pingStatus/StatusHeader';
+import { useAlertsSeen } from '../features/shared/pings/useAlertsSeen';
+import { usePingsQuery } from '../features/shared/pings/usePingsQuery';
+import { WishLines } from '../features/shared/pings/WishLines';
 import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
@@ -46,7 +46,7 @@ function NotConfirmed({ status }: Pick<Unconfirmed, 'status'>): ReactElement | n
   const { t } = useTranslation('pings');
   if (status === 'sending') return null;
   const icon = status === 'checking' ? 'sync-outline' : 'cloud-offline-outline';
-  return <Blank icon={icon} title={t(`unconfirmed.${status}.title`)} hint={t(`unconfirmed.${status}.hint`)} />;
+  return <EmptyView icon={icon} title={t(`unconfirmed.${status}.title`)} hint={t(`unconfirmed.${status}.hint`)} />;
 }
 
 function UnknownPing(): ReactElement {
@@ -55,9 +55,9 @@ function UnknownPing(): ReactElement {
     <Page title={t('status.title')}>
       <QueryView query={usePingsQuery('sent', [])}>
         {() => (
-          <Blank icon="help-circle-outline" title={t('status.missing')}>
+          <EmptyView icon="help-circle-outline" title={t('status.missing')}>
             <Button label={t('mine.title')} onPress={() => goTo({ screen: 'MyPings' }, { replace: true })} />
-          </Blank>
+          </EmptyView>
         )}
       </QueryView>
     </Page>

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Blank, Button, Marquee, Page, Sheet } from '../components/ui';
-import { DescribeCard } from '../features/search/DescribeCard';
-import { CategoryRow, QueryField } from '../features/search/SearchControls';
-import { SearchResults } from '../features/search/SearchResults';
-import { useCardSearch } from '../features/search/useCardSearch';
-import { useDescription } from '../features/search/useDescription';
-import { useOpenCard } from '../features/search/useOpenCard';
+import { EmptyView, Button, NavyHeader, Page, Sheet } from '../components/ui';
+import { DescribeCard } from '../features/shared/search/DescribeCard';
+import { CategoryRow, QueryField } from '../features/shared/search/SearchControls';
+import { SearchResults } from '../features/shared/search/SearchResults';
+import { useCardSearch } from '../features/shared/search/useCardSearch';
+import { useDescription } from '../features/shared/search/useDescription';
+import { useOpenCard } from '../features/shared/search/useOpenCard';
 import { useAttendance } from '../hooks/session';
 import { goTo } from '../lib/navigate';
 import { space } from '../theme';
@@ -20,9 +20,9 @@ export function SearchScreen(): ReactElement {
   if (attendance) return <SearchAtShow key={attendance.show.id} attendance={attendance} />;
   return (
     <Page title={t('title')}>
-      <Blank icon="location-outline" title={t('notJoined.title')} hint={t('notJoined.hint')}>
+      <EmptyView icon="location-outline" title={t('notJoined.title')} hint={t('notJoined.hint')}>
         <Button label={t('notJoined.action')} onPress={() => goTo({ screen: 'ForYou' })} />
-      </Blank>
+      </EmptyView>
     </Page>
   );
 }
@@ -40,9 +40,9 @@ function SearchAtShow({ attendance }: { attendance: Attendance }): ReactElement 
   }
 
   const header = (
-    <Marquee compact kicker={show.name} headline={t('headline')}>
+    <NavyHeader compact kicker={show.name} headline={t('headline')}>
       <QueryField search={search} />
-    </Marquee>
+    </NavyHeader>
   );
   return (
     <Page scroll={false} header={header}>

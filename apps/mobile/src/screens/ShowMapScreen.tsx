@@ -2,13 +2,13 @@ import { isLiveStatus, type PingResponse, type Show } from '@card-show/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, LoadFailed, Marquee, Page, QueryView, Scroll } from '../components/ui';
-import { tablesLine } from '../features/floorPlan/words';
-import { GotItButton } from '../features/pings/GotItButton';
-import { HeadingDetails } from '../features/showMap/Details';
-import { headingFor } from '../features/showMap/heading';
-import { MapViews } from '../features/showMap/MapViews';
-import { useShowMap } from '../features/showMap/useShowMap';
+import { EmptyView, Button, LoadFailed, NavyHeader, Page, QueryView, Scroll } from '../components/ui';
+import { tablesLine } from '../features/shared/floorPlan/words';
+import { GotItButton } from '../features/shared/pings/GotItButton';
+import { HeadingDetails } from '../features/shared/showMap/Details';
+import { headingFor } from '../features/shared/showMap/heading';
+import { MapViews } from '../features/shared/showMap/MapViews';
+import { useShowMap } from '../features/shared/showMap/useShowMap';
 import { useAttendance } from '../hooks/session';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { cardTitle, joinFacts } from '../lib/cardLabel';
@@ -24,9 +24,9 @@ export function ShowMapScreen({ route }: ScreenProps<'ShowMap'>): ReactElement {
   if (show) return <AtShow show={show} {...route.params} />;
   return (
     <Page title={t('map.title')}>
-      <Blank icon="map-outline" title={t('map.notAtShow')}>
+      <EmptyView icon="map-outline" title={t('map.notAtShow')}>
         <Button label={t('map.findShow')} onPress={() => goTo({ screen: 'ForYou' })} />
-      </Blank>
+      </EmptyView>
     </Page>
   );
 }
@@ -51,7 +51,7 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
 
   const headline = heading?.label ? tablesLine([heading.label]) : heading?.businessName;
   const header = headline ? (
-    <Marquee
+    <NavyHeader
       back
       kicker={heading?.label ? heading.businessName : show.name}
       headline={headline}
@@ -60,7 +60,7 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
       }
     />
   ) : (
-    <Marquee back compact kicker={show.name} headline={t('map.title')} />
+    <NavyHeader back compact kicker={show.name} headline={t('map.title')} />
   );
   // The collector is on this screen when they reach the table.
   const footer = ping && isLiveStatus(ping.status) && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page, QueryView } from '../components/ui';
-import { SettingsForm } from '../features/showSettings/SettingsForm';
+import { SettingsForm } from '../features/organizer/showSettings/SettingsForm';
 import type { ScreenProps } from '../lib/routes';
 import { useOwnShowQuery } from '../store/endpoints/shows';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, Page } from '../components/ui';
-import { MySubmissions } from '../features/submissions/MySubmissions';
-import { SubmissionForm } from '../features/submissions/SubmissionForm';
+import { EmptyView, Button, Page } from '../components/ui';
+import { MySubmissions } from '../features/shared/submissions/MySubmissions';
+import { SubmissionForm } from '../features/shared/submissions/SubmissionForm';
 
 export function SubmitShowScreen(): ReactElement {
   const { t } = useTranslation('content', { keyPrefix: 'submit' });
@@ -11,9 +11,9 @@ export function SubmitShowScreen(): ReactElement {
   return (
     <Page title={t('title')}>
       {sent ? (
-        <Blank icon="checkmark" title={t('sent')} hint={t('sentHint')}>
+        <EmptyView icon="checkmark" title={t('sent')} hint={t('sentHint')}>
           <Button kind="secondary" label={t('another')} onPress={() => setSent(false)} />
-        </Blank>
+        </EmptyView>
       ) : (
         <SubmissionForm onSent={() => setSent(true)} />
       )}

@@ -2,8 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, Button, Marquee, Notice, Page, QueryView } from '../components/ui';
-import { BoothFinder } from '../features/tableLink/BoothFinder';
+import { EmptyView, Button, NavyHeader, Notice, Page, QueryView } from '../components/ui';
+import { BoothFinder } from '../features/vendor/tableLink/BoothFinder';
 import { useAppSelector } from '../hooks/store';
 import { joinFacts } from '../lib/cardLabel';
 import { formatDay } from '../lib/format';
@@ -24,14 +24,14 @@ export function TableLinkScreen({ route }: ScreenProps<'TableLink'>): ReactEleme
   if (code === 'DEAD_TABLE_LINK' || code === 'INVALID_INPUT') {
     return (
       <Page title={t('link.title')}>
-        <Blank icon="unlink-outline" title={t('link.dead')} hint={t('link.deadHint')} />
+        <EmptyView icon="unlink-outline" title={t('link.dead')} hint={t('link.deadHint')} />
       </Page>
     );
   }
 
   const show = query.currentData?.show;
   const header = (
-    <Marquee
+    <NavyHeader
       back
       compact
       kicker={show && t('link.title')}

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Page, Stack, TabStrip } from '../components/ui';
-import { XpGuide } from '../features/xp/XpGuide';
-import { XpHeader } from '../features/xp/XpHeader';
-import { XpHistory } from '../features/xp/XpHistory';
+import { XpGuide } from '../features/account/xp/XpGuide';
+import { XpHeader } from '../features/account/xp/XpHeader';
+import { XpHistory } from '../features/account/xp/XpHistory';
 import { useMe } from '../hooks/session';
 
 const TABS = ['history', 'guide'] as const;

@@ -4,7 +4,7 @@ import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { Providers } from '../app/Providers';
-import { Door } from '../features/signIn/Door';
+import { Door } from '../features/account/signIn/Door';
 import { startTestStore, type TestStore, type TestStoreOptions } from './testStore';
 
 const Stack = createNativeStackNavigator();

@@ -1,12 +1,11 @@
-import { forgetOldCodes } from '../auth/emailedCodes';
+import { forgetOldCodes } from '../domains/auth';
 import { forgetOldAttempts } from '../db/throttle';
-import { clearUnusedImages } from '../images/clearing';
-import { clearOldImports } from '../inventory/clearing';
-import type { Context, Job } from '../lib/context';
+import { clearUnusedImages } from '../domains/images';
+import { clearOldImports } from '../domains/inventory';
+import type { Context, Job } from '../context/context';
 import { logFailure } from '../lib/failure';
-import { expirePings } from '../pings/close';
-import { forgetAbandonedPings } from '../pings/send';
-import { endOverdueShows } from '../shows/end';
+import { expirePings, forgetAbandonedPings } from '../domains/pings';
+import { endOverdueShows } from '../workflows/endShow';
 
 export const jobs: Job[] = [
   endOverdueShows,

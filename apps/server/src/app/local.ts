@@ -1,5 +1,4 @@
-import { localCodes } from '../auth/sessions';
-import { ensureUser, grantRole } from '../auth/users';
+import { ensureUser, grantRole, localCodes } from '../domains/auth';
 import { buildServer, type CardShowServer, type ServerOptions } from './server';
 
 export const LOCAL_ACCOUNTS = { organizer: 'organizer@example.com', admin: 'admin@example.com' } as const;

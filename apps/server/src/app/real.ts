@@ -1,8 +1,7 @@
 import { SECOND } from '@card-show/core';
 import { createTransport } from 'nodemailer';
 
-import { emailedCodes } from '../auth/emailedCodes';
-import { ensureUser, grantRole } from '../auth/users';
+import { emailedCodes, ensureUser, grantRole } from '../domains/auth';
 import { buildServer, type CardShowServer, type ServerOptions } from './server';
 
 export interface RealOptions extends Omit<ServerOptions, 'mode' | 'codes'> {

@@ -4,14 +4,14 @@ import { toIso } from '@card-show/core';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
-import { openCatalog } from '../catalog/catalog';
+import { openCatalog } from '../domains/catalog';
 import { CommitInDoubt, openDatabase, type Database } from '../db/database';
 import { claimMode, type Mode } from '../db/mode';
 import { checkpointEmbedded, vacuumEmbedded } from '../db/upkeep';
 import { buildHttp, type HttpOptions } from '../http/server';
-import { indexSets } from '../inventory/rules/sets';
-import type { Context, SignInCodes } from '../lib/context';
-import { Outbox } from '../lib/outbox';
+import { indexSets } from '../domains/inventory';
+import type { Context, SignInCodes } from '../context/context';
+import { Outbox } from '../context/outbox';
 import { startRealtime } from '../realtime/realtime';
 import { jobs, repeatJob } from './jobs';
 

@@ -1,4 +1,4 @@
-import { packExport } from '../inventory/pack';
+import { packExport } from '../domains/inventory';
 
 export async function pack(file: string, folder: string): Promise<void> {
   const { written, known, skipped } = await packExport(file, folder);

@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { assetPath } from '../lib/assets';
-import { oncePer } from '../lib/context';
+import { oncePer } from '../lib/oncePer';
 import { SetupError } from '../lib/refusal';
 import { startEmbedded, type EmbeddedDatabase } from './embedded';
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { batcher } from '../lib/batcher';
-import { oncePer } from '../lib/context';
+import { oncePer } from '../lib/oncePer';
 import { listOf } from './columns';
 import { isTransaction, type Db } from './database';
 

@@ -1,7 +1,8 @@
 import { addMs, MINUTE } from '@card-show/core';
 import { lte, sql } from 'drizzle-orm';
 
-import { oncePer, type Context, type Job } from '../lib/context';
+import type { Context, Job } from '../context/context';
+import { oncePer } from '../lib/oncePer';
 import { only } from './columns';
 import type { Db } from './database';
 import { throttles } from './schema';

@@ -2,7 +2,7 @@ import type { Route } from '@card-show/core';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type * as z from 'zod';
 
-import type { Actor, Context } from '../lib/context';
+import type { Actor, Context } from '../context/context';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -3,8 +3,8 @@ import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, ty
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 
-import { authenticate } from '../auth/sessions';
-import type { Context } from '../lib/context';
+import { authenticate } from '../domains/auth';
+import type { Context } from '../context/context';
 import { countRequest, LIMITS } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
 import { addEndpoint } from './api';

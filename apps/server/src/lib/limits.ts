@@ -1,6 +1,7 @@
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { oncePer, type Context } from './context';
+import type { Context } from '../context/context';
+import { oncePer } from './oncePer';
 import { Refusal } from './refusal';
 
 export const LIMITS = {

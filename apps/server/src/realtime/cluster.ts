@@ -7,14 +7,14 @@ import type { Client, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 import { createPool } from '../db/database';
-import type { Delivery } from '../lib/outbox';
-import type { Hall, HallServer } from './hall';
+import type { Delivery } from '../context/outbox';
+import type { Hall, HallServer } from './connections';
 import { Peer } from './peer';
 
 /** Connected vendors' ids, by show. */
 export type Presence = Record<string, string[]>;
 
-interface Bulletin {
+interface ClusterMessage {
   deliveries?: Delivery[];
   presence?: Presence;
   leaving?: true;
@@ -24,7 +24,7 @@ interface Envelope {
   from: string;
   startedAt: number;
   sequence: number;
-  bulletin: Bulletin;
+  bulletin: ClusterMessage;
 }
 
 export interface Cluster {
@@ -41,7 +41,7 @@ export interface Cluster {
  */
 export function joinCluster(io: HallServer, hall: Hall, url: string, log: Logger): Cluster {
   const self = { from: randomUUID(), startedAt: Date.now() };
-  const peers = new Map<string, { inbox: Peer<Bulletin>; presence: Presence }>();
+  const peers = new Map<string, { inbox: Peer<ClusterMessage>; presence: Presence }>();
   let sequence = 0;
   let beats = 0;
   let toldPresence = '';
@@ -57,12 +57,12 @@ export function joinCluster(io: HallServer, hall: Hall, url: string, log: Logger
   });
   io.adapter(createAdapter(pool, { errorHandler: ({ message }) => log.warn({ reason: message }, 'relay failed') }));
 
-  function send(bulletin: Bulletin): void {
+  function send(bulletin: ClusterMessage): void {
     sequence += 1;
     io.serverSideEmit('bulletin', JSON.stringify({ ...self, sequence, bulletin } satisfies Envelope));
   }
 
-  function apply(from: string, bulletins: Bulletin[]): void {
+  function apply(from: string, bulletins: ClusterMessage[]): void {
     for (const { deliveries = [], presence, leaving } of bulletins) {
       for (const delivery of deliveries) hall.deliver(delivery);
       const peer = peers.get(from);

@@ -6,17 +6,15 @@ import {
   type CommandReply,
 } from '@card-show/core';
 
-import { acceptAnswer } from '../deals/accept';
-import type { Actor, Context } from '../lib/context';
+import { acceptAnswer } from '../domains/deals';
+import type { Actor, Context } from '../context/context';
 import { asRefusal } from '../lib/failure';
 import { countRequest } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
-import { answerPing } from '../pings/answer';
-import { closePing } from '../pings/close';
-import { sendPing } from '../pings/send';
-import { enterRaffle } from '../raffles/enter';
-import { joinShow } from '../shows/join';
-import { leaveShow } from '../shows/leave';
+import { answerPing, closePing, sendPing } from '../domains/pings';
+import { enterRaffle } from '../domains/raffles';
+import { joinShow } from '../workflows/join';
+import { leaveShow } from '../workflows/leave';
 
 type Handlers = {
   [N in CommandName]: (

@@ -4,16 +4,16 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND } from '@card-show/core';
 import { Server } from 'socket.io';
 
-import { authenticate } from '../auth/sessions';
-import type { Context } from '../lib/context';
+import { authenticate } from '../domains/auth';
+import type { Context } from '../context/context';
 import { asRefusal } from '../lib/failure';
 import { countRequest, LIMITS } from '../lib/limits';
-import type { Delivery } from '../lib/outbox';
+import type { Delivery } from '../context/outbox';
 import { Refusal } from '../lib/refusal';
-import { readSeat } from '../shows/attendance';
+import { readRoomMembership } from '../domains/shows';
 import { joinCluster } from './cluster';
 import { runCommand } from './commands';
-import { Hall, type HallServer, type HallSocket, type Visitor } from './hall';
+import { Hall, type HallServer, type HallSocket, type SocketData } from './connections';
 
 export interface Realtime {
   publish(deliveries: Delivery[]): void;
@@ -40,11 +40,11 @@ export async function startRealtime(
   const running = new Set<Promise<void>>();
   let isDraining = false;
 
-  async function identify(socket: HallSocket): Promise<Visitor> {
+  async function identify(socket: HallSocket): Promise<SocketData> {
     const actor = await authenticate(ctx, socket.handshake.auth.token);
     await countRequest(ctx, 'account', actor.id);
     const seatReadAt = performance.now();
-    return { actor, seatReadAt, seat: await readSeat(ctx.db, actor.id) };
+    return { actor, seatReadAt, seat: await readRoomMembership(ctx.db, actor.id) };
   }
 
   const cluster = databaseUrl ? joinCluster(io, hall, databaseUrl, ctx.log) : undefined;

@@ -2,7 +2,7 @@ import { pino } from 'pino';
 
 import { buildLocalServer } from '../app/local';
 import type { CardShowServer, ServerOptions } from '../app/server';
-import type { Context } from '../lib/context';
+import type { Context } from '../context/context';
 import { Cast } from './cast';
 import { freshStorage, type Storage } from './storage';
 

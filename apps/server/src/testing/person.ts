@@ -9,7 +9,7 @@ import {
 } from '@card-show/core';
 import type { Socket } from 'socket.io-client';
 
-import { LOCAL_CODE } from '../auth/sessions';
+import { LOCAL_CODE } from '../domains/auth/sessions';
 import { ApiClient } from '../lib/client';
 
 /** A signed-in account that remembers every event it has received. */

@@ -1,8 +1,8 @@
 import type { Card } from '@card-show/core';
 
-import type { StockItem } from '../inventory/listing';
-import { stockVendors } from '../inventory/seed';
-import type { Context } from '../lib/context';
+import type { StockItem } from '../domains/inventory/listing';
+import { stockVendors } from '../domains/inventory/seed';
+import type { Context } from '../context/context';
 
 /** Replaces a vendor's inventory with these rows of one card. */
 export function giveStock(

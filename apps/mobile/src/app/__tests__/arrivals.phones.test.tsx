@@ -5,7 +5,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { GeofencingEventType } from 'expo-location';
 import { Platform } from 'react-native';
 
-import { ArrivalAlertsRow } from '../../features/device/ArrivalAlertsRow';
+import { ArrivalAlertsRow } from '../../features/account/device/ArrivalAlertsRow';
 import { synced } from '../../store/actions';
 import { arrivalsWanted, selectArrivals } from '../../store/arrivals';
 import { locateEnded } from '../../store/device';

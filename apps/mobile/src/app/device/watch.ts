@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { describeBooth } from '../../features/vendorHeader/describeBooth';
+import { describeBooth } from '../../features/vendor/header/describeBooth';
 import { cardDetails, cardTitle, joinFacts } from '../../lib/cardLabel';
 import { formatMoney } from '../../lib/format';
 import { i18n } from '../../lib/i18n';

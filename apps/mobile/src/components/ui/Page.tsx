@@ -19,7 +19,7 @@ interface Props {
   title?: string;
   /** At the right of the title bar. */
   action?: ReactNode;
-  /** A Marquee, in place of the title bar. It scrolls with a page that scrolls. */
+  /** A NavyHeader, in place of the title bar. It scrolls with a page that scrolls. */
   header?: ReactNode;
   /** False where the children scroll by themselves (List, Scroll, the map). They then fill the page, with no gutter. */
   scroll?: boolean;

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { View } from 'react-native';
 
 import { space } from '../../theme';
-import { LoadFailed } from './Blank';
+import { LoadFailed } from './EmptyView';
 import { CardBacks } from './CardBacks';
 import { List } from './List';
 import { QueryView } from './QueryView';

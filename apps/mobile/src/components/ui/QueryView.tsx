@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { space } from '../../theme';
-import { LoadFailed } from './Blank';
+import { LoadFailed } from './EmptyView';
 import { CardBacks } from './CardBacks';
 
 interface Props<T> {

@@ -1,6 +1,6 @@
 export { AskSheet, Question } from './AskSheet';
 export { Beside } from './Beside';
-export { Blank, LoadFailed } from './Blank';
+export { EmptyView, LoadFailed } from './EmptyView';
 export { Button, HUGE_TEXT_SCALE } from './Button';
 export { CardBacks } from './CardBacks';
 export { Chip, ChoiceRow } from './Chip';
@@ -15,7 +15,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ItemRow, SwitchRow } from './ItemRow';
 export { List } from './List';
-export { Marquee, type Figure } from './Marquee';
+export { NavyHeader, type Figure } from './NavyHeader';
 export { Notice } from './Notice';
 export { Page, Scroll } from './Page';
 export { PagedList } from './PagedList';

@@ -6,7 +6,7 @@ import { Button, FieldFrame, Inline } from '../../components/ui';
 import { useTask } from '../../hooks/useTask';
 import { pickImage } from '../../services/files';
 import { useUploadImageMutation } from '../../store/endpoints/images';
-import { SponsorPicture } from '../sponsors/SponsorCard';
+import { SponsorPicture } from '../shared/sponsors/SponsorCard';
 
 interface Props {
   image: StoredImage | null;

@@ -2,12 +2,12 @@ import { MINUTE, type Sponsor } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AskSheet, Blank, Button, Inline, Panel, QueryView, Tag, Text } from '../../components/ui';
+import { AskSheet, EmptyView, Button, Inline, Panel, QueryView, Tag, Text } from '../../components/ui';
 import { formatDayAndTime } from '../../lib/format';
 import { useNow } from '../../lib/useNow';
 import { useAllSponsorsQuery, useRemoveSponsorMutation } from '../../store/endpoints/content';
-import { sponsorPhase } from '../sponsors/phase';
-import { SponsorCard } from '../sponsors/SponsorCard';
+import { sponsorPhase } from '../shared/sponsors/phase';
+import { SponsorCard } from '../shared/sponsors/SponsorCard';
 import { SponsorEditor } from './SponsorEditor';
 
 const TONES = { scheduled: 'caution', showing: 'good', over: 'neutral' } as const;
@@ -22,7 +22,7 @@ export function SponsorManager(): ReactElement {
       <QueryView
         query={query}
         isEmpty={({ sponsors }) => sponsors.length === 0}
-        empty={<Blank icon="images-outline" title={t('empty')} hint={t('emptyHint')} />}
+        empty={<EmptyView icon="images-outline" title={t('empty')} hint={t('emptyHint')} />}
       >
         {({ sponsors }) =>
           sponsors.map((sponsor) => (

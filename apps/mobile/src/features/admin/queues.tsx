@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Blank, QueryView } from '../../components/ui';
+import { EmptyView, QueryView } from '../../components/ui';
 import { toWallClock } from '../../components/ui/wallClock';
 import {
   useDecideAccessMutation,
   useDecideSubmissionMutation,
   useReviewQueueQuery,
 } from '../../store/endpoints/content';
-import { showDates } from '../shows/showWords';
+import { showDates } from '../shared/shows/showWords';
 import { Application } from './Application';
 
 export function SubmissionQueue(): ReactNode {
@@ -19,7 +19,7 @@ export function SubmissionQueue(): ReactNode {
     <QueryView
       query={queue}
       isEmpty={({ submissions }) => submissions.length === 0}
-      empty={<Blank icon="calendar-outline" title={t('shows.empty')} hint={t('shows.emptyHint')} />}
+      empty={<EmptyView icon="calendar-outline" title={t('shows.empty')} hint={t('shows.emptyHint')} />}
     >
       {({ submissions }) =>
         submissions.map((show) => (
@@ -45,7 +45,7 @@ export function AccessQueue(): ReactNode {
     <QueryView
       query={queue}
       isEmpty={({ accessRequests }) => accessRequests.length === 0}
-      empty={<Blank icon="person-add-outline" title={t('empty')} hint={t('emptyHint')} />}
+      empty={<EmptyView icon="person-add-outline" title={t('empty')} hint={t('emptyHint')} />}
     >
       {({ accessRequests }) =>
         accessRequests.map(({ id, note, from }) => (

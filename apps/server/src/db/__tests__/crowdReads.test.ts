@@ -1,10 +1,10 @@
 import { messageRoutes, raffleRoutes } from '@card-show/core';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { readInbox } from '../../messages/inbox';
-import { listRaffles } from '../../raffles/read';
+import { readInbox } from '../../domains/messages/inbox';
+import { listRaffles } from '../../domains/raffles/read';
 import { startTestServer } from '../../testing';
-import { readXpStatus } from '../../xp/status';
+import { readXpStatus } from '../../domains/xp/status';
 
 test('people who share a query each get their own reply', async () => {
   const server = await startTestServer();

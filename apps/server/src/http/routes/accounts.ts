@@ -1,9 +1,8 @@
 import { accountRoutes as routes } from '@card-show/core';
 
-import { deleteAccount } from '../../auth/deletion';
-import { readMe } from '../../auth/profile';
-import { rename } from '../../auth/rename';
-import { signIn, signOut } from '../../auth/sessions';
+import { deleteAccount } from '../../workflows/deleteAccount';
+import { readMe } from '../../workflows/readMe';
+import { rename, signIn, signOut } from '../../domains/auth';
 import { on } from '../api';
 
 export const accountEndpoints = [

@@ -1,7 +1,7 @@
 import { attendeeRoutes as routes } from '@card-show/core';
 
-import { listAttendees } from '../../shows/attendeeList';
-import { countHeads, readmitAttendee, removeAttendee } from '../../shows/attendees';
+import { listAttendees } from '../../domains/shows';
+import { countHeads, readmitAttendee, removeAttendee } from '../../workflows/removeAttendee';
 import { on } from '../api';
 
 export const attendeeEndpoints = [

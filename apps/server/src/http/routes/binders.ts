@@ -1,6 +1,6 @@
 import { binderRoutes as routes } from '@card-show/core';
 
-import { addBinder, changeBinder, listBinders, removeBinder } from '../../binders/binders';
+import { addBinder, changeBinder, listBinders, removeBinder } from '../../domains/binders';
 import { on } from '../api';
 
 export const binderEndpoints = [

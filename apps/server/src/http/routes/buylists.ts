@@ -1,7 +1,6 @@
 import { buylistRoutes as routes } from '@card-show/core';
 
-import { readBuylist, setBuylistSlot } from '../../buylists/buylists';
-import { bringCard, readBringing } from '../../buylists/onMyWay';
+import { bringCard, readBringing, readBuylist, setBuylistSlot } from '../../domains/buylists';
 import { on } from '../api';
 
 export const buylistEndpoints = [

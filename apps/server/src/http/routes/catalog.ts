@@ -1,7 +1,7 @@
 import { catalogRoutes } from '@card-show/core';
 
-import { describeCard } from '../../catalog/described';
-import { searchCards } from '../../catalog/searchCards';
+import { describeCard } from '../../domains/catalog';
+import { searchCards } from '../../domains/search';
 import { on } from '../api';
 
 export const catalogEndpoints = [

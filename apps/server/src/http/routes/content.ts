@@ -1,9 +1,19 @@
 import { adminRoutes as admin, contentRoutes as routes } from '@card-show/core';
 
-import { accessStatus, decideAccess, requestAccess } from '../../content/access';
-import { readReviewQueue } from '../../content/review';
-import { addSponsor, listActiveSponsors, listAllSponsors, removeSponsor, updateSponsor } from '../../content/sponsors';
-import { decideSubmission, listMySubmissions, submitShow } from '../../content/submissions';
+import {
+  accessStatus,
+  addSponsor,
+  decideAccess,
+  decideSubmission,
+  listActiveSponsors,
+  listAllSponsors,
+  listMySubmissions,
+  readReviewQueue,
+  removeSponsor,
+  requestAccess,
+  submitShow,
+  updateSponsor,
+} from '../../domains/content';
 import { on } from '../api';
 import { packedReply } from '../packed';
 

@@ -1,9 +1,7 @@
 import { dealRoutes as routes } from '@card-show/core';
 
-import { listDeals, listDealsOfPing } from '../../deals/lists';
-import { rateDeal } from '../../deals/rate';
-import { setSold } from '../../deals/sale';
-import { readStanding } from '../../deals/standing';
+import { listDeals, listDealsOfPing, rateDeal, readStanding } from '../../domains/deals';
+import { setSold } from '../../workflows/sell';
 import { on } from '../api';
 
 export const dealEndpoints = [

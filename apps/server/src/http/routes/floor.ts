@@ -1,9 +1,18 @@
 import { showMapRoutes, tableLinkRoutes as links, tableRoutes as tables } from '@card-show/core';
 
-import { assignTable, unassignTable } from '../../floor/assign';
-import { openTableLink, readOwnBooth, readTableLink, replaceTableLink } from '../../floor/link';
-import { readShowMap } from '../../floor/map';
-import { placeTables, readLayout, removeTables, renameTable } from '../../floor/tables';
+import {
+  assignTable,
+  openTableLink,
+  placeTables,
+  readLayout,
+  readOwnBooth,
+  readTableLink,
+  removeTables,
+  renameTable,
+  replaceTableLink,
+  unassignTable,
+} from '../../domains/floor';
+import { readShowMap } from '../../workflows/readMap';
 import { on } from '../api';
 import { packedReply } from '../packed';
 

@@ -1,6 +1,6 @@
 import { imageRoutes as routes } from '@card-show/core';
 
-import { readImage, storeImage } from '../../images/images';
+import { readImage, storeImage } from '../../domains/images';
 import { on } from '../api';
 
 export const imageEndpoints = [

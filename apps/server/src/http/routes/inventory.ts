@@ -1,7 +1,6 @@
 import { inventoryRoutes as routes } from '@card-show/core';
 
-import { confirmImport, previewImport } from '../../inventory/imports';
-import { currentInventory, listStock } from '../../inventory/stock';
+import { confirmImport, currentInventory, listStock, previewImport } from '../../domains/inventory';
 import { on } from '../api';
 
 export const inventoryEndpoints = [

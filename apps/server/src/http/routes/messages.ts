@@ -1,8 +1,6 @@
 import { messageRoutes as routes } from '@card-show/core';
 
-import { announce, findRecipients, listSent } from '../../messages/announce';
-import { readInbox } from '../../messages/inbox';
-import { markRead } from '../../messages/reads';
+import { announce, findRecipients, listSent, markRead, readInbox } from '../../domains/messages';
 import { on } from '../api';
 
 export const messageEndpoints = [

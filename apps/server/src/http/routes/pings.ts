@@ -1,9 +1,6 @@
 import { pingRoutes as routes } from '@card-show/core';
 
-import { noticeCardView, readPresence } from '../../pings/hall';
-import { listIncomingPings } from '../../pings/incoming';
-import { listSentPings } from '../../pings/read';
-import { settlePing } from '../../pings/send';
+import { listIncomingPings, listSentPings, noticeCardView, readPresence, settlePing } from '../../domains/pings';
 import { on, WrittenJson } from '../api';
 
 export const pingEndpoints = [

@@ -1,7 +1,13 @@
 import { raffleRoutes as routes } from '@card-show/core';
 
-import { listManagedRaffles, listRaffles } from '../../raffles/read';
-import { createRaffle, drawRaffle, openRaffle, removeRaffle } from '../../raffles/run';
+import {
+  createRaffle,
+  drawRaffle,
+  listManagedRaffles,
+  listRaffles,
+  openRaffle,
+  removeRaffle,
+} from '../../domains/raffles';
 import { on } from '../api';
 
 export const raffleEndpoints = [

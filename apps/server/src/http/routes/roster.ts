@@ -1,9 +1,14 @@
 import { rosterRoutes as routes } from '@card-show/core';
 
-import { decideEntry, removeVendor } from '../../roster/decisions';
-import { listOwnEntries, requestApproval } from '../../roster/entry';
-import { previewRoster } from '../../roster/preview';
-import { editVendor, listVendors, readRoster } from '../../roster/roster';
+import { decideEntry, removeVendor } from '../../workflows/decideOnVendor';
+import {
+  editVendor,
+  listOwnEntries,
+  listVendors,
+  previewRoster,
+  readRoster,
+  requestApproval,
+} from '../../domains/roster';
 import { on } from '../api';
 
 export const rosterEndpoints = [

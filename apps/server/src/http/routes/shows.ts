@@ -1,10 +1,16 @@
 import { showRoutes as routes } from '@card-show/core';
 
-import { readShowByCode } from '../../shows/codes';
-import { endShow } from '../../shows/end';
-import { readOwnShow, renderPoster } from '../../shows/poster';
-import { createShow, publishShow, updateShow } from '../../shows/settings';
-import { listOwnShows, listShows } from '../../shows/shows';
+import {
+  createShow,
+  listOwnShows,
+  listShows,
+  publishShow,
+  readOwnShow,
+  readShowByCode,
+  renderPoster,
+  updateShow,
+} from '../../domains/shows';
+import { endShow } from '../../workflows/endShow';
 import { on } from '../api';
 import { packedReply } from '../packed';
 

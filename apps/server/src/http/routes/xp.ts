@@ -1,7 +1,6 @@
 import { xpRoutes as routes } from '@card-show/core';
 
-import { listXpHistory } from '../../xp/history';
-import { markCelebrated, readXpStatus } from '../../xp/status';
+import { listXpHistory, markCelebrated, readXpStatus } from '../../domains/xp';
 import { on } from '../api';
 
 export const xpEndpoints = [

@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { storePings } from '../../pings/store';
+import { storePings } from '../../domains/pings/store';
 import {
   freshStorage,
   startTestServer,

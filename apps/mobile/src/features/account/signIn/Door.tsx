@@ -1,0 +1,45 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, NavyHeader, Page, QueryView } from '../../../components/ui';
+import { SignedInAs } from '../../../hooks/session';
+import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useMeQuery } from '../../../store/endpoints/accounts';
+import { selectMe, selectSessionStatus } from '../../../store/session/slice';
+import { signOut } from '../../../store/session/thunks';
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
+import { NameStep } from './NameStep';
+
+/** Shows sign-in in a screen's place until the person is in, so a link that was opened signed out is still followed. */
+export function Door({ children }: { children: ReactNode }): ReactNode {
+  const status = useAppSelector(selectSessionStatus);
+  const me = useAppSelector(selectMe);
+  const focused = useIsFocused();
+  if (me && !me.needsName) return <SignedInAs value={me}>{children}</SignedInAs>;
+  if (!focused) return null;
+  if (status !== 'signedIn') return <SignInSteps />;
+  return me ? <NameStep /> : <FetchingAccount />;
+}
+
+function SignInSteps(): ReactElement {
+  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  return sent ? (
+    <CodeStep email={email} onChangeEmail={() => setStep({ email, sent: false })} />
+  ) : (
+    <EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, sent: true })} />
+  );
+}
+
+function FetchingAccount(): ReactElement {
+  const { t } = useTranslation(['signIn', 'common']);
+  const dispatch = useAppDispatch();
+  const query = useMeQuery();
+  return (
+    <Page header={<NavyHeader kicker={t('common:appName')} headline={t('headline')} subline={t('subline')} />}>
+      <QueryView query={query}>{() => null}</QueryView>
+      {query.isError && <Button kind="quiet" label={t('signOut')} onPress={() => dispatch(signOut())} />}
+    </Page>
+  );
+}

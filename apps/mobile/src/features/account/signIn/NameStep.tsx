@@ -1,0 +1,29 @@
+import { profileSchema } from '@card-show/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormText, NavyHeader, Page, submitWith, useSchemaForm } from '../../../components/ui';
+import { useUpdateProfileMutation } from '../../../store/endpoints/accounts';
+import { SubmitStep } from './SubmitStep';
+
+export function NameStep(): ReactElement {
+  const { t } = useTranslation(['signIn', 'common']);
+  const [updateProfile] = useUpdateProfileMutation();
+  const form = useSchemaForm(profileSchema, { displayName: '' });
+  const submit = submitWith(form, (body) => updateProfile({ body }).unwrap());
+  return (
+    <Page header={<NavyHeader kicker={t('common:appName')} headline={t('nameHeadline')} subline={t('nameSubline')} />}>
+      <FormText
+        form={form}
+        name="displayName"
+        label={t('name')}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="nickname"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <SubmitStep form={form} label={t('saveName')} onPress={submit} />
+    </Page>
+  );
+}

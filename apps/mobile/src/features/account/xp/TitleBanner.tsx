@@ -1,0 +1,72 @@
+import { levelOf, SECOND, type Title } from '@card-show/core';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, AppState, Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon, Text } from '../../../components/ui';
+import { useReducedMotion } from '../../../lib/useReducedMotion';
+import { colors, radii, shadows, sizes, space } from '../../../theme';
+import { Confetti } from './Confetti';
+import { DropIn } from './DropIn';
+import { Medal } from './Medal';
+
+const SHOWN_MS = 6 * SECOND;
+
+/** Covers only the header, never a vendor's Have buttons, and goes at a tap or by itself. */
+export function TitleBanner({ title, onSeen }: { title: Title; onSeen: () => void }): ReactElement {
+  const { t } = useTranslation('xp');
+  const still = useReducedMotion();
+  const headline = t('celebration.headline', { title: t(`titles.${title}`) });
+
+  // Time that passes in a pocket doesn't count as seen.
+  const onTimeUp = useEffectEvent(() => AppState.currentState !== 'background' && onSeen());
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(headline);
+    const timer = setTimeout(() => onTimeUp(), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [headline]);
+
+  return (
+    <>
+      {!still && <Confetti />}
+      <DropIn>
+        <View role="status" testID="celebration" style={styles.frame}>
+          <Pressable
+            role="button"
+            aria-label={`${headline}. ${t('celebration.dismiss')}`}
+            onPress={onSeen}
+            style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
+          >
+            <Medal title={title} />
+            <View style={styles.words}>
+              <Text size="heading" tone="white" maxFontSizeMultiplier={1.5}>
+                {headline}
+              </Text>
+              <Text size="detail" tone="white" maxFontSizeMultiplier={1.5}>
+                {t('celebration.detail', { level: levelOf(title) })}
+              </Text>
+            </View>
+            <Icon name="close" tone="white" />
+          </Pressable>
+        </View>
+      </DropIn>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: sizes.column - 2 * space.md },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    // Low enough to end where a toast begins.
+    padding: space.xs,
+    paddingRight: space.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    boxShadow: shadows.floating,
+  },
+  pressed: { backgroundColor: colors.accentPressed },
+  words: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,44 @@
+import { XP_RULES, type XpEntry } from '@card-show/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView, ItemRow, PagedList, Panel, Text } from '../../../components/ui';
+import { joinFacts } from '../../../lib/cardLabel';
+import { formatDayAndTime } from '../../../lib/format';
+import { useXpHistoryInfiniteQuery } from '../../../store/endpoints/xp';
+import { REASON_ICONS, reasonFor, signedXp } from './words';
+
+const EVERYTHING = {};
+
+/** The ledger, newest first. It scrolls by itself. */
+export function XpHistory(): ReactElement {
+  const { t } = useTranslation('xp');
+  const query = useXpHistoryInfiniteQuery(EVERYTHING);
+  const hint = t('history.emptyHint', { xp: XP_RULES.awards.attendance });
+  return (
+    <PagedList
+      testID="xp-history"
+      query={query}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item }) => <Entry entry={item} />}
+      empty={<EmptyView icon="sparkles-outline" title={t('history.empty')} hint={hint} />}
+    />
+  );
+}
+
+function Entry({ entry }: { entry: XpEntry }): ReactElement {
+  return (
+    <Panel rows testID="xp-entry">
+      <ItemRow
+        icon={REASON_ICONS[entry.reason]}
+        title={reasonFor(entry)}
+        detail={`${joinFacts(entry.cardName, entry.showName)}\n${formatDayAndTime(entry.createdAt)}`}
+        trailing={
+          <Text medium tone={entry.amount < 0 ? 'bad' : 'good'}>
+            {signedXp(entry.amount)}
+          </Text>
+        }
+      />
+    </Panel>
+  );
+}

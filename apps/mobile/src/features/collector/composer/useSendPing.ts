@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useAppDispatch } from '../../../hooks/store';
+import { useTask } from '../../../hooks/useTask';
+import { newId } from '../../../lib/ids';
+import { goTo } from '../../../lib/navigate';
+import { toProblem, type Problem } from '../../../lib/problem';
+import { refetchAsked } from '../../../store/pings/actions';
+import type { Wish } from '../../../store/pings/outbox';
+import { closePing, sendPing } from '../../../store/pings/thunks';
+
+export interface Sender {
+  send(wish: Wish): Promise<boolean>;
+  busy: boolean;
+  problem: Problem | undefined;
+  /** Set while the ping waits for the collector to close another. */
+  atLimit: { swap(pingId: string): Promise<boolean>; giveUp(): void } | null;
+}
+
+/** Sends a ping and puts its status in place of this screen. Render an OpenLimitSheet beside it. */
+export function useSendPing(showId: string, onSent?: () => void): Sender {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [waiting, setWaiting] = useState<Wish | null>(null);
+
+  const { run, busy, problem } = useTask(
+    async (wish: Wish, closeFirst?: string) => {
+      setWaiting(null);
+      if (closeFirst) await dispatch(closePing(closeFirst));
+      const pingId = newId();
+      try {
+        await dispatch(sendPing(pingId, showId, wish));
+      } catch (thrown) {
+        if (toProblem(thrown).code !== 'TOO_MANY_OPEN_PINGS') throw thrown;
+        dispatch(refetchAsked());
+        return setWaiting(wish);
+      }
+      onSent?.();
+      if (navigation.isFocused()) goTo({ screen: 'PingStatus', params: { pingId } }, { replace: true });
+    },
+    { inline: true },
+  );
+
+  const atLimit = waiting && { swap: (pingId: string) => run(waiting, pingId), giveUp: () => setWaiting(null) };
+  return { send: (wish) => run(wish), busy, problem, atLimit };
+}

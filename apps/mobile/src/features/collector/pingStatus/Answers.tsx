@@ -1,0 +1,60 @@
+import { isLiveStatus, type SentPing } from '@card-show/core';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView, Button, Gradually, Stack } from '../../../components/ui';
+import { useAttendance } from '../../../hooks/session';
+import { useAppSelector } from '../../../hooks/store';
+import { ROWS_PER_UNFOLD, useUnfolding } from '../../../lib/useUnfolding';
+import { selectHasSetOut, selectUntoldVendors } from '../../../store/pings/sentSelectors';
+import { ShiftGuard } from '../../shared/pings/ShiftGuard';
+import { AnswerCard } from './AnswerCard';
+
+const AT_FIRST = 10;
+
+/** The "have" answers, cheapest first. */
+export function Answers({ ping }: { ping: SentPing }): ReactElement {
+  const { t } = useTranslation('pings');
+  const { responses } = ping;
+  const { limit, isLast, unfold } = useUnfolding(responses.length, AT_FIRST);
+  const reachable = useAttendance()?.show.id === ping.showId;
+  const untold = useAppSelector((state) => selectUntoldVendors(state, ping.id));
+  const setOut = useAppSelector((state) => selectHasSetOut(state, ping.id));
+  const ids = useMemo(() => responses.map(({ vendorId }) => vendorId), [responses]);
+  const live = isLiveStatus(ping.status);
+
+  if (responses.length === 0) {
+    return live ? (
+      <EmptyView icon="radio-outline" title={t('status.listening')} hint={t('status.listeningHint')} />
+    ) : (
+      <EmptyView icon="hourglass-outline" title={t('status.unanswered')} hint={t('status.unansweredHint')} />
+    );
+  }
+  const shown = responses.filter(({ accepted, vendorId }, at) => at < limit || accepted || untold.includes(vendorId));
+  return (
+    <Stack gap="md">
+      <Gradually>
+        {shown.map((response, at) => (
+          <AnswerCard
+            key={response.vendorId}
+            response={response}
+            untold={untold.includes(response.vendorId)}
+            leading={at === 0 && !setOut}
+            closed={ping.status === 'closed'}
+            reachable={reachable}
+          />
+        ))}
+      </Gradually>
+      {shown.length < responses.length && (
+        <Button
+          kind="quiet"
+          label={
+            isLast ? t('status.showAll', { count: responses.length }) : t('status.showNext', { count: ROWS_PER_UNFOLD })
+          }
+          onPress={unfold}
+        />
+      )}
+      <ShiftGuard ids={ids} />
+    </Stack>
+  );
+}

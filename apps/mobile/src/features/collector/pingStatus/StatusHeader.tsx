@@ -1,0 +1,59 @@
+import { isLiveStatus, SECOND, type SentPing } from '@card-show/core';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, NavyHeader, type Figure } from '../../../components/ui';
+import { useAttendance, useOnline } from '../../../hooks/session';
+import { useAppSelector } from '../../../hooks/store';
+import { cardTitle } from '../../../lib/cardLabel';
+import { formatCount, formatMoney } from '../../../lib/format';
+import { goTo } from '../../../lib/navigate';
+import { usePresenceQuery } from '../../../store/endpoints/pings';
+import { isConfirmed, selectCurrency, type MyPing } from '../../../store/pings/sentSelectors';
+import { Countdown } from '../../shared/pings/Countdown';
+import { describeStatus } from '../../shared/pings/describeStatus';
+
+const PRESENCE_EVERY_MS = 15 * SECOND;
+
+/** The vendors at the show, apart from the collector's own table. */
+function useOtherVendors(ping: MyPing): { vendors: number; online: number } | undefined {
+  const attendance = useAttendance();
+  const online = useOnline();
+  const wanted = online && isConfirmed(ping) && isLiveStatus(ping.status) && attendance?.show.id === ping.showId;
+  const { currentData } = usePresenceQuery(wanted ? { params: { id: ping.showId } } : skipToken, {
+    pollingInterval: useIsFocused() ? PRESENCE_EVERY_MS : 0,
+    refetchOnMountOrArgChange: true,
+  });
+  const others = (count: number): number => Math.max(0, count - Number(attendance?.roles.includes('vendor')));
+  return currentData && { vendors: others(currentData.vendors), online: others(currentData.online) };
+}
+
+export function StatusHeader({ ping }: { ping: MyPing }): ReactElement {
+  const { t } = useTranslation('pings');
+  const currency = useAppSelector(selectCurrency);
+  const words = describeStatus(ping, useOtherVendors(ping));
+
+  function figuresOf({ status, expiresAt, responses, notCount }: SentPing): Figure[] {
+    if (!isLiveStatus(status) && responses.length + notCount === 0) return [];
+    const best = responses[0]?.price;
+    return [
+      ...(isLiveStatus(status) ? [{ label: t('status.timeLeft'), value: <Countdown until={expiresAt} /> }] : []),
+      { label: t('status.bestPrice'), value: best == null ? t('status.none') : formatMoney(best, currency) },
+      { label: t('status.not'), value: formatCount(notCount) },
+    ];
+  }
+
+  return (
+    <NavyHeader
+      back
+      {...words}
+      kicker={cardTitle(ping.card)}
+      figures={isConfirmed(ping) ? figuresOf(ping) : []}
+      action={
+        <IconButton icon="list" tone="white" label={t('mine.title')} onPress={() => goTo({ screen: 'MyPings' })} />
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { EntryStatus, RosterEntry } from '@card-show/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Icon, Inline, Panel, Stack, Tag, Text } from '../../../components/ui';
+import { useTask } from '../../../hooks/useTask';
+import type { Tone } from '../../../theme';
+import { tablesLine } from '../../shared/floorPlan/words';
+import { useApprove } from './useApprove';
+
+const STATUS_TONES: Record<EntryStatus, Tone> = {
+  listed: 'neutral',
+  pending: 'neutral',
+  approved: 'accent',
+  denied: 'bad',
+};
+
+interface Props {
+  showId: string;
+  vendor: RosterEntry;
+  /** Left out once the show has ended. */
+  onOpen?: (sheet: 'edit' | 'deny') => void;
+}
+
+export function VendorCard({ showId, vendor, onOpen }: Props): ReactElement {
+  if (vendor.waiting && onOpen) {
+    return (
+      <Panel testID="vendor-request">
+        <Inline wrap gap="md">
+          <Details vendor={vendor} />
+          {/* The list recycles its rows, and a busy button must not pass to the next vendor. */}
+          <Answers key={vendor.id} showId={showId} vendor={vendor} onDeny={() => onOpen('deny')} />
+        </Inline>
+      </Panel>
+    );
+  }
+  return (
+    <Panel testID="roster-vendor" onPress={onOpen && (() => onOpen('edit'))}>
+      <Inline>
+        <Details vendor={vendor} />
+        {onOpen && <Icon name="chevron-forward" tone="soft" />}
+      </Inline>
+    </Panel>
+  );
+}
+
+function Details({
+  vendor: { businessName, email, status, waiting, present, tables },
+}: {
+  vendor: RosterEntry;
+}): ReactElement {
+  const { t } = useTranslation('organizer');
+  return (
+    <Stack gap="xs" style={{ flexGrow: 3, flexShrink: 1, flexBasis: 220, minWidth: 0 }}>
+      <Text medium>{businessName}</Text>
+      <Text size="detail" tone="soft">
+        {email}
+      </Text>
+      <Inline wrap gap="xs">
+        {waiting && <Tag tone="caution" icon="time-outline" label={t('roster.waiting')} />}
+        {present && <Tag tone="good" label={t('roster.present')} />}
+        <Tag tone={STATUS_TONES[status]} label={t(`roster.status.${status}`)} />
+        {tables.length > 0 && <Tag label={tablesLine(tables.map(({ label }) => label))} />}
+      </Inline>
+    </Stack>
+  );
+}
+
+function Answers({
+  showId,
+  vendor,
+  onDeny,
+}: {
+  showId: string;
+  vendor: RosterEntry;
+  onDeny: () => void;
+}): ReactElement {
+  const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
+  const { run, busy } = useTask(useApprove(showId));
+  const name = vendor.businessName;
+  return (
+    <Inline style={{ flexGrow: 1, flexBasis: 220 }}>
+      <Button grow kind="secondary" size="small" label={t('deny')} spoken={t('denyNamed', { name })} onPress={onDeny} />
+      <Button
+        grow
+        size="small"
+        label={t('approve')}
+        spoken={t('approveNamed', { name })}
+        busy={busy}
+        onPress={() => run(vendor)}
+      />
+    </Inline>
+  );
+}

@@ -1,0 +1,80 @@
+import { toRosterRows, vendorDetailsSchema, type RosterEntry } from '@card-show/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, FormNotice, FormText, showToast, Stack, submitWith, useSchemaForm } from '../../../components/ui';
+import { useEditVendorMutation, useListVendorsMutation } from '../../../store/endpoints/roster';
+import { useApprove } from './useApprove';
+
+interface Props {
+  showId: string;
+  vendors: readonly RosterEntry[];
+  /** Left out to add one. */
+  vendor?: RosterEntry;
+  onDone: () => void;
+  onRemove: (vendor: RosterEntry) => void;
+}
+
+export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props): ReactElement {
+  const { t } = useTranslation(['organizer', 'common']);
+  const [listVendors] = useListVendorsMutation();
+  const [editVendor] = useEditVendorMutation();
+  const approve = useApprove(showId);
+  const form = useSchemaForm(vendorDetailsSchema, {
+    email: vendor?.email ?? '',
+    businessName: vendor?.businessName ?? '',
+    tables: vendor?.tables.map(({ label }) => label).join(', ') ?? '',
+  });
+  const { isDirty, dirtyFields, isSubmitting } = form.formState;
+
+  const save = (andApprove: boolean): (() => Promise<void>) =>
+    submitWith(form, async (details) => {
+      if (vendor) {
+        // A denied vendor holds no tables, so the approval goes first.
+        if (andApprove) await approve(vendor);
+        const body = { ...details, tables: dirtyFields.tables ? details.tables : undefined };
+        if (isDirty) await editVendor({ params: { id: showId, entryId: vendor.id }, body }).unwrap();
+      } else if (vendors.some(({ email, status }) => email === details.email && status !== 'pending')) {
+        return form.setError('email', { message: t('roster.alreadyListed') });
+      } else {
+        await listVendors({ params: { id: showId }, body: { vendors: toRosterRows(details) } }).unwrap();
+        showToast(t('roster.listed', { name: details.businessName }));
+      }
+      onDone();
+    });
+
+  return (
+    <>
+      <FormText
+        form={form}
+        name="email"
+        label={t('roster.email')}
+        hint={t('roster.emailHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FormText form={form} name="businessName" label={t('roster.businessName')} autoCapitalize="words" />
+      <FormText
+        form={form}
+        name="tables"
+        label={t('roster.tables')}
+        hint={t('roster.tablesHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onSubmitEditing={save(false)}
+      />
+      <FormNotice form={form} />
+      <Stack gap="sm">
+        <Button label={vendor ? t('common:save') : t('roster.saveNew')} busy={isSubmitting} onPress={save(false)} />
+        {vendor && vendor.status !== 'approved' && (
+          <Button kind="secondary" label={t('roster.approveAlways')} disabled={isSubmitting} onPress={save(true)} />
+        )}
+        {vendor && vendor.status !== 'denied' && (
+          <Button kind="quiet" label={t('roster.remove')} onPress={() => onRemove(vendor)} />
+        )}
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { addMs, MINUTE, PING_RULES, type Deal } from '@card-show/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Beside, Inline, Notice, Panel, Stack, Tag, Text } from '../../../components/ui';
+import { useTimeLeft } from '../../../hooks/useTimeLeft';
+import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
+import { formatDayAndTime, formatMoney } from '../../../lib/format';
+import { tableLabel, wishLabel } from '../../../lib/pingLabel';
+import { dealKey } from '../../../store/deals';
+import { space } from '../../../theme';
+import { ReputationLabel } from '../reputation/ReputationLabel';
+import { DealActions } from './DealActions';
+import { describeOffer } from './describeDeal';
+import { Stars } from './Stars';
+
+export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (deal: Deal) => void }): ReactElement {
+  const { t } = useTranslation('deals');
+  const { deal } = props;
+  const { partner, card, price, show, table, given, receivedStars } = deal;
+  return (
+    <Panel testID="deal">
+      <Beside
+        top
+        aside={
+          <Text {...(price === null ? { size: 'detail', tone: 'soft' } : { size: 'title' })}>
+            {price === null ? t('noPrice') : formatMoney(price, show.currency)}
+          </Text>
+        }
+      >
+        <Stack gap="xs">
+          <Inline wrap>
+            <Text size="heading">{partner.name}</Text>
+            <OnTheWay deal={deal} />
+          </Inline>
+          <ReputationLabel reputation={partner.reputation} />
+        </Stack>
+      </Beside>
+      <View>
+        <Text medium>{joinFacts(cardTitle(card), wishLabel({ ...deal, condition: null }))}</Text>
+        <Text size="detail" tone="soft">
+          {cardDetails(card)}
+        </Text>
+        <Text size="fine" tone="soft" style={styles.where}>
+          {joinFacts(
+            deal.role === 'collector' && table && tableLabel(table),
+            show.name,
+            formatDayAndTime(deal.createdAt),
+          )}
+        </Text>
+      </View>
+      <Notice tone="caution" icon="swap-horizontal" message={describeOffer(deal)} />
+      {!!(given.stars ?? receivedStars) && (
+        <Inline wrap gap="xl" style={styles.verdicts}>
+          <Verdict label={t('youGave')} stars={given.stars} />
+          <Verdict label={t('theyGave')} stars={receivedStars} />
+        </Inline>
+      )}
+      {/* The key keeps a spinner from following a recycled row to another deal. */}
+      <DealActions key={dealKey(deal)} {...props} />
+    </Panel>
+  );
+});
+
+/** Shown to the vendor for as long as a ping lives, unless the deal has moved on. */
+function OnTheWay({ deal }: { deal: Deal }): ReactElement | null {
+  const { t } = useTranslation('deals');
+  const recent = useTimeLeft(addMs(deal.createdAt, PING_RULES.lifetimeMs), MINUTE) > 0;
+  const settled = deal.pingClosed || !deal.offer.available || deal.sale || deal.given.stars || deal.receivedStars;
+  return deal.role === 'vendor' && recent && !settled ? <Tag tone="accent" icon="walk" label={t('onTheWay')} /> : null;
+}
+
+function Verdict({ label, stars }: { label: string; stars: number | null }): ReactElement | null {
+  if (stars === null) return null;
+  return (
+    <Stack gap="xs">
+      <Text size="fine" tone="soft">
+        {label}
+      </Text>
+      <Stars stars={stars} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  where: { marginTop: space.xs },
+  verdicts: { rowGap: space.sm },
+});

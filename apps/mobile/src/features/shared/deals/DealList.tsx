@@ -1,0 +1,52 @@
+import { dealListSchema, RATING_RULES, type Deal, type DealListName, type ShowRole } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView, ChoiceRow, PagedList, Stack } from '../../../components/ui';
+import { useOnAction } from '../../../hooks/store';
+import { serverEvent } from '../../../store/actions';
+import { dealKey } from '../../../store/deals';
+import { useDealListInfiniteQuery, useDealStandingQuery } from '../../../store/endpoints/deals';
+import { DealCard } from './DealCard';
+import { StandingPanel } from './StandingPanel';
+import { StarSheet } from './StarSheet';
+
+/** A person's standing and deals in one role. It scrolls by itself. */
+export function DealList({ role }: { role: ShowRole }): ReactElement {
+  const { t } = useTranslation('deals');
+  const [list, setList] = useState<DealListName>('toRate');
+  // The sheet lives here because a deal leaves "To rate" the moment that it is rated.
+  const [rating, setRating] = useState<Deal>();
+  const standing = useDealStandingQuery().data?.[role];
+  const query = useDealListInfiniteQuery({ role, list }, { refetchOnMountOrArgChange: true });
+  useOnAction(serverEvent('ping:closed'), ({ payload }) => {
+    const listed = query.currentData?.pages.some(({ items }) => items.some(({ pingId }) => pingId === payload.pingId));
+    if (listed) void query.refetch();
+  });
+
+  const waiting = standing?.toRate ?? 0;
+  const number = waiting < RATING_RULES.maxCounted ? waiting : `${RATING_RULES.maxCounted - 1}+`;
+  const options = dealListSchema.options.map((value) => {
+    const label = t(`lists.${value}`);
+    return { value, label: value === 'toRate' && waiting > 0 ? t('counted', { label, number }) : label };
+  });
+
+  return (
+    <>
+      <PagedList
+        testID="deal-list"
+        query={query}
+        keyExtractor={dealKey}
+        renderItem={({ item }) => <DealCard deal={item} onRate={setRating} />}
+        empty={<EmptyView icon="star-outline" title={t(`empty.${list}`)} hint={t(`empty.${role}`)} />}
+        ListHeaderComponent={
+          <Stack gap="sm">
+            {standing && <StandingPanel role={role} standing={standing} />}
+            <ChoiceRow scroll hideLabel label={t('lists.label')} options={options} value={list} onChange={setList} />
+          </Stack>
+        }
+      />
+      {rating && <StarSheet deal={rating} onClose={() => setRating(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import type { Deal } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Inline, Notice, Panel, Stack, Text } from '../../../components/ui';
+import { useDealsOfPingQuery } from '../../../store/endpoints/deals';
+import { describeOffer } from './describeDeal';
+import { RateButton } from './RateButton';
+import { StarSheet } from './StarSheet';
+import { Stars } from './Stars';
+import { useRatingWindow } from './useRatingWindow';
+
+interface Props {
+  pingId: string;
+  /** Rating is the screen's main action. */
+  leading: boolean;
+}
+
+/** A line for each vendor whom the collector has set out for. It draws nothing before Navigate. */
+export function RatingPrompts({ pingId, leading }: Props): ReactElement {
+  const { currentData } = useDealsOfPingQuery({ params: { id: pingId } });
+  const [rating, setRating] = useState<Deal>();
+  return (
+    <>
+      {currentData?.deals.map((deal) => (
+        <Prompt key={deal.vendorId} deal={deal} leading={leading} onRate={setRating} />
+      ))}
+      {rating && <StarSheet deal={rating} onClose={() => setRating(undefined)} />}
+    </>
+  );
+}
+
+function Prompt({
+  deal,
+  leading,
+  onRate,
+}: Pick<Props, 'leading'> & { deal: Deal; onRate: (deal: Deal) => void }): ReactElement | null {
+  const { t } = useTranslation('deals');
+  const { open } = useRatingWindow(deal);
+  const { stars } = deal.given;
+  if (!open && !stars) return null;
+  return (
+    <Panel testID="rating-prompt" gap="sm">
+      <Inline>
+        <Stack gap="xs" grow>
+          <Text>{t(stars ? 'prompt.rated' : 'prompt.ask', { name: deal.partner.name })}</Text>
+          {!!stars && <Stars stars={stars} />}
+        </Stack>
+        {open && (
+          <RateButton
+            kind={leading && !stars ? 'primary' : 'quiet'}
+            style={{ maxWidth: '50%' }}
+            deal={deal}
+            onRate={onRate}
+          />
+        )}
+      </Inline>
+      <Notice tone="caution" icon="swap-horizontal" message={describeOffer(deal)} />
+    </Panel>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { useAttendance } from '../../../hooks/session';
+import { Feed } from './Feed';
+
+/** What a vendor has been sent at this show. */
+export function MessagesTab(): ReactElement {
+  return <Feed showId={useAttendance()?.show.id} />;
+}

@@ -1,0 +1,68 @@
+import type { FoundCard } from '@card-show/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Button, Sheet, Stack } from '../../../components/ui';
+import { DescribeCard } from './DescribeCard';
+import { PrintingRow } from './PrintingRow';
+import { CategoryRow, QueryField } from './SearchControls';
+import { AboveRows, BelowRows, NoRows, SearchHint } from './SearchStates';
+import { useCardSearch } from './useCardSearch';
+import { useDescription } from './useDescription';
+
+interface ChooserProps {
+  showId: string;
+  /** The caller closes the sheet. */
+  onPick: (card: FoundCard) => unknown;
+}
+
+/** A sheet that finds one card, or has it described. It keeps no history and notifies nobody. */
+export function CardPicker({
+  showId,
+  onPick,
+  ...sheet
+}: ChooserProps & { visible: boolean; title: string; onClose: () => void }): ReactElement {
+  return (
+    <Sheet {...sheet}>
+      <CardChooser showId={showId} onPick={onPick} />
+    </Sheet>
+  );
+}
+
+function CardChooser({ showId, onPick }: ChooserProps): ReactElement {
+  const { t } = useTranslation('search');
+  const search = useCardSearch(showId);
+  const description = useDescription(showId, search, onPick);
+  // A steady height, so that the field stays put as results come and go.
+  const minHeight = useWindowDimensions().height * 0.75;
+  const parts = { search, onDescribe: description.open };
+
+  if (description.isOpen) {
+    return (
+      <>
+        <DescribeCard {...description} />
+        <Button kind="quiet" label={t('describe.back')} onPress={description.close} />
+      </>
+    );
+  }
+  return (
+    <Stack gap="sm" style={{ minHeight }}>
+      <QueryField search={search} autoFocus />
+      <CategoryRow search={search} />
+      {search.status === 'idle' ? (
+        <SearchHint search={search} />
+      ) : search.rows.length === 0 ? (
+        <NoRows {...parts} />
+      ) : (
+        <View>
+          <AboveRows {...parts} />
+          {search.rows.map((row) => (
+            <PrintingRow key={row.card.id} row={row} withCategory={!search.category} onPick={onPick} />
+          ))}
+          <BelowRows {...parts} />
+        </View>
+      )}
+    </Stack>
+  );
+}

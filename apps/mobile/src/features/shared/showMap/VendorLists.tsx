@@ -1,0 +1,54 @@
+import type { MapVendor } from '@card-show/core';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView, Divider, Icon, IconButton, Panel } from '../../../components/ui';
+import { cardDetails, cardTitle } from '../../../lib/cardLabel';
+import { SearchList } from '../floorPlan/SearchList';
+import { boothText } from '../floorPlan/words';
+import { VendorLine, WantedList } from './VendorParts';
+
+interface Props {
+  vendors: MapVendor[];
+  onChoose: (vendor: MapVendor) => void;
+}
+
+const idOf = ({ id }: MapVendor): string => id;
+
+export function VendorList({ vendors, onChoose }: Props): ReactElement {
+  const { t } = useTranslation('floor');
+  const empty = <EmptyView icon="storefront-outline" title={t('map.noVendors')} hint={t('map.noVendorsHint')} />;
+  return (
+    <SearchList label={t('findVendor')} items={vendors} textOf={boothText} keyOf={idOf} empty={empty}>
+      {(vendor) => (
+        <Panel onPress={() => onChoose(vendor)}>
+          <VendorLine vendor={vendor} trailing={<Icon name="chevron-forward" tone="soft" />} />
+        </Panel>
+      )}
+    </SearchList>
+  );
+}
+
+const wantsText = (vendor: MapVendor): string =>
+  [boothText(vendor), ...vendor.wanted.flatMap((card) => [cardTitle(card), cardDetails(card)])].join(' ');
+
+export function MostWanted({ showId, vendors, onChoose }: Props & { showId: string }): ReactElement {
+  const { t } = useTranslation('floor');
+  const buyers = useMemo(() => vendors.filter(({ wanted }) => wanted.length > 0), [vendors]);
+  const empty = <EmptyView icon="flame-outline" title={t('wanted.none')} hint={t('wanted.noneHint')} />;
+  return (
+    <SearchList label={t('wanted.find')} items={buyers} textOf={wantsText} keyOf={idOf} empty={empty}>
+      {(vendor) => {
+        const label = t('wanted.showTable', { name: vendor.businessName });
+        const locate = <IconButton icon="map-outline" tone="accent" label={label} onPress={() => onChoose(vendor)} />;
+        return (
+          <Panel>
+            <VendorLine vendor={vendor} trailing={locate} />
+            <Divider />
+            <WantedList showId={showId} vendor={vendor} />
+          </Panel>
+        );
+      }}
+    </SearchList>
+  );
+}

@@ -1,0 +1,55 @@
+import type { MapVendor } from '@card-show/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Inline, Stack, Text } from '../../../components/ui';
+import { space } from '../../../theme';
+import { tablesLine } from '../floorPlan/words';
+import { ReputationLabel } from '../reputation/ReputationLabel';
+import { WantedRow } from './WantedRow';
+
+type Named = Pick<MapVendor, 'businessName' | 'tables' | 'reputation'>;
+
+const FACTS = { columnGap: space.md, rowGap: 0 };
+
+export function VendorLine({ vendor, trailing }: { vendor: Named; trailing?: ReactNode }): ReactElement {
+  return (
+    <Inline>
+      <Stack gap="xs" grow>
+        <Text size="heading">{vendor.businessName}</Text>
+        <Inline wrap style={FACTS}>
+          <Text size="detail" medium tone={vendor.tables.length > 0 ? 'accent' : 'soft'}>
+            {tablesLine(vendor.tables)}
+          </Text>
+          <ReputationLabel reputation={vendor.reputation} />
+        </Inline>
+      </Stack>
+      {trailing}
+    </Inline>
+  );
+}
+
+export function WantedList({
+  showId,
+  vendor,
+  titled,
+}: {
+  showId: string;
+  vendor: MapVendor;
+  titled?: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation('floor');
+  if (vendor.wanted.length === 0) return null;
+  return (
+    <Stack gap="sm">
+      {titled && (
+        <Text size="detail" tone="soft" medium>
+          {t('wanted.heading')}
+        </Text>
+      )}
+      {vendor.wanted.map((card) => (
+        <WantedRow key={`${vendor.id}${card.id}`} {...{ showId, vendor, card }} />
+      ))}
+    </Stack>
+  );
+}

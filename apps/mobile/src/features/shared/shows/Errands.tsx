@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { Panel } from '../../../components/ui';
+import { useMe } from '../../../hooks/session';
+import { DealsRow } from '../deals/DealsRow';
+import { useDealsToRate } from '../deals/useDealsToRate';
+import { OrganizerRow } from '../../account/settings/OrganizerRow';
+
+/** What would otherwise be found only in Settings: deals that wait for a rating, and an organizer's own shows. */
+export function Errands(): ReactElement | null {
+  const organizes = useMe().roles.includes('organizer');
+  const owesRatings = useDealsToRate() > 0;
+  if (!organizes && !owesRatings) return null;
+  return (
+    <Panel rows>
+      {owesRatings && <DealsRow />}
+      {organizes && <OrganizerRow />}
+    </Panel>
+  );
+}

@@ -1,0 +1,73 @@
+import { isOpenTo, opensAt, type ListedShow, type OwnEntry } from '@card-show/core';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ItemRow, Notice, Panel, Text } from '../../../components/ui';
+import { useAttendance, useMe, useOnline } from '../../../hooks/session';
+import { useDoorClock } from '../../../hooks/shows';
+import { useTask } from '../../../hooks/useTask';
+import { formatDayAndTime } from '../../../lib/format';
+import { tablesLine } from '../../shared/floorPlan/words';
+import { ApprovalForm } from './ApprovalForm';
+import { LockedDoor } from './LockedDoor';
+import { useVendorDoor, type Door } from './useVendorDoor';
+
+/** Walks in when the request that the vendor is waiting on is approved, unless that would take them out of another show. */
+function useEntryOnApproval({ show, entry, state }: Door, enter: () => unknown): void {
+  const online = useOnline();
+  const isElsewhere = (useAttendance()?.show.id ?? show.id) !== show.id;
+  const waited = useRef(false);
+  const walkIn = useEffectEvent(enter);
+  const waiting = entry?.waiting;
+  useEffect(() => {
+    if (waiting) waited.current = true;
+    if (!waited.current || state.step !== 'approved' || !online) return;
+    waited.current = false;
+    if (!isElsewhere) walkIn();
+  }, [waiting, state.step, online, isElsewhere]);
+}
+
+/** Vendor entry to one show. Key it by the show. */
+export function VendorDoor({ show, entries }: { show: ListedShow; entries: readonly OwnEntry[] }): ReactElement {
+  const { t } = useTranslation('shows', { keyPrefix: 'entry' });
+  const { email } = useMe();
+  const isOpen = isOpenTo('vendor', show, useDoorClock());
+  const door = useVendorDoor(show, entries);
+  const { entry, state } = door;
+  const { run, busy, problem } = useTask(() => door.enter(), { inline: true });
+  useEntryOnApproval(door, run);
+
+  // The server found the door locked where this device's clock or position said otherwise.
+  const refused = state.step === 'free' && problem?.code === 'PASSCODE_REQUIRED';
+  const lockedBy = state.step === 'locked' ? state.why : refused ? 'noPosition' : null;
+  const labels = entry?.tables.map(({ label }) => label) ?? [];
+  const time = formatDayAndTime(opensAt('vendor', show), show.timeZone);
+  return (
+    <Panel title={t(`headline.${state.step}`)} testID="vendor-door">
+      {entry && state.step !== 'denied' && (
+        <ItemRow
+          icon="storefront-outline"
+          title={entry.businessName}
+          detail={labels.length > 0 ? tablesLine(labels) : undefined}
+        />
+      )}
+      {state.step === 'unlisted' && (
+        <>
+          <Text tone="soft">{t('unlisted', { email })}</Text>
+          <ApprovalForm showId={show.id} />
+        </>
+      )}
+      {state.step === 'waiting' && <Notice tone="caution" message={t(isOpen ? 'waiting' : 'waitingEarly')} />}
+      {state.step === 'denied' && <Notice message={t('denied')} />}
+      {state.step === 'early' && <Notice tone="accent" message={t('early', { time })} />}
+      {lockedBy && entry && <LockedDoor door={door} entry={entry} why={lockedBy} />}
+      {!lockedBy && (state.step === 'free' || state.step === 'approved') && (
+        <>
+          <Text tone="soft">{t(state.step)}</Text>
+          <Notice message={problem?.message} />
+          <Button label={t('enter')} busy={busy} onPress={run} />
+        </>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,40 @@
+import { isInsideFence, type ListedShow, type OwnEntry, type Position } from '@card-show/core';
+
+import { useLocation } from '../../../hooks/device';
+import { useDoorClock, useJoinShow } from '../../../hooks/shows';
+import { goTo } from '../../../lib/navigate';
+import { doorState, type DoorState } from './doorState';
+
+export interface Door {
+  show: ListedShow;
+  entry: OwnEntry | undefined;
+  state: DoorState;
+  /** Both reject with a Problem. */
+  enter(passcode?: string): Promise<void>;
+  enterFrom(position: Position): Promise<void>;
+}
+
+export function useVendorDoor(show: ListedShow, entries: readonly OwnEntry[]): Door {
+  const { position, status: location, locate } = useLocation();
+  const now = useDoorClock();
+  const joinShow = useJoinShow();
+  const entry = entries.find(({ showId }) => showId === show.id);
+  const state = doorState({ show, entry, position, location, now });
+
+  async function knock(proof: { position?: Position; passcode?: string }): Promise<void> {
+    await joinShow({ code: show.code, role: 'vendor', ...proof });
+    goTo({ screen: 'Vendor' });
+  }
+
+  // The position is sent only when it is what lets the vendor in.
+  const enterFrom = (fix: Position): Promise<void> => knock(isInsideFence(fix, show) ? { position: fix } : {});
+
+  async function enter(passcode?: string): Promise<void> {
+    if (passcode || state.step !== 'free') return knock({ passcode });
+    if (position) return enterFrom(position);
+    const fix = await locate({ ask: true });
+    return fix.status === 'found' ? enterFrom(fix.position) : knock({});
+  }
+
+  return { show, entry, state, enter, enterFrom };
+}

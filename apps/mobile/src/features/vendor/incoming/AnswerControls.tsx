@@ -1,0 +1,186 @@
+import type { AnswerState, Deal, IncomingPing } from '@card-show/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import {
+  Beside,
+  Button,
+  HUGE_TEXT_SCALE,
+  Inline,
+  showFailure,
+  Text,
+  TextField,
+  useTextScale,
+} from '../../../components/ui';
+import { useOnline } from '../../../hooks/session';
+import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { cardTitle, joinFacts } from '../../../lib/cardLabel';
+import { formatMoney } from '../../../lib/format';
+import { priceDropped, priceTyped, selectAnswering, selectTypedPrice } from '../../../store/pings/drafts';
+import { isOnTheWay, usualPrice } from '../../../store/pings/incomingSelectors';
+import { selectCurrency } from '../../../store/pings/sentSelectors';
+import { answerPing } from '../../../store/pings/thunks';
+import { radii, sizes, space, tones, type Tone } from '../../../theme';
+import { RateWhenSold } from '../../shared/deals/RateWhenSold';
+import { SoldTile } from '../../shared/deals/SoldTile';
+import { StockLines } from './StockLines';
+import { priceText, readTypedPrice } from './typedPrice';
+
+interface Props {
+  ping: IncomingPing;
+  over: boolean;
+  /** Who is asking, shown beside the price. */
+  asker: ReactNode;
+  /** With this ping's id while its price is being typed, and with null afterwards. */
+  onTyping: (pingId: string | null) => void;
+  onRate: (deal: Deal) => void;
+}
+
+const MAX_PRICE_LENGTH = 14;
+const PRICE_WIDTH = 104;
+
+/** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
+export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): ReactElement {
+  const { t } = useTranslation(['vendor', 'deals']);
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const currency = useAppSelector(selectCurrency);
+  const { id: pingId, myAnswer } = ping;
+  const draft = useAppSelector((state) => selectTypedPrice(state, pingId));
+  const text = draft ?? priceText(usualPrice(ping));
+  const sending = useAppSelector((state) => selectAnswering(state, pingId));
+  const { price, error } = readTypedPrice(text);
+  const [triedFor, setTriedFor] = useState<string>();
+
+  const textScale = useTextScale();
+  const minHeight = sizes.answerButton * Math.min(textScale, HUGE_TEXT_SCALE);
+  const card = cardTitle(ping.card);
+  const has = myAnswer?.answer === 'have';
+  const amount = price == null ? undefined : formatMoney(price, currency);
+
+  function send(answer: AnswerState['answer']): void {
+    if (answer === 'have' && error) return setTriedFor(pingId);
+    Keyboard.dismiss();
+    dispatch(answerPing({ pingId, answer, price })).then(
+      () => answer === 'have' && dispatch(priceDropped(pingId)),
+      showFailure,
+    );
+  }
+
+  const button = (answer: AnswerState['answer'], verb: string, asking?: string): ReactElement => (
+    <Button
+      grow
+      size="huge"
+      kind={answer === 'have' && myAnswer?.answer !== 'not' ? 'primary' : 'secondary'}
+      // The spinner needs the price's room.
+      label={asking && !sending ? `${verb}\n${asking}` : verb}
+      spoken={`${joinFacts(verb, asking)}: ${card}`}
+      busy={sending === answer}
+      disabled={!online || (!!sending && sending !== answer)}
+      style={styles.half}
+      onPress={() => send(answer)}
+    />
+  );
+
+  function leftSide(): ReactElement {
+    if (myAnswer?.answer === 'not') return <Outcome tone="neutral" title={t('row.saidNot')} />;
+    if (!has) return button('not', t('row.not'));
+    const withdraw = button('withdrawn', t('row.withdraw'));
+    if (!isOnTheWay(ping)) return withdraw;
+    return (
+      <RateWhenSold pingId={pingId} onRate={onRate}>
+        {withdraw}
+      </RateWhenSold>
+    );
+  }
+
+  function rightSide(): ReactElement {
+    if (!has || price !== myAnswer.price) return button('have', t(has ? 'row.update' : 'row.have'), amount);
+    return isOnTheWay(ping) ? (
+      <SoldTile
+        key={pingId}
+        ping={ping}
+        whenSold={<Outcome tone="good" title={t('deals:sale.sold')} detail={amount} />}
+      />
+    ) : (
+      <Outcome tone="good" title={t('row.saidHave')} detail={amount} />
+    );
+  }
+
+  const priceField = (
+    <View style={{ width: PRICE_WIDTH * textScale, maxWidth: '100%' }}>
+      <TextField
+        // A recycled row must not keep the focus, or the rest of a price would go to another ping.
+        key={pingId}
+        hideLabel
+        label={t('row.priceSpoken', { card })}
+        placeholder={t('row.price')}
+        inputMode="decimal"
+        // Typing replaces a price that was filled in, and continues one that is half typed.
+        selectTextOnFocus={draft === undefined && text !== ''}
+        maxLength={MAX_PRICE_LENGTH}
+        readOnly={over}
+        value={text}
+        onFocus={() => onTyping(pingId)}
+        onBlur={() => onTyping(null)}
+        onChangeText={(typed) => {
+          onTyping(pingId);
+          dispatch(priceTyped({ pingId, text: typed }));
+        }}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      {ping.match && (
+        <StockLines
+          card={ping.card}
+          match={ping.match}
+          choice={{ price, onChoose: (chosen) => dispatch(priceTyped({ pingId, text: priceText(chosen) })) }}
+        />
+      )}
+      <Beside aside={priceField}>
+        {error && triedFor === pingId ? (
+          <Text role="alert" size="detail" tone="bad">
+            {error}
+          </Text>
+        ) : (
+          asker
+        )}
+      </Beside>
+      <Inline style={[styles.answers, { minHeight }]}>
+        {over ? (
+          <Outcome tone="neutral" title={t('row.over')} />
+        ) : (
+          <>
+            {leftSide()}
+            {rightSide()}
+          </>
+        )}
+      </Inline>
+    </>
+  );
+}
+
+function Outcome({ tone, title, detail }: { tone: Tone; title: string; detail?: string }): ReactElement {
+  return (
+    <View role="status" style={[styles.half, styles.outcome, { backgroundColor: tones[tone].ground }]}>
+      <Text medium centered tone={tone} numberOfLines={2} maxFontSizeMultiplier={HUGE_TEXT_SCALE}>
+        {title}
+      </Text>
+      {!!detail && (
+        <Text centered tone={tone} numberOfLines={1} maxFontSizeMultiplier={HUGE_TEXT_SCALE}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { alignItems: 'stretch' },
+  half: { paddingHorizontal: space.sm },
+  outcome: { flex: 1, justifyContent: 'center', minHeight: sizes.answerButton, borderRadius: radii.control },
+});

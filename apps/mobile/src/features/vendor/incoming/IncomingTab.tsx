@@ -1,0 +1,69 @@
+import type { IncomingPing } from '@card-show/core';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyView, ChoiceRow, QueryView } from '../../../components/ui';
+import { useAppSelector } from '../../../hooks/store';
+import { useInView } from '../../../lib/useInView';
+import { isUnanswered, selectIncomingPings } from '../../../store/pings/incomingSelectors';
+import { selectSearchNotices } from '../../../store/pings/searchNotices';
+import { space } from '../../../theme';
+import { usePingsQuery } from '../../shared/pings/usePingsQuery';
+import { PingList } from './PingList';
+import { SearchNotices } from './SearchNotices';
+import { WhileOnScreen } from './WhileOnScreen';
+
+const VIEWS = ['all', 'matches', 'answered', 'searches'] as const;
+type ViewName = (typeof VIEWS)[number];
+
+const ICONS = {
+  all: 'radio-outline',
+  matches: 'albums-outline',
+  answered: 'checkmark-done',
+  searches: 'eye-outline',
+} as const;
+
+const FILTERS: Record<Exclude<ViewName, 'searches'>, (ping: IncomingPing) => boolean> = {
+  all: () => true,
+  matches: ({ match }) => !!match,
+  answered: (ping) => !isUnanswered(ping),
+};
+
+export function IncomingTab(): ReactElement {
+  const { t } = useTranslation('vendor');
+  const [view, setView] = useState<ViewName>('all');
+  const searches = useAppSelector((state) => selectSearchNotices(state).length);
+
+  const options = VIEWS.map((value) => {
+    const label = t(`views.${value}`);
+    const counted = value === 'searches' && searches > 0;
+    return { value, label: counted ? t('views.counted', { label, count: searches }) : label };
+  });
+  const empty = <EmptyView icon={ICONS[view]} title={t(`empty.${view}.title`)} hint={t(`empty.${view}.hint`)} />;
+
+  return (
+    <View style={styles.tab}>
+      {useInView() && <WhileOnScreen />}
+      <View style={styles.views}>
+        <ChoiceRow scroll hideLabel label={t('views.label')} options={options} value={view} onChange={setView} />
+      </View>
+      {view === 'searches' ? <SearchNotices empty={empty} /> : <Pings key={view} fits={FILTERS[view]} empty={empty} />}
+    </View>
+  );
+}
+
+function Pings({ fits, empty }: { fits: (ping: IncomingPing) => boolean; empty: ReactElement }): ReactElement {
+  const live = useAppSelector(selectIncomingPings);
+  const listed = useMemo(() => live.filter(fits), [live, fits]);
+  return (
+    <QueryView padded query={usePingsQuery('incoming', live)}>
+      {() => <PingList listed={listed} live={live} empty={empty} />}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  views: { paddingVertical: space.xs, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,179 @@
+import { MINUTE, pingRoutes } from '@card-show/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AppState } from 'react-native';
+
+import { refusedProblem } from '../../../../lib/problem';
+import { selectVendorBadge } from '../../../../store/badges';
+import { charizard, incomingPing, PingServer, stocked } from '../../../../testing/pings';
+import { renderPart } from '../../../../testing/render';
+import { asVendor, sampleMe } from '../../../../testing/samples';
+import { ExpiryWatcher } from '../../../shared/pings/ExpiryWatcher';
+import { IncomingTab } from '../IncomingTab';
+import { HOLD_MS } from '../useGrip';
+
+jest.mock('expo-keep-awake');
+
+afterEach(() => jest.useRealTimers());
+
+async function open(server: PingServer) {
+  const part = (
+    <>
+      <IncomingTab />
+      <ExpiryWatcher />
+    </>
+  );
+  await renderPart(part, { me: sampleMe({ attendance: asVendor }), server });
+  return server;
+}
+
+const press = (name: string | RegExp) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const price = (card: string) => screen.getByLabelText(`Price for ${card}`);
+const listed = () =>
+  screen
+    .queryAllByLabelText(/^Price for/)
+    .map(({ props }) => props['aria-label'].slice(10))
+    .sort();
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const lastSent = (server: PingServer) => server.commands.at(-1);
+
+test('Have is one tap with the price from stock, and can be changed and withdrawn', async () => {
+  const server = await open(new PingServer({ vendor: [incomingPing('Mew', { match: stocked(35) })] }));
+  expect(screen.getByText('In your inventory (qty 2)')).toBeVisible();
+  expect(useKeepAwake).toHaveBeenCalled();
+  await press('Have · $35: Mew');
+  expect(lastSent(server)?.payload).toEqual({ pingId: 'Mew', answer: 'have', price: 35 });
+  expect(screen.getByText('You have it')).toBeVisible();
+
+  fireEvent.changeText(price('Mew'), '32,50');
+  await press('Update · $32.50: Mew');
+  expect(lastSent(server)?.payload).toMatchObject({ price: 32.5 });
+
+  await press('Withdraw: Mew');
+  expect(lastSent(server)?.name).toBe('ping:withdraw');
+  await press("Don't have: Mew");
+  expect(lastSent(server)?.payload).toEqual({ pingId: 'Mew', answer: 'not' });
+});
+
+test('where copies differ in price, tapping one fills in its price', async () => {
+  const [cheap] = stocked(35).rows;
+  const match = { qty: 3, rows: [cheap!, { ...cheap!, condition: 'Sealed', qty: 1, price: 90 }] };
+  await open(new PingServer({ vendor: [incomingPing('Mew', { match })] }));
+  fireEvent.press(screen.getByRole('radio', { name: /Sealed/ }));
+  expect(screen.getByRole('button', { name: 'Have · $90: Mew' })).toBeEnabled();
+});
+
+test('a price that cannot be read is not sent, and a failed answer keeps what was typed', async () => {
+  const server = await open(new PingServer({ vendor: [incomingPing('Mew')] }));
+  fireEvent.changeText(price('Mew'), '1.2.3');
+  await press('Have: Mew');
+  expect(screen.getByText('Enter a price like 12.50')).toBeVisible();
+  expect(server.commands).toEqual([]);
+
+  server.onCommand('ping:answer', () => Promise.reject(refusedProblem({ code: 'SERVER_ERROR' })));
+  fireEvent.changeText(price('Mew'), '12');
+  await press('Have · $12: Mew');
+  expect(await screen.findByText(/Something went wrong on our side/)).toBeOnTheScreen();
+  expect(price('Mew')).toHaveDisplayValue('12');
+});
+
+test('under a finger, new pings wait and closed ones keep their place', async () => {
+  const server = await open(new PingServer({ vendor: [incomingPing('Mew'), incomingPing('Eevee')] }));
+  jest.useFakeTimers();
+  fireEvent(price('Mew'), 'touchStart');
+  act(() => {
+    server.emit('ping:new', [incomingPing('Ditto', { match: stocked(5) })]);
+    server.emit('ping:closed', { pingId: 'Eevee' });
+  });
+  await pass(2 * HOLD_MS.touch);
+  expect(listed()).toEqual(['Eevee', 'Mew']);
+  expect(screen.getByText('No longer open')).toBeVisible();
+  expect(screen.getByRole('button', { name: /^1 new/ })).toHaveTextContent(/1 in stock/);
+
+  fireEvent(price('Mew'), 'touchEnd');
+  await pass(HOLD_MS.touch);
+  expect(listed()).toEqual(['Ditto', 'Mew']);
+  // The rows have just moved by themselves, so a tap that was already on its way lands on nothing.
+  expect(screen.getByTestId('shift-guard')).toBeOnTheScreen();
+  await pass(1000);
+  expect(screen.queryByTestId('shift-guard')).toBeNull();
+});
+
+test('a vendor who has scrolled down sees new pings when they ask, or once they have left it alone', async () => {
+  const server = await open(new PingServer({ vendor: [incomingPing('Mew')] }));
+  jest.useFakeTimers();
+  const scrollDown = () =>
+    fireEvent.scroll(screen.getByTestId('incoming-list'), { nativeEvent: { contentOffset: { x: 0, y: 60 } } });
+  scrollDown();
+  act(() => server.emit('ping:new', [incomingPing('Ditto')]));
+  await pass(2 * HOLD_MS.touch);
+  expect(listed()).toEqual(['Mew']);
+  await press('1 new');
+  expect(listed()).toEqual(['Ditto', 'Mew']);
+
+  scrollDown();
+  act(() => server.emit('ping:new', [incomingPing('Eevee')]));
+  await pass(HOLD_MS.touch);
+  await pass(HOLD_MS.lasting);
+  expect(listed()).toEqual(['Ditto', 'Eevee', 'Mew']);
+});
+
+test("offline, answering is disabled and pings still expire, by the server's clock", async () => {
+  const server = new PingServer();
+  await open(server);
+  jest.useFakeTimers();
+  server.clockAheadMs = 10 * MINUTE;
+  server.lists.vendor = [incomingPing('Mew')];
+  await act(async () => server.setOnline(true));
+  act(() => server.setOnline(false));
+  expect(screen.getByRole('button', { name: 'Have: Mew' })).toBeDisabled();
+  await pass(4 * MINUTE);
+  expect(listed()).toEqual(['Mew']);
+  await pass(2 * MINUTE);
+  expect(screen.getByText('No pings right now')).toBeVisible();
+});
+
+test('pings count as unseen only while the list is out of sight', async () => {
+  const server = new PingServer();
+  const { store } = await renderPart(<IncomingTab />, { me: sampleMe({ attendance: asVendor }), server });
+  function moveApp(state: 'active' | 'background') {
+    AppState.currentState = state;
+    act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+  }
+  act(() => server.emit('ping:new', [incomingPing('Mew')]));
+  expect(selectVendorBadge(store.getState())).toBe(0);
+  moveApp('background');
+  act(() => server.emit('ping:new', [incomingPing('Eevee')]));
+  expect(selectVendorBadge(store.getState())).toBe(1);
+  moveApp('active');
+  expect(selectVendorBadge(store.getState())).toBe(0);
+});
+
+test('a list that failed to load says so, and loads on a retry', async () => {
+  const server = new PingServer().onRoute(pingRoutes.list, () =>
+    Promise.reject(refusedProblem({ code: 'RATE_LIMITED' })),
+  );
+  await open(server);
+  expect(screen.getByText("Couldn't load this")).toBeVisible();
+  server.onRoute(pingRoutes.list, () => ({ now: new Date().toISOString(), pings: [] }));
+  await press('Try again');
+  expect(screen.getByText('No pings right now')).toBeVisible();
+});
+
+test('a collector can be muted and unmuted from their ping', async () => {
+  await open(new PingServer({ vendor: [incomingPing('Mew')] }));
+  await press('More for Mew');
+  await press(/Mute Ana/);
+  expect(screen.getByText(/Muted/)).toBeVisible();
+  await press('More for Mew');
+  await press(/Unmute Ana/);
+  expect(screen.queryByText(/Muted/)).toBeNull();
+});
+
+test('searches for stocked cards have a list of their own', async () => {
+  const server = await open(new PingServer());
+  act(() => server.emit('search:notice', { card: charizard, match: stocked(5), at: new Date().toISOString() }));
+  expect(screen.queryByTestId('search-notice')).toBeNull();
+  fireEvent.press(screen.getByRole('radio', { name: /^Searches/ }));
+  expect(screen.getByTestId('search-notice')).toHaveTextContent(/Charizard.*In your inventory \(qty 2\)/);
+});

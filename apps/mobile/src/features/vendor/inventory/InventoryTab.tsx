@@ -1,0 +1,45 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView, QueryView, Scroll, Text } from '../../../components/ui';
+import { useOnline } from '../../../hooks/session';
+import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { inventoryWanted, selectImportStep, selectStock } from '../../../store/inventory/thunks';
+import { ChooseFileButton, TemplateButton } from './FileButtons';
+import { ImportProgress } from './ImportProgress';
+import { Preview } from './Preview';
+import { StockList } from './StockList';
+
+export function InventoryTab(): ReactElement {
+  const dispatch = useAppDispatch();
+  const importing = useAppSelector(selectImportStep);
+  const stock = useAppSelector(selectStock);
+  const problem = useAppSelector((state) => state.inventory.problem);
+  useEffect(() => void dispatch(inventoryWanted()), [dispatch]);
+
+  if (importing?.step === 'preview') return <Preview fileName={importing.fileName} preview={importing.preview} />;
+  if (importing) return <ImportProgress state={importing} />;
+  return (
+    <QueryView padded query={{ currentData: stock, error: problem, refetch: () => dispatch(inventoryWanted()) }}>
+      {(held) => (held ? <StockList stock={held} /> : <NoInventory />)}
+    </QueryView>
+  );
+}
+
+function NoInventory(): ReactElement {
+  const { t } = useTranslation('inventory');
+  const online = useOnline();
+  return (
+    <Scroll>
+      <EmptyView icon="albums-outline" title={t('empty')} hint={t('emptyHint')}>
+        <ChooseFileButton label={t('choose')} />
+        {!online && (
+          <Text size="detail" tone="soft" centered>
+            {t('needsConnection')}
+          </Text>
+        )}
+        <TemplateButton />
+      </EmptyView>
+    </Scroll>
+  );
+}

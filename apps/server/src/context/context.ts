@@ -1,0 +1,51 @@
+import type { IsoTime, Role } from '@card-show/core';
+import type { Logger } from 'pino';
+
+import type { Catalog } from '../domains/catalog';
+import type { Db } from '../db/database';
+import type { Delivery, Outbox } from './outbox';
+
+/** The signed-in person behind a request or a command. */
+export interface Actor {
+  id: string;
+  email: string;
+  roles: Role[];
+  sessionId: string;
+}
+
+/** One transaction. It runs again if PostgreSQL picks it as a deadlock's victim, so it touches nothing else. */
+export interface Transaction {
+  tx: Db;
+  now: IsoTime;
+  events: Outbox;
+}
+
+/** How one-time codes are given out and checked. */
+export interface SignInCodes {
+  issue(ctx: Context, email: string): Promise<void>;
+  redeem(ctx: Context, email: string, code: string): Promise<boolean>;
+}
+
+/** All that a domain function may reach. */
+export interface Context {
+  /** For reads outside a transaction. Inside one it would wait for ever on the embedded database. */
+  db: Db;
+  catalog: Catalog;
+  codes: SignInCodes;
+  log: Logger;
+  /** The address that links to this server start with, with no slash at the end. */
+  publicUrl(): string;
+  now(): IsoTime;
+  transact<T>(transaction: (transaction: Transaction) => Promise<T>): Promise<T>;
+  /** For what follows from data that is committed already. */
+  publish(deliveries: Delivery[]): void;
+  vendorsOnline(showId: string): number;
+  onClose(release: () => Promise<void> | void): void;
+}
+
+/** Work that every server process does on a timer, so it must be safe to run in several at once. */
+export interface Job {
+  name: string;
+  everyMs: number;
+  run(ctx: Context): Promise<unknown>;
+}

@@ -1,0 +1,48 @@
+import { accountRoutes } from '@card-show/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { ApiClient, startTestServer, type TestServer } from '../../../testing';
+import { sessions } from '../schema';
+
+let t: TestServer;
+beforeAll(async () => void (t = await startTestServer()));
+afterAll(() => t.close());
+
+test('a wrong code is refused', async () => {
+  const verify = new ApiClient(t.url).call(accountRoutes.verifyCode, {
+    body: { email: 'a@example.com', code: '123456' },
+  });
+  await expect(verify).rejects.toMatchObject({ status: 401, code: 'WRONG_CODE' });
+});
+
+test('an email is one account in any letter case, and its name is not made from it', async () => {
+  const people = await Promise.all(
+    [' Jo.Smith@Example.com', 'jo.smith@example.com'].map((email) => t.person({ email, name: null })),
+  );
+  expect(people[0]!.id).toBe(people[1]!.id);
+  const me = await people[0]!.call(accountRoutes.me);
+  expect(me).toMatchObject({ needsName: true, roles: ['collector'], xp: 0, title: 'Rookie', attendance: null });
+  expect(me.displayName).toMatch(/^Collector \d{4}$/);
+});
+
+test('tokens are stored hashed', async () => {
+  const { token } = await t.person();
+  const stored = JSON.stringify(await t.ctx.db.select().from(sessions));
+  expect(stored).not.toContain(token);
+  await expect(new ApiClient(t.url, JSON.parse(stored)[0].id).call(accountRoutes.me)).rejects.toMatchObject({
+    status: 401,
+  });
+});
+
+test('signing out ends that session and its connection, and no other', async () => {
+  const phone = await t.person();
+  const laptop = await t.person({ email: phone.email });
+  const dropped = new Promise((resolve) => phone.socket!.once('disconnect', resolve));
+  await phone.call(accountRoutes.signOut);
+
+  expect(await dropped).toBe('io server disconnect');
+  await expect(phone.call(accountRoutes.me)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  await expect(phone.connect()).rejects.toMatchObject({ data: { code: 'UNAUTHENTICATED' } });
+  expect((await laptop.call(accountRoutes.me)).id).toBe(phone.id);
+  expect(laptop.socket!.connected).toBe(true);
+});

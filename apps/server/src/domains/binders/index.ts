@@ -1,0 +1,1 @@
+export { addBinder, changeBinder, listBinders, readBinders, removeBinder } from './binders';

@@ -1,0 +1,83 @@
+import { buylistRoutes, ON_MY_WAY_RULES, showMapRoutes } from '@card-show/core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { startTestServer, type TestServer } from '../../../testing';
+
+let hall: TestServer;
+beforeAll(async () => void (hall = await startTestServer()));
+afterAll(() => hall.close());
+
+async function setUp() {
+  const show = await hall.show();
+  const { id } = show;
+  const [vendor, collector] = [await hall.vendor(show), await hall.collector(show, { name: 'Cleo' })];
+  const card = await hall.card(collector, show);
+  return {
+    show,
+    vendor,
+    collector,
+    card,
+    fill: (slot: number, cardId = card.id, by = vendor) =>
+      by.call(buylistRoutes.fill, { params: { id, slot }, body: { cardId } }),
+    clear: (slot: number) => vendor.call(buylistRoutes.clear, { params: { id, slot } }),
+    slots: async () => (await vendor.call(buylistRoutes.read, { params: { id } })).slots,
+    bring: (by = collector, vendorId = vendor.id) =>
+      by.call(buylistRoutes.bring, { params: { id }, body: { vendorId, cardId: card.id } }),
+  };
+}
+
+test('a vendor has three slots, and collectors see only the filled ones', async () => {
+  const { show, collector, card, fill, slots } = await setUp();
+  const other = await hall.card(collector, show, 'pikachu');
+  await fill(3);
+  await fill(2, other.id);
+  await expect(fill(2)).rejects.toMatchObject({ code: 'ALREADY_ON_BUYLIST' });
+  await expect(fill(4)).rejects.toMatchObject({ code: 'INVALID_INPUT' });
+  await expect(fill(1, 'nothing')).rejects.toMatchObject({ code: 'UNKNOWN_CARD' });
+  await expect(fill(1, card.id, collector)).rejects.toMatchObject({ code: 'NOT_ATTENDING' });
+
+  expect((await slots()).map((slot) => slot.card?.id)).toEqual([undefined, other.id, card.id]);
+  const { vendors } = await collector.call(showMapRoutes.read, { params: { id: show.id } });
+  expect(vendors[0]!.wanted.map(({ id }) => id)).toEqual([other.id, card.id]);
+});
+
+test('the vendor hears once that a collector is bringing a card, even after it changes slots', async () => {
+  const { show, vendor, collector, card, fill, clear, slots, bring } = await setUp();
+  await fill(1);
+  await Promise.all([bring(), bring(), bring()]);
+  await clear(1);
+  await expect(bring()).rejects.toMatchObject({ code: 'NO_LONGER_WANTED' });
+  await fill(2);
+  await bring();
+
+  expect(await vendor.events('message:new')).toMatchObject([
+    { kind: 'on-my-way', title: 'Cleo is on the way', body: expect.stringContaining('Charizard') },
+  ]);
+  expect((await slots()).map(({ bringing }) => bringing)).toEqual([0, 1, 0]);
+  expect(await collector.call(buylistRoutes.bringing, { params: { id: show.id } })).toEqual({
+    bringing: [{ vendorId: vendor.id, cardId: card.id }],
+  });
+});
+
+test('nobody brings a card to themselves, from outside the show, or to a vendor who has left', async () => {
+  const { show, vendor, fill, bring } = await setUp();
+  await fill(1);
+  await expect(bring(vendor)).rejects.toMatchObject({ code: 'OWN_BUYLIST' });
+  await expect(bring(await hall.person())).rejects.toMatchObject({ code: 'NOT_ATTENDING' });
+  await vendor.send('show:leave', { showId: show.id });
+  await expect(bring()).rejects.toMatchObject({ message: 'That vendor has left the show' });
+});
+
+test('one person cannot notify the whole hall', async () => {
+  const { show, vendor, collector, card, fill, bring } = await setUp();
+  for (let n = 0; n < ON_MY_WAY_RULES.maxPerWindow; n += 1) {
+    const another = await hall.vendor(show);
+    await fill(1, card.id, another);
+    await bring(collector, another.id);
+  }
+  await fill(1);
+  await expect(bring()).rejects.toMatchObject({ code: 'RATE_LIMITED' });
+  await hall.advance(ON_MY_WAY_RULES.windowMs);
+  await bring();
+  expect(await vendor.events('message:new')).toHaveLength(1);
+});

@@ -1,0 +1,2 @@
+export { readBuylist, setBuylistSlot } from './buylists';
+export { bringCard, readBringing } from './onMyWay';

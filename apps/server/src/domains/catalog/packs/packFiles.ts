@@ -1,0 +1,69 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
+import { categories, categorySchema, type Category } from '@card-show/core';
+
+import { SetupError } from '../../../lib/refusal';
+import { tableBuilder, type CardTable } from '../cardTable';
+import { readPackLine } from './packLine';
+
+export interface Pack {
+  category: Category;
+  path: string;
+  bytes: Buffer;
+}
+
+/** A fault in the operator's files. The message says where and why. */
+export class PackError extends SetupError {
+  constructor(place: string, cause: unknown) {
+    super(`Card catalogue: ${place}: ${cause instanceof Error ? cause.message : String(cause)}`);
+  }
+}
+
+const PACK_NAME = /^([^.]+)(?:\..+)?\.jsonl(?:\.gz)?$/;
+const NAMING = `Name packs <category>.jsonl or <category>.jsonl.gz, where <category> is one of ${categories.join(', ')}`;
+
+export const failAt =
+  (place: string) =>
+  (cause: unknown): never => {
+    throw new PackError(place, cause);
+  };
+
+/** The packs in a folder, in the order of their names. */
+export async function readPacks(folder: string): Promise<Pack[]> {
+  const names = (await readdir(folder).catch(failAt(folder))).filter((name) => PACK_NAME.test(name)).sort();
+  if (names.length === 0) throw new PackError(folder, `The folder holds no packs. ${NAMING}`);
+  return Promise.all(
+    names.map(async (name) => {
+      const path = join(folder, name);
+      const { data: category } = categorySchema.safeParse(name.split('.')[0]);
+      if (!category) throw new PackError(path, NAMING);
+      return { category, path, bytes: await readFile(path).catch(failAt(path)) };
+    }),
+  );
+}
+
+function linesOf({ path, bytes }: Pack): string[] {
+  try {
+    return new TextDecoder('utf-8', { fatal: true })
+      .decode(path.endsWith('.gz') ? gunzipSync(bytes) : bytes)
+      .split('\n');
+  } catch (cause) {
+    throw new PackError(path, cause);
+  }
+}
+
+export function parsePacks(category: Category, packs: Pack[]): CardTable {
+  const builder = tableBuilder(category);
+  for (const pack of packs) {
+    linesOf(pack).forEach((line, index) => {
+      try {
+        if (line.trim()) builder.add(readPackLine(category, line));
+      } catch (cause) {
+        throw new PackError(`${pack.path}, line ${index + 1}`, cause);
+      }
+    });
+  }
+  return builder.finish();
+}

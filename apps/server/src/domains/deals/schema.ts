@@ -1,0 +1,79 @@
+import type { ShowRole } from '@card-show/core';
+import { sql } from 'drizzle-orm';
+import { bigint, check, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { users } from '../auth/schema';
+import { instant, money } from '../../db/columns';
+import { pings } from '../pings/schema';
+import { shows } from '../shows/schema';
+
+const person = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
+
+const show = () =>
+  uuid()
+    .notNull()
+    .references(() => shows.id);
+
+/** A row's place in the lists, which are paged by it. */
+const place = () => bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity();
+
+export const deals = pgTable(
+  'deals',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    place: place(),
+    pingId: uuid()
+      .notNull()
+      .references(() => pings.id),
+    vendorId: person(),
+    collectorId: person(),
+    showId: show(),
+    /** What the answer said when the collector accepted it. */
+    price: money(),
+    createdAt: instant().notNull(),
+    soldAt: instant(),
+    /** The inventory row that the sale lowered, for undo. */
+    soldRowId: text(),
+  },
+  (table) => [
+    uniqueIndex().on(table.pingId, table.vendorId),
+    index().on(table.vendorId, table.place),
+    index().on(table.collectorId, table.place),
+    check('deals_two_people', sql`${table.vendorId} <> ${table.collectorId}`),
+  ],
+);
+
+export const isGiven = sql`"ratings"."stars" is not null`;
+export const isWaiting = sql`"ratings"."stars" is null`;
+
+/** A deal opens two of these, one for each side, with no stars until that side rates. */
+export const ratings = pgTable(
+  'ratings',
+  {
+    dealId: uuid()
+      .notNull()
+      .references(() => deals.id),
+    /** The rater's side of the deal. */
+    role: text().$type<ShowRole>().notNull(),
+    /** Renewed when stars are first given, so that the latest rating heads its lists. */
+    place: place(),
+    raterId: person(),
+    ratedId: person(),
+    showId: show(),
+    stars: integer(),
+    /** When stars were first given. Edits leave it alone. */
+    ratedAt: instant(),
+    /** Counts the changes, so that each has its own source in the XP ledger. */
+    rev: integer().notNull().default(0),
+  },
+  (table) => [
+    primaryKey({ columns: [table.dealId, table.role] }),
+    index('ratings_waiting').on(table.raterId, table.role, table.showId, table.place).where(isWaiting),
+    index('ratings_given').on(table.raterId, table.role, table.place).where(isGiven),
+    index('ratings_received').on(table.ratedId, table.role, table.place).where(isGiven),
+    check('ratings_stars', sql`${table.stars} between 1 and 5`),
+  ],
+);

@@ -1,0 +1,2 @@
+export { clearUnusedImages } from './clearing';
+export { describeImage, imageColumns, readImage, storeImage } from './images';

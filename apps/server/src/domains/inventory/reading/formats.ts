@@ -1,0 +1,156 @@
+import { headingKey, type Columns, type Header } from '../../../lib/sheets/header';
+import { SheetProblem } from '../../../lib/sheets/problem';
+
+/** Headings of home-made sheets and collection apps. None under `price` is a cost or a market figure. */
+const SYNONYMS = {
+  name: [
+    ...['name', 'card name', 'product name', 'english name', 'player', 'player name', 'subject', 'card', 'item name'],
+    ...['title', 'item', 'product', 'figure', 'character', 'series', 'description'],
+  ],
+  set: [
+    'set name',
+    'set',
+    'expansion',
+    'exp name',
+    'card set',
+    'console name',
+    'platform',
+    'console',
+    'brand',
+    'series',
+  ],
+  setCode: ['set code', 'edition code', 'set id', 'exp'],
+  number: [
+    ...['number', 'card number', 'collector number', 'card no', 'collector no', 'no', 'num', 'nr'],
+    ...['issue', 'issue number', 'issue nr', 'box number', 'pop number', 'set number'],
+  ],
+  year: ['year'],
+  variant: ['variant', 'printing', 'finish', 'variance', 'variation', 'variety', 'parallel', 'variant description'],
+  edition: ['edition'],
+  foil: ['foil', 'is foil', 'holo'],
+  reverse: ['reverse holo', 'reverse'],
+  firstEdition: ['1st edition', 'first edition', '1st ed'],
+  rarity: ['rarity'],
+  condition: ['condition', 'card condition', 'cond'],
+  language: ['language', 'lang'],
+  game: ['product line', 'game', 'tcg', 'category', 'sport'],
+  gradeCompany: [
+    'grade company',
+    'grading company',
+    'grader',
+    'graded by',
+    'grade issuer',
+    'grading service',
+    'company',
+  ],
+  grade: ['grade', 'card grade', 'grading'],
+  title: [],
+  qty: [
+    'qty',
+    'quantity',
+    'total quantity',
+    'count',
+    'amount',
+    'copies',
+    'stock',
+    'in stock',
+    'on hand',
+    'qty on hand',
+    'qty available',
+    'available',
+  ],
+  addedQty: [],
+  price: [
+    ...['asking price', 'ask', 'asking', 'my price', 'sticker price', 'sale price', 'sell price', 'selling price'],
+    ...['list price', 'listing price', 'price', 'price each', 'unit price'],
+  ],
+  status: ['collection status', 'sold status', 'binder type', 'status'],
+  excluded: ['watchlist', 'proxy', 'sold'],
+} satisfies Columns<string>;
+
+export type Field = keyof typeof SYNONYMS;
+
+export interface Format {
+  name: string;
+  /** Headings that together mark this format. */
+  marks: string[];
+  /** Where it differs from the synonyms. An empty list means that no column holds the field. */
+  columns?: Partial<Columns<Field>>;
+  /** It names every foil, special version and foreign language, so a row with none is an ordinary English card. */
+  explicit?: true;
+  game?: string;
+  languages?: Record<string, string>;
+  /** It is not a stock list that can be matched. */
+  refusal?: string;
+}
+
+const magicApp = (name: string, marks: string[], columns?: Format['columns']): Format => ({
+  name,
+  marks,
+  columns: { price: [], ...columns },
+  explicit: true,
+  game: 'Magic',
+});
+
+/** The first format whose marks are all in the header is the file's. */
+const FORMATS: Format[] = [
+  {
+    name: 'TCGplayer pull sheet',
+    marks: ['product line', 'main photo url', 'set release date'],
+    refusal:
+      'This is a TCGplayer pull sheet, which lists cards that you have already sold. Export your inventory from the Pricing tab instead',
+  },
+  {
+    name: 'eBay listing report',
+    marks: ['item number', 'title', 'available quantity'],
+    refusal:
+      'This is an eBay listing report, where name, set and number are mixed into one title and cannot be matched safely. Copy them into the template instead',
+  },
+  {
+    name: 'TCGplayer export',
+    marks: ['product name', 'add to quantity'],
+    columns: {
+      name: ['product name'],
+      title: ['title'],
+      qty: ['total quantity', 'quantity'],
+      addedQty: ['add to quantity'],
+      price: ['tcg marketplace price', 'my store price'],
+    },
+    explicit: true,
+  },
+  { name: 'TCGplayer app export', marks: ['name', 'simple name'], columns: { price: [] }, explicit: true },
+  { name: 'Collectr', marks: ['product name', 'variance'], columns: { price: ['price override'] }, explicit: true },
+  magicApp('ManaBox', ['manabox id']),
+  magicApp('Moxfield', ['tradelist count', 'edition', 'collector number'], { setCode: ['edition'], edition: [] }),
+  { name: 'Dragon Shield', marks: ['folder name', 'trade quantity'], columns: { price: [] } },
+  {
+    name: 'Deckbox',
+    marks: ['tradelist count', 'edition'],
+    columns: { set: ['edition'], edition: [], price: ['my price'] },
+  },
+  {
+    name: 'PriceCharting',
+    marks: ['product-name', 'console-name', 'include-string'],
+    columns: { grade: ['include-string'], condition: ['condition-string'], price: [] },
+    explicit: true,
+  },
+  {
+    name: 'Cardmarket',
+    marks: ['idArticle', 'english name'],
+    languages: { 1: 'en', 2: 'fr', 3: 'de', 4: 'es', 5: 'it', 6: 'cn', 7: 'jp', 8: 'pt', 9: 'ru', 10: 'ko', 11: 'tw' },
+  },
+  { name: 'Card Show template', marks: ['name', 'set', 'number', 'variant', 'grade_company', 'grade', 'qty', 'price'] },
+];
+
+const HOME_MADE: Format = { name: 'Spreadsheet', marks: [] };
+
+export const KNOWN_HEADINGS = [
+  ...Object.values(SYNONYMS).flat(),
+  ...FORMATS.flatMap(({ marks, columns }) => [...marks, ...Object.values(columns ?? {}).flat()]),
+];
+
+export function formatOf({ keys }: Header): Format & { columns: Columns<Field> } {
+  const format = FORMATS.find(({ marks }) => marks.every((mark) => keys.includes(headingKey(mark)))) ?? HOME_MADE;
+  if (format.refusal) throw new SheetProblem(format.refusal);
+  return { ...format, columns: { ...SYNONYMS, ...format.columns } };
+}

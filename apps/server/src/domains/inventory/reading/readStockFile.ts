@@ -1,0 +1,100 @@
+import { IMPORT_RULES } from '@card-show/core';
+
+import { decodeSheet } from '../../../lib/sheets/decode';
+import { findHeader, locateColumns } from '../../../lib/sheets/header';
+import { SheetProblem, type LineError } from '../../../lib/sheets/problem';
+import { readRows, type SheetRow } from '../../../lib/sheets/rows';
+import type { StockItem } from '../listing';
+import { decimalMarkOf, readPrice, readQty, RowFault } from './amounts';
+import { formatOf, KNOWN_HEADINGS, type Field, type Format } from './formats';
+import { isYes, readListing, type Cells } from './readListing';
+
+export interface StockSheet {
+  format: Format;
+  separator: string;
+  rows: SheetRow<Field>[];
+  errors: LineError[];
+}
+
+export interface StockFile {
+  format: string;
+  items: StockItem[];
+  outOfStock: number;
+  errors: LineError[];
+}
+
+const NO_VALUE = /^(?:[-–—]|#?n\/a|null|nan)$/i;
+const NOT_OWNED = /^(?:sold|list|wish ?list|on wish list|wanted|on order|not in collection)$/i;
+
+/** Finds the format, and the cells of every row. */
+export function readStockSheet(bytes: Uint8Array): StockSheet {
+  const text = decodeSheet(bytes);
+  const header = findHeader(text, KNOWN_HEADINGS);
+  const format = formatOf(header);
+  const columns = locateColumns(header, format.columns);
+  if (!columns.has('name')) {
+    throw new SheetProblem(
+      'This file has no name column. Give it a header row with "name", or start from the template',
+    );
+  }
+  if (columns.get('set') === columns.get('name')) columns.delete('set');
+
+  const { rows, errors } = readRows(text, header, columns, IMPORT_RULES.maxRows);
+  if (rows.length + errors.length === 0)
+    throw new SheetProblem('This file is empty below its header. Add a row for each card');
+  const editionIsSet = !columns.has('set') && !columns.has('setCode');
+  for (const { cells } of rows) {
+    for (const field of columns.keys()) if (NO_VALUE.test(cells[field] ?? '')) cells[field] = '';
+    // Magic players call a set an edition.
+    if (editionIsSet && cells.edition && !/^(?:1st|first|unl|limited)/i.test(cells.edition)) {
+      [cells.set, cells.edition] = [cells.edition, ''];
+    }
+  }
+  return { format, separator: header.separator, rows, errors };
+}
+
+function stockOf({ qty, addedQty, status, excluded }: Cells, counted: boolean): number | RowFault {
+  if (isYes(excluded) || NOT_OWNED.test(status ?? '')) return 0;
+  if (!counted) return 1;
+  if (addedQty === undefined) return qty ? readQty(qty) : new RowFault('The quantity is missing');
+  // TCGplayer's app leaves Total Quantity empty and puts the count in Add to Quantity.
+  return (qty ? readQty(qty) : 0) || (addedQty && !addedQty.startsWith('-') ? readQty(addedQty) : 0);
+}
+
+/** A vendor's file as stock. Throws `SheetProblem` where the whole file must be refused. */
+export function readStockFile(bytes: Uint8Array): StockFile {
+  const { format, separator, rows, errors } = readStockSheet(bytes);
+  // A list with no quantities at all holds one of each.
+  const counted = rows.some(({ cells }) => cells.qty || cells.addedQty);
+  const stocks = rows.map(({ cells }) => stockOf(cells, counted));
+  const inStock = stocks.filter((qty, at) => typeof qty === 'number' && qty > 0 && rows[at]?.cells.name).length;
+  if (inStock > IMPORT_RULES.maxStockRows) {
+    const [found, limit] = [inStock, IMPORT_RULES.maxStockRows].map((count) => count.toLocaleString('en-US'));
+    throw new SheetProblem(
+      `This file has ${found} rows in stock, and the limit is ${limit}. Keep the ones that you are bringing`,
+    );
+  }
+
+  const mark = decimalMarkOf(
+    rows.map(({ cells }) => cells.price ?? ''),
+    separator,
+  );
+  const readItem = (cells: Cells, qty: number | RowFault): StockItem | RowFault => {
+    const listing = readListing(cells, format);
+    if (listing instanceof RowFault) return listing;
+    if (qty instanceof RowFault) return qty;
+    const price = readPrice(cells.price ?? '', mark);
+    return price instanceof RowFault ? price : Object.assign(listing, { price, qty });
+  };
+
+  const file: StockFile = { format: format.name, items: [], outOfStock: 0, errors };
+  rows.forEach(({ line, cells }, at) => {
+    const qty = stocks[at] ?? 0;
+    const item = qty === 0 ? undefined : readItem(cells, qty);
+    if (!item) file.outOfStock += 1;
+    else if (item instanceof RowFault) errors.push({ line, message: item.message });
+    else file.items.push(item);
+  });
+  errors.sort((a, b) => a.line - b.line);
+  return file;
+}

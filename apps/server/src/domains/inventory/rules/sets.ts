@@ -1,0 +1,146 @@
+import { categories, foldText, nameKey, numberKey, type Category } from '@card-show/core';
+
+import type { CatalogLookups, CatalogSet } from '../../catalog/lookups';
+import { oncePer } from '../../../lib/oncePer';
+import { languageIn } from './languages';
+import { memo } from './memo';
+import { dropTags } from './names';
+import { SET_ALIASES } from './setAliases';
+
+/** The catalogue sets that a seller's words name outright, and those that they may be short for. */
+export interface ResolvedSets {
+  named: readonly CatalogSet[];
+  implied: readonly CatalogSet[];
+}
+
+const BRANDS =
+  /\b(?:universes beyond|masterpiece series|magic the gathering|disney lorcana|dragon ball(?: super)?|one piece|yu gi oh|japanese|english)\b/g;
+const FILLERS = new Set('the and edition set serie card magic mtg pokemon lorcana yugioh tcg funko pop'.split(' '));
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
+
+/** A set's telling words in any order, so that "Commander: Bloomburrow" is "Bloomburrow Commander". */
+function wordBag(text: string): string {
+  return foldText(text.replace(/\b((?:19|20)\d\d)[-/]\d\d\b/, '$1'))
+    .replace(BRANDS, '')
+    .split(' ')
+    .map((word) => (ORDINALS.includes(word) ? String(ORDINALS.indexOf(word) + 1) : word))
+    .map((word) => word.replace(/(?<=\d)(?:st|nd|rd|th)$|(?<=[a-z]{3})s$/, ''))
+    .filter((word) => word && !FILLERS.has(word))
+    .sort()
+    .join(' ');
+}
+
+const CODE_PREFIX = /^([a-z]{1,5}-?\d{1,3}(?:\.\d)?[a-z+]{0,2}|[a-z]{1,4}-p)(?:\s*:\s*|\s+-\s+|\s+)(?=\S)/i;
+const ERA_PREFIX =
+  /^(?:pok[eé]mon )?(?:sv|swsh|sm|xy|bw|hgss|hs|dp|ex|me|sve|mee|scarlet (?:&|and) violet|sword (?:&|and) shield|sun (?:&|and) moon|black (?:&|and) white)(?:\s*[:—–-]\s*|\s+)(?![\s:—–-]*(?:base\b|promo))/i;
+const ASIDE = /^(?:[A-Z\d-]{2,6}|.*\b(?:1st|first|unlimited|shadowless)\b.*)$/i;
+const isAside = (tag: string): boolean => (ASIDE.test(tag) && !/^\d{4}$/.test(tag)) || !!languageIn(tag);
+
+/** What sellers put around a set's name, by category. Each is taken off in turn until the name is known. */
+const WRAPPINGS: Partial<Record<Category, RegExp[]>> = {
+  pokemon: [
+    // Twice, for "SV: Scarlet & Violet 151".
+    ERA_PREFIX,
+    ERA_PREFIX,
+    /(?<=\w)[\s:—–-]+base(?: set)?$/i,
+    /:? radiant collection$/i,
+    / (?:unlimited|shadowless|1st edition)$/i,
+  ],
+  'one-piece': [/^extra booster: /i, /(?<=deck(?: ex)?) \d+(?=:)/i],
+  'dragon-ball': [/^(?:dragon ball super:? )?(?:fusion world|masters):? /i],
+};
+
+/** What sellers leave out of a set's name. Several sets may then share what is left. */
+const OMISSIONS: Partial<Record<Category, RegExp[]>> = {
+  pokemon: [/ (?:trainer gallery|galarian gallery|shiny vault|unown collection)$/i],
+  'dragon-ball': [/^(?:fusion world|masters): /i],
+  'one-piece': [/^(?:starter|ultra) deck(?: ex)?: /i],
+  comics: [/ \(\d{4}\)$/],
+  sports: [/ - (?:(?:low|high) series|series \w+|base set)$/i, / (?:baseball|basketball|football|hockey|soccer)\b/i],
+};
+
+const codeKey = (code: string): string => numberKey(code.replace(/(?<=[a-z])-(?=\d)/gi, ''));
+
+/** For comparing two texts when neither is a catalogue set. */
+export const setKey = memo((text) => wordBag(dropTags(text, isAside)) || nameKey(text));
+
+function indexBy(sets: readonly CatalogSet[], keysOf: (set: CatalogSet) => string[]): Map<string, CatalogSet[]> {
+  const index = new Map<string, CatalogSet[]>();
+  for (const set of sets) {
+    for (const key of new Set(keysOf(set))) {
+      if (key && !index.get(key)?.push(set)) index.set(key, [set]);
+    }
+  }
+  return index;
+}
+
+function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: string) => ResolvedSets {
+  const aliases = new Map(Object.entries(SET_ALIASES[category] ?? {}));
+  const namesOf = ({ name }: CatalogSet): string[] => [name, ...(aliases.get(name) ?? [])];
+  const byName = indexBy(sets, (set) => namesOf(set).map(nameKey));
+  const byWords = indexBy(sets, (set) => namesOf(set).map(wordBag));
+  const byCode = indexBy(sets, ({ code }) => (code ? [codeKey(code)] : []));
+  const byShortName = indexBy(sets, ({ name }) => {
+    const forms = (OMISSIONS[category] ?? []).reduce(
+      (all, part) => all.flatMap((form) => [form, form.replace(part, '')]),
+      [name],
+    );
+    return forms.filter((form) => form !== name).map(wordBag);
+  });
+
+  function byText(text: string): ResolvedSets | undefined {
+    const words = wordBag(text);
+    const named = byName.get(nameKey(text)) ?? byWords.get(words) ?? [];
+    const implied = byShortName.get(words) ?? [];
+    return named.length + implied.length > 0 ? { named, implied } : undefined;
+  }
+
+  function unwrapped(text: string): ResolvedSets | undefined {
+    let rest = text;
+    let found = byText(rest);
+    for (const wrapping of WRAPPINGS[category] ?? []) {
+      if (!found && wrapping.test(rest)) found = byText((rest = rest.replace(wrapping, '')));
+    }
+    return found;
+  }
+
+  return memo((written) => {
+    const text = dropTags(written, isAside).trim();
+    const whole = byText(written) ?? unwrapped(text);
+    if (whole) return whole;
+
+    const [prefix = '', code = text] = CODE_PREFIX.exec(text) ?? [];
+    const coded = byCode.get(codeKey(code)) ?? [];
+    const name = text.slice(prefix.length);
+    // Every era has a base set, which only the code tells apart.
+    if (prefix && /^base set$/i.test(name)) return { named: coded, implied: [] };
+    const rest = prefix ? unwrapped(name) : undefined;
+    // Japanese sets are sold under English names that the catalogue lacks, or gives to another set: "SV2a: 151".
+    const foreign = coded.filter(({ language }) => language !== 'en');
+    if (foreign.length > 0 && prefix && !rest?.named.some((set) => coded.includes(set))) {
+      return { named: foreign, implied: [] };
+    }
+    return rest ?? { named: prefix ? [] : coded, implied: [] };
+  }, 5_000);
+}
+
+const resolvers = oncePer(() => new Map<Category, (text: string) => ResolvedSets>());
+
+/** Finds a marketplace's set name, or a set code, among a category's `sets`. */
+export function resolveSet(category: Category, sets: readonly CatalogSet[], text: string): ResolvedSets {
+  const known = resolvers(sets);
+  let resolve = known.get(category);
+  if (!resolve) known.set(category, (resolve = buildResolver(category, sets)));
+  return resolve(text);
+}
+
+/** Builds every category's index of sets, which the first ping or import would otherwise wait for. */
+export function indexSets(catalog: CatalogLookups): void {
+  for (const category of categories) resolveSet(category, catalog.sets(category), '');
+}
+
+/** Whether a number such as OP05-119 or LOB-EN001 names this set, rather than one that reprints the card. */
+export function numberNamesSet(number: string | null, setCode: string | null): boolean {
+  const prefix = /^([a-z\d]*[a-z][a-z\d]*)-[a-z]*\d/i.exec(number ?? '')?.[1];
+  return !!prefix && !!setCode && [setCode, ...setCode.split('-')].some((code) => codeKey(code) === codeKey(prefix));
+}

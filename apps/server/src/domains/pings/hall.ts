@@ -1,0 +1,34 @@
+import { PING_RULES } from '@card-show/core';
+
+import { findCard } from '../catalog';
+import { only } from '../../db/columns';
+import { spendAttempt } from '../../db/throttle';
+import { matchShow } from '../inventory';
+import type { Actor, Context } from '../../context/context';
+import { Outbox } from '../../context/outbox';
+import { requireAttendance } from '../shows';
+import { countVendors } from './store';
+
+export async function readPresence(
+  ctx: Context,
+  actor: Actor,
+  showId: string,
+): Promise<{ vendors: number; online: number }> {
+  await requireAttendance(ctx.db, actor.id, showId);
+  const { vendors } = only(await countVendors(ctx.db).execute({ showId }));
+  return { vendors, online: Math.min(vendors, ctx.vendorsOnline(showId)) };
+}
+
+/** Tells the vendors who stock a card that somebody is looking at it, without saying who. */
+export async function noticeCardView(ctx: Context, actor: Actor, showId: string, cardId: string): Promise<void> {
+  await requireAttendance(ctx.db, actor.id, showId, 'collector');
+  const card = await findCard(ctx, { userId: actor.id, showId, cardId });
+  const [matches = []] = await matchShow(ctx, showId, [{ card, variant: null, grade: null }]);
+  const stockists = [...matches].filter(([vendorId]) => vendorId !== actor.id);
+  const once = { limit: 1, windowMs: PING_RULES.searchNoticeGapMs };
+  if (stockists.length === 0 || !(await spendAttempt(ctx, `view:${showId}:${card.id}`, once))) return;
+
+  const events = new Outbox();
+  for (const [user, match] of stockists) events.emit({ user }, 'search:notice', { card, match, at: ctx.now() });
+  ctx.publish(events.deliveries);
+}

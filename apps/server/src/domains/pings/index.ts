@@ -1,0 +1,7 @@
+export { answerPing } from './answer';
+export { closePing, closePingsAt, expirePings } from './close';
+export { noticeCardView, readPresence } from './hall';
+export { listIncomingPings } from './incoming';
+export { OwnParts, PingList } from './pingList';
+export { listSentPings } from './read';
+export { forgetAbandonedPings, sendPing, settlePing } from './send';

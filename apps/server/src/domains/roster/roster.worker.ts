@@ -1,0 +1,4 @@
+import { serveThread } from '../../lib/threads';
+import { readRosterSheet } from './sheet';
+
+serveThread({ readRosterSheet });

@@ -1,0 +1,29 @@
+import type { EntryStatus } from '@card-show/core';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { users } from '../auth/schema';
+import { instant } from '../../db/columns';
+import { shows } from '../shows/schema';
+
+export const vendorEntries = pgTable(
+  'vendor_entries',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    showId: uuid()
+      .notNull()
+      .references(() => shows.id),
+    email: text().notNull(),
+    /** Set once the person with that email first tries to enter. */
+    userId: uuid().references(() => users.id),
+    businessName: text().notNull(),
+    status: text().$type<EntryStatus>().notNull(),
+    /** Set while a request for approval waits. A listed vendor who asks stays listed. */
+    requestedAt: instant(),
+  },
+  (table) => [
+    uniqueIndex().on(table.showId, table.email),
+    uniqueIndex().on(table.showId, table.userId),
+    index().on(table.email),
+  ],
+);
+export type EntryRow = typeof vendorEntries.$inferSelect;

@@ -1,0 +1,1 @@
+export { searchCards } from './searchCards';

@@ -1,0 +1,56 @@
+import { categories, HOUR, type CardPage, type CardSearch, type Category, type FoundCard } from '@card-show/core';
+import { LRUCache } from 'lru-cache';
+
+import type { UnlistedCard } from '../inventory/listing';
+import type { CardTable } from '../catalog/cardTable';
+import type { CacheSlot } from '../catalog/diskCache';
+import { loadIndex } from './indexCache';
+import { rank } from './rank';
+import type { SearchIndex } from './searchIndex';
+import { StockIndex } from './stockIndex';
+
+/** All that runs on the search thread. A show's stock here is a cache of the database. */
+export class Searcher {
+  private readonly catalogue = new Map<Category, SearchIndex>();
+  private readonly shows = new LRUCache<string, StockIndex>({
+    max: 200,
+    ttl: 6 * HOUR,
+    updateAgeOnGet: true,
+    ttlAutopurge: true,
+  });
+
+  async addTable(table: CardTable, cache: CacheSlot): Promise<void> {
+    this.catalogue.set(table.category, await loadIndex(table, cache));
+  }
+
+  /** Forgets the show's other inventories, and returns those of these that `addStock` has yet to be given. */
+  keepStock(showId: string, inventoryIds: string[]): string[] {
+    const shelf = this.shows.get(showId) ?? new StockIndex();
+    this.shows.set(showId, shelf);
+    return shelf.keepOnly(inventoryIds);
+  }
+
+  addStock(showId: string, inventories: Map<string, UnlistedCard[]>): void {
+    this.shows.get(showId)?.add(inventories);
+  }
+
+  stockedCard(showId: string, cardId: string): FoundCard | undefined {
+    return this.shows.get(showId)?.card(cardId);
+  }
+
+  search({ showId, category, q, page }: CardSearch): CardPage {
+    const shelf = this.shows.get(showId);
+    const indexes = [
+      ...(category ? [category] : categories).flatMap((searched) => this.catalogue.get(searched) ?? []),
+      ...(shelf?.indexes(category) ?? []),
+    ];
+    const { cards, more, approximate } = rank(indexes, q, page);
+    // A stocked card with no category takes the one searched, or that of the catalogue's best result.
+    const assumed = category ?? cards.find(({ id }) => !shelf?.card(id))?.category ?? categories[0];
+    return {
+      cards: cards.map((card) => shelf?.card(card.id, assumed) ?? card),
+      nextPage: more ? page + 1 : null,
+      approximate,
+    };
+  }
+}

@@ -1,0 +1,70 @@
+import type { Show, ShowRole } from '@card-show/core';
+import { isNull } from 'drizzle-orm';
+import { doublePrecision, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+
+import { users } from '../auth/schema';
+import { instant } from '../../db/columns';
+import { images } from '../images/schema';
+
+export const shows = pgTable(
+  'shows',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    code: text().notNull().unique(),
+    organizerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    venue: text().notNull(),
+    startsAt: instant().notNull(),
+    endsAt: instant().notNull(),
+    timeZone: text().notNull(),
+    currency: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    radiusM: integer().notNull(),
+    status: text().$type<Show['status']>().notNull(),
+    endedAt: instant(),
+    passwordlessFrom: instant(),
+    passwordlessTo: instant(),
+    vendorPasscodeHash: text(),
+    floorPlanId: uuid().references(() => images.id),
+  },
+  (table) => [index().on(table.status, table.endsAt), index().on(table.organizerId)],
+);
+export type ShowRow = typeof shows.$inferSelect;
+
+export const attendances = pgTable(
+  'attendances',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    showId: uuid()
+      .notNull()
+      .references(() => shows.id),
+    role: text().$type<ShowRole>().notNull(),
+    joinedAt: instant().notNull(),
+    leftAt: instant(),
+  },
+  (table) => [
+    uniqueIndex('attendances_open').on(table.userId, table.role).where(isNull(table.leftAt)),
+    index('attendances_open_by_show').on(table.showId, table.role, table.userId).where(isNull(table.leftAt)),
+    index().on(table.userId, table.showId),
+  ],
+);
+
+/** People whom the organizer took out, and who may not come back as collectors. The roster decides for vendors. */
+export const removals = pgTable(
+  'removals',
+  {
+    showId: uuid()
+      .notNull()
+      .references(() => shows.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [primaryKey({ columns: [table.showId, table.userId] })],
+);

@@ -1,0 +1,4 @@
+export { awardAttendance } from './awards';
+export { listXpHistory } from './history';
+export { reputationOf } from './reputation';
+export { markCelebrated, readXpStatus } from './status';

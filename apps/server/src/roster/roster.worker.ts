@@ -1,4 +1,0 @@
-import { serveThread } from '../lib/threads';
-import { readRosterSheet } from './sheet';
-
-serveThread({ readRosterSheet });
