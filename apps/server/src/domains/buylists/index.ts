@@ -1,2 +1,2 @@
 export { readBuylist, setBuylistSlot } from './buylists';
-export { bringCard, readBringing } from './onMyWay';
+export { bringCard, forgetOnMyWaysOf, readBringing } from './onMyWay';

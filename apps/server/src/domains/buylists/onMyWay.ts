@@ -113,3 +113,7 @@ export async function readBringing({ db }: Context, actor: Actor, showId: string
   await requireAttendance(db, actor.id, showId);
   return (await findBringing(db, actor.id)).slice(0, ON_MY_WAY_RULES.listed);
 }
+
+export async function forgetOnMyWaysOf(tx: Db, userId: string): Promise<void> {
+  await tx.delete(onMyWays).where(eq(onMyWays.collectorId, userId));
+}

@@ -1,7 +1,9 @@
 import { SECOND, type PingStatus } from '@card-show/core';
-import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Actor, Context, Job, Transaction } from '../../context/context';
+import { isAnyOf } from '../../db/columns';
+import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
 import { hasLiveStatus, pings } from './schema';
 
@@ -62,3 +64,16 @@ export const expirePings: Job = {
       return finish(transaction, inArray(pings.id, due));
     }),
 };
+
+/** For people who leave a show. */
+export async function closePingsOf(transaction: Transaction, showId: string, collectorIds: string[]): Promise<void> {
+  await finish(transaction, and(eq(pings.showId, showId), isAnyOf(pings.collectorId, collectorIds)));
+}
+
+/** For an account that is being deleted. The pings stay, without their notes, since other people's deals rest on them. */
+export async function forgetPingsOf(tx: Db, userId: string): Promise<void> {
+  await tx
+    .update(pings)
+    .set({ note: null })
+    .where(and(eq(pings.collectorId, userId), isNotNull(pings.note)));
+}

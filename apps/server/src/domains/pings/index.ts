@@ -1,5 +1,5 @@
 export { answerPing } from './answer';
-export { closePing, closePingsAt, expirePings } from './close';
+export { closePing, closePingsAt, closePingsOf, expirePings, forgetPingsOf } from './close';
 export { noticeCardView, readPresence } from './hall';
 export { listIncomingPings } from './incoming';
 export { OwnParts, PingList } from './pingList';
