@@ -9,14 +9,19 @@ export const SHOW_GRACE_MS = HOUR;
 
 type Dates = Pick<Show, 'status' | 'startsAt' | 'endsAt'>;
 
+export const endsByItselfAt = ({ endsAt }: Pick<Show, 'endsAt'>): IsoTime => addMs(endsAt, SHOW_GRACE_MS);
+
 export type ShowPhase = 'draft' | 'upcoming' | 'live' | 'ended';
 
 /** The stored status `live` means published; this says what that amounts to at `now`. */
 export function showPhase(show: Dates, now: IsoTime): ShowPhase {
   if (show.status !== 'live') return show.status;
-  if (now >= addMs(show.endsAt, SHOW_GRACE_MS)) return 'ended';
+  if (now >= endsByItselfAt(show)) return 'ended';
   return now < show.startsAt ? 'upcoming' : 'live';
 }
+
+/** Ended by its organizer, or by its time, even if the server has yet to store that. */
+export const isOver = (show: Dates, now: IsoTime): boolean => showPhase(show, now) === 'ended';
 
 type Hours = Dates & Pick<ListedShow, 'passwordlessFrom' | 'passwordlessTo'>;
 

@@ -1,5 +1,5 @@
 import type { Attendance, ShowRole } from '@card-show/core';
-import { and, isNull, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/columns';
 import type { Db } from '../../db/database';
@@ -8,10 +8,11 @@ import { readBooth } from '../floor/booths';
 import { images } from '../images/schema';
 import type { RoomMembership } from '../../context/outbox';
 import { Refusal } from '../../lib/refusal';
+import { isAttending } from './queries/attendances';
 import { attendances, shows } from './schema';
 import { describeShow, hasFloorPlan, showColumns } from './shows';
 
-export const isAttending = isNull(attendances.leftAt);
+export { isAttending };
 
 const findOpen = sharedLookup(
   (db) =>
