@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
-import { batcher } from '../lib/batcher';
+import { batched } from '../lib/batched';
 import { oncePer } from '../lib/oncePer';
 import { listOf } from './columns';
 import { isTransaction, type Db } from './database';
@@ -9,7 +9,7 @@ const MAX_KEYS = 500;
 /** Node accepts one connection in each turn of its event loop, so without a pause a crowd would ask one by one. */
 const CROWD_REST_MS = 10;
 
-/** For a lookup whose key is a person's id followed by a show's. Select from `list`. */
+/** @deprecated Use `askedKeys`. */
 export const personAtShow = {
   list: sql`unnest(${listOf('text', sql.placeholder('keys'))}) as asked(key)`,
   key: sql<string>`asked.key`,
@@ -17,31 +17,59 @@ export const personAtShow = {
   showId: sql`right(asked.key, 36)::uuid`,
 };
 
+type LookupKey = string | Record<string, string>;
 type Values = Record<string, unknown>;
 
+/** The object keys of a `batchedLookup` as a table to select from or join, given each field's SQL type. */
+export function askedKeys<Field extends string>(
+  types: Record<Field, string>,
+): { table: SQL; key: Record<Field, SQL<string>> } {
+  const fields = Object.keys(types) as Field[];
+  const lists = fields.map((field) => listOf(types[field], sql.placeholder(`keys.${field}`)));
+  const columns = fields.map((field) => [field, sql`asked.${sql.identifier(field)}`]);
+  return {
+    table: sql`unnest${lists} as asked${fields.map((field) => sql.identifier(field))}`,
+    key: Object.fromEntries(columns),
+  };
+}
+
+/** Fills the placeholders that hold a batch's keys, each key once, and tells equal keys from others. */
+function describeKeys(keys: LookupKey[]): { placeholders: Values; idOf(key: LookupKey | null): unknown } {
+  const [first = ''] = keys;
+  if (typeof first === 'string') return { placeholders: { keys: [...new Set(keys)] }, idOf: (key) => key };
+
+  const fields = Object.keys(first);
+  const idOf = (key: LookupKey | null): string => JSON.stringify(key, fields);
+  const distinct = [...new Map(keys.map((key) => [idOf(key), key as Record<string, string>])).values()];
+  const lists = fields.map((field) => [`keys.${field}`, distinct.map((key) => key[field])]);
+  return { placeholders: Object.fromEntries(lists), idOf };
+}
+
 /**
- * A read by key that everybody makes at once when a hall reconnects. Callers who are waiting share one query,
- * which starts after they asked, so none sees older data than by asking alone.
+ * `batched` for a prepared read by key: each caller gets the rows whose `keyOf` equals their key.
+ * The statement finds string keys in the placeholder `keys`, and object keys (with no other fields) in `askedKeys`.
  * `values` fill its other placeholders. They must suit every caller, as the time does: the latest caller's are used.
  */
-export function sharedLookup<Row>(
-  prepare: (db: Db) => { execute(values: { keys: string[] }): Promise<Row[]> },
-  keyOf: (row: Row) => string | null,
+export function batchedLookup<Row, Key extends LookupKey = string>(
+  prepare: (db: Db) => { execute(values: Values): Promise<Row[]> },
+  keyOf: (row: Row) => Key | null,
   maxKeys = MAX_KEYS,
-): (db: Db, key: string, values?: Values) => Promise<Row[]> {
-  const lookups = oncePer((db: Db) => {
-    const query = prepare(db);
-    return batcher<{ key: string; values?: Values }, Row[]>(
-      maxKeys,
-      async (asked) => {
-        const keys = asked.map(({ key }) => key);
-        const found = new Map<string | null, Row[]>(keys.map((key) => [key, []]));
-        const rows = await query.execute({ ...asked.at(-1)?.values, keys: [...found.keys()] as string[] });
-        for (const row of rows) found.get(keyOf(row))?.push(row);
-        return keys.map((key) => found.get(key) ?? []);
-      },
-      ({ wasCrowded }) => (wasCrowded && !isTransaction(db) ? CROWD_REST_MS : 0),
-    );
-  });
-  return (db, key, values) => lookups(db)({ key, values });
+): (db: Db, key: Key, values?: Values) => Promise<Row[]> {
+  const statementOn = oncePer(prepare);
+  const find = batched<Db, { key: Key; values?: Values }, Row[]>(
+    { maxSize: maxKeys, restMs: (db) => (isTransaction(db) ? 0 : CROWD_REST_MS) },
+    async (db, asked) => {
+      const keys = asked.map(({ key }) => key);
+      const { placeholders, idOf } = describeKeys(keys);
+      const ids = keys.map(idOf);
+      const found = new Map<unknown, Row[]>(ids.map((id) => [id, []]));
+      const rows = await statementOn(db).execute({ ...asked.at(-1)?.values, ...placeholders });
+      for (const row of rows) found.get(idOf(keyOf(row)))?.push(row);
+      return ids.map((id) => found.get(id) ?? []);
+    },
+  );
+  return (db, key, values) => find(db, { key, values });
 }
+
+/** @deprecated Use `batchedLookup`. */
+export const sharedLookup = batchedLookup;

@@ -4,9 +4,15 @@ import DataLoader from 'dataloader';
 
 import { oncePer } from './oncePer';
 
-interface BatchOptions<Owner> {
+const MAX_REST_MS = 1000;
+
+type Batch<Item> = [Item, ...Item[]];
+
+interface BatchOptions<Owner, Item> {
   maxSize: number;
-  /** A pause after a batch of several, so that a crowd makes a few large batches. */
+  /** Only items with the same key, such as a show's id, share a batch. Each key has its own queue. */
+  groupBy?(item: Item): string;
+  /** A pause after a batch while others are asking too, so that a crowd makes a few large batches. */
   restMs?(owner: Owner, tookMs: number): number;
 }
 
@@ -16,30 +22,37 @@ interface BatchOptions<Owner> {
  * `run` returns a result or an error for each item, in order. Each owner (a server or a connection) has its own queue.
  */
 export function batched<Owner extends object, Item, Result>(
-  { maxSize, restMs }: BatchOptions<Owner>,
-  run: (owner: Owner, items: Item[]) => Promise<(Result | Error)[]>,
+  { maxSize, groupBy, restMs }: BatchOptions<Owner, Item>,
+  run: (owner: Owner, items: Batch<Item>) => Promise<(Result | Error)[]>,
 ): (owner: Owner, item: Item) => Promise<Result> {
-  const loaderOf = oncePer((owner: Owner) => {
-    let previous: Promise<unknown> = Promise.resolve();
-    let running = previous;
+  type Queue = (item: Item) => Promise<Result>;
+
+  function openQueue(owner: Owner, onEmpty: () => void): Queue {
+    let lastScheduled = Promise.resolve();
+    let running = Promise.resolve();
     let unanswered = 0;
 
-    const loader = new DataLoader<Item, Result>(
-      (items) => {
-        const began = performance.now();
-        const results = Promise.resolve().then(() => run(owner, [...items]));
-        running = Promise.allSettled([results]).then(() => {
-          const pauseMs = unanswered > 1 ? restMs?.(owner, performance.now() - began) : 0;
-          unanswered -= items.length;
-          return pauseMs && unanswered < maxSize ? sleep(pauseMs) : undefined;
-        });
+    async function restAfter(results: Promise<unknown>, size: number): Promise<void> {
+      const began = performance.now();
+      await Promise.allSettled([results]);
+      const pauseMs = unanswered > 1 ? restMs?.(owner, performance.now() - began) : 0;
+      unanswered -= size;
+      if (pauseMs && unanswered < maxSize) await sleep(Math.min(pauseMs, MAX_REST_MS));
+      if (unanswered === 0) onEmpty();
+    }
+
+    // Items are wrapped because DataLoader refuses null and undefined.
+    const loader = new DataLoader<{ item: Item }, Result>(
+      (asked) => {
+        const results = (async () => run(owner, asked.map(({ item }) => item) as Batch<Item>))();
+        running = restAfter(results, asked.length);
         return results;
       },
       {
         cache: false,
         maxBatchSize: maxSize,
         batchScheduleFn(dispatch) {
-          previous = previous.then(async () => {
+          lastScheduled = lastScheduled.then(async () => {
             // Takes in what other sockets have already delivered.
             await nextTurn();
             dispatch();
@@ -48,10 +61,18 @@ export function batched<Owner extends object, Item, Result>(
         },
       },
     );
-    return (item: Item): Promise<Result> => {
+    return (item) => {
       unanswered += 1;
-      return loader.load(item);
+      return loader.load({ item });
     };
-  });
-  return (owner, item) => loaderOf(owner)(item);
+  }
+
+  const queuesOf = oncePer<Owner, Map<string | undefined, Queue>>(() => new Map());
+  return (owner, item) => {
+    const queues = queuesOf(owner);
+    const key = groupBy?.(item);
+    const queue = queues.get(key) ?? openQueue(owner, () => queues.delete(key));
+    queues.set(key, queue);
+    return queue(item);
+  };
 }
