@@ -4,6 +4,7 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { startTestServer, type TestServer } from '../../apps/server/src/testing';
 import { WEB_DIR } from '../../scripts/web-build';
 import { Wire } from '../../apps/server/src/testing/wire';
+import { aimBeforeClicks, applySafeAreas } from './phone';
 
 export { VENUE, type Person, type TestServer, type TestShow } from '../../apps/server/src/testing';
 export { expect };
@@ -17,6 +18,8 @@ interface OpenOptions {
   /** Where the device is. Location is denied when this is left out. */
   position?: { lat: number; lng: number } | 'unasked';
   viewport?: BrowserContextOptions['viewport'];
+  /** A touch screen, for the helpers in `phone.ts`. */
+  touch?: boolean;
 }
 
 /** One person's browser, with a network of its own. */
@@ -68,13 +71,14 @@ export const test = base.extend<Fixtures>({
     const opened: AppPage[] = [];
     const faults: string[] = [];
 
-    await use(async (person, { path = '', position, viewport } = {}) => {
+    await use(async (person, { path = '', position, viewport, touch } = {}) => {
       const network = await new Wire(server.url).open();
       network.appInstalled = true;
       const localStorage = person ? [{ name: TOKEN_KEY, value: person.token }] : [];
       const context = await browser.newContext({
         baseURL: `${network.url}/app/`,
         reducedMotion: 'reduce',
+        hasTouch: touch,
         storageState: { cookies: [], origins: [{ origin: network.url, localStorage }] },
         ...(viewport && { viewport }),
         ...(typeof position === 'object' && {
@@ -83,6 +87,7 @@ export const test = base.extend<Fixtures>({
         }),
       });
       const page = await context.newPage();
+      await Promise.all([applySafeAreas(page), aimBeforeClicks(page)]);
       watchForFaults(page, [network.url, server.url], faults);
       if (!position) await denyLocation(page, network.url);
 

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 
@@ -7,6 +8,7 @@ import { colors, PRESSED_OPACITY, sizes, space } from '../../theme';
 import { CountBadge, labelWithCount } from './CountBadge';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { keepToastsOff } from './toast';
 
 interface Props<K> {
   tabs: readonly { key: K; label: string; count?: number }[];
@@ -30,11 +32,14 @@ export function TabStrip<K extends string>({ tabs, value, onChange }: Props<K>):
     scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK), animated });
   }, [offset, width, animated]);
 
+  const strip = useRef<View>(null);
+  useFocusEffect(useCallback(() => keepToastsOff(strip.current), []));
+
   const isBeyond = (frame?: LayoutRectangle): boolean => !!frame && frame.x + frame.width > scrolled + width;
   const unseen = tabs.reduce((sum, { key, count = 0 }) => sum + (isBeyond(frames[key]) ? count : 0), 0);
 
   return (
-    <View style={styles.strip} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View ref={strip} style={styles.strip} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView
         ref={scroller}
         horizontal

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastContainer from 'react-native-toast-notifications';
+// The toast alone: the library's container lays two empty SafeAreaViews over the screen, which take taps.
+import Toast from 'react-native-toast-notifications/lib/module/toast';
 
 import { toProblem } from '../../lib/problem';
 import { useReducedMotion } from '../../lib/useReducedMotion';
@@ -17,34 +18,69 @@ interface ToastOptions {
   onPress?: () => void;
 }
 
+type ShownToast = ToastOptions & { id: string; message: string };
+
 const SHOWN_MS = 4000;
-let container: ToastContainer | null = null;
+let shown = 0;
+let host: { show(toast: ShownToast): void; setTabs: Dispatch<SetStateAction<View | null>> } | undefined;
 
 /** A passing message at the top of the screen. It takes the place of the one before. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  container?.hideAll();
-  container?.show(message, { data: options });
+  host?.show({ ...options, message, id: String(++shown) });
   AccessibilityInfo.announceForAccessibility([message, options.detail].filter(Boolean).join('. '));
 }
 
 /** Shows why something failed. Fits `.catch(showFailure)`. */
 export const showFailure = (thrown: unknown): void => showToast(toProblem(thrown).message, { tone: 'bad' });
 
-export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
+/** Names the tabs that are on screen, which no toast may cover. Returns what to call when they leave. */
+export function keepToastsOff(tabs: View | null): () => void {
+  host?.setTabs(tabs);
+  return () => host?.setTabs((latest) => (latest === tabs ? null : latest));
+}
+
+export function ToastHost(): ReactElement | null {
+  const [toast, setToast] = useState<ShownToast>();
+  const [tabs, setTabs] = useState<View | null>(null);
+  useLayoutEffect(() => {
+    host = { show: setToast, setTabs };
+    return () => (host = undefined);
+  }, []);
+  if (!toast) return null;
+  const forget = (): void => setToast((latest) => (latest === toast ? undefined : latest));
+  return <PlacedToast key={toast.id} toast={toast} tabs={tabs} onGone={forget} />;
+}
+
+/** Below the title bar, so that Back and the header's buttons stay in reach, and below the tabs if they are there. */
+function PlacedToast({ toast, tabs, onGone }: { toast: ShownToast; tabs: View | null; onGone(): void }): ReactElement {
+  const underTitle = useSafeAreaInsets().top + sizes.touch + space.md;
   const still = useReducedMotion();
+  const [open, setOpen] = useState(true);
+  const [height, setHeight] = useState<number>(sizes.button);
+  const [strip, setStrip] = useState<{ top: number; bottom: number }>();
+  useLayoutEffect(() => {
+    tabs?.measureInWindow((_x, top, _width, tall) => setStrip({ top, bottom: top + tall }));
+  }, [tabs]);
+  const collides = tabs && strip && strip.top < underTitle + height && strip.bottom > underTitle;
+  const hide = (): void => setOpen(false);
   return (
-    <ToastContainer
-      ref={(mounted) => {
-        container = mounted;
-      }}
-      placement="top"
-      // Below the title bar, so that Back and the header's buttons stay in reach.
-      offsetTop={insets.top + sizes.touch + space.md}
-      duration={SHOWN_MS}
-      animationDuration={still ? 0 : 150}
-      renderToast={({ message, data, onHide }) => <ToastCard {...data} message={message} onHide={onHide} />}
-    />
+    <View
+      style={[styles.dock, { top: collides ? strip.bottom + space.xs : underTitle }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <Toast
+        id={toast.id}
+        message={toast.message}
+        open={open}
+        placement="top"
+        swipeEnabled
+        duration={SHOWN_MS}
+        animationDuration={still ? 0 : 150}
+        onHide={hide}
+        onDestroy={onGone}
+        renderToast={() => <ToastCard {...toast} onHide={hide} />}
+      />
+    </View>
   );
 }
 
@@ -52,7 +88,7 @@ function ToastCard(props: ToastOptions & { message: string; onHide: () => void }
   const { message, detail, tone = 'accent', icon = TONE_ICONS[tone], onPress, onHide } = props;
   const width = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.md;
   return (
-    <View role="status" testID="toast" style={[styles.frame, { width }]}>
+    <View role="status" testID="toast" style={{ width }}>
       <Pressable
         role="button"
         style={styles.card}
@@ -79,7 +115,7 @@ function ToastCard(props: ToastOptions & { message: string; onHide: () => void }
 }
 
 const styles = StyleSheet.create({
-  frame: { marginBottom: space.gutter, pointerEvents: 'box-none' },
+  dock: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

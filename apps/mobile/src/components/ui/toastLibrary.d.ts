@@ -1,0 +1,4 @@
+/** The library keeps this part's types in another folder. */
+declare module 'react-native-toast-notifications/lib/module/toast' {
+  export { default } from 'react-native-toast-notifications/lib/typescript/toast';
+}
