@@ -4,12 +4,11 @@ import { toIso } from '@card-show/core';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
-import { openCatalog } from '../domains/catalog';
 import { CommitInDoubt, openDatabase, type Database } from '../db/database';
 import { claimMode, type Mode } from '../db/mode';
 import { checkpointEmbedded, vacuumEmbedded } from '../db/upkeep';
 import { buildHttp, type HttpOptions } from '../http/server';
-import { indexSets } from '../domains/inventory';
+import { openSearch } from '../domains/search';
 import type { Context, SignInCodes } from '../context/context';
 import { Outbox } from '../context/outbox';
 import { startRealtime } from '../realtime/realtime';
@@ -53,10 +52,10 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
     // Side by side, as each mostly waits for a thread of its own.
     const opening = [
       openDatabase({ url: options.databaseUrl, dataDir, log }).then(opened),
-      openCatalog({ packDir: options.catalogDir, cacheDir: join(dataDir, 'cache') }, indexSets).then(opened),
+      openSearch({ packDir: options.catalogDir, cacheDir: join(dataDir, 'cache') }).then(opened),
     ] as const;
     await Promise.allSettled(opening);
-    const [database, catalog] = await Promise.all(opening);
+    const [database, { catalog, searcher }] = await Promise.all(opening);
     await claimMode(database.db, options.mode);
     const services: typeof releases = [];
     releases.push(async () => void (await Promise.all(services.map((release) => release()))));
@@ -65,6 +64,7 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
     const ctx: Context = {
       db: database.db,
       catalog,
+      searcher,
       codes: options.codes,
       log,
       publicUrl: () => publicUrl,

@@ -2,6 +2,7 @@ import type { IsoTime, Role } from '@card-show/core';
 import type { Logger } from 'pino';
 
 import type { Catalog } from '../domains/catalog';
+import type { SearchThread } from '../domains/search';
 import type { Db } from '../db/database';
 import type { Delivery, Outbox } from './outbox';
 
@@ -31,6 +32,7 @@ export interface Context {
   /** For reads outside a transaction. Inside one it would wait for ever on the embedded database. */
   db: Db;
   catalog: Catalog;
+  searcher: SearchThread;
   codes: SignInCodes;
   log: Logger;
   /** The address that links to this server start with, with no slash at the end. */

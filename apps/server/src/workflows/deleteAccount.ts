@@ -1,9 +1,9 @@
 import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
 
 import { onMyWays } from '../domains/buylists/schema';
-import { describedCards } from '../domains/catalog/schema';
+import { describedCards } from '../domains/search/schema';
 import { accessRequests, submissions } from '../domains/content/schema';
-import { deleteInventory } from '../domains/inventory';
+import { forgetStockOf } from '../domains/inventory';
 import type { Actor, Context, Transaction } from '../context/context';
 import { messageReads, messages } from '../domains/messages/schema';
 import { pings } from '../domains/pings/schema';
@@ -42,7 +42,7 @@ async function leaveRosters({ tx, events }: Transaction, { id, email }: Actor): 
 
 async function eraseBelongings(transaction: Transaction, { id, email }: Actor): Promise<void> {
   const { tx } = transaction;
-  await deleteInventory(transaction, id);
+  await forgetStockOf(tx, id);
   // An organizer's announcements stay with those who got them. They carry the show's name, not a person's.
   const namesThem = and(eq(messages.fromId, id), ne(messages.kind, 'organizer'));
   await tx.delete(messages).where(or(eq(messages.toId, id), namesThem));

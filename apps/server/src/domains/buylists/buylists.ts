@@ -2,7 +2,7 @@ import { BUYLIST_SLOTS, wantedCardSchema, type BuylistSlot } from '@card-show/co
 import { and, eq, sql } from 'drizzle-orm';
 
 import { lockPeople } from '../auth';
-import { findCard } from '../catalog';
+import { findCard } from '../search';
 import { isAnyOf, only } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { sharedLookup } from '../../db/lookup';

@@ -1,4 +1,5 @@
-export { accessStatus, decideAccess, requestAccess } from './access';
+export { decideAccess, requestAccess } from './access';
+export { accessStatus, forgetApplicationsOf } from './queries/applications';
 export { readReviewQueue } from './review';
 export { addSponsor, listActiveSponsors, listAllSponsors, removeSponsor, updateSponsor } from './sponsors';
 export { decideSubmission, listMySubmissions, submitShow } from './submissions';

@@ -1,23 +1,13 @@
 import { CONTENT_LIMITS, DAY, type Decision, type ReviewQueue, type ReviewStatus } from '@card-show/core';
-import { arrayContains, eq, getTableColumns } from 'drizzle-orm';
 
-import { users } from '../auth/schema';
-import { requireRole } from '../auth';
-import { spendAttempt } from '../../db/throttle';
 import type { Actor, Context, Transaction } from '../../context/context';
+import { spendAttempt } from '../../db/throttle';
 import { Refusal } from '../../lib/refusal';
+import { requireRole } from '../auth';
 import { postMessage } from '../messages';
-import { accessRequests, submissions } from './schema';
+import { findAdminIds, findReviewQueue } from './queries/applications';
 
 const APPLICATIONS = { limit: 20, windowMs: DAY };
-
-async function adminIds({ tx }: Transaction): Promise<string[]> {
-  const admins = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(arrayContains(users.roles, ['admin']));
-  return admins.map(({ id }) => id);
-}
 
 /** Each application notifies every admin, so a person may make only so many a day. */
 export async function countApplication(ctx: Context, actor: Actor): Promise<void> {
@@ -30,7 +20,7 @@ export async function askAdmins(
   actor: Actor,
   words: { title: string; body: string },
 ): Promise<void> {
-  const ids = await adminIds(transaction);
+  const ids = await findAdminIds(transaction.tx);
   for (const user of ids)
     await postMessage(transaction, { user }, { ...words, showId: null, kind: 'review', fromId: actor.id });
   transaction.events.stale({ users: ids }, 'admin');
@@ -43,7 +33,7 @@ export async function tellApplicant(
 ): Promise<void> {
   await postMessage(transaction, { user: userId }, { ...words, kind: 'platform' });
   transaction.events.stale({ user: userId }, 'content', 'shows');
-  transaction.events.stale({ users: await adminIds(transaction) }, 'admin');
+  transaction.events.stale({ users: await findAdminIds(transaction.tx) }, 'admin');
 }
 
 /** The application, unless it is missing or was decided the other way. The same decision may be repeated. */
@@ -55,21 +45,5 @@ export function decidable<Row extends { status: ReviewStatus }>(row: Row | undef
 
 export async function readReviewQueue({ db }: Context, actor: Actor): Promise<ReviewQueue> {
   requireRole(actor, 'admin');
-  const from = { displayName: users.displayName, email: users.email };
-  return {
-    submissions: await db
-      .select({ ...getTableColumns(submissions), from })
-      .from(submissions)
-      .innerJoin(users, eq(users.id, submissions.userId))
-      .where(eq(submissions.status, 'pending'))
-      .orderBy(submissions.createdAt)
-      .limit(CONTENT_LIMITS.listed),
-    accessRequests: await db
-      .select({ id: accessRequests.id, note: accessRequests.note, from })
-      .from(accessRequests)
-      .innerJoin(users, eq(users.id, accessRequests.userId))
-      .where(eq(accessRequests.status, 'pending'))
-      .orderBy(accessRequests.createdAt)
-      .limit(CONTENT_LIMITS.listed),
-  };
+  return findReviewQueue(db);
 }

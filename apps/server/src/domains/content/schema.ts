@@ -33,12 +33,14 @@ export const submissions = pgTable(
   },
   (table) => [index().on(table.userId)],
 );
+export type SubmissionRow = typeof submissions.$inferSelect;
 
 export const accessRequests = pgTable('access_requests', {
   ...reviewColumns(),
   userId: applicant().unique('access_requests_one_each'),
   note: text().notNull(),
 });
+export type AccessRequestRow = typeof accessRequests.$inferSelect;
 
 export const sponsors = pgTable('sponsors', {
   id: uuid().primaryKey().defaultRandom(),

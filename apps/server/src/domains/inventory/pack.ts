@@ -3,9 +3,7 @@ import { join, parse } from 'node:path';
 
 import { cardKey, categories, foldText, type Category } from '@card-show/core';
 
-import { catalogLookups, shelve, type CatalogData } from '../catalog/lookups';
-import { failAt, parsePacks, readPacks } from '../catalog/packs/packFiles';
-import type { PackLine } from '../catalog/packs/packLine';
+import { catalogLookups, failAt, parsePacks, readPacks, shelve, type CatalogData, type PackLine } from '../catalog';
 import { SetupError } from '../../lib/refusal';
 import { problemAsValue } from '../../lib/sheets/problem';
 import { recogniser } from './importing/recognise';

@@ -44,8 +44,7 @@ export async function retireImports(db: Db, which: SQL | undefined): Promise<voi
   await db.update(inventoryImports).set({ status: 'retired' }).where(which);
 }
 
-/** For an account that is being deleted. */
-export async function deleteInventory({ tx }: Pick<Transaction, 'tx'>, userId: string): Promise<void> {
+export async function forgetStockOf(tx: Db, userId: string): Promise<void> {
   await retireImports(tx, eq(inventoryImports.vendorId, userId));
 }
 

@@ -1,6 +1,6 @@
 import { PING_RULES } from '@card-show/core';
 
-import { findCard } from '../catalog';
+import { findCard } from '../search';
 import { only } from '../../db/columns';
 import { spendAttempt } from '../../db/throttle';
 import { matchShow } from '../inventory';

@@ -2,7 +2,7 @@ import { addMs, DAY, HOUR, type PingDraft, type SentPing } from '@card-show/core
 import { and, eq, lte } from 'drizzle-orm';
 
 import { lockPeople } from '../auth';
-import { findCard } from '../catalog';
+import { findCard } from '../search';
 import { matchShow } from '../inventory';
 import { batcher } from '../../lib/batcher';
 import type { Actor, Context, Job } from '../../context/context';

@@ -1,3 +1,4 @@
 export { enterRaffle } from './enter';
+export { forgetRaffleEntriesOf } from './queries';
 export { listManagedRaffles, listRaffles } from './read';
 export { createRaffle, drawRaffle, openRaffle, removeRaffle } from './run';

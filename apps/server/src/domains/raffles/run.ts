@@ -1,25 +1,29 @@
 import { randomInt } from 'node:crypto';
 
 import { MAX_RAFFLES } from '@card-show/core';
-import { and, eq, inArray, sql } from 'drizzle-orm';
 
-import { users } from '../auth/schema';
-import { only } from '../../db/columns';
-import type { Db } from '../../db/database';
 import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { postMessage } from '../messages';
-import { isAttending, lockShowToChange, requireOwnShow } from '../shows';
-import { attendances, type ShowRow } from '../shows/schema';
-import { raffleEntries, raffles, type RaffleRow } from './schema';
+import { lockShowToChange, requireOwnShow } from '../shows';
+import type { ShowRow } from '../shows/schema';
+import {
+  countRaffles,
+  deleteRaffle,
+  findAttendingEntrant,
+  insertDraftRaffle,
+  lockRaffle,
+  updateRaffle,
+} from './queries';
+import { noSuchRaffle } from './read';
+import type { RaffleRow } from './schema';
 
 export function createRaffle(ctx: Context, actor: Actor, showId: string, prize: string): Promise<{ id: string }> {
   return ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
     await lockShowToChange(transaction, actor, showId);
-    if ((await tx.$count(raffles, eq(raffles.showId, showId))) >= MAX_RAFFLES) throw new Refusal('TOO_MANY_RAFFLES');
-    const raffle = { showId, prize, status: 'draft' as const, createdAt: now, changedAt: now };
-    return only(await tx.insert(raffles).values(raffle).returning());
+    if ((await countRaffles(tx, showId)) >= MAX_RAFFLES) throw new Refusal('TOO_MANY_RAFFLES');
+    return insertDraftRaffle(tx, { showId, prize }, now);
   });
 }
 
@@ -31,8 +35,8 @@ function withOwnRaffle<T>(
   change: (transaction: Transaction, raffle: RaffleRow, show: ShowRow) => Promise<T>,
 ): Promise<T> {
   return ctx.transact(async (transaction) => {
-    const [raffle] = await transaction.tx.select().from(raffles).where(eq(raffles.id, raffleId)).for('update');
-    if (!raffle) throw new Refusal('NOT_FOUND', "We couldn't find that raffle");
+    const raffle = await lockRaffle(transaction.tx, raffleId);
+    if (!raffle) throw noSuchRaffle();
     return change(transaction, raffle, await requireOwnShow(transaction.tx, actor, raffle.showId));
   });
 }
@@ -43,10 +47,7 @@ async function advance(
   show: ShowRow,
   to: Partial<RaffleRow>,
 ): Promise<void> {
-  await transaction.tx
-    .update(raffles)
-    .set({ ...to, changedAt: transaction.now })
-    .where(eq(raffles.id, id));
+  await updateRaffle(transaction.tx, id, { ...to, changedAt: transaction.now });
   transaction.events.stale([{ show: show.id }, { user: show.organizerId }], 'raffles');
 }
 
@@ -64,26 +65,10 @@ export function openRaffle(ctx: Context, actor: Actor, raffleId: string): Promis
 /** The largest range that `randomInt` takes. Its remainders favour nobody by more than one part in a billion. */
 const ROLL_RANGE = 2 ** 48 - 1;
 
-/** One of the entrants who are still at the show. Attending in both roles is no second ticket. */
-async function pickWinner(tx: Db, { id, showId }: RaffleRow): Promise<{ id: string; name: string } | undefined> {
-  const present = tx
-    .select({ id: attendances.userId })
-    .from(attendances)
-    .where(and(eq(attendances.showId, showId), isAttending));
-  const drawn = tx
-    .select({
-      id: sql`(array_agg(${raffleEntries.userId}))[1 + ${randomInt(ROLL_RANGE)}::bigint % nullif(count(*), 0)]`,
-    })
-    .from(raffleEntries)
-    .where(and(eq(raffleEntries.raffleId, id), inArray(raffleEntries.userId, present)));
-  const [winner] = await tx.select({ id: users.id, name: users.displayName }).from(users).where(eq(users.id, drawn));
-  return winner;
-}
-
 export function drawRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<{ winnerId: string }> {
   return withOwnRaffle(ctx, actor, raffleId, async (transaction, raffle, show) => {
     if (raffle.winnerId) return { winnerId: raffle.winnerId };
-    const winner = await pickWinner(transaction.tx, raffle);
+    const winner = await findAttendingEntrant(transaction.tx, raffle, randomInt(ROLL_RANGE));
     if (!winner) throw new Refusal('NO_ENTRIES');
 
     await advance(transaction, raffle, show, { status: 'drawn', winnerId: winner.id });
@@ -103,6 +88,6 @@ export function drawRaffle(ctx: Context, actor: Actor, raffleId: string): Promis
 export function removeRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
   return withOwnRaffle(ctx, actor, raffleId, async ({ tx }, raffle) => {
     if (raffle.status !== 'draft') throw new Refusal('RAFFLE_STARTED');
-    await tx.delete(raffles).where(eq(raffles.id, raffleId));
+    await deleteRaffle(tx, raffleId);
   });
 }

@@ -35,3 +35,4 @@ export const raffleEntries = pgTable(
   },
   (table) => [primaryKey({ columns: [table.raffleId, table.userId] })],
 );
+export type RaffleEntry = typeof raffleEntries.$inferSelect;

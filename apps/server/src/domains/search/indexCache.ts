@@ -1,7 +1,6 @@
 import { foldText } from '@card-show/core';
 
-import { cardAt, tableBuilder, type CardTable } from '../catalog/cardTable';
-import { cached, digest, type CacheSlot } from '../catalog/diskCache';
+import { cached, cardAt, digest, tableBuilder, type CacheSlot, type CardTable } from '../catalog';
 import { indexData, openIndex, type SearchIndex } from './searchIndex';
 import { FILLER_WORDS, LANGUAGE_WORDS, NICKNAMES } from './wording';
 

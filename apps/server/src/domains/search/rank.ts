@@ -1,6 +1,6 @@
 import { CARDS_PER_PAGE, MAX_CARD_PAGES, type FoundCard } from '@card-show/core';
 
-import { cardAt, COLUMNS } from '../catalog/cardTable';
+import { cardAt, COLUMNS } from '../catalog';
 import { findHits, type Hits } from './hits';
 import { isRequired, readQuery, type Query } from './query';
 import { countBits, scorerFor } from './scoring';
@@ -82,7 +82,7 @@ function bestOf(index: SearchIndex, query: Query, strict: boolean): Candidate[] 
     const fit = scorer.fit(row);
     if (!complete && fit < LEAST_FIT * query.tokens.length) continue;
     const score = fit + scorer.closeness() + (index.prior[row] as number);
-    if (score <= floor || index.isOffered?.(row) === false) continue;
+    if (score <= floor || index.isStocked?.(row) === false) continue;
     const convincing = complete && fit >= mostWithoutAWord + FIT_MARGIN / 2;
     if (kept.push({ index, row, fit, score, complete, convincing }) < DEPTH * 2) continue;
     kept.sort(bestFirst).length = DEPTH;

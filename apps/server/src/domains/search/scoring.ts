@@ -1,4 +1,4 @@
-import { COLUMNS, type ColumnName } from '../catalog/cardTable';
+import { COLUMNS, type ColumnName } from '../catalog';
 import { hitSpan, hitStarts, hitSureness, type Hits } from './hits';
 import type { Query, Token } from './query';
 import type { SearchIndex } from './searchIndex';

@@ -1,7 +1,6 @@
 import { foldText } from '@card-show/core';
 
-import { fillBuckets, type Buckets } from '../catalog/buckets';
-import { COLUMNS, columnValues, type CardTable, type ColumnName } from '../catalog/cardTable';
+import { COLUMNS, columnValues, fillBuckets, type Buckets, type CardTable, type ColumnName } from '../catalog';
 import { isDigit, readPhrase, type Phrase, type Term } from './terms';
 import { Vocabulary } from './vocabulary';
 import { FILLER_WORDS, LANGUAGE_WORDS, NICKNAMES } from './wording';
@@ -21,7 +20,7 @@ export interface SearchIndex {
   /** For each row, a small score that orders the printings which fit a query equally well. */
   prior: Float32Array;
   /** Where only some rows may be shown. */
-  isOffered?(row: number): boolean;
+  isStocked?(row: number): boolean;
 }
 
 // A posting is 21 bits of entry, 5 of first word, 5 of word count, and 1 that marks a nickname.

@@ -1,9 +1,8 @@
 import { categories, HOUR, type CardPage, type CardSearch, type Category, type FoundCard } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 
-import type { UnlistedCard } from '../inventory/listing';
-import type { CardTable } from '../catalog/cardTable';
-import type { CacheSlot } from '../catalog/diskCache';
+import type { UnlistedCard } from '../inventory';
+import type { CacheSlot, CardTable } from '../catalog';
 import { loadIndex } from './indexCache';
 import { rank } from './rank';
 import type { SearchIndex } from './searchIndex';
@@ -25,9 +24,9 @@ export class Searcher {
 
   /** Forgets the show's other inventories, and returns those of these that `addStock` has yet to be given. */
   keepStock(showId: string, inventoryIds: string[]): string[] {
-    const shelf = this.shows.get(showId) ?? new StockIndex();
-    this.shows.set(showId, shelf);
-    return shelf.keepOnly(inventoryIds);
+    const stock = this.shows.get(showId) ?? new StockIndex();
+    this.shows.set(showId, stock);
+    return stock.keepOnly(inventoryIds);
   }
 
   addStock(showId: string, inventories: Map<string, UnlistedCard[]>): void {
@@ -39,16 +38,16 @@ export class Searcher {
   }
 
   search({ showId, category, q, page }: CardSearch): CardPage {
-    const shelf = this.shows.get(showId);
+    const stock = this.shows.get(showId);
     const indexes = [
       ...(category ? [category] : categories).flatMap((searched) => this.catalogue.get(searched) ?? []),
-      ...(shelf?.indexes(category) ?? []),
+      ...(stock?.indexes(category) ?? []),
     ];
     const { cards, more, approximate } = rank(indexes, q, page);
     // A stocked card with no category takes the one searched, or that of the catalogue's best result.
-    const assumed = category ?? cards.find(({ id }) => !shelf?.card(id))?.category ?? categories[0];
+    const assumed = category ?? cards.find(({ id }) => !stock?.card(id))?.category ?? categories[0];
     return {
-      cards: cards.map((card) => shelf?.card(card.id, assumed) ?? card),
+      cards: cards.map((card) => stock?.card(card.id, assumed) ?? card),
       nextPage: more ? page + 1 : null,
       approximate,
     };

@@ -1,67 +1,66 @@
 import { cardKey, categories, nameKey, type Category, type FoundCard } from '@card-show/core';
 
-import type { UnlistedCard } from '../inventory/listing';
-import { derivedId } from '../catalog/cardId';
-import { tableBuilder } from '../catalog/cardTable';
+import type { UnlistedCard } from '../inventory';
+import { derivedId, tableBuilder } from '../catalog';
 import { openIndex, type SearchIndex } from './searchIndex';
 
-interface Offer extends UnlistedCard {
+interface StockedCard extends UnlistedCard {
   id: string;
   /** How many of the inventories at the show hold it. */
   holders: number;
 }
 
 interface Segment {
-  offers: Offer[];
+  cards: StockedCard[];
   index: SearchIndex;
 }
 
 /** Small segments are merged up to this size, so that no vendor's arrival rebuilds a large index. */
 const LARGEST_MERGE = 20_000;
-/** The most distinct cards that one show offers, which take about 150 MB. */
-const MAX_OFFERS = 250_000;
+/** The most distinct cards of one show, which take about 150 MB. */
+const MAX_CARDS = 250_000;
 
-/** The last digit of an id says which category the card was offered in, since the offer may have none. */
+/** The last digit of an id says which category the card was found in, since the stock may have none. */
 const idIn = (id: string, category: Category): string => id.slice(0, -1) + categories.indexOf(category).toString(16);
 
-function asCard({ id, name, set, number, rarity, language }: Offer, category: Category): FoundCard {
+function asCard({ id, name, set, number, rarity, language }: StockedCard, category: Category): FoundCard {
   const unknown = { nameEn: null, setCode: null, setSize: null, year: null, variants: [] };
   return { id: idIn(id, category), category, name, set, number, rarity, language, ...unknown };
 }
 
-function segmentOf(offers: Offer[]): Segment {
-  const builder = tableBuilder(offers[0]?.category ?? categories[0]);
-  for (const offer of offers) builder.add(asCard(offer, categories[0]));
-  const isOffered = (row: number): boolean => (offers[row] as Offer).holders > 0;
-  return { offers, index: { ...openIndex(builder.finish()), isOffered } };
+function segmentOf(cards: StockedCard[]): Segment {
+  const builder = tableBuilder(cards[0]?.category ?? categories[0]);
+  for (const stocked of cards) builder.add(asCard(stocked, categories[0]));
+  const isStocked = (row: number): boolean => (cards[row] as StockedCard).holders > 0;
+  return { cards, index: { ...openIndex(builder.finish()), isStocked } };
 }
 
 /** Adds a segment, taking in the last ones while they are about its size, which keeps their number logarithmic. */
-function extend(segments: Segment[], added: Offer[]): void {
-  let offers = added;
+function extend(segments: Segment[], added: StockedCard[]): void {
+  let cards = added;
   for (let last = segments.at(-1); last; last = segments.at(-1)) {
-    const size = last.offers.length;
-    if (size > 2 * offers.length || size + offers.length > LARGEST_MERGE) break;
-    offers = last.offers.concat(offers);
+    const size = last.cards.length;
+    if (size > 2 * cards.length || size + cards.length > LARGEST_MERGE) break;
+    cards = last.cards.concat(cards);
     segments.pop();
   }
-  segments.push(segmentOf(offers));
+  segments.push(segmentOf(cards));
 }
 
 /** One show's stocked cards, kept searchable as inventories come and go. */
 export class StockIndex {
-  private readonly offers = new Map<string, Offer>();
-  private readonly inventories = new Map<string, Offer[]>();
+  private readonly cards = new Map<string, StockedCard>();
+  private readonly inventories = new Map<string, StockedCard[]>();
   private readonly segments = new Map<Category | null, Segment[]>();
 
-  constructor(private readonly capacity = MAX_OFFERS) {}
+  constructor(private readonly capacity = MAX_CARDS) {}
 
   /** Drops the inventories that are not among `present`, and returns those of them that it lacks. */
   keepOnly(present: string[]): string[] {
     const kept = new Set(present);
     const gone = [...this.inventories].filter(([id]) => !kept.has(id));
-    for (const [id, offers] of gone) {
-      for (const offer of offers) offer.holders--;
+    for (const [id, cards] of gone) {
+      for (const stocked of cards) stocked.holders--;
       this.inventories.delete(id);
     }
     if (gone.length > 0) this.sweep();
@@ -69,43 +68,43 @@ export class StockIndex {
   }
 
   add(inventories: Map<string, UnlistedCard[]>): void {
-    const fresh: Offer[] = [];
-    const hold = (card: UnlistedCard): Offer[] => {
+    const fresh: StockedCard[] = [];
+    const hold = (card: UnlistedCard): StockedCard[] => {
       const identity = ['stocked', card.category, cardKey(card), card.rarity && nameKey(card.rarity), card.language];
       const id = idIn(derivedId(identity), categories[0]);
-      let offer = this.offers.get(id);
-      if (!offer) {
-        if (this.offers.size >= this.capacity) return [];
+      let stocked = this.cards.get(id);
+      if (!stocked) {
+        if (this.cards.size >= this.capacity) return [];
         const { category, name, set, number, rarity, language } = card;
-        offer = { id, holders: 0, category, name, set, number, rarity, language };
-        this.offers.set(id, offer);
-        fresh.push(offer);
+        stocked = { id, holders: 0, category, name, set, number, rarity, language };
+        this.cards.set(id, stocked);
+        fresh.push(stocked);
       }
-      offer.holders++;
-      return [offer];
+      stocked.holders++;
+      return [stocked];
     };
     for (const [id, cards] of inventories) if (!this.inventories.has(id)) this.inventories.set(id, cards.flatMap(hold));
     this.index(fresh);
   }
 
-  private index(offers: Offer[]): void {
-    for (const category of new Set(offers.map((offer) => offer.category))) {
+  private index(cards: StockedCard[]): void {
+    for (const category of new Set(cards.map((stocked) => stocked.category))) {
       const segments = this.segments.get(category) ?? [];
       this.segments.set(category, segments);
       extend(
         segments,
-        offers.filter((offer) => offer.category === category),
+        cards.filter((stocked) => stocked.category === category),
       );
     }
   }
 
   /** Cards that nobody holds any more are only hidden, until they take up a fifth of the room. */
   private sweep(): void {
-    const unheld = [...this.offers.values()].filter(({ holders }) => holders === 0);
+    const unheld = [...this.cards.values()].filter(({ holders }) => holders === 0);
     if (unheld.length * 5 < this.capacity) return;
-    for (const { id } of unheld) this.offers.delete(id);
+    for (const { id } of unheld) this.cards.delete(id);
     this.segments.clear();
-    this.index([...this.offers.values()]);
+    this.index([...this.cards.values()]);
   }
 
   /** Indexes of what is in stock now, in one category or in all. Pass their results through `card`. */
@@ -118,8 +117,8 @@ export class StockIndex {
 
   /** The card with this id. One that has no category is given `assumed`, or else the one in its id. */
   card(id: string, assumed?: Category): FoundCard | undefined {
-    const offer = this.offers.get(idIn(id, categories[0]));
-    const category = offer?.category ?? assumed ?? categories[Number.parseInt(id.slice(-1), 16)];
-    return offer && category && asCard(offer, category);
+    const stocked = this.cards.get(idIn(id, categories[0]));
+    const category = stocked?.category ?? assumed ?? categories[Number.parseInt(id.slice(-1), 16)];
+    return stocked && category && asCard(stocked, category);
   }
 }

@@ -15,10 +15,9 @@ import {
   updateSponsor,
 } from '../../domains/content';
 import { on } from '../api';
-import { packedReply } from '../packed';
 
 export const contentEndpoints = [
-  on(routes.sponsors, async ({ ctx, reply }) => packedReply(reply, await listActiveSponsors(ctx))),
+  on(routes.sponsors, async ({ ctx }) => ({ sponsors: await listActiveSponsors(ctx) })),
   on(routes.submitShow, ({ ctx, actor, body }) => submitShow(ctx, actor, body)),
   on(routes.mySubmissions, async ({ ctx, actor }) => ({ submissions: await listMySubmissions(ctx, actor) })),
   on(routes.requestAccess, ({ ctx, actor, body }) => requestAccess(ctx, actor, body.note)),

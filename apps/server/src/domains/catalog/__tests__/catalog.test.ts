@@ -5,15 +5,15 @@ import { gzipSync } from 'node:zlib';
 import { categories, idField, nameKey } from '@card-show/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { openCatalog } from '../catalog';
+import { openSearch } from '../../search';
 import { catalogLookups } from '../lookups';
 import { parseCredits } from '../packs/credits';
 import { folderWith, jsonLines } from './packFolder';
 
 async function open(packDir?: string, cacheDir?: string) {
-  const catalog = await openCatalog({ packDir, cacheDir: cacheDir ?? (await folderWith()) });
-  onTestFinished(() => catalog.close());
-  return catalog;
+  const { catalog, searcher, close } = await openSearch({ packDir, cacheDir: cacheDir ?? (await folderWith()) });
+  onTestFinished(close);
+  return { ...catalog, searcher };
 }
 
 const charizard = { name: 'Charizard', set: 'Base', number: '004' };

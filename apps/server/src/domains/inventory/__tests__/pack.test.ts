@@ -47,7 +47,6 @@ it("adds an export's cards, in stock or not, that the folder lacks, and does the
   const catalog = await openCatalog({ packDir: folder, cacheDir: scratch });
   const inStock = Buffer.from(tcgplayerFile(...CARDS.map((row) => tcgplayerRow(row))));
   const { recognised } = identifyBatch(prepareImport(inStock).batches[0], recogniser(catalog.data));
-  await catalog.close();
   expect(recognised).toBe(CARDS.length);
 });
 

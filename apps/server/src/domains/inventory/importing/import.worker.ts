@@ -1,4 +1,4 @@
-import type { CatalogData } from '../../catalog/lookups';
+import type { CatalogData } from '../../catalog';
 import { serveThread } from '../../../lib/threads';
 import { problemAsValue } from '../../../lib/sheets/problem';
 import type { UnlistedCard } from '../listing';

@@ -3,8 +3,8 @@ import { cardSchema, type Card } from '@card-show/core';
 import type { Context } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { currentAttendance } from '../shows';
-import { findDescribedCard } from './described';
-import { findStockedCard } from '../search/stocked';
+import { findDescribedCard } from './queries';
+import { findStockedCard } from './stocked';
 
 /** A card that this person may name at this show. A catalogue card takes no database trip. */
 export async function findCard(
@@ -15,7 +15,7 @@ export async function findCard(
   const isThere = async (): Promise<boolean> => (await currentAttendance(ctx.db, userId))?.showId === showId;
   const card =
     ctx.catalog.card(cardId) ??
-    (await findDescribedCard(ctx, userId, cardId)) ??
+    (await findDescribedCard(ctx.db, userId, cardId)) ??
     ((await isThere()) ? await findStockedCard(ctx, showId, cardId) : undefined);
   if (!card) throw new Refusal('UNKNOWN_CARD');
   return cardSchema.parse(card);

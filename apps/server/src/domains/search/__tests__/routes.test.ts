@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { spendAttempt } from '../../../db/throttle';
 import { startTestServer, type Person, type TestServer, type TestShow } from '../../../testing';
-import { DESCRIBE_ALLOWANCE } from '../described';
+import { DESCRIBE_ALLOWANCE } from '../describeCard';
 
 let server: TestServer;
 let show: TestShow;

@@ -1,0 +1,58 @@
+import type { IsoTime, Sponsor, SponsorSettings, StoredImage } from '@card-show/core';
+import { and, desc, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
+
+import { only } from '../../../db/columns';
+import type { Db } from '../../../db/database';
+import { batched } from '../../../lib/batched';
+import { oncePer } from '../../../lib/oncePer';
+import { describeImage, imageColumns } from '../../images';
+import { images } from '../../images/schema';
+import { sponsors } from '../schema';
+
+const selectSponsors = (db: Db) =>
+  db
+    .select({ ...getTableColumns(sponsors), image: imageColumns })
+    .from(sponsors)
+    .leftJoin(images, eq(images.id, sponsors.imageId))
+    .orderBy(desc(sponsors.activeFrom), sponsors.title);
+
+const selectActive = oncePer((db: Db) =>
+  selectSponsors(db)
+    .where(and(lte(sponsors.activeFrom, sql.placeholder('now')), gt(sponsors.activeTo, sql.placeholder('now'))))
+    .prepare('active_sponsors'),
+);
+
+const describe = (row: Omit<Sponsor, 'image'> & { image: Omit<StoredImage, 'url'> | null }): Sponsor => ({
+  ...row,
+  image: row.image && describeImage(row.image),
+});
+
+/** A whole hall opens For You at once, and shares one query. */
+export const findActiveSponsors = batched({ maxSize: Infinity }, async (db: Db, times: IsoTime[]) => {
+  const active = (await selectActive(db).execute({ now: times.at(-1) })).map(describe);
+  return times.map(() => active);
+});
+
+export const findAllSponsors = async (db: Db): Promise<Sponsor[]> => (await selectSponsors(db)).map(describe);
+
+/** Nobody else can add one until the transaction ends. */
+export async function lockAndCountSponsors(tx: Db): Promise<number> {
+  await tx.execute(sql`lock table ${sponsors} in share row exclusive mode`);
+  return tx.$count(sponsors);
+}
+
+export const imageExists = async (db: Db, imageId: string): Promise<boolean> =>
+  (await db.$count(images, eq(images.id, imageId))) > 0;
+
+export const insertSponsor = async (tx: Db, settings: SponsorSettings): Promise<{ id: string }> =>
+  only(await tx.insert(sponsors).values(settings).returning({ id: sponsors.id }));
+
+/** False if there is no such sponsor. */
+export async function saveSponsor(db: Db, id: string, settings: SponsorSettings): Promise<boolean> {
+  const changed = await db.update(sponsors).set(settings).where(eq(sponsors.id, id)).returning({ id: sponsors.id });
+  return changed.length > 0;
+}
+
+export async function deleteSponsor(db: Db, id: string): Promise<void> {
+  await db.delete(sponsors).where(eq(sponsors.id, id));
+}
