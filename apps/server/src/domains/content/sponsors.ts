@@ -14,7 +14,8 @@ import {
   saveSponsor,
 } from './queries/sponsors';
 
-export const listActiveSponsors = (ctx: Context): Promise<Sponsor[]> => findActiveSponsors(ctx.db, ctx.now());
+export const listActiveSponsors = (ctx: Context): Promise<{ sponsors: Sponsor[] }> =>
+  findActiveSponsors(ctx.db, ctx.now());
 
 export async function listAllSponsors({ db }: Context, actor: Actor): Promise<Sponsor[]> {
   requireRole(actor, 'admin');

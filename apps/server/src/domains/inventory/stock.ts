@@ -3,7 +3,7 @@ import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/columns';
 import type { Db } from '../../db/database';
-import { sharedLookup } from '../../db/lookup';
+import { batchedLookup } from '../../db/lookup';
 import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { parseRowId, rowId, showRow } from './rows';
@@ -17,7 +17,7 @@ const PAGE_ROWS = 400;
 const isCurrent = sql`${inventoryImports.status} = 'current'`;
 const isCurrentOf = (vendorId: string): SQL | undefined => and(eq(inventoryImports.vendorId, vendorId), isCurrent);
 
-const findCurrent = sharedLookup(
+const findCurrent = batchedLookup(
   (db) =>
     db
       .select()
@@ -27,7 +27,7 @@ const findCurrent = sharedLookup(
   (row) => row.vendorId,
 );
 
-const findSales = sharedLookup(
+const findSales = batchedLookup(
   (db) => {
     const { importKey, nameHash, position, sold } = inventoryRows;
     return db

@@ -3,7 +3,7 @@ import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../db/columns';
 import type { Db } from '../../db/database';
-import { sharedLookup } from '../../db/lookup';
+import { batchedLookup } from '../../db/lookup';
 import { oncePer } from '../../lib/oncePer';
 import { users } from '../auth/schema';
 import { isAttending } from '../shows';
@@ -15,7 +15,7 @@ const listedColumns = { id, prize, status, winnerId, winnerName: users.displayNa
 const isWinner = eq(users.id, raffles.winnerId);
 
 /** A show's open and drawn raffles. The whole hall asks at once when one opens or is drawn. */
-export const findStartedRaffles = sharedLookup(
+export const findStartedRaffles = batchedLookup(
   (db) =>
     db
       .select({ ...listedColumns, showId: raffles.showId })
@@ -28,7 +28,7 @@ export const findStartedRaffles = sharedLookup(
 );
 
 /** The raffles that a person has entered at the show where they are. */
-export const findEnteredRaffles = sharedLookup(
+export const findEnteredRaffles = batchedLookup(
   (db) =>
     db
       .select({

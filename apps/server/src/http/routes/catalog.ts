@@ -1,7 +1,6 @@
 import { catalogRoutes } from '@card-show/core';
 
-import { describeCard } from '../../domains/catalog';
-import { searchCards } from '../../domains/search';
+import { describeCard, searchCards } from '../../domains/search';
 import { on } from '../api';
 
 export const catalogEndpoints = [

@@ -15,9 +15,10 @@ import {
   updateSponsor,
 } from '../../domains/content';
 import { on } from '../api';
+import { sharedReply } from '../sharedReply';
 
 export const contentEndpoints = [
-  on(routes.sponsors, async ({ ctx }) => ({ sponsors: await listActiveSponsors(ctx) })),
+  on(routes.sponsors, async ({ ctx, reply }) => sharedReply(reply, await listActiveSponsors(ctx))),
   on(routes.submitShow, ({ ctx, actor, body }) => submitShow(ctx, actor, body)),
   on(routes.mySubmissions, async ({ ctx, actor }) => ({ submissions: await listMySubmissions(ctx, actor) })),
   on(routes.requestAccess, ({ ctx, actor, body }) => requestAccess(ctx, actor, body.note)),

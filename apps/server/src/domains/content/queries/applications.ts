@@ -3,7 +3,7 @@ import { and, arrayContains, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 
 import { isAnyOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
-import { sharedLookup } from '../../../db/lookup';
+import { batchedLookup } from '../../../db/lookup';
 import { users } from '../../auth/schema';
 import { accessRequests, submissions, type AccessRequestRow, type SubmissionRow } from '../schema';
 
@@ -35,7 +35,7 @@ export async function findReviewQueue(db: Db): Promise<ReviewQueue> {
   };
 }
 
-const findAccessRequest = sharedLookup(
+const findAccessRequest = batchedLookup(
   (db) =>
     db
       .select({ userId: accessRequests.userId, status: accessRequests.status })
@@ -68,7 +68,7 @@ export async function setAccessStatus(tx: Db, userId: string, status: ReviewStat
 }
 
 /** Newest first. */
-export const findSubmissionsOf = sharedLookup(
+export const findSubmissionsOf = batchedLookup(
   (db) =>
     db
       .select()

@@ -28,10 +28,13 @@ const describe = (row: Omit<Sponsor, 'image'> & { image: Omit<StoredImage, 'url'
 });
 
 /** A whole hall opens For You at once, and shares one query. */
-export const findActiveSponsors = batched({ maxSize: Infinity }, async (db: Db, times: IsoTime[]) => {
-  const active = (await selectActive(db).execute({ now: times.at(-1) })).map(describe);
-  return times.map(() => active);
-});
+export const findActiveSponsors = batched(
+  { maxSize: Infinity, restMs: (_, tookMs) => tookMs * 4 },
+  async (db: Db, times: IsoTime[]) => {
+    const active = { sponsors: (await selectActive(db).execute({ now: times.at(-1) })).map(describe) };
+    return times.map(() => active);
+  },
+);
 
 export const findAllSponsors = async (db: Db): Promise<Sponsor[]> => (await selectSponsors(db)).map(describe);
 
