@@ -1,3 +1,5 @@
+import { MINUTE } from '@card-show/core';
+
 import { forgetOldCodes } from '../domains/auth';
 import { forgetOldAttempts } from '../db/throttle';
 import { clearUnusedImages } from '../domains/images';
@@ -11,7 +13,7 @@ export const jobs: Job[] = [
   endOverdueShows,
   expirePings,
   forgetAbandonedPings,
-  forgetOldAttempts,
+  { name: 'forget old attempts', everyMs: 10 * MINUTE, run: forgetOldAttempts },
   forgetOldCodes,
   clearOldImports,
   clearUnusedImages,

@@ -10,7 +10,7 @@ import { checkpointEmbedded, vacuumEmbedded } from '../db/upkeep';
 import { buildHttp, type HttpOptions } from '../http/server';
 import { openSearch } from '../domains/search';
 import type { Context, SignInCodes } from '../context/context';
-import { Outbox } from '../context/outbox';
+import { PendingEvents } from '../context/events';
 import { startRealtime } from '../realtime/realtime';
 import { jobs, repeatJob } from './jobs';
 
@@ -72,7 +72,7 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
       async transact(run) {
         const { result, events } = await database
           .transaction(async (tx) => {
-            const events = new Outbox();
+            const events = new PendingEvents();
             return { result: await run({ tx, events, now: ctx.now() }), events };
           })
           .catch((error: unknown) => {

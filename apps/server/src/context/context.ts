@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import type { Catalog } from '../domains/catalog';
 import type { SearchThread } from '../domains/search';
 import type { Db } from '../db/database';
-import type { Delivery, Outbox } from './outbox';
+import type { Delivery, PendingEvents } from './events';
 
 /** The signed-in person behind a request or a command. */
 export interface Actor {
@@ -18,7 +18,7 @@ export interface Actor {
 export interface Transaction {
   tx: Db;
   now: IsoTime;
-  events: Outbox;
+  events: PendingEvents;
 }
 
 /** How one-time codes are given out and checked. */

@@ -1,13 +1,17 @@
-import { addMs, MINUTE } from '@card-show/core';
+import { addMs, type IsoTime } from '@card-show/core';
 import { lte, sql } from 'drizzle-orm';
 
-import type { Context, Job } from '../context/context';
 import { oncePer } from '../lib/oncePer';
 import { only } from './columns';
 import type { Db } from './database';
 import { throttles } from './schema';
 
 const { placeholder } = sql;
+
+interface DbAndClock {
+  db: Db;
+  now(): IsoTime;
+}
 
 export interface Allowance {
   limit: number;
@@ -37,7 +41,7 @@ const addAttempt = oncePer((db: Db) => {
  * It commits by itself, so that a refused attempt still counts: call it outside a transaction.
  */
 export async function spendAttempt(
-  ctx: Context,
+  ctx: DbAndClock,
   key: string,
   { limit, windowMs }: Allowance,
   cost = 1,
@@ -47,8 +51,6 @@ export async function spendAttempt(
   return used <= limit;
 }
 
-export const forgetOldAttempts: Job = {
-  name: 'forget old attempts',
-  everyMs: 10 * MINUTE,
-  run: (ctx) => ctx.db.delete(throttles).where(lte(throttles.resetsAt, ctx.now())),
-};
+export async function forgetOldAttempts({ db, now }: DbAndClock): Promise<void> {
+  await db.delete(throttles).where(lte(throttles.resetsAt, now()));
+}

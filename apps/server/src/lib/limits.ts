@@ -1,6 +1,5 @@
 import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
 
-import type { Context } from '../context/context';
 import { oncePer } from './oncePer';
 import { Refusal } from './refusal';
 
@@ -14,13 +13,13 @@ export const LIMITS = {
   perAddressPerMinute: 60_000,
 } as const;
 
-const limiters = oncePer<Context, Record<'account' | 'address', RateLimiterMemory>>(() => ({
+const limiters = oncePer(() => ({
   account: new RateLimiterMemory({ points: LIMITS.perAccountPerMinute, duration: 60 }),
   address: new RateLimiterMemory({ points: LIMITS.perAddressPerMinute, duration: 60 }),
 }));
 
-export async function countRequest(ctx: Context, by: 'account' | 'address', key: string): Promise<void> {
-  const limiter = limiters(ctx)[by];
+export async function countRequest(server: object, by: 'account' | 'address', key: string): Promise<void> {
+  const limiter = limiters(server)[by];
   await limiter.consume(key).catch((error: unknown) => {
     throw error instanceof RateLimiterRes ? new Refusal('RATE_LIMITED') : error;
   });

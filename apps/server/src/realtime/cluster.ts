@@ -7,12 +7,11 @@ import type { Client, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 import { createPool } from '../db/database';
-import type { Delivery } from '../context/outbox';
-import type { Hall, HallServer } from './connections';
+import type { Delivery } from '../context/events';
+import type { Connections, Presence, SocketServer } from './connections';
 import { Peer } from './peer';
 
-/** Connected vendors' ids, by show. */
-export type Presence = Record<string, string[]>;
+const CLUSTER_EVENT = 'cluster:message';
 
 interface ClusterMessage {
   deliveries?: Delivery[];
@@ -24,7 +23,7 @@ interface Envelope {
   from: string;
   startedAt: number;
   sequence: number;
-  bulletin: ClusterMessage;
+  message: ClusterMessage;
 }
 
 export interface Cluster {
@@ -39,9 +38,9 @@ export interface Cluster {
  * Passes deliveries between server processes through PostgreSQL. The adapter may reorder or lose messages,
  * so they are numbered. Our connections resync when some were lost, or a process died and may have had some left to send.
  */
-export function joinCluster(io: HallServer, hall: Hall, url: string, log: Logger): Cluster {
+export function joinCluster(io: SocketServer, connections: Connections, url: string, log: Logger): Cluster {
   const self = { from: randomUUID(), startedAt: Date.now() };
-  const peers = new Map<string, { inbox: Peer<ClusterMessage>; presence: Presence }>();
+  const peers = new Map<string, { order: Peer<ClusterMessage>; presence: Presence }>();
   let sequence = 0;
   let beats = 0;
   let toldPresence = '';
@@ -57,43 +56,43 @@ export function joinCluster(io: HallServer, hall: Hall, url: string, log: Logger
   });
   io.adapter(createAdapter(pool, { errorHandler: ({ message }) => log.warn({ reason: message }, 'relay failed') }));
 
-  function send(bulletin: ClusterMessage): void {
+  function send(message: ClusterMessage): void {
     sequence += 1;
-    io.serverSideEmit('bulletin', JSON.stringify({ ...self, sequence, bulletin } satisfies Envelope));
+    io.serverSideEmit(CLUSTER_EVENT, JSON.stringify({ ...self, sequence, message } satisfies Envelope));
   }
 
-  function apply(from: string, bulletins: ClusterMessage[]): void {
-    for (const { deliveries = [], presence, leaving } of bulletins) {
-      for (const delivery of deliveries) hall.deliver(delivery);
+  function apply(from: string, messages: ClusterMessage[]): void {
+    for (const { deliveries = [], presence, leaving } of messages) {
+      for (const delivery of deliveries) connections.deliver(delivery);
       const peer = peers.get(from);
       if (peer && presence) peer.presence = presence;
       if (leaving) peers.delete(from);
     }
   }
 
-  io.on('bulletin', (text: string) => {
-    const { from, startedAt, sequence: number, bulletin } = JSON.parse(text) as Envelope;
+  io.on(CLUSTER_EVENT, (text: string) => {
+    const { from, startedAt, sequence: number, message } = JSON.parse(text) as Envelope;
     let peer = peers.get(from);
     if (!peer) {
       // What an older process sent before this one was listening concerned none of our connections.
       const isOlder = startedAt < self.startedAt && Date.now() - self.startedAt < 5 * SECOND;
-      peers.set(from, (peer = { inbox: new Peer(isOlder ? number : 1), presence: {} }));
+      peers.set(from, (peer = { order: new Peer(isOlder ? number : 1), presence: {} }));
       toldPresence = '';
     }
-    apply(from, peer.inbox.receive(number, bulletin, performance.now()));
+    apply(from, peer.order.receive(number, message, performance.now()));
   });
 
   function beat(): void {
     let isLost = false;
-    for (const [from, { inbox }] of peers) {
-      const behindGap = inbox.skipGap(performance.now());
+    for (const [from, { order }] of peers) {
+      const behindGap = order.skipGap(performance.now());
       if (behindGap) apply(from, behindGap);
-      const isGone = inbox.isSilent(performance.now()) && peers.delete(from);
+      const isGone = order.isSilent(performance.now()) && peers.delete(from);
       isLost ||= isGone || behindGap !== null;
     }
-    if (isLost) void hall.resync();
+    if (isLost) void connections.resync();
 
-    const presence = hall.presence();
+    const presence = connections.presence();
     const text = JSON.stringify(presence);
     // Repeated now and then, for a process that missed the last change.
     const isNews = text !== toldPresence || (beats += 1) % 10 === 0;

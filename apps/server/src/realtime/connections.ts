@@ -3,22 +3,25 @@ import { LRUCache } from 'lru-cache';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import type { Actor } from '../context/context';
-import type { Audience, Delivery, MatchedPing, RoomMembership } from '../context/outbox';
+import type { Audience, Delivery, MatchedPing, RoomMembership } from '../context/events';
 import { OwnParts, PingList } from '../domains/pings';
 import { BroadcastQueue } from './broadcastQueue';
-import { encodeEvent, writeEvents, type EncodedEvent } from './frames';
+import { encodeEvent, writeEvents, type EncodedEvent } from './writeEvents';
 
 export interface SocketData {
   actor: Actor;
-  seat: RoomMembership;
-  /** When the seat was read from the database, by `performance.now()`. */
-  seatReadAt: number;
+  membership: RoomMembership;
+  /** When the membership was read from the database, by `performance.now()`. */
+  membershipReadAt: number;
 }
 
-// Events are typed where they are made, in `Outbox`, and commands where they are run.
+// Events are typed where they are made, in `PendingEvents`, and commands where they are run.
 type Untyped = DefaultEventsMap;
-export type HallServer = Server<Untyped, Untyped, Untyped, SocketData>;
-export type HallSocket = Socket<Untyped, Untyped, Untyped, SocketData>;
+export type SocketServer = Server<Untyped, Untyped, Untyped, SocketData>;
+export type ClientSocket = Socket<Untyped, Untyped, Untyped, SocketData>;
+
+/** Connected vendors' ids, by show. */
+export type Presence = Record<string, string[]>;
 
 const UNHURRIED: ServerEventName[] = ['ping:closed', 'ping:expired', 'search:notice'];
 
@@ -28,50 +31,52 @@ function roomsOf(audience: Audience): string[] {
   return ['show' in audience ? `show:${audience.show}` : `vendors:${audience.vendors}`];
 }
 
-const seatRooms = (seat: RoomMembership): string[] =>
-  seat ? [...roomsOf({ show: seat.showId }), ...(seat.vendor ? roomsOf({ vendors: seat.showId }) : [])] : [];
+const showRooms = (membership: RoomMembership): string[] =>
+  membership
+    ? [...roomsOf({ show: membership.showId }), ...(membership.vendor ? roomsOf({ vendors: membership.showId }) : [])]
+    : [];
 
 /** An event, or a way to make each person's own copy of one. */
 type OutgoingEvent = EncodedEvent | ((userId: string) => EncodedEvent | undefined);
 
-function writeParcels(socket: HallSocket, parcels: OutgoingEvent[]): void {
+function writeOwnCopies(socket: ClientSocket, queued: OutgoingEvent[]): void {
   const events: EncodedEvent[] = [];
-  for (const parcel of parcels) {
-    const event = typeof parcel === 'function' ? parcel(socket.data.actor.id) : parcel;
+  for (const outgoing of queued) {
+    const event = typeof outgoing === 'function' ? outgoing(socket.data.actor.id) : outgoing;
     if (event) events.push(event);
   }
   writeEvents(socket, events);
 }
 
 /** This process's connections: which rooms they are in, and what reaches them. Clients never choose a room. */
-export class Hall {
-  readonly courier = new BroadcastQueue(writeParcels);
-  /** Covers a seat that changes while it is being read. */
-  private readonly recentSeats = new LRUCache<string, { seat: RoomMembership; at: number }>({
+export class Connections {
+  private readonly broadcasts = new BroadcastQueue(writeOwnCopies);
+  /** Covers a membership that changes while it is being read. */
+  private readonly recentMemberships = new LRUCache<string, { membership: RoomMembership; at: number }>({
     max: 50_000,
     ttl: MINUTE,
   });
 
   constructor(
-    private readonly io: HallServer,
-    private readonly identify: (socket: HallSocket) => Promise<SocketData>,
+    private readonly io: SocketServer,
+    private readonly identify: (socket: ClientSocket) => Promise<SocketData>,
   ) {}
 
-  admit(socket: HallSocket, { actor, seat, seatReadAt }: SocketData): void {
-    const recent = this.recentSeats.get(actor.id);
+  joinRooms(socket: ClientSocket, { actor, membership, membershipReadAt }: SocketData): void {
+    const recent = this.recentMemberships.get(actor.id);
     void socket.join([...roomsOf({ user: actor.id }), `session:${actor.sessionId}`]);
-    this.move(socket, recent && recent.at >= seatReadAt ? recent.seat : seat);
+    this.move(socket, recent && recent.at >= membershipReadAt ? recent.membership : membership);
   }
 
-  /** After events may have been lost: checks each connection's session and seat afresh, and has it refetch. */
+  /** After events may have been lost: checks each connection's session and rooms afresh, and has it refetch. */
   async resync(): Promise<void> {
-    const check = async (socket: HallSocket): Promise<void> => {
-      const visitor = await this.identify(socket);
+    const check = async (socket: ClientSocket): Promise<void> => {
+      const data = await this.identify(socket);
       if (!socket.connected) return;
-      this.admit(socket, visitor);
+      this.joinRooms(socket, data);
       socket.emit('data:stale', { topics });
     };
-    // A connection that cannot be checked is dropped, and its next handshake settles the matter.
+    // A connection that cannot be checked is dropped, and its next handshake decides.
     await Promise.all(
       [...this.io.sockets.sockets.values()].map((socket) => check(socket).catch(() => socket.conn.close())),
     );
@@ -80,22 +85,22 @@ export class Hall {
   deliver(delivery: Delivery): void {
     switch (delivery.kind) {
       case 'event': {
-        const sockets = new Set<HallSocket>();
+        const sockets = new Set<ClientSocket>();
         for (const room of delivery.to.flatMap(roomsOf)) for (const socket of this.socketsIn(room)) sockets.add(socket);
         if (sockets.size === 0) return;
         const event = encodeEvent(delivery.name, [Buffer.from(JSON.stringify(delivery.payload))]);
         const unhurried = UNHURRIED.includes(delivery.name);
-        // What one person is waiting for does not queue behind what is for the hall.
+        // What one person is waiting for does not queue behind what is for a crowd.
         if (!unhurried && delivery.to.every((audience) => 'user' in audience))
           return sockets.forEach((socket) => writeEvents(socket, [event]));
-        return this.courier.broadcast(sockets, event, { unhurried });
+        return this.broadcasts.broadcast(sockets, event, { unhurried });
       }
       case 'pings':
         return this.fanOut(delivery.showId, delivery.pings);
-      case 'seat':
+      case 'rooms':
         for (const userId of delivery.userIds) {
-          this.recentSeats.set(userId, { seat: delivery.seat, at: performance.now() });
-          for (const socket of this.socketsIn(`user:${userId}`)) this.move(socket, delivery.seat);
+          this.recentMemberships.set(userId, { membership: delivery.membership, at: performance.now() });
+          for (const socket of this.socketsIn(`user:${userId}`)) this.move(socket, delivery.membership);
         }
         return;
       case 'resync':
@@ -107,22 +112,26 @@ export class Hall {
     }
   }
 
+  /** Resolves once every broadcast so far is written. */
+  flush(): Promise<void> {
+    return this.broadcasts.flush();
+  }
+
   vendorIds(showId: string): string[] {
     return this.socketsIn(`vendors:${showId}`).map((socket) => socket.data.actor.id);
   }
 
-  /** Connected vendors' ids, by show. */
-  presence(): Record<string, string[]> {
-    const presence: Record<string, string[]> = {};
+  presence(): Presence {
+    const presence: Presence = {};
     for (const { data } of this.io.sockets.sockets.values()) {
-      if (data.seat?.vendor) (presence[data.seat.showId] ??= []).push(data.actor.id);
+      if (data.membership?.vendor) (presence[data.membership.showId] ??= []).push(data.actor.id);
     }
     return presence;
   }
 
-  private socketsIn(room: string): HallSocket[] {
+  private socketsIn(room: string): ClientSocket[] {
     const { adapter, sockets } = this.io.sockets;
-    const found: HallSocket[] = [];
+    const found: ClientSocket[] = [];
     for (const id of adapter.rooms.get(room) ?? []) {
       const socket = sockets.get(id);
       if (socket) found.push(socket);
@@ -130,10 +139,10 @@ export class Hall {
     return found;
   }
 
-  private move(socket: HallSocket, seat: RoomMembership): void {
-    for (const room of seatRooms(socket.data.seat)) void socket.leave(room);
-    socket.data.seat = seat;
-    void socket.join(seatRooms(seat));
+  private move(socket: ClientSocket, membership: RoomMembership): void {
+    for (const room of showRooms(socket.data.membership)) void socket.leave(room);
+    socket.data.membership = membership;
+    void socket.join(showRooms(membership));
   }
 
   /** Vendors with no match, who are most, all get the same bytes. */
@@ -144,7 +153,7 @@ export class Hall {
     const list = new PingList(pings.map(({ ping }) => ping));
     const plain = encodeEvent('ping:new', list.jsonFor(''));
 
-    this.courier.broadcast(this.socketsIn(`vendors:${showId}`), (vendorId) => {
+    this.broadcasts.broadcast(this.socketsIn(`vendors:${showId}`), (vendorId) => {
       const parts = own.get(vendorId);
       if (!parts && !list.hasSentOne(vendorId)) return plain;
       return list.hasSentAll(vendorId) ? undefined : encodeEvent('ping:new', list.jsonFor(vendorId, parts));

@@ -8,12 +8,12 @@ import { authenticate } from '../domains/auth';
 import type { Context } from '../context/context';
 import { asRefusal } from '../lib/failure';
 import { countRequest, LIMITS } from '../lib/limits';
-import type { Delivery } from '../context/outbox';
+import type { Delivery } from '../context/events';
 import { Refusal } from '../lib/refusal';
 import { readRoomMembership } from '../domains/shows';
 import { joinCluster } from './cluster';
 import { runCommand } from './commands';
-import { Hall, type HallServer, type HallSocket, type SocketData } from './connections';
+import { Connections, type SocketServer, type ClientSocket, type SocketData } from './connections';
 
 export interface Realtime {
   publish(deliveries: Delivery[]): void;
@@ -29,25 +29,25 @@ export async function startRealtime(
   ctx: Context,
   databaseUrl: string | undefined,
 ): Promise<Realtime> {
-  const io: HallServer = new Server(http, {
+  const io: SocketServer = new Server(http, {
     serveClient: false,
     // Together, both ends notice a dead link within ten seconds.
     pingInterval: 4 * SECOND,
     pingTimeout: 6 * SECOND,
     maxHttpBufferSize: LIMITS.socketFrameBytes,
   });
-  const hall = new Hall(io, identify);
+  const connections = new Connections(io, identify);
   const running = new Set<Promise<void>>();
   let isDraining = false;
 
-  async function identify(socket: HallSocket): Promise<SocketData> {
+  async function identify(socket: ClientSocket): Promise<SocketData> {
     const actor = await authenticate(ctx, socket.handshake.auth.token);
     await countRequest(ctx, 'account', actor.id);
-    const seatReadAt = performance.now();
-    return { actor, seatReadAt, seat: await readRoomMembership(ctx.db, actor.id) };
+    const membershipReadAt = performance.now();
+    return { actor, membershipReadAt, membership: await readRoomMembership(ctx.db, actor.id) };
   }
 
-  const cluster = databaseUrl ? joinCluster(io, hall, databaseUrl, ctx.log) : undefined;
+  const cluster = databaseUrl ? joinCluster(io, connections, databaseUrl, ctx.log) : undefined;
 
   io.use(async (socket, next) => {
     try {
@@ -61,7 +61,7 @@ export async function startRealtime(
   });
 
   io.on('connection', (socket) => {
-    hall.admit(socket, socket.data);
+    connections.joinRooms(socket, socket.data);
     socket.onAny((name: unknown, ...args: unknown[]) => {
       const acknowledge = args.findLast((arg) => typeof arg === 'function');
       if (isDraining) return acknowledge?.({ ok: false, ...new Refusal('UNAVAILABLE').body });
@@ -78,13 +78,13 @@ export async function startRealtime(
     publish(deliveries) {
       if (deliveries.length === 0) return;
       cluster?.publish(deliveries);
-      for (const delivery of deliveries) hall.deliver(delivery);
+      for (const delivery of deliveries) connections.deliver(delivery);
     },
-    vendorsOnline: (showId) => new Set([...hall.vendorIds(showId), ...(cluster?.vendorIds(showId) ?? [])]).size,
+    vendorsOnline: (showId) => new Set([...connections.vendorIds(showId), ...(cluster?.vendorIds(showId) ?? [])]).size,
     async drain() {
       isDraining = true;
       await Promise.all(running);
-      await hall.courier.flush();
+      await connections.flush();
       await nextTurn();
       io.engine.close();
     },

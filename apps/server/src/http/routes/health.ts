@@ -1,6 +1,6 @@
 import { emptyReply, route } from '@card-show/core';
-import { sql } from 'drizzle-orm';
 
+import { isReachable } from '../../db/health';
 import { Refusal } from '../../lib/refusal';
 import { on } from '../api';
 
@@ -15,6 +15,6 @@ const health = route({
 
 export const healthEndpoints = [
   on(health, async ({ ctx }) => {
-    await ctx.db.execute(sql`select 1`).catch(() => Promise.reject(new Refusal('UNAVAILABLE')));
+    if (!(await isReachable(ctx.db))) throw new Refusal('UNAVAILABLE');
   }),
 ];

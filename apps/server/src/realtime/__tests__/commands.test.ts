@@ -29,14 +29,18 @@ test('any malformed command gets a refusal, and the connection stays up', async 
   });
 });
 
-test('a client on long polling gets the same events', async () => {
-  const show = await t.show();
-  const [collector, vendor] = await Promise.all([t.collector(show), t.vendor(show)]);
-  const polling = io(t.url, { auth: { token: vendor.token }, transports: ['polling'], forceNew: true });
-  await new Promise<void>((resolve) => polling.once('connect', resolve));
-  const arrived = new Promise((resolve) => polling.once('ping:new', resolve));
+test.each([{ transports: ['polling'] }, { transports: ['polling', 'websocket'] }])(
+  'a client on $transports gets the same events',
+  async ({ transports }) => {
+    const show = await t.show();
+    const [collector, vendor] = await Promise.all([t.collector(show), t.vendor(show)]);
+    const polling = io(t.url, { auth: { token: vendor.token }, transports, forceNew: true });
+    await new Promise<void>((resolve) => polling.once('connect', resolve));
+    await expect.poll(() => polling.io.engine.transport.name, { timeout: 10_000 }).toBe(transports.at(-1));
+    const arrived = new Promise((resolve) => polling.once('ping:new', resolve));
 
-  await collector.ping(show.id, (await t.card(collector, show)).id, { note: '喷火龙' });
-  expect([await arrived]).toEqual(await vendor.events('ping:new'));
-  polling.close();
-});
+    await collector.ping(show.id, (await t.card(collector, show)).id, { note: '喷火龙' });
+    expect([await arrived]).toEqual(await vendor.events('ping:new'));
+    polling.close();
+  },
+);
