@@ -9,6 +9,7 @@ const APP = 'apps/mobile/src';
 
 /** The app's layers, top first. Each may import only from those after it. */
 const APP_LAYERS = ['app', 'navigation', 'screens', 'features', 'hooks', 'store', 'services', 'lib'];
+const FEATURE_GROUPS = ['collector', 'vendor', 'organizer', 'admin', 'account', 'shared'];
 const inApp = (folders) => folders.map((folder) => `${APP}/${folder}`);
 
 const zones = [
@@ -27,6 +28,12 @@ const zones = [
     from: inApp(['services/network']),
     message: 'Screens and features reach the server through hooks and the store.',
   },
+  ...FEATURE_GROUPS.map((group) => ({
+    target: `${APP}/features/${group}`,
+    from: `${APP}/features`,
+    except: [...new Set([group, 'shared'])],
+    message: 'A group of features imports only itself and `shared`. Screens put groups together.',
+  })),
   { target: 'apps/mobile', from: 'apps/server' },
   { target: 'apps/server', from: 'apps/mobile' },
   { target: 'packages', from: 'apps' },

@@ -18,7 +18,7 @@ test('acceptance 7: a listed vendor needs no passcode, and an unlisted one waits
   const listed = await server.person();
   await list(show, listed);
   const vendor = await openApp(listed, { path: 'vendor', position: VENUE });
-  await expect(vendor.getByTestId('vendor-door')).toContainText('Table B12');
+  await expect(vendor.getByTestId('join-as-vendor')).toContainText('Table B12');
   await expect(vendor.getByLabel('Vendor passcode')).toHaveCount(0);
   await expectAccessible(vendor);
   await vendor.getByRole('button', { name: 'Enter as vendor' }).click();

@@ -1,19 +1,19 @@
 import { isLiveStatus } from '@card-show/core';
 
 import { problemOfKind } from '../apps/mobile/src/lib/problem';
-import type { Link, LinkHandlers } from '../apps/mobile/src/services/network/link';
-import { createSocketLink } from '../apps/mobile/src/services/network/socketLink';
+import type { Connection, ConnectionHandlers } from '../apps/mobile/src/services/network/connection';
+import { createSocketConnection } from '../apps/mobile/src/services/network/socketConnection';
 import { createTransport, type Transport } from '../apps/mobile/src/services/network/transport';
 import { TOKEN_KEY } from '../apps/mobile/src/services/storage/keys';
 import { startStore, type StartedStore } from '../apps/mobile/src/store/createStore';
-import { selectOnline } from '../apps/mobile/src/store/link';
+import { selectOnline } from '../apps/mobile/src/store/connection';
 import { selectSentPings } from '../apps/mobile/src/store/pings/sentSelectors';
 import { bareDevice, memoryStorage } from '../apps/mobile/src/testing/testStore';
 import type { Person } from '../apps/server/src/testing';
 
 export type CommandFault = 'none' | 'ackLost' | 'late' | 'twice';
 
-/** The app's real store, link and transport, with a network between them and the server that misbehaves on demand. */
+/** The app's real store, connection and transport, with a network between them and the server that misbehaves on demand. */
 export class FlakyPhone {
   app!: StartedStore;
   nextCommand: CommandFault = 'none';
@@ -21,8 +21,8 @@ export class FlakyPhone {
   readonly regressions: string[] = [];
 
   private readonly disk;
-  private socket!: Link;
-  private handlers!: LinkHandlers;
+  private socket!: Connection;
+  private handlers!: ConnectionHandlers;
   private connected = false;
   private life = { over: false };
   private held: { events?: (() => void)[]; replies?: (() => void)[] } = {};
@@ -39,8 +39,8 @@ export class FlakyPhone {
 
   async start() {
     this.life = { over: false };
-    this.socket = createSocketLink(this.person.url);
-    this.app = startStore({ ...bareDevice(this.disk), link: this.link(), transport: this.transport() });
+    this.socket = createSocketConnection(this.person.url);
+    this.app = startStore({ ...bareDevice(this.disk), connection: this.connection(), transport: this.transport() });
     await this.app.restored;
     this.app.store.subscribe(() => this.lookForRegressions());
     return this;
@@ -92,7 +92,7 @@ export class FlakyPhone {
     else deliver();
   }
 
-  private link(): Link {
+  private connection(): Connection {
     const { socket } = this;
     return {
       ...socket,

@@ -6,7 +6,8 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { foregrounded } from '../apps/mobile/src/store/actions';
 import { selectIncomingPings } from '../apps/mobile/src/store/pings/incomingSelectors';
-import { ANY_COPY, answerAccepted } from '../apps/mobile/src/store/pings/outbox';
+import { acceptOffer } from '../apps/mobile/src/store/pings/acceptances';
+import { ANY_COPY } from '../apps/mobile/src/store/pings/unconfirmed';
 import { selectOpenPings, selectSentPings } from '../apps/mobile/src/store/pings/sentSelectors';
 import { answerPing, closePing, sendPing } from '../apps/mobile/src/store/pings/thunks';
 import { giveStock } from '../apps/server/src/testing/stock';
@@ -78,7 +79,7 @@ const answer: Move = (_hall, phone, n) => {
 const navigate: Move = (_hall, phone, n) => {
   const offers = selectSentPings(stateOf(phone)).flatMap(({ responses }) => responses);
   const offer = pick(offers, n);
-  return offer && phone.app.store.dispatch(answerAccepted({ pingId: offer.pingId, vendorId: offer.vendorId }));
+  return offer && phone.app.store.dispatch(acceptOffer.queue({ pingId: offer.pingId, vendorId: offer.vendorId }));
 };
 
 const close: Move = (_hall, phone, n) => {
@@ -145,12 +146,12 @@ async function expectInSync({ show, sends }: Hall, phone: FlakyPhone) {
   const state = stateOf(phone);
   expect(comparable(selectSentPings(state))).toEqual(comparable(sent));
   expect(comparable(selectIncomingPings(state))).toEqual(comparable(incoming));
-  expect(state.outbox.acceptances).toEqual([]);
-  expect(state.outbox.pings.filter(({ status }) => status !== 'unsent')).toEqual([]);
+  expect(state.unconfirmed.commands).toEqual([]);
+  expect(state.unconfirmed.pings.filter(({ status }) => status !== 'unsent')).toEqual([]);
 
   // A ping is on the server exactly when the collector was not told otherwise.
   for (const { id, refused } of sends.filter((attempt) => attempt.phone === phone)) {
-    const toldUnsent = refused || state.outbox.pings.some((ping) => ping.id === id);
+    const toldUnsent = refused || state.unconfirmed.pings.some((ping) => ping.id === id);
     expect(sent.some((ping) => ping.id === id)).toBe(!toldUnsent);
   }
 }

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { rosterRoutes, type FoundCard } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 
-import { createSocketLink } from '../../apps/mobile/src/services/network/socketLink';
+import { createSocketConnection } from '../../apps/mobile/src/services/network/socketConnection';
 import { createTransport } from '../../apps/mobile/src/services/network/transport';
 import { TOKEN_KEY } from '../../apps/mobile/src/services/storage/keys';
 import { startStore } from '../../apps/mobile/src/store/createStore';
@@ -61,8 +61,12 @@ async function recordReplies({ people, showId, importId, token: link }: World) {
 /** What the app's own store leaves on a device, once it holds what `isReady` looks for. */
 async function recordDevice({ url, token }: Person, card: FoundCard, isReady: (state: RootState) => boolean) {
   const disk = memoryStorage(new Map([[TOKEN_KEY, token]]));
-  const link = createSocketLink(url);
-  const { store, persistor, restored } = startStore({ ...bareDevice(disk), link, transport: createTransport(url) });
+  const connection = createSocketConnection(url);
+  const { store, persistor, restored } = startStore({
+    ...bareDevice(disk),
+    connection,
+    transport: createTransport(url),
+  });
   await restored;
   store.dispatch(searchMade({ text: 'charizard', category: 'pokemon' }));
   store.dispatch(cardOpened(card));
@@ -72,7 +76,7 @@ async function recordDevice({ url, token }: Person, card: FoundCard, isReady: (s
     await sleep(100);
   }
   await persistor.flush();
-  link.close();
+  connection.close();
   return Object.fromEntries(disk.items);
 }
 

@@ -9,15 +9,12 @@ import { migrate } from 'drizzle-orm/pglite/migrator';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { problemOfKind } from '../../apps/mobile/src/lib/problem';
-import { createSocketLink } from '../../apps/mobile/src/services/network/socketLink';
-import { createTransport } from '../../apps/mobile/src/services/network/transport';
-import { startStore } from '../../apps/mobile/src/store/createStore';
+import { acceptOffer } from '../../apps/mobile/src/store/pings/acceptances';
 import { selectMe } from '../../apps/mobile/src/store/session/slice';
-import { bareDevice, memoryStorage } from '../../apps/mobile/src/testing/testStore';
 import { clusterFolder } from '../../apps/server/src/db/dataDir';
 import { assetPath } from '../../apps/server/src/lib/assets';
 import { ApiClient, Pair, startTestServer, xpOf, type Storage, type TestServer } from '../../apps/server/src/testing';
+import { expectNothingLost, lostValues, openOffline } from './device';
 import { currentMigrations, readAs, RELEASES, type Release } from './release';
 
 /** An embedded database with only that release's migrations, and its rows. */
@@ -79,20 +76,43 @@ describe.each(readdirSync(RELEASES))('what %s recorded', (file) => {
   test.each(Object.entries(release.devices))("the %s's app starts offline with all that it kept", async (who, disk) => {
     vi.useFakeTimers({ toFake: ['Date'], now: Date.parse(release.recordedAt) });
     onTestFinished(() => void vi.useRealTimers());
-    const { store, persistor, restored } = startStore({
-      ...bareDevice(memoryStorage(new Map(Object.entries(disk)))),
-      link: { ...createSocketLink(''), open: () => {} },
-      transport: { ...createTransport(''), request: () => Promise.reject(problemOfKind('offline')) },
-    });
-    await restored;
-    persistor.pause();
+    const state = await openOffline(disk);
 
     const me = release.replies.find((read) => read.who === who && read.path === '/me')!.reply as Me;
-    expect(selectMe(store.getState())).toMatchObject(me);
-    for (const [key, text] of Object.entries(disk).filter(([name]) => name.startsWith('persist:'))) {
-      const fields = Object.entries<string>(JSON.parse(text)).filter(([field]) => field !== '_persist');
-      const kept = Object.fromEntries(fields.map(([field, json]) => [field, JSON.parse(json)]));
-      expect(store.getState(), key).toMatchObject({ [key.replace('persist:', '')]: kept });
-    }
+    expect(selectMe(state)).toMatchObject(me);
+    expectNothingLost(disk, state);
   });
+});
+
+test('what 0.1.0 had yet to send, and the arrivals that it told of, are carried over', async () => {
+  const stored = (slice: object) =>
+    JSON.stringify(
+      Object.fromEntries(
+        Object.entries({ ...slice, _persist: { version: 1 } }).map(([key, value]) => [key, JSON.stringify(value)]),
+      ),
+    );
+  const acceptances = [
+    { pingId: 'ping', vendorId: 'first' },
+    { pingId: 'ping', vendorId: 'second' },
+  ];
+  const announcedAt = { show: '2027-01-06T08:00:00.000Z' };
+  const disk = {
+    'session-token': 'token',
+    'persist:outbox': stored({ pings: [{ id: 'other', status: 'unsent' }], acceptances }),
+    'persist:arrivals': stored({ wanted: true, watched: [], announcedAt }),
+  };
+  const state = await openOffline(disk);
+  expectNothingLost(disk, state);
+  expect(acceptOffer.selectWaiting(state)).toEqual(acceptances);
+  expect(state.arrivals.alertedAt).toEqual(announcedAt);
+});
+
+test('a migration that drops a value is noticed', () => {
+  const stored = {
+    rows: [
+      { name: 'Mew', qty: 1 },
+      { name: 'Mew', qty: 2 },
+    ],
+  };
+  expect(lostValues('stock', stored, { items: [{ title: 'Mew', qty: 1 }, { qty: 2 }] })).toEqual(['stock.rows.*.name']);
 });

@@ -5,7 +5,7 @@ import { Navigation } from '../navigation/Navigation';
 import type { AppStore } from '../store/createStore';
 import { colors } from '../theme';
 import { CrashGuard } from './CrashGuard';
-import { LinkBanner } from './LinkBanner';
+import { ConnectionBanner } from './ConnectionBanner';
 import { Overlays } from './Overlays';
 import { Providers } from './Providers';
 
@@ -16,9 +16,9 @@ export function Root({ store }: { store: AppStore }): ReactElement {
       <CrashGuard>
         {/* Every screen ends above the keyboard. Android draws edge to edge, so it no longer resizes the window. */}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <LinkBanner>
+          <ConnectionBanner>
             <Navigation />
-          </LinkBanner>
+          </ConnectionBanner>
         </KeyboardAvoidingView>
         <Overlays />
       </CrashGuard>

@@ -20,7 +20,7 @@ export function launch(services: Services): StartedStore {
   AppState.addEventListener('change', onAppState);
   if (AppState.currentState === 'background') store.dispatch(backgrounded());
 
-  watchNetwork((connected) => (connected ? services.link.hurry() : services.link.renew()));
+  watchNetwork((connected) => (connected ? services.connection.hurry() : services.connection.renew()));
   connectDevice(app);
   return app;
 }

@@ -1,7 +1,7 @@
 import type { Attendance, Me } from '@card-show/core';
 import { createContext, use } from 'react';
 
-import { selectOnline } from '../store/link';
+import { selectOnline } from '../store/connection';
 import { selectAttendance } from '../store/session/slice';
 import { useAppSelector } from './store';
 

@@ -13,7 +13,7 @@ import { useAttendance } from './session';
 import { useAppDispatch, useOnAction } from './store';
 
 /** Fresh enough to notice doors opening. */
-export const useDoorClock = (): IsoTime => toIso(useNow(5 * SECOND));
+export const useShowClock = (): IsoTime => toIso(useNow(5 * SECOND));
 
 /** Resolves once the person is at the show, and every screen knows it. Rejects with a Problem. */
 export function useJoinShow(): (request: CommandInput<'show:join'>) => Promise<void> {

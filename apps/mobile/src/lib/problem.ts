@@ -34,3 +34,9 @@ const isProblem = (thrown: unknown): thrown is Problem =>
   typeof thrown === 'object' && thrown !== null && 'kind' in thrown && 'message' in thrown;
 
 export const toProblem = (thrown: unknown): Problem => (isProblem(thrown) ? thrown : problemOfKind('unexpected'));
+
+/** The server has considered the request and said no, so nothing happened. */
+export const isFinal = ({ kind, code }: Problem): boolean =>
+  kind === 'refused' && code !== 'SERVER_ERROR' && code !== 'UNAVAILABLE';
+
+export const isWorthRetrying = (problem: Problem): boolean => !isFinal(problem) || problem.code === 'RATE_LIMITED';

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Door } from '../features/account/signIn/Door';
+import { RequireSignIn } from '../features/account/signIn/RequireSignIn';
 import { followEarlyDestination, navigationRef } from '../lib/navigate';
 import type { RootParams } from '../lib/routes';
 import { JoinScreen } from '../screens/JoinScreen';
@@ -20,7 +20,9 @@ const Stack = createNativeStackNavigator<RootParams>();
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, primary: colors.accent } };
 
 function frame({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-  return <HiddenWhenAway>{route.name === 'TableLink' ? children : <Door>{children}</Door>}</HiddenWhenAway>;
+  return (
+    <HiddenWhenAway>{route.name === 'TableLink' ? children : <RequireSignIn>{children}</RequireSignIn>}</HiddenWhenAway>
+  );
 }
 
 export function Navigation(): ReactElement {

@@ -12,7 +12,7 @@ import { cardDetails, cardTitle, gradeLabel, joinFacts } from '../lib/cardLabel'
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
 import { selectDraftWish, wishDrafted } from '../store/pings/drafts';
-import { ANY_COPY } from '../store/pings/outbox';
+import { ANY_COPY } from '../store/pings/unconfirmed';
 import { selectOpenPings } from '../store/pings/sentSelectors';
 
 export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement {

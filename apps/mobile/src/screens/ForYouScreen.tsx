@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Page } from '../components/ui';
 import { InboxButton } from '../features/shared/inbox/InboxButton';
 import { RaffleBanner } from '../features/shared/raffles/RaffleBanner';
-import { Errands } from '../features/shared/shows/Errands';
+import { Errands } from '../features/account/settings/Errands';
 import { LobbyHeader } from '../features/shared/shows/LobbyHeader';
 import { ShowFinder } from '../features/shared/shows/ShowFinder';
 import { useLobby } from '../features/shared/shows/useLobby';

@@ -3,20 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView, Button, NavyHeader, Page, Panel, QueryView } from '../components/ui';
-import { CollectorDoor } from '../features/shared/shows/CollectorDoor';
+import { JoinAsCollector } from '../features/collector/join/JoinAsCollector';
 import { LeavesOtherShow } from '../features/shared/shows/LeavesOtherShow';
 import { PHASE_TONES } from '../features/shared/shows/ShowCard';
 import { ShowFacts } from '../features/shared/shows/ShowFacts';
-import { VendorDoor } from '../features/vendor/entry/VendorDoor';
+import { JoinAsVendor } from '../features/vendor/entry/JoinAsVendor';
 import { useAttendance } from '../hooks/session';
-import { useDoorClock, usePositionChecks } from '../hooks/shows';
+import { useShowClock, usePositionChecks } from '../hooks/shows';
 import { goTo } from '../lib/navigate';
 import { toProblem } from '../lib/problem';
 import type { ScreenProps } from '../lib/routes';
 import { useOwnEntriesQuery } from '../store/endpoints/roster';
 import { useShowByCodeQuery } from '../store/endpoints/shows';
 
-/** One show's front door, opened from the list or by the QR link on its poster. */
+/** One show's join page, opened from the list or by the QR link on its poster. */
 export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
   const { t } = useTranslation('shows');
   const query = useShowByCodeQuery({ params: { code: route.params.code } }, { refetchOnMountOrArgChange: true });
@@ -24,13 +24,13 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
   if (problem.code === 'NO_LIVE_SHOW') {
     return (
       <Page title={t('joinShow')}>
-        <EmptyView icon="help-circle-outline" title={problem.message} hint={t('door.unknownHint')}>
-          <Button label={t('door.toShows')} onPress={() => goTo({ screen: 'ForYou' })} />
+        <EmptyView icon="help-circle-outline" title={problem.message} hint={t('joining.unknownHint')}>
+          <Button label={t('joining.toShows')} onPress={() => goTo({ screen: 'ForYou' })} />
         </EmptyView>
       </Page>
     );
   }
-  if (query.currentData) return <FrontDoor key={query.currentData.id} show={query.currentData} />;
+  if (query.currentData) return <ShowPage key={query.currentData.id} show={query.currentData} />;
   return (
     <Page title={t('joinShow')}>
       <QueryView query={query}>{() => null}</QueryView>
@@ -38,12 +38,12 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
   );
 }
 
-function FrontDoor({ show }: { show: ListedShow }): ReactElement {
+function ShowPage({ show }: { show: ListedShow }): ReactElement {
   const { t } = useTranslation('shows');
-  const phase = showPhase(show, useDoorClock());
+  const phase = showPhase(show, useShowClock());
   const attendance = useAttendance();
   const [selling, setSelling] = useState(false);
-  const standing = useOwnEntriesQuery(undefined, { skip: !selling });
+  const ownEntries = useOwnEntriesQuery(undefined, { skip: !selling });
   usePositionChecks({ repeat: false });
   const isVendorHere = attendance?.show.id === show.id && attendance.roles.includes('vendor');
   const subline = `${t(`phase.${phase}`)} · ${t('showId')} ${show.code}`;
@@ -51,14 +51,14 @@ function FrontDoor({ show }: { show: ListedShow }): ReactElement {
     <Page header={<NavyHeader back headline={show.name} subline={subline} tone={PHASE_TONES[phase]} />}>
       <LeavesOtherShow showId={show.id} />
       {selling ? (
-        <QueryView query={standing}>{({ entries }) => <VendorDoor show={show} entries={entries} />}</QueryView>
+        <QueryView query={ownEntries}>{({ entries }) => <JoinAsVendor show={show} entries={entries} />}</QueryView>
       ) : (
         <>
-          <CollectorDoor show={show} />
+          <JoinAsCollector show={show} />
           <Button
             kind="secondary"
             icon="storefront-outline"
-            label={t(isVendorHere ? 'lobby.portal' : 'door.imVendor')}
+            label={t(isVendorHere ? 'lobby.portal' : 'joining.imVendor')}
             onPress={() => (isVendorHere ? goTo({ screen: 'Vendor' }) : setSelling(true))}
           />
         </>
@@ -66,7 +66,9 @@ function FrontDoor({ show }: { show: ListedShow }): ReactElement {
       <Panel rows>
         <ShowFacts show={show} />
       </Panel>
-      {selling && <Button kind="quiet" size="small" label={t('door.imCollector')} onPress={() => setSelling(false)} />}
+      {selling && (
+        <Button kind="quiet" size="small" label={t('joining.imCollector')} onPress={() => setSelling(false)} />
+      )}
     </Page>
   );
 }

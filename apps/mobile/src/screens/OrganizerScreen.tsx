@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView, Button, Page, QueryView } from '../components/ui';
 import { ShowCard } from '../features/shared/shows/ShowCard';
 import { useMe } from '../hooks/session';
-import { useDoorClock } from '../hooks/shows';
+import { useShowClock } from '../hooks/shows';
 import { goTo } from '../lib/navigate';
 import { useOwnShowsQuery } from '../store/endpoints/shows';
 
@@ -13,7 +13,7 @@ export function OrganizerScreen(): ReactElement {
   const { t } = useTranslation(['organizer', 'shows']);
   const mayCreate = useMe().roles.includes('organizer');
   const query = useOwnShowsQuery(undefined, { refetchOnMountOrArgChange: true });
-  const now = useDoorClock();
+  const now = useShowClock();
   const empty = mayCreate ? (
     <EmptyView icon="calendar-outline" title={t('none')} hint={t('noneHint')} />
   ) : (

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { NavyHeader, Page, QueryView, Stack, TabStrip } from '../components/ui';
 import { AnnouncementsTab } from '../features/organizer/announcements/AnnouncementsTab';
-import { BindersTab } from '../features/shared/binders/BindersTab';
+import { BindersTab } from '../features/organizer/binders/BindersTab';
 import { AttendeesTab } from '../features/organizer/overview/AttendeesTab';
 import { OverviewTab } from '../features/organizer/overview/OverviewTab';
-import { RafflesTab } from '../features/shared/raffles/RafflesTab';
+import { RafflesTab } from '../features/organizer/raffles/RafflesTab';
 import { VendorsTab } from '../features/organizer/roster/VendorsTab';
 import { PHASE_TONES } from '../features/shared/shows/ShowCard';
 import { showDates } from '../features/shared/shows/showWords';
 import { TablesTab } from '../features/organizer/tables/TablesTab';
-import { useDoorClock } from '../hooks/shows';
+import { useShowClock } from '../hooks/shows';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
 import { useHeadcountQuery, useOwnShowQuery } from '../store/endpoints/shows';
@@ -54,7 +54,7 @@ export function OrganizerShowScreen({ route: { params } }: ScreenProps<'Organize
 
 function Header({ show }: { show: OwnShow }): ReactElement {
   const { t } = useTranslation(['organizer', 'shows']);
-  const phase = showPhase(show, useDoorClock());
+  const phase = showPhase(show, useShowClock());
   const subline = `${t(`shows:phase.${phase}`)} · ${showDates(show)}`;
   return (
     <NavyHeader compact back kicker={t('portal')} headline={show.name} subline={subline} tone={PHASE_TONES[phase]} />

@@ -14,8 +14,8 @@ import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
-import { pingAlertId } from '../store/pings/collectorAlerts';
-import type { Unconfirmed } from '../store/pings/outbox';
+import { pingAlertId } from '../store/pings/pingAlert';
+import type { Unconfirmed } from '../store/pings/unconfirmed';
 import { isConfirmed, selectMyPing } from '../store/pings/sentSelectors';
 
 export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactElement {

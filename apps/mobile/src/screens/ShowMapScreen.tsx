@@ -15,7 +15,7 @@ import { cardTitle, joinFacts } from '../lib/cardLabel';
 import { goBackTo, goTo } from '../lib/navigate';
 import { priceLabel } from '../lib/pingLabel';
 import type { ScreenProps, StackParams } from '../lib/routes';
-import { answerAccepted } from '../store/pings/outbox';
+import { acceptOffer } from '../store/pings/acceptances';
 import { selectSentPing } from '../store/pings/sentSelectors';
 
 export function ShowMapScreen({ route }: ScreenProps<'ShowMap'>): ReactElement {
@@ -45,7 +45,7 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
 
   function onNavigate(offer: PingResponse): void {
     const answer = { pingId: offer.pingId, vendorId: offer.vendorId };
-    dispatch(answerAccepted(answer));
+    dispatch(acceptOffer.queue(answer));
     goTo({ screen: 'ShowMap', params: { ...answer, tableId: offer.table?.id } });
   }
 
@@ -70,18 +70,18 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
       onClosed={() => goBackTo({ screen: 'PingStatus', params: { pingId: ping.id } })}
     />
   );
-  const hall = { showId: show.id, otherOffers, onNavigate };
+  const mapProps = { showId: show.id, otherOffers, onNavigate };
 
   return (
     <Page scroll={false} header={header} footer={footer}>
       {!map && heading && query.error ? (
         <Scroll>
-          <HeadingDetails {...hall} heading={heading} />
+          <HeadingDetails {...mapProps} heading={heading} />
           <LoadFailed error={query.error} onRetry={query.refetch} />
         </Scroll>
       ) : (
         <QueryView query={query} padded>
-          {(loaded) => <MapViews {...hall} map={loaded} heading={heading} />}
+          {(loaded) => <MapViews {...mapProps} map={loaded} heading={heading} />}
         </QueryView>
       )}
     </Page>

@@ -6,7 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { Page, Stack, TabStrip } from '../components/ui';
 import { BuylistTab } from '../features/vendor/buylist/BuylistTab';
 import { RatingsTab } from '../features/shared/deals/RatingsTab';
-import { MessagesTab } from '../features/shared/inbox/MessagesTab';
+import { MessagesTab } from '../features/vendor/messages/MessagesTab';
 import { IncomingTab } from '../features/vendor/incoming/IncomingTab';
 import { InventoryTab } from '../features/vendor/inventory/InventoryTab';
 import { MyTableTab } from '../features/vendor/myTable/MyTableTab';

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { locator } from './location/locator';
 import { SERVER_URL } from './network/address';
-import { createSocketLink } from './network/socketLink';
+import { createSocketConnection } from './network/socketConnection';
 import { createTransport } from './network/transport';
 import { notifier } from './push/notifier';
 import { largeStorage } from './storage/largeStorage';
@@ -11,7 +11,7 @@ import type { Services } from './types';
 
 export const createDeviceServices = (serverUrl = SERVER_URL): Services => ({
   transport: createTransport(serverUrl),
-  link: createSocketLink(serverUrl),
+  connection: createSocketConnection(serverUrl),
   storage: { secret: secretStorage, small: AsyncStorage, large: largeStorage },
   locator,
   notifier,

@@ -15,7 +15,7 @@ export const makesStale = (action: UnknownAction, topic: Topic): boolean =>
   dataStale.match(action) && action.payload.topics.includes(topic);
 
 /** Events may have been missed, so refetch. Sent on every connect, and on a return to the foreground while online. */
-export const synced = createAction('link/synced');
+export const synced = createAction('connection/synced');
 
 /** The app came back to the foreground. */
 export const foregrounded = createAction('app/foregrounded');

@@ -1,6 +1,7 @@
 import { topics, type PageOf, type Route, type RouteInput, type RouteReply, type Topic } from '@card-show/core';
 import {
   createApi,
+  defaultSerializeQueryArgs,
   type BaseQueryFn,
   type EndpointBuilder,
   type InfiniteQueryDefinition,
@@ -11,8 +12,9 @@ import {
 import { toProblem, type Problem } from '../lib/problem';
 import type { Call, Upload } from '../services/network/transport';
 import type { Services } from '../services/types';
+import { replyCopied, selectOfflineCopy } from './offlineCopies';
 
-export interface ReadOptions {
+interface ReadOptions {
   /** Keeps the last reply on the device, to show until a fresh one comes: offline, and after a restart. */
   offline?: boolean;
 }
@@ -22,11 +24,11 @@ const CATCH_UPS = ['atOnce', 'inView'] as const;
 type CatchUp = (typeof CATCH_UPS)[number];
 type Tag = Topic | CatchUp;
 
-type BaseQuery = BaseQueryFn<Call & ReadOptions, unknown, Problem, object, ReadOptions>;
+type BaseQuery = BaseQueryFn<Call, unknown, Problem>;
 
-const baseQuery: BaseQuery = async ({ offline, ...call }, { extra, signal }) => {
+const baseQuery: BaseQuery = async (call, { extra, signal }) => {
   try {
-    return { data: await (extra as Services).transport.request(call, signal), meta: { offline } };
+    return { data: await (extra as Services).transport.request(call, signal) };
   } catch (thrown) {
     return { error: toProblem(thrown) };
   }
@@ -46,15 +48,32 @@ type Input<R extends Route> = RouteInput<R> & (R extends { upload: object } ? Up
 // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- RTK Query's way to say "no argument".
 type Argument<R extends Route> = unknown extends Input<R> ? void : Input<R>;
 
+type OnQueryStarted = QueryDefinition<unknown, BaseQuery, Tag, unknown, 'api'>['onQueryStarted'];
+
+/** Gives a query that starts with nothing its offline copy, to show while it fetches or if it fails, and copies each reply. */
+const withOfflineCopy =
+  (route: Route): OnQueryStarted =>
+  async (arg, { dispatch, getState, getCacheEntry, queryFulfilled }) => {
+    const { endpointName = '', data } = getCacheEntry();
+    const cacheKey = defaultSerializeQueryArgs({ endpointName, queryArgs: arg, endpointDefinition: {} as never });
+    const value = data === undefined && selectOfflineCopy(getState() as never, cacheKey);
+    // An earlier release's copy may lack what today's screens read.
+    if (value && route.reply?.safeParse(value).success)
+      dispatch(api.util.upsertQueryEntries([{ endpointName, arg, value }] as never, { keepRequestState: true }));
+    const reply = await queryFulfilled.catch(() => undefined);
+    if (reply && !getCacheEntry().isUninitialized) dispatch(replyCopied({ cacheKey, data: reply.data }));
+  };
+
 /** A query for a route, refetched when any of its topics goes stale. */
 export const read = <R extends Route>(
   build: Builder,
   route: R,
   about: readonly [Topic, ...Topic[]],
-  { catchUp = 'atOnce', ...options }: ReadOptions & { catchUp?: CatchUp } = {},
+  { catchUp = 'atOnce', offline }: ReadOptions & { catchUp?: CatchUp } = {},
 ): QueryDefinition<Argument<R>, BaseQuery, Tag, RouteReply<R>, 'api'> =>
   build.query<RouteReply<R>, Argument<R>>({
-    query: (input: unknown) => ({ ...(input as object), ...options, route }),
+    query: (input: unknown) => ({ ...(input as object), route }),
+    onQueryStarted: offline ? withOfflineCopy(route) : undefined,
     providesTags: [...about, { type: catchUp, id: about[0] }],
   } as never);
 

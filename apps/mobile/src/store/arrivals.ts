@@ -11,12 +11,12 @@ interface Arrivals {
   wanted: boolean;
   /** Kept here because the system can start the app for a fence with no network and no screen. */
   watched: Show[];
-  announcedAt: Record<string, IsoTime>;
+  alertedAt: Record<string, IsoTime>;
 }
 
 export const arrivalsSlice = createSlice({
   name: 'arrivals',
-  initialState: { wanted: false, watched: [], announcedAt: {} } as Arrivals,
+  initialState: { wanted: false, watched: [], alertedAt: {} } as Arrivals,
   reducers: {
     arrivalsWanted(state, { payload }: PayloadAction<boolean>) {
       state.wanted = payload;
@@ -26,14 +26,14 @@ export const arrivalsSlice = createSlice({
       // Registering fences again makes the system report each one again.
       if (JSON.stringify(state.watched) !== JSON.stringify(payload)) state.watched = payload;
     },
-    arrivalAnnounced(state, { payload }: PayloadAction<{ showId: string; at: IsoTime }>) {
-      state.announcedAt[payload.showId] = payload.at;
+    arrivalAlerted(state, { payload }: PayloadAction<{ showId: string; at: IsoTime }>) {
+      state.alertedAt[payload.showId] = payload.at;
     },
   },
   selectors: { selectArrivals: (arrivals) => arrivals },
 });
 
-export const { arrivalsWanted, fencesChosen, arrivalAnnounced } = arrivalsSlice.actions;
+export const { arrivalsWanted, fencesChosen, arrivalAlerted } = arrivalsSlice.actions;
 export const { selectArrivals } = arrivalsSlice.selectors;
 
 /** The nearest live and upcoming shows, or the soonest when the position is unknown. In id order, to compare. */
@@ -47,9 +47,9 @@ export function chooseFences(shows: readonly Show[], from: Position | null, now:
 }
 
 /** When to tell someone who has just entered a show's fence: now, when it opens, or (null) not at all. */
-export function announceTime(show: Show, announcedAt: IsoTime | undefined, now: IsoTime): IsoTime | null {
+export function alertTime(show: Show, alertedAt: IsoTime | undefined, now: IsoTime): IsoTime | null {
   const msUntil = (time: IsoTime): number => Date.parse(time) - Date.parse(now);
   const phase = showPhase(show, now);
   if (phase === 'upcoming') return msUntil(show.startsAt) <= EARLY_MS ? show.startsAt : null;
-  return phase === 'live' && (!announcedAt || -msUntil(announcedAt) >= QUIET_MS) ? now : null;
+  return phase === 'live' && (!alertedAt || -msUntil(alertedAt) >= QUIET_MS) ? now : null;
 }

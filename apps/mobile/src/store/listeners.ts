@@ -1,7 +1,9 @@
+import { listenForQueuedCommands } from './commandQueue';
 import { listenForSavedDeals } from './deals';
 import { listenForPermissions } from './device';
 import { listenForMessages } from './inbox/sync';
-import { listenForInventory } from './inventory/listeners';
+import { listenForInventory } from './inventory/sync';
+import { acceptOffer } from './pings/acceptances';
 import { listenForAnswers } from './pings/collectorAlerts';
 import { listenForPingSync } from './pings/sync';
 import { listenForVendorAlerts } from './pings/vendorAlerts';
@@ -14,6 +16,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   listenForMessages,
   listenForAnswers,
   listenForPingSync,
+  listenForQueuedCommands([acceptOffer]),
   listenForVendorAlerts,
   listenForSavedDeals,
   listenForPermissions,

@@ -1,50 +1,26 @@
-import { createNextState, createSlice, type UnknownAction } from '@reduxjs/toolkit';
-
-import type { api, ReadOptions } from './api';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const MAX_COPIES = 24;
 
-interface OfflineCopies {
-  /** Newest first. */
-  replies: { cacheKey: string; data: unknown }[];
+interface OfflineCopy {
+  cacheKey: string;
+  data: unknown;
 }
 
-interface QueryAction extends UnknownAction {
-  payload: unknown;
-  meta: { arg: { queryCacheKey: string }; baseQueryMeta?: ReadOptions };
-}
-
-const isQuery =
-  (stage: 'pending' | 'fulfilled') =>
-  (action: UnknownAction): action is QueryAction =>
-    action.type === `api/executeQuery/${stage}`;
-
-/** The last reply of each `offline` query. The query cache cannot serve: it drops what goes stale while unwatched. */
+/** The last reply of each `offline` query, newest first. The query cache cannot serve: it drops what goes stale unwatched. */
 export const offlineCopiesSlice = createSlice({
   name: 'offlineCopies',
-  initialState: { replies: [] } as OfflineCopies,
-  reducers: {},
-  extraReducers: (builder) =>
-    builder.addMatcher(isQuery('fulfilled'), (state, { payload, meta }) => {
-      if (!meta.baseQueryMeta?.offline) return;
-      const cacheKey = meta.arg.queryCacheKey;
-      const others = state.replies.filter((copy) => copy.cacheKey !== cacheKey);
-      state.replies = [{ cacheKey, data: payload }, ...others].slice(0, MAX_COPIES);
-    }),
+  initialState: { replies: [] as OfflineCopy[] },
+  reducers: {
+    replyCopied(state, { payload }: PayloadAction<OfflineCopy>) {
+      const others = state.replies.filter(({ cacheKey }) => cacheKey !== payload.cacheKey);
+      state.replies = [payload, ...others].slice(0, MAX_COPIES);
+    },
+  },
+  selectors: {
+    selectOfflineCopy: ({ replies }, key: string) => replies.find(({ cacheKey }) => cacheKey === key)?.data,
+  },
 });
 
-/** Gives a query that starts with nothing its offline copy, to show while it fetches or if it fails. */
-export function startFromCopy<S extends { api: ReturnType<typeof api.reducer>; offlineCopies: OfflineCopies }>(
-  state: S,
-  action: UnknownAction,
-): S {
-  if (!isQuery('pending')(action)) return state;
-  const cacheKey = action.meta.arg.queryCacheKey;
-  const copy = state.offlineCopies.replies.find((kept) => kept.cacheKey === cacheKey);
-  if (!copy) return state;
-  const cache = createNextState(state.api, ({ queries }) => {
-    const entry = queries[cacheKey];
-    if (entry) entry.data ??= copy.data;
-  });
-  return { ...state, api: cache };
-}
+export const { replyCopied } = offlineCopiesSlice.actions;
+export const { selectOfflineCopy } = offlineCopiesSlice.selectors;

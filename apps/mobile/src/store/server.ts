@@ -5,11 +5,11 @@ import type { AppThunk } from './types';
 /** Sends a socket command. Resolves with its reply, or rejects with a Problem. */
 export const sendCommand =
   <N extends CommandName>(name: N, payload: CommandInput<N>): AppThunk<Promise<CommandReply<N>>> =>
-  (_dispatch, _getState, { link }) =>
-    link.send(name, payload);
+  (_dispatch, _getState, { connection }) =>
+    connection.send(name, payload);
 
 /** Calls a route past the query cache, for a slice that keeps the reply itself. Rejects with a Problem. */
 export const callRoute =
-  <R extends Route>(route: R, input: RouteInput<R>): AppThunk<Promise<RouteReply<R>>> =>
+  <R extends Route>(route: R, input: RouteInput<R>, signal?: AbortSignal): AppThunk<Promise<RouteReply<R>>> =>
   (_dispatch, _getState, { transport }) =>
-    transport.request({ ...(input as object), route }) as Promise<RouteReply<R>>;
+    transport.request({ ...(input as object), route }, signal) as Promise<RouteReply<R>>;

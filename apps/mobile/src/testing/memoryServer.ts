@@ -10,7 +10,7 @@ import type {
 } from '@card-show/core';
 
 import { problemOfKind, refusedProblem } from '../lib/problem';
-import type { Link, LinkHandlers } from '../services/network/link';
+import type { Connection, ConnectionHandlers } from '../services/network/connection';
 import type { Call, Transport } from '../services/network/transport';
 
 /** The server's stand-in for unit tests: an in-memory emitter with the same event names, and routes that a test answers. */
@@ -20,10 +20,10 @@ export class MemoryServer {
   readonly calls: Call[] = [];
 
   private online = true;
-  private handlers?: LinkHandlers;
+  private handlers?: ConnectionHandlers;
   private readonly answers = new Map<Route | CommandName, (input: any) => unknown>();
 
-  readonly link: Link = {
+  readonly connection: Connection = {
     open: (_token, handlers) => {
       this.handlers = handlers;
       this.setOnline(this.online);

@@ -4,7 +4,7 @@ import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { Providers } from '../app/Providers';
-import { Door } from '../features/account/signIn/Door';
+import { RequireSignIn } from '../features/account/signIn/RequireSignIn';
 import { startTestStore, type TestStore, type TestStoreOptions } from './testStore';
 
 const Stack = createNativeStackNavigator();
@@ -16,7 +16,7 @@ export async function renderPart(part: ReactElement, options?: TestStoreOptions)
     <Providers store={app.store}>
       <NavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Part">{() => <Door>{part}</Door>}</Stack.Screen>
+          <Stack.Screen name="Part">{() => <RequireSignIn>{part}</RequireSignIn>}</Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
     </Providers>,

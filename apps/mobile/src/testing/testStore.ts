@@ -18,7 +18,7 @@ export function memoryStorage(items = new Map<string, string>()): TextStorage & 
 }
 
 /** A device with every permission denied, keeping all that it stores in `disk`. */
-export function bareDevice(disk = memoryStorage()): Omit<Services, 'transport' | 'link'> {
+export function bareDevice(disk = memoryStorage()): Omit<Services, 'transport' | 'connection'> {
   const denied = { permission: async () => 'denied' as const, ask: async () => 'denied' as const };
   return {
     storage: { secret: disk, small: disk, large: disk },
@@ -63,7 +63,12 @@ export async function startTestStore(options: TestStoreOptions = {}): Promise<Te
     server.onRoute(accountRoutes.me, () => me);
     await disk.setItem(TOKEN_KEY, 'token');
   }
-  const started = start({ ...bareDevice(disk), transport: server.transport, link: server.link, ...services });
+  const started = start({
+    ...bareDevice(disk),
+    transport: server.transport,
+    connection: server.connection,
+    ...services,
+  });
   running.push(started);
   await started.restored;
   await Promise.all(started.store.dispatch(api.util.getRunningQueriesThunk()));

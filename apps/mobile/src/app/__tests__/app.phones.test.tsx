@@ -72,7 +72,7 @@ describe('after a reconnection', () => {
     await waitFor(() => expect(timesAsked(server)).toEqual([1, 1, 1]));
   });
 
-  test("the vendor's door catches up on the shows", async () => {
+  test('vendor entry catches up on the shows', async () => {
     const { server } = await renderApp({ me: sampleMe({ attendance: asCollector }) });
     await userEvent.press(await button('Vendor'));
     await reconnect(server);

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 
 import { createDeviceServices } from '../../services/deviceServices';
 import { TOKEN_KEY } from '../../services/storage/keys';
-import { selectOnline } from '../../store/link';
+import { selectOnline } from '../../store/connection';
 import { selectMe } from '../../store/session/slice';
 import { bareDevice, memoryStorage, startTestStore } from '../../testing/testStore';
 import { launch } from '../launch';
@@ -15,7 +15,7 @@ import { Root } from '../Root';
 
 let server: ChildProcess;
 let stage: { url: string; collectorToken: string; vendorToken: string };
-const links: { close(): void }[] = [];
+const connections: { close(): void }[] = [];
 
 beforeAll(async () => {
   server = fork(join(__dirname, '../../../../server/src/testing/stage.ts'), { execArgv: ['--import', 'tsx'] });
@@ -23,7 +23,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  links.forEach((link) => link.close());
+  connections.forEach((connection) => connection.close());
   server.disconnect();
   await once(server, 'exit');
 });
@@ -33,7 +33,7 @@ async function launchPhone(token: string) {
   const disk = memoryStorage(new Map([[TOKEN_KEY, token]]));
   const { storage, locator } = bareDevice(disk);
   const services = { ...createDeviceServices(stage.url), storage, locator };
-  links.push(services.link);
+  connections.push(services.connection);
   const { store } = await startTestStore({ me: null, disk, services, start: launch });
   await waitFor(() => expect(selectOnline(store.getState()) && selectMe(store.getState())).toBeTruthy());
   return async () => {

@@ -40,15 +40,15 @@ test.each([
   expect(phone).toMatchObject({ badge: 0, tray: new Map() });
 });
 
-test('a button pressed while the link sleeps waits for it to wake', async () => {
+test('a button pressed while the connection sleeps waits for it to wake', async () => {
   const { server, notification } = await notifiedVendor();
   server.setOnline(false);
-  server.link.hurry = () => server.setOnline(true);
+  server.connection.hurry = () => server.setOnline(true);
   phone.respond(tapOn(notification, 'have'));
   await waitFor(() => expect(server.commands).toEqual([have]));
 });
 
-test('an answer sent into a dead link is sent again', async () => {
+test('an answer sent into a dead connection is sent again', async () => {
   const { server, notification } = await notifiedVendor();
   const myAnswer = { answer: 'have', price: 350, accepted: false, rev: 1 };
   server.onCommand(

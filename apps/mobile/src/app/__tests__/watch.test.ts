@@ -24,7 +24,7 @@ async function vendorWithPings() {
   return app;
 }
 
-test('the watch lists matches first, and follows the link', async () => {
+test('the watch lists matches first, and follows the connection', async () => {
   const { server } = await vendorWithPings();
   expect(onWatch()).toMatchObject({
     headline: "You're live at table B12",

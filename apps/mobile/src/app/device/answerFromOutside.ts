@@ -2,7 +2,7 @@ import { SECOND } from '@card-show/core';
 
 import { toProblem } from '../../lib/problem';
 import type { StartedStore } from '../../store/createStore';
-import { selectOnline } from '../../store/link';
+import { selectOnline } from '../../store/connection';
 import { answerPing } from '../../store/pings/thunks';
 import type { AppThunk } from '../../store/types';
 
@@ -11,10 +11,10 @@ const WAKE_UP_MS = 8 * SECOND;
 
 const hurry =
   (): AppThunk =>
-  (_dispatch, _getState, { link }) =>
-    link.hurry();
+  (_dispatch, _getState, { connection }) =>
+    connection.hurry();
 
-/** Resolves once the link is up, or has had its chance. */
+/** Resolves once the connection is up, or has had its chance. */
 export async function wakeUp({ store, restored }: StartedStore): Promise<void> {
   await restored;
   if (selectOnline(store.getState())) return;
@@ -44,7 +44,7 @@ export async function answerFromOutside(
     await app.store.dispatch(answerPing({ pingId, answer }));
   };
   try {
-    // A phone that has slept learns that its link is dead only by using it. Giving an answer twice does no harm.
+    // A phone that has slept learns that its connection is dead only by using it. Giving an answer twice does no harm.
     await attempt().catch((thrown) => (toProblem(thrown).kind === 'timeout' ? attempt() : Promise.reject(thrown)));
     return undefined;
   } catch (thrown) {

@@ -6,8 +6,8 @@ import type { Geofencing } from '../../services/location/types';
 import { tray } from '../../services/push/notifier';
 import { makesStale, synced } from '../../store/actions';
 import {
-  announceTime,
-  arrivalAnnounced,
+  alertTime,
+  arrivalAlerted,
   arrivalsWanted,
   chooseFences,
   fencesChosen,
@@ -23,16 +23,16 @@ import { follow } from './follow';
 const crossed =
   (showId: string, way: 'in' | 'out'): AppThunk<Promise<unknown>> =>
   async (dispatch, getState) => {
-    const { watched, announcedAt } = selectArrivals(getState());
+    const { watched, alertedAt } = selectArrivals(getState());
     const show = watched.find(({ id }) => id === showId);
     const id = `arrival:${showId}`;
     if (way === 'out') return tray.withdraw(id);
     if (!show || selectShowId(getState()) === showId) return;
 
     const now = toIso(Date.now());
-    const at = announceTime(show, announcedAt[showId], now);
+    const at = alertTime(show, alertedAt[showId], now);
     if (!at) return;
-    if (at === now) dispatch(arrivalAnnounced({ showId, at }));
+    if (at === now) dispatch(arrivalAlerted({ showId, at }));
     // The open app shows its join banner, once it has a position.
     if (selectDevice(getState()).inFront) void dispatch(locate({ ask: false }));
     return tray.show({

@@ -32,7 +32,7 @@ async function respond(app: StartedStore, { id, action, destination, pingId }: N
 }
 
 /** Takes down notifications whose buttons would answer a ping that is over or already answered. */
-function withdrawWhenSettled(app: StartedStore): void {
+function withdrawWhenAnswered(app: StartedStore): void {
   const pingIds = new Map<string, string | undefined>();
   app.listen({ actionCreator: alertReceived, effect: ({ payload }) => void pingIds.set(payload.id, payload.pingId) });
   follow(app, selectIncomingPings, (pings) => {
@@ -49,7 +49,7 @@ export function connectNotifications(app: StartedStore): void {
   const { listen } = app;
   tray.start((response) => void respond(app, response));
   follow(app, selectBadgeCount, tray.setBadge);
-  withdrawWhenSettled(app);
+  withdrawWhenAnswered(app);
 
   listen({
     actionCreator: alertReceived,

@@ -7,7 +7,7 @@ import { i18n } from '../../lib/i18n';
 import { wishLabel } from '../../lib/pingLabel';
 import type { Watch, WatchMessage } from '../../services/watch/messages';
 import type { StartedStore } from '../../store/createStore';
-import { selectOnline } from '../../store/link';
+import { selectOnline } from '../../store/connection';
 import { selectClockAhead } from '../../store/pings/clock';
 import { selectIncomingPings, usualPrice } from '../../store/pings/incomingSelectors';
 import { selectAttendance } from '../../store/session/slice';

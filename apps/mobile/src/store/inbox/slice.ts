@@ -42,14 +42,20 @@ function merge(state: Inbox, added: InboxMessage[], kept = state.messages): void
 
 function turnPage(state: Inbox, page: InboxPage, kept: InboxMessage[]): void {
   merge(state, page.messages, kept);
-  Object.assign(state, { loaded: true, next: page.next, olderUnread: page.unread - countUnread(page.messages) });
+  Object.assign(state, {
+    loaded: true,
+    problem: null,
+    next: page.next,
+    olderUnread: page.unread - countUnread(page.messages),
+  });
 }
 
 export const inboxSlice = createSlice({
   name: 'inbox',
   initialState,
   reducers: {
-    fetchStarted(state) {
+    /** Asks for the newest page. */
+    inboxWanted(state) {
       state.problem = null;
     },
     fetchFailed(state, { payload }: PayloadAction<Problem>) {
@@ -83,5 +89,5 @@ export const inboxSlice = createSlice({
   },
 });
 
-export const { messagesSeen } = inboxSlice.actions;
+export const { inboxWanted, messagesSeen } = inboxSlice.actions;
 export const { selectInbox, selectUnreadMessageCount, selectUnreadAtShow } = inboxSlice.selectors;

@@ -5,11 +5,12 @@ import { serverEvent, synced } from '../actions';
 import { alertsRead, notify } from '../alerts';
 import { callRoute } from '../server';
 import { selectAttendance, selectMe } from '../session/slice';
+import { startSyncLoop, type SyncRun } from '../syncLoop';
 import type { AppThunk, Listen, RootState } from '../types';
 import { destinationOf } from './destination';
-import { inboxSlice, messagesSeen, selectInbox, type ReadMark } from './slice';
+import { inboxSlice, inboxWanted, messagesSeen, selectInbox, type ReadMark } from './slice';
 
-const { fetchStarted, fetchFailed, newestFetched, olderFetched, markSent } = inboxSlice.actions;
+const { fetchFailed, newestFetched, olderFetched, markSent } = inboxSlice.actions;
 
 /** Of the messages that came while the connection was down, this many interrupt. The badge counts the rest. */
 const MAX_LATE_ALERTS = 2;
@@ -32,29 +33,27 @@ const sendMark =
       () => undefined,
     );
 
-/** Fetches the newest page, or with `before` an older one. Resolves with the unread messages that were not held. */
-export const fetchInbox =
-  (before?: number): AppThunk<Promise<Message[]>> =>
-  async (dispatch, getState) => {
-    const { messages, unsentMarks } = selectInbox(getState());
-    dispatch(fetchStarted());
-    const asker = selectMe(getState())?.id;
-    try {
-      await Promise.all(unsentMarks.map((mark) => dispatch(sendMark(mark))));
-      const page = await dispatch(callRoute(messageRoutes.inbox, { query: { before } }));
-      if (asker && asker !== selectMe(getState())?.id) return [];
-      const known = new Set(selectInbox(getState()).messages.map(({ id }) => id));
-      dispatch(
-        before ? olderFetched({ page, before }) : newestFetched({ page, heldIds: messages.map(({ id }) => id) }),
-      );
-      return page.messages.filter(({ id, read }) => !read && !known.has(id));
-    } catch (thrown) {
-      dispatch(fetchFailed(toProblem(thrown)));
-      return [];
-    }
-  };
+async function refetchNewest({ dispatch, getState, pause, call, cause }: SyncRun): Promise<void> {
+  const { messages, unsentMarks, loaded } = selectInbox(getState());
+  await pause(Promise.all(unsentMarks.map((mark) => dispatch(sendMark(mark)))));
+  const page = await call(messageRoutes.inbox, { query: {} });
+  const known = new Set(selectInbox(getState()).messages.map(({ id }) => id));
+  dispatch(newestFetched({ page, heldIds: messages.map(({ id }) => id) }));
+  if (!loaded || !synced.match(cause)) return;
+  const missed = page.messages.filter(({ id, read }) => !read && !known.has(id));
+  for (const message of missed.slice(0, MAX_LATE_ALERTS).reverse()) dispatch(alertAbout(message));
+}
 
-function seatOf(state: RootState): string | undefined {
+export const fetchOlder =
+  (before: number): AppThunk<Promise<unknown>> =>
+  (dispatch) =>
+    dispatch(callRoute(messageRoutes.inbox, { query: { before } })).then(
+      (page) => dispatch(olderFetched({ page, before })),
+      (thrown) => dispatch(fetchFailed(toProblem(thrown))),
+    );
+
+/** Joining a show brings its earlier announcements. */
+function selectShowAndRoles(state: RootState): string | undefined {
   const attendance = selectAttendance(state);
   return attendance ? `${attendance.show.id} ${attendance.roles.join()}` : undefined;
 }
@@ -65,19 +64,11 @@ export function listenForMessages(listen: Listen): void {
     effect: ({ payload }, { dispatch }) => dispatch(alertAbout(payload)),
   });
 
-  listen({
-    actionCreator: synced,
-    async effect(_action, { dispatch, getState }) {
-      const { loaded } = selectInbox(getState());
-      const missed = await dispatch(fetchInbox());
-      if (loaded) for (const message of missed.slice(0, MAX_LATE_ALERTS).reverse()) dispatch(alertAbout(message));
-    },
-  });
-
-  // Joining a show brings its earlier announcements.
-  listen({
-    predicate: (_action, now, before) => selectInbox(now).loaded && !!seatOf(now) && seatOf(now) !== seatOf(before),
-    effect: (_action, { dispatch }) => void dispatch(fetchInbox()),
+  startSyncLoop(listen, {
+    isDue: inboxWanted.match,
+    selectScope: selectShowAndRoles,
+    run: refetchNewest,
+    failed: fetchFailed,
   });
 
   listen({ actionCreator: messagesSeen, effect: ({ payload }, { dispatch }) => void dispatch(sendMark(payload)) });

@@ -14,6 +14,8 @@ export type ImportStep =
 interface InventoryState {
   /** Absent until the server has said whether there is one. */
   current?: Inventory | null;
+  /** A screen has asked for it since the launch. */
+  wanted?: boolean;
   problem?: Problem;
   /** Kept here, so that leaving the tab to answer a ping loses no preview. */
   importing?: ImportStep;
@@ -23,7 +25,12 @@ export const inventorySlice = createSlice({
   name: 'inventory',
   initialState: {} as InventoryState,
   reducers: {
-    inventoryFailed(state, { payload }: PayloadAction<Problem | undefined>) {
+    /** Asks for the inventory to be fetched. */
+    inventoryWanted(state) {
+      state.wanted = true;
+      state.problem = undefined;
+    },
+    inventoryFailed(state, { payload }: PayloadAction<Problem>) {
       state.problem = payload;
     },
     importMoved(state, { payload }: PayloadAction<ImportStep | undefined>) {
@@ -36,7 +43,7 @@ export const inventorySlice = createSlice({
       state.problem = undefined;
     }),
 });
-export const { inventoryFailed, importMoved } = inventorySlice.actions;
+export const { inventoryWanted, inventoryFailed, importMoved } = inventorySlice.actions;
 
 /** Stored apart from the rest, so that a sale does not write 20,000 rows again. */
 export const stockRowsSlice = createSlice({

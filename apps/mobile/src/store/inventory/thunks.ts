@@ -1,14 +1,11 @@
 import { inventoryRoutes, type ImportPreview } from '@card-show/core';
-import { createAction, createSelector } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { toProblem } from '../../lib/problem';
 import type { PickedFile } from '../../services/files';
 import { callRoute } from '../server';
 import type { AppThunk, RootState } from '../types';
-import { importMoved, inventoryFetched, type ImportStep } from './slices';
-
-/** Asks for the inventory to be fetched again. */
-export const inventoryWanted = createAction('inventory/wanted');
+import { importMoved, inventoryFetched, inventoryWanted, type ImportStep } from './slices';
 
 export const selectImportStep = (state: RootState): ImportStep | undefined => state.inventory.importing;
 

@@ -4,28 +4,18 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { cardTitle, joinFacts } from '../../lib/cardLabel';
 import { i18n } from '../../lib/i18n';
 import { priceLabel, tableLabel } from '../../lib/pingLabel';
-import type { Problem } from '../../lib/problem';
-import type { PushPayload } from '../../services/push/pushService';
 import { serverEvent } from '../actions';
 import { notify, selectAlerts } from '../alerts';
 import type { AppThunk, Listen, RootState } from '../types';
 import { isPingSent, sentFetched } from './actions';
-import type { Acceptance, Unconfirmed } from './outbox';
+import { pingAlert, pingAlertId, type AlertWords } from './pingAlert';
 import { selectCurrency, selectSentPing, selectSentPings } from './sentSelectors';
-
-/** Each ping has one place in the inbox, which holds its latest news. */
-export const pingAlertId = (pingId: string): string => `answers:${pingId}`;
+import type { Unconfirmed } from './unconfirmed';
 
 export const selectHasNews = (state: RootState, pingId: string): boolean =>
   selectAlerts(state).some(({ id, read }) => !read && id === pingAlertId(pingId));
 
-const alertAbout = (pingId: string, words: Pick<PushPayload, 'title' | 'body' | 'evident'>): AppThunk =>
-  notify({
-    id: pingAlertId(pingId),
-    kind: 'answers',
-    ...words,
-    destination: { screen: 'PingStatus', params: { pingId } },
-  });
+const alertAbout = (pingId: string, words: AlertWords): AppThunk => notify(pingAlert(pingId, words));
 
 export const alertUnsent = ({ id, card }: Unconfirmed): AppThunk =>
   alertAbout(id, {
@@ -33,9 +23,6 @@ export const alertUnsent = ({ id, card }: Unconfirmed): AppThunk =>
     body: i18n.t('pings:alerts.unsentBody'),
     evident: true,
   });
-
-export const alertAcceptanceRefused = ({ pingId }: Acceptance, { message }: Problem): AppThunk =>
-  alertAbout(pingId, { title: message });
 
 type News = { about: 'withdrawn' | 'repriced' | 'have'; response: PingResponse };
 

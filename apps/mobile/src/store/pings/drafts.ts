@@ -2,7 +2,7 @@ import type { AnswerState } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { isPingEnded } from './actions';
-import { ANY_COPY, type Wish } from './outbox';
+import { ANY_COPY, type Wish } from './unconfirmed';
 
 /** Work in progress. It lives here because rows are recycled and screens are left. */
 interface Drafts {

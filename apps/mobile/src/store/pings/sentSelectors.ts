@@ -3,9 +3,10 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { selectAttendance, selectShowId } from '../session/slice';
 import type { RootState } from '../types';
+import { acceptOffer } from './acceptances';
 import { isDue, selectTimePassed } from './clock';
 import { cheapestFirst, newestFirst } from './order';
-import type { Unconfirmed } from './outbox';
+import type { Unconfirmed } from './unconfirmed';
 import type { SentEntry } from './sent';
 
 /** The whole account with what was heard after it. Memoized, so that an unchanged ping keeps its identity. */
@@ -58,11 +59,11 @@ export type MyPing = SentPing | Unconfirmed;
 export const isConfirmed = (ping: MyPing): ping is SentPing => 'rev' in ping;
 
 export const selectMyPing = (state: RootState, pingId: string): MyPing | undefined =>
-  selectSentPing(state, pingId) ?? state.outbox.pings.find(({ id }) => id === pingId);
+  selectSentPing(state, pingId) ?? state.unconfirmed.pings.find(({ id }) => id === pingId);
 
 /** What needs attention first: unconfirmed pings, then open ones, then the rest. */
 export const selectMyPings = createSelector(
-  [(state: RootState) => state.outbox.pings, selectOpenPings, selectSentPings, selectPingShowId],
+  [(state: RootState) => state.unconfirmed.pings, selectOpenPings, selectSentPings, selectPingShowId],
   (unconfirmed, open, sent, showId): MyPing[] => [
     ...unconfirmed.filter((ping) => ping.showId === showId),
     ...open,
@@ -72,7 +73,7 @@ export const selectMyPings = createSelector(
 
 /** The vendors whom the collector has set out for, though the server has yet to hear of it. */
 export const selectUntoldVendors = createSelector(
-  [(state: RootState) => state.outbox.acceptances, (_state: RootState, pingId: string) => pingId],
+  [acceptOffer.selectWaiting, (_state: RootState, pingId: string) => pingId],
   (acceptances, id) => acceptances.filter(({ pingId }) => pingId === id).map(({ vendorId }) => vendorId),
 );
 

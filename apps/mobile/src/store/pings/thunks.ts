@@ -1,6 +1,6 @@
 import type { AnswerState } from '@card-show/core';
 
-import { toProblem } from '../../lib/problem';
+import { isFinal, toProblem } from '../../lib/problem';
 import { sendCommand } from '../server';
 import { selectAttendance } from '../session/slice';
 import { refreshMe } from '../session/thunks';
@@ -8,8 +8,7 @@ import type { AppThunk } from '../types';
 import { answerAcknowledged, endAcknowledged, refetchAsked, sendAcknowledged } from './actions';
 import { answerFinished, answerStarted } from './drafts';
 import { usualPrice } from './incomingSelectors';
-import { sendDropped, sendInDoubt, sendStarted, type Wish } from './outbox';
-import { isFinal } from './retry';
+import { sendDropped, sendInDoubt, sendStarted, type Wish } from './unconfirmed';
 
 /** Someone who attends only as a vendor becomes a collector too. */
 const joinAsCollector = (): AppThunk<Promise<void>> => async (dispatch, getState) => {

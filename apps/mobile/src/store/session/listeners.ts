@@ -1,6 +1,6 @@
 import { foregrounded, serverEvent, showLeft, synced } from '../actions';
 import { api } from '../api';
-import { selectOnline } from '../link';
+import { selectOnline } from '../connection';
 import type { Listen } from '../types';
 import { selectMe, selectShowId } from './slice';
 
@@ -19,7 +19,7 @@ export function listenForSession(listen: Listen): void {
     actionCreator: foregrounded,
     effect(_action, { dispatch, getState, extra }) {
       if (selectOnline(getState())) dispatch(synced());
-      else extra.link.hurry();
+      else extra.connection.hurry();
     },
   });
 

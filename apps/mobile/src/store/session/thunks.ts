@@ -4,7 +4,7 @@ import { TOKEN_KEY } from '../../services/storage/keys';
 import { serverEvent, signedIn, signedOut, synced } from '../actions';
 import { api } from '../api';
 import { accountsApi } from '../endpoints/accounts';
-import { linkChanged } from '../link';
+import { connectionChanged } from '../connection';
 import { callRoute, sendCommand } from '../server';
 import type { AppThunk } from '../types';
 import { sessionSlice } from './slice';
@@ -12,8 +12,8 @@ import { sessionSlice } from './slice';
 /** Forgets the account on this device, without telling the server. */
 export const forgetSession =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { transport, link, storage }) => {
-    link.close();
+  (dispatch, _getState, { transport, connection, storage }) => {
+    connection.close();
     transport.authorize(null);
     dispatch(signedOut());
     dispatch(api.util.resetApiState());
@@ -22,18 +22,18 @@ export const forgetSession =
 
 const startSession =
   (token: string): AppThunk =>
-  (dispatch, _getState, { transport, link }) => {
+  (dispatch, _getState, { transport, connection }) => {
     const onRejected = (): void => void dispatch(forgetSession());
     transport.authorize({ token, onRejected });
     dispatch(signedIn());
     // This subscription lasts as long as the session, and keeps `me` fresh.
     void dispatch(accountsApi.endpoints.me.initiate());
-    link.open(token, {
+    connection.open(token, {
       onRejected,
       onEvent: (name, payload) => dispatch(serverEvent(name)(payload)),
-      onDown: () => dispatch(linkChanged('reconnecting')),
+      onDown: () => dispatch(connectionChanged('reconnecting')),
       onUp() {
-        dispatch(linkChanged('online'));
+        dispatch(connectionChanged('online'));
         dispatch(synced());
       },
     });

@@ -15,20 +15,20 @@ export function Permissions(): ReactElement {
   const notifications = useNotificationPermission();
   return (
     <Panel title={t('permissions.title')}>
-      <Standing of="location" permission={permission} ask={() => locate({ ask: true })} />
+      <PermissionRow of="location" permission={permission} ask={() => locate({ ask: true })} />
       <Divider />
-      <Standing of="notifications" {...notifications} />
+      <PermissionRow of="notifications" {...notifications} />
     </Panel>
   );
 }
 
-interface StandingProps {
+interface PermissionRowProps {
   of: 'location' | 'notifications';
   permission: Permission | null;
   ask: () => unknown;
 }
 
-function Standing({ of, permission, ask }: StandingProps): ReactElement {
+function PermissionRow({ of, permission, ask }: PermissionRowProps): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'permissions' });
   const onWeb = Platform.OS === 'web';
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow, TextField } from '../../../components/ui';
-import type { Wish } from '../../../store/pings/outbox';
+import type { Wish } from '../../../store/pings/unconfirmed';
 import { choicesFor } from './choices';
 
 interface Props {

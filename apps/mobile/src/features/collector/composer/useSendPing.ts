@@ -7,7 +7,7 @@ import { newId } from '../../../lib/ids';
 import { goTo } from '../../../lib/navigate';
 import { toProblem, type Problem } from '../../../lib/problem';
 import { refetchAsked } from '../../../store/pings/actions';
-import type { Wish } from '../../../store/pings/outbox';
+import type { Wish } from '../../../store/pings/unconfirmed';
 import { closePing, sendPing } from '../../../store/pings/thunks';
 
 export interface Sender {

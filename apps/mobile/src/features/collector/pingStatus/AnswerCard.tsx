@@ -7,7 +7,7 @@ import { Beside, Button, Icon, Inline, Panel, Stack, Tag, Text } from '../../../
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { goTo } from '../../../lib/navigate';
 import { priceLabel, tableLabel } from '../../../lib/pingLabel';
-import { answerAccepted } from '../../../store/pings/outbox';
+import { acceptOffer } from '../../../store/pings/acceptances';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
 
@@ -36,7 +36,7 @@ export const AnswerCard = memo(function AnswerCard({
   const { pingId, vendorId, businessName, price, table, accepted } = response;
 
   function navigate(): void {
-    if (!accepted) dispatch(answerAccepted({ pingId, vendorId }));
+    if (!accepted) dispatch(acceptOffer.queue({ pingId, vendorId }));
     goTo({ screen: 'ShowMap', params: { pingId, vendorId, ...(table && { tableId: table.id }) } });
   }
 

@@ -6,7 +6,7 @@ import { AskSheet, Button, Inline, Notice } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { goBack } from '../../../lib/navigate';
-import { sendDropped } from '../../../store/pings/outbox';
+import { sendDropped } from '../../../store/pings/unconfirmed';
 import { isConfirmed, selectHasSetOut, type MyPing } from '../../../store/pings/sentSelectors';
 import { closePing } from '../../../store/pings/thunks';
 import { OpenLimitSheet } from '../composer/OpenLimitSheet';

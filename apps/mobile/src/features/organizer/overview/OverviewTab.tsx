@@ -24,7 +24,7 @@ export function OverviewTab({ showId }: { showId: string }): ReactElement {
           <Columns
             first={
               <>
-                {show.status !== 'ended' && <DoorWarning show={show} />}
+                {show.status !== 'ended' && <VendorEntryWarning show={show} />}
                 {show.status === 'draft' && <Publish show={show} />}
                 {show.status === 'ended' && <Notice tone="neutral" message={t('overview.ended')} />}
                 {show.status === 'live' && <Headcount showId={showId} />}
@@ -69,7 +69,7 @@ function Publish({ show }: { show: OwnShow }): ReactElement {
 }
 
 /** With neither a window nor a passcode, even a listed vendor has to ask, and a full hall makes hundreds of requests. */
-function DoorWarning({ show }: { show: OwnShow }): ReactElement | null {
+function VendorEntryWarning({ show }: { show: OwnShow }): ReactElement | null {
   const { t } = useTranslation('organizer', { keyPrefix: 'overview' });
   if (show.passwordlessFrom || show.hasPasscode) return null;
   return (

@@ -25,7 +25,13 @@ export function LinkSheet({ showId, onClose }: { showId: string; onClose: () => 
       ) : (
         <QueryView query={query}>
           {({ url, qrPng }) => (
-            <Link key={url} url={url} qrPng={qrPng} checking={query.isFetching} onReplace={() => setAsking(true)} />
+            <TableLink
+              key={url}
+              url={url}
+              qrPng={qrPng}
+              checking={query.isFetching}
+              onReplace={() => setAsking(true)}
+            />
           )}
         </QueryView>
       )}
@@ -33,14 +39,14 @@ export function LinkSheet({ showId, onClose }: { showId: string; onClose: () => 
   );
 }
 
-interface LinkProps {
+interface TableLinkProps {
   url: string;
   qrPng: string;
   checking: boolean;
   onReplace: () => void;
 }
 
-function Link({ url, qrPng, checking, onReplace }: LinkProps): ReactElement {
+function TableLink({ url, qrPng, checking, onReplace }: TableLinkProps): ReactElement {
   const { t } = useTranslation(['floor', 'common']);
   const [outcome, setOutcome] = useState<string>();
   const share = useTask(async () => setOutcome(await shareLink(url)), { inline: true });

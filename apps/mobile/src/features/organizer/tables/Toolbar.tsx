@@ -41,7 +41,7 @@ function Tools({ layout, editor, onShare, switchView }: Props): ReactElement {
   if (tool.kind === 'select') {
     const label = suggestedLabel(tables);
     const unplaced = tables.filter((table) => !isPlaced(table)).length;
-    const seatless = vendors.filter((vendor) => vendor.tables.length === 0).length;
+    const withoutTable = vendors.filter((vendor) => vendor.tables.length === 0).length;
     return (
       <Stack gap="sm" style={styles.bar}>
         <Inline wrap>
@@ -65,7 +65,7 @@ function Tools({ layout, editor, onShare, switchView }: Props): ReactElement {
               {joinFacts(
                 t('editor.summary', { count: tables.length }),
                 unplaced > 0 && t('editor.unplacedCount', { count: unplaced }),
-                seatless > 0 && t('editor.seatlessCount', { count: seatless }),
+                withoutTable > 0 && t('editor.withoutTableCount', { count: withoutTable }),
               )}
             </Text>
             {!undo.possible && (

@@ -41,7 +41,7 @@ export class CameraRig {
   restage(stage: Stage): void {
     this.stage = stage;
     this.apply(limitCamera(this.camera, stage));
-    this.settle();
+    this.redraw();
   }
 
   /** One frame of a gesture. */
@@ -50,7 +50,7 @@ export class CameraRig {
     this.show(camera);
   }
 
-  settle(): void {
+  redraw(): void {
     if (this.drawn === this.camera) return;
     this.drawn = this.camera;
     this.watchers.forEach((watcher) => watcher());
@@ -60,14 +60,14 @@ export class CameraRig {
     this.halt();
     if (still) {
       this.apply(to);
-      return this.settle();
+      return this.redraw();
     }
     const from = this.camera;
     const progress = new Animated.Value(0);
     progress.addListener(({ value }) => this.show(between(from, to, value)));
     const easing = Easing.out(Easing.cubic);
     this.glide = Animated.timing(progress, { toValue: 1, duration: GLIDE_MS, easing, useNativeDriver: false });
-    this.glide.start(({ finished }) => finished && this.settle());
+    this.glide.start(({ finished }) => finished && this.redraw());
   }
 
   halt(): void {
@@ -77,7 +77,7 @@ export class CameraRig {
 
   private show(camera: Camera): void {
     this.apply(camera);
-    if (!stillServes(this.drawn, camera, this.stage, PixelRatio.get())) this.settle();
+    if (!stillServes(this.drawn, camera, this.stage, PixelRatio.get())) this.redraw();
   }
 
   private apply(camera: Camera): void {

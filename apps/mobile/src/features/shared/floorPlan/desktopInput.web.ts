@@ -26,7 +26,7 @@ export function attachDesktopInput(view: View, rig: CameraRig): () => void {
     const turn = clamp(event.deltaY * (event.ctrlKey ? 0.01 : 0.003), -0.5, 0.5);
     rig.move(zoomed(rig.camera, Math.exp(-turn), { x: event.clientX - left, y: event.clientY - top }, rig.stage));
     clearTimeout(resting);
-    resting = setTimeout(() => rig.settle(), WHEEL_REST_MS);
+    resting = setTimeout(() => rig.redraw(), WHEEL_REST_MS);
   }
 
   function onKey(event: KeyboardEvent): void {

@@ -34,7 +34,7 @@ export function planGestures(rig: CameraRig, { onTap, quickTaps, still }: Option
       if (a && b) focus = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
     })
     .onChange(({ scaleChange }) => rig.move(zoomed(rig.camera, scaleChange, focus, rig.stage)))
-    .onEnd(() => rig.settle());
+    .onEnd(() => rig.redraw());
 
   const tap = Gesture.Tap()
     .withTestId('plan-tap')

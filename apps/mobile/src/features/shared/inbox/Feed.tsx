@@ -7,9 +7,9 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { problemOfKind } from '../../../lib/problem';
 import { alertsRead, selectAlerts } from '../../../store/alerts';
-import { messagesSeen, selectInbox } from '../../../store/inbox/slice';
-import { fetchInbox } from '../../../store/inbox/sync';
-import { selectReconnecting } from '../../../store/link';
+import { inboxWanted, messagesSeen, selectInbox } from '../../../store/inbox/slice';
+import { fetchOlder } from '../../../store/inbox/sync';
+import { selectReconnecting } from '../../../store/connection';
 import { space } from '../../../theme';
 import { feedOf } from './feedItems';
 import { FeedCard } from './FeedCard';
@@ -56,14 +56,14 @@ function NotLoaded(): ReactElement {
   const { problem } = useAppSelector(selectInbox);
   const offline = useAppSelector(selectReconnecting);
   const error = problem ?? (offline && problemOfKind('offline'));
-  return error ? <LoadFailed error={error} onRetry={() => dispatch(fetchInbox())} /> : <CardBacks />;
+  return error ? <LoadFailed error={error} onRetry={() => dispatch(inboxWanted())} /> : <CardBacks />;
 }
 
 function Older(): ReactElement | null {
   const { t } = useTranslation('inbox');
   const dispatch = useAppDispatch();
   const { next, problem } = useAppSelector(selectInbox);
-  const { run, busy } = useTask((before: number) => dispatch(fetchInbox(before)));
+  const { run, busy } = useTask((before: number) => dispatch(fetchOlder(before)));
   if (next === null) return null;
   return (
     <Stack gap="sm" style={{ paddingTop: space.md }}>

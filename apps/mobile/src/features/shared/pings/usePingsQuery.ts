@@ -1,6 +1,6 @@
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { problemOfKind } from '../../../lib/problem';
-import { selectReconnecting } from '../../../store/link';
+import { selectReconnecting } from '../../../store/connection';
 import { refetchAsked } from '../../../store/pings/actions';
 import { selectVendorShowId } from '../../../store/pings/incomingSelectors';
 import { selectPingShowId } from '../../../store/pings/sentSelectors';

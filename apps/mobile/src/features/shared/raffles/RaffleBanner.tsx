@@ -8,7 +8,7 @@ import { useAttendance, useMe } from '../../../hooks/session';
 import type { ScreenProps, TabParams } from '../../../lib/routes';
 import { useRafflesQuery } from '../../../store/endpoints/raffles';
 import { RaffleTicket } from './RaffleTicket';
-import { byUrgency, standingIn } from './standing';
+import { byUrgency, ticketStatus } from './ticketStatus';
 
 /** The show's raffle on For You, and its sheet, which the screen's `sheet` parameter opens. */
 export function RaffleBanner(): ReactElement | null {
@@ -25,7 +25,7 @@ function ShowRaffles({ showId }: { showId: string }): ReactElement {
   const query = useRafflesQuery({ params: { id: showId } }, { refetchOnMountOrArgChange: true });
   useCatchUp('raffles');
   const raffles = byUrgency(query.currentData?.raffles ?? [], me.id);
-  const featured = raffles.find((raffle) => standingIn(raffle, me.id) === 'open') ?? raffles[0];
+  const featured = raffles.find((raffle) => ticketStatus(raffle, me.id) === 'open') ?? raffles[0];
   return (
     <>
       {featured && (
@@ -33,7 +33,7 @@ function ShowRaffles({ showId }: { showId: string }): ReactElement {
           <ItemRow
             icon="ticket-outline"
             title={t('banner', { prize: featured.prize })}
-            detail={t(`standing.${standingIn(featured, me.id)}`, { name: featured.winnerName ?? '' })}
+            detail={t(`ticket.${ticketStatus(featured, me.id)}`, { name: featured.winnerName ?? '' })}
             onPress={() => navigation.setParams({ sheet: 'raffle' })}
           />
         </Panel>

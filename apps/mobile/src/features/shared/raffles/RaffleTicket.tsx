@@ -7,7 +7,7 @@ import { useMe, useOnline } from '../../../hooks/session';
 import { useAppDispatch } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { sendCommand } from '../../../store/server';
-import { STANDING_TONES, standingIn } from './standing';
+import { TICKET_TONES, ticketStatus } from './ticketStatus';
 
 const ICONS = { open: 'ticket-outline', entered: 'checkmark', won: 'trophy-outline', drawn: 'trophy-outline' } as const;
 
@@ -25,19 +25,19 @@ export const RaffleTicket = memo(function RaffleTicket({ raffle }: { raffle: Att
     },
     { inline: true },
   );
-  const standing = standingIn({ ...raffle, entered: raffle.entered || accepted }, me.id);
+  const status = ticketStatus({ ...raffle, entered: raffle.entered || accepted }, me.id);
   return (
     <Panel testID="raffle">
       <Tag
-        tone={STANDING_TONES[standing]}
-        icon={ICONS[standing]}
-        label={t(`standing.${standing}`, { name: raffle.winnerName ?? '' })}
+        tone={TICKET_TONES[status]}
+        icon={ICONS[status]}
+        label={t(`ticket.${status}`, { name: raffle.winnerName ?? '' })}
       />
       <Text size="title">{raffle.prize}</Text>
       <Text role="status" aria-live="polite" size="detail" tone="soft">
-        {t(`hints.${standing}`)}
+        {t(`hints.${status}`)}
       </Text>
-      {standing === 'open' && (
+      {status === 'open' && (
         <>
           <Notice tone="caution" message={online ? undefined : t('common:reconnecting')} />
           <Notice message={enter.problem?.message} />

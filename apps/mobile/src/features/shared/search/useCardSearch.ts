@@ -33,19 +33,19 @@ export function useCardSearch(showId: string): CardSearchState {
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
   const [category, setCategory] = useState<Category | null>(null);
-  const [settled, setSettled] = useState('');
+  const [searched, setSearched] = useState('');
   const typed = text.trim();
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(typed), typed ? TYPING_PAUSE_MS : 0);
+    const timer = setTimeout(() => setSearched(typed), typed ? TYPING_PAUSE_MS : 0);
     return () => clearTimeout(timer);
   }, [typed]);
 
   const query = useSearchCardsInfiniteQuery(
-    settled ? { showId, q: settled, category: category ?? undefined } : skipToken,
+    searched ? { showId, q: searched, category: category ?? undefined } : skipToken,
   );
   const problem = query.error && !query.isFetching ? toProblem(query.error) : undefined;
-  const busy = query.isFetching || settled !== typed;
-  const pages = typed && settled ? (problem ? query.currentData : query.data)?.pages : undefined;
+  const busy = query.isFetching || searched !== typed;
+  const pages = typed && searched ? (problem ? query.currentData : query.data)?.pages : undefined;
   const rows = useMemo(() => resultRows(pages?.flatMap(({ cards }) => cards) ?? []), [pages]);
 
   function status(): CardSearchState['status'] {
@@ -62,7 +62,7 @@ export function useCardSearch(showId: string): CardSearchState {
     setCategory,
     run(search) {
       setText(search.text);
-      setSettled(search.text.trim());
+      setSearched(search.text.trim());
       setCategory(search.category);
     },
     remember: () => void dispatch(searchMade({ text: typed, category })),

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyView, ChoiceRow, List, Stack } from '../../../components/ui';
 import { space } from '../../../theme';
-import { BinderRow } from '../binders/BinderRow';
+import { BinderRow } from './BinderRow';
 import { FloorPlan } from '../floorPlan/FloorPlan';
 import { hasPlan, marksOn, placedTables } from '../floorPlan/marks';
 

@@ -19,7 +19,7 @@ export interface Choice {
   vendorId?: string;
 }
 
-export interface Hall {
+export interface MapProps {
   showId: string;
   map: ShowMap;
   /** "Have" answers other than the destination's. */
@@ -31,7 +31,7 @@ function OtherOffer({
   offer,
   children,
   onNavigate,
-}: Pick<Hall, 'onNavigate'> & { offer: PingResponse; children: ReactNode }): ReactElement {
+}: Pick<MapProps, 'onNavigate'> & { offer: PingResponse; children: ReactNode }): ReactElement {
   const { t } = useTranslation('floor');
   return (
     <Inline>
@@ -55,7 +55,7 @@ export function HeadingDetails({
   showId,
   otherOffers,
   onNavigate,
-}: Omit<Hall, 'map'> & { heading: Heading }): ReactElement {
+}: Omit<MapProps, 'map'> & { heading: Heading }): ReactElement {
   const { t } = useTranslation('floor');
   const currency = useAppSelector(selectCurrency);
   const { vendor, offer, label, caution } = heading;
@@ -85,21 +85,25 @@ export function HeadingDetails({
   );
 }
 
-function ChosenVendor({ vendor, close, ...hall }: Hall & { vendor: MapVendor; close: ReactNode }): ReactElement {
+function ChosenVendor({
+  vendor,
+  close,
+  ...mapProps
+}: MapProps & { vendor: MapVendor; close: ReactNode }): ReactElement {
   const { t } = useTranslation('floor');
   const currency = useAppSelector(selectCurrency);
-  const offer = hall.otherOffers.find(({ vendorId }) => vendorId === vendor.id);
+  const offer = mapProps.otherOffers.find(({ vendorId }) => vendorId === vendor.id);
   const hasIt =
     offer?.price == null ? t('map.hasIt') : t('map.hasItFor', { price: formatMoney(offer.price, currency) });
   return (
     <>
       <VendorLine vendor={vendor} trailing={close} />
       {offer && (
-        <OtherOffer offer={offer} onNavigate={hall.onNavigate}>
+        <OtherOffer offer={offer} onNavigate={mapProps.onNavigate}>
           <Tag tone="good" icon="checkmark" label={hasIt} />
         </OtherOffer>
       )}
-      <WantedList showId={hall.showId} vendor={vendor} titled />
+      <WantedList showId={mapProps.showId} vendor={vendor} titled />
     </>
   );
 }
@@ -108,14 +112,14 @@ function ChosenVendor({ vendor, close, ...hall }: Hall & { vendor: MapVendor; cl
 export function ChoiceDetails({
   choice,
   onClose,
-  ...hall
-}: Hall & { choice: Choice; onClose: () => void }): ReactElement {
+  ...mapProps
+}: MapProps & { choice: Choice; onClose: () => void }): ReactElement {
   const { t } = useTranslation('floor');
   const { label, vendorId } = choice;
-  const vendors = hall.map.vendors.filter(({ id, tables }) =>
+  const vendors = mapProps.map.vendors.filter(({ id, tables }) =>
     vendorId ? id === vendorId : tables.some((held) => held === label),
   );
-  const binders = hall.map.binders.filter(({ table }) => table === label);
+  const binders = mapProps.map.binders.filter(({ table }) => table === label);
   const close = <IconButton icon="close" tone="soft" label={t('map.deselect')} onPress={onClose} />;
   return (
     <>
@@ -123,9 +127,9 @@ export function ChoiceDetails({
         <ItemRow title={tablesLine(label ? [label] : [])} detail={t('map.nobodyAt')} trailing={close} />
       )}
       {vendors.map((vendor, index) => (
-        <ChosenVendor key={vendor.id} {...hall} vendor={vendor} close={index === 0 && close} />
+        <ChosenVendor key={vendor.id} {...mapProps} vendor={vendor} close={index === 0 && close} />
       ))}
-      {vendorId && !placedTables(hall.map, [label])[0] && (
+      {vendorId && !placedTables(mapProps.map, [label])[0] && (
         <Notice tone="neutral" message={label ? t('map.lookForSign', { label }) : t('map.askForVendor')} />
       )}
       {binders.map(({ id, title, region }) => (

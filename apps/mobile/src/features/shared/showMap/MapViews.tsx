@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { TabStrip } from '../../../components/ui';
 import { hasPlan, placedTables } from '../floorPlan/marks';
 import { BinderBrowser } from './BinderBrowser';
-import type { Choice, Hall } from './Details';
+import type { Choice, MapProps } from './Details';
 import type { Heading } from './heading';
 import { PlanView } from './PlanView';
 import { MostWanted, VendorList } from './VendorLists';
@@ -14,9 +14,9 @@ import { MostWanted, VendorList } from './VendorLists';
 const VIEWS = ['plan', 'vendors', 'wanted', 'binders'] as const;
 
 /** The map's four views. Whatever is chosen in a list is shown on the plan. */
-export function MapViews({ heading, ...hall }: Hall & { heading: Heading | undefined }): ReactElement {
+export function MapViews({ heading, ...mapProps }: MapProps & { heading: Heading | undefined }): ReactElement {
   const { t } = useTranslation('floor');
-  const { map, showId } = hall;
+  const { map, showId } = mapProps;
   const [view, setView] = useState<(typeof VIEWS)[number]>(heading || hasPlan(map) ? 'plan' : 'vendors');
   const [choice, setChoice] = useState<Choice>();
   const [centred, setCentred] = useState<string>();
@@ -39,7 +39,7 @@ export function MapViews({ heading, ...hall }: Hall & { heading: Heading | undef
       <TabStrip tabs={VIEWS.map((key) => ({ key, label: t(`map.tabs.${key}`) }))} value={view} onChange={setView} />
       {view === 'plan' && (
         <PlanView
-          {...hall}
+          {...mapProps}
           heading={heading}
           choice={choice}
           centred={centred}
@@ -48,7 +48,7 @@ export function MapViews({ heading, ...hall }: Hall & { heading: Heading | undef
           onSeeVendors={() => setView('vendors')}
           onNavigate={(offer) => {
             resume();
-            hall.onNavigate(offer);
+            mapProps.onNavigate(offer);
           }}
         />
       )}

@@ -6,10 +6,10 @@ import { EmptyView, Button, Scroll, Text } from '../../../components/ui';
 import { colors } from '../../../theme';
 import { FloorPlan } from '../floorPlan/FloorPlan';
 import { hasPlan, marksOn, placedTables } from '../floorPlan/marks';
-import { ChoiceDetails, HeadingDetails, type Choice, type Hall } from './Details';
+import { ChoiceDetails, HeadingDetails, type Choice, type MapProps } from './Details';
 import type { Heading } from './heading';
 
-interface Props extends Hall {
+interface Props extends MapProps {
   heading: Heading | undefined;
   choice: Choice | undefined;
   /** The label of the table that a list asked to see. A tap on the plan leaves the camera where it is. */
@@ -21,9 +21,17 @@ interface Props extends Hall {
 }
 
 /** The plan, over the details of the destination or of what was tapped. */
-export function PlanView({ heading, choice, centred, onChoose, onResume, onSeeVendors, ...hall }: Props): ReactElement {
+export function PlanView({
+  heading,
+  choice,
+  centred,
+  onChoose,
+  onResume,
+  onSeeVendors,
+  ...mapProps
+}: Props): ReactElement {
   const { t } = useTranslation('floor');
-  const { map, otherOffers } = hall;
+  const { map, otherOffers } = mapProps;
   const goal = heading?.table;
   const [chosen] = placedTables(map, [choice?.label]);
 
@@ -42,9 +50,9 @@ export function PlanView({ heading, choice, centred, onChoose, onResume, onSeeVe
   }, [map, otherOffers, goal?.id, t]);
 
   const details = choice ? (
-    <ChoiceDetails {...hall} choice={choice} onClose={onResume} />
+    <ChoiceDetails {...mapProps} choice={choice} onClose={onResume} />
   ) : (
-    heading && <HeadingDetails {...hall} heading={heading} />
+    heading && <HeadingDetails {...mapProps} heading={heading} />
   );
   const count = map.vendors.length;
 

@@ -30,7 +30,7 @@ export function JoinBanner({ show }: { show: Show }): ReactElement {
             {t('joinNamed', { show: show.name })}
           </Text>
           <Text size="detail" tone="white">
-            {elsewhere ? t('door.leaves', { show: elsewhere.name }) : t('bannerDetail', { code: show.code })}
+            {elsewhere ? t('joining.leaves', { show: elsewhere.name }) : t('bannerDetail', { code: show.code })}
           </Text>
         </Stack>
         {busy ? <ActivityIndicator aria-hidden color={colors.white} /> : <Icon name="arrow-forward" tone="white" />}

@@ -9,5 +9,5 @@ export function LeavesOtherShow({ showId }: { showId: string }): ReactElement | 
   const { t } = useTranslation('shows');
   const current = useAttendance()?.show;
   if (!current || current.id === showId) return null;
-  return <Notice tone="caution" icon="exit-outline" message={t('door.leaves', { show: current.name })} />;
+  return <Notice tone="caution" icon="exit-outline" message={t('joining.leaves', { show: current.name })} />;
 }

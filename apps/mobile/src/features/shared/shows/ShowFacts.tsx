@@ -7,7 +7,7 @@ import { formatDayAndTime } from '../../../lib/format';
 
 /** When and where, as rows for a Panel. */
 export function ShowFacts({ show }: { show: Show }): ReactElement {
-  const { t } = useTranslation('shows', { keyPrefix: 'door' });
+  const { t } = useTranslation('shows', { keyPrefix: 'joining' });
   return (
     <>
       <ItemRow icon="calendar-outline" title={t('starts')} detail={formatDayAndTime(show.startsAt, show.timeZone)} />

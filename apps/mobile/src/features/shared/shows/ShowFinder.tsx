@@ -10,7 +10,7 @@ import { ShowIdForm } from './ShowIdForm';
 import { ShowList } from './ShowList';
 import type { Lobby } from './useLobby';
 
-const openDoor = ({ code }: Show): void => goTo({ screen: 'Join', params: { code } });
+const openJoinScreen = ({ code }: Show): void => goTo({ screen: 'Join', params: { code } });
 
 /** The top of For You: the three ways into a show. */
 export function ShowFinder({ lobby }: { lobby: Lobby }): ReactElement {
@@ -26,7 +26,7 @@ export function ShowFinder({ lobby }: { lobby: Lobby }): ReactElement {
       {!attendance && (
         <ShowIdForm open={needsCode} action={t('join')} onSubmit={(code) => joinShow({ code, role: 'collector' })} />
       )}
-      <ShowList lobby={lobby} onChoose={openDoor} />
+      <ShowList lobby={lobby} onChoose={openJoinScreen} />
     </>
   );
 }

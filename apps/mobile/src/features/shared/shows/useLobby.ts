@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useLocation } from '../../../hooks/device';
 import { useAttendance } from '../../../hooks/session';
-import { useDoorClock, usePositionChecks, useShowList, type ShowListQuery } from '../../../hooks/shows';
+import { useShowClock, usePositionChecks, useShowList, type ShowListQuery } from '../../../hooks/shows';
 import { lobbyStatus, type LobbyStatus } from './lobbyStatus';
 import { nearbyShows, type NearbyShow } from './nearbyShows';
 
@@ -17,7 +17,7 @@ export function useLobby(): Lobby {
   const attendance = useAttendance();
   const query = useShowList();
   const { position, status: location } = useLocation();
-  const now = useDoorClock();
+  const now = useShowClock();
   const listed = query.currentData?.shows;
   const shows = useMemo(() => nearbyShows(listed ?? [], position, now), [listed, position, now]);
   const status = lobbyStatus({ attendance, shows, location });

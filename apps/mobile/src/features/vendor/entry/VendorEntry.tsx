@@ -14,21 +14,21 @@ import { ShowIdForm } from '../../shared/shows/ShowIdForm';
 import { ShowList } from '../../shared/shows/ShowList';
 import { showDates } from '../../shared/shows/showWords';
 import { useLobby } from '../../shared/shows/useLobby';
-import { likelyShow } from './doorState';
-import { VendorDoor } from './VendorDoor';
+import { likelyShow } from './entryStep';
+import { JoinAsVendor } from './JoinAsVendor';
 
-/** The Vendor Portal for someone who is not in as a vendor: choose the show, then get through its door. */
+/** The Vendor Portal for someone who is not in as a vendor: choose the show, then enter it. */
 export function VendorEntry(): ReactElement {
   const { t } = useTranslation('shows', { keyPrefix: 'entry' });
   const dispatch = useAppDispatch();
   const { roles } = useMe();
   const attendedId = useAttendance()?.show.id;
   const lobby = useLobby();
-  const standing = useOwnEntriesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const ownEntries = useOwnEntriesQuery(undefined, { refetchOnMountOrArgChange: true });
   /** Undefined until there is a likely show or the vendor picks one, and null while they are picking. */
   const [chosenId, setChosenId] = useState<string | null>();
 
-  const entries = standing.currentData?.entries;
+  const entries = ownEntries.currentData?.entries;
   const likely = entries && likelyShow(lobby.shows, entries, attendedId);
   // The choice sticks, so that a later position or answer does not swap the show under the vendor's thumb.
   if (chosenId === undefined && likely) setChosenId(likely.id);
@@ -53,12 +53,12 @@ export function VendorEntry(): ReactElement {
       {show ? (
         <>
           <LeavesOtherShow showId={show.id} />
-          <QueryView query={standing}>
-            {(own) => <VendorDoor key={show.id} show={show} entries={own.entries} />}
+          <QueryView query={ownEntries}>
+            {(own) => <JoinAsVendor key={show.id} show={show} entries={own.entries} />}
           </QueryView>
           <Button kind="quiet" size="small" label={t('otherShow')} onPress={() => setChosenId(null)} />
         </>
-      ) : standing.isLoading ? (
+      ) : ownEntries.isLoading ? (
         <CardBacks />
       ) : (
         <>

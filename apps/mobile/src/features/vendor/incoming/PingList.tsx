@@ -12,7 +12,6 @@ import { ShiftGuard } from '../../shared/pings/ShiftGuard';
 import { arrange, leftOut, type Row } from './arrange';
 import { MoreSheet } from './MoreSheet';
 import { PingRow } from './PingRow';
-import { Rehearsal } from './Rehearsal';
 import { HOLD_MS, useGrip } from './useGrip';
 import { useOneByOne } from './useOneByOne';
 
@@ -91,7 +90,6 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
           onScroll={hands.onScroll}
         />
         <ShiftGuard ids={ids} />
-        {live.length === 0 && <Rehearsal />}
       </Stack>
       {waiting.length > 0 && (
         <View style={styles.dock}>

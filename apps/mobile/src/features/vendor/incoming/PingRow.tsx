@@ -50,14 +50,14 @@ function Asker({ ping }: { ping: IncomingPing }): ReactElement {
   const muted = useAppSelector((state) => isMuted(ping, selectPingPreferences(state)));
   const left = Math.min(useTimeLeft(ping.expiresAt, 20 * SECOND), PING_RULES.lifetimeMs);
   const minutes = t('row.minutesLeft', { count: Math.max(1, Math.ceil(left / MINUTE)) });
-  const standing = isOnTheWay(ping) ? t('row.onTheWay') : muted ? t('row.muted') : minutes;
+  const statusLabel = isOnTheWay(ping) ? t('row.onTheWay') : muted ? t('row.muted') : minutes;
   return (
     <>
       <Text size="detail" medium>
         {`${ping.collector.displayName} `}
       </Text>
       <Text size="detail" tone={isOnTheWay(ping) ? 'accent' : 'soft'} medium={isOnTheWay(ping)}>
-        {standing}
+        {statusLabel}
       </Text>
       <ReputationLabel reputation={ping.collector.reputation} />
     </>

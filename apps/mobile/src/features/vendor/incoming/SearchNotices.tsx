@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { List, Panel, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { formatClock } from '../../../lib/format';
-import { ANY_COPY } from '../../../store/pings/outbox';
+import { ANY_COPY } from '../../../store/pings/unconfirmed';
 import { selectSearchNotices } from '../../../store/pings/searchNotices';
 import { useAlertsSeen } from '../../shared/pings/useAlertsSeen';
 import { WishLines } from '../../shared/pings/WishLines';

@@ -3,7 +3,7 @@ export const raffles = {
   none: 'No raffles yet',
   noneHint: "You'll be notified when the organizer opens one.",
   status: { draft: 'Draft', open: 'Open', drawn: 'Drawn' },
-  standing: {
+  ticket: {
     open: 'Free to enter',
     entered: "You're entered",
     won: 'You won!',

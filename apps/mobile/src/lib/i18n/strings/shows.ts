@@ -40,7 +40,7 @@ export const shows = {
     miles: '{{distance}} mi away',
   },
   phase: { draft: 'Draft', upcoming: 'Upcoming', live: 'Live', ended: 'Ended' },
-  door: {
+  joining: {
     starts: 'Starts',
     ends: 'Ends',
     venue: 'Venue',

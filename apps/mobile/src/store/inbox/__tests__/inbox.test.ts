@@ -7,8 +7,7 @@ import { startTestStore } from '../../../testing/testStore';
 import { alertsRead, notify, selectAlerts } from '../../alerts';
 import { selectBadgeCount } from '../../badges';
 import { destinationOf } from '../destination';
-import { messagesSeen, selectInbox } from '../slice';
-import { fetchInbox } from '../sync';
+import { inboxWanted, messagesSeen, selectInbox } from '../slice';
 
 const message = (seq: number, more: Partial<InboxMessage> = {}): InboxMessage => ({
   id: `message-${seq}`,
@@ -33,7 +32,7 @@ async function start(page: InboxPage) {
     .onRoute(messageRoutes.inbox, () => page)
     .onRoute(messageRoutes.markRead, () => ({}));
   const app = await startTestStore({ server });
-  await app.store.dispatch(fetchInbox());
+  await waitFor(() => expect(selectInbox(app.store.getState()).loaded).toBe(true));
   return {
     ...app,
     badge: () => selectBadgeCount(app.store.getState()),
@@ -63,15 +62,14 @@ test('a page that was on its way loses neither a newer message nor a read mark',
   const { store, server, held, badge } = await start(pageOf(message(2), message(1)));
   let reply: ((page: InboxPage) => void) | undefined;
   server.onRoute(messageRoutes.inbox, () => new Promise((resolve) => (reply = resolve)));
-  const fetched = store.dispatch(fetchInbox());
+  store.dispatch(inboxWanted());
   await waitFor(() => expect(reply).toBeDefined());
 
   store.dispatch(messagesSeen({ from: 0, through: 2 }));
   server.emit('message:new', message(3));
   // The server has since deleted the first message.
   reply!(pageOf(message(2)));
-  await fetched;
-  expect(held()).toEqual([3, 2]);
+  await waitFor(() => expect(held()).toEqual([3, 2]));
   expect(badge()).toBe(1);
 });
 

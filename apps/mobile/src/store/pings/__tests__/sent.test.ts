@@ -6,7 +6,8 @@ import { asCollector, asVendor, sampleMe, sampleShow } from '../../../testing/sa
 import { startTestStore, type TestStoreOptions } from '../../../testing/testStore';
 import { selectAlerts } from '../../alerts';
 import { signOut } from '../../session/thunks';
-import { ANY_COPY, answerAccepted } from '../outbox';
+import { acceptOffer } from '../acceptances';
+import { ANY_COPY } from '../unconfirmed';
 import { selectMyPing, selectSentPing, selectSentPings } from '../sentSelectors';
 import { sendPing } from '../thunks';
 
@@ -158,8 +159,8 @@ describe('Navigate offline', () => {
   test('is sent once on reconnecting, even after a restart', async () => {
     const { server, store, disk } = await start();
     server.setOnline(false);
-    store.dispatch(answerAccepted(acceptance));
-    store.dispatch(answerAccepted(acceptance));
+    store.dispatch(acceptOffer.queue(acceptance));
+    store.dispatch(acceptOffer.queue(acceptance));
     await pass(100);
     await start(server, { disk });
     for (const online of [true, false, true]) {
@@ -173,7 +174,7 @@ describe('Navigate offline', () => {
     const { server, store, alerts } = await start();
     server.onCommand('ping:accept', () => Promise.reject(refusedProblem({ code: 'NO_HAVE_ANSWER' })));
     server.setOnline(false);
-    store.dispatch(answerAccepted(acceptance));
+    store.dispatch(acceptOffer.queue(acceptance));
     server.setOnline(true);
     await pass(20_000);
     expect(alerts()).toMatchObject([{ title: 'That vendor no longer has this card' }]);

@@ -37,7 +37,7 @@ test('the markers are drawn again when a drag ends, and not on its frames', () =
   rig.subscribe(redraw);
   for (let frame = 0; frame < 60; frame += 1) rig.move(panned(rig.camera, { x: -2, y: 1 }, stage));
   expect(redraw).not.toHaveBeenCalled();
-  rig.settle();
+  rig.redraw();
   expect(redraw).toHaveBeenCalledTimes(1);
   expect(rig.getDrawn()).toBe(rig.camera);
 });

@@ -1,4 +1,4 @@
-import { ANY_COPY } from '../../../../store/pings/outbox';
+import { ANY_COPY } from '../../../../store/pings/unconfirmed';
 import { charizard, haveAnswer, sentPing } from '../../../../testing/pings';
 import { describeStatus } from '../describeStatus';
 

@@ -1,10 +1,11 @@
 import { inventoryRoutes } from '@card-show/core';
 import { waitFor } from '@testing-library/react-native';
 
-import { importMoved } from '../../../../store/inventory/slices';
-import { inventoryWanted, previewFile, selectImportStep, selectStock } from '../../../../store/inventory/thunks';
+import { startStore } from '../../../../store/createStore';
+import { importMoved, inventoryWanted } from '../../../../store/inventory/slices';
+import { previewFile, selectImportStep, selectStock } from '../../../../store/inventory/thunks';
 import { MemoryServer } from '../../../../testing/memoryServer';
-import { sampleMe } from '../../../../testing/samples';
+import { asVendor, sampleMe } from '../../../../testing/samples';
 import { startTestStore } from '../../../../testing/testStore';
 
 const counts = { id: 'first', format: 'Spreadsheet', rowCount: 1, totalQty: 2, recognised: 1 };
@@ -36,6 +37,30 @@ it('downloads the rows once, and subtracts sales from them', async () => {
   server.emit('data:stale', { topics: ['inventory'] });
   await waitFor(() => expect(selectStock(store.getState())?.rows).toEqual([{ ...row, qty: 1 }]));
   expect(server.calls.filter(({ route }) => route === inventoryRoutes.rows)).toHaveLength(1);
+});
+
+it('is not asked for before the token is loaded, and is not forgotten', async () => {
+  let authorized = false;
+  const asked: boolean[] = [];
+  const server = new MemoryServer().onRoute(inventoryRoutes.current, () => {
+    asked.push(authorized);
+    return { inventory: null };
+  });
+  server.transport.authorize = (session) => void (authorized = !!session);
+  const start: typeof startStore = (services) => {
+    const app = startStore(services);
+    app.store.dispatch(inventoryWanted());
+    return app;
+  };
+  const first = await startTestStore({ server, start });
+  await waitFor(() => expect(selectStock(first.store.getState())).toBeNull());
+
+  const me = sampleMe({ attendance: asVendor });
+  const { disk, persistor } = await startTestStore({ me, server });
+  await persistor.flush();
+  authorized = false;
+  await startTestStore({ me, server, disk });
+  expect(asked).not.toContain(false);
 });
 
 it('shows no preview of a file that was cancelled while it was sent', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyView, Button, List, QueryView } from '../../../components/ui';
 import { useBindersQuery } from '../../../store/endpoints/floor';
-import { BinderRow } from './BinderRow';
+import { BinderRow } from '../../shared/showMap/BinderRow';
 import { BinderSheet } from './BinderSheet';
 
 export function BindersTab({ showId }: { showId: string }): ReactElement {

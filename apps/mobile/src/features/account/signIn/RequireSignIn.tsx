@@ -13,7 +13,7 @@ import { EmailStep } from './EmailStep';
 import { NameStep } from './NameStep';
 
 /** Shows sign-in in a screen's place until the person is in, so a link that was opened signed out is still followed. */
-export function Door({ children }: { children: ReactNode }): ReactNode {
+export function RequireSignIn({ children }: { children: ReactNode }): ReactNode {
   const status = useAppSelector(selectSessionStatus);
   const me = useAppSelector(selectMe);
   const focused = useIsFocused();

@@ -1,25 +1,25 @@
 import { isInsideFence, type ListedShow, type OwnEntry, type Position } from '@card-show/core';
 
 import { useLocation } from '../../../hooks/device';
-import { useDoorClock, useJoinShow } from '../../../hooks/shows';
+import { useShowClock, useJoinShow } from '../../../hooks/shows';
 import { goTo } from '../../../lib/navigate';
-import { doorState, type DoorState } from './doorState';
+import { entryStep, type EntryStep } from './entryStep';
 
-export interface Door {
+export interface VendorJoin {
   show: ListedShow;
   entry: OwnEntry | undefined;
-  state: DoorState;
+  state: EntryStep;
   /** Both reject with a Problem. */
   enter(passcode?: string): Promise<void>;
   enterFrom(position: Position): Promise<void>;
 }
 
-export function useVendorDoor(show: ListedShow, entries: readonly OwnEntry[]): Door {
+export function useVendorJoin(show: ListedShow, entries: readonly OwnEntry[]): VendorJoin {
   const { position, status: location, locate } = useLocation();
-  const now = useDoorClock();
+  const now = useShowClock();
   const joinShow = useJoinShow();
   const entry = entries.find(({ showId }) => showId === show.id);
-  const state = doorState({ show, entry, position, location, now });
+  const state = entryStep({ show, entry, position, location, now });
 
   async function knock(proof: { position?: Position; passcode?: string }): Promise<void> {
     await joinShow({ code: show.code, role: 'vendor', ...proof });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAttendance } from '../../../hooks/session';
-import { Feed } from './Feed';
+import { Feed } from '../../shared/inbox/Feed';
 
 /** What a vendor has been sent at this show. */
 export function MessagesTab(): ReactElement {

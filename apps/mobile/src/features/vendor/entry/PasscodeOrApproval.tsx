@@ -7,32 +7,32 @@ import { Button, FormNotice, FormText, Notice, submitWith, Text, useSchemaForm }
 import { useLocation } from '../../../hooks/device';
 import { useTask } from '../../../hooks/useTask';
 import { useRequestApprovalMutation } from '../../../store/endpoints/roster';
-import type { DoorState } from './doorState';
-import type { Door } from './useVendorDoor';
+import type { EntryStep } from './entryStep';
+import type { VendorJoin } from './useVendorJoin';
 
 const passcodeSchema = z.object({ passcode: passcodeField });
 
 interface Props {
-  door: Door;
+  join: VendorJoin;
   entry: OwnEntry;
-  why: Extract<DoorState, { step: 'locked' }>['why'];
+  why: Extract<EntryStep, { step: 'locked' }>['why'];
 }
 
 /** A listed vendor's ways in from outside the window or the fence. Asking for approval closes none of the others. */
-export function LockedDoor({ door, entry: { businessName, waiting }, why }: Props): ReactElement {
+export function PasscodeOrApproval({ join, entry: { businessName, waiting }, why }: Props): ReactElement {
   const { t } = useTranslation('shows', { keyPrefix: 'entry' });
-  const { id, hasPasscode } = door.show;
+  const { id, hasPasscode } = join.show;
   const { permission, locate } = useLocation();
   const [requestApproval] = useRequestApprovalMutation();
   const request = useTask(() => requestApproval({ params: { id }, body: { businessName } }).unwrap());
   const recheck = useTask(async () => {
     const fix = await locate({ ask: true });
-    if (fix.status === 'found') await door.enterFrom(fix.position);
+    if (fix.status === 'found') await join.enterFrom(fix.position);
   });
   return (
     <>
       <Text tone="soft">{`${t(why)} ${t(hasPasscode ? 'withPasscode' : 'withoutPasscode')}`}</Text>
-      {hasPasscode && <PasscodeForm door={door} />}
+      {hasPasscode && <PasscodeForm join={join} />}
       {waiting ? (
         <Notice tone="caution" message={t('waiting')} />
       ) : (
@@ -50,10 +50,10 @@ export function LockedDoor({ door, entry: { businessName, waiting }, why }: Prop
   );
 }
 
-function PasscodeForm({ door }: { door: Door }): ReactElement {
+function PasscodeForm({ join }: { join: VendorJoin }): ReactElement {
   const { t } = useTranslation('shows', { keyPrefix: 'entry' });
   const form = useSchemaForm(passcodeSchema, { passcode: '' });
-  const submit = submitWith(form, ({ passcode }) => door.enter(passcode));
+  const submit = submitWith(form, ({ passcode }) => join.enter(passcode));
   return (
     <>
       <FormText

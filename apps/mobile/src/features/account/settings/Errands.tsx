@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Panel } from '../../../components/ui';
 import { useMe } from '../../../hooks/session';
-import { DealsRow } from '../deals/DealsRow';
-import { useDealsToRate } from '../deals/useDealsToRate';
-import { OrganizerRow } from '../../account/settings/OrganizerRow';
+import { DealsRow } from '../../shared/deals/DealsRow';
+import { useDealsToRate } from '../../shared/deals/useDealsToRate';
+import { OrganizerRow } from './OrganizerRow';
 
 /** What would otherwise be found only in Settings: deals that wait for a rating, and an organizer's own shows. */
 export function Errands(): ReactElement | null {

@@ -1,21 +1,21 @@
 import type { CommandInput, CommandName, CommandReply, ServerEventName, ServerEvents } from '@card-show/core';
 
-export interface LinkHandlers {
+export interface ConnectionHandlers {
   onUp(): void;
   onDown(): void;
   onEvent<N extends ServerEventName>(name: N, payload: ServerEvents[N]): void;
-  /** The server no longer knows the session. The link stops trying. */
+  /** The server no longer knows the session. The connection stops trying. */
   onRejected(): void;
 }
 
 /** The live connection to the server. */
-export interface Link {
+export interface Connection {
   /** Connects, and keeps reconnecting until closed. */
-  open(token: string, handlers: LinkHandlers): void;
+  open(token: string, handlers: ConnectionHandlers): void;
   close(): void;
   /** Resolves with the reply, or rejects with a Problem. Nothing is ever queued for later. */
   send<N extends CommandName>(name: N, payload: CommandInput<N>): Promise<CommandReply<N>>;
-  /** If the link is down, tries now rather than after the back-off. */
+  /** If the connection is down, tries now rather than after the back-off. */
   hurry(): void;
   /** Distrusts the present connection, and makes a new one. */
   renew(): void;

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../../components/ui';
 import { useAttendance } from '../../../hooks/session';
-import { useDoorClock, useJoinShow } from '../../../hooks/shows';
+import { useShowClock, useJoinShow } from '../../../hooks/shows';
 import { useTask } from '../../../hooks/useTask';
 import { formatDayAndTime } from '../../../lib/format';
 import { goTo } from '../../../lib/navigate';
 
-export function CollectorDoor({ show }: { show: ListedShow }): ReactElement {
+export function JoinAsCollector({ show }: { show: ListedShow }): ReactElement {
   const { t } = useTranslation('shows');
   const attendance = useAttendance();
-  const now = useDoorClock();
+  const now = useShowClock();
   const joinShow = useJoinShow();
   const { run, busy, problem } = useTask(
     async () => {
@@ -26,7 +26,9 @@ export function CollectorDoor({ show }: { show: ListedShow }): ReactElement {
     return <Button icon="search" label={t('lobby.search')} onPress={() => goTo({ screen: 'Search' })} />;
   }
   if (!isOpenTo('collector', show, now)) {
-    return <Notice tone="accent" message={t('door.opens', { time: formatDayAndTime(show.startsAt, show.timeZone) })} />;
+    return (
+      <Notice tone="accent" message={t('joining.opens', { time: formatDayAndTime(show.startsAt, show.timeZone) })} />
+    );
   }
   return (
     <>

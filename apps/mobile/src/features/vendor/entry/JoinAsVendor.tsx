@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ItemRow, Notice, Panel, Text } from '../../../components/ui';
 import { useAttendance, useMe, useOnline } from '../../../hooks/session';
-import { useDoorClock } from '../../../hooks/shows';
+import { useShowClock } from '../../../hooks/shows';
 import { useTask } from '../../../hooks/useTask';
 import { formatDayAndTime } from '../../../lib/format';
 import { tablesLine } from '../../shared/floorPlan/words';
 import { ApprovalForm } from './ApprovalForm';
-import { LockedDoor } from './LockedDoor';
-import { useVendorDoor, type Door } from './useVendorDoor';
+import { PasscodeOrApproval } from './PasscodeOrApproval';
+import { useVendorJoin, type VendorJoin } from './useVendorJoin';
 
 /** Walks in when the request that the vendor is waiting on is approved, unless that would take them out of another show. */
-function useEntryOnApproval({ show, entry, state }: Door, enter: () => unknown): void {
+function useEntryOnApproval({ show, entry, state }: VendorJoin, enter: () => unknown): void {
   const online = useOnline();
   const isElsewhere = (useAttendance()?.show.id ?? show.id) !== show.id;
   const waited = useRef(false);
@@ -28,22 +28,22 @@ function useEntryOnApproval({ show, entry, state }: Door, enter: () => unknown):
 }
 
 /** Vendor entry to one show. Key it by the show. */
-export function VendorDoor({ show, entries }: { show: ListedShow; entries: readonly OwnEntry[] }): ReactElement {
+export function JoinAsVendor({ show, entries }: { show: ListedShow; entries: readonly OwnEntry[] }): ReactElement {
   const { t } = useTranslation('shows', { keyPrefix: 'entry' });
   const { email } = useMe();
-  const isOpen = isOpenTo('vendor', show, useDoorClock());
-  const door = useVendorDoor(show, entries);
-  const { entry, state } = door;
-  const { run, busy, problem } = useTask(() => door.enter(), { inline: true });
-  useEntryOnApproval(door, run);
+  const isOpen = isOpenTo('vendor', show, useShowClock());
+  const join = useVendorJoin(show, entries);
+  const { entry, state } = join;
+  const { run, busy, problem } = useTask(() => join.enter(), { inline: true });
+  useEntryOnApproval(join, run);
 
-  // The server found the door locked where this device's clock or position said otherwise.
+  // The server asked for the passcode where this device's clock or position said otherwise.
   const refused = state.step === 'free' && problem?.code === 'PASSCODE_REQUIRED';
   const lockedBy = state.step === 'locked' ? state.why : refused ? 'noPosition' : null;
   const labels = entry?.tables.map(({ label }) => label) ?? [];
   const time = formatDayAndTime(opensAt('vendor', show), show.timeZone);
   return (
-    <Panel title={t(`headline.${state.step}`)} testID="vendor-door">
+    <Panel title={t(`headline.${state.step}`)} testID="join-as-vendor">
       {entry && state.step !== 'denied' && (
         <ItemRow
           icon="storefront-outline"
@@ -60,7 +60,7 @@ export function VendorDoor({ show, entries }: { show: ListedShow; entries: reado
       {state.step === 'waiting' && <Notice tone="caution" message={t(isOpen ? 'waiting' : 'waitingEarly')} />}
       {state.step === 'denied' && <Notice message={t('denied')} />}
       {state.step === 'early' && <Notice tone="accent" message={t('early', { time })} />}
-      {lockedBy && entry && <LockedDoor door={door} entry={entry} why={lockedBy} />}
+      {lockedBy && entry && <PasscodeOrApproval join={join} entry={entry} why={lockedBy} />}
       {!lockedBy && (state.step === 'free' || state.step === 'approved') && (
         <>
           <Text tone="soft">{t(state.step)}</Text>

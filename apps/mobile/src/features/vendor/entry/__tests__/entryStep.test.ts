@@ -2,7 +2,7 @@ import type { EntryStatus, OwnEntry } from '@card-show/core';
 
 import { HERE, listed, NOW } from '../../../shared/shows/__tests__/listed';
 import { nearbyShows } from '../../../shared/shows/nearbyShows';
-import { doorState, likelyShow } from '../doorState';
+import { entryStep, likelyShow } from '../entryStep';
 
 const entry = (status: EntryStatus, showId = 'hall'): OwnEntry => ({
   showId,
@@ -11,7 +11,7 @@ const entry = (status: EntryStatus, showId = 'hall'): OwnEntry => ({
   waiting: false,
   tables: [],
 });
-const atTheDoor = {
+const atTheVenue = {
   show: listed('hall'),
   entry: entry('listed'),
   position: HERE,
@@ -37,8 +37,8 @@ test.each([
     { step: 'locked', why: 'noPosition' },
   ],
   [{ position: null, location: 'unasked' as const }, { step: 'free' }],
-])('door %#', (changes, expected) => {
-  expect(doorState({ ...atTheDoor, ...changes })).toEqual(expected);
+])('step %#', (changes, expected) => {
+  expect(entryStep({ ...atTheVenue, ...changes })).toEqual(expected);
 });
 
 test('the likely show is the one attended, then a listing here, then the only one here, then any listing', () => {

@@ -5,11 +5,11 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { Icon, Text } from '../components/ui';
 import { useAppSelector } from '../hooks/store';
-import { selectReconnecting } from '../store/link';
+import { selectReconnecting } from '../store/connection';
 import { space, tones } from '../theme';
 
 /** "Reconnecting…" above every screen. While it shows, it takes over the room for the status bar. */
-export function LinkBanner({ children }: { children: ReactNode }): ReactElement {
+export function ConnectionBanner({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const down = useAppSelector(selectReconnecting);

@@ -11,7 +11,7 @@ import {
 import type { LocateResult } from '../../../store/device';
 import type { NearbyShow } from '../../shared/shows/nearbyShows';
 
-export type DoorState =
+export type EntryStep =
   | { step: 'unlisted' | 'waiting' | 'denied' | 'early' | 'approved' | 'free' }
   /** Listed, but the passcode or an approval is needed. */
   | { step: 'locked'; why: 'outsideWindow' | 'outsideFence' | 'noPosition' };
@@ -24,8 +24,8 @@ interface Situation {
   now: IsoTime;
 }
 
-/** What to offer a vendor at the door. The server has the last word. */
-export function doorState({ show, entry, position, location, now }: Situation): DoorState {
+/** What to offer a vendor who wants to enter. The server has the last word. */
+export function entryStep({ show, entry, position, location, now }: Situation): EntryStep {
   if (!entry) return { step: 'unlisted' };
   if (entry.status === 'denied') return { step: 'denied' };
   if (entry.status === 'pending') return { step: 'waiting' };

@@ -2,15 +2,15 @@ import { SECOND, type Acknowledgement, type CommandInput, type CommandName, type
 import { io, type Socket } from 'socket.io-client';
 
 import { problemOfKind, refusedProblem } from '../../lib/problem';
-import type { Link } from './link';
+import type { Connection } from './connection';
 
 const COMMAND_TIMEOUT_MS = 8 * SECOND;
 const CONNECT_TIMEOUT_MS = 8 * SECOND;
 /** The jitter keeps a hall of phones from all returning in the same instant. */
 const BACK_OFF = { reconnectionDelay: 0.5 * SECOND, reconnectionDelayMax: 5 * SECOND, randomizationFactor: 0.5 };
 
-/** The one owner of the Socket.IO connection. The server's heartbeat tells it when the link has died. */
-export function createSocketLink(url: string): Link {
+/** The one owner of the Socket.IO connection. The server's heartbeat tells it when the connection has died. */
+export function createSocketConnection(url: string): Connection {
   let socket: Socket | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
 

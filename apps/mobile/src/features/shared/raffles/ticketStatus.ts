@@ -1,11 +1,11 @@
 import type { AttendeeRaffle } from '@card-show/core';
 
-export type Standing = 'open' | 'won' | 'entered' | 'drawn';
+export type TicketStatus = 'open' | 'won' | 'entered' | 'drawn';
 
-export const STANDING_TONES = { open: 'accent', won: 'good', entered: 'good', drawn: 'neutral' } as const;
+export const TICKET_TONES = { open: 'accent', won: 'good', entered: 'good', drawn: 'neutral' } as const;
 
 /** What a raffle is to one person. */
-export function standingIn({ status, entered, winnerId }: AttendeeRaffle, userId: string): Standing {
+export function ticketStatus({ status, entered, winnerId }: AttendeeRaffle, userId: string): TicketStatus {
   if (status === 'drawn') return winnerId === userId ? 'won' : 'drawn';
   return entered ? 'entered' : 'open';
 }
