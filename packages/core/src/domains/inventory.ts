@@ -38,6 +38,8 @@ export const matchedRowSchema = z.object({
   qty: z.number(),
   /** The asking price, never a cost or a market figure. */
   price: z.number().nullable(),
+  /** In a match: it may be another variant or printing. It fills in no price, and is never offered automatically. */
+  uncertain: z.literal(true).optional(),
 });
 export type MatchedRow = z.infer<typeof matchedRowSchema>;
 

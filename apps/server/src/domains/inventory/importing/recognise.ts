@@ -4,11 +4,10 @@ import { hashRows, rowsHashed } from '../../catalog/buckets';
 import { cardAt, cell, columnValues, type CardTable } from '../../catalog/cardTable';
 import { catalogLookups, type CatalogData } from '../../catalog/lookups';
 import { oncePer } from '../../../lib/oncePer';
-import type { Listing } from '../listing';
-import { hashOf } from '../rows';
-import { isPrinting, nameOf, numberOf, setsOf } from '../rules/identity';
+import type { Listing, UnlistedCard } from '../listing';
+import { identityOf, isPrinting, nameOf, numberOf, setsOf, setTextOf, type Identity } from '../rules/identity';
 import { languagesAgree } from '../rules/languages';
-import { parseName } from '../rules/names';
+import { hashName, parseName } from '../rules/names';
 import { indexSets } from '../rules/sets';
 import { targetOf } from '../rules/target';
 
@@ -17,9 +16,7 @@ const indexOf = oncePer((table: CardTable) => {
   const hashes: number[] = [];
   const rows: number[] = [];
   for (const column of ['name', 'nameEn'] as const) {
-    const stems = columnValues(table, column).map((name) =>
-      name === null ? null : hashOf(parseName(name).stem) >>> 0,
-    );
+    const stems = columnValues(table, column).map((name) => (name === null ? null : hashName(parseName(name)) >>> 0));
     table.columns[column].codes.forEach((code, row) => {
       const stem = stems[code];
       if (stem == null) return;
@@ -35,7 +32,7 @@ const indexOf = oncePer((table: CardTable) => {
   const numbers: string[] = [];
   return {
     named(stem: string): number[] {
-      const hash = hashOf(stem) >>> 0;
+      const hash = hashName({ stem }) >>> 0;
       const found: number[] = [];
       for (const entry of rowsHashed(byStem, hash)) if (stemOf[entry] === hash) found.push(rowOf[entry] as number);
       return found;
@@ -64,7 +61,22 @@ interface Recognition {
   listed: boolean;
 }
 
+export interface Identification {
+  identity: Identity;
+  /** The catalogue holds it, if only in another language. */
+  recognised: boolean;
+  /** What search should offer, where a collector could not find this very card in the catalogue. */
+  unlisted: UnlistedCard | undefined;
+}
+
+function asUnlisted(listing: Listing): UnlistedCard | undefined {
+  const { category = null, name, setCode = null, number = null, rarity = null, language = null } = listing;
+  if (category === 'other') return undefined;
+  return { category, name, set: setTextOf(listing, listing.category) ?? setCode, number, rarity, language };
+}
+
 export interface Recogniser {
+  identify(listing: Listing): Identification;
   recognise(listing: Listing): Recognition;
   /** A marketplace lists a Japanese trainer under an English name that the catalogue lacks. Set and number find it. */
   nativeName(listing: Listing): string | undefined;
@@ -79,6 +91,14 @@ export function recogniser(data: CatalogData): Recogniser {
   const setsIn = (category: Category) => () => catalog.sets(category);
 
   return {
+    identify(listing) {
+      const found = this.recognise(listing);
+      const { card, listed } = found.card ? found : this.recognise({ ...listing, knownAs: this.nativeName(listing) });
+      const identity = card
+        ? identityOf(card, listed)
+        : { cardIds: [], nameHash: hashName(nameOf(listing)), category: listing.category ?? null };
+      return { identity, recognised: !!card, unlisted: listed ? undefined : asUnlisted(listing) };
+    },
     recognise(listing) {
       const [{ stem }, number] = [nameOf(listing), numberOf(listing)];
       const candidates = tablesFor(listing).flatMap((table) => {

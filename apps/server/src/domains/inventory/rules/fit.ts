@@ -5,7 +5,7 @@ import type { CatalogLookups } from '../../catalog/lookups';
 import { oncePer } from '../../../lib/oncePer';
 import type { Listing } from '../listing';
 import { gradesAgree } from './grades';
-import { isInLanguage, isPrinting } from './identity';
+import { isInLanguage, isPrinting, type Identity } from './identity';
 import { memo } from './memo';
 import { rarityFits } from './rarities';
 import { targetOf, type Target } from './target';
@@ -41,4 +41,20 @@ export function fits(listing: Listing, { grade, variant }: Want, target: Target)
     rarityFits(listing, target, variant) &&
     (!variant || variantFits(listing, target, variant))
   );
+}
+
+/** Only a certain match fills in a price, or is answered automatically. */
+export type Verdict = 'certain' | 'uncertain' | null;
+
+export interface IdentifiedListing {
+  listing: Listing;
+  identity: Identity;
+}
+
+export function judge({ listing, identity }: IdentifiedListing, want: Want, target: Target): Verdict {
+  if (!target.listed)
+    return fits({ ...listing, category: identity.category ?? undefined }, want, target) ? 'certain' : null;
+  if (!identity.cardIds.includes(target.card.id) || !gradesAgree(listing.grade, want.grade)) return null;
+  if (want.variant && !variantFits(listing, target, want.variant)) return null;
+  return identity.cardIds.length === 1 ? 'certain' : 'uncertain';
 }

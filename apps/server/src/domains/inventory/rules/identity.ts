@@ -3,10 +3,28 @@ import { foldText, numberKey, type Card, type Category } from '@card-show/core';
 import type { CatalogSet } from '../../catalog/lookups';
 import type { Listing } from '../listing';
 import { hasAsianScript, languagesAgree } from './languages';
-import { readName, type CardName } from './names';
+import { hashName, readName, type CardName } from './names';
 import { numberNamesSet, resolveSet, setKey, type ResolvedSets } from './sets';
 import type { Target } from './target';
 import { marksIn, marksOfCopy, treatmentOf } from './variants';
+
+/** Raise this when a rule changes what an item is taken for, so that stored items are identified again. */
+export const RULES_VERSION = 1;
+
+/** What an item was taken for when it was written. */
+export interface Identity {
+  /** The catalogue's printings that it may be. With several, its row cannot tell them apart. */
+  cardIds: string[];
+  /** Of the catalogue's name where it was recognised, and otherwise of its own. */
+  nameHash: number;
+  category: Category | 'other' | null;
+}
+
+/** The identity of an item that is known to be this card. `listed` says whether the catalogue holds it. */
+export function identityOf(card: Card, listed: boolean): Identity {
+  const nameHash = hashName(readName(card.nameEn ?? card.name));
+  return { cardIds: listed ? [card.id] : [], nameHash, category: card.category };
+}
 
 /** Products that reuse another set's numbers. */
 const REISSUE =

@@ -1,3 +1,5 @@
+import { crc32 } from 'node:zlib';
+
 import { nameKey } from '@card-show/core';
 
 import { memo } from './memo';
@@ -53,6 +55,9 @@ export function parseName(name: string): CardName {
 }
 
 export const readName = memo(parseName);
+
+/** It only narrows a look-up. The rules judge every item that it finds, so a collision does no harm. */
+export const hashName = ({ stem }: Pick<CardName, 'stem'>): number => crc32(stem) | 0;
 
 /** The name as a catalogue would give it: without the tags and the number that follow it, unless they are part of it. */
 export function bareName(name: string): string {

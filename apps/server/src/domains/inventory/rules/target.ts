@@ -1,7 +1,7 @@
 import { numberKey, type Card } from '@card-show/core';
 
 import type { CatalogSet } from '../../catalog/lookups';
-import { readName, type CardName } from './names';
+import { hashName, readName, type CardName } from './names';
 
 /** What the catalogue knows around a card. */
 export interface Surroundings {
@@ -20,11 +20,14 @@ export interface Target extends Surroundings {
   name: CardName;
   englishName: CardName | undefined;
   number: string;
+  /** Every item that can match has one of these as its identity's `nameHash`. */
+  nameHashes: number[];
 }
 
 export function targetOf(card: Card, { listed, variants, sets, kin }: Surroundings): Target {
   const name = readName(card.name);
   const englishName = card.nameEn ? readName(card.nameEn) : undefined;
   const number = numberKey(card.number ?? (listed ? null : name.number));
-  return { listed, variants, sets, kin, card, name, englishName, number };
+  const nameHashes = [...new Set([name, englishName ?? name].map(hashName))];
+  return { listed, variants, sets, kin, card, name, englishName, number, nameHashes };
 }
