@@ -1,11 +1,38 @@
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
 import { Worker, parentPort } from 'node:worker_threads';
 
 import { expose, wrap, type Remote } from 'comlink';
 import asEndpoint from 'comlink/dist/esm/node-adapter.mjs';
+import type * as Esbuild from 'esbuild';
 
 export interface Thread<Api> {
   api: Remote<Api>;
   stop(): Promise<void>;
+}
+
+const bundles = new Map<string, string>();
+
+/** A worker's source as one script, which starts several times sooner than its modules load one by one. */
+function bundleOf(file: URL): string {
+  const known = bundles.get(file.href);
+  if (known) return known;
+  // Loaded here, since the built server neither needs nor ships it.
+  const load = createRequire(import.meta.url);
+  const esbuild = load('esbuild') as typeof Esbuild;
+  const { outputFiles } = esbuild.buildSync({
+    entryPoints: [fileURLToPath(file)],
+    bundle: true,
+    write: false,
+    platform: 'node',
+    // The root's dependencies carry native code or data files.
+    external: Object.keys(load('../../../../package.json').dependencies),
+    // `assetPath` finds its folders from this one.
+    define: { 'import.meta.url': JSON.stringify(import.meta.url) },
+  });
+  const bundle = outputFiles.map(({ text }) => text).join('');
+  bundles.set(file.href, bundle);
+  return bundle;
 }
 
 /**
@@ -16,12 +43,7 @@ export interface Thread<Api> {
 export function startThread<Api>(name: string, from: string): Thread<Api> {
   const isSource = from.endsWith('.ts');
   const file = new URL(`${name}.worker.${isSource ? 'ts' : 'js'}`, from);
-  const worker = isSource
-    ? new Worker(`import('tsx/esm/api').then((tsx) => (tsx.register(), import(${JSON.stringify(file.href)})))`, {
-        eval: true,
-        execArgv: [],
-      })
-    : new Worker(file);
+  const worker = isSource ? new Worker(bundleOf(file), { eval: true, execArgv: [] }) : new Worker(file);
   return {
     api: wrap<Api>(asEndpoint(worker)),
     stop: async () => void (await worker.terminate()),

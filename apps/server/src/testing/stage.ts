@@ -2,6 +2,7 @@
 // process. It sends them the details, and stops when they disconnect.
 import { inventoryRoutes } from '@card-show/core';
 
+import './compileOnce';
 import { startTestServer } from '.';
 
 const server = await startTestServer();
