@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { io, type Socket } from 'socket.io-client';
 import { expect } from 'vitest';
 
+import { eventsArrived } from '../../apps/server/src/testing/arrival';
+
 export const HOUR = 3_600_000;
 export const HERE = { lat: 51.5079, lng: 0.0298 };
 export const inHours = (hours: number) => new Date(Date.now() + hours * HOUR).toISOString();
@@ -71,9 +73,9 @@ export class Outsider {
     return reply;
   }
 
-  /** The payloads so far, with lists flattened. Any acknowledgement comes behind the events sent before it. */
+  /** The payloads so far, with lists flattened. */
   async events(name: string) {
-    await this.emit('flush', {});
+    await eventsArrived(this.socket);
     return this.heard.filter(([heard]) => heard === name).flatMap(([, payload]) => payload);
   }
 

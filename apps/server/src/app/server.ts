@@ -11,7 +11,7 @@ import { buildHttp, type HttpOptions } from '../http/server';
 import { openSearch } from '../domains/search';
 import type { Context, SignInCodes } from '../context/context';
 import { PendingEvents } from '../context/events';
-import { startRealtime } from '../realtime/realtime';
+import { startRealtime, type Realtime } from '../realtime/realtime';
 import { jobs, repeatJob } from './jobs';
 
 export interface ServerOptions extends HttpOptions {
@@ -35,6 +35,7 @@ export interface CardShowServer {
   runJobs(): Promise<void>;
   /** Catches up on what fell due while the server was down, then starts the timers and listens. Returns the address. */
   listen(host: string, port: number): Promise<string>;
+  flushBroadcasts: Realtime['flushBroadcasts'];
   setPublicUrl(url: string): void;
   close(): Promise<void>;
 }
@@ -103,7 +104,8 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
       releases.push(...timed.map((job) => repeatJob(ctx, job)));
       return address;
     };
-    return { ctx, http, database, runJobs, listen, setPublicUrl: (url) => (publicUrl = url), close };
+    const { flushBroadcasts } = realtime;
+    return { ctx, http, database, runJobs, listen, flushBroadcasts, setPublicUrl: (url) => (publicUrl = url), close };
   } catch (error) {
     await close();
     throw error;

@@ -18,6 +18,8 @@ import { Connections, type SocketServer, type ClientSocket, type SocketData } fr
 export interface Realtime {
   publish(deliveries: Delivery[]): void;
   vendorsOnline(showId: string): number;
+  /** Resolves once every broadcast so far is written. */
+  flushBroadcasts(): Promise<void>;
   /** Lets running commands finish and be acknowledged, then drops every connection. */
   drain(): Promise<void>;
   close(): Promise<void>;
@@ -81,6 +83,7 @@ export async function startRealtime(
       for (const delivery of deliveries) connections.deliver(delivery);
     },
     vendorsOnline: (showId) => new Set([...connections.vendorIds(showId), ...(cluster?.vendorIds(showId) ?? [])]).size,
+    flushBroadcasts: () => connections.flush(),
     async drain() {
       isDraining = true;
       await Promise.all(running);

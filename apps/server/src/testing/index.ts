@@ -3,7 +3,9 @@ import { pino } from 'pino';
 import { buildLocalServer } from '../app/local';
 import type { CardShowServer, ServerOptions } from '../app/server';
 import type { Context } from '../context/context';
+import { runningServers } from './arrival';
 import { Cast } from './cast';
+import { saveRows } from './savedRows';
 import { freshStorage, type Storage } from './storage';
 
 export { ApiClient, Refused } from '../lib/client';
@@ -38,13 +40,16 @@ export class TestServer extends Cast {
 
   /** Starts on the same port as before, if there was one. People have to `connect()` again. */
   async start(): Promise<this> {
-    this.server = await buildLocalServer({
+    const server = await buildLocalServer({
       log: pino({ level: 'warn' }),
       ...this.options,
       ...this.storage,
       clock: this.now,
     });
-    this.url = await this.server.listen('127.0.0.1', this.url ? Number(new URL(this.url).port) : 0);
+    this.server = server;
+    runningServers.add(server);
+    server.ctx.onClose(() => void runningServers.delete(server));
+    this.url = await server.listen('127.0.0.1', this.url ? Number(new URL(this.url).port) : 0);
     return this;
   }
 
@@ -59,6 +64,18 @@ export class TestServer extends Cast {
   async advance(ms: number): Promise<void> {
     this.clock.ahead += ms;
     await this.server.runJobs();
+  }
+
+  /** Returns what puts the database and the clock back as they are now, far sooner than a new server would start. */
+  async saveState(): Promise<() => Promise<void>> {
+    const { ahead } = this.clock;
+    const restoreRows = await saveRows(this.server.database);
+    return async () => {
+      this.disconnectAll();
+      this.people.length = 0;
+      await restoreRows(this.server.database);
+      this.clock.ahead = ahead;
+    };
   }
 
   async close(): Promise<void> {

@@ -11,6 +11,7 @@ import type { Socket } from 'socket.io-client';
 
 import { LOCAL_CODE } from '../domains/auth/sessions';
 import { ApiClient } from '../lib/client';
+import { eventsArrived } from './arrival';
 
 /** A signed-in account that remembers every event it has received. */
 export class Person extends ApiClient {
@@ -44,10 +45,9 @@ export class Person extends ApiClient {
     });
   }
 
-  /** Every event so far, once all that the server has already sent has arrived. */
+  /** Every event so far, once all that the server has published has arrived. */
   async allEvents(): Promise<[name: string, payload: unknown][]> {
-    // Any acknowledgement, even a refusal, comes behind the events sent before it.
-    if (this.socket?.connected) await this.socket.emitWithAck('flush', {});
+    await eventsArrived(this.socket);
     return this.received;
   }
 
