@@ -87,6 +87,11 @@ export default defineConfig(
     },
   },
   {
+    files: [`${APP}/**`],
+    ignores: [`${APP}/components/ui/Tappable.tsx`],
+    rules: { 'react/forbid-elements': ['error', { forbid: [{ element: 'Pressable', message: 'use Tappable' }] }] },
+  },
+  {
     files: TESTS,
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-non-null-assertion': 'off' },

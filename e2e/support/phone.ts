@@ -1,6 +1,5 @@
+import { TAP_GUARD_MS } from '@card-show/core';
 import type { Locator, Page } from '@playwright/test';
-
-import { TAP_GUARD_MS } from '../../apps/mobile/src/components/ui/tapTiming';
 
 const WIDEST_PHONE = 480;
 const INSETS = { top: 59, bottom: 34 };

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CountBadge, Icon, labelWithCount, showToast, Text, type IconName } from '../components/ui';
+import { CountBadge, Icon, labelWithCount, showToast, Tappable, Text, type IconName } from '../components/ui';
 import { UnderPill, useMenuLift } from '../components/ui/clearance';
 import { LeaveSheet } from '../features/shared/leave/LeaveSheet';
 import { MyPingsShortcut } from '../features/collector/myPings/MyPingsShortcut';
@@ -66,7 +66,7 @@ interface ItemProps {
 function MenuItem({ label, icon, onPress, current, count }: ItemProps): ReactElement {
   const tone = current ? 'accent' : 'soft';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={labelWithCount(label, count)}
       aria-current={current && 'page'}
@@ -79,7 +79,7 @@ function MenuItem({ label, icon, onPress, current, count }: ItemProps): ReactEle
         {label}
       </Text>
       <CountBadge count={count} style={styles.badge} />
-    </Pressable>
+    </Tappable>
   );
 }
 

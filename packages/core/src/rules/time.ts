@@ -11,3 +11,6 @@ export const DAY = 24 * HOUR;
 export const toIso = (epochMs: number): IsoTime => new Date(epochMs).toISOString();
 
 export const addMs = (time: IsoTime, ms: number): IsoTime => addMilliseconds(time, ms).toISOString();
+
+/** About how long a thumb that is already on its way takes to land. The two taps of a double tap are closer still. */
+export const TAP_GUARD_MS = 400;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, sizes, space, tones } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable, type Meaning } from './Tappable';
 import { Text, textColors } from './Text';
 
 const KINDS = {
@@ -31,6 +32,8 @@ interface Props {
   grow?: boolean;
   /** A fuller label for screen readers, such as "Have Charizard". */
   spoken?: string;
+  /** What it does, where its label changes without that changing, or the other way round. See Tappable. */
+  meaning?: Meaning;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -39,12 +42,13 @@ export function Button(props: Props): ReactElement {
   const { label, onPress, kind = 'primary', size = 'regular', icon, busy, disabled, grow, spoken, style } = props;
   const { ground, pressed: pressedGround, tone } = KINDS[kind];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      meaning={props.meaning ?? spoken ?? label}
+      onPress={onPress}
       testID={props.testID}
       style={({ pressed }) => [
         styles.button,
@@ -65,7 +69,7 @@ export function Button(props: Props): ReactElement {
       >
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

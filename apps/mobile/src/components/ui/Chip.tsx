@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, PRESSED_OPACITY, radii, sizes, space } from '../../theme';
 import { FieldFrame, type FieldWords } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -18,12 +19,13 @@ interface ChipProps {
 export function Chip({ label, onPress, selected = false, icon, role = 'button', disabled }: ChipProps): ReactElement {
   const tone = selected ? 'white' : 'plain';
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
-      onPress={() => onPress()}
+      meaning={role === 'button' && label}
+      onPress={onPress}
       style={({ pressed }) => [styles.target, (pressed || disabled) && { opacity: PRESSED_OPACITY }]}
     >
       <View style={[styles.chip, selected && styles.selected]}>
@@ -32,7 +34,7 @@ export function Chip({ label, onPress, selected = false, icon, role = 'button', 
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

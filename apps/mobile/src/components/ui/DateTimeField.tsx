@@ -1,12 +1,13 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { formatDayAndTime } from '../../lib/format';
 import { PRESSED_OPACITY, sizes } from '../../theme';
 import { FieldFrame, fieldStyles } from './FieldFrame';
 import { IconButton } from './IconButton';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { knownZone, type DateTimeFieldProps } from './wallClock';
 
@@ -43,14 +44,14 @@ export function DateTimeField({ value, onChange, timeZone, optional, ...words }:
   return (
     <FieldFrame {...words}>
       <View style={[fieldStyles.box, wheelsOpen && fieldStyles.focused, !!words.error && fieldStyles.invalid]}>
-        <Pressable
+        <Tappable
           role="button"
           aria-label={`${words.label}, ${shown}`}
           onPress={open}
           style={({ pressed }) => [styles.value, pressed && { opacity: PRESSED_OPACITY }]}
         >
           <Text tone={value ? 'plain' : 'soft'}>{shown}</Text>
-        </Pressable>
+        </Tappable>
         {optional && !!value && (
           <IconButton icon="close" label={t('clear', { label: words.label })} onPress={() => onChange(null)} />
         )}

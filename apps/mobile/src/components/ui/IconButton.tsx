@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PRESSED_OPACITY, sizes } from '../../theme';
 import { CountBadge, labelWithCount } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import type { TextTone } from './Text';
 
 interface Props {
@@ -17,16 +18,17 @@ interface Props {
 
 export function IconButton({ icon, label, onPress, tone, count, disabled }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={labelWithCount(label, count)}
       disabled={disabled}
-      onPress={() => onPress()}
+      meaning={label}
+      onPress={onPress}
       style={({ pressed }) => [styles.button, (pressed || disabled) && { opacity: PRESSED_OPACITY }]}
     >
       <Icon name={icon} size={24} tone={tone} />
       <CountBadge count={count} style={styles.badge} />
-    </Pressable>
+    </Tappable>
   );
 }
 

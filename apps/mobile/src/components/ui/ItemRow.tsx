@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { colors, PRESSED_OPACITY, radii, space } from '../../theme';
 import { Beside } from './Beside';
 import { Icon, type IconName } from './Icon';
+import { Tappable, useTapGuard } from './Tappable';
 import { Text } from './Text';
 import { useTextScale } from './textScale';
 
@@ -54,15 +55,16 @@ export function ItemRow({ onPress, testID, ...words }: ItemRowProps): ReactEleme
     );
   }
   return (
-    <Pressable
+    <Tappable
       role="button"
       testID={testID}
-      onPress={() => onPress()}
+      meaning={words.title}
+      onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <RowContent {...words} />
       <Icon name="chevron-forward" tone="soft" />
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -77,24 +79,27 @@ const THUMB = { thumbColor: colors.white, activeThumbColor: colors.white };
 
 /** The whole row toggles; assistive technology meets the switch alone. */
 export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProps): ReactElement {
+  const { viewProps, wasMeant } = useTapGuard();
   return (
     <View style={styles.switchRow}>
-      <Pressable
+      <Tappable
         accessible={false}
         tabIndex={-1}
         onPress={() => !disabled && onChange(!value)}
         style={({ pressed }) => [styles.row, styles.words, pressed && styles.pressed]}
       >
         <RowContent {...words} />
-      </Pressable>
-      <Switch
-        aria-label={words.title}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        trackColor={{ false: colors.outline, true: colors.mark }}
-        {...THUMB}
-      />
+      </Tappable>
+      <View {...viewProps}>
+        <Switch
+          aria-label={words.title}
+          value={value}
+          disabled={disabled}
+          onValueChange={(next) => void (wasMeant() && onChange(next))}
+          trackColor={{ false: colors.outline, true: colors.mark }}
+          {...THUMB}
+        />
+      </View>
     </View>
   );
 }

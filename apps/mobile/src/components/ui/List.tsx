@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { space } from '../../theme';
 import { useBottomClearance } from './clearance';
 import { KEYBOARD_SCROLLABLE } from './Page';
+import { checkForMoves, CHECKS_FOR_MOVES } from './tapGuard';
+import { TapSubject } from './Tappable';
 
 const Gap = (): ReactElement => <View style={{ height: space.md }} />;
 
@@ -15,9 +17,16 @@ export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> 
   const [committed, setCommitted] = useState(props.data);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- Only an effect knows that a render was committed.
   useLayoutEffect(() => setCommitted(props.data), [props.data]);
+  const { renderItem, keyExtractor } = props;
+  const renderRow = useCallback<ListRenderItem<T>>(
+    (row) => <TapSubject value={keyExtractor?.(row.item, row.index)}>{renderItem?.(row)}</TapSubject>,
+    [renderItem, keyExtractor],
+  );
   return (
     <FlashList
       {...KEYBOARD_SCROLLABLE}
+      {...CHECKS_FOR_MOVES}
+      onCommitLayoutEffect={checkForMoves}
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
       // Left on, rows added at the top would land out of sight.
@@ -26,6 +35,7 @@ export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> 
       contentContainerStyle={{ paddingHorizontal: space.gutter, paddingTop: space.lg, paddingBottom }}
       {...props}
       data={committed}
+      renderItem={renderRow}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { goBack } from '../../lib/navigate';
 import { colors, HEADER_TEXT_SCALE, sizes, space } from '../../theme';
 import { UnderMenu, useBottomClearance } from './clearance';
 import { IconButton } from './IconButton';
+import { checkForMoves, CHECKS_FOR_MOVES } from './tapGuard';
 import { Text } from './Text';
 
 /** Lets a keyboard scroll an area that holds no control. */
@@ -35,6 +36,7 @@ export function Page({ title, action, header, scroll = true, wide, footer, child
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const focused = useIsFocused();
+  useLayoutEffect(checkForMoves, [focused]);
   const navyTop = !!header && insets.top > 0;
   return (
     <View style={styles.page}>
@@ -49,7 +51,9 @@ export function Page({ title, action, header, scroll = true, wide, footer, child
         ) : (
           <>
             {header}
-            <View style={styles.fill}>{children}</View>
+            <View style={styles.fill} onLayout={checkForMoves}>
+              {children}
+            </View>
           </>
         )}
         {!!footer && <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>}
@@ -71,7 +75,12 @@ interface ScrollProps {
 export function Scroll({ header, clear = true, snug, children }: ScrollProps): ReactElement {
   const clearance = useBottomClearance();
   return (
-    <ScrollView {...KEYBOARD_SCROLLABLE} keyboardShouldPersistTaps="handled" style={!snug && styles.fill}>
+    <ScrollView
+      {...KEYBOARD_SCROLLABLE}
+      {...CHECKS_FOR_MOVES}
+      keyboardShouldPersistTaps="handled"
+      style={!snug && styles.fill}
+    >
       {header}
       <View style={[styles.content, clear && { paddingBottom: clearance + space.sm }]}>{children}</View>
     </ScrollView>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii, space, type Space } from '../../theme';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -30,15 +31,15 @@ export function Panel({ children, title, gap = 'md', rows, onPress, spoken, styl
     </>
   );
   return onPress ? (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [look, pressed && styles.pressed]}
     >
       {content}
-    </Pressable>
+    </Tappable>
   ) : (
     <View testID={testID} style={look}>
       {content}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radii, shadows, sizes, space } from '../../theme';
 import { CountBadge, labelWithCount } from './CountBadge';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -16,10 +17,10 @@ interface Props {
 /** A button that floats over content. */
 export function Pill({ icon, label, onPress, count }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={labelWithCount(label, count)}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={({ pressed }) => [styles.pill, pressed && styles.pressed]}
     >
       <Icon name={icon} size={18} tone="white" />
@@ -27,7 +28,7 @@ export function Pill({ icon, label, onPress, count }: Props): ReactElement {
         {label}
       </Text>
       <CountBadge count={count} />
-    </Pressable>
+    </Tappable>
   );
 }
 

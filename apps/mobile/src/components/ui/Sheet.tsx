@@ -1,12 +1,14 @@
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NATIVE_DRIVER, useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, HEADER_TEXT_SCALE, radii, sizes, space } from '../../theme';
 import { DragDown, GestureRoot } from './gestures';
 import { IconButton } from './IconButton';
+import { CHECKS_FOR_MOVES } from './tapGuard';
+import { Tappable, useCover } from './Tappable';
 import { Text } from './Text';
 
 interface Props {
@@ -28,6 +30,7 @@ export function Sheet({ visible, ...props }: Props): ReactElement | null {
 function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const cover = useCover();
   const still = useReducedMotion();
   const [drop] = useState(() => new Animated.Value(still ? 0 : RISE));
   const settle = useMemo(
@@ -52,13 +55,13 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureRoot style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
+          <Tappable
             accessible={false}
             tabIndex={-1}
             onPress={onClose}
             style={[styles.outside, { minHeight: insets.top + sizes.touch }]}
           />
-          <Animated.View style={[styles.sheet, { transform: [{ translateY: drop }] }]}>
+          <Animated.View ref={cover} style={[styles.sheet, { transform: [{ translateY: drop }] }]}>
             <DragDown onMove={(distance) => drop.setValue(Math.max(0, distance))} onRelease={release}>
               <View style={styles.grip} />
               <View style={styles.head}>
@@ -75,6 +78,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
               </View>
             </DragDown>
             <ScrollView
+              {...CHECKS_FOR_MOVES}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
             >

@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, PRESSED_OPACITY, sizes, space } from '../../theme';
 import { CountBadge, labelWithCount } from './CountBadge';
 import { IconButton } from './IconButton';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { keepToastsOff } from './toast';
 
@@ -49,7 +50,7 @@ export function TabStrip<K extends string>({ tabs, value, onChange }: Props<K>):
       >
         <View role="tablist" style={styles.tabs}>
           {tabs.map(({ key, label, count }) => (
-            <Pressable
+            <Tappable
               key={key}
               role="tab"
               aria-label={labelWithCount(label, count)}
@@ -62,7 +63,7 @@ export function TabStrip<K extends string>({ tabs, value, onChange }: Props<K>):
                 {label}
               </Text>
               <CountBadge count={count} />
-            </Pressable>
+            </Tappable>
           ))}
         </View>
       </ScrollView>

@@ -27,6 +27,7 @@ export { Sheet } from './Sheet';
 export { Inline, Stack } from './Stack';
 export { TabStrip } from './TabStrip';
 export { Tag } from './Tag';
+export { Tappable, TapSubject } from './Tappable';
 export { Text, type TextTone } from './Text';
 export { TextField } from './TextField';
 export { showFailure, showToast } from './toast';

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 // The toast alone: the library's container lays two empty SafeAreaViews over the screen, which take taps.
 import Toast from 'react-native-toast-notifications/lib/module/toast';
@@ -9,6 +9,7 @@ import { useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, HEADER_TEXT_SCALE, radii, shadows, sizes, space, tones, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { TONE_ICONS } from './Notice';
+import { Tappable, useCover } from './Tappable';
 import { Text } from './Text';
 
 interface ToastOptions {
@@ -86,10 +87,11 @@ function PlacedToast({ toast, tabs, onGone }: { toast: ShownToast; tabs: View | 
 
 function ToastCard(props: ToastOptions & { message: string; onHide: () => void }): ReactElement {
   const { message, detail, tone = 'accent', icon = TONE_ICONS[tone], onPress, onHide } = props;
+  const cover = useCover();
   const width = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.md;
   return (
-    <View role="status" testID="toast" style={{ width }}>
-      <Pressable
+    <View ref={cover} role="status" testID="toast" style={{ width }}>
+      <Tappable
         role="button"
         style={styles.card}
         onPress={() => {
@@ -109,7 +111,7 @@ function ToastCard(props: ToastOptions & { message: string; onHide: () => void }
           )}
         </View>
         {onPress && <Icon name="chevron-forward" tone="soft" />}
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

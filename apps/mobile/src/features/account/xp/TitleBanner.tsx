@@ -1,9 +1,9 @@
 import { levelOf, SECOND, type Title } from '@card-show/core';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, AppState, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '../../../components/ui';
+import { Icon, Tappable, Text } from '../../../components/ui';
 import { useReducedMotion } from '../../../lib/useReducedMotion';
 import { colors, radii, shadows, sizes, space } from '../../../theme';
 import { Confetti } from './Confetti';
@@ -31,7 +31,7 @@ export function TitleBanner({ title, onSeen }: { title: Title; onSeen: () => voi
       {!still && <Confetti />}
       <DropIn>
         <View role="status" testID="celebration" style={styles.frame}>
-          <Pressable
+          <Tappable
             role="button"
             aria-label={`${headline}. ${t('celebration.dismiss')}`}
             onPress={onSeen}
@@ -47,7 +47,7 @@ export function TitleBanner({ title, onSeen }: { title: Title; onSeen: () => voi
               </Text>
             </View>
             <Icon name="close" tone="white" />
-          </Pressable>
+          </Tappable>
         </View>
       </DropIn>
     </>

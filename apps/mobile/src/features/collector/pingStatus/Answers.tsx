@@ -1,5 +1,5 @@
 import { isLiveStatus, type SentPing } from '@card-show/core';
-import { useMemo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView, Button, Gradually, Stack } from '../../../components/ui';
@@ -7,7 +7,6 @@ import { useAttendance } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
 import { ROWS_PER_UNFOLD, useUnfolding } from '../../../lib/useUnfolding';
 import { selectHasSetOut, selectUntoldVendors } from '../../../store/pings/sentSelectors';
-import { ShiftGuard } from '../../shared/pings/ShiftGuard';
 import { AnswerCard } from './AnswerCard';
 
 const AT_FIRST = 10;
@@ -20,7 +19,6 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
   const reachable = useAttendance()?.show.id === ping.showId;
   const untold = useAppSelector((state) => selectUntoldVendors(state, ping.id));
   const setOut = useAppSelector((state) => selectHasSetOut(state, ping.id));
-  const ids = useMemo(() => responses.map(({ vendorId }) => vendorId), [responses]);
   const live = isLiveStatus(ping.status);
 
   if (responses.length === 0) {
@@ -51,10 +49,10 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
           label={
             isLast ? t('status.showAll', { count: responses.length }) : t('status.showNext', { count: ROWS_PER_UNFOLD })
           }
+          meaning="unfold"
           onPress={unfold}
         />
       )}
-      <ShiftGuard ids={ids} />
     </Stack>
   );
 }

@@ -1,9 +1,9 @@
 import type { IncomingPing } from '@card-show/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { HUGE_TEXT_SCALE, showToast, Text } from '../../../components/ui';
+import { HUGE_TEXT_SCALE, showToast, Tappable, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useTask } from '../../../hooks/useTask';
 import { cardTitle } from '../../../lib/cardLabel';
@@ -32,7 +32,7 @@ export function SoldTile({ ping, whenSold }: { ping: IncomingPing; whenSold: Rea
   const name = ping.collector.displayName;
   const coming = t('vendor:onTheWay', { name });
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${coming}. ${t('sale.markSpoken', { card: cardTitle(ping.card) })}`}
       aria-busy={selling.busy}
@@ -43,7 +43,7 @@ export function SoldTile({ ping, whenSold }: { ping: IncomingPing; whenSold: Rea
       <Text size="heading" tone="accent" centered maxFontSizeMultiplier={HUGE_TEXT_SCALE}>
         {t('sale.mark')}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,9 +1,9 @@
 import { RATING_RULES, type Deal } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Notice, Sheet, showToast, Text } from '../../../components/ui';
+import { Notice, Sheet, showToast, Tappable, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useTask } from '../../../hooks/useTask';
 import { cardTitle, joinFacts } from '../../../lib/cardLabel';
@@ -47,7 +47,7 @@ export function StarSheet({ deal, onClose }: Props): ReactElement {
       </Text>
       <View style={styles.stars}>
         {RATING_RULES.stars.map((stars) => (
-          <Pressable
+          <Tappable
             key={stars}
             role="button"
             aria-label={t('stars', { count: stars })}
@@ -60,7 +60,7 @@ export function StarSheet({ deal, onClose }: Props): ReactElement {
             <Text size="fine" tone="soft" maxFontSizeMultiplier={1.3}>
               {t(`meanings.of${stars}`)}
             </Text>
-          </Pressable>
+          </Tappable>
         ))}
       </View>
       <Notice message={save.problem?.message} />

@@ -1,8 +1,8 @@
 import type { FoundCard } from '@card-show/core';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, Stack, Tag, Text } from '../../../components/ui';
+import { Icon, Stack, Tag, Tappable, Text } from '../../../components/ui';
 import { cardDetails, cardTitle, categoryLabel, joinFacts } from '../../../lib/cardLabel';
 import { colors, radii, sizes, space } from '../../../theme';
 import { variantsLine, type ResultRow } from './resultRows';
@@ -28,7 +28,7 @@ export function PrintingRow({ row: { card, first, last }, withCategory, onPick }
           {withCategory && <Tag label={categoryLabel(card.category)} />}
         </View>
       )}
-      <Pressable
+      <Tappable
         role="button"
         aria-label={joinFacts(cardTitle(card), cardDetails(card), variants)}
         onPress={() => onPick(card)}
@@ -44,7 +44,7 @@ export function PrintingRow({ row: { card, first, last }, withCategory, onPick }
           )}
         </Stack>
         <Icon name="chevron-forward" tone="soft" />
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

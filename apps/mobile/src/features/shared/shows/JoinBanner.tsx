@@ -1,9 +1,9 @@
 import type { Show } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Icon, Notice, Stack, Text } from '../../../components/ui';
+import { Icon, Notice, Stack, Tappable, Text } from '../../../components/ui';
 import { useAttendance } from '../../../hooks/session';
 import { useJoinShow } from '../../../hooks/shows';
 import { useTask } from '../../../hooks/useTask';
@@ -17,7 +17,7 @@ export function JoinBanner({ show }: { show: Show }): ReactElement {
   const { run, busy, problem } = useTask(() => joinShow({ code: show.code, role: 'collector' }), { inline: true });
   return (
     <Stack gap="sm">
-      <Pressable
+      <Tappable
         role="button"
         testID="join-banner"
         aria-busy={busy}
@@ -34,7 +34,7 @@ export function JoinBanner({ show }: { show: Show }): ReactElement {
           </Text>
         </Stack>
         {busy ? <ActivityIndicator aria-hidden color={colors.white} /> : <Icon name="arrow-forward" tone="white" />}
-      </Pressable>
+      </Tappable>
       <Notice message={problem?.message} />
     </Stack>
   );

@@ -1,9 +1,9 @@
 import type { Sponsor, StoredImage } from '@card-show/core';
 import { Image } from 'expo-image';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Linking, Pressable, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
-import { Icon, Inline, showFailure, Stack, Text } from '../../../components/ui';
+import { Icon, Inline, showFailure, Stack, Tappable, Text } from '../../../components/ui';
 import { serverUrl } from '../../../services/urls';
 import { colors, PRESSED_OPACITY, radii, sizes } from '../../../theme';
 
@@ -19,13 +19,13 @@ export function SponsorPicture({ image, banner }: { image: StoredImage; banner?:
 function SponsorLink({ link, children }: { link: string; children: ReactNode }): ReactElement {
   if (!link) return <View>{children}</View>;
   return (
-    <Pressable
+    <Tappable
       role="link"
       onPress={() => Linking.openURL(link).catch(showFailure)}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
       {children}
-    </Pressable>
+    </Tappable>
   );
 }
 

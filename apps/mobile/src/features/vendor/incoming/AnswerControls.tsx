@@ -76,6 +76,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
       // The spinner needs the price's room.
       label={asking && !sending ? `${verb}\n${asking}` : verb}
       spoken={`${joinFacts(verb, asking)}: ${card}`}
+      meaning={answer}
       busy={sending === answer}
       disabled={!online || (!!sending && sending !== answer)}
       style={styles.half}

@@ -1,6 +1,6 @@
 import type { Deal, IncomingPing } from '@card-show/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { List, Pill, Stack } from '../../../components/ui';
 import { joinFacts } from '../../../lib/cardLabel';
 import { space } from '../../../theme';
 import { StarSheet } from '../../shared/deals/StarSheet';
-import { ShiftGuard } from '../../shared/pings/ShiftGuard';
 import { arrange, leftOut, type Row } from './arrange';
 import { MoreSheet } from './MoreSheet';
 import { PingRow } from './PingRow';
@@ -42,7 +41,6 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
     setLast({ listed, grip, rows: arrange(last.rows, listed, live, grip) });
   }
   const rows = useOneByOne(last.rows);
-  const ids = useMemo(() => rows.map(rowId), [rows]);
   const waiting = leftOut(last.rows, listed);
   const inStock = waiting.filter(({ match }) => match).length;
 
@@ -89,7 +87,6 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
           drawDistance={DRAW_DISTANCE}
           onScroll={hands.onScroll}
         />
-        <ShiftGuard ids={ids} />
       </Stack>
       {waiting.length > 0 && (
         <View style={styles.dock}>

@@ -1,9 +1,9 @@
 import type { IncomingPing, Match, MatchedRow } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, Inline, Text } from '../../../components/ui';
+import { Icon, Inline, Tappable, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { gradeLabel, joinFacts } from '../../../lib/cardLabel';
 import { formatMoney } from '../../../lib/format';
@@ -52,7 +52,7 @@ export function StockLines({ card, match, choice }: Props): ReactElement {
     );
     if (!choosing) return <Inline key={at}>{words}</Inline>;
     return (
-      <Pressable
+      <Tappable
         key={at}
         role="radio"
         aria-checked={row === chosen}
@@ -61,7 +61,7 @@ export function StockLines({ card, match, choice }: Props): ReactElement {
       >
         <Icon name={row === chosen ? 'radio-button-on' : 'radio-button-off'} size={18} tone="good" />
         {words}
-      </Pressable>
+      </Tappable>
     );
   }
 

@@ -1,0 +1,90 @@
+import { adminRoutes, contentRoutes, dealRoutes, rosterRoutes } from '@card-show/core';
+
+import { Pair } from '../apps/server/src/testing';
+import { expect, test, type AppPage } from './support';
+import { placeTables } from './support/floor';
+import { aimAt, doubleTap, touchAfter } from './support/phone';
+
+const button = (app: AppPage, name: string | RegExp) => app.getByRole('button', { name });
+const row = (app: AppPage, note: string) => app.getByTestId('incoming-ping').filter({ hasText: note });
+const have = (app: AppPage, note: string) => row(app, note).getByRole('button', { name: /^Have/ });
+const TALL = { width: 390, height: 1400 };
+
+test('a tap is lost only on the row that has just moved', async ({ server, openApp }) => {
+  const { show, collector, vendor, cardId } = await Pair.meet(server);
+  const ping = (note: string) => collector.ping(show.id, cardId, { note });
+  const [, middle, top] = [await ping('bottom'), await ping('middle'), await ping('top')];
+  const app = await openApp(vendor, { path: 'vendor', viewport: TALL, touch: true });
+  await expect(app.getByTestId('incoming-ping')).toHaveCount(3);
+  const [touchMiddle, touchTop] = [await aimAt(have(app, 'middle')), await aimAt(have(app, 'top'))];
+
+  async function closeMiddle() {
+    await collector.send('ping:close', { pingId: middle.id });
+    await expect(row(app, 'middle')).toBeHidden();
+  }
+  await touchAfter(app, closeMiddle, 300, () => touchMiddle().then(touchTop));
+  await expect(row(app, 'top')).toContainText('You have it');
+  expect(await collector.events('ping:response')).toMatchObject([{ pingId: top.id }]);
+
+  await (
+    await aimAt(have(app, 'bottom'))
+  )();
+  await expect(row(app, 'bottom')).toContainText('You have it');
+});
+
+test("a vendor's double tap acts once: Withdraw, Update and Rate", async ({ server, openApp }) => {
+  const pair = await Pair.meet(server);
+  const pingId = await pair.answered(40);
+  const app = await openApp(pair.vendor, { path: 'vendor', touch: true });
+  const shows = (name: string | RegExp) => () => expect(button(app, name)).toBeEnabled();
+  const deal = async () => (await pair.vendor.call(dealRoutes.ofPing, { params: { id: pingId } })).deals[0];
+
+  await doubleTap(button(app, /^Withdraw/), shows(/^Don't have/));
+  await shows(/^Don't have/)();
+
+  await button(app, /^Have/).click();
+  await expect(app.getByText('You have it')).toBeVisible();
+  await pair.accept(pingId);
+  await shows('Mark sold')();
+  await app.getByLabel('Price for Charizard').fill('35');
+  await doubleTap(button(app, /^Update/), shows('Mark sold'));
+  await shows('Mark sold')();
+  expect(await deal()).toMatchObject({ sale: null });
+
+  await button(app, 'Mark sold').click();
+  await doubleTap(button(app, 'Rate Sam'), shows('5 stars'));
+  await expect(button(app, '5 stars')).toHaveAttribute('aria-busy', 'false');
+  expect(await deal()).toMatchObject({ given: { stars: null } });
+});
+
+test('a double tap on Approve, Assign or Grant access does not reach the next person', async ({ server, openApp }) => {
+  const show = await server.show();
+  await placeTables(show, [{ label: 'A1', at: { x: 0.5, y: 0.5 } }]);
+  for (const name of ['Ace', 'Bay']) {
+    const person = await server.person({ name });
+    await person.call(contentRoutes.requestAccess, { body: { note: 'A monthly show' } });
+    const entry = person.send('show:join', { code: show.code, role: 'vendor', businessName: name });
+    await expect(entry).rejects.toMatchObject({ code: 'APPROVAL_PENDING' });
+  }
+  const roster = async () => (await show.organizer.call(rosterRoutes.read, { params: { id: show.id } })).vendors;
+
+  const app = await openApp(show.organizer, { path: `organizer/${show.id}?tab=vendors`, touch: true });
+  await doubleTap(button(app, /^Approve /).first(), () => expect(button(app, /^Approve /)).toHaveCount(1));
+  await expect(button(app, /^Approve /)).toBeEnabled();
+  expect((await roster()).map(({ status }) => status).sort()).toEqual(['approved', 'pending']);
+
+  await button(app, /^Approve /).click();
+  await expect(button(app, /^Approve /)).toBeHidden();
+  await app.getByRole('tab', { name: 'Tables' }).click();
+  await button(app, 'List').click();
+  await button(app, /A1/).click();
+  await doubleTap(button(app, /^Assign /).last(), () => expect(button(app, /^Assign /)).toHaveCount(1));
+  await expect(button(app, /^Assign /)).toBeEnabled();
+  expect((await roster()).flatMap(({ tables }) => tables)).toHaveLength(1);
+
+  const admin = await server.admin();
+  const queue = await openApp(admin, { path: 'admin?tab=access', touch: true });
+  await doubleTap(button(queue, /^Grant/).first(), () => expect(button(queue, /^Grant/)).toHaveCount(1));
+  await expect(button(queue, /^Grant/)).toBeEnabled();
+  expect((await admin.call(adminRoutes.queue)).accessRequests).toHaveLength(1);
+});
