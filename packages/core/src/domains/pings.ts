@@ -24,7 +24,9 @@ export const PING_RULES = {
 export const pingStatusSchema = z.enum(['open', 'answered', 'closed', 'expired']);
 export type PingStatus = z.infer<typeof pingStatusSchema>;
 
-export const isLiveStatus = (status: PingStatus): boolean => status === 'open' || status === 'answered';
+/** A ping with one of these can be answered until its time is up, and counts toward the limit. */
+export const LIVE_STATUSES: readonly PingStatus[] = ['open', 'answered'];
+export const isLiveStatus = (status: PingStatus): boolean => LIVE_STATUSES.includes(status);
 
 const pingBase = z.object({
   id: idField,

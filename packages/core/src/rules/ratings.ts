@@ -1,4 +1,4 @@
-import { SHOW_GRACE_MS } from './showPhase';
+import { endsByItselfAt } from './showPhase';
 import { addMs, DAY, type IsoTime } from './time';
 
 export const RATING_RULES = {
@@ -13,5 +13,5 @@ export const RATING_RULES = {
 /** The first moment at which it is too late: to change a rating given at `ratedAt`, or else to give one. */
 export function ratingDeadline(show: { endsAt: IsoTime; endedAt: IsoTime | null }, ratedAt: IsoTime | null): IsoTime {
   if (ratedAt) return addMs(ratedAt, RATING_RULES.editMs);
-  return addMs(show.endedAt ?? addMs(show.endsAt, SHOW_GRACE_MS), RATING_RULES.afterShowMs);
+  return addMs(show.endedAt ?? endsByItselfAt(show), RATING_RULES.afterShowMs);
 }

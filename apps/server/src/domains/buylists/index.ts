@@ -1,2 +1,3 @@
 export { readBuylist, setBuylistSlot } from './buylists';
-export { bringCard, forgetOnMyWaysOf, readBringing } from './onMyWay';
+export { bringCard, readBringing } from './onMyWay';
+export { forgetOnMyWaysOf } from './queries';

@@ -1,60 +1,16 @@
-import { addMs, ON_MY_WAY_RULES, type OnMyWay } from '@card-show/core';
-import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { addMs, ON_MY_WAY_RULES, type OnMyWay, type WantedCard } from '@card-show/core';
 
-import { users } from '../auth/schema';
-import { lockPeople } from '../auth';
-import { isAnyOf, only } from '../../db/columns';
-import type { Db } from '../../db/database';
-import { sharedLookup } from '../../db/lookup';
 import type { Actor, Context } from '../../context/context';
-import { oncePer } from '../../lib/oncePer';
 import { Refusal } from '../../lib/refusal';
+import { lockPeople } from '../auth';
 import { postMessage } from '../messages';
-import { attendsAsVendor } from '../roster';
-import { vendorEntries } from '../roster/schema';
-import { isAttending, requireAttendance } from '../shows';
-import { attendances } from '../shows/schema';
-import { buylistEntries, onMyWays } from './schema';
+import { requireAttendance } from '../shows';
+import { findBringer, findBringing, findWantedCard, insertOnMyWay } from './queries';
 
-const { placeholder } = sql;
+const cardLabel = ({ name, set, number }: WantedCard): string =>
+  [name, set, number && `#${number}`].filter(Boolean).join(' · ');
 
-const statements = oncePer((db: Db) => ({
-  wanted: db
-    .select({ entryId: buylistEntries.entryId, card: buylistEntries.card, isPresent: attendsAsVendor })
-    .from(buylistEntries)
-    .innerJoin(vendorEntries, eq(vendorEntries.id, buylistEntries.entryId))
-    .where(
-      and(
-        eq(vendorEntries.showId, placeholder('showId')),
-        eq(vendorEntries.userId, placeholder('vendorId')),
-        eq(buylistEntries.cardId, placeholder('cardId')),
-      ),
-    )
-    .prepare('wanted_card'),
-  add: db
-    .insert(onMyWays)
-    .values({
-      entryId: placeholder('entryId'),
-      cardId: placeholder('cardId'),
-      collectorId: placeholder('collectorId'),
-      createdAt: placeholder('now'),
-    })
-    .onConflictDoNothing()
-    .returning({ cardId: onMyWays.cardId })
-    .prepare('add_on_my_way'),
-  sender: db
-    .select({
-      name: users.displayName,
-      sent: db.$count(
-        onMyWays,
-        and(eq(onMyWays.collectorId, placeholder('id')), gt(onMyWays.createdAt, placeholder('since'))),
-      ),
-    })
-    .from(users)
-    .where(eq(users.id, placeholder('id')))
-    .prepare('on_my_way_sender'),
-}));
-
+/** "I'm bringing this". The vendor hears of it once. */
 export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId, cardId }: OnMyWay): Promise<void> {
   return ctx.transact(async (transaction) => {
     const { tx, now, events } = transaction;
@@ -62,58 +18,22 @@ export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId
     await requireAttendance(tx, actor.id, showId);
     if (vendorId === actor.id) throw new Refusal('OWN_BUYLIST');
 
-    const prepared = statements(tx);
-    const [wanted] = await prepared.wanted.execute({ showId, vendorId, cardId });
+    const wanted = await findWantedCard(tx, { showId, vendorId, cardId });
     if (!wanted) throw new Refusal('NO_LONGER_WANTED');
-    if (!wanted.isPresent) throw new Refusal('NO_LONGER_WANTED', 'That vendor has left the show');
+    if (!wanted.vendorAttends) throw new Refusal('NO_LONGER_WANTED', 'That vendor has left the show');
 
-    if ((await prepared.add.execute({ entryId: wanted.entryId, cardId, collectorId: actor.id, now })).length === 0)
-      return;
-    const since = addMs(now, -ON_MY_WAY_RULES.windowMs);
-    const { name, sent } = only(await prepared.sender.execute({ id: actor.id, since }));
-    if (sent > ON_MY_WAY_RULES.maxPerWindow) throw new Refusal('RATE_LIMITED');
+    const isNew = await insertOnMyWay(tx, { entryId: wanted.entryId, cardId, collectorId: actor.id, createdAt: now });
+    if (!isNew) return;
+    const { name, noticesSent } = await findBringer(tx, actor.id, addMs(now, -ON_MY_WAY_RULES.windowMs));
+    if (noticesSent > ON_MY_WAY_RULES.maxPerWindow) throw new Refusal('RATE_LIMITED');
 
-    const card = [wanted.card.name, wanted.card.set, wanted.card.number && `#${wanted.card.number}`]
-      .filter(Boolean)
-      .join(' · ');
-    await postMessage(
-      transaction,
-      { user: vendorId },
-      { showId, fromId: actor.id, kind: 'on-my-way', title: `${name} is on the way`, body: `Bringing ${card}` },
-    );
+    const words = { title: `${name} is on the way`, body: `Bringing ${cardLabel(wanted.card)}` };
+    await postMessage(transaction, { user: vendorId }, { showId, fromId: actor.id, kind: 'on-my-way', ...words });
     events.stale({ users: [actor.id, vendorId] }, 'buylists');
   });
 }
 
-/** What each person is bringing at the show that they attend. */
-const findBringing = sharedLookup(
-  (db) =>
-    db
-      .select({
-        collectorId: onMyWays.collectorId,
-        vendorId: sql<string>`${vendorEntries.userId}`,
-        cardId: onMyWays.cardId,
-      })
-      .from(onMyWays)
-      .innerJoin(vendorEntries, eq(vendorEntries.id, onMyWays.entryId))
-      .where(
-        and(
-          isAnyOf(onMyWays.collectorId, placeholder('keys')),
-          isNotNull(vendorEntries.userId),
-          sql`${vendorEntries.showId} = (
-            select show_id from ${attendances} where user_id = ${onMyWays.collectorId} and ${isAttending} limit 1)`,
-        ),
-      )
-      .orderBy(desc(onMyWays.createdAt))
-      .prepare('bringing'),
-  (row) => row.collectorId,
-);
-
 export async function readBringing({ db }: Context, actor: Actor, showId: string): Promise<OnMyWay[]> {
   await requireAttendance(db, actor.id, showId);
-  return (await findBringing(db, actor.id)).slice(0, ON_MY_WAY_RULES.listed);
-}
-
-export async function forgetOnMyWaysOf(tx: Db, userId: string): Promise<void> {
-  await tx.delete(onMyWays).where(eq(onMyWays.collectorId, userId));
+  return (await findBringing(db, { userId: actor.id, showId })).slice(0, ON_MY_WAY_RULES.listed);
 }

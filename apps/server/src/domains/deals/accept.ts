@@ -1,13 +1,13 @@
-import { showPhase } from '@card-show/core';
-import { eq } from 'drizzle-orm';
+import { isOver } from '@card-show/core';
 
-import { only } from '../../db/columns';
 import type { Actor, Context, Transaction } from '../../context/context';
+import { only } from '../../db/columns';
 import { Refusal } from '../../lib/refusal';
-import { AnswerBook } from '../pings/answerBook';
+import { findPing, LockedAnswers } from '../pings';
 import type { PingRow } from '../pings/schema';
-import { shows } from '../shows/schema';
-import { deals, ratings } from './schema';
+import { holdShow } from '../shows';
+import { insertDeal } from './queries/deals';
+import { insertWaitingRatings } from './queries/ratings';
 import { readDeal } from './views';
 
 async function openDeal(
@@ -18,34 +18,28 @@ async function openDeal(
 ): Promise<void> {
   const { tx, now, events } = transaction;
   const { id: pingId, collectorId, showId } = ping;
-  const { dealId } = only(
-    await tx
-      .insert(deals)
-      .values({ pingId, vendorId, collectorId, showId, price, createdAt: now })
-      .returning({ dealId: deals.id }),
-  );
-  await tx.insert(ratings).values([
-    { dealId, showId, role: 'vendor', raterId: vendorId, ratedId: collectorId },
-    { dealId, showId, role: 'collector', raterId: collectorId, ratedId: vendorId },
-  ]);
-  events.emit({ user: vendorId }, 'deal:new', await readDeal(tx, dealId, vendorId, now));
+  const deal = await insertDeal(tx, { pingId, vendorId, collectorId, showId, price, createdAt: now });
+  await insertWaitingRatings(tx, deal);
+  events.emit({ user: vendorId }, 'deal:new', await readDeal(tx, deal.id, vendorId, now));
 }
 
 /** The collector tapped Navigate. It works after the ping has closed or expired too, until the show ends. */
 export function acceptAnswer(ctx: Context, actor: Actor, pingId: string, vendorId: string): Promise<void> {
   return ctx.transact(async (transaction) => {
-    const book = await AnswerBook.open(transaction, [{ pingId, vendorId }]);
-    const held = book.get({ pingId, vendorId });
-    const { ping, state } = held;
+    const ping = await findPing(transaction.tx, pingId);
+    if (!ping) throw new Refusal('NO_SUCH_PING');
+    const show = only(await holdShow(transaction.tx, ping.showId));
+    const answers = await LockedAnswers.lock(transaction, [{ pingId, vendorId }]);
+    const locked = answers.get({ pingId, vendorId });
+    const { state } = locked;
     if (ping.collectorId !== actor.id) throw new Refusal('NOT_YOUR_PING');
     if (vendorId === actor.id) throw new Refusal('SELF_DEAL');
     if (state?.answer !== 'have') throw new Refusal('NO_HAVE_ANSWER');
     if (state.accepted) return;
 
-    const show = only(await transaction.tx.select().from(shows).where(eq(shows.id, ping.showId)));
-    if (showPhase(show, transaction.now) === 'ended') throw new Refusal('SHOW_ENDED');
-    book.revise(held, { ...state, accepted: true });
-    await book.save();
+    if (isOver(show, transaction.now)) throw new Refusal('SHOW_ENDED');
+    answers.revise(locked, { ...state, accepted: true });
+    await answers.save();
     await openDeal(transaction, ping, vendorId, state.price);
   });
 }

@@ -1,45 +1,18 @@
-import { PAGE_LENGTH, type Deal, type DealListName, type PageOf, type ShowRole } from '@card-show/core';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import type { Deal, DealListName, PageOf, ShowRole } from '@card-show/core';
 
-import type { Db } from '../../db/database';
-import { asPage, PAGE_FETCH, pageStart } from '../../db/paging';
 import type { Actor, Context } from '../../context/context';
-import { oncePer } from '../../lib/oncePer';
-import { deals, isGiven, ratings } from './schema';
+import { asPage, pageStart } from '../../db/paging';
+import { findAllListed, findOwnDealIds, type Listed, type PageAsked } from './queries/deals';
+import { findRatedListed, findUnratedListed } from './queries/ratings';
+import { readRater } from './standing';
 import { otherSide, readDeals } from './views';
-import { oldestRatableEnd, selectWaiting } from './waiting';
 
-interface Listing {
-  db: Db;
-  userId: string;
-  role: ShowRole;
-  before: number;
-  endedAfter: string;
-}
-
-const rated = ({ db, userId, before }: Listing, person: 'raterId' | 'ratedId', by: ShowRole) =>
-  db
-    .select({ id: ratings.dealId, place: ratings.place })
-    .from(ratings)
-    .where(and(eq(ratings[person], userId), eq(ratings.role, by), isGiven, lt(ratings.place, before)))
-    .orderBy(desc(ratings.place))
-    .limit(PAGE_FETCH);
-
-/** Each list reads one page of keys, in order, from an index of its own. */
-const LISTS: Record<DealListName, (listing: Listing) => Promise<{ id: string; place: number }[]>> = {
-  toRate: ({ db, ...of }) =>
-    db
-      .select({ id: sql<string>`id`, place: sql`place`.mapWith(Number) })
-      .from(sql`(${selectWaiting({ ...of, limit: PAGE_FETCH })}) page`),
-  given: (listing) => rated(listing, 'raterId', listing.role),
-  received: (listing) => rated(listing, 'ratedId', otherSide(listing.role)),
-  all: ({ db, userId, role, before }) =>
-    db
-      .select({ id: deals.id, place: deals.place })
-      .from(deals)
-      .where(and(eq(deals[`${role}Id`], userId), lt(deals.place, before)))
-      .orderBy(desc(deals.place))
-      .limit(PAGE_FETCH),
+/** Each list reads one page of ids, in order, from an index of its own. */
+const LISTS: Record<DealListName, (ctx: Context, page: PageAsked) => Promise<Listed[]>> = {
+  toRate: async (ctx, page) => findUnratedListed(ctx.db, (await readRater(ctx, page.userId)).ratableShowIds, page),
+  given: ({ db }, page) => findRatedListed(db, 'raterId', page),
+  received: ({ db }, page) => findRatedListed(db, 'ratedId', { ...page, role: otherSide(page.role) }),
+  all: ({ db }, page) => findAllListed(db, page),
 };
 
 export async function listDeals(
@@ -47,32 +20,12 @@ export async function listDeals(
   { id: userId }: Actor,
   { role, list, before }: { role: ShowRole; list: DealListName; before?: number },
 ): Promise<PageOf<Deal>> {
-  const { db } = ctx;
-  const now = ctx.now();
-  const keys = await LISTS[list]({ db, userId, role, before: pageStart(before), endedAfter: oldestRatableEnd(now) });
-  const { items, next } = asPage(keys, ({ place }) => place);
+  const listed = await LISTS[list](ctx, { userId, role, before: pageStart(before) });
+  const { items, next } = asPage(listed, ({ place }) => place);
   const ids = items.map(({ id }) => id);
-  return { items: await readDeals(db, ids, userId, now), next };
+  return { items: await readDeals(ctx.db, ids, userId, ctx.now()), next };
 }
-
-const findOfPing = oncePer((db: Db) =>
-  db
-    .select({ id: deals.id })
-    .from(deals)
-    .where(
-      and(
-        eq(deals.pingId, sql.placeholder('pingId')),
-        sql`${sql.placeholder('userId')} in (${deals.vendorId}, ${deals.collectorId})`,
-      ),
-    )
-    .orderBy(desc(deals.place))
-    .limit(PAGE_LENGTH)
-    .prepare('own_deals_of_ping'),
-);
 
 /** A vendor's own deal on a ping, or the latest of its collector's. */
-export async function listDealsOfPing(ctx: Context, { id: userId }: Actor, pingId: string): Promise<Deal[]> {
-  const keys = await findOfPing(ctx.db).execute({ pingId, userId });
-  const ids = keys.map(({ id }) => id);
-  return readDeals(ctx.db, ids, userId, ctx.now());
-}
+export const listDealsOfPing = async (ctx: Context, { id: userId }: Actor, pingId: string): Promise<Deal[]> =>
+  readDeals(ctx.db, await findOwnDealIds(ctx.db, pingId, userId), userId, ctx.now());

@@ -1,49 +1,18 @@
 import { ratingDeadline, type Deal, type ShowRole } from '@card-show/core';
-import { and, eq, sql } from 'drizzle-orm';
 
-import { users } from '../auth/schema';
-import { lockPeople } from '../auth';
-import { only } from '../../db/columns';
-import type { Db } from '../../db/database';
 import type { Actor, Context, Transaction } from '../../context/context';
-import { oncePer } from '../../lib/oncePer';
+import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
-import { pings } from '../pings/schema';
-import { settleRating } from '../xp/awards';
-import { ratings } from './schema';
-import { otherSide, readDeal, requireDeal, type FullDeal } from './views';
-
-const { placeholder } = sql;
-
-const statements = oncePer((db: Db) => {
-  const rate = (name: string, more = {}) =>
-    db
-      .update(ratings)
-      .set({ stars: sql`${placeholder('stars')}`, rev: sql`${ratings.rev} + 1`, ...more })
-      .where(and(eq(ratings.dealId, placeholder('id')), eq(ratings.role, placeholder('role'))))
-      .returning({ rev: ratings.rev, ratedId: ratings.ratedId })
-      .prepare(name);
-  const setTally = (role: ShowRole) =>
-    db
-      .update(users)
-      .set({ [`${role}Stars`]: sql`${placeholder('tally')}` })
-      .where(eq(users.id, placeholder('ratedId')))
-      .prepare(`set_${role}_tally`);
-  return {
-    collectorOf: db
-      .select({ collectorId: pings.collectorId })
-      .from(pings)
-      .where(eq(pings.id, placeholder('pingId')))
-      .prepare('collector_of_ping'),
-    give: rate('give_rating', { ratedAt: sql`${placeholder('now')}`, place: sql`default` }),
-    change: rate('change_rating'),
-    tally: { vendor: setTally('vendor'), collector: setTally('collector') },
-  };
-});
+import { lockPeople } from '../auth';
+import { findPing } from '../pings';
+import { awardRating } from '../xp';
+import type { FullDeal } from './queries/deals';
+import { updateStarCounts, updateStars } from './queries/ratings';
+import { otherSide, readDeal, requireDeal } from './views';
 
 /** The rater's side, with both people locked. A stranger is refused before learning whether there is a deal. */
 async function takeSide(tx: Db, raterId: string, pingId: string, vendorId: string): Promise<ShowRole> {
-  const [ping] = await statements(tx).collectorOf.execute({ pingId });
+  const ping = await findPing(tx, pingId);
   if (!ping) throw new Refusal('NO_DEAL');
   if (raterId !== vendorId && raterId !== ping.collectorId) throw new Refusal('NOT_YOUR_DEAL');
   if (vendorId === ping.collectorId) throw new Refusal('SELF_DEAL');
@@ -51,20 +20,19 @@ async function takeSide(tx: Db, raterId: string, pingId: string, vendorId: strin
   return raterId === vendorId ? 'vendor' : 'collector';
 }
 
-/** Stores the stars, and moves the rated person's tally and the vendor's XP with them. */
+/** Stores the stars, and moves the rated person's counts and the vendor's XP with them. */
 async function storeStars(transaction: Transaction, full: FullDeal, role: ShowRole, stars: number): Promise<void> {
   const { tx, now, events } = transaction;
   const { id, vendorId, collectorId, showId } = full.deal;
   const before = full.ratingBy[role].stars;
-  const write = statements(tx)[before === null ? 'give' : 'change'];
-  const { rev, ratedId } = only(await write.execute({ id, role, stars, now }));
+  const rev = await updateStars(tx, { dealId: id, role, stars, now, isFirst: before === null });
 
   const rated = otherSide(role);
-  const tally = full[rated].stars.map((count, at) => count + Number(at + 1 === stars) - Number(at + 1 === before));
-  await statements(tx).tally[rated].execute({ tally, ratedId });
+  const counts = full[rated].stars.map((count, at) => count + Number(at + 1 === stars) - Number(at + 1 === before));
+  await updateStarCounts(tx, full.deal[`${rated}Id`], rated, counts);
 
   const cause = { userId: vendorId, showId, source: `${id}:${role}:${rev}`, cardName: full.want.card.name };
-  await settleRating(transaction, cause, { before, after: stars });
+  await awardRating(transaction, cause, { before, after: stars });
   events.stale({ users: [vendorId, collectorId] }, 'deals');
 }
 

@@ -1,41 +1,30 @@
-import { RATING_RULES, type ShowRole, type Standing } from '@card-show/core';
-import { sql } from 'drizzle-orm';
+import { RATING_RULES, ratingDeadline, type ShowRole, type Standing } from '@card-show/core';
 
-import { users } from '../auth/schema';
-import { isAnyOf, only } from '../../db/columns';
-import { sharedLookup } from '../../db/lookup';
-import { pageStart } from '../../db/paging';
 import type { Actor, Context } from '../../context/context';
-import { reputationOf } from '../xp/reputation';
-import { oldestRatableEnd, selectWaiting } from './waiting';
+import { only } from '../../db/columns';
+import { reputationOf } from '../xp';
+import { countUnrated, findRater } from './queries/ratings';
 
-const findStanding = sharedLookup(
-  (db) => {
-    const userId = sql`users.id`;
-    const of = {
-      userId,
-      endedAfter: sql.placeholder('endedAfter'),
-      before: pageStart(),
-      limit: RATING_RULES.maxCounted,
-    };
-    const toRate = (role: ShowRole) =>
-      sql<number>`(select count(*)::int from (${selectWaiting({ ...of, role })}) counted)`;
-    return db
-      .select({
-        id: users.id,
-        xp: users.xp,
-        collector: { spread: users.collectorStars, toRate: toRate('collector') },
-        vendor: { spread: users.vendorStars, toRate: toRate('vendor') },
-      })
-      .from(users)
-      .where(isAnyOf(users.id, sql.placeholder('keys')))
-      .prepare('deal_standing');
-  },
-  (row) => row.id,
-);
+interface Rater {
+  xp: number;
+  stars: Record<ShowRole, number[]>;
+  /** The shows whose deals they can still rate. */
+  ratableShowIds: string[];
+}
 
-export async function readStanding(ctx: Context, actor: Actor): Promise<Record<ShowRole, Standing>> {
-  const found = only(await findStanding(ctx.db, actor.id, { endedAfter: oldestRatableEnd(ctx.now()) }));
-  const as = (role: ShowRole): Standing => ({ ...found[role], reputation: reputationOf(found.xp, found[role].spread) });
-  return { collector: as('collector'), vendor: as('vendor') };
+export async function readRater(ctx: Context, userId: string): Promise<Rater> {
+  const { xp, stars, shows } = only(await findRater(ctx.db, userId));
+  const now = ctx.now();
+  return { xp, stars, ratableShowIds: shows.filter((show) => now < ratingDeadline(show, null)).map(({ id }) => id) };
+}
+
+export async function readStanding(ctx: Context, { id: userId }: Actor): Promise<Record<ShowRole, Standing>> {
+  const { xp, stars, ratableShowIds } = await readRater(ctx, userId);
+  const unrated = (await Promise.all(ratableShowIds.map((showId) => countUnrated(ctx.db, { userId, showId })))).flat();
+  function standingAs(role: ShowRole): Standing {
+    const toRate = unrated.reduce((sum, atShow) => sum + atShow[role], 0);
+    const spread = stars[role];
+    return { spread, reputation: reputationOf(xp, spread), toRate: Math.min(toRate, RATING_RULES.maxCounted) };
+  }
+  return { collector: standingAs('collector'), vendor: standingAs('vendor') };
 }

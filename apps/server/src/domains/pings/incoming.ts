@@ -1,47 +1,18 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { Match, Want } from '@card-show/core';
-import { and, eq, gt, sql } from 'drizzle-orm';
 
-import { users } from '../auth/schema';
-import { isAnyOf } from '../../db/columns';
-import type { Db } from '../../db/database';
-import { matchShow, matchVendor } from '../inventory';
-import { batcher } from '../../lib/batcher';
 import type { Actor, Context } from '../../context/context';
-import { oncePer } from '../../lib/oncePer';
+import { batched } from '../../lib/batched';
+import { matchShow, matchVendor } from '../inventory';
 import { requireAttendance } from '../shows';
 import { OwnParts, PingList } from './pingList';
-import { hasLiveStatus, pingResponses, pings } from './schema';
-import { answerColumns, asIncoming, collectorColumns } from './views';
+import { findAnswersSince } from './queries/answers';
+import { findLivePings } from './queries/pings';
+import { asIncoming } from './views';
 
-const { placeholder } = sql;
-
-/** From this many vendors on, matching the whole hall at once costs less than matching each. */
-const WHOLE_HALL_FROM = 10;
-
-const findLive = oncePer((db: Db) =>
-  db
-    .select({ ping: pings, collector: collectorColumns })
-    .from(pings)
-    .innerJoin(users, eq(users.id, pings.collectorId))
-    .where(and(eq(pings.showId, placeholder('showId')), hasLiveStatus, gt(pings.expiresAt, placeholder('now'))))
-    .orderBy(pings.createdAt, pings.id)
-    .prepare('live_pings'),
-);
-
-const findAnswers = oncePer((db: Db) =>
-  db
-    .select({ vendorId: pingResponses.vendorId, pingId: pingResponses.pingId, myAnswer: answerColumns })
-    .from(pingResponses)
-    .where(
-      and(
-        isAnyOf(pingResponses.vendorId, placeholder('vendorIds')),
-        sql`${pingResponses.createdAt} >= ${placeholder('since')}`,
-      ),
-    )
-    .prepare('recent_answers'),
-);
+/** From this many vendors on, matching the whole show at once costs less than matching each. */
+const WHOLE_SHOW_FROM = 10;
 
 async function addMatches(
   ctx: Context,
@@ -53,7 +24,7 @@ async function addMatches(
   const add = (vendorId: string, ping: { id: string } | undefined, match: Match | null): void => {
     if (ping && match) own.add(vendorId, ping.id, { match });
   };
-  if (vendorIds.length < WHOLE_HALL_FROM) {
+  if (vendorIds.length < WHOLE_SHOW_FROM) {
     for (const id of vendorIds) (await matchVendor(ctx, id, live)).forEach((match, at) => add(id, live[at], match));
     return;
   }
@@ -62,44 +33,35 @@ async function addMatches(
   );
 }
 
-type Lister = (vendorId: string) => Buffer[];
-
-async function readHall(ctx: Context, showId: string, vendorIds: string[]): Promise<Lister> {
-  const rows = await findLive(ctx.db).execute({ showId, now: ctx.now() });
+/** The show's live pings, and what is each of these vendors' own in them. */
+async function readLivePings(
+  ctx: Context,
+  showId: string,
+  vendorIds: string[],
+): Promise<{ list: PingList; own: OwnParts }> {
+  const live = await findLivePings(ctx.db, showId, ctx.now());
+  const pings = live.map(({ ping }) => ping);
   const own = new OwnParts();
-  if (rows[0]) {
-    for (const { vendorId, pingId, myAnswer } of await findAnswers(ctx.db).execute({
-      vendorIds,
-      since: rows[0].ping.createdAt,
-    })) {
-      own.add(vendorId, pingId, { myAnswer });
-    }
-    await addMatches(
-      ctx,
-      showId,
-      vendorIds,
-      rows.map(({ ping }) => ping),
-      own,
-    );
+  if (pings[0]) {
+    const answers = await findAnswersSince(ctx.db, vendorIds, pings[0].createdAt);
+    for (const { vendorId, pingId, state } of answers) own.add(vendorId, pingId, { myAnswer: state });
+    await addMatches(ctx, showId, vendorIds, pings, own);
   }
-  const list = new PingList(rows.map(({ ping, collector }) => asIncoming(ping, collector)));
-  return (vendorId) => list.jsonFor(vendorId, own.get(vendorId));
+  return { list: new PingList(live.map(({ ping, collector }) => asIncoming(ping, collector))), own };
 }
 
-// After an outage every vendor asks at once, and those who are waiting share one reading.
-const readInGroups = oncePer((ctx: Context) =>
-  batcher<{ showId: string; vendorId: string }, Lister>(
-    Infinity,
-    async (asks) => {
-      const halls = new Map<string, Lister>();
-      for (const showId of new Set(asks.map((ask) => ask.showId))) {
-        const vendorIds = asks.filter((ask) => ask.showId === showId).map((ask) => ask.vendorId);
-        halls.set(showId, await readHall(ctx, showId, vendorIds));
-      }
-      return asks.map(({ showId }) => halls.get(showId) as Lister);
-    },
-    ({ tookMs, wasCrowded }) => (wasCrowded ? 2 * tookMs : 0),
-  ),
+/** After an outage every vendor asks at once, and those who are waiting share one reading. */
+const readTogether = batched(
+  {
+    maxSize: Infinity,
+    groupBy: ({ showId }: { showId: string; vendorId: string }) => showId,
+    restMs: (_ctx: Context, tookMs) => 2 * tookMs,
+  },
+  async (ctx, asks) => {
+    const vendorIds = asks.map(({ vendorId }) => vendorId);
+    const reading = await readLivePings(ctx, asks[0].showId, vendorIds);
+    return asks.map(() => reading);
+  },
 );
 
 let lastTurn = Promise.resolve();
@@ -107,8 +69,8 @@ let lastTurn = Promise.resolve();
 /** A vendor's live pings, oldest first, as the pieces of a JSON list. */
 export async function listIncomingPings(ctx: Context, actor: Actor, showId: string): Promise<Buffer[]> {
   await requireAttendance(ctx.db, actor.id, showId, 'vendor');
-  const listFor = await readInGroups(ctx)({ showId, vendorId: actor.id });
+  const { list, own } = await readTogether(ctx, { showId, vendorId: actor.id });
   // One vendor in each turn of the event loop: a thousand long lists at once would stall everyone else.
   await (lastTurn = lastTurn.then(() => nextTurn()));
-  return listFor(actor.id);
+  return list.jsonFor(actor.id, own.get(actor.id));
 }

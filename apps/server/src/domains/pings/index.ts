@@ -1,7 +1,12 @@
 export { answerPing } from './answer';
-export { closePing, closePingsAt, closePingsOf, expirePings, forgetPingsOf } from './close';
-export { noticeCardView, readPresence } from './hall';
+export { noticeCardView } from './cardViews';
+export { closePing, closePingsAt, closePingsOf, expirePings } from './close';
 export { listIncomingPings } from './incoming';
 export { OwnParts, PingList } from './pingList';
-export { listSentPings } from './read';
-export { forgetAbandonedPings, sendPing, settlePing } from './send';
+export { LockedAnswers } from './lockedAnswers';
+export { readPresence } from './presence';
+export { findPing, forgetPingsOf } from './queries/pings';
+export { sendPing } from './send';
+export { listSentPings } from './sent';
+export { forgetAbandonedPings, settlePing } from './settle';
+export { FORMER_VENDOR } from './views';

@@ -1,4 +1,4 @@
-import type { AnswerState, Card, Grade, PingStatus } from '@card-show/core';
+import { LIVE_STATUSES, type AnswerState, type Card, type Grade, type PingStatus } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -7,7 +7,7 @@ import { instant, money } from '../../db/columns';
 import { shows } from '../shows/schema';
 
 /** Literal text, so that the planner sees that the partial indexes apply to prepared statements. */
-export const hasLiveStatus = sql`"pings"."status" in ('open', 'answered')`;
+export const hasLiveStatus = sql.raw(`"pings"."status" in ('${LIVE_STATUSES.join("', '")}')`);
 
 export const pings = pgTable(
   'pings',

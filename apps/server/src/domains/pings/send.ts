@@ -1,82 +1,52 @@
-import { addMs, DAY, HOUR, type PingDraft, type SentPing } from '@card-show/core';
-import { and, eq, lte } from 'drizzle-orm';
+import type { PingDraft, SentPing } from '@card-show/core';
 
-import { lockPeople } from '../auth';
-import { findCard } from '../search';
-import { matchShow } from '../inventory';
-import { batcher } from '../../lib/batcher';
-import type { Actor, Context, Job } from '../../context/context';
-import { oncePer } from '../../lib/oncePer';
+import type { Actor, Context } from '../../context/context';
+import { PendingEvents } from '../../context/events';
+import { batched } from '../../lib/batched';
 import { logFailure } from '../../lib/failure';
-import { Outbox } from '../../context/outbox';
 import { orRefusal } from '../../lib/refusal';
-import { readSentPings } from './read';
-import { abandonedPings, pings } from './schema';
-import { storePings, type Send, type Stored } from './store';
+import { matchShow } from '../inventory';
+import { findCard } from '../search';
+import type { PingWithCollector } from './queries/pings';
+import { storePings, type Send } from './store';
 import { asIncoming, asSent } from './views';
 
-/** Vendors receive one group while the next is being stored and matched. */
-const MAX_GROUP = 25;
-
-async function announce(ctx: Context, showId: string, fresh: Stored['fresh']): Promise<void> {
-  const events = new Outbox();
+/** Sends stored pings to every vendor at the show, each with their own matches. */
+async function fanOut(ctx: Context, showId: string, fresh: PingWithCollector[]): Promise<void> {
+  const events = new PendingEvents();
+  const pings = fresh.map(({ ping }) => ping);
   try {
-    const matches = await matchShow(
-      ctx,
-      showId,
-      fresh.map(({ ping }) => ping),
-    );
-    events.fanOut(
-      showId,
-      fresh.map(({ ping, collector }, at) => ({
-        ping: asIncoming(ping, collector),
-        matches: [...(matches[at] ?? [])],
-      })),
-    );
+    const matches = await matchShow(ctx, showId, pings);
+    const matched = fresh.map(({ ping, collector }, at) => ({
+      ping: asIncoming(ping, collector),
+      matches: [...(matches[at] ?? [])],
+    }));
+    events.fanOut(showId, matched);
   } catch (error) {
     // The pings are committed, so vendors can still fetch them.
     logFailure(ctx.log, error, 'matching');
     events.stale({ vendors: showId }, 'pings');
   }
-  for (const { ping } of fresh) events.emit({ user: ping.collectorId }, 'ping:sent', asSent(ping, [], ping.createdAt));
+  for (const ping of pings) events.emit({ user: ping.collectorId }, 'ping:sent', asSent(ping, [], ping.createdAt));
   ctx.publish(events.deliveries);
 }
 
-// Pings that arrive together share one commit, one match query and one message to each vendor.
-const sendInGroups = oncePer((ctx: Context) =>
-  batcher<Send, SentPing>(MAX_GROUP, async (sends) => {
-    const { outcomes, fresh } = await ctx.transact((transaction) => storePings(transaction, sends));
-    for (const showId of new Set(fresh.map(({ ping }) => ping.showId))) {
-      await announce(
-        ctx,
-        showId,
-        fresh.filter(({ ping }) => ping.showId === showId),
-      );
-    }
+/**
+ * A show's pings that arrive together share one commit, one match query and one message to each vendor.
+ * Groups are small, so that vendors receive one while the next is being stored.
+ */
+const sendTogether = batched<Context, Send, SentPing>(
+  { maxSize: 25, groupBy: ({ draft }) => draft.showId },
+  async (ctx, sends) => {
+    const { showId } = sends[0].draft;
+    const { outcomes, fresh } = await ctx.transact((transaction) => storePings(transaction, showId, sends));
+    if (fresh.length > 0) await fanOut(ctx, showId, fresh);
     return outcomes;
-  }),
+  },
 );
 
 export async function sendPing(ctx: Context, actor: Actor, draft: PingDraft): Promise<SentPing> {
   const { showId, cardId } = draft;
   const card = await orRefusal(() => findCard(ctx, { userId: actor.id, showId, cardId }));
-  return sendInGroups(ctx)({ collectorId: actor.id, draft, card });
+  return sendTogether(ctx, { collectorId: actor.id, draft, card });
 }
-
-/** Decides for good whether a send that timed out took place. */
-export function settlePing(ctx: Context, actor: Actor, pingId: string): Promise<SentPing | null> {
-  return ctx.transact(async ({ tx, now }) => {
-    await lockPeople(tx, actor.id);
-    const stored = await tx.$count(pings, and(eq(pings.id, pingId), eq(pings.collectorId, actor.id)));
-    if (stored > 0) return (await readSentPings(tx, [pingId], now))[0] ?? null;
-    await tx.insert(abandonedPings).values({ collectorId: actor.id, pingId, createdAt: now }).onConflictDoNothing();
-    return null;
-  });
-}
-
-/** No copy of a send is still on its way after a day. */
-export const forgetAbandonedPings: Job = {
-  name: 'forget abandoned pings',
-  everyMs: HOUR,
-  run: (ctx) => ctx.db.delete(abandonedPings).where(lte(abandonedPings.createdAt, addMs(ctx.now(), -DAY))),
-};

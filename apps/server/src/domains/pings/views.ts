@@ -6,14 +6,11 @@ import {
   type PingResponse,
   type PingStatus,
   type SentPing,
-  type TableRef,
 } from '@card-show/core';
 
-import { users } from '../auth/schema';
-import { heldTables } from '../floor';
-import { vendorEntries } from '../roster/schema';
-import { reputationOf } from '../xp/reputation';
-import { pingResponses, type PingRow } from './schema';
+import { reputationOf } from '../xp';
+import type { Collector, Vendor } from './queries/people';
+import type { PingRow } from './schema';
 
 /** The server's clock decides expiry, even in the moment before the timer stores it. */
 export const statusAt = (ping: Pick<PingRow, 'status' | 'expiresAt'>, now: IsoTime): PingStatus =>
@@ -28,50 +25,13 @@ export function asSent(ping: PingRow, responses: PingResponse[], now: IsoTime): 
   return { ...common(ping), status: statusAt(ping, now), reached, responses, notCount, rev };
 }
 
-export const collectorColumns = {
-  id: users.id,
-  displayName: users.displayName,
-  xp: users.xp,
-  stars: users.collectorStars,
-};
-export interface Collector {
-  id: string;
-  displayName: string;
-  xp: number;
-  stars: number[];
-}
-
-/** Every phone in the hall parses this, so it leaves out what is unknown or not shown. */
+/** Every vendor's phone parses this, so it leaves out what is unknown or not shown. */
 export function asIncoming(ping: PingRow, { id, displayName, xp, stars }: Collector): Omit<IncomingPing, 'match'> {
   const { setCode, year, ...card } = ping.card;
   const known = <T extends object>(facts: T): T =>
     Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null)) as T;
   const collector = { id, displayName, reputation: reputationOf(xp, stars) };
   return { ...known(common(ping)), card: known(card), note: ping.note, collector };
-}
-
-export const answerColumns = {
-  answer: pingResponses.answer,
-  price: pingResponses.price,
-  accepted: pingResponses.accepted,
-  rev: pingResponses.rev,
-};
-
-/** From `users` joined to `vendor_entries`. */
-export const vendorColumns = {
-  vendorId: users.id,
-  xp: users.xp,
-  stars: users.vendorStars,
-  businessName: vendorEntries.businessName,
-  tables: heldTables,
-};
-export interface Vendor {
-  vendorId: string;
-  xp: number;
-  stars: number[];
-  /** Null once the organizer has taken the vendor off the roster. */
-  businessName: string | null;
-  tables: TableRef[];
 }
 
 export const FORMER_VENDOR = 'Former vendor';

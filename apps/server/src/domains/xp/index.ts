@@ -1,4 +1,4 @@
-export { awardAttendance } from './awards';
+export { awardAnsweredPing, awardAttendance, awardRating } from './awards';
 export { listXpHistory } from './history';
 export { reputationOf } from './reputation';
 export { markCelebrated, readXpStatus } from './status';

@@ -77,8 +77,10 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
     const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event = 'transactionid'`;
 
     const { second } = await east.ctx.transact(async (work) => {
-      await storePings(work, [send(collector, contested)]);
-      const second = west.ctx.transact((later) => storePings(later, [send(rival, contested), send(other, free)]));
+      await storePings(work, show.id, [send(collector, contested)]);
+      const second = west.ctx.transact((later) =>
+        storePings(later, show.id, [send(rival, contested), send(other, free)]),
+      );
       await eventually(async () => (await east.ctx.db.execute(waiting)).rowCount).toBe(1);
       return { second };
     });

@@ -1,23 +1,11 @@
 import { PING_RULES } from '@card-show/core';
 
-import { findCard } from '../search';
-import { only } from '../../db/columns';
+import type { Actor, Context } from '../../context/context';
+import { PendingEvents } from '../../context/events';
 import { spendAttempt } from '../../db/throttle';
 import { matchShow } from '../inventory';
-import type { Actor, Context } from '../../context/context';
-import { Outbox } from '../../context/outbox';
+import { findCard } from '../search';
 import { requireAttendance } from '../shows';
-import { countVendors } from './store';
-
-export async function readPresence(
-  ctx: Context,
-  actor: Actor,
-  showId: string,
-): Promise<{ vendors: number; online: number }> {
-  await requireAttendance(ctx.db, actor.id, showId);
-  const { vendors } = only(await countVendors(ctx.db).execute({ showId }));
-  return { vendors, online: Math.min(vendors, ctx.vendorsOnline(showId)) };
-}
 
 /** Tells the vendors who stock a card that somebody is looking at it, without saying who. */
 export async function noticeCardView(ctx: Context, actor: Actor, showId: string, cardId: string): Promise<void> {
@@ -28,7 +16,7 @@ export async function noticeCardView(ctx: Context, actor: Actor, showId: string,
   const once = { limit: 1, windowMs: PING_RULES.searchNoticeGapMs };
   if (stockists.length === 0 || !(await spendAttempt(ctx, `view:${showId}:${card.id}`, once))) return;
 
-  const events = new Outbox();
+  const events = new PendingEvents();
   for (const [user, match] of stockists) events.emit({ user }, 'search:notice', { card, match, at: ctx.now() });
   ctx.publish(events.deliveries);
 }
