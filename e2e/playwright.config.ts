@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './support/chromium';
@@ -5,7 +7,8 @@ import { findChromium } from './support/chromium';
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: '../test-results',
-  workers: 2,
+  fullyParallel: true,
+  workers: Math.min(availableParallelism(), 8),
   forbidOnly: !!process.env.CI,
   // A starved machine can miss the socket's heartbeat, which the app rightly treats as a dropped link.
   retries: process.env.CI ? 1 : 0,

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
+import '../../apps/server/src/testing/compileOnce';
 import { startTestServer, type TestServer } from '../../apps/server/src/testing';
 import { WEB_DIR } from '../../scripts/web-build';
 import { Wire } from '../../apps/server/src/testing/wire';
@@ -31,7 +32,12 @@ export type AppPage = Page & {
   menu(item: 'For You' | 'Search' | 'Vendor' | 'Settings' | 'Leave'): Promise<void>;
 };
 
+interface WorkerFixtures {
+  workerServer: { server: TestServer; empty(): Promise<void> };
+}
+
 interface Fixtures {
+  /** One for each worker. Every test finds its database empty and its clock right. */
   server: TestServer;
   /** Opens the app in a fresh browser context: as this person, or signed out for null. */
   openApp(person: { token: string } | null, options?: OpenOptions): Promise<AppPage>;
@@ -59,12 +65,20 @@ async function denyLocation(page: Page, origin: string): Promise<void> {
   await session.send('Browser.setPermission', { permission, setting: 'denied', origin, browserContextId });
 }
 
-export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: async ({}, use) => {
-    const server = await startTestServer({ webDir: WEB_DIR });
-    await use(server);
-    await server.close();
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  workerServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const server = await startTestServer({ webDir: WEB_DIR });
+      await use({ server, empty: await server.saveState() });
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: async ({ workerServer }, use) => {
+    await use(workerServer.server);
+    await workerServer.empty();
   },
 
   openApp: async ({ browser, server }, use) => {
