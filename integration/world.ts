@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import * as core from '@card-show/core';
 import sharp from 'sharp';
 
-import { grantRole } from '../apps/server/src/domains/auth/users';
+import { grantRole } from '../apps/server/src/domains/auth';
 import { VENUE, type TestServer } from '../apps/server/src/testing';
 
 /** The vendor's asking price, which appears nowhere else. */

@@ -2,11 +2,11 @@ import { MINUTE } from '@card-show/core';
 
 import { forgetOldCodes } from '../domains/auth';
 import { forgetOldAttempts } from '../db/throttle';
-import { clearUnusedImages } from '../domains/images';
 import { clearOldImports } from '../domains/inventory';
 import type { Context, Job } from '../context/context';
 import { logFailure } from '../lib/failure';
 import { expirePings, forgetAbandonedPings } from '../domains/pings';
+import { clearUnusedImages } from '../workflows/clearImages';
 import { endOverdueShows } from '../workflows/endShow';
 
 export const jobs: Job[] = [

@@ -7,7 +7,7 @@ import { isTransaction, type Db } from './database';
 
 const MAX_KEYS = 500;
 /** Node accepts one connection in each turn of its event loop, so without a pause a crowd would ask one by one. */
-const CROWD_REST_MS = 10;
+export const CROWD_REST_MS = 10;
 
 /** @deprecated Use `askedKeys`. */
 export const personAtShow = {

@@ -1,8 +1,8 @@
 import { addMs, type IsoTime } from '@card-show/core';
-import { lte, sql } from 'drizzle-orm';
+import { and, gt, lte, sql } from 'drizzle-orm';
 
 import { oncePer } from '../lib/oncePer';
-import { only } from './columns';
+import { isAnyOf, only } from './columns';
 import type { Db } from './database';
 import { throttles } from './schema';
 
@@ -49,6 +49,21 @@ export async function spendAttempt(
   const now = ctx.now();
   const { used } = only(await addAttempt(ctx.db).execute({ key, cost, now, resetsAt: addMs(now, windowMs) }));
   return used <= limit;
+}
+
+const selectSpent = oncePer((db: Db) => {
+  const isSpent = and(gt(throttles.used, placeholder('limit')), gt(throttles.resetsAt, placeholder('now')));
+  return db
+    .select({ key: throttles.key })
+    .from(throttles)
+    .where(and(isAnyOf(throttles.key, placeholder('keys')), isSpent))
+    .prepare('spent_keys');
+});
+
+/** Those of these keys that are past the allowance. It counts nothing. */
+export async function findSpentKeys({ db, now }: DbAndClock, keys: string[], { limit }: Allowance): Promise<string[]> {
+  const spent = await selectSpent(db).execute({ keys, limit, now: now() });
+  return spent.map(({ key }) => key);
 }
 
 export async function forgetOldAttempts({ db, now }: DbAndClock): Promise<void> {

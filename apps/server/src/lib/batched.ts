@@ -76,3 +76,15 @@ export function batched<Owner extends object, Item, Result>(
     return queue(item);
   };
 }
+
+/** So that a crowd's reads take at most a fifth of the database's time. */
+const REST_PER_READ = 4;
+
+/** `batched` for a view that is the same for everyone: all who are waiting for one key get the same object. */
+export const batchedRead = <Owner extends object, View>(
+  read: (owner: Owner, key: string) => Promise<View>,
+): ((owner: Owner, key: string) => Promise<View>) =>
+  batched<Owner, string, View>(
+    { maxSize: Infinity, groupBy: (key) => key, restMs: (_, tookMs) => tookMs * REST_PER_READ },
+    async (owner, keys) => Array<View>(keys.length).fill(await read(owner, keys[0])),
+  );

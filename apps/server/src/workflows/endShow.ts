@@ -1,55 +1,52 @@
-import { addMs, SECOND, SHOW_GRACE_MS, type IsoTime } from '@card-show/core';
-import { and, eq, isNotNull, lte, ne, type SQL } from 'drizzle-orm';
+import { endsByItselfAt, isOver, SECOND, type IsoTime } from '@card-show/core';
 
 import type { Actor, Context, Job, Transaction } from '../context/context';
-import { vendorEntries } from '../domains/roster/schema';
-import { emptyHall } from './leave';
-import { shows } from '../domains/shows/schema';
-import { requireOwnShow } from '../domains/shows';
+import { clearRequestsAt } from '../domains/roster';
+import {
+  findOverdueShows,
+  lockOwnShow,
+  lockShow,
+  lockUnendedShowsOf,
+  organizersOf,
+  updateShowRow,
+} from '../domains/shows';
+import type { ShowRow } from '../domains/shows/schema';
+import { closeAllAttendances } from './leave';
 
-export async function finishShow(
-  transaction: Transaction,
-  showId: string,
-  endedAt: IsoTime,
-  onlyIf?: SQL,
-): Promise<void> {
-  const [ended] = await transaction.tx
-    .update(shows)
-    .set({ status: 'ended', endedAt })
-    .where(and(eq(shows.id, showId), ne(shows.status, 'ended'), onlyIf))
-    .returning({ organizerId: shows.organizerId });
-  if (!ended) return;
-  const everyone = [{ show: showId }, { user: ended.organizerId }];
-  transaction.events.emit(everyone, 'show:ended', { showId });
-  const waiting = await transaction.tx
-    .update(vendorEntries)
-    .set({ requestedAt: null })
-    .where(and(eq(vendorEntries.showId, showId), isNotNull(vendorEntries.requestedAt)))
-    .returning({ userId: vendorEntries.userId });
-  transaction.events.stale([...everyone, { users: waiting.flatMap(({ userId }) => userId ?? []) }], 'shows', 'entry');
-  await emptyHall(transaction, showId);
+/** The caller holds the show's lock. */
+async function finishShow(transaction: Transaction, show: ShowRow, endedAt: IsoTime): Promise<void> {
+  const { tx, events } = transaction;
+  const showId = show.id;
+  if (show.status === 'ended') return;
+  await updateShowRow(tx, showId, { status: 'ended', endedAt });
+  const everyone = [{ show: showId }, { users: organizersOf(show) }];
+  events.emit(everyone, 'show:ended', { showId });
+  events.stale([...everyone, { users: await clearRequestsAt(tx, showId) }], 'shows', 'entry');
+  await closeAllAttendances(transaction, showId);
 }
 
 export function endShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
   return ctx.transact(async (transaction) => {
-    await requireOwnShow(transaction.tx, actor, showId);
-    await finishShow(transaction, showId, transaction.now);
+    await finishShow(transaction, await lockOwnShow(transaction.tx, actor, showId), transaction.now);
   });
+}
+
+/** A show that nobody can run would strand the people at it, so it ends when its organizer goes. */
+export async function endShowsOf(transaction: Transaction, organizerId: string): Promise<void> {
+  for (const show of await lockUnendedShowsOf(transaction.tx, organizerId))
+    await finishShow(transaction, show, transaction.now);
 }
 
 export const endOverdueShows: Job = {
   name: 'end overdue shows',
   everyMs: SECOND,
   async run(ctx) {
-    const overdue = await ctx.db
-      .select({ id: shows.id, endsAt: shows.endsAt })
-      .from(shows)
-      .where(and(eq(shows.status, 'live'), lte(shows.endsAt, addMs(ctx.now(), -SHOW_GRACE_MS))));
-    for (const { id, endsAt } of overdue) {
-      // The organizer may have just moved the end.
-      await ctx.transact((transaction) =>
-        finishShow(transaction, id, addMs(endsAt, SHOW_GRACE_MS), eq(shows.endsAt, endsAt)),
-      );
+    for (const { id } of await findOverdueShows(ctx.db, ctx.now())) {
+      await ctx.transact(async (transaction) => {
+        const show = await lockShow(transaction.tx, id);
+        // The organizer may have just moved the end.
+        if (show && isOver(show, transaction.now)) await finishShow(transaction, show, endsByItselfAt(show));
+      });
     }
   },
 };

@@ -1,76 +1,67 @@
-import type { ShowRole } from '@card-show/core';
-import { and, eq, type SQL } from 'drizzle-orm';
-
-import { lockPeople } from '../domains/auth';
-import { isAnyOf, only } from '../db/columns';
 import type { Actor, Context, Transaction } from '../context/context';
-import { closePingsAt } from '../domains/pings';
-import { hasLiveStatus, pings } from '../domains/pings/schema';
-import { holdShow, isAttending, readRoomMembership } from '../domains/shows';
-import { inCrowds } from '../context/crowds';
-import { attendances, shows } from '../domains/shows/schema';
+import { lockPeople } from '../domains/auth';
+import { closePingsAt, closePingsOf } from '../domains/pings';
+import { attendanceChanged, findShow, holdShow, markLeft, readRoomMembership, type Leavers } from '../domains/shows';
+import { batched } from '../lib/batched';
 
-/** Only the organizer hears of each arrival and departure: a whole hall refetching on each would swamp the server. */
-export function tellOrganizer({ events }: Transaction, organizerId: string, roles: ShowRole[]): void {
-  if (roles.includes('vendor')) events.stale({ user: organizerId }, 'attendees', 'roster');
-  else events.stale({ user: organizerId }, 'attendees');
+export interface PersonAtShow {
+  actor: Actor;
+  showId: string;
 }
 
-/** Returns the people whose attendance it closed. */
-async function close(transaction: Transaction, showId: string, where?: SQL): Promise<string[]> {
+/**
+ * A crowd comes and goes at once, so those who are waiting at one show share a commit. Each is judged alone, and may
+ * be there twice. The batch is small enough that a ping does not wait long behind it on the embedded database.
+ */
+export const CROWD_AT_A_SHOW = { maxSize: 50, groupBy: ({ showId }: PersonAtShow): string => showId };
+
+/** Every attendance closes here. Returns the people whose attendance it closed. */
+async function close(transaction: Transaction, showId: string, leavers: Leavers): Promise<string[]> {
   const { tx, now } = transaction;
-  const closed = await tx
-    .update(attendances)
-    .set({ leftAt: now })
-    .where(and(eq(attendances.showId, showId), isAttending, where))
-    .returning({ userId: attendances.userId, role: attendances.role });
+  const closed = await markLeft(tx, showId, leavers, now);
   if (closed.length === 0) return [];
-  const show = only(await tx.select({ organizerId: shows.organizerId }).from(shows).where(eq(shows.id, showId)));
-  tellOrganizer(
-    transaction,
-    show.organizerId,
-    closed.map(({ role }) => role),
-  );
+  const show = await findShow(tx, showId);
+  const roles = closed.map(({ role }) => role);
+  if (show) attendanceChanged(transaction, show, roles);
   return [...new Set(closed.map(({ userId }) => userId))];
 }
 
 /** Takes these people out of a show in both roles, and closes their pings. */
 export async function closeAttendance(transaction: Transaction, showId: string, ...userIds: string[]): Promise<void> {
   await lockPeople(transaction.tx, ...userIds);
-  const people = await close(transaction, showId, isAnyOf(attendances.userId, userIds));
+  const people = await close(transaction, showId, { userIds });
   if (people.length === 0) return;
-  transaction.events.seat(people, null);
-  const asking = await transaction.tx
-    .selectDistinct({ id: pings.collectorId })
-    .from(pings)
-    .where(and(isAnyOf(pings.collectorId, people), hasLiveStatus));
-  for (const { id } of asking) await closePingsAt(transaction, showId, id);
+  transaction.events.setRooms(people, null);
+  await closePingsOf(transaction, showId, people);
 }
 
-export async function emptyHall(transaction: Transaction, showId: string): Promise<void> {
-  const people = await close(transaction, showId);
+export async function closeAllAttendances(transaction: Transaction, showId: string): Promise<void> {
+  const people = await close(transaction, showId, {});
   if (people.length === 0) return;
-  transaction.events.seat(people, null);
+  transaction.events.setRooms(people, null);
   await closePingsAt(transaction, showId);
 }
 
 /** Ends a person's attendance as a vendor. If they also attend as a collector, that goes on. */
 export async function closeVendorAttendance(transaction: Transaction, showId: string, userId: string): Promise<void> {
   await lockPeople(transaction.tx, userId);
-  const people = await close(transaction, showId, and(eq(attendances.userId, userId), eq(attendances.role, 'vendor')));
+  const people = await close(transaction, showId, { userIds: [userId], role: 'vendor' });
   if (people.length === 0) return;
-  const seat = await readRoomMembership(transaction.tx, userId);
-  transaction.events.seat(people, seat);
-  if (!seat) await closePingsAt(transaction, showId, userId);
+  const membership = await readRoomMembership(transaction.tx, userId);
+  transaction.events.setRooms(people, membership);
+  if (!membership) await closePingsOf(transaction, showId, people);
 }
 
-const leaveTogether = inCrowds<string, null>(async (transaction, showId, userIds) => {
-  // The show's end closes the same rows, in another order.
-  await holdShow(transaction.tx, showId);
-  await closeAttendance(transaction, showId, ...userIds);
-  return userIds.map(() => null);
-});
+const leaveTogether = batched<Context, PersonAtShow, null>(CROWD_AT_A_SHOW, (ctx, people) =>
+  ctx.transact(async (transaction) => {
+    const [{ showId }] = people;
+    // The show's end closes the same rows, in another order.
+    await holdShow(transaction.tx, showId);
+    await closeAttendance(transaction, showId, ...people.map(({ actor }) => actor.id));
+    return people.map(() => null);
+  }),
+);
 
 export async function leaveShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
-  await leaveTogether(ctx, showId, actor.id);
+  await leaveTogether(ctx, { showId, actor });
 }

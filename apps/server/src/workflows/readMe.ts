@@ -1,29 +1,20 @@
-import { titleFor, type Me } from '@card-show/core';
-import { sql } from 'drizzle-orm';
+import { titleFor, type Attendance, type Me } from '@card-show/core';
 
-import { isAnyOf, only } from '../db/columns';
-import { sharedLookup } from '../db/lookup';
 import type { Actor, Context } from '../context/context';
-import { readAttendance } from '../domains/shows';
-import { users } from '../domains/auth/schema';
+import type { Db } from '../db/database';
+import { findProfile } from '../domains/auth';
+import { findBooth } from '../domains/floor';
+import { currentAttendance, describeShow, findShowWithPlan } from '../domains/shows';
 
-const findProfile = sharedLookup(
-  (db) =>
-    db
-      .select({
-        id: users.id,
-        displayName: users.displayName,
-        needsName: users.needsName,
-        roles: users.roles,
-        xp: users.xp,
-      })
-      .from(users)
-      .where(isAnyOf(users.id, sql.placeholder('keys')))
-      .prepare('find_profiles'),
-  (row) => row.id,
-);
+async function readAttendance(db: Db, userId: string): Promise<Attendance | null> {
+  const at = await currentAttendance(db, userId);
+  const show = at && (await findShowWithPlan(db, at.showId));
+  if (!at || !show) return null;
+  const booth = at.roles.includes('vendor') ? await findBooth(db, at.showId, userId) : null;
+  return { show: describeShow(show), roles: at.roles, booth };
+}
 
 export async function readMe({ db }: Context, { id, email }: Actor): Promise<Me> {
-  const profile = only(await findProfile(db, id));
+  const profile = await findProfile(db, id);
   return { email, ...profile, title: titleFor(profile.xp), attendance: await readAttendance(db, id) };
 }

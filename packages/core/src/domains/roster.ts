@@ -138,7 +138,7 @@ export const rosterRoutes = {
   mine: route({
     method: 'GET',
     path: '/me/vendor-entries',
-    summary: "The caller's standing as a vendor at live and upcoming shows",
+    summary: "The caller's vendor entries at live and upcoming shows",
     reply: z.object({ entries: z.array(ownEntrySchema) }),
   }),
   request: route({

@@ -27,3 +27,5 @@ export const showMapRoutes = {
     reply: showMapSchema,
   }),
 };
+
+export * from '../rules/vendorEntry';

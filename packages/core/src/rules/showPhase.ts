@@ -23,17 +23,17 @@ export function showPhase(show: Dates, now: IsoTime): ShowPhase {
 /** Ended by its organizer, or by its time, even if the server has yet to store that. */
 export const isOver = (show: Dates, now: IsoTime): boolean => showPhase(show, now) === 'ended';
 
-type Hours = Dates & Pick<ListedShow, 'passwordlessFrom' | 'passwordlessTo'>;
+export type ShowHours = Dates & Pick<ListedShow, 'passwordlessFrom' | 'passwordlessTo'>;
 
 /** Collectors come in from the start. Vendors may set up from the start of the passwordless window. */
-export const opensAt = (role: ShowRole, { startsAt, passwordlessFrom: from }: Hours): IsoTime =>
+export const opensAt = (role: ShowRole, { startsAt, passwordlessFrom: from }: ShowHours): IsoTime =>
   role === 'vendor' && from !== null && from < startsAt ? from : startsAt;
 
 /** Published, and not over. */
 export const isListed = (show: Dates, now: IsoTime): boolean => ['upcoming', 'live'].includes(showPhase(show, now));
 
-export const isOpenTo = (role: ShowRole, show: Hours, now: IsoTime): boolean =>
+export const isOpenTo = (role: ShowRole, show: ShowHours, now: IsoTime): boolean =>
   isListed(show, now) && now >= opensAt(role, show);
 
-export const isPasswordless = ({ passwordlessFrom: from, passwordlessTo: to }: Hours, now: IsoTime): boolean =>
+export const isPasswordless = ({ passwordlessFrom: from, passwordlessTo: to }: ShowHours, now: IsoTime): boolean =>
   from !== null && to !== null && isWithinInterval(now, { start: from, end: to });

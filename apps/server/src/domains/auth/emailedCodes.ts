@@ -1,14 +1,11 @@
 import { createHash, createHmac, randomInt, randomUUID } from 'node:crypto';
 
 import { addMs, DAY, MINUTE } from '@card-show/core';
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
-import type { Db } from '../../db/database';
-import { spendAttempt } from '../../db/throttle';
 import type { Job, SignInCodes } from '../../context/context';
-import { oncePer } from '../../lib/oncePer';
+import { spendAttempt } from '../../db/throttle';
 import { Refusal } from '../../lib/refusal';
-import { signInCodes } from './schema';
+import { countTry, deleteCodesOf, deleteExpiredCodes, insertCode } from './queries/codes';
 
 export const CODE_RULES = {
   lifetimeMs: 10 * MINUTE,
@@ -23,28 +20,6 @@ export type SendMail = (mail: { to: string; subject: string; text: string }) => 
 
 const hashOf = (id: string, code: string): string => createHmac('sha256', id).update(code).digest('base64url');
 
-const { placeholder } = sql;
-const isTheirs = eq(signInCodes.email, placeholder('email'));
-
-const statements = oncePer((db: Db) => ({
-  add: db
-    .insert(signInCodes)
-    .values({
-      id: placeholder('id'),
-      email: placeholder('email'),
-      hash: placeholder('hash'),
-      expiresAt: placeholder('expiresAt'),
-    })
-    .prepare('add_sign_in_code'),
-  countTry: db
-    .update(signInCodes)
-    .set({ tries: sql`${signInCodes.tries} + 1` })
-    .where(and(isTheirs, gt(signInCodes.expiresAt, placeholder('now')), lt(signInCodes.tries, CODE_RULES.tries)))
-    .returning({ id: signInCodes.id, hash: signInCodes.hash })
-    .prepare('try_sign_in_codes'),
-  useUp: db.delete(signInCodes).where(isTheirs).returning({ id: signInCodes.id }).prepare('use_sign_in_codes'),
-}));
-
 /** Real mode's codes. Nothing here looks at accounts, so no reply can tell who has one. */
 export function emailedCodes(sendMail: SendMail): SignInCodes {
   return {
@@ -58,7 +33,7 @@ export function emailedCodes(sendMail: SendMail): SignInCodes {
       // From 1, since 000000 is local mode's code.
       const code = String(randomInt(1, 1_000_000)).padStart(6, '0');
       const expiresAt = addMs(ctx.now(), CODE_RULES.lifetimeMs);
-      await statements(ctx.db).add.execute({ id, email, hash: hashOf(id, code), expiresAt });
+      await insertCode(ctx.db, { id, email, hash: hashOf(id, code), expiresAt });
 
       const text = `Your Card Show Trading sign-in code is ${code}.\n\nIt works once, for ten minutes. If you did not ask for it, ignore this email.\n`;
       await sendMail({ to: email, subject: `${code} is your sign-in code`, text }).catch(
@@ -75,10 +50,10 @@ export function emailedCodes(sendMail: SendMail): SignInCodes {
 
     // Mail can be slow, so an earlier code still works after another is asked for. A try counts against all of them.
     async redeem(ctx, email, code) {
-      const live = await statements(ctx.db).countTry.execute({ email, now: ctx.now() });
+      const live = await countTry(ctx.db, { email, now: ctx.now(), maxTries: CODE_RULES.tries });
       const right = live.find(({ id, hash }) => hash === hashOf(id, code.replace(/\s/g, '')));
       if (!right) return false;
-      const used = await statements(ctx.db).useUp.execute({ email });
+      const used = await deleteCodesOf(ctx.db, email);
       return used.some(({ id }) => id === right.id);
     },
   };
@@ -87,5 +62,5 @@ export function emailedCodes(sendMail: SendMail): SignInCodes {
 export const forgetOldCodes: Job = {
   name: 'forget old sign-in codes',
   everyMs: MINUTE,
-  run: (ctx) => ctx.db.delete(signInCodes).where(lte(signInCodes.expiresAt, ctx.now())),
+  run: (ctx) => deleteExpiredCodes(ctx.db, ctx.now()),
 };

@@ -1,1 +1,2 @@
-export { addBinder, changeBinder, listBinders, readBinders, removeBinder } from './binders';
+export { addBinder, changeBinder, listBinders, removeBinder } from './binders';
+export { findBinders } from './queries';

@@ -1,13 +1,10 @@
 import { TABLE_LIMITS } from '@card-show/core';
-import { count, eq, gt } from 'drizzle-orm';
 
-import { isAnyOf } from '../../db/columns';
-import type { Db } from '../../db/database';
 import type { Actor, Context, Transaction } from '../../context/context';
+import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
-import { vendorEntries } from '../roster/schema';
-import { requireOwnShow } from '../shows/shows';
-import { showTables, tableHolders } from './schema';
+import { lockOwnShow, organizersOf } from '../shows';
+import { countTables, findHolderIds } from './queries/tables';
 
 /** One change by the organizer, with the show locked so that its limits hold. Their other devices follow it. */
 export function changeFloor<T>(
@@ -17,34 +14,17 @@ export function changeFloor<T>(
   change: (transaction: Transaction) => Promise<T>,
 ): Promise<T> {
   return ctx.transact(async (transaction) => {
-    await requireOwnShow(transaction.tx, actor, showId, 'lock');
-    transaction.events.stale({ user: actor.id }, 'floor', 'roster', 'binders');
+    const show = await lockOwnShow(transaction.tx, actor, showId);
+    transaction.events.stale({ users: organizersOf(show) }, 'floor', 'roster', 'binders');
     return change(transaction);
   });
 }
 
 /** Only the vendors at these tables hear of a change at once. The rest of the hall sees it when it next reads the map. */
-export async function tellHolders({ tx, events }: Transaction, tableIds: string[]): Promise<void> {
-  const holders = await tx
-    .selectDistinct({ userId: vendorEntries.userId })
-    .from(tableHolders)
-    .innerJoin(vendorEntries, eq(vendorEntries.id, tableHolders.entryId))
-    .where(isAnyOf(tableHolders.tableId, tableIds));
-  events.stale({ users: holders.flatMap(({ userId }) => userId ?? []) }, 'me', 'floor');
+export async function tablesChanged({ tx, events }: Transaction, tableIds: string[]): Promise<void> {
+  events.stale({ users: await findHolderIds(tx, tableIds) }, 'me', 'floor');
 }
 
 export async function checkTableCount(tx: Db, showId: string): Promise<void> {
-  if ((await tx.$count(showTables, eq(showTables.showId, showId))) > TABLE_LIMITS.perShow) {
-    throw new Refusal('TOO_MANY_TABLES');
-  }
-}
-
-export async function checkHeldCount(tx: Db, entryIds: string[]): Promise<void> {
-  const over = await tx
-    .select({ entryId: tableHolders.entryId })
-    .from(tableHolders)
-    .where(isAnyOf(tableHolders.entryId, entryIds))
-    .groupBy(tableHolders.entryId)
-    .having(gt(count(), TABLE_LIMITS.perVendor));
-  if (over.length > 0) throw new Refusal('TOO_MANY_HELD_TABLES');
+  if ((await countTables(tx, showId)) > TABLE_LIMITS.perShow) throw new Refusal('TOO_MANY_TABLES');
 }

@@ -1,5 +1,6 @@
-export { assignTable, unassignTable } from './assign';
-export { boothColumns, byBusinessName, heldTables } from './booths';
+export { assignTable, assignTablesByLabel, unassignTable } from './assign';
 export { openTableLink, readOwnBooth, readTableLink, replaceTableLink } from './link';
-export { sharedByShow } from './revision';
+export { boothColumns, byBusinessName, findBooth, findOwnEntries, findRoster, heldTables } from './queries/booths';
+export { findTableByLabel, freeTablesOf } from './queries/tables';
+export { changeFloor } from './changes';
 export { placeTables, readFloor, readLayout, removeTables, renameTable } from './tables';

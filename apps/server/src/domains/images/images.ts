@@ -1,26 +1,16 @@
-import { HOUR, IMAGE_LIMITS, imageRoutes, routePath, type StoredImage } from '@card-show/core';
-import { eq } from 'drizzle-orm';
+import { HOUR, IMAGE_LIMITS, type StoredImage } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 import sharp from 'sharp';
 
-import { requireRole } from '../auth/users';
-import { only } from '../../db/columns';
 import { spendAttempt } from '../../db/throttle';
 import type { Actor, Context } from '../../context/context';
 import { oncePer } from '../../lib/oncePer';
 import { Refusal } from '../../lib/refusal';
-import { images } from './schema';
+import { requireRole } from '../auth';
+import { findImageBytes, insertImage } from './queries';
 
 const RASTER_FORMATS = ['png', 'jpeg', 'webp'];
 const UPLOADS = { limit: 60, windowMs: HOUR };
-
-/** Select these through a left join, and pass the result to `describeImage`. */
-export const imageColumns = { id: images.id, width: images.width, height: images.height };
-
-export const describeImage = (image: Omit<StoredImage, 'url'>): StoredImage => ({
-  ...image,
-  url: routePath(imageRoutes.read, { id: image.id }),
-});
 
 /** Keeps only the pixels: upright, no larger than needed, and without the file's metadata. */
 async function reencode(file: Buffer): Promise<{ webp: Buffer; width: number; height: number }> {
@@ -42,11 +32,7 @@ export async function storeImage(ctx: Context, actor: Actor, file: Buffer): Prom
   requireRole(actor, 'organizer', 'admin');
   if (!(await spendAttempt(ctx, `upload:${actor.id}`, UPLOADS))) throw new Refusal('RATE_LIMITED');
   const picture = await reencode(file);
-  const rows = await ctx.db
-    .insert(images)
-    .values({ ...picture, ownerId: actor.id, createdAt: ctx.now() })
-    .returning(imageColumns);
-  return describeImage(only(rows));
+  return insertImage(ctx.db, { ...picture, ownerId: actor.id, createdAt: ctx.now() });
 }
 
 // A picture never changes, and a whole hall asks for the same floor plan.
@@ -57,8 +43,7 @@ const recentImages = oncePer(
       // So that one which has been cleared away stops being served.
       ttl: HOUR,
       sizeCalculation: (webp) => webp.length,
-      fetchMethod: async (id) =>
-        (await db.select({ webp: images.webp }).from(images).where(eq(images.id, id)))[0]?.webp,
+      fetchMethod: (id) => findImageBytes(db, id),
     }),
 );
 

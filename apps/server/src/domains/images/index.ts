@@ -1,2 +1,3 @@
-export { clearUnusedImages } from './clearing';
-export { describeImage, imageColumns, readImage, storeImage } from './images';
+export { clearImagesExcept } from './clearing';
+export { readImage, storeImage } from './images';
+export { describeImage, imageColumns, ownsImage, type ImageUse } from './queries';

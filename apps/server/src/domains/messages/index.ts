@@ -1,4 +1,4 @@
-export { announce, findRecipients, listSent } from './announce';
-export { readInbox } from './inbox';
+export { listAnnouncements, listRecipients, sendAnnouncement } from './announcements';
+export { markRead, readInbox } from './inbox';
 export { postMessage } from './post';
-export { markRead } from './reads';
+export { forgetMessagesOf } from './queries/messages';

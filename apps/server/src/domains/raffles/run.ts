@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { MAX_RAFFLES } from '@card-show/core';
+import { isOver, MAX_RAFFLES } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
@@ -55,7 +55,7 @@ export function openRaffle(ctx: Context, actor: Actor, raffleId: string): Promis
   return withOwnRaffle(ctx, actor, raffleId, async (transaction, raffle, show) => {
     if (raffle.status === 'open') return;
     if (raffle.status === 'drawn') throw new Refusal('RAFFLE_STARTED', 'This raffle has already been drawn');
-    if (show.status === 'ended') throw new Refusal('SHOW_ENDED');
+    if (isOver(show, transaction.now)) throw new Refusal('SHOW_ENDED');
     await advance(transaction, raffle, show, { status: 'open' });
     const words = { title: 'A raffle is open', body: `Enter for free to win: ${raffle.prize}` };
     await postMessage(transaction, { show: show.id }, { showId: show.id, kind: 'raffle', ...words });

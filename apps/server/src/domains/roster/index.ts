@@ -1,4 +1,21 @@
-export { checkVendorsIn, listOwnEntries, provePasscode, requestApproval, type VendorAtDoor } from './entry';
+export { countHeads, listAttendees } from './attendees';
+export { entriesChanged, forgetEntriesOf, lockEntry, type EntryRef } from './entries';
 export { previewRoster } from './preview';
-export { announceEntries, attendsAsVendor, editVendor, freeTables, listVendors, lockEntry, readRoster } from './roster';
-export { readEntries } from './slices';
+export {
+  claimEntry,
+  clearRequestsAt,
+  countExpected,
+  countWaiting,
+  deleteEntry,
+  findEntry,
+  findEntryByEmail,
+  findEntryByUser,
+  findExpectedEntry,
+  isExpected,
+  isPresent,
+  isWaiting,
+  updateEntry,
+  upsertListings,
+  upsertRequest,
+} from './queries/entries';
+export { readEntries } from './queries/slices';

@@ -1,12 +1,11 @@
 import type { RosterPreview } from '@card-show/core';
-import { and, eq } from 'drizzle-orm';
 
 import type { Actor, Context } from '../../context/context';
 import { oncePer } from '../../lib/oncePer';
 import { Refusal } from '../../lib/refusal';
 import { startThread } from '../../lib/threads';
-import { requireOwnShow } from '../shows/shows';
-import { vendorEntries } from './schema';
+import { requireOwnShow } from '../shows';
+import { findDeniedEmails } from './queries/entries';
 import type { readRosterSheet } from './sheet';
 
 const reader = oncePer((ctx: Context) => {
@@ -17,14 +16,7 @@ const reader = oncePer((ctx: Context) => {
 
 export async function previewRoster(ctx: Context, actor: Actor, showId: string, file: Buffer): Promise<RosterPreview> {
   await requireOwnShow(ctx.db, actor, showId);
-  const denied = await ctx.db
-    .select({ email: vendorEntries.email })
-    .from(vendorEntries)
-    .where(and(eq(vendorEntries.showId, showId), eq(vendorEntries.status, 'denied')));
-  const read = await reader(ctx).api.readRosterSheet(
-    file,
-    denied.map(({ email }) => email),
-  );
+  const read = await reader(ctx).api.readRosterSheet(file, await findDeniedEmails(ctx.db, showId));
   if ('problem' in read) throw new Refusal('BAD_ROSTER_FILE', read.problem);
   return read;
 }

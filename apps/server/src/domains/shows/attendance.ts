@@ -1,33 +1,16 @@
-import type { Attendance, ShowRole } from '@card-show/core';
-import { and, sql } from 'drizzle-orm';
+import type { ShowRole } from '@card-show/core';
 
-import { isAnyOf } from '../../db/columns';
+import type { Transaction } from '../../context/context';
+import type { RoomMembership } from '../../context/events';
 import type { Db } from '../../db/database';
-import { sharedLookup } from '../../db/lookup';
-import { readBooth } from '../floor/booths';
-import { images } from '../images/schema';
-import type { RoomMembership } from '../../context/outbox';
 import { Refusal } from '../../lib/refusal';
-import { isAttending } from './queries/attendances';
-import { attendances, shows } from './schema';
-import { describeShow, hasFloorPlan, showColumns } from './shows';
-
-export { isAttending };
-
-const findOpen = sharedLookup(
-  (db) =>
-    db
-      .select({ userId: attendances.userId, showId: attendances.showId, role: attendances.role })
-      .from(attendances)
-      .where(and(isAnyOf(attendances.userId, sql.placeholder('keys')), isAttending))
-      .orderBy(attendances.role)
-      .prepare('open_attendances'),
-  (row) => row.userId,
-);
+import { organizersOf } from './organizers';
+import { findOpenAttendances } from './queries/attendances';
+import type { ShowRow } from './schema';
 
 /** The show that a person is at, and in which roles. */
 export async function currentAttendance(db: Db, userId: string): Promise<{ showId: string; roles: ShowRole[] } | null> {
-  const rows = await findOpen(db, userId);
+  const rows = await findOpenAttendances(db, userId);
   return rows[0] ? { showId: rows[0].showId, roles: rows.map(({ role }) => role) } : null;
 }
 
@@ -43,21 +26,9 @@ export async function requireAttendance(db: Db, userId: string, showId: string, 
   if (role && !at.roles.includes(role)) throw new Refusal('NOT_ATTENDING', `Join the show as a ${role} first`);
 }
 
-const findShow = sharedLookup(
-  (db) =>
-    db
-      .select(showColumns)
-      .from(shows)
-      .leftJoin(images, hasFloorPlan)
-      .where(isAnyOf(shows.id, sql.placeholder('keys')))
-      .prepare('attended_show'),
-  (row) => row.show.id,
-);
-
-export async function readAttendance(db: Db, userId: string): Promise<Attendance | null> {
-  const at = await currentAttendance(db, userId);
-  const [row] = at ? await findShow(db, at.showId) : [];
-  if (!at || !row) return null;
-  const booth = at.roles.includes('vendor') ? await readBooth(db, at.showId, userId) : null;
-  return { show: describeShow(row), roles: at.roles, booth };
+/** Only the organizer hears of each arrival and departure: a whole hall refetching on each would swamp the server. */
+export function attendanceChanged({ events }: Transaction, show: ShowRow, roles: ShowRole[]): void {
+  const organizers = { users: organizersOf(show) };
+  if (roles.includes('vendor')) events.stale(organizers, 'attendees', 'roster');
+  else events.stale(organizers, 'attendees');
 }

@@ -1,7 +1,30 @@
-export { currentAttendance, isAttending, readAttendance, readRoomMembership, requireAttendance } from './attendance';
-export { listAttendees } from './attendeeList';
-export { readShowByCode, requireShowWithCode } from './codes';
+export { attendanceChanged, currentAttendance, readRoomMembership, requireAttendance } from './attendance';
+export { insertShow, tryShowCode } from './codes';
+export { describeListedShow, describeShow, type ShowWithPlan } from './describe';
+export { listOwnShows, listShows } from './lists';
+export { lockOwnShow, lockShowToChange, noSuchShow, organizersOf, requireOwnShow } from './organizers';
+export { provePasscode } from './passcode';
 export { readOwnShow, renderPoster } from './poster';
-export { createShow, insertShow, publishShow, updateShow } from './settings';
-export { holdShow, listOwnShows, listShows, lockShowToChange, requireOwnShow } from './shows';
-export { attendsAsVendor, isVendorAttendance } from './queries/attendances';
+export {
+  attendsAsVendor,
+  countAttending,
+  hasAttended,
+  insertAttendances,
+  isAttending,
+  isVendorAttendance,
+  markLeft,
+  type Leavers,
+} from './queries/attendances';
+export { deleteRemoval, findRemovedAmong, forgetRemovalsOf, insertRemoval } from './queries/removals';
+export {
+  findOverdueShows,
+  findShow,
+  findShowWithPlan,
+  holdShow,
+  isListedAt,
+  lockShow,
+  lockUnendedShowsOf,
+  showOverAt,
+  updateShowRow,
+} from './queries/shows';
+export { createShow, publishShow, updateShow } from './settings';

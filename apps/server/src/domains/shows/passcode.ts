@@ -4,6 +4,12 @@ import { promisify } from 'node:util';
 import { MINUTE } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 
+import type { Context } from '../../context/context';
+import { spendAttempt } from '../../db/throttle';
+import { Refusal } from '../../lib/refusal';
+
+export const WRONG_PASSCODES = { limit: 10, windowMs: 10 * MINUTE };
+
 const derive = promisify<string, string, number, Buffer>(scrypt);
 const KEY_BYTES = 32;
 
@@ -20,8 +26,24 @@ const recentKeys = new LRUCache<string, Promise<Buffer>, { passcode: string; sal
   memoMethod: (_key, _stale, { context }) => derive(context.passcode, context.salt, KEY_BYTES),
 });
 
-export async function isPasscode(passcode: string, hash: string): Promise<boolean> {
+async function isPasscode(passcode: string, hash: string): Promise<boolean> {
   const [salt = '', key = ''] = hash.split('.');
   const derived = await recentKeys.memo(`${salt}.${passcode}`, { context: { passcode, salt } });
   return timingSafeEqual(derived, Buffer.from(key, 'base64url'));
+}
+
+/** Counts the guess before checking it, so that a burst gets no more tries than a slow series. A right one is given back. */
+export async function provePasscode(
+  ctx: Context,
+  { showId, userId, passcode, hash }: { showId: string; userId: string; passcode: string; hash: string },
+): Promise<void> {
+  const key = `passcode:${showId}:${userId}`;
+  if (!(await spendAttempt(ctx, key, WRONG_PASSCODES))) {
+    throw new Refusal('RATE_LIMITED', 'Too many wrong passcodes. Try again in 10 minutes, or request approval');
+  }
+  if (!(await isPasscode(passcode, hash))) {
+    const message = "That passcode isn't right. Check it with the organizer";
+    throw new Refusal('PASSCODE_REQUIRED', message, { passcode: message });
+  }
+  await spendAttempt(ctx, key, WRONG_PASSCODES, -1);
 }

@@ -1,11 +1,10 @@
-import type { OwnShow } from '@card-show/core';
-import { and, eq } from 'drizzle-orm';
+import { isListed, type OwnShow } from '@card-show/core';
 import QRCode from 'qrcode';
 
-import { only } from '../../db/columns';
 import type { Actor, Context } from '../../context/context';
-import { shows } from './schema';
-import { findShows, isListedAt, noSuchShow, requireOwnShow } from './shows';
+import { describeListedShow } from './describe';
+import { noSuchShow, requireOwnShow } from './organizers';
+import { findShow, findShowWithPlan } from './queries/shows';
 
 async function joinLink(ctx: Context, code: string): Promise<Pick<OwnShow, 'joinUrl' | 'qrCode'>> {
   const joinUrl = `${ctx.publicUrl()}/app/join/${code}`;
@@ -15,15 +14,17 @@ async function joinLink(ctx: Context, code: string): Promise<Pick<OwnShow, 'join
 
 export async function readOwnShow(ctx: Context, actor: Actor, showId: string): Promise<OwnShow> {
   const { code } = await requireOwnShow(ctx.db, actor, showId);
-  return { ...only(await findShows(ctx.db, eq(shows.id, showId))), ...(await joinLink(ctx, code)) };
+  const show = await findShowWithPlan(ctx.db, showId);
+  if (!show) throw noSuchShow();
+  return { ...describeListedShow(show), ...(await joinLink(ctx, code)) };
 }
 
 const asText = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** A page for the door. It needs no login, so that any browser can print it. */
 export async function renderPoster(ctx: Context, showId: string): Promise<string> {
-  const [show] = await findShows(ctx.db, and(eq(shows.id, showId), isListedAt(ctx.now())));
-  if (!show) throw noSuchShow();
+  const show = await findShow(ctx.db, showId);
+  if (!show || !isListed(show, ctx.now())) throw noSuchShow();
   const { joinUrl, qrCode } = await joinLink(ctx, show.code);
   return `<!doctype html>
 <html lang="en">

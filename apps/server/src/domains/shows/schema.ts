@@ -33,6 +33,7 @@ export const shows = pgTable(
   (table) => [index().on(table.status, table.endsAt), index().on(table.organizerId)],
 );
 export type ShowRow = typeof shows.$inferSelect;
+export type NewShow = Omit<typeof shows.$inferInsert, 'code'>;
 
 export const attendances = pgTable(
   'attendances',

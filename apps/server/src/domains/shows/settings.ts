@@ -1,51 +1,25 @@
-import { randomInt } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import {
-  hasVenuePosition,
-  isListed,
-  SHOW_CODE_LENGTH,
-  showPhase,
-  showSchema,
-  type ShowChanges,
-  type ShowSettings,
-} from '@card-show/core';
-import { and, eq } from 'drizzle-orm';
+import { hasVenuePosition, isListed, isOver, showSchema, type ShowChanges, type ShowSettings } from '@card-show/core';
 
-import { requireRole } from '../auth/users';
-import { only } from '../../db/columns';
-import type { Db } from '../../db/database';
-import { images } from '../images/schema';
 import type { Actor, Context } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
+import { requireRole } from '../auth';
+import { ownsImage } from '../images';
+import { insertShow } from './codes';
+import { lockShowToChange, organizersOf, requireOwnShow } from './organizers';
 import { hashPasscode } from './passcode';
-import { shows, type ShowRow } from './schema';
-import { lockShowToChange, requireOwnShow } from './shows';
-
-/** Without 0 O, 1 I L, 2 Z, 5 S, 8 B and U V, which look alike on a poster. */
-const CODE_LETTERS = 'ACDEFGHJKMNPQRTWXY34679';
-
-const randomCode = (): string =>
-  Array.from({ length: SHOW_CODE_LENGTH }, () => CODE_LETTERS[randomInt(CODE_LETTERS.length)]).join('');
-
-/** Stores a show under a code that no other has. */
-export async function insertShow(db: Db, values: Omit<typeof shows.$inferInsert, 'code'>): Promise<ShowRow> {
-  const [show] = await db
-    .insert(shows)
-    .values({ ...values, code: randomCode() })
-    .onConflictDoNothing({ target: shows.code })
-    .returning();
-  return show ?? insertShow(db, values);
-}
+import { updateShowRow } from './queries/shows';
+import type { NewShow, ShowRow } from './schema';
 
 /** The columns for these settings. Those that come out undefined stay as they are. */
 async function toColumns(
   { db }: Context,
   actor: Actor,
   { vendorPasscode, ...settings }: ShowChanges,
-): Promise<Omit<typeof shows.$inferInsert, 'code' | 'organizerId' | 'status'>> {
+): Promise<Omit<NewShow, 'organizerId' | 'status'>> {
   const { floorPlanId, passwordlessFrom = null, passwordlessTo = null } = settings;
-  if (floorPlanId && !(await db.$count(images, and(eq(images.id, floorPlanId), eq(images.ownerId, actor.id))))) {
+  if (floorPlanId && !(await ownsImage(db, actor.id, floorPlanId))) {
     throw Refusal.field('floorPlanId', 'Upload the floor plan again');
   }
   const vendorPasscodeHash = vendorPasscode && (await hashPasscode(vendorPasscode));
@@ -57,8 +31,8 @@ export async function createShow(ctx: Context, actor: Actor, { status, ...settin
   return insertShow(ctx.db, { ...(await toColumns(ctx, actor, settings)), status, organizerId: actor.id });
 }
 
-/** The settings that people at the show hold a copy of. A whole hall refetches only when one of these changes. */
-const SEEN_IN_THE_HALL = showSchema.omit({ floorPlan: true });
+/** The settings that attendees hold a copy of. They all refetch only when one of these changes. */
+const SEEN_BY_ATTENDEES = showSchema.omit({ floorPlan: true });
 
 export async function updateShow(ctx: Context, actor: Actor, showId: string, changes: ShowChanges): Promise<void> {
   await requireOwnShow(ctx.db, actor, showId);
@@ -66,14 +40,13 @@ export async function updateShow(ctx: Context, actor: Actor, showId: string, cha
   await ctx.transact(async (transaction) => {
     const { tx, now, events } = transaction;
     const before = await lockShowToChange(transaction, actor, showId);
-    const after = only(await tx.update(shows).set(columns).where(eq(shows.id, showId)).returning());
+    const after = await updateShowRow(tx, showId, columns);
     // An ended show cannot be reopened, so a mistyped date must not end one.
-    if (showPhase(after, now) === 'ended')
-      throw Refusal.field('endsAt', 'That time has passed. To stop now, use End show');
+    if (isOver(after, now)) throw Refusal.field('endsAt', 'That time has passed. To stop now, use End show');
 
-    events.stale({ user: actor.id }, 'shows', 'floor');
+    events.stale({ users: organizersOf(after) }, 'shows', 'floor');
     if (before.floorPlanId !== after.floorPlanId) events.stale({ show: showId }, 'me', 'floor');
-    else if (!isDeepStrictEqual(SEEN_IN_THE_HALL.parse(before), SEEN_IN_THE_HALL.parse(after))) {
+    else if (!isDeepStrictEqual(SEEN_BY_ATTENDEES.parse(before), SEEN_BY_ATTENDEES.parse(after))) {
       events.stale({ show: showId }, 'me');
     }
   });
@@ -87,7 +60,7 @@ export function publishShow(ctx: Context, actor: Actor, showId: string): Promise
     if (!isListed({ ...show, status: 'live' }, transaction.now)) {
       throw new Refusal('SHOW_NOT_READY', "This show's dates have passed. Change them in the show settings first");
     }
-    await transaction.tx.update(shows).set({ status: 'live' }).where(eq(shows.id, showId));
-    transaction.events.stale({ user: actor.id }, 'shows');
+    await updateShowRow(transaction.tx, showId, { status: 'live' });
+    transaction.events.stale({ users: organizersOf(show) }, 'shows');
   });
 }

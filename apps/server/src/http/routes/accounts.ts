@@ -10,6 +10,9 @@ export const accountEndpoints = [
   on(routes.verifyCode, ({ ctx, body }) => signIn(ctx, body.email, body.code)),
   on(routes.signOut, ({ ctx, actor }) => signOut(ctx, actor)),
   on(routes.me, ({ ctx, actor }) => readMe(ctx, actor)),
-  on(routes.updateProfile, ({ ctx, actor, body }) => rename(ctx, actor, body.displayName)),
+  on(routes.updateProfile, async ({ ctx, actor, body }) => {
+    await rename(ctx, actor, body.displayName);
+    return readMe(ctx, actor);
+  }),
   on(routes.deleteAccount, ({ ctx, actor }) => deleteAccount(ctx, actor)),
 ];

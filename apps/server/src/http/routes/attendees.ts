@@ -1,7 +1,7 @@
 import { attendeeRoutes as routes } from '@card-show/core';
 
-import { listAttendees } from '../../domains/shows';
-import { countHeads, readmitAttendee, removeAttendee } from '../../workflows/removeAttendee';
+import { countHeads, listAttendees } from '../../domains/roster';
+import { readmitAttendee, removeAttendee } from '../../workflows/removeAttendee';
 import { on } from '../api';
 
 export const attendeeEndpoints = [

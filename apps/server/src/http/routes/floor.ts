@@ -14,11 +14,11 @@ import {
 } from '../../domains/floor';
 import { readShowMap } from '../../workflows/readMap';
 import { on } from '../api';
-import { packedReply } from '../packed';
+import { sharedReply } from '../sharedReply';
 
 export const floorEndpoints = [
   on(showMapRoutes.read, async ({ ctx, actor, params, reply }) =>
-    packedReply(reply, await readShowMap(ctx, actor, params.id)),
+    sharedReply(reply, await readShowMap(ctx, actor, params.id)),
   ),
   on(tables.layout, ({ ctx, actor, params }) => readLayout(ctx, actor, params.id)),
   on(tables.place, async ({ ctx, actor, params, body }) => ({
@@ -30,6 +30,6 @@ export const floorEndpoints = [
   on(tables.unassign, ({ ctx, actor, params }) => unassignTable(ctx, actor, params)),
   on(links.read, ({ ctx, actor, params }) => readTableLink(ctx, actor, params.id)),
   on(links.replace, ({ ctx, actor, params }) => replaceTableLink(ctx, actor, params.id)),
-  on(links.open, async ({ ctx, params, reply }) => packedReply(reply, await openTableLink(ctx, params.token))),
+  on(links.open, async ({ ctx, params, reply }) => sharedReply(reply, await openTableLink(ctx, params.token))),
   on(links.mine, async ({ ctx, actor, params }) => ({ booth: await readOwnBooth(ctx, actor, params.token) })),
 ];

@@ -1,14 +1,9 @@
 import { rosterRoutes as routes } from '@card-show/core';
 
+import { previewRoster } from '../../domains/roster';
 import { decideEntry, removeVendor } from '../../workflows/decideOnVendor';
-import {
-  editVendor,
-  listOwnEntries,
-  listVendors,
-  previewRoster,
-  readRoster,
-  requestApproval,
-} from '../../domains/roster';
+import { editVendor, listVendors, readRoster } from '../../workflows/listVendors';
+import { listOwnEntries, requestApproval } from '../../workflows/vendorEntry';
 import { on } from '../api';
 
 export const rosterEndpoints = [

@@ -6,16 +6,16 @@ import {
   listShows,
   publishShow,
   readOwnShow,
-  readShowByCode,
   renderPoster,
   updateShow,
 } from '../../domains/shows';
 import { endShow } from '../../workflows/endShow';
+import { readShowByCode } from '../../workflows/findShowByCode';
 import { on } from '../api';
-import { packedReply } from '../packed';
+import { sharedReply } from '../sharedReply';
 
 export const showEndpoints = [
-  on(routes.list, async ({ ctx, reply }) => packedReply(reply, await listShows(ctx))),
+  on(routes.list, async ({ ctx, reply }) => sharedReply(reply, await listShows(ctx))),
   on(routes.byCode, ({ ctx, actor, params }) => readShowByCode(ctx, actor, params.code)),
   on(routes.mine, async ({ ctx, actor }) => ({ shows: await listOwnShows(ctx, actor) })),
   on(routes.create, ({ ctx, actor, body }) => createShow(ctx, actor, body)),

@@ -1,10 +1,10 @@
 import {
-  isInsideFence,
   isOpenTo,
-  isPasswordless,
+  judgeVendorEntry,
   type IsoTime,
   type ListedShow,
   type OwnEntry,
+  type PasscodeReason,
   type Position,
 } from '@card-show/core';
 
@@ -14,7 +14,7 @@ import type { NearbyShow } from '../../shared/shows/nearbyShows';
 export type EntryStep =
   | { step: 'unlisted' | 'waiting' | 'denied' | 'early' | 'approved' | 'free' }
   /** Listed, but the passcode or an approval is needed. */
-  | { step: 'locked'; why: 'outsideWindow' | 'outsideFence' | 'noPosition' };
+  | { step: 'locked'; why: PasscodeReason };
 
 interface Situation {
   show: ListedShow;
@@ -26,14 +26,13 @@ interface Situation {
 
 /** What to offer a vendor who wants to enter. The server has the last word. */
 export function entryStep({ show, entry, position, location, now }: Situation): EntryStep {
-  if (!entry) return { step: 'unlisted' };
-  if (entry.status === 'denied') return { step: 'denied' };
-  if (entry.status === 'pending') return { step: 'waiting' };
+  const verdict = judgeVendorEntry({ status: entry?.status, show, position, now });
+  if (verdict.outcome === 'refused') return { step: 'denied' };
+  if (verdict.outcome === 'needsApproval') return { step: entry ? 'waiting' : 'unlisted' };
   if (!isOpenTo('vendor', show, now)) return { step: 'early' };
-  if (entry.status === 'approved') return { step: 'approved' };
-  if (!isPasswordless(show, now)) return { step: 'locked', why: 'outsideWindow' };
-  if (position) return isInsideFence(position, show) ? { step: 'free' } : { step: 'locked', why: 'outsideFence' };
-  return location === 'denied' || location === 'unavailable' ? { step: 'locked', why: 'noPosition' } : { step: 'free' };
+  if (verdict.outcome !== 'needsPasscode') return { step: entry?.status === 'approved' ? 'approved' : 'free' };
+  const mayYetLocate = verdict.why === 'noPosition' && location !== 'denied' && location !== 'unavailable';
+  return mayYetLocate ? { step: 'free' } : { step: 'locked', why: verdict.why };
 }
 
 /** The show that a vendor most likely came for, where anything points to one. */

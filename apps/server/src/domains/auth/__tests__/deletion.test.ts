@@ -16,7 +16,7 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, type Person, type TestServer, type TestShow } from '../../../testing';
-import { DELETED_NAME } from '../../../workflows/deleteAccount';
+import { DELETED_NAME } from '../users';
 
 let server: TestServer;
 beforeAll(async () => {

@@ -4,7 +4,8 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, type Person, type TestServer, type TestShow } from '../../../testing';
-import { IMAGE_USES, KEEP_UNUSED } from '../clearing';
+import { IMAGE_USES } from '../../../workflows/clearImages';
+import { KEEP_UNUSED } from '../clearing';
 import { images } from '../schema';
 
 let server: TestServer;

@@ -57,9 +57,9 @@ test('a message reaches its audience once, live and in the inbox, and nobody els
   ]);
 });
 
-test('a late joiner finds earlier announcements, and someone who left gets no later ones', async () => {
+test('a late joiner finds earlier announcements, and a collector who left gets no later ones', async () => {
   const show = await server.show();
-  const leaver = await server.vendor(show);
+  const leaver = await server.collector(show);
   await send(show, 'everyone', 'First');
   await leaver.send('show:leave', { showId: show.id });
   await server.advance(SECOND);

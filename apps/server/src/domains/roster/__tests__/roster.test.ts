@@ -29,10 +29,10 @@ describe('listing', () => {
     await list(show, [{ ...bo, table: 'C1' }]);
     expect(await tablesOf(show)).toEqual([
       ['B9', 'B10'],
-      ['C1', 'B10'],
+      ['B10', 'C1'],
     ]);
     await list(show, [{ ...ana, table: 'D4' }, bo], true);
-    expect(await tablesOf(show)).toEqual([['D4'], ['C1', 'B10']]);
+    expect(await tablesOf(show)).toEqual([['D4'], ['B10', 'C1']]);
   });
 
   test('keeps an approval, and opens the listed way in to someone who is waiting', async () => {

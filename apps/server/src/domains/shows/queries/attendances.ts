@@ -1,5 +1,11 @@
-import { isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { IsoTime, ShowRole } from '@card-show/core';
+import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import { isAnyOf } from '../../../db/columns';
+import type { Db } from '../../../db/database';
+import { jsonRows } from '../../../db/jsonRows';
+import { batchedLookup } from '../../../db/lookup';
+import { oncePer } from '../../../lib/oncePer';
 import { attendances } from '../schema';
 
 /** Whether the `attendances` row in scope is open. */
@@ -14,3 +20,54 @@ export function attendsAsVendor(vendorId: SQLWrapper | string, showId: SQLWrappe
   // `offset 0` keeps it to one index lookup for each row that asks.
   return sql<boolean>`exists (select from ${attendances} where ${isTheirs} and ${isVendorAttendance} offset 0)`;
 }
+
+const isAt = (showId: string, role?: ShowRole): SQL | undefined =>
+  and(eq(attendances.showId, showId), role && eq(attendances.role, role));
+
+export const findOpenAttendances = batchedLookup(
+  (db) =>
+    db
+      .select({ userId: attendances.userId, showId: attendances.showId, role: attendances.role })
+      .from(attendances)
+      .where(and(isAnyOf(attendances.userId, sql.placeholder('keys')), isAttending))
+      .orderBy(attendances.role)
+      .prepare('open_attendances'),
+  (row) => row.userId,
+);
+
+export const countAttending = async (db: Db, showId: string, role: ShowRole): Promise<number> =>
+  db.$count(attendances, and(isAt(showId, role), isAttending));
+
+/** Whether a person is at a show or ever was, in `role` if one is given. */
+export const hasAttended = async (db: Db, userId: string, showId: string, role?: ShowRole): Promise<boolean> =>
+  (await db.$count(attendances, and(eq(attendances.userId, userId), isAt(showId, role)))) > 0;
+
+const addAttendances = oncePer((db: Db) =>
+  db
+    .insert(attendances)
+    .select(jsonRows(attendances, sql.placeholder('rows')))
+    .prepare('add_attendances'),
+);
+
+export async function insertAttendances(tx: Db, rows: (typeof attendances.$inferInsert)[]): Promise<void> {
+  await addAttendances(tx).execute({ rows: JSON.stringify(rows) });
+}
+
+/** Everyone, in both roles, unless these narrow it. */
+export interface Leavers {
+  userIds?: string[];
+  role?: ShowRole;
+}
+
+/** Returns the attendances that it closed. */
+export const markLeft = (
+  tx: Db,
+  showId: string,
+  { userIds, role }: Leavers,
+  leftAt: IsoTime,
+): Promise<{ userId: string; role: ShowRole }[]> =>
+  tx
+    .update(attendances)
+    .set({ leftAt })
+    .where(and(isAt(showId, role), isAttending, userIds && isAnyOf(attendances.userId, userIds)))
+    .returning({ userId: attendances.userId, role: attendances.role });

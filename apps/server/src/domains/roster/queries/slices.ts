@@ -2,16 +2,16 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SelectedFields } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
-import { isAnyOf, only } from '../../db/columns';
-import type { Db } from '../../db/database';
-import { inBatches } from '../../lib/lists';
-import { vendorEntries } from './schema';
+import { isAnyOf, only } from '../../../db/columns';
+import type { Db } from '../../../db/database';
+import { inBatches } from '../../../lib/lists';
+import { vendorEntries } from '../schema';
 
 const SLICE = 300;
 
 /**
  * Reads a show's vendors in short statements, so that pings get their turn on the embedded database in between.
- * The first settles who is read and in which order. An entry that is deleted before its turn is left out.
+ * The first decides who is read and in which order. An entry that is deleted before its turn is left out.
  */
 export async function readEntries<Columns extends SelectedFields>(
   db: Db,

@@ -1,0 +1,95 @@
+// Vendors' entries, read together with the tables that they hold.
+import type { Attendance, Booth, IsoTime, Layout, OwnEntry, RosterEntry, TableRef } from '@card-show/core';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+
+import { isAnyOf } from '../../../db/columns';
+import type { Db } from '../../../db/database';
+import { askedKeys, batchedLookup } from '../../../db/lookup';
+import { oncePer } from '../../../lib/oncePer';
+import { isExpected, isPresent, isWaiting, readEntries } from '../../roster';
+import { vendorEntries } from '../../roster/schema';
+import { isListedAt } from '../../shows';
+import { shows } from '../../shows/schema';
+import { tableOrder } from './tables';
+
+const { placeholder } = sql;
+const { id, email, userId, businessName, status } = vendorEntries;
+
+const ofHeldTables = <Item>(item: SQL): SQL<Item[]> => sql<Item[]>`(
+  select coalesce(json_agg(${item} order by ${tableOrder}), '[]')
+  from table_holders join show_tables on show_tables.id = table_holders.table_id
+  where table_holders.entry_id = vendor_entries.id)`;
+
+/** The tables of the `vendor_entries` row in scope. */
+export const heldTables = ofHeldTables<TableRef>(
+  sql`json_build_object('id', show_tables.id, 'label', show_tables.label)`,
+);
+
+export const boothColumns = { businessName, tables: ofHeldTables<string>(sql`show_tables.label`) };
+
+export const byBusinessName = [sql`lower(${businessName})`, id];
+
+const entryColumns = { businessName, status, waiting: isWaiting, tables: heldTables };
+
+const isExpectedAt = (showId: string): SQL | undefined => and(eq(vendorEntries.showId, showId), isExpected);
+
+export const findExpectedBooths = (db: Db, showId: string): Promise<Booth[]> =>
+  readEntries(db, boothColumns, isExpectedAt(showId), byBusinessName);
+
+/** The same with emails, so for the organizer alone. */
+export const findAssignableVendors = (db: Db, showId: string): Promise<Layout['vendors']> =>
+  readEntries(db, { ...boothColumns, entryId: id, email }, isExpectedAt(showId), byBusinessName);
+
+/** Requests come first, oldest first, so that a new one never slides under a thumb that is on its way to Approve. */
+export function findRoster(db: Db, showId: string): Promise<RosterEntry[]> {
+  const columns = { ...entryColumns, id, email, userId, present: isPresent };
+  const order = [vendorEntries.requestedAt, sql`lower(${businessName})`, email];
+  return readEntries(db, columns, eq(vendorEntries.showId, showId), order);
+}
+
+const findEntriesByEmail = batchedLookup(
+  (db) =>
+    db
+      .select({ ...entryColumns, showId: vendorEntries.showId, email })
+      .from(vendorEntries)
+      .innerJoin(shows, eq(shows.id, vendorEntries.showId))
+      .where(and(isAnyOf(email, placeholder('keys')), isListedAt(placeholder('now'))))
+      .orderBy(shows.startsAt)
+      .prepare('own_entries'),
+  (row) => row.email,
+);
+
+/** A vendor's entries at live and upcoming shows. */
+export const findOwnEntries = (db: Db, vendorEmail: string, now: IsoTime): Promise<OwnEntry[]> =>
+  findEntriesByEmail(db, vendorEmail, { now });
+
+const asked = askedKeys({ showId: 'uuid', userId: 'uuid' });
+
+const findBooths = batchedLookup(
+  (db) =>
+    db
+      .select({ key: asked.key, booth: { businessName, tables: heldTables } })
+      .from(vendorEntries)
+      .innerJoin(asked.table, and(eq(vendorEntries.showId, asked.key.showId), eq(userId, asked.key.userId)))
+      .prepare('find_booths'),
+  (row) => row.key,
+);
+
+export async function findBooth(db: Db, showId: string, vendorId: string): Promise<Attendance['booth']> {
+  const [found] = await findBooths(db, { showId, userId: vendorId });
+  return found?.booth ?? null;
+}
+
+const selectBoothByEmail = oncePer((db: Db) =>
+  db
+    .select(boothColumns)
+    .from(vendorEntries)
+    .where(and(eq(vendorEntries.showId, placeholder('showId')), eq(email, placeholder('email')), isExpected))
+    .prepare('booth_by_email'),
+);
+
+/** For a vendor who may never have entered the show. */
+export async function findBoothByEmail(db: Db, showId: string, vendorEmail: string): Promise<Booth | null> {
+  const [booth] = await selectBoothByEmail(db).execute({ showId, email: vendorEmail });
+  return booth ?? null;
+}

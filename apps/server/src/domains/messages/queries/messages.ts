@@ -1,0 +1,103 @@
+import { MESSAGE_LIMITS, type Message, type Recipient, type SentMessage } from '@card-show/core';
+import { and, desc, eq, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { isAnyOf, only } from '../../../db/columns';
+import type { Db } from '../../../db/database';
+import { oncePer } from '../../../lib/oncePer';
+import { users } from '../../auth/schema';
+import { vendorEntries } from '../../roster/schema';
+import { isAttending } from '../../shows';
+import { attendances } from '../../shows/schema';
+import { messageReads, messages } from '../schema';
+
+type MessageRow = typeof messages.$inferSelect;
+
+const { placeholder } = sql;
+
+export const messageColumns = {
+  id: messages.id,
+  seq: messages.seq,
+  showId: messages.showId,
+  kind: messages.kind,
+  title: messages.title,
+  body: messages.body,
+  sentAt: messages.sentAt,
+};
+
+const addMessage = oncePer((db: Db) =>
+  db
+    .insert(messages)
+    .values({
+      id: placeholder('id'),
+      showId: placeholder('showId'),
+      fromId: placeholder('fromId'),
+      audience: placeholder('audience'),
+      toId: placeholder('toId'),
+      kind: placeholder('kind'),
+      title: placeholder('title'),
+      body: placeholder('body'),
+      sentAt: placeholder('sentAt'),
+    })
+    .returning(messageColumns)
+    .prepare('add_message'),
+);
+
+export const insertMessage = async (tx: Db, message: Omit<MessageRow, 'seq'>): Promise<Message> =>
+  only(await addMessage(tx).execute(message));
+
+export async function findMessage(db: Db, messageId: string): Promise<MessageRow | undefined> {
+  const [message] = await db.select().from(messages).where(eq(messages.id, messageId));
+  return message;
+}
+
+const isAnnouncementAt = (showId: string): SQL | undefined =>
+  and(eq(messages.showId, showId), eq(messages.kind, 'organizer'));
+
+export const countAnnouncements = async (db: Db, showId: string, senderIds: string[]): Promise<number> =>
+  db.$count(messages, and(isAnyOf(messages.fromId, senderIds), isAnnouncementAt(showId)));
+
+/** Newest first. */
+export const findAnnouncements = (db: Db, showId: string, senderIds: string[]): Promise<SentMessage[]> =>
+  db
+    .select({
+      ...messageColumns,
+      audience: messages.audience,
+      toName: sql<string | null>`coalesce(${vendorEntries.businessName}, ${users.displayName})`,
+    })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.toId))
+    .leftJoin(vendorEntries, and(eq(vendorEntries.showId, showId), eq(vendorEntries.email, users.email)))
+    .where(and(isAnyOf(messages.fromId, senderIds), isAnnouncementAt(showId)))
+    .orderBy(desc(messages.seq));
+
+/** Vendors first, by business name or email; then collectors at the show, by display name. */
+export async function findRecipients(db: Db, showId: string, q: string): Promise<Recipient[]> {
+  const fits = (text: SQLWrapper): SQL => sql`strpos(lower(${text}), lower(${q})) > 0`;
+  const vendors = await db
+    .select({ id: vendorEntries.id, name: vendorEntries.businessName, email: vendorEntries.email })
+    .from(vendorEntries)
+    .where(
+      and(
+        eq(vendorEntries.showId, showId),
+        ne(vendorEntries.status, 'denied'),
+        fits(sql`${vendorEntries.businessName} || ' ' || ${vendorEntries.email}`),
+      ),
+    )
+    .orderBy(vendorEntries.businessName)
+    .limit(MESSAGE_LIMITS.recipientsFound);
+  const collectors = await db
+    .select({ id: users.id, name: users.displayName, email: sql<null>`null` })
+    .from(attendances)
+    .innerJoin(users, eq(users.id, attendances.userId))
+    .where(and(eq(attendances.showId, showId), eq(attendances.role, 'collector'), isAttending, fits(users.displayName)))
+    .orderBy(users.displayName)
+    .limit(MESSAGE_LIMITS.recipientsFound);
+  return [...vendors, ...collectors].slice(0, MESSAGE_LIMITS.recipientsFound);
+}
+
+/** For an account that is being deleted. An organizer's announcements stay, since they carry the show's name and not a person's. */
+export async function forgetMessagesOf(tx: Db, userId: string): Promise<void> {
+  const namesThem = and(eq(messages.fromId, userId), ne(messages.kind, 'organizer'));
+  await tx.delete(messages).where(or(eq(messages.toId, userId), namesThem));
+  await tx.delete(messageReads).where(eq(messageReads.userId, userId));
+}

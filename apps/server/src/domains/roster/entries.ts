@@ -1,0 +1,46 @@
+import type { Actor, Transaction } from '../../context/context';
+import { Refusal } from '../../lib/refusal';
+import { findUserIdsByEmail } from '../auth';
+import { findShow, lockShowToChange, organizersOf } from '../shows';
+import type { ShowRow } from '../shows/schema';
+import { deleteEntry, findEntriesOf, findEntry } from './queries/entries';
+import type { EntryRow } from './schema';
+
+/** One entry of the show `id`, as routes name it. */
+export interface EntryRef {
+  id: string;
+  entryId: string;
+}
+
+/** Locks the organizer's show for a change to one of its entries. */
+export async function lockEntry(
+  transaction: Transaction,
+  actor: Actor,
+  { id: showId, entryId }: EntryRef,
+): Promise<{ show: ShowRow; entry: EntryRow }> {
+  const show = await lockShowToChange(transaction, actor, showId);
+  const entry = await findEntry(transaction.tx, showId, entryId);
+  if (!entry) throw new Refusal('NOT_FOUND', 'That vendor is no longer on the list');
+  return { show, entry };
+}
+
+/** Tells the organizer, and those of these vendors who have an account. */
+export async function entriesChanged(
+  { tx, events }: Transaction,
+  show: ShowRow,
+  entries: Pick<EntryRow, 'email'>[],
+): Promise<void> {
+  const emails = entries.map(({ email }) => email);
+  events.stale({ users: await findUserIdsByEmail(tx, emails) }, 'entry', 'me');
+  events.stale({ users: organizersOf(show) }, 'roster', 'attendees', 'floor');
+}
+
+/** For an account that is being deleted. Its tables and buylists go with the entries. */
+export async function forgetEntriesOf(transaction: Transaction, actor: Actor): Promise<void> {
+  const { tx } = transaction;
+  for (const entry of await findEntriesOf(tx, actor)) {
+    const show = await findShow(tx, entry.showId);
+    await deleteEntry(tx, entry.id);
+    if (show) await entriesChanged(transaction, show, [entry]);
+  }
+}

@@ -1,0 +1,20 @@
+import type { ListedShow, Show, StoredImage } from '@card-show/core';
+
+import { describeImage } from '../images';
+import type { ShowRow } from './schema';
+
+export interface ShowWithPlan {
+  show: ShowRow;
+  floorPlan: Omit<StoredImage, 'url'> | null;
+}
+
+export function describeShow({ show, floorPlan }: ShowWithPlan): Show {
+  const { id, code, name, venue, startsAt, endsAt, timeZone, currency, lat, lng, radiusM, status } = show;
+  const known = { id, code, name, venue, startsAt, endsAt, timeZone, currency, lat, lng, radiusM, status };
+  return { ...known, floorPlan: floorPlan && describeImage(floorPlan) };
+}
+
+export function describeListedShow(row: ShowWithPlan): ListedShow {
+  const { passwordlessFrom, passwordlessTo, vendorPasscodeHash } = row.show;
+  return { ...describeShow(row), passwordlessFrom, passwordlessTo, hasPasscode: vendorPasscodeHash !== null };
+}

@@ -1,0 +1,30 @@
+import type { EntryStatus } from '../domains/roster';
+import type { Position } from '../protocol/fields';
+import { isInsideFence, type Fence } from './fence';
+import { isPasswordless, type ShowHours } from './showPhase';
+import type { IsoTime } from './time';
+
+export type PasscodeReason = 'outsideWindow' | 'outsideFence' | 'noPosition';
+
+export type EntryVerdict =
+  | { outcome: 'enters' | 'needsApproval' | 'refused' }
+  /** An approval does as well as the passcode. */
+  | { outcome: 'needsPasscode'; why: PasscodeReason };
+
+interface EntryAttempt {
+  /** Undefined for an email that is not on the roster. */
+  status: EntryStatus | undefined;
+  show: ShowHours & Fence;
+  position: Position | null | undefined;
+  now: IsoTime;
+}
+
+/** Who gets in as a vendor, once the show is open to vendors. The server enforces it, and the app offers what it allows. */
+export function judgeVendorEntry({ status, show, position, now }: EntryAttempt): EntryVerdict {
+  if (status === 'denied') return { outcome: 'refused' };
+  if (status === 'approved') return { outcome: 'enters' };
+  if (status !== 'listed') return { outcome: 'needsApproval' };
+  if (!isPasswordless(show, now)) return { outcome: 'needsPasscode', why: 'outsideWindow' };
+  if (!position) return { outcome: 'needsPasscode', why: 'noPosition' };
+  return isInsideFence(position, show) ? { outcome: 'enters' } : { outcome: 'needsPasscode', why: 'outsideFence' };
+}
