@@ -64,10 +64,12 @@ type Move = (hall: Hall, phone: FlakyPhone, n: number) => unknown;
 const send: Move = ({ show, card, sends }, phone) => {
   const attempt = { id: randomUUID(), phone, refused: false };
   sends.push(attempt);
-  return phone.app.store.dispatch(sendPing(attempt.id, show.id, { ...ANY_COPY, card })).catch((thrown) => {
-    attempt.refused = true;
-    throw thrown;
-  });
+  return phone.app.store
+    .dispatch(sendPing(attempt.id, show.id, { ...ANY_COPY, card, note: attempt.id }))
+    .catch((thrown) => {
+      attempt.refused = true;
+      throw thrown;
+    });
 };
 
 const answer: Move = (_hall, phone, n) => {

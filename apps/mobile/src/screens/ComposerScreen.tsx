@@ -13,7 +13,7 @@ import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
 import { selectDraftWish, wishDrafted } from '../store/pings/drafts';
 import { ANY_COPY } from '../store/pings/unconfirmed';
-import { selectOpenPings } from '../store/pings/sentSelectors';
+import { selectPingsUnderWay } from '../store/pings/sentSelectors';
 
 export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement {
   const { t } = useTranslation('pings');
@@ -33,7 +33,7 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
   const dispatch = useAppDispatch();
   const online = useOnline();
   const wish = useAppSelector((state) => selectDraftWish(state, card.id)) ?? { ...ANY_COPY, card };
-  const twinId = useAppSelector((state) => selectOpenPings(state).find((ping) => ping.card.id === card.id)?.id);
+  const twinId = useAppSelector((state) => selectPingsUnderWay(state, card.id)[0]?.id);
   const sender = useSendPing(show.id, () => dispatch(wishDrafted(null)));
   const noteError = pingDraftSchema.shape.note.safeParse(wish.note).error?.issues[0]?.message;
   const reach = t('composer.reach', { minutes: PING_RULES.lifetimeMs / MINUTE });

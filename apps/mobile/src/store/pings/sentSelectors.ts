@@ -71,6 +71,12 @@ export const selectMyPings = createSelector(
   ],
 );
 
+/** The collector's pings for a card that are live, or that may turn out to be. */
+export const selectPingsUnderWay = (state: RootState, cardId: string): MyPing[] =>
+  selectMyPings(state).filter(
+    (ping) => ping.card.id === cardId && (isConfirmed(ping) ? isLiveStatus(ping.status) : ping.status !== 'unsent'),
+  );
+
 /** The vendors whom the collector has set out for, though the server has yet to hear of it. */
 export const selectUntoldVendors = createSelector(
   [acceptOffer.selectWaiting, (_state: RootState, pingId: string) => pingId],

@@ -1,5 +1,6 @@
 import type { AnswerState } from '@card-show/core';
 
+import { wishLabel } from '../../lib/pingLabel';
 import { isFinal, toProblem } from '../../lib/problem';
 import { sendCommand } from '../server';
 import { selectAttendance } from '../session/slice';
@@ -8,6 +9,7 @@ import type { AppThunk } from '../types';
 import { answerAcknowledged, endAcknowledged, refetchAsked, sendAcknowledged } from './actions';
 import { answerFinished, answerStarted } from './drafts';
 import { usualPrice } from './incomingSelectors';
+import { selectPingsUnderWay } from './sentSelectors';
 import { sendDropped, sendInDoubt, sendStarted, type Wish } from './unconfirmed';
 
 /** Someone who attends only as a vendor becomes a collector too. */
@@ -18,14 +20,22 @@ const joinAsCollector = (): AppThunk<Promise<void>> => async (dispatch, getState
   void dispatch(refreshMe());
 };
 
+/** Whether sending `wish` would tell vendors nothing that `ping` does not. */
+const isAskedBy = (ping: Wish, wish: Wish): boolean =>
+  wishLabel(ping) === wishLabel(wish) && (!wish.note || wish.note.trim() === ping.note?.trim());
+
 /**
- * Sends a ping once. Rejects if it certainly was not sent. If nobody can tell, it resolves
- * with the ping left as `checking`, and the server is asked what became of it.
+ * Sends a ping once, and resolves with its id, or with that of the same ping if one is under way already.
+ * Rejects if it certainly was not sent. If nobody can tell, the ping is left as `checking`, and the server is asked.
  */
 export const sendPing =
-  (id: string, showId: string, { card, variant, grade, condition, note }: Wish): AppThunk<Promise<void>> =>
-  async (dispatch) => {
+  (id: string, showId: string, wish: Wish): AppThunk<Promise<string>> =>
+  async (dispatch, getState) => {
     await dispatch(joinAsCollector());
+    const { card, variant, grade, condition, note } = wish;
+    const same = selectPingsUnderWay(getState(), card.id).find((ping) => isAskedBy(ping, wish));
+    if (same) return same.id;
+
     const fields = { id, showId, variant, grade, condition, note };
     dispatch(sendStarted({ ...fields, card }));
     try {
@@ -33,10 +43,11 @@ export const sendPing =
       dispatch(sendAcknowledged(ping));
     } catch (thrown) {
       const problem = toProblem(thrown);
-      if (problem.kind !== 'offline' && !isFinal(problem)) return void dispatch(sendInDoubt(id));
-      dispatch(sendDropped(id));
-      throw problem;
+      const isInDoubt = problem.kind !== 'offline' && !isFinal(problem);
+      dispatch(isInDoubt ? sendInDoubt(id) : sendDropped(id));
+      if (!isInDoubt) throw problem;
     }
+    return id;
   };
 
 export const closePing =

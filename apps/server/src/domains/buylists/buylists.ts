@@ -5,6 +5,7 @@ import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
 import { findCard } from '../search';
 import { requireAttendance } from '../shows';
+import { callOffOnMyWays } from './onMyWay';
 import { emptySlot, fillSlot, findEntryId, findFilledSlots } from './queries';
 
 export async function readBuylist({ db }: Context, actor: Actor, showId: string): Promise<BuylistSlot[]> {
@@ -24,9 +25,14 @@ export async function setBuylistSlot(
   const card =
     cardId === null ? null : wantedCardSchema.parse(await findCard(ctx, { userId: actor.id, showId, cardId }));
 
-  await ctx.transact(async ({ tx, events }) => {
+  await ctx.transact(async (transaction) => {
+    const { tx, events } = transaction;
     await lockPeople(tx, actor.id);
     await requireAttendance(tx, actor.id, showId, 'vendor');
+    const filled = await findFilledSlots(tx, { userId: actor.id, showId });
+    if (filled.find((row) => row.slot === slot)?.card.id === card?.id) return;
+
+    await callOffOnMyWays(transaction, showId, [actor.id], slot);
     const entryId = await findEntryId(tx, showId, actor.id);
     await emptySlot(tx, entryId, slot);
     if (card && !(await fillSlot(tx, entryId, slot, card))) throw new Refusal('ALREADY_ON_BUYLIST');

@@ -1,3 +1,3 @@
 export { readBuylist, setBuylistSlot } from './buylists';
-export { bringCard, readBringing } from './onMyWay';
+export { bringCard, callOffOnMyWays, readBringing } from './onMyWay';
 export { forgetOnMyWaysOf } from './queries';

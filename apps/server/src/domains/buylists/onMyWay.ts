@@ -1,11 +1,11 @@
 import { addMs, ON_MY_WAY_RULES, type OnMyWay, type WantedCard } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
 import { postMessage } from '../messages';
 import { requireAttendance } from '../shows';
-import { findBringer, findBringing, findWantedCard, insertOnMyWay } from './queries';
+import { deleteOnMyWaysTo, findBringer, findBringing, findWantedCard, insertOnMyWay } from './queries';
 
 const cardLabel = ({ name, set, number }: WantedCard): string =>
   [name, set, number && `#${number}`].filter(Boolean).join(' · ');
@@ -14,7 +14,7 @@ const cardLabel = ({ name, set, number }: WantedCard): string =>
 export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId, cardId }: OnMyWay): Promise<void> {
   return ctx.transact(async (transaction) => {
     const { tx, now, events } = transaction;
-    await lockPeople(tx, actor.id);
+    await lockPeople(tx, actor.id, vendorId);
     await requireAttendance(tx, actor.id, showId);
     if (vendorId === actor.id) throw new Refusal('OWN_BUYLIST');
 
@@ -31,6 +31,22 @@ export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId
     await postMessage(transaction, { user: vendorId }, { showId, fromId: actor.id, kind: 'on-my-way', ...words });
     events.stale({ users: [actor.id, vendorId] }, 'buylists');
   });
+}
+
+/** Tells whoever is bringing a card not to: because its vendor is emptying `slot`, or else because they are leaving. */
+export async function callOffOnMyWays(
+  transaction: Transaction,
+  showId: string,
+  vendorIds: string[],
+  slot?: number,
+): Promise<void> {
+  const ended = await deleteOnMyWaysTo(transaction.tx, showId, vendorIds, slot);
+  for (const { collectorId, vendorId, businessName, card } of ended.filter((each) => each.collectorAttends)) {
+    const title = `${businessName} ${slot === undefined ? 'has left the show' : `no longer wants ${card.name}`}`;
+    const words = { title, body: `No need to bring ${cardLabel(card)}` };
+    await postMessage(transaction, { user: collectorId }, { showId, fromId: vendorId, kind: 'on-my-way', ...words });
+    transaction.events.stale({ user: collectorId }, 'buylists');
+  }
 }
 
 export async function readBringing({ db }: Context, actor: Actor, showId: string): Promise<OnMyWay[]> {

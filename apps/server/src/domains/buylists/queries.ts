@@ -1,13 +1,13 @@
 import type { IsoTime, WantedCard } from '@card-show/core';
-import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 
-import { only } from '../../db/columns';
+import { isAnyOf, only } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { askedKeys, batchedLookup } from '../../db/lookup';
 import { oncePer } from '../../lib/oncePer';
 import { users } from '../auth/schema';
 import { vendorEntries } from '../roster/schema';
-import { attendsAsVendor } from '../shows';
+import { attendsAsVendor, isAttending } from '../shows';
 import { buylistEntries, onMyWays } from './schema';
 
 const { placeholder } = sql;
@@ -42,10 +42,8 @@ export const findFilledSlots = batchedLookup(
   (row) => row.key,
 );
 
-/** Returns the card that was in it. */
-export async function emptySlot(tx: Db, entryId: string, slot: number): Promise<WantedCard | undefined> {
-  const isSlot = and(eq(buylistEntries.entryId, entryId), eq(buylistEntries.slot, slot));
-  return (await tx.delete(buylistEntries).where(isSlot).returning())[0]?.card;
+export async function emptySlot(tx: Db, entryId: string, slot: number): Promise<void> {
+  await tx.delete(buylistEntries).where(and(eq(buylistEntries.entryId, entryId), eq(buylistEntries.slot, slot)));
 }
 
 /** False if the card is in another slot. */
@@ -127,6 +125,33 @@ export const findBringing = batchedLookup(
       .prepare('bringing'),
   (row) => row.key,
 );
+
+export interface EndedOnMyWay {
+  collectorId: string;
+  collectorAttends: boolean;
+  vendorId: string;
+  businessName: string;
+  card: WantedCard;
+}
+
+/** Those for the cards that these vendors have on their buylists, or for the card in one slot. */
+export async function deleteOnMyWaysTo(
+  tx: Db,
+  showId: string,
+  vendorIds: string[],
+  slot?: number,
+): Promise<EndedOnMyWay[]> {
+  const isInSlot: SQL = slot === undefined ? sql`true` : eq(buylistEntries.slot, slot);
+  const { rows } = await tx.execute<EndedOnMyWay & Record<string, unknown>>(sql`
+    delete from ${onMyWays} using ${vendorEntries} join ${buylistEntries} on ${buylistEntries.entryId} = ${vendorEntries.id}
+    where ${vendorEntries.showId} = ${showId} and ${isAnyOf(vendorEntries.userId, vendorIds)} and ${isInSlot}
+      and ${onMyWays.entryId} = ${vendorEntries.id} and ${onMyWays.cardId} = ${buylistEntries.cardId}
+    returning ${onMyWays.collectorId} as "collectorId", ${vendorEntries.userId} as "vendorId",
+      ${vendorEntries.businessName} as "businessName", ${buylistEntries.card},
+      exists (select from attendances
+        where user_id = ${onMyWays.collectorId} and show_id = ${showId} and ${isAttending}) as "collectorAttends"`);
+  return rows;
+}
 
 export async function forgetOnMyWaysOf(tx: Db, userId: string): Promise<void> {
   await tx.delete(onMyWays).where(eq(onMyWays.collectorId, userId));

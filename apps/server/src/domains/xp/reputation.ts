@@ -4,5 +4,5 @@ import { titleFor, type Reputation } from '@card-show/core';
 export function reputationOf(xp: number, starCounts: number[]): Reputation {
   const count = starCounts.reduce((sum, ratings) => sum + ratings, 0);
   const stars = starCounts.reduce((sum, ratings, index) => sum + ratings * (index + 1), 0);
-  return { title: titleFor(xp), count, average: count === 0 ? null : Math.round((stars / count) * 100) / 100 };
+  return { title: titleFor(xp), count, average: count === 0 ? null : stars / count };
 }

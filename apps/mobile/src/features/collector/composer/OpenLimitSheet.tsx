@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button, ItemRow, Sheet, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
-import { cardTitle, joinFacts } from '../../../lib/cardLabel';
+import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { wishLabel } from '../../../lib/pingLabel';
 import { selectOpenPings } from '../../../store/pings/sentSelectors';
 import { describeStatus } from '../../shared/pings/describeStatus';
@@ -23,13 +23,15 @@ export function OpenLimitSheet({ sender: { atLimit } }: { sender: Sender }): Rea
           <ItemRow
             key={ping.id}
             title={cardTitle(ping.card)}
-            detail={joinFacts(wishLabel(ping), describeStatus(ping).headline)}
+            detail={joinFacts(cardDetails(ping.card), wishLabel(ping), describeStatus(ping).headline)}
             trailing={
               <Button
                 kind="secondary"
                 size="small"
                 label={t('limit.swap')}
-                spoken={t('limit.swapSpoken', { card: cardTitle(ping.card) })}
+                spoken={t('limit.swapSpoken', {
+                  card: joinFacts(cardTitle(ping.card), cardDetails(ping.card), wishLabel(ping)),
+                })}
                 style={{ maxWidth: '50%' }}
                 onPress={() => atLimit.swap(ping.id)}
               />

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { showToast } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { newId } from '../../../lib/ids';
@@ -20,6 +22,7 @@ export interface Sender {
 
 /** Sends a ping and puts its status in place of this screen. Render an OpenLimitSheet beside it. */
 export function useSendPing(showId: string, onSent?: () => void): Sender {
+  const { t } = useTranslation('pings');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [waiting, setWaiting] = useState<Wish | null>(null);
@@ -28,16 +31,17 @@ export function useSendPing(showId: string, onSent?: () => void): Sender {
     async (wish: Wish, closeFirst?: string) => {
       setWaiting(null);
       if (closeFirst) await dispatch(closePing(closeFirst));
-      const pingId = newId();
       try {
-        await dispatch(sendPing(pingId, showId, wish));
+        const id = newId();
+        const pingId = await dispatch(sendPing(id, showId, wish));
+        if (pingId !== id) showToast(t('composer.alreadyOpen'));
+        onSent?.();
+        if (navigation.isFocused()) goTo({ screen: 'PingStatus', params: { pingId } }, { replace: true });
       } catch (thrown) {
         if (toProblem(thrown).code !== 'TOO_MANY_OPEN_PINGS') throw thrown;
         dispatch(refetchAsked());
-        return setWaiting(wish);
+        setWaiting(wish);
       }
-      onSent?.();
-      if (navigation.isFocused()) goTo({ screen: 'PingStatus', params: { pingId } }, { replace: true });
     },
     { inline: true },
   );

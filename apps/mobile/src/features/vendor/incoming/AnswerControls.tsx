@@ -17,6 +17,7 @@ import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatMoney } from '../../../lib/format';
+import { MAX_PRICE_LENGTH, priceText, readTypedPrice } from '../../../lib/typedPrice';
 import { priceDropped, priceTyped, selectAnswering, selectTypedPrice } from '../../../store/pings/drafts';
 import { isOnTheWay, usualPrice } from '../../../store/pings/incomingSelectors';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
@@ -25,7 +26,6 @@ import { radii, sizes, space, tones, type Tone } from '../../../theme';
 import { RateWhenSold } from '../../shared/deals/RateWhenSold';
 import { SoldTile } from '../../shared/deals/SoldTile';
 import { StockLines } from './StockLines';
-import { priceText, readTypedPrice } from './typedPrice';
 
 interface Props {
   ping: IncomingPing;
@@ -37,7 +37,6 @@ interface Props {
   onRate: (deal: Deal) => void;
 }
 
-const MAX_PRICE_LENGTH = 14;
 const PRICE_WIDTH = 104;
 
 /** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
@@ -50,7 +49,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
   const draft = useAppSelector((state) => selectTypedPrice(state, pingId));
   const text = draft ?? priceText(usualPrice(ping));
   const sending = useAppSelector((state) => selectAnswering(state, pingId));
-  const { price, error } = readTypedPrice(text);
+  const { price, error } = readTypedPrice(text, currency);
   const [triedFor, setTriedFor] = useState<string>();
 
   const textScale = useTextScale();

@@ -27,7 +27,7 @@ async function start(server = new PingServer(), options: TestStoreOptions = {}) 
     ping: () => selectSentPing(getState(), 'p'),
     status: () => selectMyPing(getState(), 'p')?.status,
     alerts: () => selectAlerts(getState()),
-    send: () => dispatch(sendPing('p', sampleShow.id, { ...ANY_COPY, card: charizard })),
+    send: (id = 'p', wish = {}) => dispatch(sendPing(id, sampleShow.id, { ...ANY_COPY, card: charizard, ...wish })),
     commands: () => server.commands.map(({ name }) => name),
   };
 }
@@ -140,6 +140,30 @@ describe('sending', () => {
       expect(commands()).toEqual(['ping:send']);
     },
   );
+
+  test('the same card again, while the first send has stalled or is in doubt, leads to the first', async () => {
+    let giveUp = () => {};
+    const stalled = new Promise<void>((resolve) => (giveUp = resolve)).then(timeOut);
+    const server = new PingServer().onCommand('ping:send', () => stalled).onRoute(pingRoutes.settle, timeOut);
+    const { send, commands, status } = await start(server);
+    void send('p', { note: 'Cash in hand' });
+    expect(await send('second')).toBe('p');
+    giveUp();
+    await pass();
+    expect([status(), await send('third')]).toEqual(['checking', 'p']);
+    expect(commands()).toEqual(['ping:send']);
+  });
+
+  test('a "Not sent" ping again, after the card was pinged anew, leads to the live one', async () => {
+    const server = new PingServer().onCommand('ping:send', timeOut).onRoute(pingRoutes.settle, () => ({ ping: null }));
+    const { send, status } = await start(server);
+    await send();
+    await pass(100);
+    expect(status()).toBe('unsent');
+    server.onCommand('ping:send', ({ id }) => ({ id, ping: sentPing(id) }));
+    expect([await send('anew'), await send('again')]).toEqual(['anew', 'anew']);
+    expect(await send('slab', { grade: { company: 'PSA', value: 9 } })).toBe('slab');
+  });
 
   test('that a restart cut short is ruled out, and never repeated', async () => {
     const server = new PingServer().onCommand('ping:send', () => new Promise(() => undefined));

@@ -41,12 +41,10 @@ test('a vendor has three slots, and collectors see only the filled ones', async 
   expect(vendors[0]!.wanted.map(({ id }) => id)).toEqual([other.id, card.id]);
 });
 
-test('the vendor hears once that a collector is bringing a card, even after it changes slots', async () => {
-  const { show, vendor, collector, card, fill, clear, slots, bring } = await setUp();
-  await fill(1);
+test('the vendor hears once that a collector is bringing a card', async () => {
+  const { show, vendor, collector, card, fill, slots, bring } = await setUp();
+  await fill(2);
   await Promise.all([bring(), bring(), bring()]);
-  await clear(1);
-  await expect(bring()).rejects.toMatchObject({ code: 'NO_LONGER_WANTED' });
   await fill(2);
   await bring();
 
@@ -57,6 +55,28 @@ test('the vendor hears once that a collector is bringing a card, even after it c
   expect(await collector.call(buylistRoutes.bringing, { params: { id: show.id } })).toEqual({
     bringing: [{ vendorId: vendor.id, cardId: card.id }],
   });
+});
+
+test('a collector who is bringing a card is told when the vendor drops or replaces it', async () => {
+  const { show, vendor, collector, fill, clear, slots, bring } = await setUp();
+  const other = await hall.card(collector, show, 'pikachu');
+  await fill(1);
+  await bring();
+  await fill(2, other.id);
+  await clear(2);
+  expect(await collector.events('message:new')).toEqual([]);
+
+  await clear(1);
+  await expect(bring()).rejects.toMatchObject({ code: 'NO_LONGER_WANTED' });
+  await fill(1);
+  expect((await slots())[0]!.bringing).toBe(0);
+  await bring();
+  await fill(1, other.id);
+
+  const told = { title: 'Mint Corner no longer wants Charizard' };
+  expect(await collector.events('message:new')).toMatchObject([told, told]);
+  expect(await collector.call(buylistRoutes.bringing, { params: { id: show.id } })).toEqual({ bringing: [] });
+  expect(await vendor.events('message:new')).toHaveLength(2);
 });
 
 test('nobody brings a card to themselves, from outside the show, or to a vendor who has left', async () => {
