@@ -16,6 +16,7 @@ export * from './domains/roster';
 export * from './domains/showMap';
 export * from './domains/shows';
 export * from './domains/xp';
+export * from './protocol/changes';
 export * from './protocol/command';
 export * from './protocol/events';
 export * from './protocol/fields';

@@ -7,9 +7,8 @@ import { foregrounded } from '../store/actions';
 import { useShowListQuery } from '../store/endpoints/shows';
 import { sendCommand } from '../store/server';
 import { refreshMe } from '../store/session/thunks';
-import { useCatchUp } from './catchUp';
 import { useLocation } from './device';
-import { useAttendance } from './session';
+import { useInView } from './inView';
 import { useAppDispatch, useOnAction } from './store';
 
 /** Fresh enough to notice doors opening. */
@@ -31,14 +30,9 @@ export interface ShowListQuery {
   refetch(): unknown;
 }
 
-/** Nobody is told when a show is published, so the list is asked for again while someone is looking for one. */
 export function useShowList(): ShowListQuery {
-  const [focused, attendance] = [useIsFocused(), useAttendance()];
-  const query = useShowListQuery(undefined, { pollingInterval: focused && !attendance ? MINUTE : 0 });
-  const { refetch } = query;
-  useCatchUp('shows');
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
-  return query;
+  useInView('showList');
+  return useShowListQuery();
 }
 
 /** Checks the position, without asking for permission, when the screen comes into view, and each minute with `repeat`. */

@@ -21,7 +21,7 @@ export function AdminScreen(): ReactElement {
 
 function AdminTabs(): ReactElement {
   const { t } = useTranslation('admin');
-  const { data: queue } = useReviewQueueQuery(undefined, { refetchOnMountOrArgChange: true });
+  const { data: queue } = useReviewQueueQuery();
   const [chosen, setTab] = useState<keyof typeof TABS>();
   // It opens where something waits, and then stays put.
   if (queue && !chosen) setTab(queue.submissions.length === 0 && queue.accessRequests.length > 0 ? 'access' : 'shows');

@@ -10,7 +10,7 @@ import { useDealStandingQuery } from '../store/endpoints/deals';
 export function DealsScreen(): ReactElement {
   const { t } = useTranslation('deals');
   const sells = useMe().roles.includes('vendor');
-  const { data: standing } = useDealStandingQuery(undefined, { refetchOnMountOrArgChange: true });
+  const { data: standing } = useDealStandingQuery();
   const waitsOnlyAsCollector = standing?.vendor.toRate === 0 && standing.collector.toRate > 0;
   const [role, setRole] = useState<ShowRole>(sells && !waitsOnlyAsCollector ? 'vendor' : 'collector');
   const tabs = showRoleSchema.options.map((key) => ({ key, label: t(`roles.${key}`), count: standing?.[key].toRate }));

@@ -8,6 +8,7 @@ import { LeavesOtherShow } from '../features/shared/shows/LeavesOtherShow';
 import { PHASE_TONES } from '../features/shared/shows/ShowCard';
 import { ShowFacts } from '../features/shared/shows/ShowFacts';
 import { JoinAsVendor } from '../features/vendor/entry/JoinAsVendor';
+import { useInView } from '../hooks/inView';
 import { useAttendance } from '../hooks/session';
 import { useShowClock, usePositionChecks } from '../hooks/shows';
 import { goTo } from '../lib/navigate';
@@ -19,7 +20,8 @@ import { useShowByCodeQuery } from '../store/endpoints/shows';
 /** One show's join page, opened from the list or by the QR link on its poster. */
 export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
   const { t } = useTranslation('shows');
-  const query = useShowByCodeQuery({ params: { code: route.params.code } }, { refetchOnMountOrArgChange: true });
+  useInView('showList');
+  const query = useShowByCodeQuery({ params: { code: route.params.code } });
   const problem = toProblem(query.error);
   if (problem.code === 'NO_LIVE_SHOW') {
     return (

@@ -12,7 +12,7 @@ import { useOwnShowsQuery } from '../store/endpoints/shows';
 export function OrganizerScreen(): ReactElement {
   const { t } = useTranslation(['organizer', 'shows']);
   const mayCreate = useMe().roles.includes('organizer');
-  const query = useOwnShowsQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useOwnShowsQuery();
   const now = useShowClock();
   const empty = mayCreate ? (
     <EmptyView icon="calendar-outline" title={t('none')} hint={t('noneHint')} />

@@ -10,6 +10,7 @@ import { StatusHeader } from '../features/collector/pingStatus/StatusHeader';
 import { useAlertsSeen } from '../features/shared/pings/useAlertsSeen';
 import { usePingsQuery } from '../features/shared/pings/usePingsQuery';
 import { WishLines } from '../features/shared/pings/WishLines';
+import { useInView } from '../hooks/inView';
 import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
@@ -21,6 +22,7 @@ import { isConfirmed, selectMyPing } from '../store/pings/sentSelectors';
 export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactElement {
   const ping = useAppSelector((state) => selectMyPing(state, route.params.pingId));
   const showId = useAttendance()?.show.id;
+  useInView('answeringVendors');
   useAlertsSeen('answers', pingAlertId(route.params.pingId));
   if (!ping) return <UnknownPing />;
   const actionable = ping.showId === showId && ping.status !== 'sending' && ping.status !== 'checking';

@@ -17,8 +17,8 @@ export function TableLinkScreen({ route }: ScreenProps<'TableLink'>): ReactEleme
   const { t } = useTranslation('floor');
   const me = useAppSelector(selectMe);
   const link = { params: { token: route.params.token } };
-  const query = useSharedTablesQuery(link, { refetchOnMountOrArgChange: true });
-  const own = useOwnBoothQuery(me ? link : skipToken, { refetchOnMountOrArgChange: true }).currentData?.booth;
+  const query = useSharedTablesQuery(link);
+  const own = useOwnBoothQuery(me ? link : skipToken).currentData?.booth;
 
   const { code } = toProblem(query.error);
   if (code === 'DEAD_TABLE_LINK' || code === 'INVALID_INPUT') {

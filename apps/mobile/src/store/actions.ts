@@ -1,5 +1,5 @@
-import type { ServerEventName, ServerEvents, Topic } from '@card-show/core';
-import { createAction, type ActionCreatorWithPayload, type UnknownAction } from '@reduxjs/toolkit';
+import type { ServerEventName, ServerEvents } from '@card-show/core';
+import { createAction, type ActionCreatorWithPayload } from '@reduxjs/toolkit';
 
 // An intersection, because TypeScript infers nothing from a call that returns a plain function inside `listen({…})`.
 type EventAction<N extends ServerEventName> = ActionCreatorWithPayload<ServerEvents[N]> & { type: `server/${N}` };
@@ -7,12 +7,6 @@ type EventAction<N extends ServerEventName> = ActionCreatorWithPayload<ServerEve
 /** The action for one server event: match it in a slice or a listener, or call it to make one. */
 export const serverEvent = <N extends ServerEventName>(name: N): EventAction<N> =>
   createAction(`server/${name}`) as never;
-
-const dataStale = serverEvent('data:stale');
-
-/** Whether the action is the server saying that this topic has changed. */
-export const makesStale = (action: UnknownAction, topic: Topic): boolean =>
-  dataStale.match(action) && action.payload.topics.includes(topic);
 
 /** Events may have been missed, so refetch. Sent on every connect, and on a return to the foreground while online. */
 export const synced = createAction('connection/synced');

@@ -1,4 +1,13 @@
-import { topics, type PageOf, type Route, type RouteInput, type RouteReply, type Topic } from '@card-show/core';
+import {
+  cachedKinds,
+  isShowKind,
+  type CachedKind,
+  type Change,
+  type PageOf,
+  type Route,
+  type RouteInput,
+  type RouteReply,
+} from '@card-show/core';
 import {
   createApi,
   defaultSerializeQueryArgs,
@@ -7,6 +16,7 @@ import {
   type InfiniteQueryDefinition,
   type MutationDefinition,
   type QueryDefinition,
+  type TagDescription,
 } from '@reduxjs/toolkit/query/react';
 
 import { toProblem, type Problem } from '../lib/problem';
@@ -14,15 +24,18 @@ import type { Call, Upload } from '../services/network/transport';
 import type { Services } from '../services/types';
 import { replyCopied, selectOfflineCopy } from './offlineCopies';
 
-interface ReadOptions {
+/** Listens for changes that the session's connection does not carry. Returns a way to stop. */
+export type WhileCached<R extends Route> = (
+  input: RouteInput<R>,
+  services: Services,
+  refetch: () => void,
+) => () => void;
+
+interface ReadOptions<R extends Route> {
+  whileCached?: WhileCached<R>;
   /** Keeps the last reply on the device, to show until a fresh one comes: offline, and after a restart. */
   offline?: boolean;
 }
-
-/** When a query catches up after a sync: at once, or when a screen that calls `useCatchUp` for it is in view. */
-const CATCH_UPS = ['atOnce', 'inView'] as const;
-type CatchUp = (typeof CATCH_UPS)[number];
-type Tag = Topic | CatchUp;
 
 type BaseQuery = BaseQueryFn<Call, unknown, Problem>;
 
@@ -34,21 +47,23 @@ const baseQuery: BaseQuery = async (call, { extra, signal }) => {
   }
 };
 
-/** Each domain injects its endpoints. The tags are the topics that the server names in `data:stale`. */
+/** Each domain injects its endpoints. The tags are the kinds and ids that the server names in `data:changed`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: [...topics, ...CATCH_UPS],
+  tagTypes: cachedKinds,
   // One slow request must not hold back other refetches. A query invalidated in flight runs again when it lands.
   invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 
-type Builder = EndpointBuilder<BaseQuery, Tag, 'api'>;
+type Builder = EndpointBuilder<BaseQuery, CachedKind, 'api'>;
 type Input<R extends Route> = RouteInput<R> & (R extends { upload: object } ? Upload : unknown);
 // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- RTK Query's way to say "no argument".
 type Argument<R extends Route> = unknown extends Input<R> ? void : Input<R>;
 
-type OnQueryStarted = QueryDefinition<unknown, BaseQuery, Tag, unknown, 'api'>['onQueryStarted'];
+type AnyQuery = Required<QueryDefinition<unknown, BaseQuery, CachedKind, unknown, 'api'>>;
+type OnQueryStarted = AnyQuery['onQueryStarted'];
+type CacheEntry = Parameters<AnyQuery['onCacheEntryAdded']>[1];
 
 /** Gives a query that starts with nothing its offline copy, to show while it fetches or if it fails, and copies each reply. */
 const withOfflineCopy =
@@ -64,37 +79,62 @@ const withOfflineCopy =
     if (reply && !getCacheEntry().isUninitialized) dispatch(replyCopied({ cacheKey, data: reply.data }));
   };
 
-/** A query for a route, refetched when any of its topics goes stale. */
+type Tag = TagDescription<CachedKind>;
+
+/** The id in the tag of a query that is not about one show, such as the list of an organizer's shows. */
+const ANY_SHOW = 'any';
+
+/** The tags of the queries that these changes outdate. */
+export const tagsOf = (changes: Change[]): Tag[] =>
+  changes.flatMap(({ kind: type, id }): Tag[] =>
+    id
+      ? [
+          { type, id },
+          { type, id: ANY_SHOW },
+        ]
+      : [type],
+  );
+
+export const tagsFor = (kinds: readonly CachedKind[], showId = ANY_SHOW): Tag[] =>
+  kinds.map((type) => (isShowKind(type) ? { type, id: showId } : type));
+
+/** A query for a route, fetched again when one of these kinds changes. Under `/shows/:id`, that means at that show. */
 export const read = <R extends Route>(
   build: Builder,
   route: R,
-  about: readonly [Topic, ...Topic[]],
-  { catchUp = 'atOnce', offline }: ReadOptions & { catchUp?: CatchUp } = {},
-): QueryDefinition<Argument<R>, BaseQuery, Tag, RouteReply<R>, 'api'> =>
+  kinds: readonly CachedKind[],
+  { offline, whileCached }: ReadOptions<R> = {},
+): QueryDefinition<Argument<R>, BaseQuery, CachedKind, RouteReply<R>, 'api'> =>
   build.query<RouteReply<R>, Argument<R>>({
     query: (input: unknown) => ({ ...(input as object), route }),
     onQueryStarted: offline ? withOfflineCopy(route) : undefined,
-    providesTags: [...about, { type: catchUp, id: about[0] }],
+    async onCacheEntryAdded(input: RouteInput<R>, { extra, dispatch, cacheEntryRemoved }: CacheEntry) {
+      const stop = whileCached?.(input, extra as Services, () => dispatch(api.util.invalidateTags([...kinds])));
+      await cacheEntryRemoved;
+      stop?.();
+    },
+    providesTags: (_reply: unknown, _error: unknown, input: { params: { id: string } }) =>
+      tagsFor(kinds, route.path.startsWith('/shows/:id') ? input.params.id : undefined),
   } as never);
 
 /** A list that loads page by page. Its argument is the route's query without `before`. */
 export const readPages = <Item, Query extends object>(
   build: Builder,
   route: Route,
-  about: readonly [Topic, ...Topic[]],
-): InfiniteQueryDefinition<Query, number | null, BaseQuery, Tag, PageOf<Item>, 'api'> =>
+  kinds: readonly CachedKind[],
+): InfiniteQueryDefinition<Query, number | null, BaseQuery, CachedKind, PageOf<Item>, 'api'> =>
   build.infiniteQuery<PageOf<Item>, Query, number | null>({
     infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ next }) => next },
     query: ({ queryArg, pageParam }) => ({ route, query: { ...queryArg, before: pageParam ?? undefined } }),
-    providesTags: [...about, 'atOnce'],
+    providesTags: tagsFor(kinds),
   });
 
-/** A mutation for a route. Its topics go stale on failure too, since a time-out may have gone through. */
+/** A mutation for a route. This device fetches these kinds without waiting to be told, also after a time-out. */
 export const write = <R extends Route>(
   build: Builder,
   route: R,
-  changes: readonly Topic[] = [],
-): MutationDefinition<Argument<R>, BaseQuery, Tag, RouteReply<R>, 'api'> =>
+  changes: readonly CachedKind[] = [],
+): MutationDefinition<Argument<R>, BaseQuery, CachedKind, RouteReply<R>, 'api'> =>
   build.mutation<RouteReply<R>, Argument<R>>({
     query: (input: unknown) => ({ ...(input as object), route }),
     invalidatesTags: changes,

@@ -1,7 +1,6 @@
 import type { Deal } from '@card-show/core';
 
 import { dealsApi } from './endpoints/deals';
-import { refetchAsked } from './pings/actions';
 import type { AppThunk, Listen, RootState } from './types';
 
 const { endpoints, util } = dealsApi;
@@ -28,11 +27,4 @@ const showSavedDeal =
 export function listenForSavedDeals(listen: Listen): void {
   for (const { matchFulfilled } of [endpoints.rateDeal, endpoints.setSold])
     listen({ matcher: matchFulfilled, effect: ({ payload }, { dispatch }) => dispatch(showSavedDeal(payload)) });
-  // The vendor's answer carries their average, which this rating has just changed.
-  listen({
-    matcher: endpoints.rateDeal.matchFulfilled,
-    effect: ({ payload }, { dispatch }) => {
-      if (payload.role === 'collector') dispatch(refetchAsked());
-    },
-  });
 }

@@ -1,3 +1,4 @@
+import { listenForChanges } from './changes';
 import { listenForQueuedCommands } from './commandQueue';
 import { listenForSavedDeals } from './deals';
 import { listenForPermissions } from './device';
@@ -12,6 +13,7 @@ import type { Listen } from './types';
 
 /** What the store does in answer to actions, whichever screen is open. */
 export const listeners: ((listen: Listen) => void)[] = [
+  listenForChanges,
   listenForInventory,
   listenForMessages,
   listenForAnswers,

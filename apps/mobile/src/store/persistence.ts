@@ -25,7 +25,10 @@ export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
   arrivals: { in: 'small', migrations: { 2: renameArrivalTimes } },
   inbox: { in: 'large', except: ['problem'] },
   inventory: { in: 'small', except: ['wanted', 'problem', 'importing'] },
-  incoming: { in: 'large', except: ['fetch', 'arrivedIn', 'earlyAnswers', 'ended', 'watched', 'failure'] },
+  incoming: {
+    in: 'large',
+    except: ['fetch', 'arrivedIn', 'earlyAnswers', 'changedCollectors', 'ended', 'watched', 'failure'],
+  },
   keptPlan: { in: 'large' },
   offlineCopies: { in: 'large' },
   pingPreferences: { in: 'small' },

@@ -1,4 +1,5 @@
 import type {
+  CachedKind,
   CommandInput,
   CommandName,
   CommandReply,
@@ -31,6 +32,7 @@ export class MemoryServer {
     close: () => (this.handlers = undefined),
     hurry: () => undefined,
     renew: () => undefined,
+    followTableLink: () => () => undefined,
     send: (name, payload) => this.answer(name, payload, () => this.commands.push({ name, payload })),
   };
 
@@ -56,6 +58,10 @@ export class MemoryServer {
   /** Lost while offline, like the real thing. */
   emit<N extends ServerEventName>(name: N, payload: ServerEvents[N]): void {
     if (this.online) this.handlers?.onEvent(name, payload);
+  }
+
+  changed(kind: CachedKind, id?: string): void {
+    this.emit('data:changed', { changes: [{ kind, id }] });
   }
 
   setOnline(online: boolean): void {

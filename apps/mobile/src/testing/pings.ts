@@ -116,7 +116,7 @@ export class PingServer extends MemoryServer {
   refetchSlowly(): () => void {
     let open = (): void => undefined;
     this.gate = new Promise((resolve) => (open = resolve));
-    this.emit('data:stale', { topics: ['pings'] });
+    this.emit('data:changed', { changes: [{ kind: 'sentPings' }, { kind: 'incomingPings' }] });
     this.gate = undefined;
     return open;
   }

@@ -1,7 +1,60 @@
-import type { IncomingPing, Match, ServerEventName, ServerEvents, Topic } from '@card-show/core';
+import type { CachedKind, Change, IncomingPing, Match, ServerEventName, ServerEvents } from '@card-show/core';
 
-/** Who gets an event. `show` is everyone attending it, and `vendors` those who attend it as vendors. */
-export type Audience = { user: string } | { users: string[] } | { show: string } | { vendors: string };
+/** Who gets an event. */
+export type Audience =
+  | { user: string }
+  | { users: string[] }
+  /** Everyone who attends this show. */
+  | { show: string }
+  /** Those who attend this show as vendors. */
+  | { vendors: string }
+  /** Those who have this show's table link open, signed in or not. */
+  | { tableLink: string }
+  /** Everyone who is signed in. */
+  | { everyone: true };
+
+/** What a writer can say has changed. `workflows/changes/whoHears.ts` explains each, and says who hears of it. */
+export type ChangeKind =
+  | CachedKind
+  | 'name'
+  | 'reputation'
+  | 'showDay'
+  | 'attendingVendors'
+  | 'vendorEntries'
+  | 'vendorEntry'
+  | 'broadcasts'
+  | 'deal'
+  | 'ping';
+
+export interface Written {
+  kind: ChangeKind;
+  ids: string[];
+}
+
+export interface ChangeNotice {
+  to: Audience[];
+  change: Change;
+  paced?: true;
+}
+
+const KINDS_OF_TOPIC = {
+  me: ['account'],
+  shows: ['showList', 'showSettings'],
+  roster: ['roster'],
+  attendees: ['attendees'],
+  entry: ['booth'],
+  floor: ['floor', 'map'],
+  buylists: ['buylist', 'onMyWay'],
+  binders: ['floor'],
+  inventory: ['inventory'],
+  pings: ['sentPings', 'incomingPings'],
+  deals: ['deals'],
+  xp: ['xp'],
+  raffles: ['raffles', 'managedRaffles'],
+  messages: ['announcements'],
+  content: ['applications', 'sponsors'],
+  admin: ['reviewQueue'],
+} satisfies Record<string, CachedKind[]>;
 
 /** Where a person's connections belong. */
 export type RoomMembership = { showId: string; vendor: boolean } | null;
@@ -15,6 +68,9 @@ export interface MatchedPing {
 /** Plain JSON, since it also travels to the other server processes. */
 export type Delivery =
   | { kind: 'event'; to: Audience[]; name: ServerEventName; payload: unknown }
+  /** It stays in this process, which finds its hearers and publishes `changes`. */
+  | { kind: 'written'; written: Written }
+  | { kind: 'changes'; notices: ChangeNotice[] }
   | { kind: 'pings'; showId: string; pings: MatchedPing[] }
   | { kind: 'rooms'; userIds: string[]; membership: RoomMembership }
   | { kind: 'disconnect'; sessionIds: string[] }
@@ -29,9 +85,17 @@ export class PendingEvents {
     this.deliveries.push({ kind: 'event', to: [to].flat(), name, payload });
   }
 
-  /** Tells clients to refetch what they hold of these topics. */
-  stale(to: Audience | Audience[], ...topics: Topic[]): void {
-    this.emit(to, 'data:stale', { topics });
+  /** Says what changed. Whoever keeps a copy of it is told to fetch it again. */
+  changed(kind: ChangeKind, id: string | (string | null)[]): void {
+    const ids = [id].flat().filter((one) => one !== null);
+    if (ids.length > 0) this.deliveries.push({ kind: 'written', written: { kind, ids } });
+  }
+
+  /** @deprecated Use `changed`. */
+  stale(to: Audience | Audience[], ...topics: (keyof typeof KINDS_OF_TOPIC)[]): void {
+    this.emit(to, 'data:changed', {
+      changes: topics.flatMap((topic) => KINDS_OF_TOPIC[topic]).map((kind) => ({ kind })),
+    });
   }
 
   fanOut(showId: string, pings: MatchedPing[]): void {
@@ -46,7 +110,7 @@ export class PendingEvents {
   /** Moves these people's connections into a show's rooms, or out of them. */
   setRooms(userIds: string[], membership: RoomMembership): void {
     this.deliveries.push({ kind: 'rooms', userIds, membership });
-    this.stale({ users: userIds }, 'me');
+    this.changed('attendance', userIds);
   }
 
   disconnect(sessionIds: string[]): void {

@@ -1,11 +1,13 @@
-import { MINUTE, topics, type ServerEventName } from '@card-show/core';
+import { everythingChanged, MINUTE, type ServerEventName } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import type { Actor } from '../context/context';
 import type { Audience, Delivery, MatchedPing, RoomMembership } from '../context/events';
 import { OwnParts, PingList } from '../domains/pings';
+import { Refusal } from '../lib/refusal';
 import { BroadcastQueue } from './broadcastQueue';
+import { ChangeNotices } from './changeNotices';
 import { encodeEvent, writeEvents, type EncodedEvent } from './writeEvents';
 
 export interface SocketData {
@@ -23,11 +25,16 @@ export type ClientSocket = Socket<Untyped, Untyped, Untyped, SocketData>;
 /** Connected vendors' ids, by show. */
 export type Presence = Record<string, string[]>;
 
-const UNHURRIED: ServerEventName[] = ['ping:closed', 'ping:expired', 'search:notice'];
+/** For one show, in each process. More can open the link, and wait their turn to follow it. */
+const MAX_TABLE_LINK_VIEWERS = 2000;
+
+const UNHURRIED: ServerEventName[] = ['ping:collector', 'ping:closed', 'ping:expired', 'search:notice'];
 
 function roomsOf(audience: Audience): string[] {
   if ('user' in audience) return [`user:${audience.user}`];
   if ('users' in audience) return audience.users.map((id) => `user:${id}`);
+  if ('everyone' in audience) return ['everyone'];
+  if ('tableLink' in audience) return [`table-link:${audience.tableLink}`];
   return ['show' in audience ? `show:${audience.show}` : `vendors:${audience.vendors}`];
 }
 
@@ -51,6 +58,13 @@ function writeOwnCopies(socket: ClientSocket, queued: OutgoingEvent[]): void {
 /** This process's connections: which rooms they are in, and what reaches them. Clients never choose a room. */
 export class Connections {
   private readonly broadcasts = new BroadcastQueue(writeOwnCopies);
+  private readonly changes = new ChangeNotices<ClientSocket>(
+    (to) => this.socketsOf(to),
+    (sockets, changes) =>
+      this.broadcasts.broadcast(sockets, encodeEvent('data:changed', [Buffer.from(JSON.stringify({ changes }))]), {
+        unhurried: true,
+      }),
+  );
   /** Covers a membership that changes while it is being read. */
   private readonly recentMemberships = new LRUCache<string, { membership: RoomMembership; at: number }>({
     max: 50_000,
@@ -64,8 +78,14 @@ export class Connections {
 
   joinRooms(socket: ClientSocket, { actor, membership, membershipReadAt }: SocketData): void {
     const recent = this.recentMemberships.get(actor.id);
-    void socket.join([...roomsOf({ user: actor.id }), `session:${actor.sessionId}`]);
+    void socket.join([...roomsOf({ user: actor.id }), ...roomsOf({ everyone: true }), `session:${actor.sessionId}`]);
     this.move(socket, recent && recent.at >= membershipReadAt ? recent.membership : membership);
+  }
+
+  /** Such a connection has no account. It hears that the show's tables changed, and nothing else. */
+  addTableLinkViewer(socket: ClientSocket, showId: string): void {
+    if (this.socketsOf([{ tableLink: showId }]).size >= MAX_TABLE_LINK_VIEWERS) throw new Refusal('RATE_LIMITED');
+    void socket.join(roomsOf({ tableLink: showId }));
   }
 
   /** After events may have been lost: checks each connection's session and rooms afresh, and has it refetch. */
@@ -74,7 +94,7 @@ export class Connections {
       const data = await this.identify(socket);
       if (!socket.connected) return;
       this.joinRooms(socket, data);
-      socket.emit('data:stale', { topics });
+      socket.emit('data:changed', { changes: everythingChanged });
     };
     // A connection that cannot be checked is dropped, and its next handshake decides.
     await Promise.all(
@@ -85,8 +105,7 @@ export class Connections {
   deliver(delivery: Delivery): void {
     switch (delivery.kind) {
       case 'event': {
-        const sockets = new Set<ClientSocket>();
-        for (const room of delivery.to.flatMap(roomsOf)) for (const socket of this.socketsIn(room)) sockets.add(socket);
+        const sockets = this.socketsOf(delivery.to);
         if (sockets.size === 0) return;
         const event = encodeEvent(delivery.name, [Buffer.from(JSON.stringify(delivery.payload))]);
         const unhurried = UNHURRIED.includes(delivery.name);
@@ -95,6 +114,8 @@ export class Connections {
           return sockets.forEach((socket) => writeEvents(socket, [event]));
         return this.broadcasts.broadcast(sockets, event, { unhurried });
       }
+      case 'changes':
+        return this.changes.tell(delivery.notices);
       case 'pings':
         return this.fanOut(delivery.showId, delivery.pings);
       case 'rooms':
@@ -114,6 +135,7 @@ export class Connections {
 
   /** Resolves once every broadcast so far is written. */
   flush(): Promise<void> {
+    this.changes.flush();
     return this.broadcasts.flush();
   }
 
@@ -127,6 +149,10 @@ export class Connections {
       if (data.membership?.vendor) (presence[data.membership.showId] ??= []).push(data.actor.id);
     }
     return presence;
+  }
+
+  private socketsOf(to: Audience[]): Set<ClientSocket> {
+    return new Set(to.flatMap(roomsOf).flatMap((room) => this.socketsIn(room)));
   }
 
   private socketsIn(room: string): ClientSocket[] {

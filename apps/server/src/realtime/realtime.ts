@@ -1,19 +1,21 @@
 import type { Server as HttpServer } from 'node:http';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { SECOND } from '@card-show/core';
+import { SECOND, tableLinkRoutes } from '@card-show/core';
 import { Server } from 'socket.io';
 
 import { authenticate } from '../domains/auth';
 import type { Context } from '../context/context';
 import { asRefusal } from '../lib/failure';
 import { countRequest, LIMITS } from '../lib/limits';
-import type { Delivery } from '../context/events';
+import type { Delivery, Written } from '../context/events';
 import { Refusal } from '../lib/refusal';
 import { readRoomMembership } from '../domains/shows';
+import { showsWithTableLink } from '../workflows/changes';
 import { joinCluster } from './cluster';
 import { runCommand } from './commands';
 import { Connections, type SocketServer, type ClientSocket, type SocketData } from './connections';
+import { publishChanges } from './publishChanges';
 
 export interface Realtime {
   publish(deliveries: Delivery[]): void;
@@ -23,6 +25,13 @@ export interface Realtime {
   /** Lets running commands finish and be acknowledged, then drops every connection. */
   drain(): Promise<void>;
   close(): Promise<void>;
+}
+
+async function showOfTableLink(ctx: Context, token: unknown): Promise<string> {
+  const parsed = tableLinkRoutes.open.params.safeParse({ token });
+  const [showId] = parsed.success ? await showsWithTableLink(ctx.db, parsed.data.token) : [];
+  if (!showId) throw new Refusal('DEAD_TABLE_LINK');
+  return showId;
 }
 
 /** With `databaseUrl`, events also reach the connections of every other process on that database. */
@@ -40,6 +49,7 @@ export async function startRealtime(
   });
   const connections = new Connections(io, identify);
   const running = new Set<Promise<void>>();
+  let lastChange: Promise<void> | undefined;
   let isDraining = false;
 
   async function identify(socket: ClientSocket): Promise<SocketData> {
@@ -49,12 +59,32 @@ export async function startRealtime(
     return { actor, membershipReadAt, membership: await readRoomMembership(ctx.db, actor.id) };
   }
 
+  function changed(written: Written): void {
+    lastChange = publishChanges(ctx, written);
+  }
+
+  function presenceChanged(showIds: string[]): void {
+    if (!isDraining && showIds.length > 0) changed({ kind: 'presence', ids: showIds });
+  }
+
+  async function flush(): Promise<void> {
+    await lastChange;
+    await connections.flush();
+  }
+
   const cluster = databaseUrl ? joinCluster(io, connections, databaseUrl, ctx.log) : undefined;
+
+  /** In a cluster it is said later, once the other processes have the new count. */
+  function cameOrWent({ data: { membership } }: ClientSocket): void {
+    if (!cluster && membership?.vendor) presenceChanged([membership.showId]);
+  }
 
   io.use(async (socket, next) => {
     try {
       if (isDraining) throw new Refusal('UNAVAILABLE');
-      socket.data = await identify(socket);
+      const { tableLink } = socket.handshake.auth;
+      if (tableLink === undefined) socket.data = await identify(socket);
+      else connections.addTableLinkViewer(socket, await showOfTableLink(ctx, tableLink));
       next();
     } catch (error) {
       const { body } = asRefusal(ctx.log, error, 'handshake');
@@ -63,7 +93,10 @@ export async function startRealtime(
   });
 
   io.on('connection', (socket) => {
+    if (socket.handshake.auth.tableLink !== undefined) return;
     connections.joinRooms(socket, socket.data);
+    cameOrWent(socket);
+    socket.on('disconnect', () => cameOrWent(socket));
     socket.onAny((name: unknown, ...args: unknown[]) => {
       const acknowledge = args.findLast((arg) => typeof arg === 'function');
       if (isDraining) return acknowledge?.({ ok: false, ...new Refusal('UNAVAILABLE').body });
@@ -77,20 +110,25 @@ export async function startRealtime(
 
   await cluster?.ready;
   return {
-    publish(deliveries) {
+    publish(published) {
+      for (const delivery of published) if (delivery.kind === 'written') changed(delivery.written);
+      const deliveries = published.filter(({ kind }) => kind !== 'written');
       if (deliveries.length === 0) return;
       cluster?.publish(deliveries);
       for (const delivery of deliveries) connections.deliver(delivery);
     },
     vendorsOnline: (showId) => new Set([...connections.vendorIds(showId), ...(cluster?.vendorIds(showId) ?? [])]).size,
-    flushBroadcasts: () => connections.flush(),
+    flushBroadcasts: flush,
     async drain() {
       isDraining = true;
       await Promise.all(running);
-      await connections.flush();
+      await flush();
       await nextTurn();
       io.engine.close();
     },
-    close: async () => cluster?.close(),
+    async close() {
+      await lastChange;
+      await cluster?.close();
+    },
   };
 }

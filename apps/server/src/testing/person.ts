@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   accountRoutes,
+  type CachedKind,
   type CommandInput,
   type SentPing,
   type ServerEventName,
@@ -16,6 +17,7 @@ import { eventsArrived } from './arrival';
 /** A signed-in account that remembers every event it has received. */
 export class Person extends ApiClient {
   id = '';
+  private changesRead = 0;
   private readonly received: [string, unknown][] = [];
 
   constructor(
@@ -54,6 +56,14 @@ export class Person extends ApiClient {
   async events<N extends ServerEventName>(name: N): Promise<ServerEvents[N][]> {
     const events = await this.allEvents();
     return events.filter(([received]) => received === name).map(([, payload]) => payload as ServerEvents[N]);
+  }
+
+  /** The kinds that `data:changed` has named since this was last asked, each once, in alphabetical order. */
+  async newChanges(): Promise<CachedKind[]> {
+    const events = await this.events('data:changed');
+    const kinds = events.slice(this.changesRead).flatMap(({ changes }) => changes.map(({ kind }) => kind));
+    this.changesRead = events.length;
+    return [...new Set(kinds)].sort();
   }
 
   async ping(showId: string, cardId: string, more: Partial<CommandInput<'ping:send'>> = {}): Promise<SentPing> {

@@ -6,6 +6,7 @@ import type { MessageEvents } from '../domains/messages';
 import { pingCommands, type PingEvents } from '../domains/pings';
 import { raffleCommands, type RaffleEvents } from '../domains/raffles';
 import type { XpEvents } from '../domains/xp';
+import type { ChangeEvents } from './changes';
 import type { RefusalBody } from './refusals';
 
 export const commands = { ...attendanceCommands, ...pingCommands, ...dealCommands, ...raffleCommands };
@@ -16,29 +17,7 @@ export type CommandPayload<N extends CommandName> = z.output<(typeof commands)[N
 export type CommandReply<N extends CommandName> = z.output<(typeof commands)[N]['reply']>;
 export type Acknowledgement<N extends CommandName> = ({ ok: true } & CommandReply<N>) | ({ ok: false } & RefusalBody);
 
-/** Kinds of data that clients cache, and refetch when `data:stale` names them. */
-export const topics = [
-  'me',
-  'shows',
-  'roster',
-  'attendees',
-  'entry',
-  'floor',
-  'buylists',
-  'binders',
-  'inventory',
-  'pings',
-  'deals',
-  'xp',
-  'raffles',
-  'messages',
-  'content',
-  'admin',
-] as const;
-export type Topic = (typeof topics)[number];
-
 /** Every server event, by name, with its payload. */
-export interface ServerEvents extends AttendanceEvents, PingEvents, DealEvents, XpEvents, RaffleEvents, MessageEvents {
-  'data:stale': { topics: Topic[] };
-}
+export interface ServerEvents
+  extends AttendanceEvents, PingEvents, DealEvents, XpEvents, RaffleEvents, MessageEvents, ChangeEvents {}
 export type ServerEventName = keyof ServerEvents;

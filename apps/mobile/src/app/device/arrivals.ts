@@ -4,7 +4,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { i18n } from '../../lib/i18n';
 import type { Geofencing } from '../../services/location/types';
 import { tray } from '../../services/push/notifier';
-import { makesStale, synced } from '../../store/actions';
+import { synced } from '../../store/actions';
 import {
   alertTime,
   arrivalAlerted,
@@ -13,6 +13,7 @@ import {
   fencesChosen,
   selectArrivals,
 } from '../../store/arrivals';
+import { saysChanged } from '../../store/changes';
 import type { StartedStore } from '../../store/createStore';
 import { locate, locateEnded, selectDevice } from '../../store/device';
 import { callRoute } from '../../store/server';
@@ -71,7 +72,8 @@ export function connectArrivals(app: StartedStore, geofencing: Geofencing): void
   });
 
   app.listen({
-    predicate: (action) => makesStale(action, 'shows') || isAnyOf(synced, arrivalsWanted, locateEnded)(action),
+    predicate: (action) =>
+      saysChanged(action, 'showList', 'show') || isAnyOf(synced, arrivalsWanted, locateEnded)(action),
     effect: async (_action, { dispatch }) => void (await dispatch(chooseAgain(geofencing))),
   });
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AskSheet, EmptyView, Button, Inline, Panel, QueryView, Tag, Text } from '../../components/ui';
+import { useInView } from '../../hooks/inView';
 import { formatDayAndTime } from '../../lib/format';
 import { useNow } from '../../lib/useNow';
 import { useAllSponsorsQuery, useRemoveSponsorMutation } from '../../store/endpoints/content';
@@ -14,6 +15,7 @@ const TONES = { scheduled: 'caution', showing: 'good', over: 'neutral' } as cons
 
 export function SponsorManager(): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'sponsors' });
+  useInView('sponsors');
   const query = useAllSponsorsQuery();
   const [editing, setEditing] = useState<{ sponsor?: Sponsor }>();
   return (

@@ -19,4 +19,6 @@ export interface Connection {
   hurry(): void;
   /** Distrusts the present connection, and makes a new one. */
   renew(): void;
+  /** Calls back whenever a table link's page may have changed, with or without a session. Returns a way to stop. */
+  followTableLink(token: string, onChange: () => void): () => void;
 }

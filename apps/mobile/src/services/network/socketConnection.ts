@@ -9,10 +9,20 @@ const CONNECT_TIMEOUT_MS = 8 * SECOND;
 /** The jitter keeps a hall of phones from all returning in the same instant. */
 const BACK_OFF = { reconnectionDelay: 0.5 * SECOND, reconnectionDelayMax: 5 * SECOND, randomizationFactor: 0.5 };
 
+type ConnectError = Error & { data?: { code?: string } };
+type Timer = ReturnType<typeof setTimeout>;
+
+/** Socket.IO retries by itself only when the network was at fault, not when the server hung up or refused. */
+const retryIfTurnedAway = (socket: Socket): Timer | undefined =>
+  socket.active ? undefined : setTimeout(() => socket.connect(), (1 + 2 * Math.random()) * SECOND);
+
 /** The one owner of the Socket.IO connection. The server's heartbeat tells it when the connection has died. */
 export function createSocketConnection(url: string): Connection {
   let socket: Socket | undefined;
-  let retry: ReturnType<typeof setTimeout> | undefined;
+  let retry: Timer | undefined;
+
+  const connect = (auth: object): Socket =>
+    io(url, { ...BACK_OFF, auth, transports: ['websocket'], timeout: CONNECT_TIMEOUT_MS, forceNew: true });
 
   function close(): void {
     clearTimeout(retry);
@@ -29,34 +39,40 @@ export function createSocketConnection(url: string): Connection {
     close,
     renew,
 
+    followTableLink(tableLink, onChange) {
+      const viewer = connect({ tableLink });
+      let timer: Timer | undefined;
+      const tryAgain = (): void => void (timer = retryIfTurnedAway(viewer));
+      viewer.on('connect', onChange).on('data:changed', onChange).on('disconnect', tryAgain);
+      viewer.on('connect_error', ({ data }: ConnectError) =>
+        data?.code === 'DEAD_TABLE_LINK' ? onChange() : tryAgain(),
+      );
+      return () => {
+        clearTimeout(timer);
+        viewer.off().disconnect();
+      };
+    },
     hurry() {
       if (!socket?.connected) renew();
     },
 
     open(token, handlers) {
       close();
-      const opened = io(url, {
-        ...BACK_OFF,
-        auth: { token },
-        transports: ['websocket'],
-        timeout: CONNECT_TIMEOUT_MS,
-        forceNew: true,
-      });
+      const opened = connect({ token });
       socket = opened;
 
       function wentDown(): void {
         // Socket.IO would send these after reconnecting, when their moment has passed.
         opened.sendBuffer = [];
         handlers.onDown();
-        // It retries by itself only when the network was at fault, not when the server hung up or refused.
         clearTimeout(retry);
-        if (!opened.active) retry = setTimeout(() => opened.connect(), (1 + 2 * Math.random()) * SECOND);
+        retry = retryIfTurnedAway(opened);
       }
 
       opened.onAny(handlers.onEvent);
       opened.on('connect', handlers.onUp);
       opened.on('disconnect', wentDown);
-      opened.on('connect_error', (error: Error & { data?: { code?: string } }) => {
+      opened.on('connect_error', (error: ConnectError) => {
         if (error.data?.code !== 'UNAUTHENTICATED') return wentDown();
         close();
         handlers.onRejected();

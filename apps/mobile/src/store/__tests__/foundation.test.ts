@@ -26,7 +26,7 @@ describe('the query cache', () => {
     const { store } = await startTestStore({ server });
     store.dispatch(plan.initiate());
     await settled();
-    server.emit('data:stale', { topics: ['floor'] });
+    server.changed('floor');
     replies[0]!({ plan: 'old' });
     await settled();
     replies[1]!({ plan: 'new' });
@@ -45,7 +45,7 @@ describe('the query cache', () => {
   test('shows an offline copy after a restart, though it went stale unwatched', async () => {
     const first = await startTestStore({ server: serving('Hall A') });
     await first.store.dispatch(plan.initiate(undefined, { subscribe: false }));
-    first.server.emit('data:stale', { topics: ['floor'] });
+    first.server.changed('floor');
     await first.persistor.flush();
 
     const server = serving('Hall B');

@@ -4,9 +4,9 @@ import { api, read, write } from '../api';
 
 export const accountsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    me: read(build, accountRoutes.me, ['me']),
+    me: read(build, accountRoutes.me, ['account', 'attendance', 'xp', 'booth', 'show']),
     requestCode: write(build, accountRoutes.requestCode),
-    updateProfile: write(build, accountRoutes.updateProfile, ['me']),
+    updateProfile: write(build, accountRoutes.updateProfile, ['account']),
   }),
 });
 

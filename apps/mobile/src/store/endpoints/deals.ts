@@ -4,9 +4,13 @@ import { api, read, readPages, write } from '../api';
 
 export const dealsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    dealList: readPages<Deal, { role: ShowRole; list: DealListName }>(build, dealRoutes.list, ['deals']),
+    dealList: readPages<Deal, { role: ShowRole; list: DealListName }>(build, dealRoutes.list, [
+      'deals',
+      'dealPartners',
+      'show',
+    ]),
     dealStanding: read(build, dealRoutes.standing, ['deals'], { offline: true }),
-    dealsOfPing: read(build, dealRoutes.ofPing, ['deals']),
+    dealsOfPing: read(build, dealRoutes.ofPing, ['deals', 'dealPartners', 'show']),
     rateDeal: write(build, dealRoutes.rate, ['deals']),
     setSold: write(build, dealRoutes.setSold, ['deals']),
   }),

@@ -4,8 +4,8 @@ import { api, read, write } from '../api';
 
 export const { useSentMessagesQuery, useRecipientsQuery, useSendMessageMutation } = api.injectEndpoints({
   endpoints: (build) => ({
-    sentMessages: read(build, routes.sent, ['messages']),
-    recipients: read(build, routes.recipients, ['roster']),
-    sendMessage: write(build, routes.send, ['messages']),
+    sentMessages: read(build, routes.sent, ['announcements', 'attendees']),
+    recipients: read(build, routes.recipients, ['attendees']),
+    sendMessage: write(build, routes.send, ['announcements']),
   }),
 });

@@ -11,11 +11,11 @@ export const {
   useRemoveRaffleMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    raffles: read(build, routes.list, ['raffles'], { offline: true, catchUp: 'inView' }),
-    managedRaffles: read(build, routes.manage, ['raffles']),
-    createRaffle: write(build, routes.create, ['raffles']),
-    openRaffle: write(build, routes.open, ['raffles']),
-    drawRaffle: write(build, routes.draw, ['raffles']),
-    removeRaffle: write(build, routes.remove, ['raffles']),
+    raffles: read(build, routes.list, ['raffles', 'raffleEntries'], { offline: true }),
+    managedRaffles: read(build, routes.manage, ['managedRaffles']),
+    createRaffle: write(build, routes.create, ['managedRaffles']),
+    openRaffle: write(build, routes.open, ['managedRaffles']),
+    drawRaffle: write(build, routes.draw, ['managedRaffles']),
+    removeRaffle: write(build, routes.remove, ['managedRaffles']),
   }),
 });

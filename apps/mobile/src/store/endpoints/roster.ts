@@ -15,13 +15,13 @@ export const {
   useRequestApprovalMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    roster: read(build, rosterRoutes.read, ['roster', 'floor']),
+    roster: read(build, rosterRoutes.read, ['roster']),
     listVendors: write(build, rosterRoutes.add, ROSTER_TOPICS),
     previewRoster: write(build, rosterRoutes.preview),
     editVendor: write(build, rosterRoutes.edit, ROSTER_TOPICS),
     decideEntry: write(build, rosterRoutes.decide, ROSTER_TOPICS),
     removeVendor: write(build, rosterRoutes.remove, ROSTER_TOPICS),
-    ownEntries: read(build, rosterRoutes.mine, ['entry']),
-    requestApproval: write(build, rosterRoutes.request, ['entry']),
+    ownEntries: read(build, rosterRoutes.mine, ['booth', 'show']),
+    requestApproval: write(build, rosterRoutes.request, ['booth']),
   }),
 });

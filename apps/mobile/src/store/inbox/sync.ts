@@ -3,6 +3,7 @@ import { messageRoutes, type Message } from '@card-show/core';
 import { toProblem } from '../../lib/problem';
 import { serverEvent, synced } from '../actions';
 import { alertsRead, notify } from '../alerts';
+import { saysChanged } from '../changes';
 import { callRoute } from '../server';
 import { selectAttendance, selectMe } from '../session/slice';
 import { startSyncLoop, type SyncRun } from '../syncLoop';
@@ -65,7 +66,7 @@ export function listenForMessages(listen: Listen): void {
   });
 
   startSyncLoop(listen, {
-    isDue: inboxWanted.match,
+    isDue: (action) => inboxWanted.match(action) || saysChanged(action, 'inbox', 'booth'),
     selectScope: selectShowAndRoles,
     run: refetchNewest,
     failed: fetchFailed,

@@ -1,6 +1,6 @@
 import { inventoryRoutes } from '@card-show/core';
 
-import { makesStale } from '../actions';
+import { saysChanged } from '../changes';
 import { selectVendorShowId } from '../pings/incomingSelectors';
 import { startSyncLoop, type SyncRun } from '../syncLoop';
 import type { Listen } from '../types';
@@ -18,7 +18,7 @@ async function refetchInventory({ dispatch, getState, call }: SyncRun): Promise<
 /** Keeps the device's copy fresh whether or not its tab is open, since it is needed most when the signal has gone. */
 export function listenForInventory(listen: Listen): void {
   startSyncLoop(listen, {
-    isDue: (action) => inventoryWanted.match(action) || makesStale(action, 'inventory'),
+    isDue: (action) => inventoryWanted.match(action) || saysChanged(action, 'inventory'),
     selectScope: selectVendorShowId,
     run: refetchInventory,
     failed: inventoryFailed,

@@ -15,6 +15,8 @@ interface Incoming {
   arrivedIn: Record<string, number>;
   /** Answers from this vendor's other devices that overtook their ping. */
   earlyAnswers: Record<string, AnswerState>;
+  /** Collectors who have changed since the latest fetch began. Its reply may be older. */
+  changedCollectors: Record<string, IncomingPing['collector']>;
   /** The latest pings to close or expire, so that nothing older brings them back. */
   ended: string[];
   /** The list is in front of the vendor. */
@@ -30,6 +32,7 @@ const initialState: Incoming = {
   fetch: 0,
   arrivedIn: {},
   earlyAnswers: {},
+  changedCollectors: {},
   ended: [],
   watched: false,
   seenThrough: null,
@@ -50,6 +53,7 @@ export const incomingSlice = createSlice({
   reducers: {
     incomingFetchStarted(state) {
       state.fetch += 1;
+      state.changedCollectors = {};
     },
     incomingFetchFailed(state, { payload }: PayloadAction<Problem>) {
       state.failure = payload;
@@ -71,12 +75,18 @@ export const incomingSlice = createSlice({
           state.arrivedIn[ping.id] = fetch;
         }
       })
+      .addCase(serverEvent('ping:collector'), (state, { payload: collector }) => {
+        state.changedCollectors[collector.id] = collector;
+        for (const ping of Object.values(before(state).pings))
+          if (ping.collector.id === collector.id) state.pings[ping.id] = { ...ping, collector };
+      })
       .addCase(incomingFetched, (state, { payload }) => {
         const known = before(state);
         const ended = new Set(known.ended);
         const racing = Object.values(known.pings).filter(({ id }) => known.arrivedIn[id] === known.fetch);
         const fetched = payload.pings
           .filter(({ id }) => !ended.has(id))
+          .map((ping) => ({ ...ping, collector: known.changedCollectors[ping.collector.id] ?? ping.collector }))
           .map((ping) => withNewer(ping, known.pings[ping.id]?.myAnswer ?? known.earlyAnswers[ping.id]));
         const pings = Object.fromEntries([...racing, ...fetched].map((ping) => [ping.id, ping]));
         return { ...known, showId: payload.showId, pings, arrivedIn: {}, failure: null };

@@ -1,7 +1,7 @@
-import { pingRoutes, type IncomingPing, type SentPing, type ShowRole } from '@card-show/core';
+import { pingRoutes, type CachedKind, type IncomingPing, type SentPing, type ShowRole } from '@card-show/core';
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { makesStale } from '../actions';
+import { saysChanged } from '../changes';
 import { selectOnline } from '../connection';
 import { selectShowId } from '../session/slice';
 import { startSyncLoop, type SyncRun } from '../syncLoop';
@@ -45,10 +45,23 @@ async function settleSends({ dispatch, getState, call }: SyncRun): Promise<void>
   }
 }
 
-const isDue = (action: UnknownAction): boolean => makesStale(action, 'pings') || refetchAsked.match(action);
+const dueOn =
+  (...kinds: CachedKind[]) =>
+  (action: UnknownAction): boolean =>
+    saysChanged(action, ...kinds) || refetchAsked.match(action);
 
 export function listenForPingSync(listen: Listen): void {
-  startSyncLoop(listen, { isDue, selectScope: selectShowId, run: refetchSent, failed: sentFetchFailed });
-  startSyncLoop(listen, { isDue, selectScope: selectVendorShowId, run: refetchIncoming, failed: incomingFetchFailed });
+  startSyncLoop(listen, {
+    isDue: dueOn('sentPings', 'answeringVendors'),
+    selectScope: selectShowId,
+    run: refetchSent,
+    failed: sentFetchFailed,
+  });
+  startSyncLoop(listen, {
+    isDue: dueOn('incomingPings', 'inventory', 'attendance'),
+    selectScope: selectVendorShowId,
+    run: refetchIncoming,
+    failed: incomingFetchFailed,
+  });
   startSyncLoop(listen, { isDue: sendInDoubt.match, run: settleSends });
 }

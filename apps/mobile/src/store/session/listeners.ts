@@ -1,20 +1,9 @@
-import { foregrounded, serverEvent, showLeft, synced } from '../actions';
-import { api } from '../api';
+import { foregrounded, showLeft, synced } from '../actions';
 import { selectOnline } from '../connection';
 import type { Listen } from '../types';
 import { selectMe, selectShowId } from './slice';
 
 export function listenForSession(listen: Listen): void {
-  listen({
-    actionCreator: serverEvent('data:stale'),
-    effect: ({ payload }, { dispatch }) => void dispatch(api.util.invalidateTags(payload.topics)),
-  });
-
-  listen({
-    actionCreator: synced,
-    effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags(['atOnce'])),
-  });
-
   listen({
     actionCreator: foregrounded,
     effect(_action, { dispatch, getState, extra }) {

@@ -101,7 +101,10 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
       await east.ctx.db.execute(sql`
         select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and pid <> pg_backend_pid()`);
       await eventually(
-        async () => (await vendor.events('data:stale')).filter(({ topics }) => topics.includes('admin')).length,
+        async () =>
+          (await vendor.events('data:changed')).filter(({ changes }) =>
+            changes.some(({ kind }) => kind === 'reviewQueue'),
+          ).length,
       ).toBeGreaterThanOrEqual(round);
       const { id } = await collector.ping(show.id, cardId);
       await eventually(async () => (await vendor.events('ping:new')).flat()).toContainEqual(

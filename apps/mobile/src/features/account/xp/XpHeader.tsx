@@ -12,7 +12,7 @@ const { dailyPingCap: cap } = XP_RULES;
 export function XpHeader({ xp }: { xp: number }): ReactElement {
   const { t } = useTranslation('xp');
   // Nothing announces midnight, when today's figure starts again.
-  const today = useXpStatusQuery(undefined, { refetchOnMountOrArgChange: true }).data?.pingXpToday;
+  const today = useXpStatusQuery().data?.pingXpToday;
   const rank = rankFor(xp);
   return (
     <NavyHeader

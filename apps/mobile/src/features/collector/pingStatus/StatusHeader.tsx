@@ -1,10 +1,10 @@
-import { isLiveStatus, SECOND, type SentPing } from '@card-show/core';
-import { useIsFocused } from '@react-navigation/native';
+import { isLiveStatus, type SentPing } from '@card-show/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, NavyHeader, type Figure } from '../../../components/ui';
+import { useInView } from '../../../hooks/inView';
 import { useAttendance, useOnline } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
 import { cardTitle } from '../../../lib/cardLabel';
@@ -15,17 +15,13 @@ import { isConfirmed, selectCurrency, type MyPing } from '../../../store/pings/s
 import { Countdown } from '../../shared/pings/Countdown';
 import { describeStatus } from '../../shared/pings/describeStatus';
 
-const PRESENCE_EVERY_MS = 15 * SECOND;
-
 /** The vendors at the show, apart from the collector's own table. */
 function useOtherVendors(ping: MyPing): { vendors: number; online: number } | undefined {
   const attendance = useAttendance();
   const online = useOnline();
   const wanted = online && isConfirmed(ping) && isLiveStatus(ping.status) && attendance?.show.id === ping.showId;
-  const { currentData } = usePresenceQuery(wanted ? { params: { id: ping.showId } } : skipToken, {
-    pollingInterval: useIsFocused() ? PRESENCE_EVERY_MS : 0,
-    refetchOnMountOrArgChange: true,
-  });
+  useInView('presence');
+  const { currentData } = usePresenceQuery(wanted ? { params: { id: ping.showId } } : skipToken);
   const others = (count: number): number => Math.max(0, count - Number(attendance?.roles.includes('vendor')));
   return currentData && { vendors: others(currentData.vendors), online: others(currentData.online) };
 }

@@ -19,7 +19,7 @@ interface Props {
 export function RecipientField({ showId, value, error, onChange }: Props): ReactElement {
   const { t } = useTranslation('inbox', { keyPrefix: 'recipient' });
   const [q, setQ] = useState('');
-  const found = useRecipientsQuery({ params: { id: showId }, query: { q } }, { refetchOnMountOrArgChange: true });
+  const found = useRecipientsQuery({ params: { id: showId }, query: { q } });
   const words = ({ name, email }: Recipient) =>
     ({ title: name, detail: email ?? t('collector'), icon: email ? 'storefront-outline' : 'person-outline' }) as const;
   const note = (text: string): ReactElement => (

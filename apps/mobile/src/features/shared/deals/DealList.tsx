@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView, ChoiceRow, PagedList, Stack } from '../../../components/ui';
-import { useOnAction } from '../../../hooks/store';
-import { serverEvent } from '../../../store/actions';
+import { useInView } from '../../../hooks/inView';
 import { dealKey } from '../../../store/deals';
 import { useDealListInfiniteQuery, useDealStandingQuery } from '../../../store/endpoints/deals';
 import { DealCard } from './DealCard';
@@ -17,12 +16,9 @@ export function DealList({ role }: { role: ShowRole }): ReactElement {
   const [list, setList] = useState<DealListName>('toRate');
   // The sheet lives here because a deal leaves "To rate" the moment that it is rated.
   const [rating, setRating] = useState<Deal>();
+  useInView('dealPartners');
   const standing = useDealStandingQuery().data?.[role];
-  const query = useDealListInfiniteQuery({ role, list }, { refetchOnMountOrArgChange: true });
-  useOnAction(serverEvent('ping:closed'), ({ payload }) => {
-    const listed = query.currentData?.pages.some(({ items }) => items.some(({ pingId }) => pingId === payload.pingId));
-    if (listed) void query.refetch();
-  });
+  const query = useDealListInfiniteQuery({ role, list });
 
   const waiting = standing?.toRate ?? 0;
   const number = waiting < RATING_RULES.maxCounted ? waiting : `${RATING_RULES.maxCounted - 1}+`;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Inline, Notice, Panel, Stack, Text } from '../../../components/ui';
+import { useInView } from '../../../hooks/inView';
 import { useDealsOfPingQuery } from '../../../store/endpoints/deals';
 import { describeOffer } from './describeDeal';
 import { RateButton } from './RateButton';
@@ -18,6 +19,7 @@ interface Props {
 
 /** A line for each vendor whom the collector has set out for. It draws nothing before Navigate. */
 export function RatingPrompts({ pingId, leading }: Props): ReactElement {
+  useInView('dealPartners');
   const { currentData } = useDealsOfPingQuery({ params: { id: pingId } });
   const [rating, setRating] = useState<Deal>();
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView, Gradually, ItemRow, Panel, QueryView, Sheet } from '../../../components/ui';
-import { useCatchUp } from '../../../hooks/catchUp';
+import { useInView } from '../../../hooks/inView';
 import { useAttendance, useMe } from '../../../hooks/session';
 import type { ScreenProps, TabParams } from '../../../lib/routes';
 import { useRafflesQuery } from '../../../store/endpoints/raffles';
@@ -22,8 +22,8 @@ function ShowRaffles({ showId }: { showId: string }): ReactElement {
   const { params } = useRoute<ScreenProps<'ForYou'>['route']>();
   const navigation = useNavigation<NavigationProp<TabParams, 'ForYou'>>();
   const focused = useIsFocused();
-  const query = useRafflesQuery({ params: { id: showId } }, { refetchOnMountOrArgChange: true });
-  useCatchUp('raffles');
+  useInView('raffles', 'raffleEntries');
+  const query = useRafflesQuery({ params: { id: showId } });
   const raffles = byUrgency(query.currentData?.raffles ?? [], me.id);
   const featured = raffles.find((raffle) => ticketStatus(raffle, me.id) === 'open') ?? raffles[0];
   return (

@@ -2,6 +2,7 @@ import { splitAskedGrade, type Category, type Grade } from '@card-show/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
 
+import { useInView } from '../../../hooks/inView';
 import { useAppDispatch } from '../../../hooks/store';
 import { toProblem, type Problem } from '../../../lib/problem';
 import { useSearchCardsInfiniteQuery } from '../../../store/endpoints/catalog';
@@ -40,6 +41,7 @@ export function useCardSearch(showId: string): CardSearchState {
     return () => clearTimeout(timer);
   }, [typed]);
 
+  useInView('showStock');
   const query = useSearchCardsInfiniteQuery(
     searched ? { showId, q: searched, category: category ?? undefined } : skipToken,
   );

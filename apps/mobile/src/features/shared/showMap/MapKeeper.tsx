@@ -1,4 +1,3 @@
-import { MINUTE } from '@card-show/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 
@@ -8,15 +7,11 @@ import { downloadPicture } from '../../../services/pictures';
 import { useShowMapQuery } from '../../../store/endpoints/floor';
 import { planDownloaded, selectKeptPlan } from '../../../store/keptPlan';
 
-const REFRESH_MS = 10 * MINUTE;
-
 /** Keeps the map and its picture on the device from the moment of joining, for when the signal goes. */
 export function MapKeeper(): null {
   const dispatch = useAppDispatch();
   const id = useAttendance()?.show.id;
-  const { currentData, fulfilledTimeStamp } = useShowMapQuery(id ? { params: { id } } : skipToken, {
-    pollingInterval: REFRESH_MS,
-  });
+  const { currentData, fulfilledTimeStamp } = useShowMapQuery(id ? { params: { id } } : skipToken);
   const { id: imageId, url } = currentData?.floorPlan ?? {};
   const isKept = useAppSelector((state) => selectKeptPlan(state, imageId) !== null);
 

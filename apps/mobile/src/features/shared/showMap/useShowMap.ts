@@ -1,6 +1,6 @@
-import { MINUTE, type ShowMap } from '@card-show/core';
-import { useIsFocused } from '@react-navigation/native';
+import type { ShowMap } from '@card-show/core';
 
+import { useInView } from '../../../hooks/inView';
 import { useShowMapQuery } from '../../../store/endpoints/floor';
 
 interface MapQuery {
@@ -11,8 +11,7 @@ interface MapQuery {
   refetch: () => unknown;
 }
 
-/** The server does not tell a hall of each change, so the map is fetched when it opens and while it is in sight. */
 export function useShowMap(id: string): MapQuery {
-  const pollingInterval = useIsFocused() ? MINUTE : 0;
-  return useShowMapQuery({ params: { id } }, { refetchOnMountOrArgChange: true, pollingInterval });
+  useInView('map');
+  return useShowMapQuery({ params: { id } });
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Gradually, Panel, QueryView } from '../../../components/ui';
-import { useCatchUp } from '../../../hooks/catchUp';
+import { useInView } from '../../../hooks/inView';
 import { useNow } from '../../../lib/useNow';
 import { useSponsorsQuery } from '../../../store/endpoints/content';
 import { sponsorPhase } from './phase';
@@ -13,8 +13,8 @@ import { SponsorCarousel } from './SponsorCarousel';
 /** For You's carousel, ads box and Community Spotlight. A part with nothing to show is left out. */
 export function SponsorShelf(): ReactNode {
   const { t } = useTranslation('content');
+  useInView('sponsors');
   const query = useSponsorsQuery();
-  useCatchUp('content');
   const now = useNow(MINUTE);
   // What was fetched earlier, or kept for offline use, may have run out since.
   const current = query.currentData?.sponsors.filter((sponsor) => sponsorPhase(sponsor, now) !== 'over') ?? [];

@@ -24,7 +24,7 @@ export function VendorEntry(): ReactElement {
   const { roles } = useMe();
   const attendedId = useAttendance()?.show.id;
   const lobby = useLobby();
-  const ownEntries = useOwnEntriesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const ownEntries = useOwnEntriesQuery();
   /** Undefined until there is a likely show or the vendor picks one, and null while they are picking. */
   const [chosenId, setChosenId] = useState<string | null>();
 

@@ -67,7 +67,7 @@ describe('the list', () => {
     const { server, ids } = await start(new PingServer({ vendor: [incomingPing('old')] }));
     const arrive = server.refetchSlowly();
     server.lists.vendor = [incomingPing('new')];
-    server.emit('data:stale', { topics: ['pings'] });
+    server.changed('inventory');
     await pass();
     arrive();
     await pass();

@@ -53,14 +53,12 @@ describe('a deal', () => {
   test('keeps the accepted price beside a changed or withdrawn answer, and can still be rated', async () => {
     const pair = await Pair.meet(server);
     const pingId = await pair.accept(await pair.answered(40));
-    const staleCount = async () =>
-      (await pair.collector.events('data:stale')).filter(({ topics }) => topics.includes('deals')).length;
-    const before = await staleCount();
+    await pair.collector.newChanges();
 
     await pair.vendor.send('ping:answer', { pingId, answer: 'have', price: 55 });
     await pair.accept(pingId);
     expect(await dealsOn(pair.collector, pingId)).toMatchObject([{ price: 40, offer: { available: true, price: 55 } }]);
-    expect(await staleCount()).toBe(before + 1);
+    expect(await pair.collector.newChanges()).toContain('deals');
 
     await pair.vendor.send('ping:withdraw', { pingId });
     expect(await pair.rate(pair.collector, pingId, 1)).toMatchObject({ price: 40, offer: { available: false } });

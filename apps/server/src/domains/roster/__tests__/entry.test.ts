@@ -81,10 +81,10 @@ describe('asking for approval', () => {
       { body: expect.stringContaining('Walk-Up Slabs') },
     ]);
 
-    const told = (await person.events('data:stale')).length;
+    await person.newChanges();
     await decide(show, person, 'approved');
     await decide(show, person, 'approved');
-    expect((await person.events('data:stale'))[told]?.topics).toContain('entry');
+    expect(await person.newChanges()).toContain('booth');
     expect(await person.events('message:new')).toMatchObject([
       { kind: 'entry', body: expect.stringContaining('approved') },
     ]);
@@ -120,7 +120,7 @@ describe('asking for approval', () => {
     const show = await hall.show();
     const person = await someone(show, 'pending');
     await show.organizer.call(showRoutes.end, { params: show });
-    expect((await person.events('data:stale')).at(-1)?.topics).toContain('shows');
+    expect(await person.newChanges()).toContain('showList');
     expect(await roster(show)).toMatchObject([{ waiting: false }]);
   });
 });

@@ -126,12 +126,12 @@ describe('changing a show', () => {
   test('tells attendees only of what they can see', async () => {
     const show = await hall.show();
     const collector = await hall.collector(show);
-    const told = (await collector.events('data:stale')).length;
+    await collector.newChanges();
     await change(show, { vendorPasscode: 'quiet' });
-    expect(await collector.events('data:stale')).toHaveLength(told);
+    expect(await collector.newChanges()).not.toContain('account');
 
     await change(show, { currency: 'eur' });
-    expect((await collector.events('data:stale')).slice(told)).toEqual([{ topics: ['me'] }]);
+    expect(await collector.newChanges()).toContain('account');
     expect((await collector.call(accountRoutes.me)).attendance?.show.currency).toBe('EUR');
   });
 

@@ -34,7 +34,7 @@ it('downloads the rows once, and subtracts sales from them', async () => {
   await waitFor(() => expect(selectStock(store.getState())?.totalQty).toBe(2));
 
   sold = { a: 1 };
-  server.emit('data:stale', { topics: ['inventory'] });
+  server.changed('inventory');
   await waitFor(() => expect(selectStock(store.getState())?.rows).toEqual([{ ...row, qty: 1 }]));
   expect(server.calls.filter(({ route }) => route === inventoryRoutes.rows)).toHaveLength(1);
 });

@@ -1,0 +1,98 @@
+import { everythingChanged, MINUTE, type CachedKind, type Change } from '@card-show/core';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { serverEvent, synced } from './actions';
+import { api, tagsOf } from './api';
+import { selectOnline } from './connection';
+import type { AppDispatch, Listen } from './types';
+
+/**
+ * Kinds that many people keep and few are looking at. A change to one is fetched once a screen that calls `useInView`
+ * for it is open, or after this long.
+ */
+const UNSEEN_WAIT_MS = {
+  answeringVendors: Infinity,
+  dealPartners: Infinity,
+  // Its copy is for when the signal has gone.
+  map: 10 * MINUTE,
+  presence: Infinity,
+  raffleEntries: Infinity,
+  raffles: Infinity,
+  showList: Infinity,
+  showStock: Infinity,
+  sponsors: Infinity,
+} satisfies { [Kind in CachedKind]?: number };
+
+export type ViewedKind = keyof typeof UNSEEN_WAIT_MS;
+export const viewedKinds = Object.keys(UNSEEN_WAIT_MS) as ViewedKind[];
+const isViewedKind = (kind: CachedKind): kind is ViewedKind => kind in UNSEEN_WAIT_MS;
+
+/** Only those at a show hear of these, so someone who comes back has missed some. */
+const MISSED_WHILE_AWAY: Change[] = [{ kind: 'map' }, { kind: 'presence' }, { kind: 'raffles' }, { kind: 'showStock' }];
+
+export const viewOpened = createAction<ViewedKind[]>('changes/viewOpened');
+export const viewClosed = createAction<ViewedKind[]>('changes/viewClosed');
+const fetchDue = createAction<Change[]>('changes/fetchDue');
+
+/** For a slice with its own sync loop: whether the action says to fetch one of these kinds again. */
+export const saysChanged = (action: UnknownAction, ...kinds: CachedKind[]): boolean =>
+  fetchDue.match(action) && action.payload.some(({ kind }) => kinds.includes(kind));
+
+/** Decides when what the server says has changed is fetched. */
+export function listenForChanges(listen: Listen): void {
+  const openViews = new Map<ViewedKind, number>();
+  /** The kinds that are known to be out of date, each with the timer that will fetch it, if there is one. */
+  const behind = new Map<CachedKind, ReturnType<typeof setTimeout> | undefined>();
+
+  function forget(kind: CachedKind): void {
+    clearTimeout(behind.get(kind));
+    behind.delete(kind);
+  }
+
+  /** Returns the changes to fetch now, and notes the rest. */
+  function putOffSome(changes: Change[], dispatch: AppDispatch): Change[] {
+    return changes.filter(({ kind, id, spreadMs = 0 }) => {
+      const waitMs = isViewedKind(kind) && !openViews.get(kind) ? UNSEEN_WAIT_MS[kind] : spreadMs * Math.random();
+      if (waitMs === 0 && !id) forget(kind);
+      if (waitMs > 0 && !behind.has(kind))
+        behind.set(kind, waitMs < Infinity ? setTimeout(() => catchUp([kind], dispatch), waitMs) : undefined);
+      return waitMs === 0;
+    });
+  }
+
+  function catchUp(kinds: CachedKind[], dispatch: AppDispatch): void {
+    const due = kinds.filter((kind) => behind.has(kind));
+    due.forEach(forget);
+    if (due.length > 0) dispatch(fetchDue(due.map((kind) => ({ kind }))));
+  }
+
+  listen({
+    actionCreator: serverEvent('data:changed'),
+    effect({ payload: { changes } }, { dispatch }) {
+      const missed = changes.some(({ kind }) => kind === 'attendance') ? MISSED_WHILE_AWAY : [];
+      const due = putOffSome([...changes, ...missed], dispatch);
+      if (due.length > 0) dispatch(fetchDue(due));
+    },
+  });
+  listen({
+    actionCreator: fetchDue,
+    effect: ({ payload }, { dispatch }) => void dispatch(api.util.invalidateTags(tagsOf(payload))),
+  });
+  listen({
+    actionCreator: synced,
+    effect: (_action, { dispatch }) =>
+      void dispatch(api.util.invalidateTags(tagsOf(putOffSome(everythingChanged, dispatch)))),
+  });
+  listen({
+    actionCreator: viewOpened,
+    effect({ payload: kinds }, { dispatch, getState }) {
+      for (const kind of kinds) openViews.set(kind, (openViews.get(kind) ?? 0) + 1);
+      if (selectOnline(getState())) catchUp(kinds, dispatch);
+    },
+  });
+  listen({
+    actionCreator: viewClosed,
+    effect: ({ payload: kinds }) => kinds.forEach((kind) => openViews.set(kind, (openViews.get(kind) ?? 1) - 1)),
+  });
+  listen({ actionCreator: api.util.resetApiState, effect: () => [...behind.keys()].forEach(forget) });
+}

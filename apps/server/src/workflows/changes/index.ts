@@ -1,0 +1,3 @@
+export { deliveriesFor } from './deliveries';
+export { showsWithTableLink } from './queries';
+export { noticeTimePassing } from './time';

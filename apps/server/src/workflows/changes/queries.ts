@@ -1,0 +1,146 @@
+import { addMs, DAY, RATING_RULES, type IncomingPing, type IsoTime } from '@card-show/core';
+import { tz } from '@date-fns/tz';
+import { isSameDay } from 'date-fns/isSameDay';
+import { and, arrayContains, eq, gt, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import { isAnyOf, listOf } from '../../db/columns';
+import type { Db } from '../../db/database';
+import { users } from '../../domains/auth/schema';
+import { accessRequests, sponsors, submissions } from '../../domains/content/schema';
+import { deals, isWaiting, ratings } from '../../domains/deals/schema';
+import { tableLinks } from '../../domains/floor/schema';
+import { hasLiveStatus, pingResponses, pings } from '../../domains/pings/schema';
+import { raffles } from '../../domains/raffles/schema';
+import { vendorEntries } from '../../domains/roster/schema';
+import { isAttending, isVendorAttendance } from '../../domains/shows';
+import { attendances, shows } from '../../domains/shows/schema';
+import { reputationOf } from '../../domains/xp';
+
+type Ids = Promise<string[]>;
+
+/** How many of a person's latest deals and answers are followed, so that a long history does not slow each rating. */
+const LATEST = { deals: 500, answers: 2000 };
+
+async function distinct(db: Db, column: PgColumn, ...conditions: (SQL | undefined)[]): Ids {
+  const rows = await db
+    .selectDistinct({ id: column })
+    .from(column.table)
+    .where(and(isNotNull(column), ...conditions));
+  return rows.map(({ id }) => id as string);
+}
+
+const together = async (...lists: Ids[]): Ids => (await Promise.all(lists)).flat();
+const idsFrom = async (db: Db, query: SQL): Ids => (await db.execute<{ id: string }>(query)).rows.map(({ id }) => id);
+
+/** Selects `column`, as `id`, from each person's latest rows. */
+const latest = (column: PgColumn, of: { person: PgColumn; ids: string[]; order: PgColumn; limit: number }): SQL => sql`
+  select distinct latest.id from unnest(${listOf('uuid', of.ids)}) person (id), lateral (
+    select ${column} as id from ${column.table} where ${of.person} = person.id order by ${of.order} desc limit ${of.limit}
+  ) latest`;
+
+export const admins = (db: Db): Ids => distinct(db, users.id, arrayContains(users.roles, ['admin']));
+
+export const accountsWithEmails = (db: Db, emails: string[]): Ids =>
+  distinct(db, users.id, isAnyOf(users.email, emails));
+
+export const waitingApplicants = (db: Db, userIds: string[]): Ids =>
+  together(
+    ...[submissions, accessRequests].map(({ userId, status }) =>
+      distinct(db, userId, isAnyOf(userId, userIds), eq(status, 'pending')),
+    ),
+  );
+
+export const organizers = (db: Db, showIds: string[]): Ids =>
+  distinct(db, shows.organizerId, isAnyOf(shows.id, showIds));
+
+export const published = (db: Db, showIds: string[]): Ids =>
+  distinct(db, shows.id, isAnyOf(shows.id, showIds), ne(shows.status, 'draft'));
+
+export const showsWithTableLink = (db: Db, token: string): Ids =>
+  distinct(db, tableLinks.showId, eq(tableLinks.token, token));
+
+/** All who have been at these shows, or are on their rosters. A draft has none. */
+export async function visitorsAndVendors(db: Db, showIds: string[]): Ids {
+  const ids = await published(db, showIds);
+  const emails = await distinct(db, vendorEntries.email, isAnyOf(vendorEntries.showId, ids));
+  return together(accountsWithEmails(db, emails), distinct(db, attendances.userId, isAnyOf(attendances.showId, ids)));
+}
+
+const showsWhere =
+  (condition?: SQL) =>
+  (db: Db, userIds: string[]): Ids =>
+    distinct(db, attendances.showId, isAnyOf(attendances.userId, userIds), condition);
+
+export const showsVisited = showsWhere();
+export const showsAttending = showsWhere(isAttending);
+export const showsSellingAt = showsWhere(isVendorAttendance);
+
+export const showsWhereTheyWon = (db: Db, userIds: string[]): Ids =>
+  distinct(db, raffles.showId, isAnyOf(raffles.winnerId, userIds));
+
+export async function collectorsWithLivePings(
+  db: Db,
+  userIds: string[],
+): Promise<{ showId: string; collector: IncomingPing['collector'] }[]> {
+  const rows = await db
+    .selectDistinct({
+      showId: pings.showId,
+      id: users.id,
+      displayName: users.displayName,
+      xp: users.xp,
+      stars: users.collectorStars,
+    })
+    .from(pings)
+    .innerJoin(users, eq(users.id, pings.collectorId))
+    .where(and(isAnyOf(pings.collectorId, userIds), hasLiveStatus));
+  return rows.map(({ showId, xp, stars, ...named }) => ({
+    showId,
+    collector: { ...named, reputation: reputationOf(xp, stars) },
+  }));
+}
+
+/** Those to whom these vendors have said "have". */
+export function collectorsAnswered(db: Db, ids: string[]): Ids {
+  const { pingId, vendorId, createdAt } = pingResponses;
+  const answered = latest(pingId, { person: vendorId, ids, order: createdAt, limit: LATEST.answers });
+  return distinct(db, pings.collectorId, sql`${pings.id} = any(array(${answered}))`, isNotNull(pings.firstHaveAt));
+}
+
+export const earnersFromPings = (db: Db, showIds: string[]): Ids =>
+  distinct(db, pings.collectorId, isAnyOf(pings.showId, showIds), isNotNull(pings.firstHaveAt));
+
+export function dealPartners(db: Db, ids: string[]): Ids {
+  const of = { ids, order: deals.place, limit: LATEST.deals };
+  const collectors = latest(deals.collectorId, { ...of, person: deals.vendorId });
+  const vendors = latest(deals.vendorId, { ...of, person: deals.collectorId });
+  return idsFrom(db, sql`${collectors} union ${vendors}`);
+}
+
+export const dealsOfPings = (db: Db, pingIds: string[]): Ids => distinct(db, deals.id, isAnyOf(deals.pingId, pingIds));
+
+export const sidesOfDeals = (db: Db, dealIds: string[]): Ids =>
+  together(...[deals.vendorId, deals.collectorId].map((side) => distinct(db, side, isAnyOf(deals.id, dealIds))));
+
+/** Whether the moment `afterMs` past the column's time came after `from`, and by `to`. */
+const cameBetween = (column: PgColumn, from: IsoTime, to: IsoTime, afterMs = 0): SQL | undefined =>
+  and(gt(column, addMs(from, -afterMs)), lte(column, addMs(to, -afterMs)));
+
+export const sponsorsStartingOrEnding = (db: Db, from: IsoTime, to: IsoTime): Ids =>
+  distinct(db, sponsors.id, or(cameBetween(sponsors.activeFrom, from, to), cameBetween(sponsors.activeTo, from, to)));
+
+/** Those who can no longer give or change some rating. */
+export async function ratersOutOfTime(db: Db, from: IsoTime, to: IsoTime): Ids {
+  const closed = await distinct(db, shows.id, cameBetween(shows.endedAt, from, to, RATING_RULES.afterShowMs));
+  const neverRated =
+    closed.length > 0 ? await distinct(db, ratings.raterId, isAnyOf(ratings.showId, closed), isWaiting) : [];
+  return neverRated;
+}
+
+export async function showsPastMidnight(db: Db, from: IsoTime, to: IsoTime): Ids {
+  const recent = await db
+    .select({ id: shows.id, timeZone: shows.timeZone })
+    .from(shows)
+    .where(and(lte(shows.startsAt, to), gt(shows.endsAt, addMs(from, -2 * DAY))));
+  return recent.filter(({ timeZone }) => !isSameDay(from, to, { in: tz(timeZone) })).map(({ id }) => id);
+}
