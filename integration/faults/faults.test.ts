@@ -4,9 +4,10 @@ import { MINUTE } from '@card-show/core';
 import fc from 'fast-check';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { Cast, freshStorage, startServerProcess, type Storage } from '../../apps/server/src/testing';
+import { Cast } from '../../apps/server/src/testing';
 import { freePort, startPostgres } from '../../apps/server/src/testing/postgres';
 import { Wire } from '../../apps/server/src/testing/wire';
+import { start, storageFor } from './servers';
 import { Trading } from './trading';
 
 vi.setConfig({ testTimeout: 15 * MINUTE });
@@ -14,18 +15,6 @@ vi.setConfig({ testTimeout: 15 * MINUTE });
 const POSTGRES = process.env.TEST_DATABASE_URL;
 const KILLS = process.env.CI ? 20 : 3;
 const pauses = (count: number) => fc.sample(fc.nat(150), { seed: 11, numRuns: count });
-
-async function storageFor(postgresUrl?: string) {
-  const storage = await freshStorage(postgresUrl);
-  onTestFinished(storage.remove);
-  return storage;
-}
-
-async function start(storage: Storage, port = 0) {
-  const server = await startServerProcess(storage, { PORT: String(port) });
-  onTestFinished(async () => void (await server.stop('SIGKILL')));
-  return server;
-}
 
 test.skipIf(POSTGRES)(`kill -9 under load, ${KILLS} times, loses and doubles nothing`, async () => {
   const [storage, port] = [await storageFor(), await freePort()];
@@ -79,9 +68,7 @@ test.runIf(POSTGRES)("one of two processes dies, and the other's clients are tol
   urls.vendor = survivor.url;
   await trading.progress(8);
   await trading.finishAndAudit();
-  await expect
-    .poll(() => onlooker.events('data:stale'), { timeout: MINUTE })
-    .toContainEqual({ topics: expect.arrayContaining(['pings']) });
+  await expect.poll(() => onlooker.newChanges(), { timeout: MINUTE }).toContain('sentPings');
 });
 
 test.runIf(POSTGRES)('PostgreSQL crashes and restarts under two processes', async () => {

@@ -8,10 +8,17 @@ import { Cast, Refused, type Person, type TestShow } from '../../apps/server/src
 
 const WORTH_RETRYING = ['SERVER_ERROR', 'UNAVAILABLE', 'IMPORTS_BUSY'];
 
+interface Deal {
+  vendor: Person;
+  collector: Person;
+  pingId: string;
+  price: number;
+}
+
 interface Booth {
   vendor: Person;
   /** Everything here was acknowledged. */
-  deals: { collector: Person; pingId: string; price: number }[];
+  deals: Deal[];
   importId?: string;
 }
 
@@ -31,7 +38,11 @@ export class Trading {
   constructor(private readonly address: (role: 'vendor' | 'collector') => string) {}
 
   get deals(): number {
-    return this.booths.reduce((sum, { deals }) => sum + deals.length, 0);
+    return this.dealsSoFar().length;
+  }
+
+  dealsSoFar(): Deal[] {
+    return this.booths.flatMap(({ deals }) => deals);
   }
 
   async start(booths = 4): Promise<this> {
@@ -69,19 +80,21 @@ export class Trading {
       ]);
       vendor.socket!.close();
 
-      for (const { collector, pingId, price } of deals) {
-        const { xp, pings } = await this.insist('collector', collector, async () => ({
-          ...(await collector.call(accountRoutes.me)),
-          ...(await collector.call(pingRoutes.list, { params: this.show, query: { role: 'collector' } })),
-        }));
-        // Sent, answered, accepted and closed: four changes, each made once.
-        expect([xp, pings]).toMatchObject([
-          15,
-          [{ id: pingId, status: 'closed', rev: 4, responses: [{ vendorId: vendor.id, price, accepted: true }] }],
-        ]);
-        collector.socket!.close();
-      }
+      for (const deal of deals) await this.auditDeal(deal);
     }
+  }
+
+  async auditDeal({ vendor, collector, pingId, price }: Deal): Promise<void> {
+    const { xp, pings } = await this.insist('collector', collector, async () => ({
+      ...(await collector.call(accountRoutes.me)),
+      ...(await collector.call(pingRoutes.list, { params: this.show, query: { role: 'collector' } })),
+    }));
+    // Sent, answered, accepted and closed: four changes, each made once.
+    expect([xp, pings]).toMatchObject([
+      15,
+      [{ id: pingId, status: 'closed', rev: 4, responses: [{ vendorId: vendor.id, price, accepted: true }] }],
+    ]);
+    collector.socket!.close();
   }
 
   private async trade(booth: Booth): Promise<void> {
@@ -108,7 +121,7 @@ export class Trading {
         return (await vendor.call(inventoryRoutes.confirm, { params })).id;
       });
     }
-    booth.deals.push({ collector, pingId, price });
+    booth.deals.push({ vendor, collector, pingId, price });
     collector.socket!.close();
   }
 

@@ -22,9 +22,9 @@ export async function buildRealServer({
   const mailer = createTransport({ url: smtpUrl, ...patience }, { from: mailFrom });
   const server = await buildServer({ ...options, mode: 'real', codes: emailedCodes((mail) => mailer.sendMail(mail)) });
   server.ctx.onClose(() => mailer.close());
-  await server.ctx.transact(async (work) => {
-    const adminId = await ensureUser(work, adminEmail);
-    for (const role of ['admin', 'organizer'] as const) await grantRole(work, adminId, role);
+  await server.ctx.transact(async (transaction) => {
+    const adminId = await ensureUser(transaction, adminEmail);
+    for (const role of ['admin', 'organizer'] as const) await grantRole(transaction, adminId, role);
   });
   return server;
 }

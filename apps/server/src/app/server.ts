@@ -1,10 +1,9 @@
-import { join } from 'node:path';
-
 import { toIso } from '@card-show/core';
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
 import { CommitInDoubt, openDatabase, type Database } from '../db/database';
+import { cacheFolder, prepareDataDir } from '../db/dataDir';
 import { claimMode, type Mode } from '../db/mode';
 import { checkpointEmbedded, vacuumEmbedded } from '../db/upkeep';
 import { buildHttp, type HttpOptions } from '../http/server';
@@ -43,6 +42,7 @@ export interface CardShowServer {
 /** Puts the server together without listening. */
 export async function buildServer(options: ServerOptions): Promise<CardShowServer> {
   const { log, dataDir } = options;
+  prepareDataDir(dataDir);
   const releases: (() => Promise<void> | void)[] = [];
   const close = async (): Promise<void> => {
     while (releases.length > 0) await releases.pop()?.();
@@ -53,7 +53,7 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
     // Side by side, as each mostly waits for a thread of its own.
     const opening = [
       openDatabase({ url: options.databaseUrl, dataDir, log }).then(opened),
-      openSearch({ packDir: options.catalogDir, cacheDir: join(dataDir, 'cache') }).then(opened),
+      openSearch({ packDir: options.catalogDir, cacheDir: cacheFolder(dataDir) }).then(opened),
     ] as const;
     await Promise.allSettled(opening);
     const [database, { catalog, searcher }] = await Promise.all(opening);
@@ -84,12 +84,13 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
         return result;
       },
       publish: (deliveries) => realtime.publish(deliveries),
+      findDatabaseFault: () => database.health.findFault(),
       vendorsOnline: (showId) => realtime.vendorsOnline(showId),
       onClose: (release) => void services.push(release),
     };
 
     const http = await buildHttp(ctx, options);
-    const realtime = await startRealtime(http.server, ctx, options.databaseUrl);
+    const realtime = await startRealtime(http.server, ctx, database.postgres?.poolConfig);
     releases.push(realtime.close, () => http.close(), realtime.drain);
     await http.ready();
 

@@ -52,7 +52,7 @@ program
   .action(async (file: string, folder: string) => (await import('./pack')).pack(file, folder));
 program
   .command('backup <file>')
-  .description('save the embedded database, pictures included; stop the server first')
+  .description('save the embedded database, pictures included; the server may be running')
   .action((file: string) => copyDatabase('backUp', file));
 program
   .command('restore <file>')
@@ -62,6 +62,8 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof SetupError ? error.message : error);
+  // What the operating system refuses is the operator's to mend as well. Only a bug gets a stack trace.
+  const isOperators = error instanceof SetupError || (error instanceof Error && 'syscall' in error);
+  console.error(isOperators ? error.message : error);
   process.exit(1);
 }

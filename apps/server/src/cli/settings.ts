@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { emailField } from '@card-show/core';
+import proxyAddr from '@fastify/proxy-addr';
 import * as z from 'zod';
 
 import { SetupError } from '../lib/refusal';
@@ -11,11 +12,21 @@ const expected = (what: string): { error: (issue: { input?: unknown }) => string
   error: ({ input }) => `is ${input === undefined ? 'missing' : 'not valid'}: set it to ${what}`,
 });
 
+const port = expected('a port number, up to 65535');
+
+/** A bare number would be read as an address, where its writer meant a count of proxies. */
+function isProxyList(text: string): boolean {
+  const proxies = text.split(',').map((proxy) => proxy.trim());
+  try {
+    proxyAddr.compile(proxies);
+    return !proxies.some((proxy) => /^\d+$/.test(proxy));
+  } catch {
+    return false;
+  }
+}
+
 const shared = {
-  PORT: z.coerce
-    .number(expected('a number'))
-    .pipe(z.int().min(0).max(65_535, expected('a port number')))
-    .default(3000),
+  PORT: z.coerce.number(port).pipe(z.int(port).min(0, port).max(65_535, port)).default(3000),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, ...expected('an address such as postgres://user:password@host/name') })
     .optional(),
@@ -34,6 +45,7 @@ export const storageSettings = z.object({
   DATABASE_URL: shared.DATABASE_URL,
 });
 
+const sender = expected('the sender of sign-in emails, such as "Card Show <codes@example.com>"');
 const adminEmail = expected("the first admin's email address");
 
 export const realSettings = z.object({
@@ -41,12 +53,15 @@ export const realSettings = z.object({
   ...storageSettings.shape,
   LOG_LEVEL: logLevel.default('info'),
   HOST: z.string().default('0.0.0.0'),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(isProxyList, expected("your proxy's addresses or ranges, such as loopback,10.0.0.0/8"))
+    .default('loopback'),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     ...expected('a mail server, such as smtps://user:password@mail.example.com'),
   }),
-  MAIL_FROM: z.string(expected('the sender of sign-in emails, such as "Card Show <codes@example.com>"')),
+  MAIL_FROM: z.string(sender).includes('@', sender),
   ADMIN_EMAIL: z
     .string(adminEmail)
     .refine((email) => emailField.safeParse(email).success, adminEmail)

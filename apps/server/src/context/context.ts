@@ -41,6 +41,8 @@ export interface Context {
   transact<T>(transaction: (transaction: Transaction) => Promise<T>): Promise<T>;
   /** For what follows from data that is committed already. */
   publish(deliveries: Delivery[]): void;
+  /** Why the database cannot serve just now, or null. */
+  findDatabaseFault(): Promise<string | null>;
   vendorsOnline(showId: string): number;
   onClose(release: () => Promise<void> | void): void;
 }

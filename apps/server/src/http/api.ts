@@ -3,6 +3,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import type * as z from 'zod';
 
 import type { Actor, Context } from '../context/context';
+import { LIMITS } from '../lib/limits';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -59,7 +60,7 @@ export function addEndpoint(app: FastifyInstance, ctx: Context, { route, handle 
       method: route.method,
       url: route.path,
       config: { public: route.public },
-      bodyLimit: route.upload?.maxBytes,
+      bodyLimit: route.public ? LIMITS.publicBodyBytes : route.upload?.maxBytes,
       schema: {
         summary: route.summary,
         ...(route.public && { security: [] }),

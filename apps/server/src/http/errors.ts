@@ -8,6 +8,11 @@ import type { Logger } from 'pino';
 import { asRefusal } from '../lib/failure';
 import { Refusal } from '../lib/refusal';
 
+export function tooLarge(limitBytes: number): Refusal {
+  const limit = limitBytes < 1e6 ? `${Math.floor(limitBytes / 1e3)} KB` : `${Math.floor(limitBytes / 1e6)} MB`;
+  return new Refusal('TOO_LARGE', `That is too large. The limit is ${limit}`);
+}
+
 export function refusalFor(error: FastifyError, request: FastifyRequest, log: Logger): Refusal {
   if (hasZodFastifySchemaValidationErrors(error)) {
     return Refusal.invalid(
@@ -17,12 +22,7 @@ export function refusalFor(error: FastifyError, request: FastifyRequest, log: Lo
       })),
     );
   }
-  if (error.statusCode === 413) {
-    return new Refusal(
-      'TOO_LARGE',
-      `That is too large. The limit is ${Math.floor(request.routeOptions.bodyLimit / 1e6)} MB`,
-    );
-  }
+  if (error.statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
   if (error.statusCode && error.statusCode < 500) return new Refusal('INVALID_INPUT', error.message);
   return asRefusal(log, error, `${request.method} ${request.routeOptions.url}`);
 }

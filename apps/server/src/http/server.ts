@@ -8,6 +8,7 @@ import type { Context } from '../context/context';
 import { countRequest, LIMITS } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
 import { addEndpoint } from './api';
+import { dropStalledBodies, limitBodiesInMemory } from './bodies';
 import { refusalFor, refuseUnreadable } from './errors';
 import { serveOpenApi } from './openapi';
 import { endpoints } from './routes';
@@ -34,10 +35,12 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
     return503OnClosing: false,
   });
   closePromptly(app);
+  dropStalledBodies(app.server);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuse);
-  app.setNotFoundHandler(() => Promise.reject(new Refusal('NOT_FOUND', 'No such route')));
+  const noSuchRoute = (): Promise<never> => Promise.reject(new Refusal('NOT_FOUND', 'No such route'));
+  app.setNotFoundHandler(noSuchRoute);
 
   // Many clients name JSON on every POST, also on those that take no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -66,10 +69,13 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
 
   app.decorateRequest('actor', null);
   app.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.public) return countRequest(ctx, 'address', request.ip);
+    // Here, since Fastify would read the body before it calls the handler.
+    if (request.is404) return countRequest(ctx, 'address', request.ip).then(noSuchRoute);
+    if (request.routeOptions.config.public) return countRequest(ctx, 'address', request.ip);
     request.actor = await authenticate(ctx, /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1]);
     return countRequest(ctx, 'account', request.actor.id);
   });
+  limitBodiesInMemory(app);
 
   // The route's pattern and not its address, which can hold a share link's token or a search.
   app.addHook('onResponse', async ({ method, routeOptions, actor, ip }, { statusCode, elapsedTime }) => {

@@ -42,3 +42,12 @@ export async function orRefusal<T>(attempt: () => T | Promise<T>): Promise<T | R
 
 /** A fault in how the server was started, which the operator can mend. It is printed without a stack. */
 export class SetupError extends Error {}
+
+/** For a `catch`: says what could not be done, the system's reason, and what to do about it. */
+export const setupFault =
+  (failed: string, advice: string) =>
+  (cause: unknown): never => {
+    const { message, code } = cause as Partial<NodeJS.ErrnoException>;
+    const reason = (message || code)?.split('\n')[0];
+    throw new SetupError(`${failed}${reason ? ` (${reason})` : ''}. ${advice}`);
+  };

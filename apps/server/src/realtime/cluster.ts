@@ -3,10 +3,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND } from '@card-show/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Client, PoolClient } from 'pg';
+import type { Client, PoolClient, PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
-import { createPool } from '../db/database';
+import { createPool } from '../db/pool';
 import type { Delivery } from '../context/events';
 import type { Connections, Presence, SocketServer } from './connections';
 import { Peer } from './peer';
@@ -38,16 +38,23 @@ export interface Cluster {
  * Passes deliveries between server processes through PostgreSQL. The adapter may reorder or lose messages,
  * so they are numbered. Our connections resync when some were lost, or a process died and may have had some left to send.
  */
-export function joinCluster(io: SocketServer, connections: Connections, url: string, log: Logger): Cluster {
+export function joinCluster(
+  io: SocketServer,
+  connections: Connections,
+  postgres: PoolConfig,
+  log: Logger,
+  presenceChanged: (showIds: string[]) => void,
+): Cluster {
   const self = { from: randomUUID(), startedAt: Date.now() };
   const peers = new Map<string, { order: Peer<ClusterMessage>; presence: Presence }>();
   let sequence = 0;
   let beats = 0;
   let toldPresence = '';
+  let lastPresence: Presence = {};
   let isHeard = false;
 
   // One connection listens and one publishes. The adapter never gives back a listener that has dropped.
-  const pool = createPool({ connectionString: url, max: 2 }, log);
+  const pool = createPool({ ...postgres, max: 2 }, log);
   const held = new Set<PoolClient>();
   pool.on('acquire', (client) => held.add(client)).on('release', (_error, client) => held.delete(client));
   pool.on('connect', (client) => {
@@ -98,6 +105,9 @@ export function joinCluster(io: SocketServer, connections: Connections, url: str
     const isNews = text !== toldPresence || (beats += 1) % 10 === 0;
     toldPresence = text;
     send(isNews ? { presence } : {});
+    const showIds = Object.keys({ ...lastPresence, ...presence });
+    presenceChanged(showIds.filter((id) => presence[id]?.join() !== lastPresence[id]?.join()));
+    lastPresence = presence;
   }
   const timer = setInterval(beat, SECOND);
 

@@ -2,6 +2,7 @@ import type { Server as HttpServer } from 'node:http';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { SECOND, tableLinkRoutes } from '@card-show/core';
+import type { PoolConfig } from 'pg';
 import { Server } from 'socket.io';
 
 import { authenticate } from '../domains/auth';
@@ -16,6 +17,7 @@ import { joinCluster } from './cluster';
 import { runCommand } from './commands';
 import { Connections, type SocketServer, type ClientSocket, type SocketData } from './connections';
 import { publishChanges } from './publishChanges';
+import { countSocket } from './socketLimit';
 
 export interface Realtime {
   publish(deliveries: Delivery[]): void;
@@ -34,11 +36,11 @@ async function showOfTableLink(ctx: Context, token: unknown): Promise<string> {
   return showId;
 }
 
-/** With `databaseUrl`, events also reach the connections of every other process on that database. */
+/** With `postgres`, events also reach the connections of every other process on that database. */
 export async function startRealtime(
   http: HttpServer,
   ctx: Context,
-  databaseUrl: string | undefined,
+  postgres: PoolConfig | undefined,
 ): Promise<Realtime> {
   const io: SocketServer = new Server(http, {
     serveClient: false,
@@ -72,7 +74,7 @@ export async function startRealtime(
     await connections.flush();
   }
 
-  const cluster = databaseUrl ? joinCluster(io, connections, databaseUrl, ctx.log) : undefined;
+  const cluster = postgres ? joinCluster(io, connections, postgres, ctx.log, presenceChanged) : undefined;
 
   /** In a cluster it is said later, once the other processes have the new count. */
   function cameOrWent({ data: { membership } }: ClientSocket): void {
@@ -83,8 +85,10 @@ export async function startRealtime(
     try {
       if (isDraining) throw new Refusal('UNAVAILABLE');
       const { tableLink } = socket.handshake.auth;
-      if (tableLink === undefined) socket.data = await identify(socket);
-      else connections.addTableLinkViewer(socket, await showOfTableLink(ctx, tableLink));
+      if (tableLink === undefined) {
+        socket.data = await identify(socket);
+        countSocket(socket);
+      } else connections.addTableLinkViewer(socket, await showOfTableLink(ctx, tableLink));
       next();
     } catch (error) {
       const { body } = asRefusal(ctx.log, error, 'handshake');

@@ -4,8 +4,12 @@ import { create, isAxiosError } from 'axios';
 import { problemOfKind, refusedProblem, type Problem } from '../../lib/problem';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND;
-/** Ten megabytes take longer than that on a hall's Wi-Fi. */
-const UPLOAD_TIMEOUT_MS = 180 * SECOND;
+/** 100 kbit/s: half of what a phone may get in a full hall. */
+const SLOWEST_BYTES_PER_SECOND = 12_500;
+
+/** Time to send the file, and for the server to read it behind other people's. */
+const uploadTimeoutMs = ({ byteLength }: ArrayBuffer): number =>
+  Math.ceil(byteLength / SLOWEST_BYTES_PER_SECOND + 180) * SECOND;
 
 export interface Upload {
   file: { bytes: ArrayBuffer; mimeType: string };
@@ -56,7 +60,7 @@ export function createTransport(baseURL: string): Transport {
             Authorization: session && `Bearer ${session.token}`,
             'Content-Type': file ? file.mimeType : body !== undefined && 'application/json',
           },
-          timeout: file ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+          timeout: file ? uploadTimeoutMs(file.bytes) : REQUEST_TIMEOUT_MS,
           onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
           signal,
         });

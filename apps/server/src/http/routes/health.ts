@@ -1,6 +1,5 @@
 import { emptyReply, route } from '@card-show/core';
 
-import { isReachable } from '../../db/health';
 import { Refusal } from '../../lib/refusal';
 import { on } from '../api';
 
@@ -15,6 +14,7 @@ const health = route({
 
 export const healthEndpoints = [
   on(health, async ({ ctx }) => {
-    if (!(await isReachable(ctx.db))) throw new Refusal('UNAVAILABLE');
+    const fault = await ctx.findDatabaseFault();
+    if (fault) throw new Refusal('UNAVAILABLE', fault);
   }),
 ];

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { startTestServer, type TestServer } from '../../testing';
+import { LIMITS } from '../../lib/limits';
+import { ApiClient, startTestServer, type TestServer } from '../../testing';
 
 let t: TestServer;
 beforeAll(async () => void (t = await startTestServer()));
@@ -44,3 +45,22 @@ test.each([{ transports: ['polling'] }, { transports: ['polling', 'websocket'] }
     polling.close();
   },
 );
+
+test('an account has only so many connections, even if they all come at once', async () => {
+  const person = await t.person();
+  const devices = Array.from({ length: 2 * LIMITS.socketsPerAccount }, () => new ApiClient(t.url, person.token));
+  const connect = (device) =>
+    device.connect().then(
+      () => 'connected',
+      ({ data }) => data.code,
+    );
+  const outcomes = await Promise.all(devices.map(connect));
+  expect(outcomes.filter((outcome) => outcome !== 'RATE_LIMITED')).toEqual(
+    Array(LIMITS.socketsPerAccount - 1).fill('connected'),
+  );
+  expect((await t.person()).socket!.connected).toBe(true);
+
+  person.socket!.close();
+  await expect.poll(() => connect(devices[outcomes.indexOf('RATE_LIMITED')]), { timeout: 10_000 }).toBe('connected');
+  for (const { socket } of devices) socket!.close();
+});
