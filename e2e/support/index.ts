@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 
 import '../../apps/server/src/testing/compileOnce';
@@ -8,6 +7,7 @@ import { Wire } from '../../apps/server/src/testing/wire';
 import { aimBeforeClicks, applySafeAreas } from './phone';
 
 export { VENUE, type Person, type TestServer, type TestShow } from '../../apps/server/src/testing';
+export { expectAccessible } from './accessibility';
 export { expect };
 
 /** Where the web app keeps its session. */
@@ -122,17 +122,3 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     expect(faults).toEqual([]);
   },
 });
-
-/** Fails on any WCAG 2.1 A or AA violation that axe finds on the screen as it is now. */
-export async function expectAccessible(page: Page): Promise<void> {
-  const audit = async (): Promise<string[]> => {
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-      // The app has no frames, and this spares opening a second page for each audit.
-      .setLegacyMode()
-      .analyze();
-    return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
-  };
-  // Polled, because something that is fading in has too little contrast for a moment.
-  await expect.poll(audit, { intervals: [1000] }).toEqual([]);
-}
