@@ -34,16 +34,19 @@ export function TableLinkScreen({ route }: ScreenProps<'TableLink'>): ReactEleme
     <NavyHeader
       back
       compact
-      kicker={show && t('link.title')}
+      kicker={show && t(show.status === 'ended' ? 'link.ended' : 'link.title')}
       headline={show?.name ?? t('link.title')}
       subline={show && joinFacts(formatDay(show.startsAt, show.timeZone), show.venue)}
     />
   );
-  const footer = me ? (
-    own === null && <Notice tone="neutral" message={t('link.notListed', { email: me.email })} />
-  ) : (
-    <Button label={t('link.signIn')} onPress={() => goTo({ screen: 'SignIn' })} />
-  );
+  const footer =
+    show?.status === 'ended' ? (
+      <Notice tone="caution" message={t('link.endedHint')} />
+    ) : me ? (
+      own === null && <Notice tone="neutral" message={t('link.notListed', { email: me.email })} />
+    ) : (
+      <Button label={t('link.signIn')} onPress={() => goTo({ screen: 'SignIn' })} />
+    );
 
   return (
     <Page scroll={false} header={header} footer={footer}>

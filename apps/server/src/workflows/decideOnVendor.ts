@@ -26,7 +26,7 @@ export async function applyDecision(
     await freeTablesOf(transaction.tx, [entry.id]);
   }
   await updateEntry(transaction.tx, entry.id, { status, requestedAt: null });
-  await entriesChanged(transaction, show, [entry]);
+  entriesChanged(transaction, show.id, [entry]);
 }
 
 async function decide(transaction: Transaction, show: ShowRow, entry: EntryRow, status: Decision): Promise<void> {
@@ -53,6 +53,6 @@ export function removeVendor(ctx: Context, actor: Actor, ref: EntryRef): Promise
       return decide(transaction, show, entry, 'denied');
     }
     await deleteEntry(transaction.tx, entry.id);
-    await entriesChanged(transaction, show, [entry]);
+    entriesChanged(transaction, show.id, [entry]);
   });
 }

@@ -19,7 +19,7 @@ import { closeAttendance } from './leave';
 export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
   const { id } = actor;
   return ctx.transact(async (transaction) => {
-    const { tx } = transaction;
+    const { tx, events } = transaction;
     await endShowsOf(transaction, id);
     await lockPeople(tx, id);
     await endSessionsOf(transaction, id);
@@ -29,11 +29,13 @@ export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
     await forgetEntriesOf(transaction, actor);
     await forgetRemovalsOf(tx, id);
     await forgetStockOf(tx, id);
-    await forgetMessagesOf(tx, id);
+    await forgetMessagesOf(transaction, id);
     await forgetRaffleEntriesOf(tx, id);
+    events.changed('raffleEntries', id);
     await forgetApplicationsOf(tx, id);
+    events.changed('applications', id);
     await forgetDescribedCardsOf(tx, id);
-    await forgetOnMyWaysOf(tx, id);
+    events.changed('onMyWay', await forgetOnMyWaysOf(tx, id));
     await forgetPingsOf(tx, id);
     await forgetIdentityOf(transaction, actor);
   });

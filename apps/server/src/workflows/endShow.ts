@@ -21,7 +21,9 @@ async function finishShow(transaction: Transaction, show: ShowRow, endedAt: IsoT
   await updateShowRow(tx, showId, { status: 'ended', endedAt });
   const everyone = [{ show: showId }, { users: organizersOf(show) }];
   events.emit(everyone, 'show:ended', { showId });
-  events.stale([...everyone, { users: await clearRequestsAt(tx, showId) }], 'shows', 'entry');
+  await clearRequestsAt(tx, showId);
+  events.changed('show', showId);
+  events.changed('vendorEntries', showId);
   await closeAllAttendances(transaction, showId);
 }
 

@@ -49,7 +49,7 @@ async function openAttendances(
   if (arrived.length === 0) return arrived;
   const rows = arrived.map((userId) => ({ userId, showId, role, joinedAt: now }));
   await insertAttendances(tx, rows);
-  attendanceChanged(transaction, show, [role]);
+  attendanceChanged(transaction, show.id, [role]);
   return arrived;
 }
 
@@ -76,8 +76,6 @@ const admitVendor = batched<Context, PersonAtShow & EnteringVendor, null>(CROWD_
     const welcome = ids.filter((_, at) => !refusals[at]);
     const arrived = await openAttendances(transaction, welcome, show, 'vendor');
     if (arrived.length === 0) return refusals;
-    // A phone that never noticed the vendor's absence still has to fetch what was sent during it.
-    transaction.events.stale({ users: arrived }, 'pings');
     await grantRole(transaction, arrived, 'vendor');
     return refusals;
   }),

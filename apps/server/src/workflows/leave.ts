@@ -1,7 +1,7 @@
 import type { Actor, Context, Transaction } from '../context/context';
 import { lockPeople } from '../domains/auth';
 import { closePingsAt, closePingsOf } from '../domains/pings';
-import { attendanceChanged, findShow, holdShow, markLeft, readRoomMembership, type Leavers } from '../domains/shows';
+import { attendanceChanged, holdShow, markLeft, readRoomMembership, type Leavers } from '../domains/shows';
 import { batched } from '../lib/batched';
 
 export interface PersonAtShow {
@@ -20,9 +20,8 @@ async function close(transaction: Transaction, showId: string, leavers: Leavers)
   const { tx, now } = transaction;
   const closed = await markLeft(tx, showId, leavers, now);
   if (closed.length === 0) return [];
-  const show = await findShow(tx, showId);
   const roles = closed.map(({ role }) => role);
-  if (show) attendanceChanged(transaction, show, roles);
+  attendanceChanged(transaction, showId, roles);
   return [...new Set(closed.map(({ userId }) => userId))];
 }
 

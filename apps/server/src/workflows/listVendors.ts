@@ -45,7 +45,7 @@ export async function listVendors(
         assignments.map(({ entryId }) => entryId),
       );
     await assignTablesByLabel(transaction, showId, assignments);
-    await entriesChanged(transaction, show, entries);
+    entriesChanged(transaction, show.id, entries);
   });
   return readRoster(ctx, actor, showId);
 }
@@ -72,6 +72,6 @@ export function editVendor(
       await freeTablesOf(tx, [entry.id]);
       await assignTablesByLabel(transaction, show.id, assignments);
     }
-    await entriesChanged(transaction, show, [entry, { email }]);
+    entriesChanged(transaction, show.id, [entry, { email }]);
   });
 }

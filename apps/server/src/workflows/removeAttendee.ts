@@ -2,7 +2,7 @@ import type { Actor, Context } from '../context/context';
 import { findEmailOf } from '../domains/auth';
 import { postMessage } from '../domains/messages';
 import { findEntryByEmail } from '../domains/roster';
-import { deleteRemoval, hasAttended, insertRemoval, lockShowToChange, organizersOf } from '../domains/shows';
+import { deleteRemoval, hasAttended, insertRemoval, lockShowToChange } from '../domains/shows';
 import { Refusal } from '../lib/refusal';
 import { applyDecision } from './decideOnVendor';
 import { closeAttendance } from './leave';
@@ -21,7 +21,7 @@ export function removeAttendee(ctx: Context, actor: Actor, showId: string, userI
     // By email, since a listing gets its account only when the vendor first tries to enter.
     const entry = email && (await findEntryByEmail(tx, showId, email));
     if (entry) await applyDecision(transaction, show, entry, 'denied');
-    events.stale({ users: organizersOf(show) }, 'attendees');
+    events.changed('attendees', showId);
     if (!isNew) return;
     const body = 'The organizer has removed you from this show.';
     await postMessage(transaction, { user: userId }, { showId, kind: 'platform', title: show.name, body });
@@ -30,8 +30,8 @@ export function removeAttendee(ctx: Context, actor: Actor, showId: string, userI
 
 export function readmitAttendee(ctx: Context, actor: Actor, showId: string, userId: string): Promise<void> {
   return ctx.transact(async (transaction) => {
-    const show = await lockShowToChange(transaction, actor, showId);
+    await lockShowToChange(transaction, actor, showId);
     await deleteRemoval(transaction.tx, showId, userId);
-    transaction.events.stale({ users: organizersOf(show) }, 'attendees');
+    transaction.events.changed('attendees', showId);
   });
 }

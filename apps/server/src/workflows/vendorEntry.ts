@@ -33,7 +33,7 @@ async function askOrganizer(
   }
   const businessName = entry?.businessName || offeredName || (await findProfile(tx, actor.id)).displayName;
   const request = await upsertRequest(tx, { showId, email: actor.email, userId: actor.id, businessName }, now);
-  await entriesChanged(transaction, show, [request]);
+  entriesChanged(transaction, show.id, [request]);
   const body = `${businessName} asks to enter as a vendor. Approve or deny them in the Organizer Portal.`;
   for (const user of organizersOf(show))
     await postMessage(transaction, { user }, { showId, kind: 'review', title: show.name, body, fromId: actor.id });
@@ -45,7 +45,7 @@ export async function requireVendorEntry(
   show: ShowRow,
   vendor: EnteringVendor,
 ): Promise<void> {
-  const { tx, now, events } = transaction;
+  const { tx, now } = transaction;
   const { actor, position, provenHash } = vendor;
   const entry = await claimEntry(tx, show.id, actor);
   const { outcome } = judgeVendorEntry({ status: entry?.status, show, position, now });
@@ -60,7 +60,7 @@ export async function requireVendorEntry(
   }
   if (entry?.requestedAt) {
     await updateEntry(tx, entry.id, { requestedAt: null });
-    events.stale({ user: actor.id }, 'entry');
+    entriesChanged(transaction, show.id, [entry]);
   }
 }
 

@@ -53,7 +53,7 @@ const layoutSchema = floorSchema.extend({
 export type Layout = z.infer<typeof layoutSchema>;
 
 const sharedTablesSchema = floorSchema.extend({
-  show: showSchema.pick({ name: true, venue: true, startsAt: true, timeZone: true }),
+  show: showSchema.pick({ name: true, venue: true, startsAt: true, timeZone: true, status: true }),
   vendors: z.array(boothSchema),
 });
 export type SharedTables = z.infer<typeof sharedTablesSchema>;

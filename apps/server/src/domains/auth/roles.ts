@@ -10,5 +10,5 @@ export function requireRole(actor: Actor, ...anyOf: Role[]): void {
 
 export async function grantRole({ tx, events }: Transaction, userIds: string | string[], role: Role): Promise<void> {
   const changed = await addRole(tx, [userIds].flat(), role);
-  if (changed.length > 0) events.stale({ users: changed }, 'me');
+  events.changed('account', changed);
 }

@@ -20,12 +20,13 @@ export const ensureUser = async (transaction: Transaction, email: string): Promi
 export function rename(ctx: Context, actor: Actor, displayName: string): Promise<void> {
   return ctx.transact(async ({ tx, events }) => {
     await setDisplayName(tx, actor.id, displayName);
-    events.stale({ user: actor.id }, 'me');
+    events.changed('name', actor.id);
   });
 }
 
 /** A nameless row stays. The same email can then start a new account. */
-export async function forgetIdentityOf({ tx }: Transaction, { id, email }: Actor): Promise<void> {
+export async function forgetIdentityOf({ tx, events }: Transaction, { id, email }: Actor): Promise<void> {
   await deleteCodesOf(tx, email);
   await anonymizeUser(tx, id, DELETED_NAME);
+  events.changed('name', id);
 }

@@ -36,6 +36,6 @@ export async function setBuylistSlot(
     const entryId = await findEntryId(tx, showId, actor.id);
     await emptySlot(tx, entryId, slot);
     if (card && !(await fillSlot(tx, entryId, slot, card))) throw new Refusal('ALREADY_ON_BUYLIST');
-    events.stale({ user: actor.id }, 'buylists', 'floor');
+    events.changed('buylist', actor.id);
   });
 }

@@ -29,7 +29,7 @@ export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId
 
     const words = { title: `${name} is on the way`, body: `Bringing ${cardLabel(wanted.card)}` };
     await postMessage(transaction, { user: vendorId }, { showId, fromId: actor.id, kind: 'on-my-way', ...words });
-    events.stale({ users: [actor.id, vendorId] }, 'buylists');
+    events.changed('onMyWay', [actor.id, vendorId]);
   });
 }
 
@@ -45,7 +45,7 @@ export async function callOffOnMyWays(
     const title = `${businessName} ${slot === undefined ? 'has left the show' : `no longer wants ${card.name}`}`;
     const words = { title, body: `No need to bring ${cardLabel(card)}` };
     await postMessage(transaction, { user: collectorId }, { showId, fromId: vendorId, kind: 'on-my-way', ...words });
-    transaction.events.stale({ user: collectorId }, 'buylists');
+    transaction.events.changed('onMyWay', collectorId);
   }
 }
 

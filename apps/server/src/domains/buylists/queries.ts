@@ -153,6 +153,9 @@ export async function deleteOnMyWaysTo(
   return rows;
 }
 
-export async function forgetOnMyWaysOf(tx: Db, userId: string): Promise<void> {
-  await tx.delete(onMyWays).where(eq(onMyWays.collectorId, userId));
+/** Returns the vendors who had been told. */
+export async function forgetOnMyWaysOf(tx: Db, userId: string): Promise<string[]> {
+  const vendorId = sql<string>`(select user_id from vendor_entries where id = on_my_ways.entry_id)`;
+  const notices = await tx.delete(onMyWays).where(eq(onMyWays.collectorId, userId)).returning({ vendorId });
+  return notices.map((notice) => notice.vendorId);
 }

@@ -20,6 +20,7 @@ export async function requestAccess(ctx: Context, actor: Actor, note: string): P
     if ((await accessStatus(transaction.tx, actor.id)) !== 'pending')
       await askAdmins(transaction, actor, { title: 'Someone asks for organizer access', body: note });
     await putAccessRequest(transaction.tx, actor.id, note, transaction.now);
+    transaction.events.changed('applications', actor.id);
   });
 }
 

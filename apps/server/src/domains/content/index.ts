@@ -1,5 +1,5 @@
 export { decideAccess, requestAccess } from './access';
-export { accessStatus, forgetApplicationsOf } from './queries/applications';
+export { accessStatus, findAdminIds, forgetApplicationsOf } from './queries/applications';
 export { readReviewQueue } from './review';
 export { addSponsor, listActiveSponsors, listAllSponsors, removeSponsor, updateSponsor } from './sponsors';
 export { decideSubmission, listMySubmissions, submitShow } from './submissions';

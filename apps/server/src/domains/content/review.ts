@@ -23,7 +23,6 @@ export async function askAdmins(
   const ids = await findAdminIds(transaction.tx);
   for (const user of ids)
     await postMessage(transaction, { user }, { ...words, showId: null, kind: 'review', fromId: actor.id });
-  transaction.events.stale({ users: ids }, 'admin');
 }
 
 export async function tellApplicant(
@@ -32,8 +31,7 @@ export async function tellApplicant(
   words: { title: string; body: string; showId: string | null },
 ): Promise<void> {
   await postMessage(transaction, { user: userId }, { ...words, kind: 'platform' });
-  transaction.events.stale({ user: userId }, 'content', 'shows');
-  transaction.events.stale({ users: await findAdminIds(transaction.tx) }, 'admin');
+  transaction.events.changed('applications', userId);
 }
 
 /** The application, unless it is missing or was decided the other way. The same decision may be repeated. */

@@ -33,7 +33,8 @@ async function storeStars(transaction: Transaction, full: FullDeal, role: ShowRo
 
   const cause = { userId: vendorId, showId, source: `${id}:${role}:${rev}`, cardName: full.want.card.name };
   await awardRating(transaction, cause, { before, after: stars });
-  events.stale({ users: [vendorId, collectorId] }, 'deals');
+  events.changed('deal', id);
+  events.changed('reputation', full.deal[`${rated}Id`]);
 }
 
 /** Gives or changes one side's rating of the other. Repeating the stars that stand changes nothing, even when late. */

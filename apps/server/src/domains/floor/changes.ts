@@ -3,10 +3,10 @@ import { TABLE_LIMITS } from '@card-show/core';
 import type { Actor, Context, Transaction } from '../../context/context';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
-import { lockOwnShow, organizersOf } from '../shows';
-import { countTables, findHolderIds } from './queries/tables';
+import { lockOwnShow } from '../shows';
+import { countTables, findHolderEmails } from './queries/tables';
 
-/** One change by the organizer, with the show locked so that its limits hold. Their other devices follow it. */
+/** One change by the organizer, with the show locked so that its limits hold. */
 export function changeFloor<T>(
   ctx: Context,
   actor: Actor,
@@ -14,15 +14,14 @@ export function changeFloor<T>(
   change: (transaction: Transaction) => Promise<T>,
 ): Promise<T> {
   return ctx.transact(async (transaction) => {
-    const show = await lockOwnShow(transaction.tx, actor, showId);
-    transaction.events.stale({ users: organizersOf(show) }, 'floor', 'roster', 'binders');
+    await lockOwnShow(transaction.tx, actor, showId);
+    transaction.events.changed('floor', showId);
     return change(transaction);
   });
 }
 
-/** Only the vendors at these tables hear of a change at once. The rest of the hall sees it when it next reads the map. */
 export async function tablesChanged({ tx, events }: Transaction, tableIds: string[]): Promise<void> {
-  events.stale({ users: await findHolderIds(tx, tableIds) }, 'me', 'floor');
+  events.changed('vendorEntry', await findHolderEmails(tx, tableIds));
 }
 
 export async function checkTableCount(tx: Db, showId: string): Promise<void> {

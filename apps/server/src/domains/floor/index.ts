@@ -1,5 +1,5 @@
 export { assignTable, assignTablesByLabel, unassignTable } from './assign';
-export { openTableLink, readOwnBooth, readTableLink, replaceTableLink } from './link';
+export { openTableLink, readOwnBooth, readTableLink, replaceTableLink, requireLinkedShow } from './link';
 export { boothColumns, byBusinessName, findBooth, findOwnEntries, findRoster, heldTables } from './queries/booths';
 export { findTableByLabel, freeTablesOf } from './queries/tables';
 export { changeFloor } from './changes';

@@ -41,7 +41,7 @@ export async function replaceTableLink(ctx: Context, actor: Actor, showId: strin
   return linkOf(ctx, token);
 }
 
-async function requireLinkedShow(db: Db, token: string): Promise<ShowRow> {
+export async function requireLinkedShow(db: Db, token: string): Promise<ShowRow> {
   const [link] = await findLinks(db, token);
   const show = link && (await findShow(db, link.showId));
   if (!show) throw new Refusal('DEAD_TABLE_LINK');
@@ -50,9 +50,9 @@ async function requireLinkedShow(db: Db, token: string): Promise<ShowRow> {
 
 /** Every vendor opens the link when it is shared. */
 export const openTableLink = batchedRead(async ({ db }: Context, token): Promise<SharedTables> => {
-  const { id, name, venue, startsAt, timeZone } = await requireLinkedShow(db, token);
+  const { id, name, venue, startsAt, timeZone, status } = await requireLinkedShow(db, token);
   const vendors = await findExpectedBooths(db, id);
-  return { show: { name, venue, startsAt, timeZone }, ...(await readFloor(db, id)), vendors };
+  return { show: { name, venue, startsAt, timeZone, status }, ...(await readFloor(db, id)), vendors };
 });
 
 export async function readOwnBooth({ db }: Context, actor: Actor, token: string): Promise<Booth | null> {

@@ -37,6 +37,7 @@ export function sendAnnouncement(
     const broadcast: Recipients = audience === 'vendors' ? { vendors: showId } : { show: showId };
     const to = toId ? { user: await accountOf(transaction, showId, toId) } : broadcast;
     const title = `${show.name}${{ everyone: '', vendors: ', to vendors', user: ', to you' }[audience]}`;
+    transaction.events.changed('announcements', showId);
     return postMessage(transaction, to, { id, showId, kind: 'organizer', title, body, fromId: actor.id });
   });
 }

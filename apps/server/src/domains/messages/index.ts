@@ -1,4 +1,3 @@
 export { listAnnouncements, listRecipients, sendAnnouncement } from './announcements';
-export { markRead, readInbox } from './inbox';
+export { forgetMessagesOf, markRead, readInbox } from './inbox';
 export { postMessage } from './post';
-export { forgetMessagesOf } from './queries/messages';

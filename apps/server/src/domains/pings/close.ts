@@ -8,6 +8,7 @@ function tellOfEndings({ events }: Transaction, ended: EndedPing[]): void {
   for (const { id, showId, collectorId, status } of ended) {
     const name = status === 'expired' ? 'ping:expired' : 'ping:closed';
     events.emit([{ vendors: showId }, { user: collectorId }], name, { pingId: id });
+    events.changed('ping', id);
   }
 }
 

@@ -63,7 +63,7 @@ export class LockedAnswers {
     const totals = { status: statusAt(ping, now), notCount: ping.notCount };
     events.emit({ user: ping.collectorId }, 'ping:response', { ...asResponse(ping.id, state, vendor), ...totals });
     events.emit({ user: vendor.vendorId }, 'ping:answered', { pingId: ping.id, myAnswer: state });
-    if (state.accepted) events.stale({ users: [ping.collectorId, vendor.vendorId] }, 'deals');
+    if (state.accepted) events.changed('ping', ping.id);
     return state;
   }
 

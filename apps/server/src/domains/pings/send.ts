@@ -25,7 +25,7 @@ async function fanOut(ctx: Context, showId: string, fresh: PingWithCollector[]):
   } catch (error) {
     // The pings are committed, so vendors can still fetch them.
     logFailure(ctx.log, error, 'matching');
-    events.stale({ vendors: showId }, 'pings');
+    events.changed('incomingPings', showId);
   }
   for (const ping of pings) events.emit({ user: ping.collectorId }, 'ping:sent', asSent(ping, [], ping.createdAt));
   ctx.publish(events.deliveries);

@@ -35,10 +35,7 @@ const enterTogether = batched({ maxSize: 50 }, (ctx: Context, entries: RaffleEnt
       tx,
       entries.filter((_, at) => !refusals[at]),
     );
-    if (added.length > 0) {
-      const users = [...added.map(({ userId }) => userId), ...raffles.map(({ organizerId }) => organizerId)];
-      events.stale({ users }, 'raffles');
-    }
+    for (const { userId } of added) events.changed('raffleEntries', userId);
     // Of a person's taps in one group, the first is the entry.
     const firstTaps = added.map(({ userId, raffleId }) =>
       entries.find((tap) => tap.userId === userId && tap.raffleId === raffleId),

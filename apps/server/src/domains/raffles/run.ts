@@ -23,6 +23,7 @@ export function createRaffle(ctx: Context, actor: Actor, showId: string, prize: 
     const { tx, now } = transaction;
     await lockShowToChange(transaction, actor, showId);
     if ((await countRaffles(tx, showId)) >= MAX_RAFFLES) throw new Refusal('TOO_MANY_RAFFLES');
+    transaction.events.changed('managedRaffles', showId);
     return insertDraftRaffle(tx, { showId, prize }, now);
   });
 }
@@ -48,7 +49,7 @@ async function advance(
   to: Partial<RaffleRow>,
 ): Promise<void> {
   await updateRaffle(transaction.tx, id, { ...to, changedAt: transaction.now });
-  transaction.events.stale([{ show: show.id }, { user: show.organizerId }], 'raffles');
+  transaction.events.changed('raffles', show.id);
 }
 
 export function openRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
@@ -86,8 +87,9 @@ export function drawRaffle(ctx: Context, actor: Actor, raffleId: string): Promis
 }
 
 export function removeRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
-  return withOwnRaffle(ctx, actor, raffleId, async ({ tx }, raffle) => {
+  return withOwnRaffle(ctx, actor, raffleId, async ({ tx, events }, raffle) => {
     if (raffle.status !== 'draft') throw new Refusal('RAFFLE_STARTED');
     await deleteRaffle(tx, raffleId);
+    events.changed('raffles', raffle.showId);
   });
 }

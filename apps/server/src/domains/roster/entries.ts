@@ -1,7 +1,6 @@
 import type { Actor, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
-import { findUserIdsByEmail } from '../auth';
-import { findShow, lockShowToChange, organizersOf } from '../shows';
+import { lockShowToChange } from '../shows';
 import type { ShowRow } from '../shows/schema';
 import { deleteEntry, findEntriesOf, findEntry } from './queries/entries';
 import type { EntryRow } from './schema';
@@ -24,23 +23,19 @@ export async function lockEntry(
   return { show, entry };
 }
 
-/** Tells the organizer, and those of these vendors who have an account. */
-export async function entriesChanged(
-  { tx, events }: Transaction,
-  show: ShowRow,
-  entries: Pick<EntryRow, 'email'>[],
-): Promise<void> {
+export function entriesChanged({ events }: Transaction, showId: string, entries: Pick<EntryRow, 'email'>[]): void {
   const emails = entries.map(({ email }) => email);
-  events.stale({ users: await findUserIdsByEmail(tx, emails) }, 'entry', 'me');
-  events.stale({ users: organizersOf(show) }, 'roster', 'attendees', 'floor');
+  events.changed('vendorEntries', showId);
+  events.changed('vendorEntry', emails);
 }
 
 /** For an account that is being deleted. Its tables and buylists go with the entries. */
 export async function forgetEntriesOf(transaction: Transaction, actor: Actor): Promise<void> {
   const { tx } = transaction;
   for (const entry of await findEntriesOf(tx, actor)) {
-    const show = await findShow(tx, entry.showId);
     await deleteEntry(tx, entry.id);
-    if (show) await entriesChanged(transaction, show, [entry]);
+    entriesChanged(transaction, entry.showId, [entry]);
+    // The email will no longer lead to the account.
+    transaction.events.changed('booth', actor.id);
   }
 }

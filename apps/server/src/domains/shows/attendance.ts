@@ -4,9 +4,7 @@ import type { Transaction } from '../../context/context';
 import type { RoomMembership } from '../../context/events';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
-import { organizersOf } from './organizers';
 import { findOpenAttendances } from './queries/attendances';
-import type { ShowRow } from './schema';
 
 /** The show that a person is at, and in which roles. */
 export async function currentAttendance(db: Db, userId: string): Promise<{ showId: string; roles: ShowRole[] } | null> {
@@ -26,9 +24,6 @@ export async function requireAttendance(db: Db, userId: string, showId: string, 
   if (role && !at.roles.includes(role)) throw new Refusal('NOT_ATTENDING', `Join the show as a ${role} first`);
 }
 
-/** Only the organizer hears of each arrival and departure: a whole hall refetching on each would swamp the server. */
-export function attendanceChanged({ events }: Transaction, show: ShowRow, roles: ShowRole[]): void {
-  const organizers = { users: organizersOf(show) };
-  if (roles.includes('vendor')) events.stale(organizers, 'attendees', 'roster');
-  else events.stale(organizers, 'attendees');
+export function attendanceChanged({ events }: Transaction, showId: string, roles: ShowRole[]): void {
+  events.changed(roles.includes('vendor') ? 'attendingVendors' : 'attendees', showId);
 }

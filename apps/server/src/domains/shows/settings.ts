@@ -7,7 +7,7 @@ import { Refusal } from '../../lib/refusal';
 import { requireRole } from '../auth';
 import { ownsImage } from '../images';
 import { insertShow } from './codes';
-import { lockShowToChange, organizersOf, requireOwnShow } from './organizers';
+import { lockShowToChange, requireOwnShow } from './organizers';
 import { hashPasscode } from './passcode';
 import { updateShowRow } from './queries/shows';
 import type { NewShow, ShowRow } from './schema';
@@ -28,7 +28,12 @@ async function toColumns(
 
 export async function createShow(ctx: Context, actor: Actor, { status, ...settings }: ShowSettings): Promise<ShowRow> {
   requireRole(actor, 'organizer');
-  return insertShow(ctx.db, { ...(await toColumns(ctx, actor, settings)), status, organizerId: actor.id });
+  const columns = await toColumns(ctx, actor, settings);
+  return ctx.transact(async ({ tx, events }) => {
+    const show = await insertShow(tx, { ...columns, status, organizerId: actor.id });
+    events.changed('showSettings', show.id);
+    return show;
+  });
 }
 
 /** The settings that attendees hold a copy of. They all refetch only when one of these changes. */
@@ -44,11 +49,10 @@ export async function updateShow(ctx: Context, actor: Actor, showId: string, cha
     // An ended show cannot be reopened, so a mistyped date must not end one.
     if (isOver(after, now)) throw Refusal.field('endsAt', 'That time has passed. To stop now, use End show');
 
-    events.stale({ users: organizersOf(after) }, 'shows', 'floor');
-    if (before.floorPlanId !== after.floorPlanId) events.stale({ show: showId }, 'me', 'floor');
-    else if (!isDeepStrictEqual(SEEN_BY_ATTENDEES.parse(before), SEEN_BY_ATTENDEES.parse(after))) {
-      events.stale({ show: showId }, 'me');
-    }
+    const isUnseen =
+      before.floorPlanId === after.floorPlanId &&
+      isDeepStrictEqual(SEEN_BY_ATTENDEES.parse(before), SEEN_BY_ATTENDEES.parse(after));
+    events.changed(isUnseen ? 'showSettings' : 'show', showId);
   });
 }
 
@@ -61,6 +65,7 @@ export function publishShow(ctx: Context, actor: Actor, showId: string): Promise
       throw new Refusal('SHOW_NOT_READY', "This show's dates have passed. Change them in the show settings first");
     }
     await updateShowRow(transaction.tx, showId, { status: 'live' });
-    transaction.events.stale({ users: organizersOf(show) }, 'shows');
+    transaction.events.changed('show', showId);
+    transaction.events.changed('broadcasts', showId);
   });
 }

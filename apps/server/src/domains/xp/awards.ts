@@ -10,7 +10,8 @@ async function give({ tx, now, events }: Transaction, award: Award): Promise<voi
   if (xp === undefined) return;
   const { userId: user, amount, reason } = award;
   events.emit({ user }, 'xp:changed', { amount, reason, xp, title: titleFor(xp) });
-  events.stale({ user }, 'me', 'xp');
+  events.changed('xp', user);
+  if (titleFor(xp) !== titleFor(xp - amount)) events.changed('reputation', user);
 }
 
 /** For first joining a show as a collector. The caller holds the person's lock. */

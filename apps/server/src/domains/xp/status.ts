@@ -23,6 +23,6 @@ export async function readXpStatus(ctx: Context, { id }: Actor): Promise<XpStatu
 export function markCelebrated(ctx: Context, actor: Actor, title: Title): Promise<void> {
   return ctx.transact(async ({ tx, events }) => {
     await raiseCelebratedLevel(tx, actor.id, levelOf(title));
-    events.stale({ user: actor.id }, 'xp');
+    events.changed('xp', actor.id);
   });
 }

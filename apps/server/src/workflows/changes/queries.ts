@@ -1,11 +1,12 @@
 import { addMs, DAY, RATING_RULES, type IncomingPing, type IsoTime } from '@card-show/core';
 import { tz } from '@date-fns/tz';
 import { isSameDay } from 'date-fns/isSameDay';
-import { and, arrayContains, eq, gt, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { isAnyOf, listOf } from '../../db/columns';
 import type { Db } from '../../db/database';
+import { findUserIdsByEmail } from '../../domains/auth';
 import { users } from '../../domains/auth/schema';
 import { accessRequests, sponsors, submissions } from '../../domains/content/schema';
 import { deals, isWaiting, ratings } from '../../domains/deals/schema';
@@ -13,7 +14,7 @@ import { tableLinks } from '../../domains/floor/schema';
 import { hasLiveStatus, pingResponses, pings } from '../../domains/pings/schema';
 import { raffles } from '../../domains/raffles/schema';
 import { vendorEntries } from '../../domains/roster/schema';
-import { isAttending, isVendorAttendance } from '../../domains/shows';
+import { isVendorAttendance, organizersOf } from '../../domains/shows';
 import { attendances, shows } from '../../domains/shows/schema';
 import { reputationOf } from '../../domains/xp';
 
@@ -39,11 +40,6 @@ const latest = (column: PgColumn, of: { person: PgColumn; ids: string[]; order: 
     select ${column} as id from ${column.table} where ${of.person} = person.id order by ${of.order} desc limit ${of.limit}
   ) latest`;
 
-export const admins = (db: Db): Ids => distinct(db, users.id, arrayContains(users.roles, ['admin']));
-
-export const accountsWithEmails = (db: Db, emails: string[]): Ids =>
-  distinct(db, users.id, isAnyOf(users.email, emails));
-
 export const waitingApplicants = (db: Db, userIds: string[]): Ids =>
   together(
     ...[submissions, accessRequests].map(({ userId, status }) =>
@@ -51,8 +47,8 @@ export const waitingApplicants = (db: Db, userIds: string[]): Ids =>
     ),
   );
 
-export const organizers = (db: Db, showIds: string[]): Ids =>
-  distinct(db, shows.organizerId, isAnyOf(shows.id, showIds));
+export const organizers = async (db: Db, showIds: string[]): Ids =>
+  (await db.select().from(shows).where(isAnyOf(shows.id, showIds))).flatMap(organizersOf);
 
 export const published = (db: Db, showIds: string[]): Ids =>
   distinct(db, shows.id, isAnyOf(shows.id, showIds), ne(shows.status, 'draft'));
@@ -64,7 +60,7 @@ export const showsWithTableLink = (db: Db, token: string): Ids =>
 export async function visitorsAndVendors(db: Db, showIds: string[]): Ids {
   const ids = await published(db, showIds);
   const emails = await distinct(db, vendorEntries.email, isAnyOf(vendorEntries.showId, ids));
-  return together(accountsWithEmails(db, emails), distinct(db, attendances.userId, isAnyOf(attendances.showId, ids)));
+  return together(findUserIdsByEmail(db, emails), distinct(db, attendances.userId, isAnyOf(attendances.showId, ids)));
 }
 
 const showsWhere =
@@ -73,7 +69,6 @@ const showsWhere =
     distinct(db, attendances.showId, isAnyOf(attendances.userId, userIds), condition);
 
 export const showsVisited = showsWhere();
-export const showsAttending = showsWhere(isAttending);
 export const showsSellingAt = showsWhere(isVendorAttendance);
 
 export const showsWhereTheyWon = (db: Db, userIds: string[]): Ids =>

@@ -2,6 +2,8 @@ import type { IsoTime } from '@card-show/core';
 
 import type { Audience, ChangeKind, PendingEvents } from '../../context/events';
 import type { Db } from '../../db/database';
+import { findUserIdsByEmail } from '../../domains/auth';
+import { findAdminIds } from '../../domains/content';
 import * as find from './queries';
 
 /** From the ids of what changed, to other ids. */
@@ -78,7 +80,7 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   /** The names, titles and averages of those they have dealt with. */
   dealPartners: { heardBy: [thePerson] },
   inbox: { heardBy: [thePerson] },
-  raffleEntries: { heardBy: [thePerson], alsoChanges: { managedRaffles: find.showsAttending } },
+  raffleEntries: { heardBy: [thePerson], alsoChanges: { managedRaffles: find.showsVisited } },
   /** Their submitted shows, or their request for organizer access. */
   applications: { heardBy: [thePerson], alsoChanges: { reviewQueue: same } },
 
@@ -110,11 +112,11 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
 
   // By another id.
   /** By its email, which still tells whose it was once it is deleted. */
-  vendorEntry: { alsoChanges: { booth: find.accountsWithEmails } },
+  vendorEntry: { alsoChanges: { booth: findUserIdsByEmail } },
   deal: { alsoChanges: { deals: find.sidesOfDeals } },
   /** It closed, or an accepted answer to it changed. The ping itself travels in its own events. */
   ping: { alsoChanges: { deal: find.dealsOfPings } },
   sponsors: { heardBy: [everyone], paced: true, withTime: find.sponsorsStartingOrEnding },
   /** By the applicant. */
-  reviewQueue: { heardBy: [people(find.admins)] },
+  reviewQueue: { heardBy: [people(findAdminIds)] },
 };

@@ -100,6 +100,8 @@ export const floor = {
     noVendorsHint: 'Check again once the organizer has added them.',
     findYours: 'Find your business',
     dead: 'This link no longer works',
+    ended: 'This show has ended',
+    endedHint: 'The show is over. These were its tables.',
     deadHint: 'Ask the organizer for the new one.',
     share: 'Share link',
     qr: 'Share as a QR code',

@@ -82,13 +82,13 @@ export async function freeTablesOf(tx: Db, entryIds: string[]): Promise<void> {
 }
 
 /** The accounts of the vendors at these tables. */
-export async function findHolderIds(db: Db, tableIds: string[]): Promise<string[]> {
+export async function findHolderEmails(db: Db, tableIds: string[]): Promise<string[]> {
   const holders = await db
-    .selectDistinct({ userId: vendorEntries.userId })
+    .selectDistinct({ email: vendorEntries.email })
     .from(tableHolders)
     .innerJoin(vendorEntries, eq(vendorEntries.id, tableHolders.entryId))
     .where(isAnyOf(tableHolders.tableId, tableIds));
-  return holders.flatMap(({ userId }) => userId ?? []);
+  return holders.map(({ email }) => email);
 }
 
 /** The most tables that any one of these vendors holds. */

@@ -96,8 +96,14 @@ export async function findRecipients(db: Db, showId: string, q: string): Promise
 }
 
 /** For an account that is being deleted. An organizer's announcements stay, since they carry the show's name and not a person's. */
-export async function forgetMessagesOf(tx: Db, userId: string): Promise<void> {
+export async function deleteMessagesOf(
+  tx: Db,
+  userId: string,
+): Promise<{ toId: string | null; showId: string | null }[]> {
   const namesThem = and(eq(messages.fromId, userId), ne(messages.kind, 'organizer'));
-  await tx.delete(messages).where(or(eq(messages.toId, userId), namesThem));
   await tx.delete(messageReads).where(eq(messageReads.userId, userId));
+  return tx
+    .delete(messages)
+    .where(or(eq(messages.toId, userId), namesThem))
+    .returning({ toId: messages.toId, showId: messages.showId });
 }

@@ -120,7 +120,7 @@ describe('asking for approval', () => {
     const show = await hall.show();
     const person = await someone(show, 'pending');
     await show.organizer.call(showRoutes.end, { params: show });
-    expect(await person.newChanges()).toContain('showList');
+    expect(await person.newChanges()).toContain('show');
     expect(await roster(show)).toMatchObject([{ waiting: false }]);
   });
 });

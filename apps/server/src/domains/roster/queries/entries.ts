@@ -114,13 +114,8 @@ export async function deleteEntry(tx: Db, entryId: string): Promise<void> {
 }
 
 /** Returns the people who were waiting. */
-export async function clearRequestsAt(tx: Db, showId: string): Promise<string[]> {
-  const waiting = await tx
-    .update(vendorEntries)
-    .set({ requestedAt: null })
-    .where(atShow(showId, isWaiting))
-    .returning({ userId: vendorEntries.userId });
-  return waiting.flatMap(({ userId }) => userId ?? []);
+export async function clearRequestsAt(tx: Db, showId: string): Promise<void> {
+  await tx.update(vendorEntries).set({ requestedAt: null }).where(atShow(showId, isWaiting));
 }
 
 export const findEntriesOf = (db: Db, { id, email }: Account): Promise<EntryRow[]> =>

@@ -128,10 +128,10 @@ describe('changing a show', () => {
     const collector = await hall.collector(show);
     await collector.newChanges();
     await change(show, { vendorPasscode: 'quiet' });
-    expect(await collector.newChanges()).not.toContain('account');
+    expect(await collector.newChanges()).not.toContain('show');
 
     await change(show, { currency: 'eur' });
-    expect(await collector.newChanges()).toContain('account');
+    expect(await collector.newChanges()).toContain('show');
     expect((await collector.call(accountRoutes.me)).attendance?.show.currency).toBe('EUR');
   });
 
