@@ -55,7 +55,12 @@ export async function buildWorld(server: TestServer) {
   const [cardId, vendorId] = [card.id, vendor.id];
 
   const stock = await vendor.call(core.inventoryRoutes.upload, { file: STOCK_FILE });
-  await vendor.call(core.inventoryRoutes.confirm, { params: { id: stock.id } });
+  const { lists } = await vendor.call(core.inventoryRoutes.confirm, { params: { id: stock.id } });
+  await vendor.call(core.inventoryRoutes.upload, { file: STOCK_FILE });
+  const [itemId, saleId] = [randomUUID(), randomUUID()];
+  const slab = { id: itemId, cardId, qty: 3, grade: { company: 'PSA', value: 9 } };
+  await vendor.call(core.inventoryRoutes.addItem, { body: slab });
+  await vendor.call(core.inventoryRoutes.sell, { params: { id: itemId }, body: { id: saleId, price: PRICE } });
   await vendor.call(core.buylistRoutes.fill, { params: { ...params, slot: 1 }, body: { cardId } });
   await collector.call(core.buylistRoutes.bring, { params, body: { vendorId, cardId } });
   await collector.call(core.catalogRoutes.describe, { body: { showId: show.id, category: 'mtg', name: 'Misprint' } });
@@ -100,6 +105,9 @@ export async function buildWorld(server: TestServer) {
     pingId,
     planId: plan.id,
     importId: stock.id,
+    listKey: lists[0]!.key,
+    itemId,
+    saleId,
     tableId: placed.tables[0]!.id,
     binderId: binder.id,
     raffleId: raffle.id,

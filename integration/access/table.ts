@@ -61,7 +61,22 @@ export const TABLE: Record<string, Rule> = {
   'GET /inventory': rule(SIGNED_IN),
   'POST /inventory/imports': rule(SIGNED_IN, () => ({ file: STOCK_FILE.replace(/[\d.]+\n/, '1\n') })),
   'POST /inventory/imports/:id/confirm': rule(only('NO_SUCH_IMPORT', 'vendor'), about('importId')),
-  'GET /inventory/imports/:id/rows': rule(only('NO_SUCH_IMPORT', 'vendor'), about('importId')),
+  'GET /cards?at=home': rule(SIGNED_IN, () => ({ query: { q: 'token' } })),
+  'GET /inventory/changes': rule(only('NO_SUCH_LIST', 'vendor'), ({ listKey }) => ({ query: { list: listKey } })),
+  'GET /inventory/items': rule(SIGNED_IN),
+  'GET /inventory/export': rule(SIGNED_IN),
+  'POST /inventory/items/:id/sales': rule(only('NO_SUCH_ITEM', 'vendor'), (w) =>
+    about('itemId', { id: randomUUID() })(w),
+  ),
+  'PATCH /inventory/items/:id': rule(only('NO_SUCH_ITEM', 'vendor'), about('itemId', { qty: 5 })),
+  'DELETE /inventory/sales/:id': rule(only('NO_SUCH_SALE', 'vendor'), about('saleId')),
+  'POST /inventory/items': rule(SIGNED_IN, ({ cardId }) => ({
+    body: { id: randomUUID(), cardId, qty: 1, grade: { company: 'PSA', value: 1 } },
+  })),
+  'PATCH /inventory/lists/:name': rule(only('NO_SUCH_LIST', 'vendor'), () => ({
+    params: { name: 'Main' },
+    body: { atShow: true },
+  })),
 
   'GET /shows/:id/pings': rule(
     VENDORS,
@@ -157,6 +172,7 @@ export const TABLE: Record<string, Rule> = {
   'POST /admin/sponsors': rule(ADMIN, ({ sponsor }) => ({ body: sponsor })),
   'PUT /admin/sponsors/:id': rule(ADMIN, (w) => about('sponsorId', w.sponsor)(w)),
 
+  'DELETE /inventory/lists/:name': spoiling(SIGNED_IN, () => ({ params: { name: 'Main' } })),
   'DELETE /admin/sponsors/:id': spoiling(ADMIN, about('sponsorId')),
   'PUT /shows/:id': spoiling(
     ORGANIZER,

@@ -19,7 +19,7 @@ interface Booth {
   vendor: Person;
   /** Everything here was acknowledged. */
   deals: Deal[];
-  importId?: string;
+  listKey?: number;
 }
 
 /**
@@ -67,16 +67,16 @@ export class Trading {
   async finishAndAudit(): Promise<void> {
     this.isOpen = false;
     await Promise.all(this.loops);
-    for (const { vendor, deals, importId } of this.booths) {
+    for (const { vendor, deals, listKey } of this.booths) {
       const { me, standing, stock } = await this.insist('vendor', vendor, async () => ({
         me: await vendor.call(accountRoutes.me),
         standing: await vendor.call(dealRoutes.standing),
         stock: await vendor.call(inventoryRoutes.current),
       }));
-      expect([me.xp, standing.vendor.spread, stock.inventory?.id]).toEqual([
+      expect([me.xp, standing.vendor.spread, stock.lists[0]?.key]).toEqual([
         20 * deals.length,
         [0, 0, 0, 0, deals.length],
-        importId,
+        listKey,
       ]);
       vendor.socket!.close();
 
@@ -112,13 +112,13 @@ export class Trading {
     );
     await asCollector(() => collector.send('ping:close', { pingId }));
     if (booth.deals.length % 4 === 0) {
-      const { inventory } = await this.insist('vendor', vendor, () => vendor.call(inventoryRoutes.current));
-      expect(inventory?.id).toBe(booth.importId);
-      booth.importId = await this.insist('vendor', vendor, async () => {
+      const { lists } = await this.insist('vendor', vendor, () => vendor.call(inventoryRoutes.current));
+      expect(lists[0]?.key).toBe(booth.listKey);
+      booth.listKey = await this.insist('vendor', vendor, async () => {
         const params = await vendor.call(inventoryRoutes.upload, {
           file: `name,set,number,qty\nCharizard,Base Set,4,${price}`,
         });
-        return (await vendor.call(inventoryRoutes.confirm, { params })).id;
+        return (await vendor.call(inventoryRoutes.confirm, { params })).lists[0]?.key;
       });
     }
     booth.deals.push({ vendor, collector, pingId, price });

@@ -9,7 +9,15 @@ import type { RootState } from '../../apps/mobile/src/store/types';
 import { bareDevice, memoryStorage } from '../../apps/mobile/src/testing/testStore';
 
 /** Stored values that a migration may replace or drop, by their path with `*` for an index, each with the reason. */
-const REPLACED: Record<string, string> = {};
+const REPLACED: Record<string, string> = {
+  'stockRows.rows.*.id': 'Items have the ids that the server gives them',
+  'stockRows.importId': 'A list is known by its key',
+  'inventory.current.id': 'A list is known by its key',
+  'inventory.current.format': 'Only a preview shows it',
+  'inventory.current.recognised': 'Only a preview shows it',
+  'inventory.current.rowCount': 'Counted from the items',
+  'inventory.current.totalQty': 'Counted from the items',
+};
 
 /** The state of today's app, started offline on that storage. */
 export async function openOffline(disk: Record<string, string>): Promise<RootState> {

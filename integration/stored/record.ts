@@ -35,17 +35,11 @@ async function dump({ ctx: { db } }: TestServer): Promise<Pick<Release, 'tables'
   return { tables, sequences: Object.fromEntries(used.map((row) => [row.sequencename, Number(row.last_value)])) };
 }
 
-async function recordReplies({ people, showId, importId, token: link }: World) {
+async function recordReplies({ people, showId, token: link }: World) {
   const atShow = (...paths: string[]) => paths.map((path) => `/shows/${showId}/${path}`);
   const paths = {
     collector: ['/me', '/me/xp/history', '/deals?role=collector&list=all', ...atShow('pings?role=collector', 'map')],
-    vendor: [
-      '/me',
-      '/inbox',
-      '/inventory',
-      `/inventory/imports/${importId}/rows`,
-      ...atShow('pings?role=vendor', 'buylist'),
-    ],
+    vendor: ['/me', '/inbox', '/inventory', '/inventory/items', ...atShow('pings?role=vendor', 'buylist')],
     organizer: ['/me/shows', ...atShow('roster', 'raffles/all', 'attendees?group=removed')],
     stranger: ['/sponsors', `/table-links/${link}`],
     admin: ['/admin/queue'],
@@ -92,7 +86,7 @@ async function record(server: TestServer): Promise<Release> {
     vendor: await recordDevice(
       vendor,
       world.card,
-      ({ stockRows, incoming }) => stockRows.rows.length > 0 && world.pingId in incoming.pings,
+      ({ stockRows, incoming }) => Object.keys(stockRows.lists).length > 0 && world.pingId in incoming.pings,
     ),
   };
   const about = { recordedAt: server.ctx.now(), migrations: currentMigrations(), door, planId: world.planId };

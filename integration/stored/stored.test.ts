@@ -2,13 +2,14 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync }
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { imageRoutes, type Me } from '@card-show/core';
+import { imageRoutes, inventoryRoutes, type Me } from '@card-show/core';
 import { PGlite } from '@electric-sql/pglite';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { selectStock } from '../../apps/mobile/src/store/inventory/selectors';
 import { acceptOffer } from '../../apps/mobile/src/store/pings/acceptances';
 import { selectMe } from '../../apps/mobile/src/store/session/slice';
 import { clusterFolder } from '../../apps/server/src/db/dataDir';
@@ -37,6 +38,13 @@ async function storageOf({ migrations, tables, sequences }: Release): Promise<St
   return { dataDir, remove: async () => rmSync(dataDir, { recursive: true }) };
 }
 
+/** What only 0.1.0's app read, and the ids that it gave to stock rows. The stock has a test of its own below. */
+const isRetired = ({ path, reply }: Release['replies'][number]) => path.endsWith('/rows') || 'inventory' in reply;
+const withAnyItemIds = (reply: object) =>
+  JSON.parse(JSON.stringify(reply), (key, value) =>
+    key === 'id' && /^\d+:-?\d+:\d+$/.test(value) ? expect.any(String) : value,
+  );
+
 describe.each(readdirSync(RELEASES))('what %s recorded', (file) => {
   const release: Release = JSON.parse(readFileSync(join(RELEASES, file), 'utf8'));
 
@@ -54,9 +62,31 @@ describe.each(readdirSync(RELEASES))('what %s recorded', (file) => {
       await server.storage.remove();
     });
 
-    test.each(release.replies)('tells the $who the same at $path', async ({ token, path, reply }) => {
-      expect(await readAs(server.url, token, path)).toMatchObject(reply);
-    });
+    test.each(release.replies.filter((read) => !isRetired(read)))(
+      'tells the $who the same at $path',
+      async ({ token, path, reply }) => {
+        expect(await readAs(server.url, token, path)).toMatchObject(withAnyItemIds(reply));
+      },
+    );
+
+    test.runIf(file === '0.1.0.json')(
+      'opens its stock as one list, with the ids that its app makes offline',
+      async () => {
+        const vendor = new ApiClient(server.url, release.replies.find(({ who }) => who === 'vendor')!.token);
+        const { items } = await vendor.call(inventoryRoutes.items, { query: {} });
+        expect(items).toMatchObject([
+          { list: 'Main', name: 'Charizard', qty: 1, price: 4321.09, cardId: expect.any(String) },
+          { list: 'Main', name: 'Home-made Token', set: 'Kitchen', number: '1', qty: 1, price: 2 },
+        ]);
+        const [onDevice] = selectStock(await openOffline(release.devices.vendor!))!;
+        expect(items).toMatchObject(onDevice!.items);
+
+        const again = await vendor.call(inventoryRoutes.upload, {
+          file: 'name,set,number,qty\nCharizard,Base Set,4,2',
+        });
+        expect(again.replaces).toMatchObject([{ name: 'Main', itemCount: 2, soldQty: 1 }]);
+      },
+    );
 
     test('keeps its pictures and passcode, and takes new deals', async () => {
       const plan = await new ApiClient(server.url).call(imageRoutes.read, { params: { id: release.planId } });

@@ -3,6 +3,7 @@ import { listenForQueuedCommands } from './commandQueue';
 import { listenForSavedDeals } from './deals';
 import { listenForPermissions } from './device';
 import { listenForMessages } from './inbox/sync';
+import { sellToWalkUp, undoWalkUpSale } from './inventory/sales';
 import { listenForInventory } from './inventory/sync';
 import { acceptOffer } from './pings/acceptances';
 import { listenForAnswers } from './pings/collectorAlerts';
@@ -18,7 +19,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   listenForMessages,
   listenForAnswers,
   listenForPingSync,
-  listenForQueuedCommands([acceptOffer]),
+  listenForQueuedCommands([sellToWalkUp, undoWalkUpSale, acceptOffer]),
   listenForVendorAlerts,
   listenForSavedDeals,
   listenForPermissions,

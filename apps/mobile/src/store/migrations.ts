@@ -14,3 +14,36 @@ export const queueAcceptances = ({ acceptances, ...rest }: { acceptances: { ping
     input,
   })),
 });
+
+/** The id that the server's own migration gives a row, whose id was its import's key, a hash and its place. */
+function itemIdOf(rowId: string): string {
+  const [key = '', , place = ''] = rowId.split(':').map((part) => Number(part).toString(16));
+  return `${key.padStart(8, '0')}-0000-4000-8000-${place.padStart(12, '0')}`;
+}
+
+/** No list on the server has the key 0, so the first fetch replaces this one. */
+export const inventoryAsOneList = ({
+  current,
+  ...rest
+}: {
+  current?: { confirmedAt: string; sold: Record<string, number> } | null;
+}): object => ({
+  ...rest,
+  ...(current === null && { lists: [] }),
+  ...(current && {
+    lists: [{ key: 0, name: 'Main', atShow: true, priceRule: null, importedAt: current.confirmedAt }],
+    soldBeforeUpgrade: Object.entries(current.sold).map(([rowId, qty]) => ({ itemId: itemIdOf(rowId), qty })),
+  }),
+});
+
+export const rowsAsOneList = ({
+  importId: _importId,
+  rows = [],
+  ...rest
+}: {
+  importId?: string;
+  rows?: { id: string }[];
+}): object => ({
+  ...rest,
+  lists: { 0: { rev: 0, items: rows.map((row) => ({ ...row, id: itemIdOf(row.id) })) } },
+});

@@ -2,7 +2,7 @@ import type { Reducer } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer, type MigrationManifest } from 'redux-persist';
 
 import type { Services } from '../services/types';
-import { queueAcceptances, renameArrivalTimes } from './migrations';
+import { queueAcceptances, renameArrivalTimes, inventoryAsOneList, rowsAsOneList } from './migrations';
 import type { RootState } from './types';
 
 interface Persistence {
@@ -24,7 +24,7 @@ export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
   alerts: { in: 'small' },
   arrivals: { in: 'small', migrations: { 2: renameArrivalTimes } },
   inbox: { in: 'large', except: ['problem'] },
-  inventory: { in: 'small', except: ['wanted', 'problem', 'importing'] },
+  inventory: { in: 'small', except: ['wanted', 'problem', 'importing'], migrations: { 2: inventoryAsOneList } },
   incoming: {
     in: 'large',
     except: ['fetch', 'arrivedIn', 'earlyAnswers', 'changedCollectors', 'ended', 'watched', 'failure'],
@@ -37,7 +37,7 @@ export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
   sent: { in: 'large', except: ['overtaken', 'failure'] },
   serverClock: { in: 'small' },
   session: { in: 'small', except: ['status'] },
-  stockRows: { in: 'large' },
+  stockRows: { in: 'large', migrations: { 2: rowsAsOneList } },
   unconfirmed: { in: 'small', key: 'outbox', migrations: { 2: queueAcceptances } },
 };
 

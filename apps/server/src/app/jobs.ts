@@ -2,7 +2,7 @@ import { MINUTE } from '@card-show/core';
 
 import { forgetOldCodes } from '../domains/auth';
 import { forgetOldAttempts } from '../db/throttle';
-import { clearOldImports } from '../domains/inventory';
+import { clearOldImports, identifyStockAnew } from '../domains/inventory';
 import type { Context, Job } from '../context/context';
 import { logFailure } from '../lib/failure';
 import { expirePings, forgetAbandonedPings } from '../domains/pings';
@@ -16,6 +16,7 @@ export const jobs: Job[] = [
   { name: 'forget old attempts', everyMs: 10 * MINUTE, run: forgetOldAttempts },
   forgetOldCodes,
   clearOldImports,
+  identifyStockAnew,
   clearUnusedImages,
 ];
 

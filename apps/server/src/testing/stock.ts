@@ -1,6 +1,6 @@
 import type { Card } from '@card-show/core';
 
-import type { StockItem } from '../domains/inventory/listing';
+import type { FileRow } from '../domains/inventory/listing';
 import { stockVendors } from '../domains/inventory/seed';
 import type { Context } from '../context/context';
 
@@ -9,7 +9,7 @@ export function giveStock(
   ctx: Context,
   vendor: { id: string },
   card: Card,
-  ...rows: Partial<StockItem>[]
+  ...rows: Partial<FileRow>[]
 ): Promise<void> {
   const listing = { name: card.name, set: card.set ?? undefined, number: card.number ?? undefined, qty: 1 };
   return stockVendors(

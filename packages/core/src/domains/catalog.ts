@@ -13,7 +13,8 @@ export const foundCardSchema = cardSchema.extend({ variants: z.array(z.string())
 export type FoundCard = z.infer<typeof foundCardSchema>;
 
 export const cardSearchSchema = z.object({
-  showId: idField,
+  /** Left out, only the catalogue is searched, and no show's stock. */
+  showId: idField.optional(),
   /** Left out, every category is searched. */
   category: categorySchema.optional(),
   q: textField(MAX_QUERY_LENGTH),

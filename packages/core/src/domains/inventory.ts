@@ -1,75 +1,32 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { idField, idParams, timeValue } from '../protocol/fields';
+import { idParams, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
-import { MINUTE } from '../rules/time';
-import { gradeSchema } from './cards';
+import { IMPORT_RULES, importChoiceSchema, importPreviewSchema } from './imports';
+import {
+  changedItemSchema,
+  inventorySchema,
+  itemEditSchema,
+  listNameField,
+  listSettingsSchema,
+  newItemSchema,
+  STOCK_RULES,
+  stockChangeSchema,
+  stockItemSchema,
+  walkUpSaleSchema,
+  type StockChange,
+} from './stock';
 
-export const IMPORT_RULES = {
-  maxBytes: 10 * 1024 * 1024,
-  maxStockRows: 20_000,
-  /** Out-of-stock and faulty rows included. */
-  maxRows: 200_000,
-  maxQty: 99_999,
-  listedErrors: 1_000,
-  sampleRows: 5,
-  /** How long a preview can be confirmed. */
-  previewMs: 60 * MINUTE,
-} as const;
+export const ITEMS_PER_PAGE = 100;
 
-/** A spreadsheet reads 4/102 as a date and 025 as 25, but leaves a number that starts with # alone. */
-export const INVENTORY_TEMPLATE = [
-  'name,set,number,variant,grade_company,grade,qty,price',
-  'Charizard,Base Set,#4/102,Unlimited Holo,PSA,9,1,1250.00',
-  'Pikachu,Jungle,#60/64,,,,3,4.50',
-  '',
-].join('\r\n');
-
-/** A vendor's own row, as shown under the badge. */
-export const matchedRowSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  set: z.string().nullable(),
-  number: z.string().nullable(),
-  variant: z.string().nullable(),
-  condition: z.string().nullable(),
-  grade: gradeSchema.nullable(),
-  qty: z.number(),
-  /** The asking price, never a cost or a market figure. */
-  price: z.number().nullable(),
-  /** In a match: it may be another variant or printing. It fills in no price, and is never offered automatically. */
-  uncertain: z.literal(true).optional(),
-});
-export type MatchedRow = z.infer<typeof matchedRowSchema>;
-
-/** `qty` counts all matching stock; `rows` holds the first few, and the first one's price fills in an answer. */
-export const matchSchema = z.object({ qty: z.number(), rows: z.array(matchedRowSchema) });
-export type Match = z.infer<typeof matchSchema>;
-
-const stockCounts = z.object({
-  id: idField,
-  format: z.string(),
-  /** The file's valid in-stock rows, before equal ones are merged. */
-  rowCount: z.number(),
-  totalQty: z.number(),
-  /** How many of those rows the catalogue holds. */
-  recognised: z.number(),
-});
-
-export const importPreviewSchema = stockCounts.extend({
-  outOfStock: z.number(),
-  /** How many in-stock rows have an asking price. */
-  priced: z.number(),
-  errorCount: z.number(),
-  errors: z.array(z.object({ line: z.number(), message: z.string() })),
-  sample: z.array(matchedRowSchema),
-});
-export type ImportPreview = z.infer<typeof importPreviewSchema>;
-
-/** The confirmed import. Its rows never change, so a phone fetches them once and subtracts `sold`, by row id. */
-export const inventorySchema = stockCounts.extend({ confirmedAt: timeValue, sold: z.record(z.string(), z.number()) });
-export type Inventory = z.infer<typeof inventorySchema>;
+const listParams = z.object({ name: listNameField });
+const countFrom = (least: number): z.ZodCoercedNumber<number> =>
+  z.coerce
+    .number<number>()
+    .int()
+    .min(least)
+    .max(2 ** 31 - 1);
 
 export const inventoryRoutes = {
   upload: route({
@@ -82,28 +39,99 @@ export const inventoryRoutes = {
   confirm: route({
     method: 'POST',
     path: '/inventory/imports/:id/confirm',
-    summary: "Replace the caller's inventory with a previewed import",
+    summary: "Replace the caller's inventory with a previewed import, or add or replace one list",
     params: idParams,
+    body: importChoiceSchema.nullish(),
     reply: inventorySchema,
   }),
   current: route({
     method: 'GET',
     path: '/inventory',
-    summary: "The caller's inventory, without its rows",
-    reply: z.object({ inventory: inventorySchema.nullable() }),
+    summary: "The caller's lists and latest walk-up sales",
+    reply: inventorySchema,
   }),
-  rows: route({
+  changes: route({
     method: 'GET',
-    path: '/inventory/imports/:id/rows',
-    summary: "The rows of the caller's inventory as imported, in the file's order",
+    path: '/inventory/changes',
+    summary: 'The items of the list with this key that changed after its rev was `since`, or else all of them',
+    query: z.object({ list: countFrom(1), since: countFrom(0).optional() }),
+    reply: z.object({ rev: z.number(), items: z.array(stockItemSchema) }),
+  }),
+  items: route({
+    method: 'GET',
+    path: '/inventory/items',
+    summary: 'A page of the items in stock that have every word of `q`',
+    query: z.object({ q: textField(300).default(''), page: countFrom(1).default(1) }),
+    reply: z.object({ items: z.array(stockItemSchema.extend({ list: z.string() })), nextPage: z.number().nullable() }),
+  }),
+  addItem: route({
+    method: 'POST',
+    path: '/inventory/items',
+    summary: 'Add a card by hand. A repeated id changes nothing',
+    body: newItemSchema,
+    reply: changedItemSchema,
+  }),
+  editItem: route({
+    method: 'PATCH',
+    path: '/inventory/items/:id',
+    summary: "Change an item's quantity or price. A quantity of 0 removes it",
     params: idParams,
-    reply: z.object({ rows: z.array(matchedRowSchema) }),
+    body: itemEditSchema,
+    reply: changedItemSchema,
+  }),
+  sell: route({
+    method: 'POST',
+    path: '/inventory/items/:id/sales',
+    summary: 'Record a walk-up sale. A repeated id changes nothing',
+    params: idParams,
+    body: walkUpSaleSchema,
+    reply: stockChangeSchema,
+  }),
+  undoSale: route({
+    method: 'DELETE',
+    path: '/inventory/sales/:id',
+    summary: 'Undo a walk-up sale',
+    params: idParams,
+    reply: stockChangeSchema,
+  }),
+  editList: route({
+    method: 'PATCH',
+    path: '/inventory/lists/:name',
+    summary: 'Bring a list to shows or leave it at home, or set its price rule',
+    params: listParams,
+    body: listSettingsSchema.partial(),
+    reply: inventorySchema,
+  }),
+  removeList: route({
+    method: 'DELETE',
+    path: '/inventory/lists/:name',
+    summary: 'Remove a list with all its items',
+    params: listParams,
+    reply: inventorySchema,
+  }),
+  export: route({
+    method: 'GET',
+    path: '/inventory/export',
+    summary: 'The stock, or one list, as CSV that imports again',
+    query: z.object({ list: listNameField.optional() }),
   }),
 };
+
+export interface InventoryEvents {
+  /** To the vendor's own devices. Only a card whose `nameKey` has `nameStem` in it can match the item. */
+  'stock:changed': StockChange & { nameStem?: string };
+}
 
 export const inventoryRefusals = {
   UNREADABLE_FILE: [422, "We couldn't read that file"],
   IMPORTS_BUSY: [429, 'Your earlier files are still being processed. Try again in a minute'],
   NO_SUCH_IMPORT: [404, 'That import has expired or been replaced. Choose the file again'],
   NOTHING_TO_IMPORT: [409, 'That file has no valid rows in stock, so your inventory was not replaced'],
+  STOCK_CHANGED: [409, 'Your stock kept changing during the import, so nothing was replaced. Try again'],
+  TOO_MANY_ITEMS: [409, 'An account holds up to 100,000 items, and a list 20,000. Remove or replace a list first'],
+  TOO_MANY_LISTS: [409, `An account holds up to ${STOCK_RULES.maxLists} lists. Remove or replace one first`],
+  NO_SUCH_LIST: [404, 'That list has been removed or replaced'],
+  NO_SUCH_ITEM: [404, 'That item is no longer in your stock'],
+  NO_SUCH_SALE: [404, "We couldn't find that sale"],
+  OUT_OF_STOCK: [409, 'That copy has sold out'],
 } as const satisfies RefusalTable;

@@ -7,7 +7,7 @@ import { MINUTE } from '../rules/time';
 import { showRoleSchema } from './attendance';
 import { cardIdField, cardSchema, gradeSchema, type Card } from './cards';
 import { tableRefSchema } from './floor';
-import { matchSchema, type Match } from './inventory';
+import { matchSchema, type Match } from './stock';
 import { reputationSchema } from './xp';
 
 export const PING_RULES = {

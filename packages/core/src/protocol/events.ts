@@ -2,6 +2,7 @@ import type * as z from 'zod';
 
 import { attendanceCommands, type AttendanceEvents } from '../domains/attendance';
 import { dealCommands, type DealEvents } from '../domains/deals';
+import type { InventoryEvents } from '../domains/inventory';
 import type { MessageEvents } from '../domains/messages';
 import { pingCommands, type PingEvents } from '../domains/pings';
 import { raffleCommands, type RaffleEvents } from '../domains/raffles';
@@ -19,5 +20,13 @@ export type Acknowledgement<N extends CommandName> = ({ ok: true } & CommandRepl
 
 /** Every server event, by name, with its payload. */
 export interface ServerEvents
-  extends AttendanceEvents, PingEvents, DealEvents, XpEvents, RaffleEvents, MessageEvents, ChangeEvents {}
+  extends
+    AttendanceEvents,
+    InventoryEvents,
+    PingEvents,
+    DealEvents,
+    XpEvents,
+    RaffleEvents,
+    MessageEvents,
+    ChangeEvents {}
 export type ServerEventName = keyof ServerEvents;

@@ -19,7 +19,12 @@ export interface Route {
 
 export const route = <const R extends Route>(definition: R): R => definition;
 
-type Sent<R, K extends string> = R extends Record<K, z.ZodType> ? Record<K, z.input<R[K]>> : unknown;
+type Sent<R, K extends string> =
+  R extends Record<K, z.ZodType>
+    ? undefined extends z.input<R[K]>
+      ? Partial<Record<K, z.input<R[K]>>>
+      : Record<K, z.input<R[K]>>
+    : unknown;
 
 /** What a caller passes: `params`, `query` and `body`, where the route has them. */
 export type RouteInput<R extends Route> = Sent<R, 'params'> & Sent<R, 'query'> & Sent<R, 'body'>;

@@ -1,19 +1,56 @@
-import type { ImportPreview, Inventory, MatchedRow } from '@card-show/core';
+import {
+  STOCK_RULES,
+  type ImportPreview,
+  type Inventory,
+  type StockItem,
+  type StockList,
+  type StockSale,
+} from '@card-show/core';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Problem } from '../../lib/problem';
+import { serverEvent } from '../actions';
 
-/** `rows` come only when the import is not the one that the device holds. */
-export const inventoryFetched = createAction<{ inventory: Inventory | null; rows?: MatchedRow[] }>('inventory/fetched');
+/** A list's items, or some of them, as they were at a `rev`. */
+export interface ItemsAt {
+  rev: number;
+  items: readonly StockItem[];
+}
+
+type ByList<Value> = Partial<Record<number, Value>>;
+
+/** Each list comes whole, as the items that changed, or not at all if the device has it as it is. */
+export interface FetchedStock extends Inventory {
+  whole: ByList<ItemsAt>;
+  changed: ByList<ItemsAt>;
+}
+
+export const stockFetched = createAction<FetchedStock>('inventory/fetched');
+
+/** The reply to a change says the same as its event, and either may come first. */
+export const stockChanged = serverEvent('stock:changed');
 
 export type ImportStep =
   | { step: 'sending'; fileName: string; sent: number }
   | { step: 'preview'; fileName: string; preview: ImportPreview }
   | { step: 'failed'; fileName: string; problem: Problem };
 
+export type ListFacts = Omit<StockList, 'rev'>;
+
+/** The items that changed after the stored rows' `rev`, `from`. None is missing up to `rev`. */
+interface ListChanges {
+  from: number;
+  rev: number;
+  items: Record<string, StockItem>;
+}
+
 interface InventoryState {
-  /** Absent until the server has said whether there is one. */
-  current?: Inventory | null;
+  /** Absent until the server has said which there are. */
+  lists?: ListFacts[];
+  changes: ByList<ListChanges>;
+  recentSales: StockSale[];
+  /** Release 0.1.0 stored rows as imported, and sales apart. These count until the first fetch. */
+  soldBeforeUpgrade?: { itemId: string; qty: number }[];
   /** A screen has asked for it since the launch. */
   wanted?: boolean;
   problem?: Problem;
@@ -21,9 +58,28 @@ interface InventoryState {
   importing?: ImportStep;
 }
 
+const factsOf = (lists: StockList[]): ListFacts[] => lists.map(({ rev: _rev, ...facts }) => facts);
+
+export const newestSaleFirst = (a: StockSale, b: StockSale): number => (a.soldAt + a.id < b.soldAt + b.id ? 1 : -1);
+
+/** An undo is final, so of two accounts of one sale the undone one is newer. */
+function withSales(known: StockSale[], heard: StockSale[]): StockSale[] {
+  const sales = new Map(known.map((sale) => [sale.id, sale]));
+  for (const sale of heard) if (!sales.get(sale.id)?.undone) sales.set(sale.id, sale);
+  return [...sales.values()].sort(newestSaleFirst).slice(0, STOCK_RULES.recentSales);
+}
+
+function caughtUp(held: ListChanges | undefined, whole?: ItemsAt, changed?: ItemsAt): ListChanges | undefined {
+  if (whole)
+    return held && held.rev > whole.rev ? { ...held, from: whole.rev } : { from: whole.rev, rev: whole.rev, items: {} };
+  if (!held || !changed || changed.rev <= held.rev) return held;
+  const items = Object.fromEntries(changed.items.map((item) => [item.id, item]));
+  return { ...held, rev: changed.rev, items: { ...held.items, ...items } };
+}
+
 export const inventorySlice = createSlice({
   name: 'inventory',
-  initialState: {} as InventoryState,
+  initialState: { changes: {}, recentSales: [] } as InventoryState,
   reducers: {
     /** Asks for the inventory to be fetched. */
     inventoryWanted(state) {
@@ -36,24 +92,45 @@ export const inventorySlice = createSlice({
     importMoved(state, { payload }: PayloadAction<ImportStep | undefined>) {
       state.importing = payload;
     },
+    listsSaved(state, { payload }: PayloadAction<Inventory>) {
+      state.lists = factsOf(payload.lists);
+    },
   },
   extraReducers: (builder) =>
-    builder.addCase(inventoryFetched, (state, { payload }) => {
-      state.current = payload.inventory;
-      state.problem = undefined;
-    }),
+    builder
+      .addCase(stockFetched, (state, { payload: { lists, recentSales, whole, changed } }) => {
+        state.lists = factsOf(lists);
+        state.changes = Object.fromEntries(
+          lists.map(({ key }) => [key, caughtUp(state.changes[key], whole[key], changed[key])]),
+        );
+        state.recentSales = withSales(state.recentSales, recentSales);
+        state.soldBeforeUpgrade = undefined;
+        state.problem = undefined;
+      })
+      .addCase(stockChanged, (state, { payload: { item, sale } }) => {
+        if (sale) state.recentSales = withSales(state.recentSales, [sale]);
+        if (!item) return;
+        const { listKey, rev, ...changedItem } = item;
+        const held = state.changes[listKey];
+        if (!held || rev <= held.rev) return;
+        held.items[item.id] = changedItem;
+        if (rev === held.rev + 1) held.rev = rev;
+      }),
 });
-export const { inventoryWanted, inventoryFailed, importMoved } = inventorySlice.actions;
+export const { inventoryWanted, inventoryFailed, importMoved, listsSaved } = inventorySlice.actions;
 
-/** Stored apart from the rest, so that a sale does not write 20,000 rows again. */
+/** Each list as it was downloaded. Stored apart from its changes, so that a sale does not write 20,000 rows again. */
 export const stockRowsSlice = createSlice({
   name: 'stockRows',
-  initialState: { rows: [] } as { importId?: string; rows: readonly MatchedRow[] },
+  initialState: { lists: {} } as { lists: ByList<ItemsAt> },
   reducers: {},
   extraReducers: (builder) =>
-    builder.addCase(inventoryFetched, (state, { payload: { inventory, rows } }) => {
-      // Frozen already, the list is not walked by Immer.
-      if (inventory && rows) return { importId: inventory.id, rows: Object.freeze(rows) };
-      return inventory || !state.importId ? state : { rows: [] };
+    builder.addCase(stockFetched, (state, { payload: { lists, whole } }) => {
+      for (const held of Object.keys(state.lists).map(Number)) {
+        if (!lists.some(({ key }) => key === held)) delete state.lists[held];
+      }
+      // Frozen already, a list is not walked by Immer.
+      for (const list of Object.values(whole)) Object.freeze(list);
+      Object.assign(state.lists, whole);
     }),
 });

@@ -1,27 +1,19 @@
-import { inventoryRoutes, type ImportPreview } from '@card-show/core';
-import { createSelector } from '@reduxjs/toolkit';
+import {
+  inventoryRoutes,
+  type ImportChoice,
+  type ImportPreview,
+  type ItemEdit,
+  type ListSettings,
+  type NewItem,
+} from '@card-show/core';
 
 import { toProblem } from '../../lib/problem';
 import type { PickedFile } from '../../services/files';
 import { callRoute } from '../server';
 import type { AppThunk, RootState } from '../types';
-import { importMoved, inventoryFetched, inventoryWanted, type ImportStep } from './slices';
+import { importMoved, listsSaved, stockChanged, type ImportStep } from './slices';
 
 export const selectImportStep = (state: RootState): ImportStep | undefined => state.inventory.importing;
-
-/** The inventory with what is left of each row. Null where there is none, and undefined until it is on the device. */
-export const selectStock = createSelector(
-  [(state: RootState) => state.inventory.current, (state: RootState) => state.stockRows],
-  (inventory, { importId, rows }) => {
-    if (!inventory) return inventory;
-    if (inventory.id !== importId) return undefined;
-    // Using 20,000 ids as an object's keys would intern each of them.
-    const sold = new Map(Object.entries(inventory.sold));
-    const left = rows.map((row) => (sold.has(row.id) ? { ...row, qty: row.qty - (sold.get(row.id) ?? 0) } : row));
-    return { inventory, imported: rows, rows: left, totalQty: left.reduce((sum, { qty }) => sum + qty, 0) };
-  },
-);
-export type Stock = NonNullable<ReturnType<typeof selectStock>>;
 
 /** Sends a file for a preview. Cancelling, signing out or choosing another file makes its reply void. */
 export const previewFile =
@@ -46,9 +38,32 @@ export const previewFile =
   };
 
 export const confirmImport =
-  (id: string): AppThunk<Promise<void>> =>
+  (id: string, body: ImportChoice): AppThunk<Promise<void>> =>
   async (dispatch) => {
-    dispatch(inventoryFetched({ inventory: await dispatch(callRoute(inventoryRoutes.confirm, { params: { id } })) }));
+    dispatch(listsSaved(await dispatch(callRoute(inventoryRoutes.confirm, { params: { id }, body }))));
     dispatch(importMoved(undefined));
-    dispatch(inventoryWanted());
+  };
+
+export const editList =
+  (name: string, body: Partial<ListSettings>): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    dispatch(listsSaved(await dispatch(callRoute(inventoryRoutes.editList, { params: { name }, body }))));
+  };
+
+export const removeList =
+  (name: string): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    dispatch(listsSaved(await dispatch(callRoute(inventoryRoutes.removeList, { params: { name } }))));
+  };
+
+export const addItem =
+  (body: NewItem): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    dispatch(stockChanged({ item: await dispatch(callRoute(inventoryRoutes.addItem, { body })) }));
+  };
+
+export const editItem =
+  (id: string, body: ItemEdit): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    dispatch(stockChanged({ item: await dispatch(callRoute(inventoryRoutes.editItem, { params: { id }, body })) }));
   };

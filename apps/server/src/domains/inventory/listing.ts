@@ -1,9 +1,6 @@
 import type { Category, Grade } from '@card-show/core';
 
-/**
- * One line of stock in its file's own words. It is judged against the catalogue when a ping comes,
- * not when it is imported, so packs added later apply to it too.
- */
+/** What a copy is, in its file's own words. They are kept, so that it can be identified anew when the packs change. */
 export interface Listing {
   name: string;
   set?: string;
@@ -17,15 +14,21 @@ export interface Listing {
   /** `other` is a game that the app does not cover. */
   category?: Category | 'other';
   grade?: Grade;
-  price?: number;
   /** Its source always says when a card is foil or special, so silence means an ordinary copy. */
   plain?: true;
   /** The catalogue's name for it, where that has no English form to compare. */
   knownAs?: string;
 }
 
-export interface StockItem extends Listing {
+/** One in-stock row of a file. */
+export interface FileRow extends Listing {
   qty: number;
+  price?: number;
+  cert?: string;
+  location?: string;
+  sku?: string;
+  /** What only the app's own export says. Its `price` is the table's. */
+  exported?: { list: string; atShow: boolean; filePrice?: number };
 }
 
 /** A stocked card that the catalogue lacks. Many files do not say which game a row is from. */

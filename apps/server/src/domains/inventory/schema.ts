@@ -1,70 +1,154 @@
+import type { CopyWords, PriceRule } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
+import { bytes, instant, money } from '../../db/columns';
 import { users } from '../auth/schema';
-import { instant } from '../../db/columns';
+import { shows } from '../shows/schema';
 import type { Listing, UnlistedCard } from './listing';
 
-/** Rows are staged under an import, and confirming it only changes its status, so a replacement is atomic and quick. */
-export const inventoryImports = pgTable(
-  'inventory_imports',
+const person = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id);
+
+/** Files that have been read, and wait to be confirmed. */
+export const stockImports = pgTable(
+  'stock_imports',
   {
-    /** What rows refer to: a quarter the size of `id`, in two indexes of millions of entries. */
-    key: integer().primaryKey().generatedAlwaysAsIdentity(),
-    id: uuid().notNull().unique().defaultRandom(),
-    vendorId: uuid()
-      .notNull()
-      .references(() => users.id),
-    status: text().$type<'previewed' | 'current' | 'retired'>().notNull(),
-    /** All its rows are on disk. */
-    staged: boolean().notNull().default(false),
-    format: text().notNull(),
-    rowCount: integer().notNull(),
-    totalQty: integer().notNull(),
-    recognised: integer().notNull(),
+    id: uuid().primaryKey().defaultRandom(),
+    place: integer().notNull().generatedAlwaysAsIdentity(),
+    vendorId: person(),
+    itemCount: integer().notNull(),
+    /** The lists that the file itself names, as the app's own export does. */
+    lists: json().$type<{ name: string; atShow: boolean }[]>().notNull(),
+    /** As the import thread packed them. */
+    items: bytes().notNull(),
+    identifiedWith: text().notNull(),
     createdAt: instant().notNull(),
-    confirmedAt: instant(),
+  },
+  (table) => [index().on(table.vendorId, table.place)],
+);
+export type ImportRow = typeof stockImports.$inferSelect;
+
+/**
+ * An import stages its items under a new row, in many short statements, and then only statuses change.
+ * So a replacement is atomic, and no ping waits for it. A job deletes what is retired.
+ */
+export const stockLists = pgTable(
+  'stock_lists',
+  {
+    key: integer().primaryKey().generatedAlwaysAsIdentity(),
+    vendorId: person(),
+    name: text().notNull(),
+    status: text().$type<'staging' | 'current' | 'retired'>().notNull(),
+    atShow: boolean().notNull().default(true),
+    priceRule: json().$type<PriceRule>(),
+    /** Items in stock. */
+    itemCount: integer().notNull().default(0),
+    rev: integer().notNull().default(0),
+    /** The packs and rules by which its items were identified. */
+    identifiedWith: text().notNull(),
+    /** Null for a list that was begun by hand. */
+    importId: uuid(),
+    createdAt: instant().notNull(),
   },
   (table) => [
-    uniqueIndex('inventory_imports_current')
-      .on(table.vendorId)
+    uniqueIndex('stock_lists_current')
+      .on(table.vendorId, table.name)
       .where(sql`${table.status} = 'current'`),
-    index().on(table.vendorId),
+    index('stock_lists_spare')
+      .on(table.vendorId)
+      .where(sql`${table.status} <> 'current'`),
   ],
 );
+export type ListRow = typeof stockLists.$inferSelect;
 
-/** No foreign key, which would be checked for every row: staging and the clearing job keep rows under a live import. */
-export const inventoryRows = pgTable(
-  'inventory_rows',
+/** No foreign keys, which would be checked for every row of an import. An item that sells out stays, with no copies. */
+export const stockItems = pgTable(
+  'stock_items',
   {
-    importKey: integer().notNull(),
-    nameHash: integer().notNull(),
-    /** Its place in the file. */
-    position: integer().notNull(),
-    numberHash: integer().notNull(),
-    qty: integer().notNull(),
-    sold: integer().notNull().default(0),
+    listKey: integer().notNull(),
+    id: uuid().notNull(),
+    vendorId: uuid().notNull(),
     listing: json().$type<Listing>().notNull(),
+    cert: text(),
+    location: text(),
+    sku: text(),
+
+    /** The catalogue's printing, where the listing fits exactly one. */
+    cardId: uuid(),
+    /** The printings that it fits, where there are several. */
+    possibleCardIds: json().$type<string[]>(),
+    nameHash: integer().notNull(),
+    category: text().$type<NonNullable<Listing['category']>>(),
+    /** The vendor chose the printing, which then stands for as long as the catalogue has it. */
+    picked: boolean().notNull().default(false),
+
+    qty: integer().notNull(),
+    /** Copies sold here that the vendor's file may still list. */
+    sold: integer().notNull().default(0),
+    filePrice: money(),
+    typedPrice: money(),
+    /** Its list's `rev` when it last changed. */
+    rev: integer().notNull().default(0),
+
+    /** Of a list's items with one listing, matching reads only the cheapest few in stock. */
+    shown: boolean().notNull(),
+    /** The copies of the others, counted on the cheapest. */
+    hiddenQty: integer().notNull().default(0),
   },
   (table) => [
-    primaryKey({ columns: [table.importKey, table.nameHash, table.position] }),
-    index('inventory_rows_card').on(table.nameHash, table.numberHash),
-    index('inventory_rows_sold')
-      .on(table.importKey)
-      .where(sql`${table.sold} > 0`),
+    primaryKey({ columns: [table.listKey, table.id] }),
+    index('stock_items_by_card')
+      .on(table.cardId, table.vendorId)
+      .where(sql`${table.shown} and ${table.cardId} is not null`),
+    index('stock_items_by_name').on(table.nameHash, table.shown, sql`(${table.cardId} is null)`, table.vendorId),
+    index('stock_items_changed')
+      .on(table.listKey, table.id, table.rev)
+      .where(sql`${table.rev} > 0`),
   ],
 );
+export type ItemRow = typeof stockItems.$inferSelect;
+export type NewItemRow = typeof stockItems.$inferInsert;
 
-/** An import's cards that the catalogue lacked, for search to offer. */
-export const inventoryUnlisted = pgTable(
-  'inventory_unlisted',
+/** A list's cards that the catalogue lacks, for search to offer. A part never changes, so it can be cached by its id. */
+export const unlistedParts = pgTable(
+  'stock_unlisted_parts',
   {
-    importKey: integer()
+    id: uuid().primaryKey().defaultRandom(),
+    listKey: integer()
       .notNull()
-      .references(() => inventoryImports.key, { onDelete: 'cascade' }),
-    part: integer().notNull(),
-    catalogVersion: text().notNull(),
+      .references(() => stockLists.key, { onDelete: 'cascade' }),
     cards: json().$type<UnlistedCard[]>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.importKey, table.part] })],
+  (table) => [index().on(table.listKey)],
 );
+
+/** Every sale, to a walk-up buyer or through a deal. One that is undone stays, so that its id is never used again. */
+export const sales = pgTable(
+  'sales',
+  {
+    id: uuid().primaryKey(),
+    vendorId: person(),
+    soldById: person(),
+    showId: uuid().references(() => shows.id),
+    walkUp: boolean().notNull(),
+    /** Null for a card that was in no list. */
+    itemId: uuid(),
+    copy: json().$type<CopyWords>().notNull(),
+    qty: integer().notNull(),
+    /** How many of them an import has brought back, which an undo must not add again. */
+    restocked: integer().notNull().default(0),
+    /** Paid for all `qty` copies. */
+    price: money(),
+    soldAt: instant().notNull(),
+    undoneAt: instant(),
+  },
+  (table) => [
+    index().on(table.vendorId, table.soldAt),
+    index().on(table.showId, table.vendorId),
+    index().on(table.itemId),
+  ],
+);
+export type SaleRow = typeof sales.$inferSelect;

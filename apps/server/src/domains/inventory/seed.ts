@@ -1,38 +1,42 @@
-import { and, eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
-import { isAnyOf } from '../../db/columns';
+import { MAIN_LIST } from '@card-show/core';
+
 import type { Context } from '../../context/context';
-import { inBatches } from '../../lib/lists';
-import { stageRows } from './importing/stage';
-import type { StockItem } from './listing';
-import { buildRows } from './rows';
-import { inventoryImports } from './schema';
-import { retireImports } from './stock';
-
-const VENDORS_AT_ONCE = 50;
+import { planImport } from './importing/plan';
+import { identifyRows } from './importing/prepare';
+import { recogniser } from './importing/recognise';
+import { stageList } from './importing/stage';
+import { identifiedWith } from './items';
+import type { FileRow } from './listing';
+import { copyItems } from './queries/items';
+import { insertLists, retireListsOf } from './queries/lists';
 
 /**
- * Gives each of these vendors the same stock, with no file and no preview, for benchmarks and the demo.
+ * Gives each of these vendors the same stock, with no file and no preview, for benchmarks and tests.
  * It holds the database for long stretches, so it is not for a show in progress.
  */
-export async function stockVendors(ctx: Context, vendorIds: string[], items: readonly StockItem[]): Promise<void> {
-  const batch = JSON.stringify(buildRows(items));
-  const totalQty = items.reduce((sum, { qty }) => sum + qty, 0);
-  for (const vendors of inBatches(vendorIds, VENDORS_AT_ONCE)) {
-    await ctx.transact(async ({ tx, now, events }) => {
-      await retireImports(tx, and(isAnyOf(inventoryImports.vendorId, vendors), eq(inventoryImports.status, 'current')));
-      const counts = { format: 'Generated', rowCount: items.length, totalQty, recognised: items.length };
-      const state = { status: 'current', staged: true, createdAt: now, confirmedAt: now } as const;
-      const imports = await tx
-        .insert(inventoryImports)
-        .values(vendors.map((vendorId) => ({ vendorId, ...counts, ...state })))
-        .returning({ key: inventoryImports.key });
-      await stageRows(
-        tx,
-        imports.map(({ key }) => key),
-        batch,
-      );
-      events.stale({ users: vendors }, 'inventory', 'pings');
-    });
-  }
+export async function stockVendors(ctx: Context, vendorIds: string[], rows: readonly FileRow[]): Promise<void> {
+  if (vendorIds.length === 0) return;
+  const items = identifyRows(rows, recogniser(ctx.catalog.data));
+  await ctx.transact(async (transaction) => {
+    const { tx, now } = transaction;
+    await retireListsOf(tx, vendorIds);
+    const list = {
+      name: MAIN_LIST,
+      status: 'current',
+      itemCount: items.length,
+      identifiedWith: identifiedWith(ctx.catalog),
+      createdAt: now,
+    } as const;
+    const [first, ...others] = await insertLists(
+      tx,
+      vendorIds.map((vendorId) => ({ ...list, vendorId, importId: randomUUID() })),
+    );
+    for (const plan of first ? planImport(items, [first], [], false).lists : []) {
+      await stageList(tx, plan);
+      for (const other of others) await copyItems(tx, plan.key, other);
+    }
+    transaction.events.changed('inventory', vendorIds);
+  });
 }

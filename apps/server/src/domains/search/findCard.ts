@@ -6,17 +6,17 @@ import { currentAttendance } from '../shows';
 import { findDescribedCard } from './queries';
 import { findStockedCard } from './stocked';
 
-/** A card that this person may name at this show. A catalogue card takes no database trip. */
+/** A card that this person may name at this show, or at none. A catalogue card takes no database trip. */
 export async function findCard(
   ctx: Context,
-  { userId, showId, cardId }: { userId: string; showId: string; cardId: string },
+  { userId, showId, cardId }: { userId: string; showId?: string; cardId: string },
 ): Promise<Card> {
   // Stock is held in memory for a limited number of shows, which made-up show ids must not push out.
   const isThere = async (): Promise<boolean> => (await currentAttendance(ctx.db, userId))?.showId === showId;
   const card =
     ctx.catalog.card(cardId) ??
     (await findDescribedCard(ctx.db, userId, cardId)) ??
-    ((await isThere()) ? await findStockedCard(ctx, showId, cardId) : undefined);
+    (showId && (await isThere()) ? await findStockedCard(ctx, showId, cardId) : undefined);
   if (!card) throw new Refusal('UNKNOWN_CARD');
   return cardSchema.parse(card);
 }

@@ -5,7 +5,9 @@ import { requireShowAccess } from './access';
 import { freshenStock } from './stocked';
 
 export async function searchCards(ctx: Context, actor: Actor, search: CardSearch): Promise<CardPage> {
-  await requireShowAccess(ctx, actor, search.showId);
-  await freshenStock(ctx, search.showId);
+  if (search.showId) {
+    await requireShowAccess(ctx, actor, search.showId);
+    await freshenStock(ctx, search.showId);
+  }
   return ctx.searcher.search(search);
 }

@@ -22,15 +22,15 @@ export class Searcher {
     this.catalogue.set(table.category, await loadIndex(table, cache));
   }
 
-  /** Forgets the show's other inventories, and returns those of these that `addStock` has yet to be given. */
-  keepStock(showId: string, inventoryIds: string[]): string[] {
+  /** Forgets the show's other parts of stock, and returns those of these that `addStock` has yet to be given. */
+  keepStock(showId: string, partIds: string[]): string[] {
     const stock = this.shows.get(showId) ?? new StockIndex();
     this.shows.set(showId, stock);
-    return stock.keepOnly(inventoryIds);
+    return stock.keepOnly(partIds);
   }
 
-  addStock(showId: string, inventories: Map<string, UnlistedCard[]>): void {
-    this.shows.get(showId)?.add(inventories);
+  addStock(showId: string, parts: Map<string, UnlistedCard[]>): void {
+    this.shows.get(showId)?.add(parts);
   }
 
   stockedCard(showId: string, cardId: string): FoundCard | undefined {
@@ -38,7 +38,7 @@ export class Searcher {
   }
 
   search({ showId, category, q, page }: CardSearch): CardPage {
-    const stock = this.shows.get(showId);
+    const stock = showId ? this.shows.get(showId) : undefined;
     const indexes = [
       ...(category ? [category] : categories).flatMap((searched) => this.catalogue.get(searched) ?? []),
       ...(stock?.indexes(category) ?? []),

@@ -6,7 +6,7 @@ import { openIndex, type SearchIndex } from './searchIndex';
 
 interface StockedCard extends UnlistedCard {
   id: string;
-  /** How many of the inventories at the show hold it. */
+  /** How many parts of the show's stock hold it. */
   holders: number;
 }
 
@@ -47,27 +47,27 @@ function extend(segments: Segment[], added: StockedCard[]): void {
   segments.push(segmentOf(cards));
 }
 
-/** One show's stocked cards, kept searchable as inventories come and go. */
+/** One show's stocked cards, kept searchable as the parts of vendors' lists come and go. */
 export class StockIndex {
   private readonly cards = new Map<string, StockedCard>();
-  private readonly inventories = new Map<string, StockedCard[]>();
+  private readonly parts = new Map<string, StockedCard[]>();
   private readonly segments = new Map<Category | null, Segment[]>();
 
   constructor(private readonly capacity = MAX_CARDS) {}
 
-  /** Drops the inventories that are not among `present`, and returns those of them that it lacks. */
+  /** Drops the parts that are not among `present`, and returns those of them that it lacks. */
   keepOnly(present: string[]): string[] {
     const kept = new Set(present);
-    const gone = [...this.inventories].filter(([id]) => !kept.has(id));
+    const gone = [...this.parts].filter(([id]) => !kept.has(id));
     for (const [id, cards] of gone) {
       for (const stocked of cards) stocked.holders--;
-      this.inventories.delete(id);
+      this.parts.delete(id);
     }
     if (gone.length > 0) this.sweep();
-    return [...kept].filter((id) => !this.inventories.has(id));
+    return [...kept].filter((id) => !this.parts.has(id));
   }
 
-  add(inventories: Map<string, UnlistedCard[]>): void {
+  add(parts: Map<string, UnlistedCard[]>): void {
     const fresh: StockedCard[] = [];
     const hold = (card: UnlistedCard): StockedCard[] => {
       const identity = ['stocked', card.category, cardKey(card), card.rarity && nameKey(card.rarity), card.language];
@@ -83,7 +83,7 @@ export class StockIndex {
       stocked.holders++;
       return [stocked];
     };
-    for (const [id, cards] of inventories) if (!this.inventories.has(id)) this.inventories.set(id, cards.flatMap(hold));
+    for (const [id, cards] of parts) if (!this.parts.has(id)) this.parts.set(id, cards.flatMap(hold));
     this.index(fresh);
   }
 

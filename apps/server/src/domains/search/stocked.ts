@@ -1,23 +1,23 @@
 import type { FoundCard } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 
-import { inventoriesAt, unlistedCards } from '../inventory';
+import { unlistedCards, unlistedPartsAt } from '../inventory';
 import { batched } from '../../lib/batched';
 import type { Context } from '../../context/context';
 import { oncePer } from '../../lib/oncePer';
 import { inBatches } from '../../lib/lists';
 
-/** Above this many inventories, listing them for every search would cost the database more than the pings do. */
+/** Above this many lists, finding them for every search would cost the database more than the pings do. */
 const LARGE_SHOW = 200;
 const LARGE_SHOW_STALE_MS = 2000;
 /** Searches get their turn on the search thread between one batch and the next. */
-const INVENTORIES_AT_ONCE = 20;
+const PARTS_AT_ONCE = 20;
 
 /** The search thread's copy of one show's stock. */
 interface StockCopy {
   ctx: Context;
   showId: string;
-  inventories: number;
+  lists: number;
   /** Infinity during an update. */
   updatedAt: number;
 }
@@ -26,17 +26,17 @@ const copies = oncePer(
   (ctx: Context) =>
     new LRUCache<string, StockCopy>({
       max: 200,
-      memoMethod: (showId) => ({ ctx, showId, inventories: 0, updatedAt: 0 }),
+      memoMethod: (showId) => ({ ctx, showId, lists: 0, updatedAt: 0 }),
     }),
 );
 
 async function copyChanges(copy: StockCopy): Promise<void> {
   const { ctx, showId } = copy;
-  const present = await inventoriesAt(ctx, showId);
-  copy.inventories = present.length;
-  const lacking = await ctx.searcher.keepStock(showId, present);
-  for (const ids of inBatches(lacking, INVENTORIES_AT_ONCE))
-    await ctx.searcher.addStock(showId, await unlistedCards(ctx, ids));
+  const { lists, partIds } = await unlistedPartsAt(ctx.db, showId);
+  copy.lists = lists;
+  const lacking = await ctx.searcher.keepStock(showId, partIds);
+  for (const ids of inBatches(lacking, PARTS_AT_ONCE))
+    await ctx.searcher.addStock(showId, await unlistedCards(ctx.db, ids));
 }
 
 /** Resolves after an update that began later than the call. */
@@ -49,7 +49,7 @@ const update = batched({ maxSize: Infinity }, async (copy: StockCopy, callers: t
 /** Makes search find what the show's vendors stock now. At a large show it may lag by two seconds. */
 export async function freshenStock(ctx: Context, showId: string): Promise<void> {
   const copy = copies(ctx).memo(showId);
-  const isFreshEnough = copy.inventories > LARGE_SHOW && performance.now() - copy.updatedAt < LARGE_SHOW_STALE_MS;
+  const isFreshEnough = copy.lists > LARGE_SHOW && performance.now() - copy.updatedAt < LARGE_SHOW_STALE_MS;
   if (!isFreshEnough) await update(copy, true);
 }
 

@@ -1,11 +1,31 @@
 import { inventoryRoutes as routes } from '@card-show/core';
 
-import { confirmImport, currentInventory, listStock, previewImport } from '../../domains/inventory';
+import { exportStock, previewImport, readChanges, readInventory, searchStock } from '../../domains/inventory';
+import {
+  addItem,
+  editItem,
+  editList,
+  importStock,
+  removeList,
+  sellToWalkUp,
+  undoWalkUpSale,
+} from '../../workflows/changeStock';
 import { on } from '../api';
+import { csvReply } from '../csvReply';
 
 export const inventoryEndpoints = [
-  on(routes.upload, ({ ctx, actor, body }) => previewImport(ctx, actor, body)),
-  on(routes.confirm, ({ ctx, actor, params }) => confirmImport(ctx, actor, params.id)),
-  on(routes.current, async ({ ctx, actor }) => ({ inventory: await currentInventory(ctx, actor) })),
-  on(routes.rows, async ({ ctx, actor, params }) => ({ rows: await listStock(ctx, actor, params.id) })),
+  on(routes.upload, ({ ctx, actor, body }) => previewImport(ctx, actor.id, body)),
+  on(routes.confirm, ({ ctx, actor, params, body }) => importStock(ctx, actor, params.id, body)),
+  on(routes.current, ({ ctx, actor }) => readInventory(ctx.db, actor.id)),
+  on(routes.changes, ({ ctx, actor, query }) => readChanges(ctx.db, actor.id, query.list, query.since)),
+  on(routes.items, ({ ctx, actor, query }) => searchStock(ctx.db, actor.id, query)),
+  on(routes.addItem, ({ ctx, actor, body }) => addItem(ctx, actor, body)),
+  on(routes.editItem, ({ ctx, actor, params, body }) => editItem(ctx, actor, params.id, body)),
+  on(routes.sell, ({ ctx, actor, params, body }) => sellToWalkUp(ctx, actor, params.id, body)),
+  on(routes.undoSale, ({ ctx, actor, params }) => undoWalkUpSale(ctx, actor, params.id)),
+  on(routes.editList, ({ ctx, actor, params, body }) => editList(ctx, actor, params.name, body)),
+  on(routes.removeList, ({ ctx, actor, params }) => removeList(ctx, actor, params.name)),
+  on(routes.export, async ({ ctx, actor, query, reply }) =>
+    csvReply(reply, 'stock.csv', await exportStock(ctx.db, actor.id, query.list)),
+  ),
 ];

@@ -11,6 +11,8 @@ export interface Header {
   separator: string;
   /** Each column's heading, through `headingKey`. */
   keys: string[];
+  /** The same, as the file has them. */
+  headings: string[];
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -32,13 +34,13 @@ export function headingKey(heading: string): string {
 export function findHeader(text: string, headings: Iterable<string>): Header {
   const known = new Set(Array.from(headings, headingKey));
   const top = text.slice(0, SEARCHED.characters).split('\n', SEARCHED.lines).join('\n');
-  let best: Header = { line: 0, separator: ',', keys: [] };
+  let best: Header = { line: 0, separator: ',', keys: [], headings: [] };
   let most = 0;
   for (const separator of SEPARATORS) {
     eachRecord(top, separator, ({ line, cells }) => {
       const keys = cells.map(headingKey);
       const count = new Set(keys.filter((key) => known.has(key))).size;
-      if (count > most) [best, most] = [{ line, separator, keys }, count];
+      if (count > most) [best, most] = [{ line, separator, keys, headings: cells }, count];
     });
   }
   return best;

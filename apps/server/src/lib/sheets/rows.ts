@@ -17,7 +17,7 @@ export interface SheetRows<F extends string> {
 function cleanCell(cell: string): string {
   const text = cell.trim();
   if (text.startsWith('="') && text.endsWith('"')) return text.slice(2, -1).trim();
-  return /^'(?:[=+\-@]|\d\S*$)/.test(text) ? text.slice(1) : text;
+  return /^'+(?:[=+\-@]|\d\S*$)/.test(text) ? text.slice(1) : text;
 }
 
 /** Some programs end every row, but not the header, with a separator. A comma in a name leaves a space behind it. */

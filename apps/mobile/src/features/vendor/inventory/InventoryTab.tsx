@@ -5,7 +5,8 @@ import { EmptyView, QueryView, Scroll, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { inventoryWanted } from '../../../store/inventory/slices';
-import { selectImportStep, selectStock } from '../../../store/inventory/thunks';
+import { selectStock } from '../../../store/inventory/selectors';
+import { selectImportStep } from '../../../store/inventory/thunks';
 import { ChooseFileButton, TemplateButton } from './FileButtons';
 import { ImportProgress } from './ImportProgress';
 import { Preview } from './Preview';
@@ -22,7 +23,7 @@ export function InventoryTab(): ReactElement {
   if (importing) return <ImportProgress state={importing} />;
   return (
     <QueryView padded query={{ currentData: stock, error: problem, refetch: () => dispatch(inventoryWanted()) }}>
-      {(held) => (held ? <StockList stock={held} /> : <NoInventory />)}
+      {(held) => (held.length > 0 ? <StockList stock={held} /> : <NoInventory />)}
     </QueryView>
   );
 }

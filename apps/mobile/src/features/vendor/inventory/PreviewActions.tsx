@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AskSheet, Button, Inline, Notice, showToast, Stack } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
-import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useAppDispatch } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
-import { formatDayAndTime } from '../../../lib/format';
 import { importMoved } from '../../../store/inventory/slices';
 import { confirmImport } from '../../../store/inventory/thunks';
 import { ChooseFileButton } from './FileButtons';
@@ -17,17 +16,16 @@ export function PreviewActions({ fileName, preview }: { fileName: string; previe
   const { t } = useTranslation(['inventory', 'common']);
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const current = useAppSelector((state) => state.inventory.current);
+  const current = preview.replaces.length;
   const [asking, setAsking] = useState(false);
   const fresh = counted(preview.rowCount);
 
   async function confirm(): Promise<void> {
-    await dispatch(confirmImport(preview.id));
+    await dispatch(confirmImport(preview.id, { keepSold: true }));
     showToast(t('imported', fresh), { tone: 'good' });
   }
   const first = useTask(confirm, { inline: true });
   const replacement = { fresh: t('items', fresh), file: fileName };
-  const old = current && { old: t('items', counted(current.rowCount)), time: formatDayAndTime(current.confirmedAt) };
 
   return (
     <Stack gap="sm">
@@ -42,14 +40,14 @@ export function PreviewActions({ fileName, preview }: { fileName: string; previe
             label={t('preview.import', fresh)}
             disabled={!online}
             busy={first.busy}
-            onPress={current === null ? first.run : () => setAsking(true)}
+            onPress={current === 0 ? first.run : () => setAsking(true)}
           />
         )}
       </Inline>
       <AskSheet
         visible={asking}
         title={t('replace.title')}
-        body={old ? t('replace.body', { ...replacement, ...old }) : t('replace.bodyUnknown', replacement)}
+        body={t('replace.bodyUnknown', replacement)}
         confirmLabel={t('replace.confirm')}
         onConfirm={confirm}
         onClose={() => setAsking(false)}

@@ -3,12 +3,10 @@ import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } fro
 import { useTranslation } from 'react-i18next';
 
 import { Beside, EmptyView, Inline, List, Panel, SearchField, Stack, Text } from '../../../components/ui';
-import { joinFacts } from '../../../lib/cardLabel';
-import { formatDayAndTime } from '../../../lib/format';
-import type { Stock } from '../../../store/inventory/thunks';
+import type { HeldList } from '../../../store/inventory/selectors';
 import { ChooseFileButton, TemplateButton } from './FileButtons';
 import { StockRow } from './StockRow';
-import { prepareSearch, stockFilter } from './stockSearch';
+import { findInStock, prepareSearch } from './stockSearch';
 import { counted } from './words';
 
 /** Outside the component, so that typing does not draw every row again. */
@@ -18,15 +16,12 @@ const renderRow = ({ item }: { item: MatchedRow }): ReactElement => (
   </Panel>
 );
 
-export function StockList({ stock }: { stock: Stock }): ReactElement {
+export function StockList({ stock }: { stock: HeldList[] }): ReactElement {
   const { t } = useTranslation('inventory');
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
-  useEffect(() => prepareSearch(stock.imported), [stock.imported]);
-  const rows = useMemo(() => {
-    const isFound = stockFilter(stock.imported, query);
-    return stock.rows.filter((_, index) => isFound(index));
-  }, [stock, query]);
+  useEffect(() => prepareSearch(stock), [stock]);
+  const rows = useMemo(() => findInStock(stock, query).map(({ item }) => item), [stock, query]);
 
   return (
     <List
@@ -44,12 +39,7 @@ export function StockList({ stock }: { stock: Stock }): ReactElement {
             }
           >
             <Stack gap="xs">
-              <Text medium>
-                {joinFacts(t('items', counted(stock.inventory.rowCount)), t('copies', counted(stock.totalQty)))}
-              </Text>
-              <Text size="fine" tone="soft">
-                {t('importedAt', { time: formatDayAndTime(stock.inventory.confirmedAt) })}
-              </Text>
+              <Text medium>{t('items', counted(rows.length))}</Text>
             </Stack>
           </Beside>
           <SearchField label={t('search')} value={text} onChangeText={setText} />

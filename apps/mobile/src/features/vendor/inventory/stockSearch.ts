@@ -1,39 +1,49 @@
-import { foldText, type MatchedRow } from '@card-show/core';
+import { stockText, stockTextFilter, type StockItem } from '@card-show/core';
 
-import { gradeLabel } from '../../../lib/cardLabel';
+import type { HeldList } from '../../../store/inventory/selectors';
 
-const words = (text: string): string => foldText(text).replace(/\b0+(?=\d)/g, '');
+type Searched = Pick<HeldList, 'stored' | 'items'>;
 
-/** Folding 20,000 rows is the slow part, so it is done once and kept with the rows. */
-const texts = new WeakMap<readonly MatchedRow[], string[]>();
+export interface ItemInList<List = HeldList> {
+  item: StockItem;
+  list: List;
+}
+
+/** Folding 20,000 rows is the slow part, so it is done once and kept with the rows. No change alters an item's words. */
+const texts = new WeakMap<readonly StockItem[], string[]>();
 
 const ROWS_PER_TURN = 1000;
 
 /** The folded text of each row, after folding at most `more` of those that have none yet. */
-function textsOf(rows: readonly MatchedRow[], more = Infinity): string[] {
+function textsOf(rows: readonly StockItem[], more = Infinity): string[] {
   const known = texts.get(rows) ?? [];
   texts.set(rows, known);
-  for (const { name, set, number, variant, grade } of rows.slice(known.length, known.length + more)) {
-    known.push(` ${words([name, set, number, variant, grade && gradeLabel(grade)].join(' '))} `);
-  }
+  for (const row of rows.slice(known.length, known.length + more)) known.push(stockText(row));
   return known;
 }
 
 /** Folds the rows in short turns, so that the first letter typed need not wait. Returns a function that stops it. */
-export function prepareSearch(rows: readonly MatchedRow[]): () => void {
+export function prepareSearch(lists: Searched[]): () => void {
   let timer = setTimeout(function turn() {
-    if (textsOf(rows, ROWS_PER_TURN).length < rows.length) timer = setTimeout(turn);
+    const next = lists.find(({ stored }) => textsOf(stored, 0).length < stored.length);
+    if (!next) return;
+    textsOf(next.stored, ROWS_PER_TURN);
+    timer = setTimeout(turn);
   });
   return () => clearTimeout(timer);
 }
 
-/** A test of whether the row at an index has every word typed. A number must start one of its words. */
-export function stockFilter(rows: readonly MatchedRow[], query: string): (index: number) => boolean {
-  const terms = words(query)
-    .split(' ')
-    .filter(Boolean)
-    .map((term) => (/^\d/.test(term) ? ` ${term}` : term));
-  if (terms.length === 0) return () => true;
-  const all = textsOf(rows);
-  return (index) => terms.every((term) => all[index]?.includes(term));
+/** The items in stock that have every word typed. Those in `kept` stay though sold out, so that no row slips away. */
+export function findInStock<List extends Searched>(
+  lists: List[],
+  query: string,
+  kept?: ReadonlySet<string>,
+): ItemInList<List>[] {
+  const hasWords = query.trim() ? stockTextFilter(query) : undefined;
+  return lists.flatMap((list) => {
+    const known = hasWords ? textsOf(list.stored) : [];
+    return list.items
+      .filter((item, at) => (item.qty > 0 || kept?.has(item.id)) && (hasWords?.(known[at] ?? stockText(item)) ?? true))
+      .map((item) => ({ item, list }));
+  });
 }

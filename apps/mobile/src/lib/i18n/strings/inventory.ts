@@ -48,6 +48,7 @@ export const inventory = {
     bodyUnknown: 'Any inventory that you have now will be replaced by {{fresh}} from {{file}}.',
     confirm: 'Replace inventory',
   },
+  sale: { refused: 'Your sale of {{name}} was not recorded' },
   imported_one: '{{shown}} item imported',
   imported_other: '{{shown}} items imported',
 } as const;

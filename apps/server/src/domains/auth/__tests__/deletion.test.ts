@@ -96,7 +96,7 @@ test('nothing that names a deleted person is left, and their partners keep their
     { xp: 40, deals: 1 },
   ]);
   expect(await tablesMentioning('zebulon')).toEqual(
-    expect.arrayContaining(['inventory_rows', 'messages', 'pings', 'submissions', 'users', 'vendor_entries']),
+    expect.arrayContaining(['stock_items', 'messages', 'pings', 'submissions', 'users', 'vendor_entries']),
   );
 
   await person.call(accountRoutes.deleteAccount);

@@ -7,7 +7,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { freshStorage, startTestServer, type Person, type TestServer, type TestShow } from '../../../testing';
 import { giveStock } from '../../../testing/stock';
 import { matchShow, matchVendor } from '../matching';
-import { unlistedCards } from '../unlisted';
+import { unlistedParts } from '../schema';
 import { collectr, tcgplayer, template } from './files';
 import { writePacks } from './packs';
 
@@ -60,7 +60,8 @@ const described =
 async function stock(who: Person, file: string) {
   const preview = await who.call(inventoryRoutes.upload, { file });
   expect(preview.errors).toEqual([]);
-  return who.call(inventoryRoutes.confirm, { params: preview });
+  await who.call(inventoryRoutes.confirm, { params: preview });
+  return preview;
 }
 
 /** Each case is a file, the pings that it answers, and the pings that it must not. */
@@ -215,14 +216,14 @@ it('matches stock that was imported before its pack was added', async () => {
   const storage = await freshStorage();
   const before = await startTestServer({ storage });
   const early = await before.person();
-  const { id, recognised } = await stock(early, tcgplayer('Pokemon|EX Delta Species|Metagross (Delta Species)|11/113'));
+  const { recognised } = await stock(early, tcgplayer('Pokemon|EX Delta Species|Metagross (Delta Species)|11/113'));
   await before.close();
 
   const after = await startTestServer({ storage, catalogDir });
   try {
     expect(recognised).toBe(0);
     expect(await matchVendor(after.ctx, early.id, [listed('Metagross δ')(after)])).toMatchObject([{ qty: 1 }]);
-    expect((await unlistedCards(after.ctx, [id])).get(id)).toEqual([]);
+    expect(await after.ctx.db.select().from(unlistedParts)).toEqual([]);
   } finally {
     await after.close();
     await storage.remove();

@@ -1,82 +1,96 @@
-import { IMPORT_RULES, type ImportPreview } from '@card-show/core';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { inBatches } from '../../../lib/lists';
-import type { Listing, UnlistedCard } from '../listing';
+import { IMPORT_RULES, type ImportPreview, type StockItem } from '@card-show/core';
+
+import type { CatalogLookups } from '../../catalog';
+import { asStockItem, identityColumns, storedIdentity, type IdentityColumns } from '../items';
+import type { FileRow, Listing, UnlistedCard } from '../listing';
 import { readStockFile } from '../reading/readStockFile';
-import { buildRows, nameHashOf, showRow, type StockRow } from '../rows';
-import { setTextOf } from '../rules/identity';
-import type { Recogniser } from './recognise';
+import { identityOf } from '../rules/identity';
+import type { ImportRow, ItemRow } from '../schema';
+import type { Identification, Recogniser } from './recognise';
 
-/** The embedded database is one connection, so a ping waits for whichever batch is being written. */
-const BATCH_ROWS = 200;
-
-export interface PreparedImport {
-  preview: Omit<ImportPreview, 'id' | 'recognised'>;
-  /** `StockRow`s as JSON, which the main thread passes on unread. */
-  batches: string[];
+/** A file's equal rows, merged and identified. */
+export interface FileItem extends Omit<FileRow, keyof Listing>, Identification {
+  listing: Listing;
+  rowCount: number;
 }
 
-export interface IdentifiedBatch {
-  rows: string;
-  recognised: number;
-  unlisted: UnlistedCard[];
+export interface PreparedImport extends Pick<ImportRow, 'itemCount' | 'lists'> {
+  summary: Omit<ImportPreview, 'id' | 'replaces'>;
+  /** For `unpackItems`. The main thread stores it unread. */
+  packed: Uint8Array;
 }
 
-function asUnlisted(listing: Listing): UnlistedCard | undefined {
-  const { category, name, setCode, number, rarity, language } = listing;
-  if (category === 'other') return undefined;
-  return {
-    category: category ?? null,
-    name,
-    set: setTextOf(listing, category) ?? setCode ?? null,
-    number: number ?? null,
-    rarity: rarity ?? null,
-    language: language ?? null,
-  };
+export const unpackItems = (packed: Uint8Array): FileItem[] => JSON.parse(gunzipSync(packed).toString());
+
+export function distinctCards(cards: UnlistedCard[]): UnlistedCard[] {
+  return [...new Map(cards.map((card) => [JSON.stringify(card), card])).values()];
+}
+
+export function identifyRows(rows: readonly FileRow[], catalog: Recogniser): FileItem[] {
+  const identified = new Map<string, Identification>();
+  const items = new Map<string, FileItem>();
+  for (const { qty, price, cert, location, sku, exported, ...listing } of rows) {
+    const words = JSON.stringify(listing);
+    const found = identified.get(words) ?? catalog.identify(listing);
+    identified.set(words, found);
+    const key = words + JSON.stringify([price, cert, location, sku, exported]);
+    const item = items.get(key) ?? { listing, qty: 0, rowCount: 0, price, cert, location, sku, exported, ...found };
+    item.qty += qty;
+    item.rowCount += 1;
+    items.set(key, item);
+  }
+  return [...items.values()];
+}
+
+function asSample({ listing, qty, price, cert, location, sku, identity }: FileItem, at: number): StockItem {
+  const item = { id: String(at), listing, qty, filePrice: price ?? null, typedPrice: null };
+  const labels = { cert: cert ?? null, location: location ?? null, sku: sku ?? null };
+  return asStockItem({ ...item, ...labels, ...identityColumns(identity) }, null);
 }
 
 /** Throws `SheetProblem` where the file is refused. */
-export function prepareImport(bytes: Uint8Array): PreparedImport {
-  const { format, items, outOfStock, errors } = readStockFile(bytes);
+export function prepareImport(bytes: Uint8Array, catalog: Recogniser): PreparedImport {
+  const { format, items: rows, outOfStock, errors, unusedColumns } = readStockFile(bytes);
+  const items = identifyRows(rows, catalog);
+  const lists = new Map(items.flatMap(({ exported }) => (exported ? [[exported.list, exported.atShow]] : [])));
   return {
-    preview: {
+    summary: {
       format,
-      rowCount: items.length,
-      totalQty: items.reduce((sum, { qty }) => sum + qty, 0),
+      rowCount: rows.length,
+      totalQty: rows.reduce((sum, { qty }) => sum + qty, 0),
+      recognised: items.reduce((sum, { recognised, rowCount }) => sum + (recognised ? rowCount : 0), 0),
       outOfStock,
-      priced: items.filter(({ price }) => price !== undefined).length,
+      priced: rows.filter(({ price }) => price !== undefined).length,
       errorCount: errors.length,
       errors: errors.slice(0, IMPORT_RULES.listedErrors),
-      sample: items.slice(0, IMPORT_RULES.sampleRows).map((item, at) => showRow(String(at), item.qty, item)),
+      unusedColumns,
+      sample: items.slice(0, IMPORT_RULES.sampleRows).map(asSample),
     },
-    batches: inBatches(buildRows(items), BATCH_ROWS).map((rows) => JSON.stringify(rows)),
+    itemCount: items.length,
+    lists: Array.from(lists, ([name, atShow]) => ({ name, atShow })),
+    packed: gzipSync(JSON.stringify(items), { level: 1 }),
   };
 }
 
-/** Looks a batch up in the catalogue, and notes on its rows what that adds. */
-export function identifyBatch(batch: string, catalog: Recogniser): IdentifiedBatch {
-  const rows = JSON.parse(batch) as StockRow[];
-  const unlisted = new Map<string, UnlistedCard>();
-  let recognised = 0;
-  for (const row of rows) {
-    const { listing } = row;
-    let found = catalog.recognise(listing);
-    if (!found.card && (listing.knownAs = catalog.nativeName(listing))) {
-      found = catalog.recognise(listing);
-      row.nameHash = nameHashOf(listing);
-    }
-    if (found.card) recognised += row.lines;
-    // Knowing its game keeps a Pikachu card from answering a ping for any Pikachu figure.
-    if (found.card && listing.set) listing.category ??= found.card.category;
-    const offer = found.listed ? undefined : asUnlisted(listing);
-    if (offer) unlisted.set(JSON.stringify(offer), offer);
-  }
-  return { rows: JSON.stringify(rows), recognised, unlisted: [...unlisted.values()] };
+export interface Reidentified {
+  changed: (IdentityColumns & { id: string })[];
+  unlisted: UnlistedCard[];
 }
 
-export function stillUnlisted(cards: UnlistedCard[], catalog: Recogniser): UnlistedCard[] {
-  return cards.filter((card) => {
-    const stated = Object.entries(card).filter(([, value]) => value !== null);
-    return !catalog.recognise({ name: card.name, ...Object.fromEntries(stated) }).listed;
-  });
+/** What stored items are taken for now, where that differs. A printing that the vendor picked stands. */
+export function identifyAnew(items: ItemRow[], catalog: Recogniser, lookups: CatalogLookups): Reidentified {
+  const found: Reidentified = { changed: [], unlisted: [] };
+  for (const item of items) {
+    const picked = item.picked && item.cardId ? lookups.card(item.cardId) : undefined;
+    const { identity, unlisted } = picked
+      ? { identity: identityOf(picked, true), unlisted: undefined }
+      : catalog.identify(item.listing);
+    const columns = identityColumns(identity);
+    if (JSON.stringify(storedIdentity(columns)) !== JSON.stringify(storedIdentity(item)))
+      found.changed.push({ id: item.id, ...columns });
+    if (unlisted) found.unlisted.push(unlisted);
+  }
+  return found;
 }

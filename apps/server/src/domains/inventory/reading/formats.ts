@@ -64,6 +64,13 @@ const SYNONYMS = {
     ...['asking price', 'ask', 'asking', 'my price', 'sticker price', 'sale price', 'sell price', 'selling price'],
     ...['list price', 'listing price', 'price', 'price each', 'unit price'],
   ],
+  cert: ['cert', 'cert number', 'cert no', 'certification number', 'certificate number', 'certification'],
+  location: ['location', 'storage location', 'storage', 'bin', 'binder', 'binder name', 'folder name', 'box', 'case'],
+  sku: ['sku', 'custom label sku', 'custom label', 'stock number'],
+  list: [],
+  atShow: [],
+  filePrice: [],
+  plain: [],
   status: ['collection status', 'sold status', 'binder type', 'status'],
   excluded: ['watchlist', 'proxy', 'sold'],
 } satisfies Columns<string>;
@@ -138,6 +145,11 @@ const FORMATS: Format[] = [
     name: 'Cardmarket',
     marks: ['idArticle', 'english name'],
     languages: { 1: 'en', 2: 'fr', 3: 'de', 4: 'es', 5: 'it', 6: 'cn', 7: 'jp', 8: 'pt', 9: 'ru', 10: 'ko', 11: 'tw' },
+  },
+  {
+    name: 'Card Show export',
+    marks: ['name', 'list', 'at_show', 'file_price'],
+    columns: { list: ['list'], atShow: ['at_show'], filePrice: ['file_price'], plain: ['variant_complete'] },
   },
   { name: 'Card Show template', marks: ['name', 'set', 'number', 'variant', 'grade_company', 'grade', 'qty', 'price'] },
 ];

@@ -1,11 +1,11 @@
-import { IMPORT_RULES } from '@card-show/core';
+import { IMPORT_RULES, listNameField, MAIN_LIST } from '@card-show/core';
 
 import { decodeSheet } from '../../../lib/sheets/decode';
 import { findHeader, locateColumns } from '../../../lib/sheets/header';
 import { SheetProblem, type LineError } from '../../../lib/sheets/problem';
 import { readRows, type SheetRow } from '../../../lib/sheets/rows';
-import type { StockItem } from '../listing';
-import { decimalMarkOf, readPrice, readQty, RowFault } from './amounts';
+import type { FileRow } from '../listing';
+import { decimalMarkOf, quoted, readPrice, readQty, RowFault, type DecimalMark } from './amounts';
 import { formatOf, KNOWN_HEADINGS, type Field, type Format } from './formats';
 import { isYes, readListing, type Cells } from './readListing';
 
@@ -14,15 +14,18 @@ export interface StockSheet {
   separator: string;
   rows: SheetRow<Field>[];
   errors: LineError[];
+  unusedColumns: string[];
 }
 
 export interface StockFile {
   format: string;
-  items: StockItem[];
+  items: FileRow[];
   outOfStock: number;
   errors: LineError[];
+  unusedColumns: string[];
 }
 
+const LISTED_COLUMNS = 60;
 const NO_VALUE = /^(?:[-–—]|#?n\/a|null|nan)$/i;
 const NOT_OWNED = /^(?:sold|list|wish ?list|on wish list|wanted|on order|not in collection)$/i;
 
@@ -50,7 +53,10 @@ export function readStockSheet(bytes: Uint8Array): StockSheet {
       [cells.set, cells.edition] = [cells.edition, ''];
     }
   }
-  return { format, separator: header.separator, rows, errors };
+  const used = new Set(columns.values());
+  const unused = header.headings.filter((heading, at) => heading.trim() && !used.has(at));
+  const unusedColumns = unused.slice(0, LISTED_COLUMNS).map((heading) => heading.trim().slice(0, 60));
+  return { format, separator: header.separator, rows, errors, unusedColumns };
 }
 
 function stockOf({ qty, addedQty, status, excluded }: Cells, counted: boolean): number | RowFault {
@@ -61,9 +67,25 @@ function stockOf({ qty, addedQty, status, excluded }: Cells, counted: boolean): 
   return (qty ? readQty(qty) : 0) || (addedQty && !addedQty.startsWith('-') ? readQty(addedQty) : 0);
 }
 
+/** The app's own export says what other files leave to be guessed, and there a price of 0 is a price. */
+function readExported(row: FileRow, cells: Cells, mark: DecimalMark): FileRow | RowFault {
+  const filePrice = readPrice(cells.filePrice ?? '', mark);
+  if (filePrice instanceof RowFault) return filePrice;
+  const { data: list, error } = listNameField.safeParse(cells.list || MAIN_LIST);
+  if (error) return new RowFault(`List ${quoted(cells.list ?? '')} is not a valid name. ${error.issues[0]?.message}`);
+  return {
+    ...row,
+    condition: row.condition ?? (cells.condition || undefined),
+    category: cells.game === 'other' ? 'other' : row.category,
+    plain: isYes(cells.plain) || undefined,
+    price: row.price ?? (cells.price ? 0 : undefined),
+    exported: { list, atShow: !cells.atShow || isYes(cells.atShow), filePrice },
+  };
+}
+
 /** A vendor's file as stock. Throws `SheetProblem` where the whole file must be refused. */
 export function readStockFile(bytes: Uint8Array): StockFile {
-  const { format, separator, rows, errors } = readStockSheet(bytes);
+  const { format, separator, rows, errors, unusedColumns } = readStockSheet(bytes);
   // A list with no quantities at all holds one of each.
   const counted = rows.some(({ cells }) => cells.qty || cells.addedQty);
   const stocks = rows.map(({ cells }) => stockOf(cells, counted));
@@ -79,15 +101,18 @@ export function readStockFile(bytes: Uint8Array): StockFile {
     rows.map(({ cells }) => cells.price ?? ''),
     separator,
   );
-  const readItem = (cells: Cells, qty: number | RowFault): StockItem | RowFault => {
+  const readItem = (cells: Cells, qty: number | RowFault): FileRow | RowFault => {
     const listing = readListing(cells, format);
     if (listing instanceof RowFault) return listing;
     if (qty instanceof RowFault) return qty;
     const price = readPrice(cells.price ?? '', mark);
-    return price instanceof RowFault ? price : Object.assign(listing, { price, qty });
+    if (price instanceof RowFault) return price;
+    const [cert, location, sku] = [cells.cert, cells.location, cells.sku].map((cell) => cell || undefined);
+    const row = Object.assign(listing, { price, qty, cert, location, sku });
+    return cells.list === undefined ? row : readExported(row, cells, mark);
   };
 
-  const file: StockFile = { format: format.name, items: [], outOfStock: 0, errors };
+  const file: StockFile = { format: format.name, items: [], outOfStock: 0, errors, unusedColumns };
   rows.forEach(({ line, cells }, at) => {
     const qty = stocks[at] ?? 0;
     const item = qty === 0 ? undefined : readItem(cells, qty);

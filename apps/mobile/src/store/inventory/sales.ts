@@ -1,0 +1,57 @@
+import { inventoryRoutes, toIso, type StockItem, type StockSale } from '@card-show/core';
+
+import { i18n } from '../../lib/i18n';
+import { notify } from '../alerts';
+import { offlineCommand } from '../commandQueue';
+import { selectClockAhead } from '../pings/clock';
+import { selectVendorShowId } from '../pings/incomingSelectors';
+import { callRoute } from '../server';
+import type { AppThunk } from '../types';
+import { stockChanged } from './slices';
+
+export const sellToWalkUp = offlineCommand<StockSale & { itemId: string; showId: string | null }>({
+  kind: 'sellToWalkUp',
+  subjectOf: ({ itemId }) => itemId,
+  send:
+    ({ itemId, id, qty, price, showId, soldAt }) =>
+    async (dispatch) => {
+      const sale = { params: { id: itemId }, body: { id, qty, price, showId, soldAt } };
+      dispatch(stockChanged(await dispatch(callRoute(inventoryRoutes.sell, sale))));
+    },
+  refused: ({ id, copy }, { message }) =>
+    notify({
+      id: `sale:${id}`,
+      kind: 'deals',
+      title: i18n.t('inventory:sale.refused', { name: copy.name }),
+      body: message,
+    }),
+});
+
+export const undoWalkUpSale = offlineCommand<StockSale>({
+  kind: 'undoWalkUpSale',
+  subjectOf: ({ id, itemId }) => itemId ?? id,
+  send:
+    ({ id }) =>
+    async (dispatch) => {
+      dispatch(stockChanged(await dispatch(callRoute(inventoryRoutes.undoSale, { params: { id } }))));
+    },
+  // Only a sale that was itself refused cannot be undone, and the vendor has been told of that.
+  refused: () => () => undefined,
+});
+
+/** Sells now, with or without a connection. `id` is made once for each sale, so a second tap sells nothing more. */
+export const sellItem =
+  (item: StockItem, paid: Pick<StockSale, 'id' | 'qty' | 'price'>): AppThunk<StockSale> =>
+  (dispatch, getState) => {
+    const { name, set, number, variant, condition, grade } = item;
+    const sale = {
+      ...paid,
+      itemId: item.id,
+      copy: { name, set, number, variant, condition, grade },
+      showId: selectVendorShowId(getState()) ?? null,
+      soldAt: toIso(Date.now() + selectClockAhead(getState())),
+      undone: false,
+    };
+    dispatch(sellToWalkUp.queue(sale));
+    return sale;
+  };

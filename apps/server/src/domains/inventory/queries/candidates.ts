@@ -1,0 +1,70 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+
+import { listOf, only } from '../../../db/columns';
+import type { Db } from '../../../db/database';
+import { oncePer } from '../../../lib/oncePer';
+import { isVendorAttendance } from '../../shows';
+import { attendances } from '../../shows/schema';
+import type { IdentityColumns, VisibleColumns } from '../items';
+import { stockItems, stockLists, type ItemRow, type ListRow } from '../schema';
+import { namedAsFields } from './fields';
+import { isCurrent } from './lists';
+
+const { placeholder } = sql;
+
+/** Whose stock is read: all who attend a show as vendors, or these vendors wherever they are. */
+export type Vendors = { showId: string } | { vendorIds: string[] };
+
+export interface CandidateSearch {
+  /** The items that were resolved to these printings. */
+  cardIds: string[];
+  /** The items of these names that were resolved to any printing. */
+  resolvedNames: number[];
+  /** The items of these names that fit no printing, or several. */
+  unresolvedNames: number[];
+}
+
+/** An item in stock, in a list that is not at home, that may match a want. */
+export interface Candidate
+  extends VisibleColumns, IdentityColumns, Pick<ItemRow, 'vendorId' | 'hiddenQty'>, Pick<ListRow, 'priceRule'> {
+  listName: string;
+}
+
+function prepareSearch(
+  db: Db,
+  name: string,
+  vendorIds: SQL,
+): { execute(values: Record<string, unknown>): Promise<{ found: Candidate[] | null }[]> } {
+  const { listKey, picked: _picked, sold: _sold, rev: _rev, shown, ...read } = getTableColumns(stockItems);
+  const columns = namedAsFields({ ...read, listName: stockLists.name, priceRule: stockLists.priceRule });
+  // With the vendors as a list, the index steps over everyone else's items. `offset 0` keeps the order: item, then list.
+  const select = (isAsked: SQL): SQL => sql`
+    select ${columns} from ${stockItems}, lateral (
+      select name, price_rule from ${stockLists} where key = ${listKey} and ${isCurrent} and at_show offset 0
+    ) ${stockLists}
+    where ${isAsked} and ${shown} and ${read.vendorId} = any((select ids from vendors)::uuid[])`;
+  const branches = [
+    sql`card_id = any(${listOf('uuid', placeholder('cardIds'))}) and card_id is not null`,
+    sql`name_hash = any(${listOf('int', placeholder('resolvedNames'))}) and (card_id is null) = (select false)`,
+    sql`name_hash = any(${listOf('int', placeholder('unresolvedNames'))}) and (card_id is null) = (select true)`,
+  ];
+  return db
+    .select({ found: sql<Candidate[] | null>`json_agg(found)` })
+    .from(sql`(with vendors as (select ${vendorIds} as ids) ${sql.join(branches.map(select), sql` union all `)}) found`)
+    .prepare(name);
+}
+
+const statements = oncePer((db: Db) => ({
+  atShow: prepareSearch(
+    db,
+    'candidates_at_show',
+    sql`array(select user_id from ${attendances} where show_id = ${placeholder('showId')} and ${isVendorAttendance} order by 1)`,
+  ),
+  ofVendors: prepareSearch(db, 'candidates_of_vendors', listOf('uuid', placeholder('vendorIds'))),
+}));
+
+/** One statement. An item comes twice if it is asked for by its printing and by its name. */
+export async function findCandidates(db: Db, vendors: Vendors, search: CandidateSearch): Promise<Candidate[]> {
+  const statement = statements(db)['showId' in vendors ? 'atShow' : 'ofVendors'];
+  return only(await statement.execute({ ...vendors, ...search })).found ?? [];
+}
