@@ -1,10 +1,26 @@
-import { defineConfig } from 'vitest/config';
+import { availableParallelism } from 'node:os';
+
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+/** These use no database or only the embedded one, so a run on PostgreSQL does not repeat them. */
+const WITHOUT_POSTGRES = [
+  'packages/**',
+  'apps/server/src/lib/sheets/**',
+  'apps/server/src/cli/__tests__/backup.test.ts',
+  'apps/server/src/db/__tests__/{embedded,health}.test.ts',
+  'apps/server/src/domains/catalog/__tests__/catalog.test.ts',
+  'apps/server/src/domains/inventory/__tests__/{pack,reading}.test.ts',
+  'apps/server/src/domains/search/__tests__/search.test.ts',
+];
 
 export default defineConfig({
   test: {
     include: ['{packages,apps/server,scripts,bench}/**/__tests__/**/*.test.ts', 'integration/**/*.test.ts'],
+    exclude: [...defaultExclude, ...(process.env.TEST_DATABASE_URL ? WITHOUT_POSTGRES : [])],
+    maxWorkers: Math.min(availableParallelism(), 8),
     // Files in one worker share the loaded modules. Each still starts its own server, on its own database.
     isolate: false,
+    globalSetup: ['scripts/package/test-bundle.ts'],
     setupFiles: ['apps/server/src/testing/compileOnce.ts'],
     experimental: { fsModuleCache: true },
     testTimeout: 120_000,

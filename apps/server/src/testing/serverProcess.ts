@@ -2,15 +2,15 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
+import { QUICK_START_FLAGS } from './quickStart';
 import type { Storage } from './storage';
 
-/** `card-show`, run from source. */
-export const CARD_SHOW = [
-  process.execPath,
-  '--import',
-  'tsx',
-  fileURLToPath(new URL('../cli/main.ts', import.meta.url)),
-];
+const { TEST_BUNDLE } = process.env;
+
+/** `card-show`: the bundle that Vitest has built for this run, or else the source. */
+export const CARD_SHOW = TEST_BUNDLE
+  ? [process.execPath, ...QUICK_START_FLAGS, TEST_BUNDLE]
+  : [process.execPath, '--import', 'tsx', fileURLToPath(new URL('../cli/main.ts', import.meta.url))];
 
 const SETTINGS = /^(PORT|HOST|DATA_DIR|DATABASE_URL|CATALOG_DIR|SMTP_URL|MAIL_FROM|ADMIN_EMAIL|PUBLIC_URL)$/;
 
