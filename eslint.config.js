@@ -12,6 +12,50 @@ const APP_LAYERS = ['app', 'navigation', 'screens', 'features', 'hooks', 'store'
 const FEATURE_GROUPS = ['collector', 'vendor', 'organizer', 'admin', 'account', 'shared'];
 const inApp = (folders) => folders.map((folder) => `${APP}/${folder}`);
 
+const SERVER = 'apps/server/src';
+/** The server's folders and its domains, lowest first. Each may import only from those before it. */
+const SERVER_LAYERS = ['lib', 'db', 'context', 'domains', 'workflows', 'realtime', 'http', 'app', 'demo', 'cli'];
+const DOMAINS = [
+  'auth',
+  'images',
+  'shows',
+  'xp',
+  'catalog',
+  'roster',
+  'floor',
+  'messages',
+  'binders',
+  'content',
+  'raffles',
+  'inventory',
+  'search',
+  'pings',
+  'deals',
+  'buylists',
+];
+const publicFiles = (domain) => [`${domain}/index.ts`, `${domain}/schema.ts`];
+
+const serverZones = [
+  ...SERVER_LAYERS.map((layer, at) => ({
+    target: `${SERVER}/${layer}`,
+    from: SERVER,
+    except: SERVER_LAYERS.slice(0, at + 1),
+    message: `Imports run one way: ${SERVER_LAYERS.toReversed().join(' → ')}.`,
+  })),
+  ...DOMAINS.map((domain, at) => ({
+    target: `${SERVER}/domains/${domain}`,
+    from: `${SERVER}/domains`,
+    except: [domain, ...DOMAINS.slice(0, at).flatMap(publicFiles)],
+    message: 'A domain imports only the index and the tables of those before it in DOMAINS. The rest is a workflow.',
+  })),
+  {
+    target: SERVER_LAYERS.filter((layer) => layer !== 'domains').map((layer) => `${SERVER}/${layer}`),
+    from: `${SERVER}/domains`,
+    except: DOMAINS.flatMap(publicFiles),
+    message: 'Import a domain by its index, and list a new one in DOMAINS.',
+  },
+];
+
 const zones = [
   ...APP_LAYERS.slice(1).map((layer, above) => ({
     target: `${APP}/${layer}`,
@@ -37,14 +81,12 @@ const zones = [
   { target: 'apps/mobile', from: 'apps/server' },
   { target: 'apps/server', from: 'apps/mobile' },
   { target: 'packages', from: 'apps' },
-  {
-    target: 'apps/server/src/!(app|cli|demo|http|realtime)/**',
-    from: 'apps/server/src/{app,cli,demo,http,realtime}/**',
-    message: 'Domains do not import the transport.',
-  },
+  ...serverZones,
 ];
 
-const forbid = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const TRANSPORT = { group: ['fastify', '@fastify/*', 'socket.io'], message: 'Domains do not import the transport.' };
+const SQL = { group: ['drizzle-orm'], message: 'SQL belongs in `queries.ts`, `queries/`, `schema.ts` or `db`.' };
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', 'test-results', 'apps/mobile/{ios,android}']),
@@ -72,17 +114,23 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
-  { files: ['packages/core/src/**'], ignores: TESTS, rules: forbid(['node:*'], 'Core does no I/O.') },
   {
-    files: ['apps/server/src/!(app|cli|demo|http|realtime)/**'],
+    files: ['packages/core/src/**'],
     ignores: TESTS,
-    rules: forbid(['fastify', '@fastify/*', 'socket.io'], 'Domains do not import the transport.'),
+    rules: forbid({ group: ['node:*'], message: 'Core does no I/O.' }),
+  },
+  { files: [`${SERVER}/**`], ignores: TESTS, rules: forbid(TRANSPORT, SQL) },
+  { files: [`${SERVER}/{cli,demo,app,http,realtime}/**`], ignores: TESTS, rules: forbid(SQL) },
+  {
+    files: [`${SERVER}/db/**`, `${SERVER}/{domains,workflows}/**/{schema.ts,queries.ts,queries/**}`],
+    ignores: TESTS,
+    rules: forbid(TRANSPORT),
   },
   {
     files: [`${APP}/{screens,features,components}/**`],
     ignores: TESTS,
     rules: {
-      ...forbid(['axios', 'socket.io-client'], 'Reach the server through hooks and the store.'),
+      ...forbid({ group: ['axios', 'socket.io-client'], message: 'Reach the server through hooks and the store.' }),
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
     },
   },

@@ -38,6 +38,6 @@ test.each([
   ['serve', 'DATABASE_URL', 'postgres:///cards?host=~', /Check DATABASE_URL/],
 ])('%s %s %s gets one line that says what to change', async (command, name, value, message) => {
   const env = { ...settings, DATA_DIR: storage.dataDir, DATABASE_URL: '', ...(name && { [name]: at(value) }) };
-  const { code, output } = await finished(command.split(' ').map(at), env);
-  expect([code, ...output.trim().split('\n')]).toEqual([1, expect.stringMatching(message)]);
+  const program = new Program([...CARD_SHOW, ...command.split(' ').map(at)], env);
+  expect([await program.exited, ...program.output.trim().split('\n')]).toEqual([1, expect.stringMatching(message)]);
 });

@@ -1,8 +1,6 @@
 import type { IsoTime, Role } from '@card-show/core';
 import type { Logger } from 'pino';
 
-import type { Catalog } from '../domains/catalog';
-import type { SearchThread } from '../domains/search';
 import type { Db } from '../db/database';
 import type { Delivery, PendingEvents } from './events';
 
@@ -27,12 +25,10 @@ export interface SignInCodes {
   redeem(ctx: Context, email: string, code: string): Promise<boolean>;
 }
 
-/** All that a domain function may reach. */
+/** All that a domain function may reach. A domain that keeps a service, as the catalogue does, adds it in its `context.ts`. */
 export interface Context {
   /** For reads outside a transaction. Inside one it would wait for ever on the embedded database. */
   db: Db;
-  catalog: Catalog;
-  searcher: SearchThread;
   codes: SignInCodes;
   log: Logger;
   /** The address that links to this server start with, with no slash at the end. */

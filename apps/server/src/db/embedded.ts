@@ -8,7 +8,7 @@ import { transfer, type Remote } from 'comlink';
 import type { PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
-import { setupFault } from '../lib/refusal';
+import { SetupError, setupFault } from '../lib/refusal';
 import { startThread } from '../lib/threads';
 import { clusterFolder, hasDiskSpace, lockDataDir } from './dataDir';
 import type { EmbeddedApi } from './embedded.worker';
@@ -53,9 +53,10 @@ export async function startEmbedded(dataDir: string, log: Logger): Promise<Embed
   const unlock = lockDataDir(dataDir);
   const folder = clusterFolder(dataDir);
   let isClosing = false;
-  let thread: DatabaseThread | undefined = await openThread(folder).catch((error: unknown) => {
+  let thread: DatabaseThread | undefined = await openThread(folder).catch(async (error: unknown) => {
     unlock();
-    const advice = 'Check that its disk has space and that you may write there. If it is damaged, restore a backup.';
+    if (!(await hasDiskSpace(dataDir))) throw new SetupError(`The disk of ${dataDir} is full. Free some space.`);
+    const advice = 'Check that its files are yours. If it is damaged, restore a backup.';
     return setupFault(`Cannot open the database in ${dataDir}`, advice)(error);
   });
 

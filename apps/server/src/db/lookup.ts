@@ -9,14 +9,6 @@ const MAX_KEYS = 500;
 /** Node accepts one connection in each turn of its event loop, so without a pause a crowd would ask one by one. */
 export const CROWD_REST_MS = 10;
 
-/** @deprecated Use `askedKeys`. */
-export const personAtShow = {
-  list: sql`unnest(${listOf('text', sql.placeholder('keys'))}) as asked(key)`,
-  key: sql<string>`asked.key`,
-  userId: sql`left(asked.key, 36)::uuid`,
-  showId: sql`right(asked.key, 36)::uuid`,
-};
-
 type LookupKey = string | Record<string, string>;
 type Values = Record<string, unknown>;
 
@@ -70,6 +62,3 @@ export function batchedLookup<Row, Key extends LookupKey = string>(
   );
   return (db, key, values) => find(db, { key, values });
 }
-
-/** @deprecated Use `batchedLookup`. */
-export const sharedLookup = batchedLookup;

@@ -27,7 +27,10 @@ export interface Call<R extends Route> {
 }
 
 /** A large reply that is JSON already. It skips the route's schema, so its writer answers for its fields. */
-export class WrittenJson {
+export class WrittenJson<Value = never> {
+  /** Never set: it ties the bytes to a route's reply type. */
+  declare readonly of?: Value;
+
   constructor(readonly bytes: Buffer) {}
 }
 
@@ -35,7 +38,7 @@ export class WrittenJson {
 type Result<R> = R extends { reply: z.ZodType }
   ? z.output<R['reply']> extends Record<string, never>
     ? unknown
-    : z.output<R['reply']> | WrittenJson
+    : z.output<R['reply']> | WrittenJson<z.output<R['reply']>>
   : Buffer | string;
 
 /** A route of the contract joined to the domain function that serves it. */

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
@@ -10,6 +9,7 @@ import { Refusal } from '../lib/refusal';
 import { addEndpoint } from './api';
 import { dropStalledBodies, limitBodiesInMemory } from './bodies';
 import { refusalFor, refuseUnreadable } from './errors';
+import { gzipReplies } from './gzip';
 import { serveOpenApi } from './openapi';
 import { endpoints } from './routes';
 import { closePromptly } from './shutdown';
@@ -48,12 +48,7 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
 
-  await app.register(compress, {
-    encodings: ['gzip'],
-    threshold: 4096,
-    zlibOptions: { level: 1, chunkSize: 128 * 1024 },
-    globalDecompression: false,
-  });
+  gzipReplies(app);
   // Fastify's plugin for it would parse these options again for every request.
   const secure = helmet({
     contentSecurityPolicy: {

@@ -1,18 +1,21 @@
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
 
 import { oncePer } from '../lib/oncePer';
-import { packedReply } from './packed';
+import { WrittenJson } from './api';
+import { gzipOnce } from './gzip';
 
-const pack = oncePer(async (value: object) => {
+const serialize = oncePer((value: object) => {
   const json = Buffer.from(JSON.stringify(value));
-  const etag = `W/"${createHash('sha256').update(json).digest('base64url').slice(0, 22)}"`;
-  return { etag, json, gzipped: await promisify(gzip)(json) };
+  gzipOnce(json);
+  return { json, etag: `W/"${createHash('sha256').update(json).digest('base64url').slice(0, 22)}"` };
 });
 
 /** For an object that a crowd is given: it is serialized and compressed once, and a client that has it gets 304. */
-export const sharedReply = async <Value extends object>(reply: FastifyReply, value: Value): Promise<Value> =>
-  packedReply<Value>(reply, await pack(value));
+export function sharedReply<Value extends object>(reply: FastifyReply, value: Value): WrittenJson<Value> {
+  const { json, etag } = serialize(value);
+  const isKnown = reply.request.headers['if-none-match']?.includes(etag);
+  reply.status(isKnown ? 304 : 200).headers({ etag, 'cache-control': 'private, no-cache' });
+  return new WrittenJson(isKnown ? Buffer.alloc(0) : json);
+}

@@ -22,13 +22,18 @@ export async function cached<T extends object>({ folder, name, key }: CacheSlot,
   if (stored) return stored;
 
   const value = make();
-  await mkdir(folder, { recursive: true });
   // Written aside and then renamed, so that neither a crash nor another process meets half a file.
   const draft = join(folder, `${randomUUID()}.draft`);
-  await writeFile(draft, serialize(value), { flush: true });
-  await rename(draft, join(folder, file));
-  for (const other of await readdir(folder)) {
-    if (other !== file && other.startsWith(`${name}.`)) await rm(join(folder, other), { force: true });
+  try {
+    await mkdir(folder, { recursive: true });
+    await writeFile(draft, serialize(value), { flush: true });
+    await rename(draft, join(folder, file));
+    for (const other of await readdir(folder)) {
+      if (other !== file && other.startsWith(`${name}.`)) await rm(join(folder, other), { force: true });
+    }
+  } catch {
+    // As on a full disk. The next start is slower, and nothing else.
+    await rm(draft, { force: true });
   }
   return value;
 }

@@ -1,4 +1,4 @@
-import { CONTENT_LIMITS, DAY, type Decision, type ReviewQueue, type ReviewStatus } from '@card-show/core';
+import { DAY, type Decision, type ReviewQueue, type ReviewStatus } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../../context/context';
 import { spendAttempt } from '../../db/throttle';

@@ -98,9 +98,9 @@ export function rank(indexes: SearchIndex[], text: string, page: number): Rankin
     return { index, query, best: bestOf(index, query, indexes.length > 1) };
   });
   // Most queries fit one category, which spares reading the rows of the others.
-  const settled = searches.some(({ best }) => best?.some(({ convincing }) => convincing));
+  const isConvinced = searches.some(({ best }) => best?.some(({ convincing }) => convincing));
   const ranked = searches
-    .flatMap(({ index, query, best }) => best ?? (settled ? [] : (bestOf(index, query, false) ?? [])))
+    .flatMap(({ index, query, best }) => best ?? (isConvinced ? [] : (bestOf(index, query, false) ?? [])))
     .sort(bestFirst);
   const leastFit = (ranked[0]?.fit ?? 0) - FIT_MARGIN;
   const fitting = ranked.slice(0, DEPTH).filter(({ fit }) => fit >= leastFit);

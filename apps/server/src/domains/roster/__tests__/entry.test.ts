@@ -2,7 +2,7 @@ import { accountRoutes, HOUR, rosterRoutes, showRoutes, toIso, type EntryStatus 
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTestServer, VENUE, type Person, type TestServer, type TestShow } from '../../../testing';
-import { WRONG_PASSCODES } from '../entry';
+import { WRONG_PASSCODES } from '../../shows/passcode';
 import { ask, decide, entryParams, knock, list, roster } from './door';
 
 let hall: TestServer;

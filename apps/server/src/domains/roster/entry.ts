@@ -1,1 +1,0 @@
-export { WRONG_PASSCODES } from '../shows/passcode';
