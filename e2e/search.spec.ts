@@ -71,3 +71,34 @@ test("a card that the catalogue lacks is found in a vendor's stock, or described
     .poll(async () => (await vendor.events('ping:new')).flat())
     .toMatchObject([{ card: { name: 'Snap Koffing', set: 'CoroCoro', category: 'pokemon' } }]);
 });
+
+test('what a search asks for reaches the composer, and does not stick to the next one', async ({ server, openApp }) => {
+  const show = await server.show();
+  const vendor = await server.vendor(show);
+  const file = 'name,grade\nPikachu Van Gogh,PSA 10';
+  await vendor.call(inventoryRoutes.confirm, { params: await vendor.call(inventoryRoutes.upload, { file }) });
+  const app = await openApp(await server.collector(show), { path: 'search' });
+  const chosen = app.getByRole('radio', { checked: true });
+  const searches = {
+    'charizard base 4/102 1st edition tag 10': ['1st Edition Shadowless Holo', 'Graded', 'TAG', '10'],
+    'charizard base shadowless nm': ['Shadowless Holo', 'Ungraded', 'Near Mint'],
+  };
+  for (const [search, choices] of Object.entries(searches)) {
+    await app.getByLabel('Search cards').fill(search);
+    await app.getByRole('button', { name: /^Charizard.*Base Set · 4\/102/ }).click();
+    await expect(chosen).toHaveText(choices);
+    await app.getByRole('button', { name: 'Back' }).click();
+  }
+
+  await app.getByLabel('Search cards').fill('pikachu van gogh museum psa 10');
+  await app.getByRole('button', { name: 'Describe it instead' }).click();
+  await expect(app.getByLabel('Card name')).toHaveValue('pikachu van gogh museum');
+  await expect(app.getByRole('dialog').locator(chosen)).toHaveCount(0);
+  await app.getByLabel('Card name').fill('pikachu van gogh');
+  await app.getByRole('dialog').getByRole('radio', { name: 'Pokémon' }).click();
+  await app.getByRole('button', { name: 'Use this card' }).click();
+  await app.getByRole('button', { name: 'Send ping' }).click();
+  await expect
+    .poll(async () => (await vendor.events('ping:new')).flat())
+    .toMatchObject([{ grade: { company: 'PSA', value: 10 }, match: { qty: 1 } }]);
+});

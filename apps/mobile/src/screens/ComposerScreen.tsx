@@ -8,8 +8,9 @@ import { useSendPing } from '../features/collector/composer/useSendPing';
 import { WishFields } from '../features/collector/composer/WishFields';
 import { useAttendance, useOnline } from '../hooks/session';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
-import { cardDetails, cardTitle, gradeLabel, joinFacts } from '../lib/cardLabel';
+import { cardDetails, cardTitle, joinFacts } from '../lib/cardLabel';
 import { goTo } from '../lib/navigate';
+import { wishLabel } from '../lib/pingLabel';
 import type { ScreenProps } from '../lib/routes';
 import { selectDraftWish, wishDrafted } from '../store/pings/drafts';
 import { ANY_COPY } from '../store/pings/unconfirmed';
@@ -45,7 +46,7 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
         <>
           <Notice message={sender.problem?.message} />
           <Text size="fine" tone="soft" centered>
-            {online ? joinFacts(wish.grade && gradeLabel(wish.grade), reach) : t('composer.offline')}
+            {online ? joinFacts(wishLabel(wish), reach) : t('composer.offline')}
           </Text>
           <Button
             icon="radio-outline"

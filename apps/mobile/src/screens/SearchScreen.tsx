@@ -34,9 +34,9 @@ function SearchAtShow({ attendance }: { attendance: Attendance }): ReactElement 
   const openCard = useOpenCard(attendance);
   const description = useDescription(show.id, search, pick);
 
-  function pick(card: FoundCard): void {
+  function pick(card: FoundCard, words = search.text): void {
     search.remember();
-    openCard(card, search.grade);
+    openCard(card, words);
   }
 
   const header = (

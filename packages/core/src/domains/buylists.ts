@@ -4,24 +4,33 @@ import type { RefusalTable } from '../protocol/command';
 import { emptyReply, idField, idParams } from '../protocol/fields';
 import { route } from '../protocol/route';
 import { MINUTE } from '../rules/time';
-import { cardIdField, cardSchema } from './cards';
+import { cardIdField, cardSchema, gradeSchema, variantField } from './cards';
 
 export const BUYLIST_SLOTS = [1, 2, 3] as const;
 
 /** How many vendors one person may tell that they are on their way. */
 export const ON_MY_WAY_RULES = { maxPerWindow: 20, windowMs: 10 * MINUTE, listed: 500 } as const;
 
-/** Just enough to name a printing: a full hall wants 3,000 of them. */
-export const wantedCardSchema = cardSchema.pick({
-  id: true,
-  name: true,
-  nameEn: true,
-  set: true,
-  number: true,
-  rarity: true,
-  language: true,
-});
+/** Just enough to name a printing, and the copy of it where that matters: a full hall wants 3,000 of them. */
+export const wantedCardSchema = cardSchema
+  .pick({
+    id: true,
+    name: true,
+    nameEn: true,
+    set: true,
+    number: true,
+    rarity: true,
+    language: true,
+  })
+  .extend({ variant: z.string().optional(), grade: gradeSchema.optional() });
 export type WantedCard = z.infer<typeof wantedCardSchema>;
+
+const buylistWishSchema = z.object({
+  cardId: cardIdField,
+  variant: variantField.nullish(),
+  grade: gradeSchema.nullish(),
+});
+export type BuylistWish = z.infer<typeof buylistWishSchema>;
 
 const slotRange = `Choose a slot from 1 to ${BUYLIST_SLOTS.length}`;
 const slotParams = idParams.extend({
@@ -52,7 +61,7 @@ export const buylistRoutes = {
     path: '/shows/:id/buylist/:slot',
     summary: 'Put a card in a slot',
     params: slotParams,
-    body: z.object({ cardId: cardIdField }),
+    body: buylistWishSchema,
     reply: emptyReply,
   }),
   clear: route({

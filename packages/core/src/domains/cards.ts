@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { requiredText } from '../protocol/fields';
+import { requiredText, textField } from '../protocol/fields';
 
 export const categories = [
   'pokemon',
@@ -35,6 +35,9 @@ export const cardSchema = z.object({
 export type Card = z.infer<typeof cardSchema>;
 
 export const cardIdField = requiredText(100, 'Choose a card');
+
+/** As long as a pack's may be, so that every variant in the catalogue can be asked for. */
+export const variantField = textField(500);
 
 export const gradeSchema = z.object({
   company: requiredText(20, 'Choose a grading company').toUpperCase(),

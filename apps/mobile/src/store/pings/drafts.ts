@@ -4,6 +4,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isPingEnded } from './actions';
 import { ANY_COPY, type Wish } from './unconfirmed';
 
+/** What a search's words ask of a card. */
+export type AskedCopy = Pick<Wish, 'variant' | 'grade' | 'condition'>;
+
 /** Work in progress. It lives here because rows are recycled and screens are left. */
 interface Drafts {
   /** What the vendor has typed, by ping. */
@@ -12,6 +15,8 @@ interface Drafts {
   answering: Record<string, AnswerState['answer']>;
   /** The last ping that was composed and not sent. */
   wish: Wish | null;
+  /** What the search that led to it asked for. */
+  asked?: AskedCopy;
 }
 
 export const draftsSlice = createSlice({
@@ -33,10 +38,12 @@ export const draftsSlice = createSlice({
     wishDrafted(state, { payload }: PayloadAction<Wish | null>) {
       state.wish = payload;
     },
-    /** The search named a slab. The rest of an unsent wish for the same card is kept. */
-    gradeAsked(state, { payload }: PayloadAction<Pick<Wish, 'card' | 'grade'>>) {
-      const rest = state.wish?.card.id === payload.card.id ? state.wish : ANY_COPY;
-      state.wish = { ...rest, ...payload, condition: null };
+    /** A search that asks for something new replaces an unsent wish's choices. Its note is kept. */
+    copyAsked(state, { payload: { card, asked } }: PayloadAction<{ card: Wish['card']; asked: AskedCopy }>) {
+      const unsent = state.wish?.card.id === card.id ? state.wish : null;
+      if (!unsent || JSON.stringify(asked) !== JSON.stringify(state.asked))
+        state.wish = { ...ANY_COPY, ...unsent, ...asked, card };
+      state.asked = asked;
     },
   },
   extraReducers: (builder) =>
@@ -48,5 +55,5 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { priceTyped, priceDropped, answerStarted, answerFinished, wishDrafted, gradeAsked } = draftsSlice.actions;
+export const { priceTyped, priceDropped, answerStarted, answerFinished, wishDrafted, copyAsked } = draftsSlice.actions;
 export const { selectTypedPrice, selectAnswering, selectDraftWish } = draftsSlice.selectors;

@@ -1,4 +1,6 @@
-import { BUYLIST_SLOTS, wantedCardSchema, type BuylistSlot } from '@card-show/core';
+import { isDeepStrictEqual } from 'node:util';
+
+import { BUYLIST_SLOTS, wantedCardSchema, type BuylistSlot, type BuylistWish } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
@@ -14,23 +16,28 @@ export async function readBuylist({ db }: Context, actor: Actor, showId: string)
   return BUYLIST_SLOTS.map((slot) => filled.find((row) => row.slot === slot) ?? { slot, card: null, bringing: 0 });
 }
 
-/** With a null `cardId`, empties the slot. */
+/** With a null `wish`, empties the slot. */
 export async function setBuylistSlot(
   ctx: Context,
   actor: Actor,
   { id: showId, slot }: { id: string; slot: number },
-  cardId: string | null,
+  wish: BuylistWish | null,
 ): Promise<void> {
   await requireAttendance(ctx.db, actor.id, showId, 'vendor');
   const card =
-    cardId === null ? null : wantedCardSchema.parse(await findCard(ctx, { userId: actor.id, showId, cardId }));
+    wish &&
+    wantedCardSchema.parse({
+      ...(await findCard(ctx, { userId: actor.id, showId, cardId: wish.cardId })),
+      ...(wish.variant && { variant: wish.variant }),
+      ...(wish.grade && { grade: wish.grade }),
+    });
 
   await ctx.transact(async (transaction) => {
     const { tx, events } = transaction;
     await lockPeople(tx, actor.id);
     await requireAttendance(tx, actor.id, showId, 'vendor');
     const filled = await findFilledSlots(tx, { userId: actor.id, showId });
-    if (filled.find((row) => row.slot === slot)?.card.id === card?.id) return;
+    if (isDeepStrictEqual(filled.find((row) => row.slot === slot)?.card ?? null, card)) return;
 
     await callOffOnMyWays(transaction, showId, [actor.id], slot);
     const entryId = await findEntryId(tx, showId, actor.id);

@@ -7,8 +7,8 @@ import { postMessage } from '../messages';
 import { requireAttendance } from '../shows';
 import { deleteOnMyWaysTo, findBringer, findBringing, findWantedCard, insertOnMyWay } from './queries';
 
-const cardLabel = ({ name, set, number }: WantedCard): string =>
-  [name, set, number && `#${number}`].filter(Boolean).join(' · ');
+const cardLabel = ({ name, set, number, variant, grade }: WantedCard): string =>
+  [name, set, number && `#${number}`, variant, grade && `${grade.company} ${grade.value}`].filter(Boolean).join(' · ');
 
 /** "I'm bringing this". The vendor hears of it once. */
 export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId, cardId }: OnMyWay): Promise<void> {

@@ -5,7 +5,9 @@ export const FILLER_WORDS = new Set(['the', 'of', 'and', 'a', 'jr']);
 
 /** Words that describe a copy. They favour a printing that has them and rule out none, since packs often omit them. */
 export const DESCRIBING_WORDS = new Set(
-  'card cards from nm lp mp near mint raw graded slab holo foil holofoil reverse alt art rookie rc'.split(' '),
+  'card cards from nm lp mp hp vg vf cib near mint lightly moderately heavily played raw graded slab holo foil holofoil reverse alt art rookie rc'.split(
+    ' ',
+  ),
 );
 
 export const CATEGORY_WORDS: Record<Category, string[]> = {

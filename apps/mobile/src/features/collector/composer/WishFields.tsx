@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow, TextField } from '../../../components/ui';
 import type { Wish } from '../../../store/pings/unconfirmed';
-import { choicesFor } from './choices';
+import { choicesFor } from '../../shared/search/choices';
+import { VariantField } from './VariantField';
 
 interface Props {
   card: FoundCard;
@@ -29,14 +30,12 @@ export function WishFields({ card, wish, noteError, onChange }: Props): ReactEle
   ];
   return (
     <>
-      {card.variants.length > 1 && (
-        <ChoiceRow
-          label={t('composer.variant')}
-          options={orAny(card.variants)}
-          value={wish.variant}
-          onChange={(variant) => onChange({ variant })}
-        />
-      )}
+      <VariantField
+        key={card.id}
+        variants={card.variants}
+        value={wish.variant}
+        onChange={(variant) => onChange({ variant })}
+      />
       <ChoiceRow
         label={t('composer.kind')}
         options={(['raw', 'graded'] as const).map((value) => ({ value, label: t(`composer.${value}`) }))}

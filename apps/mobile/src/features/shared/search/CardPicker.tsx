@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Sheet, Stack } from '../../../components/ui';
+import type { AskedCopy } from '../../../store/pings/drafts';
+import { askedCopy } from './askedCopy';
 import { DescribeCard } from './DescribeCard';
 import { PrintingRow } from './PrintingRow';
 import { CategoryRow, QueryField } from './SearchControls';
@@ -14,7 +16,7 @@ import { useDescription } from './useDescription';
 interface ChooserProps {
   showId: string;
   /** The caller closes the sheet. */
-  onPick: (card: FoundCard) => unknown;
+  onPick: (card: FoundCard, asked: AskedCopy) => unknown;
 }
 
 /** A sheet that finds one card, or has it described. It keeps no history and notifies nobody. */
@@ -33,7 +35,8 @@ export function CardPicker({
 function CardChooser({ showId, onPick }: ChooserProps): ReactElement {
   const { t } = useTranslation('search');
   const search = useCardSearch(showId);
-  const description = useDescription(showId, search, onPick);
+  const pick = (card: FoundCard, words = search.text): unknown => onPick(card, askedCopy(words, card));
+  const description = useDescription(showId, search, pick);
   // A steady height, so that the field stays put as results come and go.
   const minHeight = useWindowDimensions().height * 0.75;
   const parts = { search, onDescribe: description.open };
@@ -58,7 +61,7 @@ function CardChooser({ showId, onPick }: ChooserProps): ReactElement {
         <View>
           <AboveRows {...parts} />
           {search.rows.map((row) => (
-            <PrintingRow key={row.card.id} row={row} withCategory={!search.category} onPick={onPick} />
+            <PrintingRow key={row.card.id} row={row} withCategory={!search.category} onPick={pick} />
           ))}
           <BelowRows {...parts} />
         </View>

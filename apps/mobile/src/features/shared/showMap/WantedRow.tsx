@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Inline, showToast, Tag, Text } from '../../../components/ui';
 import { useMe, useOnline } from '../../../hooks/session';
 import { useTask } from '../../../hooks/useTask';
-import { cardDetails, cardTitle } from '../../../lib/cardLabel';
+import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
+import { wishLabel } from '../../../lib/pingLabel';
 import { useBringCardMutation, useBringingQuery } from '../../../store/endpoints/floor';
 
 interface Props {
@@ -34,7 +35,7 @@ export function WantedRow({ showId, vendor, card }: Props): ReactElement {
   return (
     <Inline wrap>
       <View style={styles.words}>
-        <Text medium>{cardTitle(card)}</Text>
+        <Text medium>{joinFacts(cardTitle(card), wishLabel(card))}</Text>
         <Text size="detail" tone="soft">
           {cardDetails(card)}
         </Text>

@@ -1,4 +1,4 @@
-import type { BuylistSlot } from '@card-show/core';
+import type { BuylistSlot, BuylistWish } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { AskSheet, Button, Inline, Panel, QueryView, Scroll, Stack, Tag, Text } 
 import { useAttendance, useOnline } from '../../../hooks/session';
 import { useTask } from '../../../hooks/useTask';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
+import { wishLabel } from '../../../lib/pingLabel';
 import {
   useBuylistQuery,
   useClearBuylistSlotMutation,
@@ -41,12 +42,13 @@ function Slot({ showId, slot, card, bringing }: BuylistSlot & { showId: string }
   const [clear] = useClearBuylistSlotMutation();
   const params = { id: showId, slot };
   const close = (): void => setSheet(undefined);
-  const save = useTask((cardId: string) => {
+  const save = useTask((body: BuylistWish) => {
     close();
-    return fill({ params, body: { cardId } }).unwrap();
+    return fill({ params, body }).unwrap();
   });
   const common = { kind: 'secondary', size: 'small', grow: true, disabled: !online } as const;
   const picking = { ...common, busy: save.busy, onPress: () => setSheet('pick') };
+  const wish = card && wishLabel(card);
   const named = { card: card?.name ?? '' };
 
   return (
@@ -59,6 +61,7 @@ function Slot({ showId, slot, card, bringing }: BuylistSlot & { showId: string }
         <Text size="detail" tone="soft">
           {card ? cardDetails(card) : t('buylist.empty')}
         </Text>
+        {!!wish && <Text medium>{wish}</Text>}
       </Stack>
       {bringing > 0 && <Tag tone="good" icon="walk" label={t('buylist.bringing', { count: bringing })} />}
       <Inline>
@@ -80,7 +83,7 @@ function Slot({ showId, slot, card, bringing }: BuylistSlot & { showId: string }
         visible={sheet === 'pick'}
         title={t('buylist.chooseFor', { slot })}
         showId={showId}
-        onPick={({ id }) => save.run(id)}
+        onPick={({ id }, { variant, grade }) => save.run({ cardId: id, variant, grade })}
         onClose={close}
       />
       <AskSheet

@@ -72,7 +72,8 @@ export const floor = {
     removeBody: 'It leaves the map. The table stays.',
   },
   buylist: {
-    intro: 'Your top three chase cards. Collectors see them on the map, and can tell you they are bringing one.',
+    intro:
+      'Your top three chase cards. Collectors see them on the map, and can tell you they are bringing one. For one edition or grade, add it to your search: “1st edition psa 9”.',
     slot: 'Slot {{slot}}',
     empty: 'Empty, and hidden from collectors',
     choose: 'Choose a card',

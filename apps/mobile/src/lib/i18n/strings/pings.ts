@@ -2,6 +2,9 @@ export const pings = {
   composer: {
     title: 'Ping vendors',
     variant: 'Variant',
+    findVariant: 'Search {{count}} variants',
+    allVariants: 'Show all {{count}}',
+    noSuchVariant: 'No variant has those words. Choose Any, and say which in the note.',
     any: 'Any',
     kind: 'Graded or not',
     raw: 'Ungraded',

@@ -41,6 +41,21 @@ test('a vendor has three slots, and collectors see only the filled ones', async 
   expect(vendors[0]!.wanted.map(({ id }) => id)).toEqual([other.id, card.id]);
 });
 
+test('a wanted card keeps its edition and grade, however long the variant', async () => {
+  const { show, vendor, collector, card, fill, bring } = await setUp();
+  const copy = {
+    variant: `1st Edition, ${'dark logo on back; '.repeat(5)}`.trim(),
+    grade: { company: 'PSA', value: 9 },
+  };
+  await fill(1);
+  await vendor.call(buylistRoutes.fill, { params: { id: show.id, slot: 1 }, body: { cardId: card.id, ...copy } });
+  await bring();
+
+  const { vendors } = await collector.call(showMapRoutes.read, { params: { id: show.id } });
+  expect(vendors[0]!.wanted).toMatchObject([copy]);
+  expect(await vendor.events('message:new')).toMatchObject([{ body: expect.stringMatching(/1st Edition.*PSA 9/) }]);
+});
+
 test('the vendor hears once that a collector is bringing a card', async () => {
   const { show, vendor, collector, card, fill, slots, bring } = await setUp();
   await fill(2);

@@ -3,12 +3,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { cardDetails, cardTitle, gradeLabel } from '../../../../lib/cardLabel';
 import { goTo } from '../../../../lib/navigate';
+import { wishLabel } from '../../../../lib/pingLabel';
 import { problemOfKind } from '../../../../lib/problem';
 import { SearchScreen } from '../../../../screens/SearchScreen';
 import { cardOpened, searchHistorySlice, searchMade } from '../../../../store/searchHistory';
 import { MemoryServer } from '../../../../testing/memoryServer';
 import { renderPart } from '../../../../testing/render';
 import { asCollector, sampleMe } from '../../../../testing/samples';
+import { askedCopy, cardWordsIn } from '../askedCopy';
 import { CardPicker } from '../CardPicker';
 import { CatalogCredits } from '../CatalogCredits';
 import { resultRows, variantsLine } from '../resultRows';
@@ -49,6 +51,40 @@ describe('wording', () => {
     expect(gradeLabel({ company: 'BGS', value: 9.5 })).toBe('BGS 9.5');
     expect(variantsLine(printing({ variants: [...'abcde'] }))).toBe('a, b, c and 2 more');
   });
+});
+
+describe('what a search asks of the card that is picked', () => {
+  const base = {
+    variants: ['Unlimited Holo', '1st Edition Shadowless Holo', 'Shadowless Holo', 'Holo (1999-2000 Copyright)'],
+  };
+  const devers = {
+    category: 'sports',
+    name: 'Rafael Devers',
+    set: '2024 Topps Chrome',
+    variants: ['Base', 'Refractor', 'Red Refractor /5', 'Gold Refractor /50', 'Gold Wave Refractor /50'],
+  };
+  const lotus = { category: 'mtg', name: 'Black Lotus', set: 'Unlimited Edition' };
+  test.each([
+    ['charizard base 4/102 1st edition', '1st Edition Shadowless Holo', base],
+    ['first ed charizard lp', '1st Edition Shadowless Holo · Lightly Played', base],
+    ['charizard shadowless nm', 'Shadowless Holo · Near Mint', base],
+    ['charizard unlimited nm tag 10', 'TAG 10 · Unlimited Holo', base],
+    ['1999 charizard base holo 120 hp', '', base],
+    ['devers gold refractor', 'Gold Refractor /50', devers],
+    ['devers base ex', 'Base · Excellent', devers],
+    ['devers red sox rookie', '', devers],
+    ['black lotus unlimited', '', lotus],
+    ['black lotus non-foil hp', 'Non-foil · Heavily Played', lotus],
+    ['shanks alt art', 'Alternate Art', { name: 'Shanks', variants: ['Normal', 'Alternate Art', 'Alternate Art 2'] }],
+    ['zelda cib', 'Complete in box', { category: 'video-games', name: 'Zelda' }],
+    ['tiny toon buster busts loose', '', { category: 'video-games', name: 'Tiny Toon - Buster Busts Loose!' }],
+  ])('"%s" asks for "%s"', (search, label, card) => expect(wishLabel(askedCopy(search, printing(card)))).toBe(label));
+
+  test.each([
+    ['pikachu van gogh psa 10', 'pikachu van gogh', ''],
+    ['Snap Koffing 1st edition holo nm 51/102', 'Snap Koffing', '51/102'],
+    ['wembanyama #136', 'wembanyama', '136'],
+  ])('"%s" describes %s', (search, name, number) => expect(cardWordsIn(search)).toEqual({ name, number }));
 });
 
 test('neighbouring printings of a card are grouped, in the order of their rank', () => {
@@ -119,10 +155,14 @@ test('the picker shows further pages, and hands over the card', async () => {
   );
   const onPick = jest.fn();
   await renderPart(<CardPicker visible title="Slot 1" showId="s" onPick={onPick} onClose={jest.fn()} />, { server });
-  type('charizard');
+  type('charizard 1st edition psa 9');
   await press('Show more');
   await press(/Base Set 2/);
-  expect(onPick).toHaveBeenCalledWith(second);
+  expect(onPick).toHaveBeenCalledWith(second, {
+    variant: '1st Edition',
+    grade: { company: 'PSA', value: 9 },
+    condition: null,
+  });
   expect(screen.getAllByText('Charizard')).toHaveLength(1);
 });
 

@@ -2,8 +2,10 @@ import type { Category, Grade } from '@card-show/core';
 
 import type { pings } from '../../../lib/i18n/strings/pings';
 
+export type Condition = keyof typeof pings.conditions;
+
 interface Choices {
-  conditions: (keyof typeof pings.conditions)[];
+  conditions: Condition[];
   companies: string[];
   grades: number[];
   /** The slab that is asked for most. */
