@@ -16,6 +16,11 @@ test('a newcomer signs in, is asked for a name once, and stays signed in', async
   await expect(app.getByText('Enter a valid email address')).toBeVisible();
   await expectAccessible(app);
 
+  await requestCode(app, 'robin.fnich@example.com');
+  await enterCode(app, '000000');
+  await expect(app.getByLabel('Display name')).toBeVisible();
+  await app.getByRole('button', { name: 'Use another email' }).click();
+
   await requestCode(app, 'robin.finch@example.com');
   await enterCode(app, '123456');
   await expect(app.getByText('That code is wrong or has expired')).toBeVisible();

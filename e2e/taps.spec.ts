@@ -1,4 +1,5 @@
-import { adminRoutes, contentRoutes, dealRoutes, rosterRoutes } from '@card-show/core';
+import { adminRoutes, contentRoutes, dealRoutes, messageRoutes, rosterRoutes } from '@card-show/core';
+import type { Locator } from '@playwright/test';
 
 import { Pair } from '../apps/server/src/testing';
 import { expect, test, type AppPage } from './support';
@@ -83,8 +84,34 @@ test('a double tap on Approve, Assign or Grant access does not reach the next pe
   expect((await roster()).flatMap(({ tables }) => tables)).toHaveLength(1);
 
   const admin = await server.admin();
-  const queue = await openApp(admin, { path: 'admin?tab=access', touch: true });
+  const queue = await openApp(admin, { path: 'admin', touch: true });
   await doubleTap(button(queue, /^Grant/).first(), () => expect(button(queue, /^Grant/)).toHaveCount(1));
   await expect(button(queue, /^Grant/)).toBeEnabled();
   expect((await admin.call(adminRoutes.queue)).accessRequests).toHaveLength(1);
+});
+
+test('below the status bar, a toast and the pill leave the tabs and the first ping in view', async ({
+  server,
+  openApp,
+}) => {
+  const { show, collector, vendor, cardId } = await Pair.meet(server);
+  await collector.ping(show.id, cardId, { note: 'first' });
+  const app = await openApp(vendor, { path: 'vendor' });
+  const edges = async (part: Locator) => {
+    const { y, height } = (await part.boundingBox())!;
+    return { top: y, bottom: y + height };
+  };
+  expect((await edges(app.getByRole('main'))).top).toBe(59);
+
+  await row(app, 'first').getByRole('textbox').click();
+  await collector.ping(show.id, cardId);
+  await show.organizer.call(messageRoutes.send, {
+    params: { id: show.id },
+    body: { audience: 'vendors', body: 'Lunch' },
+  });
+  const [tabs, name] = [await edges(app.getByRole('tablist')), await edges(row(app, 'first').getByText('Charizard'))];
+  for (const floating of [button(app, /^1 new/), app.getByTestId('toast')]) {
+    await expect.poll(async () => (await edges(floating)).top).toBeGreaterThanOrEqual(tabs.bottom);
+    expect((await edges(floating)).bottom).toBeLessThanOrEqual(name.top);
+  }
 });

@@ -1,4 +1,4 @@
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { expect, test as base, type BrowserContextOptions, type CDPSession, type Page } from '@playwright/test';
 
 import '../../apps/server/src/testing/compileOnce';
 import { startTestServer, type TestServer } from '../../apps/server/src/testing';
@@ -58,8 +58,7 @@ function watchForFaults(page: Page, origins: string[], faults: string[]): void {
   });
 }
 
-async function denyLocation(page: Page, origin: string): Promise<void> {
-  const session = await page.context().newCDPSession(page);
+async function denyLocation(session: CDPSession, origin: string): Promise<void> {
   const { browserContextId } = (await session.send('Target.getTargetInfo')).targetInfo;
   const permission = { name: 'geolocation' };
   await session.send('Browser.setPermission', { permission, setting: 'denied', origin, browserContextId });
@@ -101,9 +100,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
         }),
       });
       const page = await context.newPage();
-      await Promise.all([applySafeAreas(page), aimBeforeClicks(page)]);
+      // One session for both: a second one would clear the safe areas at each navigation.
+      const session = await context.newCDPSession(page);
+      await Promise.all([applySafeAreas(page, session), aimBeforeClicks(page)]);
       watchForFaults(page, [network.url, server.url], faults);
-      if (!position) await denyLocation(page, network.url);
+      if (!position) await denyLocation(session, network.url);
 
       const app: AppPage = Object.assign(page, {
         network,

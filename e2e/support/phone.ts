@@ -1,5 +1,5 @@
 import { TAP_GUARD_MS } from '@card-show/core';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 
 const WIDEST_PHONE = 480;
 const INSETS = { top: 59, bottom: 34 };
@@ -7,10 +7,9 @@ const INSETS = { top: 59, bottom: 34 };
 const SHORT_PHONE = { height: 700, insets: { top: 20, bottom: 0 } };
 
 /** Gives a phone-sized page the status bar and home bar of a phone of its size. */
-export async function applySafeAreas(page: Page): Promise<void> {
+export async function applySafeAreas(page: Page, session: CDPSession): Promise<void> {
   const { width, height } = page.viewportSize()!;
   if (width > WIDEST_PHONE) return;
-  const session = await page.context().newCDPSession(page);
   const insets = height < SHORT_PHONE.height ? SHORT_PHONE.insets : INSETS;
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
@@ -63,4 +62,15 @@ export async function touchAfter(
 export async function doubleTap(control: Locator, outcome: () => Promise<unknown>): Promise<void> {
   const touch = await aimAt(control);
   await touchAfter(control.page(), () => touch().then(outcome), 300, touch);
+}
+
+/** Touches a control as a person would, by the real clock: once it has stayed on one spot for the time it takes to aim. */
+export async function touchWhenStill(control: Locator): Promise<void> {
+  await control.scrollIntoViewIfNeeded();
+  await expect(async () => {
+    const seen = (await control.boundingBox())!;
+    await control.page().waitForTimeout(TAP_GUARD_MS + 50);
+    expect(await control.boundingBox()).toEqual(seen);
+    await control.page().touchscreen.tap(seen.x + seen.width / 2, seen.y + seen.height / 2);
+  }).toPass({ intervals: [0], timeout: 25_000 });
 }

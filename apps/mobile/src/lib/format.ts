@@ -37,10 +37,21 @@ const timeFormatter =
       new Date(time),
     );
 
+const formatYear = timeFormatter('year', { year: 'numeric' });
+
+/** Adds the year to a date that is not in this one. */
+function dateFormatter(name: string, parts: Intl.DateTimeFormatOptions): typeof formatYear {
+  const [short, full] = [timeFormatter(name, parts), timeFormatter(`${name}, year`, { ...parts, year: 'numeric' })];
+  return (time, timeZone) => {
+    const isThisYear = formatYear(time, timeZone) === formatYear(new Date().toISOString());
+    return (isThisYear ? short : full)(time, timeZone);
+  };
+}
+
 /** A show's schedule is given in the show's zone. When something happened is left to the device's. */
-export const formatDay = timeFormatter('day', DAY_PARTS);
+export const formatDay = dateFormatter('day', DAY_PARTS);
 export const formatClock = timeFormatter('clock', CLOCK_PARTS);
-export const formatDayAndTime = timeFormatter('both', { ...DAY_PARTS, ...CLOCK_PARTS });
+export const formatDayAndTime = dateFormatter('both', { ...DAY_PARTS, ...CLOCK_PARTS });
 
 /** "14:05", never below "0:00". */
 export function formatCountdown(ms: number): string {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { emptyReply, idField, idParams, requiredText } from '../protocol/fields';
+import { clientId, emptyReply, idField, idParams, requiredText } from '../protocol/fields';
 import { route } from '../protocol/route';
 import { tableLabelField } from './floor';
 
@@ -38,7 +38,7 @@ export const binderRoutes = {
     path: '/shows/:id/binders',
     summary: 'Add a binder at a table',
     params: idParams,
-    body: binderDraftSchema,
+    body: binderDraftSchema.safeExtend(clientId),
     reply: z.object({ id: idField }),
   }),
   change: route({

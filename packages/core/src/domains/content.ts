@@ -1,7 +1,16 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { emptyReply, idField, idParams, requiredText, textField, timeField, timeValue } from '../protocol/fields';
+import {
+  clientId,
+  emptyReply,
+  idField,
+  idParams,
+  requiredText,
+  textField,
+  timeField,
+  timeValue,
+} from '../protocol/fields';
 import { route } from '../protocol/route';
 import { imageSchema } from './images';
 import { showSettingsSchema } from './shows';
@@ -104,7 +113,7 @@ export const contentRoutes = {
     method: 'POST',
     path: '/submissions',
     summary: 'Ask for a show to be added',
-    body: newSubmissionSchema,
+    body: newSubmissionSchema.safeExtend(clientId),
     reply: idReply,
   }),
   mySubmissions: route({
@@ -161,7 +170,7 @@ export const adminRoutes = {
     method: 'POST',
     path: '/admin/sponsors',
     summary: 'Add sponsor or spotlight content',
-    body: sponsorSettingsSchema,
+    body: sponsorSettingsSchema.safeExtend(clientId),
     reply: idReply,
   }),
   updateSponsor: route({

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { emptyReply, idField, idParams, requiredText, textField, timeValue } from '../protocol/fields';
+import { clientId, emptyReply, idField, idParams, requiredText, textField, timeValue } from '../protocol/fields';
 import { route } from '../protocol/route';
 
 export const MESSAGE_LIMITS = { characters: 500, perShow: 1000, page: 30, recipientsFound: 20 } as const;
@@ -39,8 +39,7 @@ export type MessageAudience = z.infer<typeof messageAudienceSchema>;
 
 export const announcementSchema = z
   .object({
-    /** A repeat with the same id is sent once. */
-    id: idField.optional(),
+    ...clientId,
     audience: messageAudienceSchema,
     /** For the audience `user`: the id of someone at the show, or of a vendor's roster entry. */
     toId: idField.nullish(),

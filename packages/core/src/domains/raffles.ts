@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { CommandTable, RefusalTable } from '../protocol/command';
-import { emptyReply, idField, idParams, requiredText } from '../protocol/fields';
+import { clientId, emptyReply, idField, idParams, requiredText } from '../protocol/fields';
 import { route } from '../protocol/route';
 
 export const MAX_RAFFLES = 100;
@@ -43,7 +43,7 @@ export const raffleRoutes = {
     path: '/shows/:id/raffles',
     summary: 'Create a draft raffle',
     params: idParams,
-    body: newRaffleSchema,
+    body: newRaffleSchema.safeExtend(clientId),
     reply: z.object({ id: idField }),
   }),
   open: route({

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
 import {
+  clientId,
   emptyReply,
   idField,
   idParams,
@@ -131,7 +132,7 @@ export const showRoutes = {
     method: 'POST',
     path: '/shows',
     summary: 'Create a show',
-    body: showSettingsSchema,
+    body: showSettingsSchema.safeExtend(clientId),
     reply: z.object({ id: idField, code: z.string() }),
   }),
   read: route({

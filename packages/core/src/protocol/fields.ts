@@ -6,6 +6,10 @@ export const idField = z.guid('That id is not valid').toLowerCase();
 export const idParams = z.object({ id: idField });
 export const emptyReply = z.object({});
 
+/** For the body of every create. A repeat with the same id makes nothing, and returns what the first one made. */
+export const clientId = { id: idField.optional() };
+export type WithClientId<Fields> = Fields & { id?: string };
+
 /** A time from a client, in any offset. It comes out in UTC, so that times compare as strings. */
 export const timeField = z.iso
   .datetime({ offset: true, error: 'Enter a date and time', abort: true })

@@ -9,7 +9,7 @@ import { FieldFrame, fieldStyles } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { knownZone, type DateTimeFieldProps } from './wallClock';
+import { fromWallClock, toWallClock, type DateTimeFieldProps } from './wallClock';
 
 /** Android has no picker for both, so it asks for the day and then the time. */
 function pickOnAndroid(value: Date, timeZoneName: string | undefined, onPicked: (picked: Date) => void): void {
@@ -30,13 +30,13 @@ function pickOnAndroid(value: Date, timeZoneName: string | undefined, onPicked: 
 export function DateTimeField({ value, onChange, timeZone, optional, ...words }: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation();
   const [wheelsOpen, setWheelsOpen] = useState(false);
-  const zone = knownZone(timeZone);
-  const shown = value ? formatDayAndTime(value, zone) : t('chooseTime');
+  const shown = value ? formatDayAndTime(value, timeZone) : t('chooseTime');
   const set = (picked: Date): void => onChange(new Date(new Date(picked).setSeconds(0, 0)).toISOString());
 
   function open(): void {
-    const current = value ? new Date(value) : new Date();
-    if (Platform.OS === 'android') return pickOnAndroid(current, zone, set);
+    const now = new Date().toISOString();
+    const current = new Date(value ?? fromWallClock(toWallClock(now), timeZone) ?? now);
+    if (Platform.OS === 'android') return pickOnAndroid(current, timeZone, set);
     if (!value) set(current);
     setWheelsOpen(!wheelsOpen || !value);
   }
@@ -61,7 +61,7 @@ export function DateTimeField({ value, onChange, timeZone, optional, ...words }:
           mode="datetime"
           display="spinner"
           value={new Date(value)}
-          timeZoneName={zone}
+          timeZoneName={timeZone}
           onValueChange={(_event, picked) => set(picked)}
         />
       )}

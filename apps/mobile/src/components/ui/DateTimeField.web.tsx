@@ -4,10 +4,9 @@ import { View } from 'react-native';
 import { colors, fonts, sizes, space, textSizes } from '../../theme';
 import { FieldFrame, fieldStyles } from './FieldFrame';
 import { scalable } from './textScale';
-import { fromWallClock, knownZone, toWallClock, type DateTimeFieldProps } from './wallClock';
+import { fromWallClock, toWallClock, type DateTimeFieldProps } from './wallClock';
 
 export function DateTimeField({ value, onChange, timeZone, optional, ...words }: DateTimeFieldProps): ReactElement {
-  const zone = knownZone(timeZone);
   // A half-typed year is no time yet, and must not be wiped under the typist.
   const [typed, setTyped] = useState<string | null>(null);
   return (
@@ -19,10 +18,10 @@ export function DateTimeField({ value, onChange, timeZone, optional, ...words }:
           aria-invalid={!!words.error}
           aria-required={!optional}
           max="2999-12-31T23:59"
-          value={typed ?? (value ? toWallClock(value, zone) : '')}
+          value={typed ?? (value ? toWallClock(value, timeZone) : '')}
           onChange={({ target }) => {
             setTyped(target.value);
-            onChange(fromWallClock(target.value, zone));
+            onChange(fromWallClock(target.value, timeZone));
           }}
           onBlur={() => setTyped(null)}
           style={inputStyle}

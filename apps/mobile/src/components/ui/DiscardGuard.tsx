@@ -2,22 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Question } from './AskSheet';
+import { DiscardQuestion } from './Question';
 import { Sheet } from './Sheet';
-
-/** Goes in a Sheet titled `discard.title`. A form in a sheet shows it in its own place, as iOS has one sheet at a time. */
-export function DiscardQuestion({ onDiscard, onKeep }: { onDiscard: () => unknown; onKeep: () => void }): ReactElement {
-  const { t } = useTranslation('common', { keyPrefix: 'discard' });
-  return (
-    <Question
-      body={t('body')}
-      confirmLabel={t('confirm')}
-      cancelLabel={t('keep')}
-      onConfirm={onDiscard}
-      onClose={onKeep}
-    />
-  );
-}
 
 /** Asks before the screen is left, `when` it holds something typed and unsaved. */
 export function DiscardGuard({ when }: { when: boolean }): ReactElement {

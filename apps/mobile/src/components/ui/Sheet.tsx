@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { NATIVE_DRIVER, useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, HEADER_TEXT_SCALE, radii, sizes, space } from '../../theme';
 import { DragDown, GestureRoot } from './gestures';
 import { IconButton } from './IconButton';
+import { DiscardQuestion } from './Question';
 import { CHECKS_FOR_MOVES } from './tapGuard';
 import { Tappable, useCover } from './Tappable';
 import { Text } from './Text';
@@ -19,10 +20,13 @@ interface Props {
   children: ReactNode;
 }
 
+/** A form inside a sheet tells it whether it holds something typed and unsaved. */
+export const TellUnsaved = createContext<((unsaved: boolean) => void) | undefined>(undefined);
+
 const RISE = 240;
 const DISMISS = { distance: 80, speed: 800 };
 
-/** A bottom sheet. Its children mount when it opens, so a form inside starts fresh each time. */
+/** A bottom sheet. Its children mount when it opens, so a form inside starts fresh, and it asks before dropping one. */
 export function Sheet({ visible, ...props }: Props): ReactElement | null {
   return visible ? <OpenSheet {...props} /> : null;
 }
@@ -31,6 +35,12 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const cover = useCover();
+  const [unsaved, setUnsaved] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+  // The question takes the form's place, as iOS has one sheet at a time.
+  const asking = leaving && unsaved;
+  const heading = asking ? t('discard.title') : title;
+  const close = unsaved ? () => setLeaving(!leaving) : onClose;
   const still = useReducedMotion();
   const [drop] = useState(() => new Animated.Value(still ? 0 : RISE));
   const settle = useMemo(
@@ -48,17 +58,17 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
 
   function release(distance: number, speed: number): void {
     settle();
-    if (distance > DISMISS.distance || speed > DISMISS.speed) onClose();
+    if (distance > DISMISS.distance || speed > DISMISS.speed) close();
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={heading} onRequestClose={close}>
       <GestureRoot style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Tappable
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            onPress={close}
             style={[styles.outside, { minHeight: insets.top + sizes.touch }]}
           />
           <Animated.View ref={cover} style={[styles.sheet, { transform: [{ translateY: drop }] }]}>
@@ -72,9 +82,9 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
                   maxFontSizeMultiplier={HEADER_TEXT_SCALE}
                   style={styles.title}
                 >
-                  {title}
+                  {heading}
                 </Text>
-                <IconButton icon="close" tone="soft" label={t('close')} onPress={onClose} />
+                <IconButton icon="close" tone="soft" label={t('close')} onPress={close} />
               </View>
             </DragDown>
             <ScrollView
@@ -82,7 +92,10 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.gutter }]}
             >
-              {children}
+              {asking && <DiscardQuestion onDiscard={onClose} onKeep={() => setLeaving(false)} />}
+              <View style={[styles.parts, asking && styles.hidden]}>
+                <TellUnsaved value={setUnsaved}>{children}</TellUnsaved>
+              </View>
             </ScrollView>
           </Animated.View>
         </KeyboardAvoidingView>
@@ -114,5 +127,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, paddingVertical: space.sm },
   head: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.gutter, paddingRight: space.sm },
+  parts: { gap: space.lg },
+  hidden: { display: 'none' },
   content: { gap: space.lg, paddingHorizontal: space.gutter, paddingTop: space.xs },
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import {
   get,
   useController,
@@ -14,6 +14,7 @@ import type * as z from 'zod';
 
 import { toProblem } from '../../lib/problem';
 import { Notice } from './Notice';
+import { TellUnsaved } from './Sheet';
 import { TextField, type TextFieldProps } from './TextField';
 
 export type Form<In extends FieldValues, Out = In> = UseFormReturn<In, unknown, Out>;
@@ -23,7 +24,15 @@ export function useSchemaForm<In extends FieldValues, Out>(
   schema: z.ZodType<Out, In>,
   defaultValues: DefaultValues<NoInfer<In>>,
 ): Form<In, Out> {
-  return useForm<In, unknown, Out>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<In, unknown, Out>({ resolver: zodResolver(schema), defaultValues });
+  const tellSheet = use(TellUnsaved);
+  const unsaved = !!tellSheet && form.formState.isDirty;
+  useEffect(() => {
+    if (!unsaved) return;
+    tellSheet(true);
+    return () => tellSheet(false);
+  }, [unsaved, tellSheet]);
+  return form;
 }
 
 /**

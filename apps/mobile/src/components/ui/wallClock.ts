@@ -1,4 +1,4 @@
-import type { IsoTime } from '@card-show/core';
+import { addMs, MINUTE, type IsoTime } from '@card-show/core';
 import { TZDate } from '@date-fns/tz/date';
 
 import type { FieldWords } from './FieldFrame';
@@ -6,19 +6,10 @@ import type { FieldWords } from './FieldFrame';
 export interface DateTimeFieldProps extends FieldWords {
   value: IsoTime | null | undefined;
   onChange: (value: IsoTime | null) => void;
-  /** The zone whose clock the person reads and sets. The device's when left out or unknown. */
+  /** The zone whose clock the person reads and sets. The device's when left out. */
   timeZone?: string;
   /** Offers to clear the value. */
   optional?: boolean;
-}
-
-/** `timeZone` if it names a zone. It may come from a field that is still being typed. */
-export function knownZone(timeZone: string | undefined): string | undefined {
-  try {
-    return timeZone ? new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone : undefined;
-  } catch {
-    return undefined;
-  }
 }
 
 /** What a clock in that zone reads, as "2027-01-06T09:30". */
@@ -38,3 +29,17 @@ export function fromWallClock(reading: string, timeZone?: string): IsoTime | nul
     : new Date(year, month - 1, day, hour, minute);
   return new Date(moment.getTime()).toISOString();
 }
+
+/**
+ * A form holds a time at a venue as what the venue's clock reads, written as a time in this zone.
+ * The hours that were typed then stay as they are when the venue's zone is corrected.
+ */
+export const READING_ZONE = 'UTC';
+
+const pastTheMinute = (time: IsoTime): number => Date.parse(time) % MINUTE;
+
+export const toVenueReading = (time: IsoTime, timeZone: string): IsoTime =>
+  addMs(`${toWallClock(time, timeZone)}:00.000Z`, pastTheMinute(time));
+
+export const fromVenueReading = (reading: IsoTime, timeZone: string): IsoTime =>
+  addMs(fromWallClock(reading, timeZone) ?? reading, pastTheMinute(reading));

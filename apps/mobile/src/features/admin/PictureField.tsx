@@ -3,30 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FieldFrame, Inline } from '../../components/ui';
-import { useTask } from '../../hooks/useTask';
-import { pickImage } from '../../services/files';
-import { useUploadImageMutation } from '../../store/endpoints/images';
+import type { PictureUpload } from '../../hooks/usePictureUpload';
 import { SponsorPicture } from '../shared/sponsors/SponsorCard';
 
 interface Props {
   image: StoredImage | null;
   banner: boolean;
   error?: string;
-  onChange: (image: StoredImage | null) => void;
+  upload: PictureUpload;
+  onRemove: () => void;
 }
 
-export function PictureField({ image, banner, error, onChange }: Props): ReactElement {
+export function PictureField({ image, banner, error, upload, onRemove }: Props): ReactElement {
   const { t } = useTranslation('admin', { keyPrefix: 'sponsors' });
-  const [upload] = useUploadImageMutation();
-  const choose = useTask(
-    async () => {
-      const file = await pickImage();
-      if (file) onChange(await upload({ file }).unwrap());
-    },
-    { inline: true },
-  );
   return (
-    <FieldFrame label={t('picture')} hint={t('pictureHint')} error={choose.problem?.message ?? error}>
+    <FieldFrame label={t('picture')} hint={t('pictureHint')} error={upload.failure ?? error}>
       {image && <SponsorPicture image={image} banner={banner} />}
       <Inline wrap>
         <Button
@@ -34,10 +25,10 @@ export function PictureField({ image, banner, error, onChange }: Props): ReactEl
           size="small"
           icon="image-outline"
           label={t('choosePicture')}
-          busy={choose.busy}
-          onPress={choose.run}
+          busy={upload.uploading}
+          onPress={upload.choose}
         />
-        {image && <Button kind="quiet" size="small" label={t('removePicture')} onPress={() => onChange(null)} />}
+        {image && <Button kind="quiet" size="small" label={t('removePicture')} onPress={onRemove} />}
       </Inline>
     </FieldFrame>
   );

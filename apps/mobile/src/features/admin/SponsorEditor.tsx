@@ -1,4 +1,12 @@
-import { DAY, MINUTE, sponsorKindSchema, sponsorSettingsSchema, toIso, type Sponsor } from '@card-show/core';
+import {
+  DAY,
+  MINUTE,
+  sponsorKindSchema,
+  sponsorSettingsSchema,
+  toIso,
+  type Sponsor,
+  type SponsorSettings,
+} from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +14,17 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ChoiceRow,
-  DiscardQuestion,
   FormNotice,
   FormText,
   FormTime,
   Sheet,
   showToast,
-  submitWith,
+  submitEdit,
   useSchemaForm,
 } from '../../components/ui';
-import { useAddSponsorMutation, useUpdateSponsorMutation } from '../../store/endpoints/content';
+import { useCreateOnce } from '../../hooks/useCreateOnce';
+import { usePictureUpload } from '../../hooks/usePictureUpload';
+import { useAddSponsorMutation, useAllSponsorsQuery, useUpdateSponsorMutation } from '../../store/endpoints/content';
 import { PictureField } from './PictureField';
 
 /** Showing from this minute, for thirty days. */
@@ -25,38 +34,57 @@ function blankSponsor(): Omit<Sponsor, 'id'> {
   return { kind: 'carousel', title: '', text: '', link: '', image: null, ...dates };
 }
 
+function valuesOf({ kind, title, text, link, image, activeFrom, activeTo }: Omit<Sponsor, 'id'>): SponsorSettings {
+  return { kind, title, text, link, imageId: image?.id ?? null, activeFrom, activeTo };
+}
+
+interface Props {
+  sponsor?: Sponsor;
+  onClose: () => void;
+}
+
 /** The sheet that adds a sponsor, or changes the one that is given. */
-export function SponsorEditor({ sponsor, onClose }: { sponsor?: Sponsor; onClose: () => void }): ReactElement {
+export function SponsorEditor(props: Props): ReactElement {
+  const { t } = useTranslation('admin');
+  return (
+    <Sheet visible title={t(props.sponsor ? 'sponsors.edit' : 'sponsors.add')} onClose={props.onClose}>
+      <SponsorForm {...props} />
+    </Sheet>
+  );
+}
+
+function SponsorForm({ sponsor, onClose }: Props): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
+  const { refetch } = useAllSponsorsQuery();
   const [addSponsor] = useAddSponsorMutation();
   const [updateSponsor] = useUpdateSponsorMutation();
-  const [{ image: firstImage, ...first }] = useState(() => sponsor ?? blankSponsor());
-  const [image, setImage] = useState(firstImage);
-  const [leaving, setLeaving] = useState(false);
-
-  const form = useSchemaForm(sponsorSettingsSchema, { ...first, imageId: firstImage?.id ?? null });
-  const { isDirty, isSubmitting } = form.formState;
+  const createOnce = useCreateOnce();
+  const [first] = useState(() => sponsor ?? blankSponsor());
+  const form = useSchemaForm(sponsorSettingsSchema, valuesOf(first));
+  const { isSubmitting } = form.formState;
   const kind = useController({ control: form.control, name: 'kind' }).field;
   const picture = useController({ control: form.control, name: 'imageId' });
-  const submit = submitWith(form, async (body) => {
-    await (sponsor ? updateSponsor({ params: { id: sponsor.id }, body }) : addSponsor({ body })).unwrap();
+
+  const [images, setImages] = useState({ saved: first.image, uploaded: first.image });
+  const upload = usePictureUpload((uploaded) => {
+    setImages((known) => ({ ...known, uploaded }));
+    picture.field.onChange(uploaded.id);
+  });
+
+  async function fetchSaved(): Promise<SponsorSettings | undefined> {
+    const saved = sponsor && (await refetch().unwrap()).sponsors.find(({ id }) => id === sponsor.id);
+    if (saved) setImages((known) => ({ ...known, saved: saved.image }));
+    return saved && valuesOf(saved);
+  }
+  const submit = submitEdit(form, fetchSaved, async (values) => {
+    const update = (id: string): ReturnType<typeof updateSponsor> => updateSponsor({ params: { id }, body: values });
+    await (sponsor ? update(sponsor.id).unwrap() : createOnce(values, (body) => addSponsor({ body }), update));
     showToast(t('sponsors.saved'), { tone: 'good' });
     onClose();
   });
 
-  if (leaving) {
-    return (
-      <Sheet visible title={t('common:discard.title')} onClose={() => setLeaving(false)}>
-        <DiscardQuestion onDiscard={onClose} onKeep={() => setLeaving(false)} />
-      </Sheet>
-    );
-  }
   return (
-    <Sheet
-      visible
-      title={t(sponsor ? 'sponsors.edit' : 'sponsors.add')}
-      onClose={isDirty ? () => setLeaving(true) : onClose}
-    >
+    <>
       <ChoiceRow
         label={t('sponsors.kind')}
         options={sponsorKindSchema.options.map((value) => ({ value, label: t(`sponsors.kinds.${value}`) }))}
@@ -67,12 +95,10 @@ export function SponsorEditor({ sponsor, onClose }: { sponsor?: Sponsor; onClose
       <FormText form={form} name="text" label={t('sponsors.text')} multiline />
       <PictureField
         banner={kind.value === 'carousel'}
-        image={image}
+        image={Object.values(images).find((image) => image?.id === picture.field.value) ?? null}
         error={picture.fieldState.error?.message}
-        onChange={(chosen) => {
-          setImage(chosen);
-          picture.field.onChange(chosen?.id ?? null);
-        }}
+        upload={upload}
+        onRemove={() => picture.field.onChange(null)}
       />
       <FormText
         form={form}
@@ -85,7 +111,12 @@ export function SponsorEditor({ sponsor, onClose }: { sponsor?: Sponsor; onClose
       <FormTime form={form} name="activeFrom" label={t('sponsors.activeFrom')} />
       <FormTime form={form} name="activeTo" label={t('sponsors.activeTo')} />
       <FormNotice form={form} />
-      <Button label={t('common:save')} busy={isSubmitting} onPress={submit} />
-    </Sheet>
+      <Button
+        label={t(upload.uploading ? 'common:uploading' : 'common:save')}
+        busy={isSubmitting}
+        disabled={upload.uploading}
+        onPress={submit}
+      />
+    </>
   );
 }

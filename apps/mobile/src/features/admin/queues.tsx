@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView, QueryView } from '../../components/ui';
-import { toWallClock } from '../../components/ui/wallClock';
 import {
   useDecideAccessMutation,
   useDecideSubmissionMutation,
@@ -27,7 +26,7 @@ export function SubmissionQueue(): ReactNode {
             key={show.id}
             queue="shows"
             name={show.name}
-            summary={`${show.venue}\n${showDates(show)} (${toWallClock(show.startsAt, show.timeZone).slice(0, 4)})`}
+            summary={`${show.venue}\n${showDates(show)}`}
             sender={`${t('from', { ...show.from, email: show.from.email ?? '' })}\n${t('shows.contact', { contact: show.contact })}`}
             decide={(status) => decide({ params: { id: show.id }, body: { status } }).unwrap()}
           />

@@ -1,4 +1,4 @@
-import { MAX_BINDERS, type Binder, type BinderDraft } from '@card-show/core';
+import { MAX_BINDERS, type Binder, type BinderDraft, type WithClientId } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import type { Db } from '../../db/database';
@@ -9,6 +9,7 @@ import {
   countBinders,
   deleteBinder,
   findBinders,
+  findEarlierBinder,
   findRegionSpelling,
   insertBinder,
   updateBinder,
@@ -29,10 +30,17 @@ async function rowFor(tx: Db, showId: string, draft: BinderDraft, ownId?: string
   return { showId, title: draft.title, region, tableId: table.id };
 }
 
-export function addBinder(ctx: Context, actor: Actor, showId: string, draft: BinderDraft): Promise<{ id: string }> {
+export function addBinder(
+  ctx: Context,
+  actor: Actor,
+  showId: string,
+  { id, ...draft }: WithClientId<BinderDraft>,
+): Promise<{ id: string }> {
   return changeFloor(ctx, actor, showId, async ({ tx }) => {
+    const earlier = await findEarlierBinder(tx, showId, id);
+    if (earlier) return earlier;
     if ((await countBinders(tx, showId)) >= MAX_BINDERS) throw new Refusal('TOO_MANY_BINDERS');
-    return insertBinder(tx, await rowFor(tx, showId, draft));
+    return insertBinder(tx, { ...(await rowFor(tx, showId, draft)), id });
   });
 }
 

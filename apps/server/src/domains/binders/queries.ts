@@ -2,6 +2,7 @@ import type { Binder } from '@card-show/core';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import { only } from '../../db/columns';
+import { createdEarlier } from '../../db/createdEarlier';
 import type { Db } from '../../db/database';
 import { showTables } from '../floor/schema';
 import { binders } from './schema';
@@ -43,6 +44,9 @@ export async function findRegionSpelling(
 
 export const countBinders = async (db: Db, showId: string): Promise<number> =>
   db.$count(binders, eq(binders.showId, showId));
+
+export const findEarlierBinder = (tx: Db, showId: string, id?: string): Promise<{ id: string } | undefined> =>
+  createdEarlier(tx, binders, id, { showId });
 
 export const insertBinder = async (tx: Db, binder: NewBinder): Promise<{ id: string }> =>
   only(await tx.insert(binders).values(binder).returning({ id: binders.id }));

@@ -1,4 +1,4 @@
-import { CONTENT_LIMITS, type Sponsor, type SponsorSettings } from '@card-show/core';
+import { CONTENT_LIMITS, type Sponsor, type SponsorSettings, type WithClientId } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import type { Db } from '../../db/database';
@@ -8,6 +8,7 @@ import {
   deleteSponsor,
   findActiveSponsors,
   findAllSponsors,
+  findEarlierSponsor,
   imageExists,
   insertSponsor,
   lockAndCountSponsors,
@@ -26,9 +27,15 @@ async function requirePicture(db: Db, { imageId }: SponsorSettings): Promise<voi
   if (imageId && !(await imageExists(db, imageId))) throw Refusal.field('imageId', 'Upload the picture again');
 }
 
-export function addSponsor(ctx: Context, actor: Actor, settings: SponsorSettings): Promise<{ id: string }> {
+export function addSponsor(
+  ctx: Context,
+  actor: Actor,
+  settings: WithClientId<SponsorSettings>,
+): Promise<{ id: string }> {
   requireRole(actor, 'admin');
   return ctx.transact(async ({ tx }) => {
+    const earlier = await findEarlierSponsor(tx, settings.id);
+    if (earlier) return earlier;
     if ((await lockAndCountSponsors(tx)) >= CONTENT_LIMITS.sponsors) throw new Refusal('TOO_MANY_SPONSORS');
     await requirePicture(tx, settings);
     return insertSponsor(tx, settings);

@@ -1,10 +1,11 @@
-import { CONTENT_LIMITS, type Decision, type NewSubmission, type Submission } from '@card-show/core';
+import { CONTENT_LIMITS, type Decision, type NewSubmission, type Submission, type WithClientId } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { grantRole, lockPeople, requireRole } from '../auth';
 import { insertShow } from '../shows';
 import {
+  findEarlierSubmission,
   findPendingSubmissionsOf,
   findSubmissionsOf,
   insertSubmission,
@@ -18,20 +19,26 @@ import type { SubmissionRow } from './schema';
 /** What a submission does not say. Its organizer sets these before publishing. */
 const DRAFT_DEFAULTS = { status: 'draft', currency: 'USD', lat: 0, lng: 0, radiusM: 200 } as const;
 
-export async function submitShow(ctx: Context, actor: Actor, show: NewSubmission): Promise<{ id: string }> {
+export async function submitShow(
+  ctx: Context,
+  actor: Actor,
+  { id, ...show }: WithClientId<NewSubmission>,
+): Promise<{ id: string }> {
   if (show.endsAt <= ctx.now()) throw Refusal.field('endsAt', 'That date has passed');
   await countApplication(ctx, actor);
   return ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
     await lockPeople(tx, actor.id);
+    const earlier = await findEarlierSubmission(tx, actor.id, id);
+    if (earlier) return earlier;
     const pending = await findPendingSubmissionsOf(tx, actor.id);
-    // Sent again, as after a time-out or to mend the details, it replaces the one that is waiting.
+    // Sent again to mend the details, it replaces the one that is waiting.
     const same = pending.find(({ name, startsAt }) => name === show.name && startsAt === show.startsAt);
     if (same) return updateSubmission(tx, same.id, show);
     if (pending.length >= CONTENT_LIMITS.pendingSubmissions) throw new Refusal('TOO_MANY_SUBMISSIONS');
 
     await askAdmins(transaction, actor, { title: 'A show was submitted', body: `${show.name}, at ${show.venue}` });
-    return insertSubmission(tx, { ...show, userId: actor.id, createdAt: now });
+    return insertSubmission(tx, { ...show, id, userId: actor.id, createdAt: now });
   });
 }
 

@@ -1,7 +1,8 @@
-import type { IsoTime, ManagedRaffle } from '@card-show/core';
+import type { IsoTime, ManagedRaffle, WithClientId } from '@card-show/core';
 import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../db/columns';
+import { createdEarlier } from '../../db/createdEarlier';
 import type { Db } from '../../db/database';
 import { batchedLookup } from '../../db/lookup';
 import { oncePer } from '../../lib/oncePer';
@@ -54,9 +55,12 @@ export const findRafflesWithEntries = (db: Db, showId: string): Promise<ManagedR
 export const countRaffles = async (db: Db, showId: string): Promise<number> =>
   db.$count(raffles, eq(raffles.showId, showId));
 
+export const findEarlierRaffle = (tx: Db, showId: string, id?: string): Promise<RaffleRow | undefined> =>
+  createdEarlier(tx, raffles, id, { showId });
+
 export const insertDraftRaffle = async (
   tx: Db,
-  raffle: Pick<RaffleRow, 'showId' | 'prize'>,
+  raffle: WithClientId<Pick<RaffleRow, 'showId' | 'prize'>>,
   now: IsoTime,
 ): Promise<RaffleRow> =>
   only(

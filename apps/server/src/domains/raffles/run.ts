@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { isOver, MAX_RAFFLES } from '@card-show/core';
+import { isOver, MAX_RAFFLES, type WithClientId } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
@@ -11,6 +11,7 @@ import {
   countRaffles,
   deleteRaffle,
   findAttendingEntrant,
+  findEarlierRaffle,
   insertDraftRaffle,
   lockRaffle,
   updateRaffle,
@@ -18,13 +19,20 @@ import {
 import { noSuchRaffle } from './read';
 import type { RaffleRow } from './schema';
 
-export function createRaffle(ctx: Context, actor: Actor, showId: string, prize: string): Promise<{ id: string }> {
+export function createRaffle(
+  ctx: Context,
+  actor: Actor,
+  showId: string,
+  { id, prize }: WithClientId<{ prize: string }>,
+): Promise<{ id: string }> {
   return ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
     await lockShowToChange(transaction, actor, showId);
+    const earlier = await findEarlierRaffle(tx, showId, id);
+    if (earlier) return earlier;
     if ((await countRaffles(tx, showId)) >= MAX_RAFFLES) throw new Refusal('TOO_MANY_RAFFLES');
     transaction.events.changed('managedRaffles', showId);
-    return insertDraftRaffle(tx, { showId, prize }, now);
+    return insertDraftRaffle(tx, { id, showId, prize }, now);
   });
 }
 

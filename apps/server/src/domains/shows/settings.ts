@@ -1,6 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { hasVenuePosition, isListed, isOver, showSchema, type ShowChanges, type ShowSettings } from '@card-show/core';
+import {
+  hasVenuePosition,
+  isListed,
+  isOver,
+  showSchema,
+  type ShowChanges,
+  type ShowSettings,
+  type WithClientId,
+} from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
@@ -9,7 +17,7 @@ import { ownsImage } from '../images';
 import { insertShow } from './codes';
 import { lockShowToChange, requireOwnShow } from './organizers';
 import { hashPasscode } from './passcode';
-import { updateShowRow } from './queries/shows';
+import { findEarlierShow, updateShowRow } from './queries/shows';
 import type { NewShow, ShowRow } from './schema';
 
 /** The columns for these settings. Those that come out undefined stay as they are. */
@@ -26,11 +34,17 @@ async function toColumns(
   return { ...settings, passwordlessFrom, passwordlessTo, vendorPasscodeHash };
 }
 
-export async function createShow(ctx: Context, actor: Actor, { status, ...settings }: ShowSettings): Promise<ShowRow> {
+export async function createShow(
+  ctx: Context,
+  actor: Actor,
+  { id, status, ...settings }: WithClientId<ShowSettings>,
+): Promise<ShowRow> {
   requireRole(actor, 'organizer');
   const columns = await toColumns(ctx, actor, settings);
   return ctx.transact(async ({ tx, events }) => {
-    const show = await insertShow(tx, { ...columns, status, organizerId: actor.id });
+    const earlier = await findEarlierShow(tx, actor.id, id);
+    if (earlier) return earlier;
+    const show = await insertShow(tx, { ...columns, id, status, organizerId: actor.id });
     events.changed('showSettings', show.id);
     return show;
   });

@@ -39,7 +39,11 @@ function NameForm({ displayName, onSaved }: { displayName: string; onSaved: () =
   const { t } = useTranslation(['settings', 'common']);
   const [updateProfile] = useUpdateProfileMutation();
   const form = useSchemaForm(profileSchema, { displayName });
-  const submit = submitWith(form, (body) => updateProfile({ body }).unwrap().then(onSaved));
+  const { isDirty } = form.formState;
+  const submit = submitWith(form, async (body) => {
+    if (isDirty) await updateProfile({ body }).unwrap();
+    onSaved();
+  });
   return (
     <>
       <FormText

@@ -2,12 +2,15 @@ import { profileSchema } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormText, NavyHeader, Page, submitWith, useSchemaForm } from '../../../components/ui';
+import { Button, FormText, NavyHeader, Page, submitWith, useSchemaForm } from '../../../components/ui';
+import { useAppDispatch } from '../../../hooks/store';
 import { useUpdateProfileMutation } from '../../../store/endpoints/accounts';
+import { signOut } from '../../../store/session/thunks';
 import { SubmitStep } from './SubmitStep';
 
 export function NameStep(): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
+  const dispatch = useAppDispatch();
   const [updateProfile] = useUpdateProfileMutation();
   const form = useSchemaForm(profileSchema, { displayName: '' });
   const submit = submitWith(form, (body) => updateProfile({ body }).unwrap());
@@ -24,6 +27,7 @@ export function NameStep(): ReactElement {
         onSubmitEditing={submit}
       />
       <SubmitStep form={form} label={t('saveName')} onPress={submit} />
+      <Button kind="quiet" label={t('changeEmail')} onPress={() => dispatch(signOut())} />
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { announcementSchema, messageAudienceSchema, type MessageAudience, type Recipient } from '@card-show/core';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ import {
   useSchemaForm,
 } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
-import { newId } from '../../../lib/ids';
+import { useCreateOnce } from '../../../hooks/useCreateOnce';
 import { useSendMessageMutation } from '../../../store/endpoints/messages';
 import { draftPutAside, selectMessageDraft } from '../../../store/messageDrafts';
 import { selectMe } from '../../../store/session/slice';
@@ -36,19 +36,13 @@ export function AnnouncementForm({ showId }: { showId: string }): ReactElement {
   });
   useEffect(() => () => putAside(), []);
 
-  // Trying the same message again keeps its id, so that a lost reply cannot notify the hall twice.
-  const unconfirmed = useRef(new Map<string, string>());
-  const submit = (): Promise<void> =>
-    submitWith(form, async (message) => {
-      const key = JSON.stringify(message);
-      const id = unconfirmed.current.get(key) ?? newId();
-      unconfirmed.current.set(key, id);
-      await sendMessage({ params: { id: showId }, body: { ...message, id } }).unwrap();
-      unconfirmed.current.delete(key);
-      // On a slow network, the next message may have been started already.
-      if (form.getValues('body').trim() === message.body) form.reset({ ...form.getValues(), body: '' });
-      showToast(t('sent'), { tone: 'good' });
-    })();
+  const createOnce = useCreateOnce();
+  const submit = submitWith(form, async (message) => {
+    await createOnce(message, (body) => sendMessage({ params: { id: showId }, body }));
+    // On a slow network, the next message may have been started already.
+    if (form.getValues('body').trim() === message.body) form.reset({ ...form.getValues(), body: '' });
+    showToast(t('sent'), { tone: 'good' });
+  });
 
   function address(to: MessageAudience, person: Recipient | null = null): void {
     setRecipient(person);

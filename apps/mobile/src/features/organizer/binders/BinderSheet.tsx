@@ -1,20 +1,25 @@
-import { binderDraftSchema, type Binder } from '@card-show/core';
+import { binderDraftSchema, type Binder, type BinderDraft } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
   Chip,
-  DiscardQuestion,
   FormNotice,
   FormText,
   Inline,
   Question,
   Sheet,
-  submitWith,
+  submitEdit,
   useSchemaForm,
 } from '../../../components/ui';
-import { useAddBinderMutation, useChangeBinderMutation, useRemoveBinderMutation } from '../../../store/endpoints/floor';
+import { useCreateOnce } from '../../../hooks/useCreateOnce';
+import {
+  useAddBinderMutation,
+  useBindersQuery,
+  useChangeBinderMutation,
+  useRemoveBinderMutation,
+} from '../../../store/endpoints/floor';
 
 interface Props {
   showId: string;
@@ -27,53 +32,61 @@ interface Props {
 
 const MAX_SHORTCUTS = 12;
 
-export function BinderSheet({ showId: id, binder, regions, onClose }: Props): ReactElement {
+const valuesOf = (binder?: Binder): BinderDraft => ({
+  title: binder?.title ?? '',
+  region: binder?.region ?? '',
+  table: binder?.table ?? '',
+});
+
+export function BinderSheet(props: Props): ReactElement {
+  const { t } = useTranslation('floor', { keyPrefix: 'binders' });
+  const { binder, onClose } = props;
+  const [removing, setRemoving] = useState(false);
+  const title = binder && removing ? t('removeTitle', { title: binder.title }) : t(binder ? 'edit' : 'add');
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      <BinderForm {...props} removing={removing} onRemoving={setRemoving} />
+    </Sheet>
+  );
+}
+
+function BinderForm(props: Props & { removing: boolean; onRemoving: (removing: boolean) => void }): ReactElement {
+  const { showId: id, binder, regions, onClose, removing, onRemoving } = props;
   const { t } = useTranslation(['floor', 'common']);
-  const [asking, setAsking] = useState<'remove' | 'discard'>();
+  const { refetch } = useBindersQuery({ params: { id } });
   const [add] = useAddBinderMutation();
   const [change] = useChangeBinderMutation();
   const [remove] = useRemoveBinderMutation();
-  const form = useSchemaForm(binderDraftSchema, {
-    title: binder?.title ?? '',
-    region: binder?.region ?? '',
-    table: binder?.table ?? '',
-  });
-  const { isDirty, isSubmitting } = form.formState;
-  const submit = submitWith(form, async (body) => {
-    await (binder ? change({ params: { id, binderId: binder.id }, body }) : add({ params: { id }, body })).unwrap();
+  const createOnce = useCreateOnce();
+  const form = useSchemaForm(binderDraftSchema, valuesOf(binder));
+  const { isSubmitting } = form.formState;
+
+  async function fetchSaved(): Promise<BinderDraft | undefined> {
+    const saved = binder && (await refetch().unwrap()).binders.find((each) => each.id === binder.id);
+    return saved && valuesOf(saved);
+  }
+  const submit = submitEdit(form, fetchSaved, async (values) => {
+    const update = (binderId: string): ReturnType<typeof change> => change({ params: { id, binderId }, body: values });
+    await (binder ? update(binder.id).unwrap() : createOnce(values, (body) => add({ params: { id }, body }), update));
     onClose();
   });
-  const back = (): void => setAsking(undefined);
 
-  if (asking === 'discard') {
+  if (removing && binder) {
     return (
-      <Sheet visible title={t('common:discard.title')} onClose={back}>
-        <DiscardQuestion onDiscard={onClose} onKeep={back} />
-      </Sheet>
-    );
-  }
-  if (asking === 'remove' && binder) {
-    const confirm = (): Promise<void> =>
-      remove({ params: { id, binderId: binder.id } })
-        .unwrap()
-        .then(onClose);
-    return (
-      <Sheet visible title={t('binders.removeTitle', { title: binder.title })} onClose={back}>
-        <Question
-          body={t('binders.removeBody')}
-          confirmLabel={t('binders.remove')}
-          onConfirm={confirm}
-          onClose={back}
-        />
-      </Sheet>
+      <Question
+        body={t('binders.removeBody')}
+        confirmLabel={t('binders.remove')}
+        onConfirm={() =>
+          remove({ params: { id, binderId: binder.id } })
+            .unwrap()
+            .then(onClose)
+        }
+        onClose={() => onRemoving(false)}
+      />
     );
   }
   return (
-    <Sheet
-      visible
-      title={t(binder ? 'binders.edit' : 'binders.add')}
-      onClose={isDirty ? () => setAsking('discard') : onClose}
-    >
+    <>
       <FormText form={form} name="title" label={t('binders.title')} />
       <FormText form={form} name="region" label={t('binders.region')} />
       {regions.length > 0 && (
@@ -98,7 +111,7 @@ export function BinderSheet({ showId: id, binder, regions, onClose }: Props): Re
       />
       <FormNotice form={form} />
       <Button label={t('common:save')} busy={isSubmitting} onPress={submit} />
-      {binder && <Button kind="quiet" label={t('binders.remove')} onPress={() => setAsking('remove')} />}
-    </Sheet>
+      {binder && <Button kind="quiet" label={t('binders.remove')} onPress={() => onRemoving(true)} />}
+    </>
   );
 }

@@ -14,6 +14,7 @@ import {
   submitWith,
   useSchemaForm,
 } from '../../../components/ui';
+import { useCreateOnce } from '../../../hooks/useCreateOnce';
 import { useCreateRaffleMutation, useManagedRafflesQuery } from '../../../store/endpoints/raffles';
 import { RaffleControls } from './RaffleControls';
 
@@ -24,8 +25,9 @@ export function RafflesTab({ showId }: { showId: string }): ReactElement {
   const query = useManagedRafflesQuery({ params });
   const [createRaffle] = useCreateRaffleMutation();
   const form = useSchemaForm(newRaffleSchema, { prize: '' });
-  const submit = submitWith(form, async (body) => {
-    await createRaffle({ params, body }).unwrap();
+  const createOnce = useCreateOnce();
+  const submit = submitWith(form, async (raffle) => {
+    await createOnce(raffle, (body) => createRaffle({ params, body }));
     form.reset();
   });
   return (

@@ -1,9 +1,9 @@
-import { toRosterRows, vendorDetailsSchema, type RosterEntry } from '@card-show/core';
+import { toRosterRows, vendorDetailsSchema, type RosterEntry, type VendorDetails } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormNotice, FormText, showToast, Stack, submitWith, useSchemaForm } from '../../../components/ui';
-import { useEditVendorMutation, useListVendorsMutation } from '../../../store/endpoints/roster';
+import { Button, FormNotice, FormText, showToast, Stack, submitEdit, useSchemaForm } from '../../../components/ui';
+import { useEditVendorMutation, useListVendorsMutation, useRosterQuery } from '../../../store/endpoints/roster';
 import { useApprove } from './useApprove';
 
 interface Props {
@@ -15,20 +15,27 @@ interface Props {
   onRemove: (vendor: RosterEntry) => void;
 }
 
+const valuesOf = (vendor?: RosterEntry): VendorDetails => ({
+  email: vendor?.email ?? '',
+  businessName: vendor?.businessName ?? '',
+  tables: vendor?.tables.map(({ label }) => label).join(', ') ?? '',
+});
+
 export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props): ReactElement {
   const { t } = useTranslation(['organizer', 'common']);
+  const { refetch } = useRosterQuery({ params: { id: showId } });
   const [listVendors] = useListVendorsMutation();
   const [editVendor] = useEditVendorMutation();
   const approve = useApprove(showId);
-  const form = useSchemaForm(vendorDetailsSchema, {
-    email: vendor?.email ?? '',
-    businessName: vendor?.businessName ?? '',
-    tables: vendor?.tables.map(({ label }) => label).join(', ') ?? '',
-  });
+  const form = useSchemaForm(vendorDetailsSchema, valuesOf(vendor));
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
 
+  async function fetchSaved(): Promise<VendorDetails | undefined> {
+    const saved = vendor && (await refetch().unwrap()).vendors.find(({ id }) => id === vendor.id);
+    return saved && valuesOf(saved);
+  }
   const save = (andApprove: boolean): (() => Promise<void>) =>
-    submitWith(form, async (details) => {
+    submitEdit(form, fetchSaved, async (details) => {
       if (vendor) {
         // A denied vendor holds no tables, so the approval goes first.
         if (andApprove) await approve(vendor);

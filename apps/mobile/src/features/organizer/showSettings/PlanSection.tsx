@@ -4,35 +4,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Panel, Text } from '../../../components/ui';
-import { useTask } from '../../../hooks/useTask';
-import { pickImage } from '../../../services/files';
+import type { PictureUpload } from '../../../hooks/usePictureUpload';
 import { serverUrl } from '../../../services/urls';
-import { useUploadImageMutation } from '../../../store/endpoints/images';
 import type { SettingsFormState } from './settingsValues';
 
-interface Props {
-  form: SettingsFormState;
-  /** Saving halfway through an upload would leave the plan out. */
-  onUploading: (uploading: boolean) => void;
-}
-
-export function PlanSection({ form, onUploading }: Props): ReactElement {
+export function PlanSection({ form, upload }: { form: SettingsFormState; upload: PictureUpload }): ReactElement {
   const { t } = useTranslation('organizer', { keyPrefix: 'settings' });
-  const { value: plan, onChange } = useController({ control: form.control, name: 'floorPlan' }).field;
-  const [uploadImage] = useUploadImageMutation();
-  const { run, busy, problem } = useTask(
-    async () => {
-      const file = await pickImage();
-      if (!file) return;
-      onUploading(true);
-      onChange(
-        await uploadImage({ file })
-          .unwrap()
-          .finally(() => onUploading(false)),
-      );
-    },
-    { inline: true },
-  );
+  const { field, fieldState } = useController({ control: form.control, name: 'floorPlan' });
+  const { value: plan, onChange } = field;
   return (
     <Panel title={t('plan')}>
       {plan ? (
@@ -47,14 +26,14 @@ export function PlanSection({ form, onUploading }: Props): ReactElement {
           {t('planHint')}
         </Text>
       )}
-      <Notice message={problem?.message} />
+      <Notice message={upload.failure ?? fieldState.error?.message} />
       <Button
         kind="secondary"
         size="small"
         icon="image-outline"
         label={t(plan ? 'replacePlan' : 'uploadPlan')}
-        busy={busy}
-        onPress={run}
+        busy={upload.uploading}
+        onPress={upload.choose}
       />
       {plan && <Button kind="quiet" size="small" label={t('removePlan')} onPress={() => onChange(null)} />}
     </Panel>

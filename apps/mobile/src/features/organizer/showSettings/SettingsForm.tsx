@@ -1,4 +1,5 @@
 import type { OwnShow } from '@card-show/core';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,28 +10,34 @@ import {
   Notice,
   Page,
   showToast,
-  submitWith,
+  submitEdit,
   useSchemaForm,
 } from '../../../components/ui';
+import { useCreateOnce } from '../../../hooks/useCreateOnce';
+import { usePictureUpload } from '../../../hooks/usePictureUpload';
 import { goBack, goTo } from '../../../lib/navigate';
-import { useCreateShowMutation, useUpdateShowMutation } from '../../../store/endpoints/shows';
+import { useCreateShowMutation, useOwnShowQuery, useUpdateShowMutation } from '../../../store/endpoints/shows';
 import { PlanSection } from './PlanSection';
 import { DatesSection, EntrySection, FenceSection, NameSection } from './sections';
-import { settingsSchema, settingsValues } from './settingsValues';
+import { settingsSchema, settingsValues, type SettingsValues } from './settingsValues';
 
 /** A show's settings, or without `show` those of a new draft. */
 export function SettingsForm({ show }: { show?: OwnShow }): ReactElement {
-  const { t } = useTranslation('organizer');
+  const { t } = useTranslation(['organizer', 'common']);
   const [createShow] = useCreateShowMutation();
   const [updateShow] = useUpdateShowMutation();
+  const createOnce = useCreateOnce();
   const form = useSchemaForm(settingsSchema, settingsValues(show));
   const { isDirty, isSubmitting, errors } = form.formState;
   const [savedId, setSavedId] = useState<string>();
-  const [uploading, setUploading] = useState(false);
+  const upload = usePictureUpload((plan) => form.setValue('floorPlan', plan, { shouldDirty: true }));
+  const { refetch } = useOwnShowQuery(show ? { params: { id: show.id } } : skipToken);
 
-  const submit = submitWith(form, async (body) => {
-    if (!show) return setSavedId((await createShow({ body }).unwrap()).id);
-    await updateShow({ params: { id: show.id }, body }).unwrap();
+  const fetchSaved = async (): Promise<SettingsValues | undefined> => show && settingsValues(await refetch().unwrap());
+  const submit = submitEdit(form, fetchSaved, async (values) => {
+    const update = (id: string): ReturnType<typeof updateShow> => updateShow({ params: { id }, body: values });
+    if (!show) return setSavedId((await createOnce(values, (body) => createShow({ body }), update)).id);
+    await update(show.id).unwrap();
     showToast(t('settings.saved'));
     setSavedId(show.id);
   });
@@ -49,9 +56,9 @@ export function SettingsForm({ show }: { show?: OwnShow }): ReactElement {
         message={errors.root?.message ?? (Object.keys(errors).length > 0 ? t('settings.checkFields') : undefined)}
       />
       <Button
-        label={t(isNew ? 'settings.createDraft' : 'settings.save')}
+        label={t(upload.uploading ? 'common:uploading' : isNew ? 'settings.createDraft' : 'settings.save')}
         busy={isSubmitting}
-        disabled={uploading}
+        disabled={upload.uploading}
         onPress={submit}
       />
     </>
@@ -69,7 +76,7 @@ export function SettingsForm({ show }: { show?: OwnShow }): ReactElement {
         second={
           <>
             <EntrySection form={form} hasPasscode={!!show?.hasPasscode} />
-            <PlanSection form={form} onUploading={setUploading} />
+            <PlanSection form={form} upload={upload} />
           </>
         }
       />

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChoiceRow, FormText, FormTime, Panel, Stack, Text } from '../../../components/ui';
+import { READING_ZONE } from '../../../components/ui/wallClock';
 import { useLocation } from '../../../hooks/device';
 import { useTask } from '../../../hooks/useTask';
 import { writeCoordinates } from './coordinates';
@@ -40,7 +41,7 @@ interface TimeProps extends Props {
 
 /** A time on the venue's clock. */
 function VenueTime(props: TimeProps): ReactElement {
-  return <FormTime {...props} timeZone={useWatch({ control: props.form.control, name: 'timeZone' }).trim()} />;
+  return <FormTime {...props} timeZone={READING_ZONE} />;
 }
 
 export function DatesSection({ form }: Props): ReactElement {
@@ -95,12 +96,13 @@ export function EntrySection({ form, hasPasscode }: Props & { hasPasscode: boole
           onChange={onChange}
         />
       )}
-      {choice === 'replace' && (
+      {(choice === 'replace' || !hasPasscode) && (
         <FormText
           form={form}
           name="vendorPasscode"
           label={t(hasPasscode ? 'newPasscode' : 'passcode')}
           hint={t('passcodeHint')}
+          onChangeText={(text) => !hasPasscode && onChange(text.trim() ? 'replace' : 'keep')}
           {...VERBATIM}
         />
       )}

@@ -4,12 +4,14 @@ import {
   imageSchema,
   passcodeField,
   showFields,
+  type IsoTime,
   type OwnShow,
   type ShowChanges,
 } from '@card-show/core';
 import * as z from 'zod';
 
 import type { Form } from '../../../components/ui';
+import { fromVenueReading, toVenueReading } from '../../../components/ui/wallClock';
 import { deviceTimeZone } from '../../../lib/format';
 import { i18n } from '../../../lib/i18n';
 import { parseCoordinates, writeCoordinates } from './coordinates';
@@ -21,6 +23,21 @@ const centreField = z.string().transform((text, check) => {
   if (!position) check.addIssue({ code: 'custom', message: i18n.t('organizer:settings.badCentre') });
   return position ?? z.NEVER;
 });
+
+type Times = Pick<ShowChanges, 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo' | 'timeZone'>;
+
+function convertTimes(show: Times, convert: (time: IsoTime, timeZone: string) => IsoTime): Times {
+  const { timeZone, passwordlessFrom: from, passwordlessTo: to } = show;
+  return {
+    timeZone,
+    startsAt: convert(show.startsAt, timeZone),
+    endsAt: convert(show.endsAt, timeZone),
+    passwordlessFrom: from && convert(from, timeZone),
+    passwordlessTo: to && convert(to, timeZone),
+  };
+}
+
+const NO_TIMES = { startsAt: '', endsAt: '', passwordlessFrom: null, passwordlessTo: null };
 
 /** The server's rules, applied to the settings as they are typed. */
 export const settingsSchema = showFields
@@ -38,6 +55,7 @@ export const settingsSchema = showFields
   .superRefine(checkShowTimes)
   .transform(({ centre, passcodeChoice, vendorPasscode, floorPlan, ...same }): ShowChanges => ({
     ...same,
+    ...convertTimes(same, fromVenueReading),
     ...centre,
     vendorPasscode: { keep: undefined, replace: vendorPasscode || undefined, clear: null }[passcodeChoice],
     floorPlanId: floorPlan?.id ?? null,
@@ -51,14 +69,10 @@ export function settingsValues(show?: OwnShow): SettingsValues {
     name: show?.name ?? '',
     venue: show?.venue ?? '',
     currency: show?.currency ?? 'USD',
-    timeZone: show?.timeZone ?? deviceTimeZone(),
-    startsAt: show?.startsAt ?? '',
-    endsAt: show?.endsAt ?? '',
+    ...(show ? convertTimes(show, toVenueReading) : { ...NO_TIMES, timeZone: deviceTimeZone() }),
     centre: show && hasVenuePosition(show) ? writeCoordinates(show) : '',
     radiusM: String(show?.radiusM ?? USUAL_RADIUS_M),
-    passwordlessFrom: show?.passwordlessFrom ?? null,
-    passwordlessTo: show?.passwordlessTo ?? null,
-    passcodeChoice: show?.hasPasscode ? 'keep' : 'replace',
+    passcodeChoice: 'keep',
     vendorPasscode: '',
     floorPlan: show?.floorPlan ?? null,
   };

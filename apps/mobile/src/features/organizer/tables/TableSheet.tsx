@@ -70,11 +70,11 @@ function Rename({ showId, table, onDone }: Pick<Props, 'showId' | 'table'> & { o
   const { t } = useTranslation(['floor', 'common']);
   const [rename] = useRenameTableMutation();
   const form = useSchemaForm(tableLabelSchema, { label: table.label });
-  const submit = submitWith(form, (body) =>
-    rename({ params: { id: showId, tableId: table.id }, body })
-      .unwrap()
-      .then(onDone),
-  );
+  const { isDirty } = form.formState;
+  const submit = submitWith(form, async (body) => {
+    if (isDirty) await rename({ params: { id: showId, tableId: table.id }, body }).unwrap();
+    onDone();
+  });
   return (
     <>
       <FormText

@@ -9,6 +9,7 @@ import {
 } from '@card-show/core';
 
 import { toWallClock } from '../../../components/ui/wallClock';
+import { deviceTimeZone } from '../../../lib/format';
 
 export interface NearbyShow {
   show: ListedShow;
@@ -27,16 +28,30 @@ function firstDayOf(show: ListedShow): string {
   return day;
 }
 
-/** Live shows first, then day by day, and the nearest first within each. The position never leaves the device. */
+/** As far as someone might drive for a show. */
+const IN_REACH_M = 300_000;
+
+const continentOf = (timeZone: string): string | undefined => timeZone.split('/')[0];
+
+/**
+ * Shows in reach, and then the others. Each part has live shows first, then goes day by day, the nearest first.
+ * With no position, the device's time zone tells the continent. The position never leaves the device.
+ */
 export function nearbyShows(shows: readonly ListedShow[], position: Position | null, now: IsoTime): NearbyShow[] {
+  const continent = continentOf(deviceTimeZone());
   return shows
     .filter((show) => isListed(show, now))
     .map((show) => {
       const live = showPhase(show, now) === 'live';
       const metres = position && metresBetween(position, show);
       const day = live ? '' : firstDayOf(show);
-      return { day, nearby: { show, live, metres, inside: !!position && isInsideFence(position, show) } };
+      const far = metres === null ? continentOf(show.timeZone) !== continent : metres > IN_REACH_M;
+      return {
+        far: Number(far),
+        day,
+        nearby: { show, live, metres, inside: !!position && isInsideFence(position, show) },
+      };
     })
-    .sort((a, b) => a.day.localeCompare(b.day) || (a.nearby.metres ?? 0) - (b.nearby.metres ?? 0))
+    .sort((a, b) => a.far - b.far || a.day.localeCompare(b.day) || (a.nearby.metres ?? 0) - (b.nearby.metres ?? 0))
     .map(({ nearby }) => nearby);
 }

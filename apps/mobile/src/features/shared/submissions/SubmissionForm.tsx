@@ -1,6 +1,5 @@
 import { newSubmissionSchema } from '@card-show/core';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,7 +13,9 @@ import {
   Text,
   useSchemaForm,
 } from '../../../components/ui';
+import { fromVenueReading, READING_ZONE } from '../../../components/ui/wallClock';
 import { useMe } from '../../../hooks/session';
+import { useCreateOnce } from '../../../hooks/useCreateOnce';
 import { deviceTimeZone } from '../../../lib/format';
 import { useSubmitShowMutation } from '../../../store/endpoints/content';
 
@@ -29,8 +30,13 @@ export function SubmissionForm({ onSent }: { onSent: () => void }): ReactElement
     timeZone: deviceTimeZone(),
     contact: useMe().email,
   });
-  const timeZone = useWatch({ control: form.control, name: 'timeZone' }).trim();
-  const submit = submitWith(form, (body) => submitShow({ body }).unwrap().then(onSent));
+  const createOnce = useCreateOnce();
+  const submit = submitWith(form, async (typed) => {
+    const startsAt = fromVenueReading(typed.startsAt, typed.timeZone);
+    const endsAt = fromVenueReading(typed.endsAt, typed.timeZone);
+    await createOnce({ ...typed, startsAt, endsAt }, (body) => submitShow({ body }));
+    onSent();
+  });
   const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
   return (
     <>
@@ -39,8 +45,8 @@ export function SubmissionForm({ onSent }: { onSent: () => void }): ReactElement
         <FormText form={form} name="name" label={t('name')} autoCapitalize="words" />
         <FormText form={form} name="venue" label={t('venue')} autoCapitalize="words" />
         <FormText form={form} name="timeZone" label={t('timeZone')} {...verbatim} />
-        <FormTime form={form} name="startsAt" label={t('startsAt')} timeZone={timeZone} />
-        <FormTime form={form} name="endsAt" label={t('endsAt')} timeZone={timeZone} />
+        <FormTime form={form} name="startsAt" label={t('startsAt')} timeZone={READING_ZONE} />
+        <FormTime form={form} name="endsAt" label={t('endsAt')} timeZone={READING_ZONE} />
         <FormText form={form} name="contact" label={t('contact')} hint={t('contactHint')} {...verbatim} />
       </Panel>
       <FormNotice form={form} />

@@ -1,16 +1,17 @@
 import type { IncomingPing } from '@card-show/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyView, ChoiceRow, QueryView } from '../../../components/ui';
+import { ChoiceRow, EmptyView, Pill, QueryView } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
+import { joinFacts } from '../../../lib/cardLabel';
 import { useInView } from '../../../lib/useInView';
 import { isUnanswered, selectIncomingPings } from '../../../store/pings/incomingSelectors';
 import { selectSearchNotices } from '../../../store/pings/searchNotices';
 import { space } from '../../../theme';
 import { usePingsQuery } from '../../shared/pings/usePingsQuery';
-import { PingList } from './PingList';
+import { PingList, type Waiting } from './PingList';
 import { SearchNotices } from './SearchNotices';
 import { WhileOnScreen } from './WhileOnScreen';
 
@@ -33,6 +34,7 @@ const FILTERS: Record<Exclude<ViewName, 'searches'>, (ping: IncomingPing) => boo
 export function IncomingTab(): ReactElement {
   const { t } = useTranslation('vendor');
   const [view, setView] = useState<ViewName>('all');
+  const [waiting, setWaiting] = useState<Waiting>();
   const searches = useAppSelector((state) => selectSearchNotices(state).length);
 
   const options = VIEWS.map((value) => {
@@ -46,24 +48,48 @@ export function IncomingTab(): ReactElement {
     <View style={styles.tab}>
       {useInView() && <WhileOnScreen />}
       <View style={styles.views}>
-        <ChoiceRow scroll hideLabel label={t('views.label')} options={options} value={view} onChange={setView} />
+        <View style={styles.choices}>
+          <ChoiceRow scroll hideLabel label={t('views.label')} options={options} value={view} onChange={setView} />
+        </View>
+        {waiting && <WaitingPill {...waiting} />}
       </View>
-      {view === 'searches' ? <SearchNotices empty={empty} /> : <Pings key={view} fits={FILTERS[view]} empty={empty} />}
+      {view === 'searches' ? (
+        <SearchNotices empty={empty} />
+      ) : (
+        <Pings key={view} fits={FILTERS[view]} empty={empty} onWaiting={setWaiting} />
+      )}
     </View>
   );
 }
 
-function Pings({ fits, empty }: { fits: (ping: IncomingPing) => boolean; empty: ReactElement }): ReactElement {
+/** It has a place of its own beside the views, where it hides no ping and moves none. */
+function WaitingPill({ count, inStock, show }: Waiting): ReactElement {
+  const { t } = useTranslation('vendor');
+  const label = joinFacts(t('fresh', { count }), inStock > 0 && t('header.inStock', { count: inStock }));
+  return (
+    <View style={styles.waiting}>
+      <Pill icon="arrow-up" label={label} onPress={show} />
+    </View>
+  );
+}
+
+interface PingsProps extends Pick<ComponentProps<typeof PingList>, 'empty' | 'onWaiting'> {
+  fits: (ping: IncomingPing) => boolean;
+}
+
+function Pings({ fits, ...list }: PingsProps): ReactElement {
   const live = useAppSelector(selectIncomingPings);
   const listed = useMemo(() => live.filter(fits), [live, fits]);
   return (
     <QueryView padded query={usePingsQuery('incoming', live)}>
-      {() => <PingList listed={listed} live={live} empty={empty} />}
+      {() => <PingList listed={listed} live={live} {...list} />}
     </QueryView>
   );
 }
 
 const styles = StyleSheet.create({
   tab: { flex: 1 },
-  views: { paddingVertical: space.xs, paddingHorizontal: space.gutter },
+  views: { flexDirection: 'row', alignItems: 'center' },
+  choices: { flex: 1, paddingVertical: space.xs, paddingHorizontal: space.gutter },
+  waiting: { maxWidth: '70%', paddingLeft: space.xs, paddingRight: space.md },
 });

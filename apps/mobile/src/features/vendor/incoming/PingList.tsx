@@ -1,12 +1,9 @@
 import type { Deal, IncomingPing } from '@card-show/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { List, Pill, Stack } from '../../../components/ui';
-import { joinFacts } from '../../../lib/cardLabel';
-import { space } from '../../../theme';
+import { List, Stack } from '../../../components/ui';
 import { StarSheet } from '../../shared/deals/StarSheet';
 import { arrange, leftOut, type Row } from './arrange';
 import { MoreSheet } from './MoreSheet';
@@ -14,11 +11,19 @@ import { PingRow } from './PingRow';
 import { HOLD_MS, useGrip } from './useGrip';
 import { useOneByOne } from './useOneByOne';
 
+/** The pings that wait while the list holds still. */
+export interface Waiting {
+  count: number;
+  inStock: number;
+  show: () => void;
+}
+
 interface Props {
   /** What belongs in this view, out of all the live pings. */
   listed: IncomingPing[];
   live: IncomingPing[];
   empty: ReactElement;
+  onWaiting: (waiting: Waiting | undefined) => void;
 }
 
 /** About a row beyond the edge of the screen. */
@@ -28,10 +33,9 @@ const rowId = ({ ping }: Row): string => ping.id;
 const rowType = ({ ping }: Row): string => (ping.match ? 'match' : 'plain');
 
 /** A list of pings that holds still while the vendor works in it. */
-export function PingList({ listed, live, empty }: Props): ReactElement {
-  const { t } = useTranslation('vendor');
+export function PingList({ listed, live, empty, onWaiting }: Props): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
-  const { grip, hands } = useGrip();
+  const { grip, typingIn, hands } = useGrip();
   const [moreFor, setMoreFor] = useState<string>();
   // Kept here because a row leaves the list when its collector closes the ping.
   const [rating, setRating] = useState<Deal>();
@@ -42,22 +46,35 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
   }
   const rows = useOneByOne(last.rows);
   const waiting = leftOut(last.rows, listed);
+  const count = waiting.length;
   const inStock = waiting.filter(({ match }) => match).length;
 
   const renderRow = useCallback(
-    ({ item }: { item: Row }) => <PingRow {...item} onTyping={hands.onTyping} onMore={setMoreFor} onRate={setRating} />,
+    ({ item }: { item: Row }) => (
+      <PingRow {...item} onTyping={hands.onTyping} onGone={hands.onRowGone} onMore={setMoreFor} onRate={setRating} />
+    ),
     [hands],
   );
 
-  function showWaiting(): void {
+  const show = useCallback(() => {
     Keyboard.dismiss();
     list.current?.scrollToOffset({ offset: 0, animated: false });
     hands.letGo();
-  }
+  }, [hands]);
+  useEffect(() => {
+    if (count === 0) return;
+    onWaiting({ count, inStock, show });
+    return () => onWaiting(undefined);
+  }, [count, inStock, show, onWaiting]);
+
+  const newest = last.rows.reduce((latest, { ping }) => (ping.createdAt > latest ? ping.createdAt : latest), '');
+  useEffect(() => {
+    if (newest) hands.onArrival();
+  }, [newest, hands]);
 
   // A phone that was put down with the list scrolled must not hide new pings all day.
-  const neglected = grip === 'reading' && waiting.length > 0;
-  const catchUp = useEffectEvent(showWaiting);
+  const neglected = grip === 'reading' && count > 0;
+  const catchUp = useEffectEvent(show);
   useEffect(() => {
     if (!neglected) return;
     const timer = setTimeout(() => catchUp(), HOLD_MS.lasting);
@@ -65,7 +82,7 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
   }, [neglected]);
 
   const keepAnswerAboveKeyboard = useEffectEvent(() => {
-    const index = rows.findIndex((row) => rowId(row) === hands.typingIn());
+    const index = rows.findIndex((row) => rowId(row) === typingIn);
     if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
   });
   useEffect(() => {
@@ -88,24 +105,8 @@ export function PingList({ listed, live, empty }: Props): ReactElement {
           onScroll={hands.onScroll}
         />
       </Stack>
-      {waiting.length > 0 && (
-        <View style={styles.dock}>
-          <Pill
-            icon="arrow-up"
-            label={joinFacts(
-              t('fresh', { count: waiting.length }),
-              inStock > 0 && t('header.inStock', { count: inStock }),
-            )}
-            onPress={showWaiting}
-          />
-        </View>
-      )}
       <MoreSheet ping={live.find(({ id }) => id === moreFor)} onClose={() => setMoreFor(undefined)} />
       {rating && <StarSheet deal={rating} onClose={() => setRating(undefined)} />}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  dock: { position: 'absolute', top: space.xs, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
-});

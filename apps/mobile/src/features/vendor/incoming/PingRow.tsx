@@ -1,5 +1,5 @@
 import { MINUTE, PING_RULES, SECOND, type Deal, type IncomingPing } from '@card-show/core';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,13 +17,15 @@ import type { Row } from './arrange';
 
 interface Props extends Row {
   onTyping: (pingId: string | null) => void;
+  onGone: (pingId: string) => void;
   onMore: (pingId: string) => void;
   onRate: (deal: Deal) => void;
 }
 
 /** A row keeps its height whether it is answered, accepted or over, so that nothing below it moves. */
-export const PingRow = memo(function PingRow({ ping, over, onTyping, onMore, onRate }: Props): ReactElement {
+export const PingRow = memo(function PingRow({ ping, over, onTyping, onGone, onMore, onRate }: Props): ReactElement {
   const { t } = useTranslation('vendor');
+  useEffect(() => () => onGone(ping.id), [ping.id, onGone]);
   return (
     <Panel testID="incoming-ping" gap="sm" style={isOnTheWay(ping) && styles.expected}>
       <Inline style={styles.top}>

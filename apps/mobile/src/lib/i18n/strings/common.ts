@@ -17,6 +17,8 @@ export const common = {
   clear: 'Clear {{label}}',
   clearSearch: 'Clear search',
   linkCopied: 'Link copied',
+  savedElsewhere: 'This was changed elsewhere after you opened the form. Save again to replace it',
+  uploading: 'Uploading the picture…',
   discard: {
     title: 'Discard your changes?',
     body: "What you typed hasn't been saved.",

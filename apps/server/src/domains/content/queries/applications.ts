@@ -1,7 +1,15 @@
-import { CONTENT_LIMITS, type IsoTime, type NewSubmission, type ReviewQueue, type ReviewStatus } from '@card-show/core';
+import {
+  CONTENT_LIMITS,
+  type IsoTime,
+  type NewSubmission,
+  type ReviewQueue,
+  type ReviewStatus,
+  type WithClientId,
+} from '@card-show/core';
 import { and, arrayContains, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
+import { createdEarlier } from '../../../db/createdEarlier';
 import type { Db } from '../../../db/database';
 import { batchedLookup } from '../../../db/lookup';
 import { users } from '../../auth/schema';
@@ -85,9 +93,12 @@ export const findPendingSubmissionsOf = (db: Db, userId: string): Promise<Submis
     .from(submissions)
     .where(and(eq(submissions.userId, userId), eq(submissions.status, 'pending')));
 
+export const findEarlierSubmission = (tx: Db, userId: string, id?: string): Promise<SubmissionRow | undefined> =>
+  createdEarlier(tx, submissions, id, { userId });
+
 export const insertSubmission = async (
   tx: Db,
-  submission: NewSubmission & Pick<SubmissionRow, 'userId' | 'createdAt'>,
+  submission: WithClientId<NewSubmission> & Pick<SubmissionRow, 'userId' | 'createdAt'>,
 ): Promise<SubmissionRow> =>
   only(
     await tx

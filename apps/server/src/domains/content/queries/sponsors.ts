@@ -1,7 +1,8 @@
-import type { IsoTime, Sponsor, SponsorSettings, StoredImage } from '@card-show/core';
+import type { IsoTime, Sponsor, SponsorSettings, StoredImage, WithClientId } from '@card-show/core';
 import { and, desc, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 
 import { only } from '../../../db/columns';
+import { createdEarlier } from '../../../db/createdEarlier';
 import type { Db } from '../../../db/database';
 import { batched } from '../../../lib/batched';
 import { oncePer } from '../../../lib/oncePer';
@@ -47,7 +48,10 @@ export async function lockAndCountSponsors(tx: Db): Promise<number> {
 export const imageExists = async (db: Db, imageId: string): Promise<boolean> =>
   (await db.$count(images, eq(images.id, imageId))) > 0;
 
-export const insertSponsor = async (tx: Db, settings: SponsorSettings): Promise<{ id: string }> =>
+export const findEarlierSponsor = (tx: Db, id?: string): Promise<{ id: string } | undefined> =>
+  createdEarlier(tx, sponsors, id);
+
+export const insertSponsor = async (tx: Db, settings: WithClientId<SponsorSettings>): Promise<{ id: string }> =>
   only(await tx.insert(sponsors).values(settings).returning({ id: sponsors.id }));
 
 /** False if there is no such sponsor. */

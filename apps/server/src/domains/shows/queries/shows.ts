@@ -2,6 +2,7 @@ import { SHOW_GRACE_MS, type IsoTime, type ListedShow } from '@card-show/core';
 import { and, desc, eq, gt, lte, ne, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
+import { createdEarlier } from '../../../db/createdEarlier';
 import type { Db } from '../../../db/database';
 import { batchedLookup } from '../../../db/lookup';
 import { oncePer } from '../../../lib/oncePer';
@@ -103,6 +104,9 @@ export async function insertShowWithCode(db: Db, values: NewShow, code: string):
     .returning();
   return show;
 }
+
+export const findEarlierShow = (tx: Db, organizerId: string, id?: string): Promise<ShowRow | undefined> =>
+  createdEarlier(tx, shows, id, { organizerId });
 
 /** Columns that are undefined stay as they are. */
 export const updateShowRow = async (tx: Db, showId: string, change: Partial<NewShow>): Promise<ShowRow> =>

@@ -143,3 +143,11 @@ test('a search takes words in any order, without case or accents, in any script'
   const search = searchOver(['Slab Café B12', 'Mint Corner C4', '宝可梦卡牌屋 D1'], (text) => text);
   expect(['b12 CAFE', '卡牌', 'mint d1', ' '].map((query) => search(query).length)).toEqual([1, 1, 0, 3]);
 });
+
+test.each(['table c3', 'Booth #C3', 'charizard 4/102', '004 / 102 charizard', 'charizard 4/', 'table top'])(
+  'a search for "%s" finds its vendor',
+  (query) => {
+    const vendors = ['Table Top C3 Charizard Base Set · #4', 'Slab City B12 Charizard Evolutions · #11'];
+    expect(searchOver(vendors, (text) => text)(query)).toEqual([vendors[0]]);
+  },
+);

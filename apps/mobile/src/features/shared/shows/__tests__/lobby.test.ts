@@ -1,8 +1,9 @@
 import type { Attendance, ListedShow } from '@card-show/core';
 
+import { deviceTimeZone } from '../../../../lib/format';
 import { lobbyStatus } from '../lobbyStatus';
 import { nearbyShows } from '../nearbyShows';
-import { distanceAway } from '../showWords';
+import { distanceAway, showDates } from '../showWords';
 import { HERE, listed, NOW } from './listed';
 
 const lobby = (
@@ -24,6 +25,21 @@ test('shows are sorted by day, then by distance, and those that are over are lef
   const order = (position: typeof HERE | null) => nearbyShows(shows, position, NOW).map(({ show }) => show.id);
   expect(order(HERE)).toEqual(['live near', 'live far', 'tomorrow near', 'tomorrow far', 'next week']);
   expect(order(null)).toEqual(['live far', 'live near', 'tomorrow far', 'tomorrow near', 'next week']);
+});
+
+test("a live show on another continent comes after Saturday's next door, also with location off", () => {
+  const shows = [
+    listed('overseas', { km: 5000, timeZone: 'Arctic/Longyearbyen' }),
+    listed('next door', { hours: 72, km: 2, timeZone: deviceTimeZone() }),
+  ];
+  for (const position of [HERE, null]) expect(nearbyShows(shows, position, NOW)[0]?.show.id).toBe('next door');
+});
+
+test('a date names its year unless it is this one', () => {
+  const year = new Date().getFullYear();
+  const inMayOf = (of: number) =>
+    showDates({ startsAt: `${of}-05-04T15:00:00Z`, endsAt: `${of}-05-04T20:00:00Z`, timeZone: 'UTC' });
+  expect([year - 1, year, year + 1].map((of) => inMayOf(of).includes(String(of)))).toEqual([true, false, true]);
 });
 
 test('every live show whose fence the person is in gets a banner', () => {

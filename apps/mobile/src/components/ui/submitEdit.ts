@@ -1,0 +1,36 @@
+import type { FieldPath, FieldValues } from 'react-hook-form';
+
+import { i18n } from '../../lib/i18n';
+import { submitWith, type Form } from './form';
+
+const differ = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
+
+/** Takes what was saved since the form opened into the fields left alone here. Returns those changed in both places. */
+function takeInLaterSaves<In extends FieldValues, Out>(form: Form<In, Out>, saved: In): FieldPath<In>[] {
+  const opened: FieldValues = form.formState.defaultValues ?? {};
+  const typed = Object.entries(form.getValues()).filter(([name, value]) => differ(value, opened[name]));
+  if (Object.keys(saved).every((name) => !differ(saved[name], opened[name]))) return [];
+  form.reset(saved);
+  form.reset({ ...saved, ...Object.fromEntries(typed) }, { keepDefaultValues: true });
+  return typed
+    .filter(([name, value]) => differ(saved[name], opened[name]) && differ(saved[name], value))
+    .map(([name]) => name as FieldPath<In>);
+}
+
+/**
+ * `submitWith` for a form that changes something stored, and must not undo a save made since it opened.
+ * `fetchSaved` gives the form's values as the server has them now, or nothing if the thing is gone.
+ * A field that was changed in both places says so, and is replaced only by a second save.
+ */
+export function submitEdit<In extends FieldValues, Out>(
+  form: Form<In, Out>,
+  fetchSaved: () => Promise<NoInfer<In> | undefined>,
+  save: (values: Out) => unknown,
+): () => Promise<void> {
+  return submitWith(form, async () => {
+    const saved = await fetchSaved();
+    const contested = saved ? takeInLaterSaves(form, saved) : [];
+    for (const name of contested) form.setError(name, { message: i18n.t('savedElsewhere') });
+    if (contested.length === 0) await submitWith(form, save)();
+  });
+}
