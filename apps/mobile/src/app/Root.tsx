@@ -8,6 +8,7 @@ import { CrashGuard } from './CrashGuard';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Overlays } from './Overlays';
 import { Providers } from './Providers';
+import { SignOutSender } from './SignOutSender';
 
 /** The whole app, over a store whose session has been restored. */
 export function Root({ store }: { store: AppStore }): ReactElement {
@@ -21,6 +22,7 @@ export function Root({ store }: { store: AppStore }): ReactElement {
           </ConnectionBanner>
         </KeyboardAvoidingView>
         <Overlays />
+        <SignOutSender />
       </CrashGuard>
     </Providers>
   );

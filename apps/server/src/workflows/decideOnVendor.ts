@@ -1,10 +1,12 @@
 import type { Actor, Context, Transaction } from '../context/context';
+import { findUserIdsByEmail } from '../domains/auth';
 import { freeTablesOf } from '../domains/floor';
 import { postMessage } from '../domains/messages';
 import { deleteEntry, entriesChanged, lockEntry, updateEntry, type EntryRef } from '../domains/roster';
 import type { EntryRow } from '../domains/roster/schema';
-import { hasAttended } from '../domains/shows';
+import { findRemovedAmong, hasAttended } from '../domains/shows';
 import type { ShowRow } from '../domains/shows/schema';
+import { Refusal } from '../lib/refusal';
 import { closeVendorAttendance } from './leave';
 
 type Decision = 'approved' | 'denied';
@@ -37,10 +39,20 @@ async function decide(transaction: Transaction, show: ShowRow, entry: EntryRow, 
   await postMessage(transaction, { user: entry.userId }, news);
 }
 
+async function requireNotRemoved({ tx }: Transaction, { showId, email }: EntryRow): Promise<void> {
+  const removed = await findRemovedAmong(tx, showId, await findUserIdsByEmail(tx, [email]));
+  if (removed.length === 0) return;
+  throw new Refusal(
+    'REMOVED_FROM_SHOW',
+    'You removed this person from the show. Allow them back under Attendees first',
+  );
+}
+
 /** Approval does not put the vendor at the show. Their own app joins it: they may be far away, or at another show. */
 export function decideEntry(ctx: Context, actor: Actor, ref: EntryRef, status: Decision): Promise<void> {
   return ctx.transact(async (transaction) => {
     const { show, entry } = await lockEntry(transaction, actor, ref);
+    if (status === 'approved') await requireNotRemoved(transaction, entry);
     await decide(transaction, show, entry, status);
   });
 }

@@ -14,7 +14,8 @@ import { closeAttendance } from './leave';
 
 /**
  * Erases all that identifies a person. A nameless row stays, with the pings, answers and ratings that other
- * people's deals and XP rest on. The same email can then start a new account, which inherits nothing.
+ * people's deals and XP rest on. The same email can then start a new account, which inherits nothing
+ * but a removal or a denial at a show that has yet to end.
  */
 export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
   const { id } = actor;

@@ -1,9 +1,11 @@
-import { endsByItselfAt, isOver, SECOND, type IsoTime } from '@card-show/core';
+import { endsByItselfAt, isOver, SECOND, showPhase, type IsoTime } from '@card-show/core';
 
 import type { Actor, Context, Job, Transaction } from '../context/context';
-import { clearRequestsAt } from '../domains/roster';
+import { postMessage } from '../domains/messages';
+import { clearRequestsAt, findPendingVendorIds, forgetDeletedAccountsEntries } from '../domains/roster';
 import {
   findOverdueShows,
+  forgetDeletedAccountsRemovals,
   lockOwnShow,
   lockShow,
   lockUnendedShowsOf,
@@ -24,7 +26,15 @@ async function finishShow(transaction: Transaction, show: ShowRow, endedAt: IsoT
   await clearRequestsAt(tx, showId);
   events.changed('show', showId);
   events.changed('vendorEntries', showId);
+  if (showPhase(show, endedAt) === 'upcoming') {
+    const news = { title: `${show.name} is cancelled`, body: 'The organizer has cancelled this show.' };
+    await postMessage(transaction, { vendors: showId }, { ...news, showId, kind: 'organizer' });
+    for (const user of await findPendingVendorIds(tx, showId))
+      await postMessage(transaction, { user }, { ...news, showId, kind: 'organizer' });
+  }
   await closeAllAttendances(transaction, showId);
+  await forgetDeletedAccountsEntries(tx, showId);
+  await forgetDeletedAccountsRemovals(tx, showId);
 }
 
 export function endShow(ctx: Context, actor: Actor, showId: string): Promise<void> {

@@ -70,9 +70,10 @@ const admitVendor = batched<Context, PersonAtShow & EnteringVendor, null>(CROWD_
   ctx.transact(async (transaction) => {
     const ids = vendors.map(({ actor }) => actor.id);
     const show = await holdOpenShow(transaction, vendors[0].showId, 'vendor', ids);
+    const removed = await findRemovedAmong(transaction.tx, show.id, ids);
     const refusals: (Refusal | null)[] = [];
     for (const vendor of vendors)
-      refusals.push((await orRefusal(() => requireVendorEntry(transaction, show, vendor))) ?? null);
+      refusals.push((await orRefusal(() => requireVendorEntry(transaction, show, vendor, removed))) ?? null);
     const welcome = ids.filter((_, at) => !refusals[at]);
     const arrived = await openAttendances(transaction, welcome, show, 'vendor');
     if (arrived.length === 0) return refusals;

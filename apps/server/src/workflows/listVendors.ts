@@ -1,12 +1,23 @@
-import { MAX_ROSTER_ROWS, splitTables, type RosterEntry, type RosterRow, type VendorChanges } from '@card-show/core';
+import {
+  holdsSeparator,
+  MAX_ROSTER_ROWS,
+  namesTable,
+  splitTables,
+  type RosterEntry,
+  type RosterPreview,
+  type RosterRow,
+  type VendorChanges,
+} from '@card-show/core';
 
 import type { Actor, Context } from '../context/context';
-import { assignTablesByLabel, findRoster, freeTablesOf } from '../domains/floor';
+import type { Db } from '../db/database';
+import { assignTablesByLabel, findRoster, findTables, freeTablesOf } from '../domains/floor';
 import {
   countExpected,
   entriesChanged,
   findEntryByEmail,
   lockEntry,
+  readRosterFile,
   updateEntry,
   upsertListings,
   type EntryRef,
@@ -17,6 +28,15 @@ import { Refusal } from '../lib/refusal';
 export async function readRoster({ db }: Context, actor: Actor, showId: string): Promise<{ vendors: RosterEntry[] }> {
   await requireOwnShow(db, actor, showId);
   return { vendors: await findRoster(db, showId) };
+}
+
+/** The labels of the show's tables that look like several, such as "D7/D8". */
+const findWholeLabels = async (db: Db, showId: string): Promise<string[]> =>
+  (await findTables(db, showId)).map(({ label }) => label).filter(holdsSeparator);
+
+export async function previewRoster(ctx: Context, actor: Actor, showId: string, file: Buffer): Promise<RosterPreview> {
+  const { vendors: roster } = await readRoster(ctx, actor, showId);
+  return readRosterFile(ctx, file, { roster, wholeLabels: await findWholeLabels(ctx.db, showId) });
 }
 
 /** Lists vendors and gives them their tables. Of several rows with one email, the last has the name. */
@@ -37,13 +57,10 @@ export async function listVendors(
     const entryIds = new Map(entries.map(({ email, id }) => [email, id]));
     const assignments = rows.flatMap(({ email, table: label }) => {
       const entryId = entryIds.get(email);
-      return label && entryId ? [{ entryId, label }] : [];
+      return label && namesTable(label) && entryId ? [{ entryId, label }] : [];
     });
-    if (replaceTables)
-      await freeTablesOf(
-        tx,
-        assignments.map(({ entryId }) => entryId),
-      );
+    const moving = rows.flatMap(({ email, table }) => (table !== undefined && entryIds.get(email)) || []);
+    if (replaceTables) await freeTablesOf(tx, moving);
     await assignTablesByLabel(transaction, showId, assignments);
     entriesChanged(transaction, show.id, entries);
   });
@@ -66,7 +83,10 @@ export function editVendor(
     }
     await updateEntry(tx, entry.id, { email, businessName });
     if (tables !== undefined) {
-      const assignments = splitTables(tables).map((label) => ({ entryId: entry.id, label }));
+      const assignments = splitTables(tables, await findWholeLabels(tx, show.id)).map((label) => ({
+        entryId: entry.id,
+        label,
+      }));
       if (assignments.length > 0 && entry.status === 'denied')
         throw Refusal.field('tables', 'Approve this vendor before giving them a table');
       await freeTablesOf(tx, [entry.id]);

@@ -16,12 +16,13 @@ export function removeAttendee(ctx: Context, actor: Actor, showId: string, userI
     if (!(await hasAttended(tx, userId, showId)))
       throw new Refusal('NOT_FOUND', 'That person has not been at this show');
     const email = await findEmailOf(tx, userId);
-    const isNew = await insertRemoval(tx, { showId, userId });
+    const isNew = await insertRemoval(tx, { showId, userId, email });
     await closeAttendance(transaction, showId, userId);
     // By email, since a listing gets its account only when the vendor first tries to enter.
     const entry = email && (await findEntryByEmail(tx, showId, email));
     if (entry) await applyDecision(transaction, show, entry, 'denied');
     events.changed('attendees', showId);
+    events.changed('roster', showId);
     if (!isNew) return;
     const body = 'The organizer has removed you from this show.';
     await postMessage(transaction, { user: userId }, { showId, kind: 'platform', title: show.name, body });
@@ -33,5 +34,6 @@ export function readmitAttendee(ctx: Context, actor: Actor, showId: string, user
     await lockShowToChange(transaction, actor, showId);
     await deleteRemoval(transaction.tx, showId, userId);
     transaction.events.changed('attendees', showId);
+    transaction.events.changed('roster', showId);
   });
 }

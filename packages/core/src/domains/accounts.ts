@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { emailField, emptyReply, idField, requiredText } from '../protocol/fields';
+import { codeField, emailField, emptyReply, idField, requiredText } from '../protocol/fields';
 import { route } from '../protocol/route';
 import { attendanceSchema } from './attendance';
 import { titleSchema } from './xp';
@@ -10,8 +10,14 @@ export const roleSchema = z.enum(['collector', 'vendor', 'organizer', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const requestCodeSchema = z.object({ email: emailField });
-export const verifyCodeSchema = z.object({ email: emailField, code: requiredText(20, 'Enter the code') });
+export const verifyCodeSchema = z.object({ email: emailField, code: codeField('Enter the code') });
 export const profileSchema = z.object({ displayName: requiredText(40, 'Enter a name') });
+
+export const NAME_TAG_LENGTH = 4;
+
+/** "Alex #3F9A": the start of the account's id tells an organizer which Alex this is. */
+export const taggedName = (name: string, userId: string): string =>
+  `${name} #${userId.slice(0, NAME_TAG_LENGTH).toUpperCase()}`;
 
 export const meSchema = z.object({
   id: idField,
@@ -44,6 +50,12 @@ export const accountRoutes = {
     reply: z.object({ token: z.string() }),
   }),
   signOut: route({ method: 'POST', path: '/auth/sign-out', summary: 'End this session', reply: emptyReply }),
+  signOutEverywhere: route({
+    method: 'POST',
+    path: '/auth/sign-out-everywhere',
+    summary: 'End every session of this account',
+    reply: emptyReply,
+  }),
   me: route({ method: 'GET', path: '/me', summary: 'The signed-in person and the show they are at', reply: meSchema }),
   updateProfile: route({
     method: 'PATCH',

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { clientId, emptyReply, idField, idParams, requiredText, textField, timeValue } from '../protocol/fields';
+import { clientId, emptyReply, idField, idParams, paragraphsField, textField, timeValue } from '../protocol/fields';
 import { route } from '../protocol/route';
 
 export const MESSAGE_LIMITS = { characters: 500, perShow: 1000, page: 30, recipientsFound: 20 } as const;
@@ -43,7 +43,7 @@ export const announcementSchema = z
     audience: messageAudienceSchema,
     /** For the audience `user`: the id of someone at the show, or of a vendor's roster entry. */
     toId: idField.nullish(),
-    body: requiredText(MESSAGE_LIMITS.characters, 'Write a message'),
+    body: paragraphsField(MESSAGE_LIMITS.characters).min(1, 'Write a message'),
   })
   .refine(({ audience, toId }) => audience !== 'user' || !!toId, { path: ['toId'], error: 'Choose who gets it' })
   .refine(({ audience, toId }) => audience === 'user' || !toId, {

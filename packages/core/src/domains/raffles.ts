@@ -20,7 +20,12 @@ export type RaffleStatus = z.infer<typeof raffleSchema>['status'];
 const attendeeRaffleSchema = raffleSchema.extend({ entered: z.boolean() });
 export type AttendeeRaffle = z.infer<typeof attendeeRaffleSchema>;
 
-const managedRaffleSchema = raffleSchema.extend({ entries: z.number() });
+const managedRaffleSchema = raffleSchema.extend({
+  /** While it is open, only those that can win. */
+  entries: z.number(),
+  /** Entrants of an open raffle who are no longer at the show. */
+  absent: z.number(),
+});
 export type ManagedRaffle = z.infer<typeof managedRaffleSchema>;
 
 export const raffleRoutes = {
@@ -63,7 +68,7 @@ export const raffleRoutes = {
   remove: route({
     method: 'DELETE',
     path: '/raffles/:id',
-    summary: 'Delete a draft raffle',
+    summary: 'Delete a draft raffle, or cancel an open one and tell everyone at the show',
     params: idParams,
     reply: emptyReply,
   }),
@@ -81,6 +86,6 @@ export const raffleRefusals = {
   NO_ENTRIES: [409, 'No entries yet'],
   ALREADY_ENTERED: [409, "You've already entered this raffle"],
   RAFFLE_NOT_OPEN: [409, "This raffle isn't open"],
-  RAFFLE_STARTED: [409, 'This raffle has already been opened'],
+  RAFFLE_STARTED: [409, 'This raffle has already been drawn'],
   TOO_MANY_RAFFLES: [409, `A show can have at most ${MAX_RAFFLES} raffles`],
 } as const satisfies RefusalTable;

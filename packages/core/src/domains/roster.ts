@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { RefusalTable } from '../protocol/command';
 import { emailField, emptyReply, idField, idParams, requiredText, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
+import { splitTables } from '../rules/tableLabels';
 import { TABLE_LIMITS, tableRefSchema } from './floor';
 
 export const MAX_ROSTER_ROWS = 5000;
@@ -19,13 +20,6 @@ export const rosterRowSchema = z.object({
   table: textField(TABLE_LIMITS.labelLength).nullish(),
 });
 export type RosterRow = z.infer<typeof rosterRowSchema>;
-
-/** The labels in "B12, B13" or "B12 & B13". */
-export const splitTables = (text: string): string[] =>
-  text
-    .split(/[,;/&+|]|\sand\s/i)
-    .map((label) => label.trim())
-    .filter(Boolean);
 
 /** One vendor as an organizer writes them down, in a form or on a line of a sheet. */
 export const vendorDetailsSchema = z.object({
@@ -67,15 +61,22 @@ export const rosterEntrySchema = entrySchema.extend({
   userId: idField.nullable(),
   /** They are at the show as a vendor now. */
   present: z.boolean(),
+  /** The organizer has removed them from the show, which keeps them out whatever their status. */
+  removed: z.boolean(),
 });
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 
 export const ownEntrySchema = entrySchema.extend({ showId: idField });
 export type OwnEntry = z.infer<typeof ownEntrySchema>;
 
+const lineNotesSchema = z.array(z.object({ line: z.number(), message: z.string() }));
+
 export const rosterPreviewSchema = z.object({
   vendors: z.array(z.object({ email: z.string(), businessName: z.string(), table: z.string().nullish() })),
-  errors: z.array(z.object({ line: z.number(), message: z.string() })),
+  /** Lines that are skipped. */
+  errors: lineNotesSchema,
+  /** Lines that share a table with another vendor, or leave a vendor without theirs. */
+  warnings: lineNotesSchema,
 });
 export type RosterPreview = z.infer<typeof rosterPreviewSchema>;
 
@@ -99,7 +100,7 @@ export const rosterRoutes = {
     params: idParams,
     body: z.object({
       vendors: z.array(rosterRowSchema).max(MAX_ROSTER_ROWS, `Send at most ${MAX_ROSTER_ROWS} rows`),
-      /** A vendor who is given tables here gives up those that they had. */
+      /** A vendor who is given tables here, or a `table` of null, gives up those that they had. */
       replaceTables: z.boolean().optional(),
     }),
     reply: rosterSchema,
@@ -144,9 +145,16 @@ export const rosterRoutes = {
   request: route({
     method: 'POST',
     path: '/shows/:id/approval-requests',
-    summary: 'Ask the organizer for approval as a vendor',
+    summary: 'Ask the organizer for approval as a vendor, or correct the business name on a waiting request',
     params: idParams,
     body: approvalRequestSchema,
+    reply: emptyReply,
+  }),
+  cancelRequest: route({
+    method: 'DELETE',
+    path: '/shows/:id/approval-requests',
+    summary: 'Take back a request for approval that is still waiting',
+    params: idParams,
     reply: emptyReply,
   }),
 };

@@ -29,3 +29,5 @@ export const showMapRoutes = {
 };
 
 export * from '../rules/vendorEntry';
+export * from '../rules/tableLabels';
+export * from '../rules/visibleText';

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { RefusalTable } from '../protocol/command';
 import {
   clientId,
+  codeField,
   emptyReply,
   idField,
   idParams,
@@ -51,7 +52,7 @@ export const ownShowSchema = listedShowSchema.extend({
 });
 export type OwnShow = z.infer<typeof ownShowSchema>;
 
-export const showCodeField = requiredText(32, 'Enter the show ID').toUpperCase();
+export const showCodeField = codeField('Enter the show ID');
 export const passcodeField = requiredText(64, 'Enter the passcode');
 
 function isTimeZone(timeZone: string): boolean {
@@ -93,7 +94,9 @@ export function checkShowTimes(show: ShowTimes, check: z.RefinementCtx): void {
   if (endsAt <= startsAt) fault('endsAt', 'The show must end after it starts');
   if (to && !from) fault('passwordlessFrom', 'Enter when the window opens');
   if (from && !to) fault('passwordlessTo', 'Enter when the window closes');
-  if (from && to && to <= from) fault('passwordlessTo', 'The window must close after it opens');
+  if (from && from >= endsAt && endsAt > startsAt)
+    fault('passwordlessFrom', 'The window must open before the show ends');
+  else if (from && to && to <= from) fault('passwordlessTo', 'The window must close after it opens');
 }
 
 export const showChangesSchema = showFields.superRefine(checkShowTimes);

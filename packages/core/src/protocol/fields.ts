@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { toOneLine, withoutInvisibles } from '../rules/visibleText';
 import { toIso, type IsoTime } from '../rules/time';
 
 export const idField = z.guid('That id is not valid').toLowerCase();
@@ -22,15 +23,28 @@ export const timeValue: z.ZodType<IsoTime, IsoTime> = z.string().meta({ format: 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
-/** Trimmed text that a person typed, possibly empty. */
-export const textField = (max: number): z.ZodString =>
+const typedText = (max: number, clean: (text: string) => string): z.ZodString =>
   z
     .string()
+    .refine((text) => !UNSTORABLE.test(text), 'Remove the invisible characters')
+    .overwrite(clean)
     .trim()
-    .max(max, `Use at most ${max} characters`)
-    .refine((text) => !UNSTORABLE.test(text), 'Remove the invisible characters');
+    .max(max, `Use at most ${max} characters`);
+
+/** One trimmed line that a person typed, possibly empty. It holds nothing that a reader cannot see. */
+export const textField = (max: number): z.ZodString => typedText(max, toOneLine);
+
+/** The same with its line breaks, for a message or a description. */
+export const paragraphsField = (max: number): z.ZodString => typedText(max, withoutInvisibles);
 
 export const requiredText = (max: number, missing: string): z.ZodString => textField(max).min(1, missing);
+
+/** A code as people copy it out: in groups, in either case, or in full-width characters. */
+export const codeField = (missing: string): z.ZodString =>
+  textField(32)
+    .overwrite((code) => code.normalize('NFKC').replace(/[\s\p{Pd}]/gu, ''))
+    .toUpperCase()
+    .min(1, missing);
 
 export const emailField = z.string().trim().toLowerCase().max(254).check(z.email('Enter a valid email address'));
 

@@ -22,6 +22,8 @@ export interface Call extends Partial<Upload> {
   params?: Record<string, string | number>;
   query?: unknown;
   body?: unknown;
+  /** In place of the current session's. */
+  token?: string;
 }
 
 export interface Transport {
@@ -48,8 +50,8 @@ export function createTransport(baseURL: string): Transport {
       current = session;
     },
 
-    async request({ route, params, query, body, file, onProgress }, signal) {
-      const session = current;
+    async request({ route, params, query, body, file, onProgress, token }, signal) {
+      const session = token ? { token, onRejected: () => undefined } : current;
       try {
         const { data } = await http.request<unknown>({
           method: route.method,

@@ -13,6 +13,7 @@ export const {
   useRemoveVendorMutation,
   useOwnEntriesQuery,
   useRequestApprovalMutation,
+  useCancelRequestMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     roster: read(build, rosterRoutes.read, ['roster']),
@@ -22,6 +23,7 @@ export const {
     decideEntry: write(build, rosterRoutes.decide, ROSTER_TOPICS),
     removeVendor: write(build, rosterRoutes.remove, ROSTER_TOPICS),
     ownEntries: read(build, rosterRoutes.mine, ['booth', 'show']),
+    cancelRequest: write(build, rosterRoutes.cancelRequest, ['booth']),
     requestApproval: write(build, rosterRoutes.request, ['booth']),
   }),
 });

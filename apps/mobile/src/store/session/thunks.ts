@@ -7,6 +7,7 @@ import { accountsApi } from '../endpoints/accounts';
 import { connectionChanged } from '../connection';
 import { callRoute, sendCommand } from '../server';
 import type { AppThunk } from '../types';
+import { rememberSignOut } from './signOuts';
 import { sessionSlice } from './slice';
 
 /** Forgets the account on this device, without telling the server. */
@@ -55,10 +56,18 @@ export const signIn =
     dispatch(startSession(token));
   };
 
-/** Works offline too: the device forgets at once, whether or not the server hears of it. */
-export const signOut = (): AppThunk<Promise<void>> => (dispatch) => {
-  dispatch(callRoute(accountRoutes.signOut, {})).catch(() => undefined);
-  return dispatch(forgetSession());
+/** Works offline too: the device forgets at once, and `SignOutSender` tells the server when it can. */
+export const signOut =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { storage }) => {
+    const token = await storage.secret.getItem(TOKEN_KEY);
+    if (token) await rememberSignOut(storage.secret, token);
+    await dispatch(forgetSession());
+  };
+
+export const signOutEverywhere = (): AppThunk<Promise<void>> => async (dispatch) => {
+  await dispatch(callRoute(accountRoutes.signOutEverywhere, {}));
+  await dispatch(forgetSession());
 };
 
 export const deleteAccount = (): AppThunk<Promise<void>> => async (dispatch) => {

@@ -51,7 +51,7 @@ export function emailedCodes(sendMail: SendMail): SignInCodes {
     // Mail can be slow, so an earlier code still works after another is asked for. A try counts against all of them.
     async redeem(ctx, email, code) {
       const live = await countTry(ctx.db, { email, now: ctx.now(), maxTries: CODE_RULES.tries });
-      const right = live.find(({ id, hash }) => hash === hashOf(id, code.replace(/\s/g, '')));
+      const right = live.find(({ id, hash }) => hash === hashOf(id, code));
       if (!right) return false;
       const used = await deleteCodesOf(ctx.db, email);
       return used.some(({ id }) => id === right.id);

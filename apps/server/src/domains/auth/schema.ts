@@ -1,4 +1,5 @@
 import type { Role } from '@card-show/core';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columns';
@@ -29,6 +30,10 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id),
     createdAt: instant().notNull(),
+    /** To within an hour. */
+    lastUsedAt: instant()
+      .notNull()
+      .default(sql`now()`),
   },
   (table) => [index().on(table.userId)],
 );

@@ -1,6 +1,6 @@
 export { assignTable, assignTablesByLabel, unassignTable } from './assign';
 export { openTableLink, readOwnBooth, readTableLink, replaceTableLink, requireLinkedShow } from './link';
 export { boothColumns, byBusinessName, findBooth, findOwnEntries, findRoster, heldTables } from './queries/booths';
-export { findTableByLabel, freeTablesOf } from './queries/tables';
+export { findTableByLabel, findTables, freeTablesOf } from './queries/tables';
 export { changeFloor } from './changes';
 export { placeTables, readFloor, readLayout, removeTables, renameTable } from './tables';

@@ -45,6 +45,7 @@ export async function requireLinkedShow(db: Db, token: string): Promise<ShowRow>
   const [link] = await findLinks(db, token);
   const show = link && (await findShow(db, link.showId));
   if (!show) throw new Refusal('DEAD_TABLE_LINK');
+  if (show.status === 'draft') throw new Refusal('DEAD_TABLE_LINK', 'This link works once the show is published');
   return show;
 }
 

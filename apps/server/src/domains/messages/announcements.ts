@@ -30,6 +30,7 @@ export function sendAnnouncement(
     const earlier = id ? await findMessage(tx, id) : undefined;
     if (earlier?.fromId === actor.id && earlier.showId === showId) return earlier;
     if (earlier) throw Refusal.field('id', 'That id is in use');
+    if (show.status === 'draft') throw new Refusal('SHOW_NOT_READY', 'Publish the show before you send messages');
     if (isOver(show, now)) throw new Refusal('SHOW_ENDED');
     if ((await countAnnouncements(tx, showId, organizersOf(show))) >= MESSAGE_LIMITS.perShow)
       throw new Refusal('TOO_MANY_MESSAGES');

@@ -1,5 +1,5 @@
 import type { IsoTime, ManagedRaffle, WithClientId } from '@card-show/core';
-import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, notInArray, sql } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../db/columns';
 import { createdEarlier } from '../../db/createdEarlier';
@@ -14,6 +14,12 @@ import { raffleEntries, raffles, type RaffleEntry, type RaffleRow } from './sche
 const { id, prize, status, winnerId } = raffles;
 const listedColumns = { id, prize, status, winnerId, winnerName: users.displayName };
 const isWinner = eq(users.id, raffles.winnerId);
+
+const selectAttendees = (db: Db, showId: string) =>
+  db
+    .select({ id: attendances.userId })
+    .from(attendances)
+    .where(and(eq(attendances.showId, showId), isAttending));
 
 /** A show's open and drawn raffles. The whole hall asks at once when one opens or is drawn. */
 export const findStartedRaffles = batchedLookup(
@@ -44,13 +50,21 @@ export const findEnteredRaffles = batchedLookup(
   (row) => row.userId,
 );
 
-export const findRafflesWithEntries = (db: Db, showId: string): Promise<ManagedRaffle[]> =>
-  db
-    .select({ ...listedColumns, entries: db.$count(raffleEntries, eq(raffleEntries.raffleId, raffles.id)) })
+export async function findRafflesWithEntries(db: Db, showId: string): Promise<ManagedRaffle[]> {
+  const isEntry = eq(raffleEntries.raffleId, raffles.id);
+  const isAbsent = and(eq(status, 'open'), notInArray(raffleEntries.userId, selectAttendees(db, showId)));
+  const rows = await db
+    .select({
+      ...listedColumns,
+      all: db.$count(raffleEntries, isEntry),
+      absent: db.$count(raffleEntries, and(isEntry, isAbsent)),
+    })
     .from(raffles)
     .leftJoin(users, isWinner)
     .where(eq(raffles.showId, showId))
     .orderBy(desc(raffles.createdAt), raffles.id);
+  return rows.map(({ all, ...raffle }) => ({ ...raffle, entries: all - raffle.absent }));
+}
 
 export const countRaffles = async (db: Db, showId: string): Promise<number> =>
   db.$count(raffles, eq(raffles.showId, showId));
@@ -80,6 +94,7 @@ export async function updateRaffle(tx: Db, raffleId: string, change: Partial<Raf
 }
 
 export async function deleteRaffle(tx: Db, raffleId: string): Promise<void> {
+  await tx.delete(raffleEntries).where(eq(raffleEntries.raffleId, raffleId));
   await tx.delete(raffles).where(eq(raffles.id, raffleId));
 }
 
@@ -113,14 +128,12 @@ export async function findAttendingEntrant(
   raffle: RaffleRow,
   roll: number,
 ): Promise<{ id: string; name: string } | undefined> {
-  const present = db
-    .select({ id: attendances.userId })
-    .from(attendances)
-    .where(and(eq(attendances.showId, raffle.showId), isAttending));
   const drawn = db
     .select({ id: sql`(array_agg(${raffleEntries.userId}))[1 + ${roll}::bigint % nullif(count(*), 0)]` })
     .from(raffleEntries)
-    .where(and(eq(raffleEntries.raffleId, raffle.id), inArray(raffleEntries.userId, present)));
+    .where(
+      and(eq(raffleEntries.raffleId, raffle.id), inArray(raffleEntries.userId, selectAttendees(db, raffle.showId))),
+    );
   const [entrant] = await db.select({ id: users.id, name: users.displayName }).from(users).where(eq(users.id, drawn));
   return entrant;
 }

@@ -63,7 +63,7 @@ async function advance(
 export function openRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
   return withOwnRaffle(ctx, actor, raffleId, async (transaction, raffle, show) => {
     if (raffle.status === 'open') return;
-    if (raffle.status === 'drawn') throw new Refusal('RAFFLE_STARTED', 'This raffle has already been drawn');
+    if (raffle.status === 'drawn') throw new Refusal('RAFFLE_STARTED');
     if (isOver(show, transaction.now)) throw new Refusal('SHOW_ENDED');
     await advance(transaction, raffle, show, { status: 'open' });
     const words = { title: 'A raffle is open', body: `Enter for free to win: ${raffle.prize}` };
@@ -95,9 +95,12 @@ export function drawRaffle(ctx: Context, actor: Actor, raffleId: string): Promis
 }
 
 export function removeRaffle(ctx: Context, actor: Actor, raffleId: string): Promise<void> {
-  return withOwnRaffle(ctx, actor, raffleId, async ({ tx, events }, raffle) => {
-    if (raffle.status !== 'draft') throw new Refusal('RAFFLE_STARTED');
-    await deleteRaffle(tx, raffleId);
-    events.changed('raffles', raffle.showId);
+  return withOwnRaffle(ctx, actor, raffleId, async (transaction, raffle, show) => {
+    if (raffle.status === 'drawn') throw new Refusal('RAFFLE_STARTED');
+    await deleteRaffle(transaction.tx, raffleId);
+    transaction.events.changed('raffles', show.id);
+    if (raffle.status === 'draft') return;
+    const words = { title: 'A raffle was cancelled', body: `There will be no draw for: ${raffle.prize}` };
+    await postMessage(transaction, { show: show.id }, { showId: show.id, kind: 'raffle', ...words });
   });
 }

@@ -1,8 +1,9 @@
 import type { Actor, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
-import { lockShowToChange } from '../shows';
+import { DELETED_NAME } from '../auth';
+import { findShow, lockShowToChange } from '../shows';
 import type { ShowRow } from '../shows/schema';
-import { deleteEntry, findEntriesOf, findEntry } from './queries/entries';
+import { deleteEntry, findEntriesOf, findEntry, updateEntry } from './queries/entries';
 import type { EntryRow } from './schema';
 
 /** One entry of the show `id`, as routes name it. */
@@ -29,11 +30,16 @@ export function entriesChanged({ events }: Transaction, showId: string, entries:
   events.changed('vendorEntry', emails);
 }
 
-/** For an account that is being deleted. Its tables and buylists go with the entries. */
+/**
+ * For an account that is being deleted. Its tables and buylists go with the entries.
+ * A denial stays, with nothing but the email, until its show ends.
+ */
 export async function forgetEntriesOf(transaction: Transaction, actor: Actor): Promise<void> {
   const { tx } = transaction;
   for (const entry of await findEntriesOf(tx, actor)) {
-    await deleteEntry(tx, entry.id);
+    const denialHolds = entry.status === 'denied' && (await findShow(tx, entry.showId))?.status !== 'ended';
+    if (denialHolds) await updateEntry(tx, entry.id, { userId: actor.id, businessName: DELETED_NAME });
+    else await deleteEntry(tx, entry.id);
     entriesChanged(transaction, entry.showId, [entry]);
     // The email will no longer lead to the account.
     transaction.events.changed('booth', actor.id);

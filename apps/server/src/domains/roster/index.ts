@@ -1,6 +1,6 @@
 export { countHeads, listAttendees } from './attendees';
 export { entriesChanged, forgetEntriesOf, lockEntry, type EntryRef } from './entries';
-export { previewRoster } from './preview';
+export { readRosterFile } from './preview';
 export {
   claimEntry,
   clearRequestsAt,
@@ -11,6 +11,8 @@ export {
   findEntryByEmail,
   findEntryByUser,
   findExpectedEntry,
+  findPendingVendorIds,
+  forgetDeletedAccountsEntries,
   isExpected,
   isPresent,
   isWaiting,

@@ -15,7 +15,14 @@ export {
   markLeft,
   type Leavers,
 } from './queries/attendances';
-export { deleteRemoval, findRemovedAmong, forgetRemovalsOf, insertRemoval } from './queries/removals';
+export {
+  deleteRemoval,
+  findRemovedAmong,
+  forgetDeletedAccountsRemovals,
+  forgetRemovalsOf,
+  insertRemoval,
+  isRemoved,
+} from './queries/removals';
 export {
   findOverdueShows,
   findShow,

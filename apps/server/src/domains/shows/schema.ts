@@ -56,7 +56,7 @@ export const attendances = pgTable(
   ],
 );
 
-/** People whom the organizer took out, and who may not come back as collectors. The roster decides for vendors. */
+/** People whom the organizer took out, and who may not come back in either role. */
 export const removals = pgTable(
   'removals',
   {
@@ -66,6 +66,8 @@ export const removals = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** What the removal goes by, so that it outlasts the account. Null if that was deleted already. */
+    email: text(),
   },
   (table) => [primaryKey({ columns: [table.showId, table.userId] })],
 );

@@ -2,13 +2,14 @@ import { accountRoutes as routes } from '@card-show/core';
 
 import { deleteAccount } from '../../workflows/deleteAccount';
 import { readMe } from '../../workflows/readMe';
-import { rename, signIn, signOut } from '../../domains/auth';
+import { rename, signIn, signOut, signOutEverywhere } from '../../domains/auth';
 import { on } from '../api';
 
 export const accountEndpoints = [
   on(routes.requestCode, ({ ctx, body }) => ctx.codes.issue(ctx, body.email)),
   on(routes.verifyCode, ({ ctx, body }) => signIn(ctx, body.email, body.code)),
   on(routes.signOut, ({ ctx, actor }) => signOut(ctx, actor)),
+  on(routes.signOutEverywhere, ({ ctx, actor }) => signOutEverywhere(ctx, actor)),
   on(routes.me, ({ ctx, actor }) => readMe(ctx, actor)),
   on(routes.updateProfile, async ({ ctx, actor, body }) => {
     await rename(ctx, actor, body.displayName);

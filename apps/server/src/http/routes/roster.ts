@@ -1,9 +1,8 @@
 import { rosterRoutes as routes } from '@card-show/core';
 
-import { previewRoster } from '../../domains/roster';
 import { decideEntry, removeVendor } from '../../workflows/decideOnVendor';
-import { editVendor, listVendors, readRoster } from '../../workflows/listVendors';
-import { listOwnEntries, requestApproval } from '../../workflows/vendorEntry';
+import { editVendor, listVendors, previewRoster, readRoster } from '../../workflows/listVendors';
+import { cancelRequest, listOwnEntries, requestApproval } from '../../workflows/vendorEntry';
 import { on } from '../api';
 
 export const rosterEndpoints = [
@@ -17,4 +16,5 @@ export const rosterEndpoints = [
   on(routes.remove, ({ ctx, actor, params }) => removeVendor(ctx, actor, params)),
   on(routes.mine, async ({ ctx, actor }) => ({ entries: await listOwnEntries(ctx, actor) })),
   on(routes.request, ({ ctx, actor, params, body }) => requestApproval(ctx, actor, params.id, body.businessName)),
+  on(routes.cancelRequest, ({ ctx, actor, params }) => cancelRequest(ctx, actor, params.id)),
 ];

@@ -1,3 +1,5 @@
+import { toOneLine } from '@card-show/core';
+
 import { headingKey, type Header } from './header';
 import { SheetProblem, type LineError } from './problem';
 import { eachRecord, type SheetRecord } from './records';
@@ -66,7 +68,7 @@ export function readRows<F extends string>(
       if (cell.includes('\n') && cell.includes(header.separator)) {
         fault ??= 'A quoted value runs on into the next lines. Check the quote marks (") on this line';
       }
-      cells[field] = cell.replace(/\s{2,}|[^\S ]/g, ' ');
+      cells[field] = (/[^ -~]/.test(cell) ? toOneLine(cell) : cell).replace(/\s{2,}|[^\S ]/g, ' ');
     }
     if (fault) read.errors.push({ line: record.line, message: fault });
     else read.rows.push({ line: record.line, cells });

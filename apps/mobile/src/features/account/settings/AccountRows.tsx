@@ -5,13 +5,13 @@ import { AskSheet, ItemRow, Notice, Panel, showToast } from '../../../components
 import { useMe } from '../../../hooks/session';
 import { useAppDispatch } from '../../../hooks/store';
 import { goTo } from '../../../lib/navigate';
-import { deleteAccount, signOut } from '../../../store/session/thunks';
+import { deleteAccount, signOut, signOutEverywhere } from '../../../store/session/thunks';
 
 export function AccountRows(): ReactElement {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
   const { roles } = useMe();
-  const [asking, setAsking] = useState<'signOut' | 'deletion'>();
+  const [asking, setAsking] = useState<'signOut' | 'everywhere' | 'deletion'>();
   const close = (): void => setAsking(undefined);
 
   async function erase(): Promise<void> {
@@ -23,6 +23,7 @@ export function AccountRows(): ReactElement {
     <Panel rows>
       <ItemRow icon="information-circle-outline" title={t('about.title')} onPress={() => goTo({ screen: 'About' })} />
       <ItemRow icon="log-out-outline" title={t('signOut.label')} onPress={() => setAsking('signOut')} />
+      <ItemRow icon="phone-portrait-outline" title={t('everywhere.label')} onPress={() => setAsking('everywhere')} />
       <ItemRow icon="trash-outline" danger title={t('deletion.label')} onPress={() => setAsking('deletion')} />
       <AskSheet
         visible={asking === 'signOut'}
@@ -30,6 +31,14 @@ export function AccountRows(): ReactElement {
         body={t('signOut.body')}
         confirmLabel={t('signOut.label')}
         onConfirm={() => dispatch(signOut())}
+        onClose={close}
+      />
+      <AskSheet
+        visible={asking === 'everywhere'}
+        title={t('everywhere.title')}
+        body={t('everywhere.body')}
+        confirmLabel={t('everywhere.label')}
+        onConfirm={() => dispatch(signOutEverywhere())}
         onClose={close}
       />
       <AskSheet

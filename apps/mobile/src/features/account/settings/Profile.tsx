@@ -1,4 +1,4 @@
-import { profileSchema } from '@card-show/core';
+import { profileSchema, taggedName } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,13 +18,13 @@ import { useUpdateProfileMutation } from '../../../store/endpoints/accounts';
 
 export function Profile(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'profile' });
-  const { displayName, email } = useMe();
+  const { id, displayName, email } = useMe();
   const [editing, setEditing] = useState(false);
   const close = (): void => setEditing(false);
   return (
     <Panel rows>
       <ItemRow
-        title={displayName}
+        title={taggedName(displayName, id)}
         detail={email}
         trailing={<IconButton icon="pencil" tone="accent" label={t('change')} onPress={() => setEditing(true)} />}
       />

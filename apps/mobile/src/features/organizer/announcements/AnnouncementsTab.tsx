@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView, List, QueryView, Stack, Text } from '../../../components/ui';
+import { EmptyView, List, Notice, QueryView, Stack, Text } from '../../../components/ui';
 import { useSentMessagesQuery } from '../../../store/endpoints/messages';
+import { useOwnShowQuery } from '../../../store/endpoints/shows';
 import { FeedCard } from '../../shared/inbox/FeedCard';
 import { AnnouncementForm } from './AnnouncementForm';
 
@@ -12,13 +13,18 @@ const ICONS = { everyone: 'megaphone-outline', vendors: 'storefront-outline', us
 export function AnnouncementsTab({ showId }: { showId: string }): ReactElement {
   const { t } = useTranslation('inbox', { keyPrefix: 'sent' });
   const sent = useSentMessagesQuery({ params: { id: showId } });
+  const status = useOwnShowQuery({ params: { id: showId } }).currentData?.status;
   return (
     <List
       data={sent.currentData?.messages}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={
         <Stack>
-          <AnnouncementForm showId={showId} />
+          {status === 'draft' || status === 'ended' ? (
+            <Notice tone="accent" message={t(`closed.${status}`)} />
+          ) : (
+            <AnnouncementForm showId={showId} />
+          )}
           <Text role="heading" aria-level={2} size="heading">
             {t('title')}
           </Text>

@@ -1,4 +1,4 @@
-import type { Recipient } from '@card-show/core';
+import { taggedName, type Recipient } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,8 +20,12 @@ export function RecipientField({ showId, value, error, onChange }: Props): React
   const { t } = useTranslation('inbox', { keyPrefix: 'recipient' });
   const [q, setQ] = useState('');
   const found = useRecipientsQuery({ params: { id: showId }, query: { q } });
-  const words = ({ name, email }: Recipient) =>
-    ({ title: name, detail: email ?? t('collector'), icon: email ? 'storefront-outline' : 'person-outline' }) as const;
+  const words = ({ id, name, email }: Recipient) =>
+    ({
+      title: email ? name : taggedName(name, id),
+      detail: email ?? t('collector'),
+      icon: email ? 'storefront-outline' : 'person-outline',
+    }) as const;
   const note = (text: string): ReactElement => (
     <Text size="detail" tone="soft">
       {text}

@@ -1,4 +1,4 @@
-import type { Attendee } from '@card-show/core';
+import { taggedName, type Attendee } from '@card-show/core';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,8 @@ interface Props {
 
 export const AttendeeRow = memo(function AttendeeRow({ showId, attendee, removed, readOnly }: Props): ReactElement {
   const { t } = useTranslation('organizer', { keyPrefix: 'attendees' });
-  const { userId, displayName: name, businessName, roles } = attendee;
+  const { userId, displayName, businessName, roles } = attendee;
+  const name = taggedName(displayName, userId);
   const isMe = useMe().id === userId;
   const [asking, setAsking] = useState(false);
   const [remove] = useRemoveAttendeeMutation();

@@ -1,8 +1,9 @@
-import { addMs, SHOW_GRACE_MS, type OwnShow } from '@card-show/core';
+import { endsByItselfAt, showPhase, type OwnShow } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AskSheet, ItemRow, Panel } from '../../../components/ui';
+import { useShowClock } from '../../../hooks/shows';
 import { formatDayAndTime } from '../../../lib/format';
 import { useEndShowMutation } from '../../../store/endpoints/shows';
 
@@ -11,7 +12,8 @@ export function EndShow({ show }: { show: OwnShow }): ReactElement {
   const [asking, setAsking] = useState(false);
   const [endShow] = useEndShowMutation();
   const verb = show.status === 'draft' ? 'cancel' : 'end';
-  const time = formatDayAndTime(addMs(show.endsAt, SHOW_GRACE_MS), show.timeZone);
+  const isUpcoming = showPhase(show, useShowClock()) === 'upcoming';
+  const time = formatDayAndTime(endsByItselfAt(show), show.timeZone);
   return (
     <Panel rows>
       <ItemRow
@@ -24,7 +26,7 @@ export function EndShow({ show }: { show: OwnShow }): ReactElement {
       <AskSheet
         visible={asking}
         title={t(`${verb}Title`, { show: show.name })}
-        body={t(`${verb}Body`)}
+        body={t(isUpcoming ? 'upcomingBody' : `${verb}Body`)}
         confirmLabel={t(verb)}
         cancelLabel={t('keep')}
         onConfirm={() => endShow({ params: { id: show.id } }).unwrap()}

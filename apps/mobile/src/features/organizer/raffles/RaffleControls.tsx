@@ -9,17 +9,24 @@ import {
   useRemoveRaffleMutation,
 } from '../../../store/endpoints/raffles';
 
-type Action = 'open' | 'draw' | 'remove';
+type Action = 'open' | 'draw' | 'remove' | 'cancel';
+
+const discards = (action: Action): boolean => action === 'remove' || action === 'cancel';
 
 const STAGES = {
   draft: { tone: 'neutral', actions: ['remove', 'open'] },
-  open: { tone: 'good', actions: ['draw'] },
+  open: { tone: 'good', actions: ['cancel', 'draw'] },
   drawn: { tone: 'accent', actions: [] },
 } as const;
 
-export const RaffleControls = memo(function RaffleControls({ raffle }: { raffle: ManagedRaffle }): ReactElement {
+interface Props {
+  raffle: ManagedRaffle;
+  readOnly: boolean;
+}
+
+export const RaffleControls = memo(function RaffleControls({ raffle, readOnly }: Props): ReactElement {
   const { t } = useTranslation('raffles');
-  const { id, prize, status, entries, winnerName } = raffle;
+  const { id, prize, status, entries, absent, winnerName } = raffle;
   const { tone, actions } = STAGES[status];
   const [asking, setAsking] = useState<Action>();
   const [open] = useOpenRaffleMutation();
@@ -32,20 +39,29 @@ export const RaffleControls = memo(function RaffleControls({ raffle }: { raffle:
           <Text size="heading">{prize}</Text>
           {status !== 'draft' && (
             <Text size="detail" tone="soft">
-              {t('manage.entries', { count: entries })}
+              {t('manage.entries', { count: readOnly ? entries + absent : entries })}
+            </Text>
+          )}
+          {absent > 0 && !readOnly && (
+            <Text size="detail" tone="soft">
+              {t('manage.absent', { count: absent })}
             </Text>
           )}
         </Stack>
-        <Tag tone={tone} label={t(`status.${status}`)} />
+        {readOnly && status === 'open' ? (
+          <Tag label={t('status.notDrawn')} />
+        ) : (
+          <Tag tone={tone} label={t(`status.${status}`)} />
+        )}
       </Inline>
       {!!winnerName && <Notice tone="good" icon="trophy-outline" message={t('manage.winner', { name: winnerName })} />}
-      {actions.length > 0 && (
+      {actions.length > 0 && !readOnly && (
         <Inline>
           {actions.map((action) => (
             <Button
               key={action}
               grow
-              kind={action === 'remove' ? 'secondary' : 'primary'}
+              kind={discards(action) ? 'secondary' : 'primary'}
               label={t(`manage.${action}.label`)}
               spoken={t('manage.spoken', { action: t(`manage.${action}.label`), prize })}
               onPress={() => setAsking(action)}
@@ -56,11 +72,12 @@ export const RaffleControls = memo(function RaffleControls({ raffle }: { raffle:
       {asking && (
         <AskSheet
           visible
-          kind={asking === 'remove' ? 'danger' : 'primary'}
+          kind={discards(asking) ? 'danger' : 'primary'}
           title={t(`manage.${asking}.title`)}
           body={t(`manage.${asking}.body`, { prize })}
           confirmLabel={t(`manage.${asking}.label`)}
-          onConfirm={() => ({ open, draw, remove })[asking]({ params: { id } }).unwrap()}
+          cancelLabel={asking === 'cancel' ? t('manage.keep') : undefined}
+          onConfirm={() => ({ open, draw, remove, cancel: remove })[asking]({ params: { id } }).unwrap()}
           onClose={() => setAsking(undefined)}
         />
       )}

@@ -22,7 +22,10 @@ export function RosterImport({ showId }: { showId: string }): ReactElement {
     const file = await pickCsv(ROSTER_LIMITS.fileBytes);
     if (!file) return;
     const { data, error } = await previewRoster({ params: { id: showId }, file });
-    setRead({ fileName: file.name, ...(data ?? { vendors: [], errors: [], problem: toProblem(error).message }) });
+    setRead({
+      fileName: file.name,
+      ...(data ?? { vendors: [], errors: [], warnings: [], problem: toProblem(error).message }),
+    });
   });
   return (
     <>
@@ -42,7 +45,7 @@ export function RosterImport({ showId }: { showId: string }): ReactElement {
 function Preview({ showId, read, onClose }: { showId: string; read: Read; onClose: () => void }): ReactElement {
   const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
   const [listVendors] = useListVendorsMutation();
-  const { fileName, vendors, errors, problem } = read;
+  const { fileName, vendors, errors, warnings, problem } = read;
   const count = new Set(vendors.map(({ email }) => email)).size;
   const title = t('previewTitle', { file: fileName });
   const skipped = errors.length > 0 && (
@@ -64,7 +67,9 @@ function Preview({ showId, read, onClose }: { showId: string; read: Read; onClos
     showToast(t('imported', { count }));
   }
 
-  const lines = vendors.map(({ businessName, email, table }) => joinFacts(businessName, email, table));
+  const lines = vendors.map(({ businessName, email, table }) =>
+    joinFacts(businessName, email, table === null ? t('noTable') : table),
+  );
   return (
     <AskSheet
       visible
@@ -77,6 +82,11 @@ function Preview({ showId, read, onClose }: { showId: string; read: Read; onClos
     >
       <Text medium>{t('previewCount', { count })}</Text>
       <Lines tone="plain" lines={lines} most={SHOWN.vendors} />
+      {warnings.length > 0 && (
+        <Notice tone="caution" icon="grid-outline" message={t('checkTables')}>
+          <Lines tone="caution" lines={warnings.map((warning) => t('line', warning))} most={SHOWN.errors} />
+        </Notice>
+      )}
       {skipped}
     </AskSheet>
   );

@@ -45,7 +45,7 @@ export function VendorCard({ showId, vendor, onOpen }: Props): ReactElement {
 }
 
 function Details({
-  vendor: { businessName, email, status, waiting, present, tables },
+  vendor: { businessName, email, status, waiting, present, removed, tables },
 }: {
   vendor: RosterEntry;
 }): ReactElement {
@@ -59,6 +59,7 @@ function Details({
       <Inline wrap gap="xs">
         {waiting && <Tag tone="caution" icon="time-outline" label={t('roster.waiting')} />}
         {present && <Tag tone="good" label={t('roster.present')} />}
+        {removed && <Tag tone="bad" label={t('roster.removed')} />}
         <Tag tone={STATUS_TONES[status]} label={t(`roster.status.${status}`)} />
         {tables.length > 0 && <Tag label={tablesLine(tables.map(({ label }) => label))} />}
       </Inline>

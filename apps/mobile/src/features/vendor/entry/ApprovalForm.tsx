@@ -5,11 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormNotice, FormText, submitWith, useSchemaForm } from '../../../components/ui';
 import { useRequestApprovalMutation } from '../../../store/endpoints/roster';
 
-export function ApprovalForm({ showId }: { showId: string }): ReactElement {
+interface Props {
+  showId: string;
+  /** The name on a request that is waiting, to correct it. */
+  businessName?: string;
+  onSent?: () => void;
+}
+
+export function ApprovalForm({ showId, businessName = '', onSent }: Props): ReactElement {
   const { t } = useTranslation('shows', { keyPrefix: 'entry' });
   const [requestApproval] = useRequestApprovalMutation();
-  const form = useSchemaForm(approvalRequestSchema, { businessName: '' });
-  const submit = submitWith(form, (body) => requestApproval({ params: { id: showId }, body }).unwrap());
+  const form = useSchemaForm(approvalRequestSchema, { businessName });
+  const submit = submitWith(form, (body) =>
+    requestApproval({ params: { id: showId }, body })
+      .unwrap()
+      .then(onSent),
+  );
   return (
     <>
       <FormText
@@ -23,7 +34,7 @@ export function ApprovalForm({ showId }: { showId: string }): ReactElement {
         onSubmitEditing={submit}
       />
       <FormNotice form={form} />
-      <Button label={t('request')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Button label={t(businessName ? 'saveName' : 'request')} busy={form.formState.isSubmitting} onPress={submit} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { tablesLine } from '../../shared/floorPlan/words';
 import { ApprovalForm } from './ApprovalForm';
 import { PasscodeOrApproval } from './PasscodeOrApproval';
 import { useVendorJoin, type VendorJoin } from './useVendorJoin';
+import { WaitingRequest } from './WaitingRequest';
 
 /** Walks in when the request that the vendor is waiting on is approved, unless that would take them out of another show. */
 function useEntryOnApproval({ show, entry, state }: VendorJoin, enter: () => unknown): void {
@@ -57,7 +58,9 @@ export function JoinAsVendor({ show, entries }: { show: ListedShow; entries: rea
           <ApprovalForm showId={show.id} />
         </>
       )}
-      {state.step === 'waiting' && <Notice tone="caution" message={t(isOpen ? 'waiting' : 'waitingEarly')} />}
+      {state.step === 'waiting' && entry && (
+        <WaitingRequest entry={entry} message={t(isOpen ? 'waiting' : 'waitingEarly')} />
+      )}
       {state.step === 'denied' && <Notice message={t('denied')} />}
       {state.step === 'early' && <Notice tone="accent" message={t('early', { time })} />}
       {lockedBy && entry && <PasscodeOrApproval join={join} entry={entry} why={lockedBy} />}

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { Button, FormNotice, FormText, Notice, submitWith, Text, useSchemaForm } from '../../../components/ui';
+import { Button, FormNotice, FormText, submitWith, Text, useSchemaForm } from '../../../components/ui';
 import { useLocation } from '../../../hooks/device';
 import { useTask } from '../../../hooks/useTask';
 import { useRequestApprovalMutation } from '../../../store/endpoints/roster';
 import type { EntryStep } from './entryStep';
 import type { VendorJoin } from './useVendorJoin';
+import { WaitingRequest } from './WaitingRequest';
 
 const passcodeSchema = z.object({ passcode: passcodeField });
 
@@ -19,7 +20,8 @@ interface Props {
 }
 
 /** A listed vendor's ways in from outside the window or the fence. Asking for approval closes none of the others. */
-export function PasscodeOrApproval({ join, entry: { businessName, waiting }, why }: Props): ReactElement {
+export function PasscodeOrApproval({ join, entry, why }: Props): ReactElement {
+  const { businessName, waiting } = entry;
   const { t } = useTranslation('shows', { keyPrefix: 'entry' });
   const { id, hasPasscode } = join.show;
   const { permission, locate } = useLocation();
@@ -34,7 +36,7 @@ export function PasscodeOrApproval({ join, entry: { businessName, waiting }, why
       <Text tone="soft">{`${t(why)} ${t(hasPasscode ? 'withPasscode' : 'withoutPasscode')}`}</Text>
       {hasPasscode && <PasscodeForm join={join} />}
       {waiting ? (
-        <Notice tone="caution" message={t('waiting')} />
+        <WaitingRequest entry={entry} message={t('waiting')} />
       ) : (
         <Button
           kind={hasPasscode ? 'secondary' : 'primary'}

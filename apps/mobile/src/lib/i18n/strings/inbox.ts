@@ -15,7 +15,7 @@ export const inbox = {
     body: 'Message',
     hints: {
       everyone: 'Everyone at the show is notified. Listed vendors and people who join later get it too.',
-      vendors: "Vendors at the show are notified, and so are listed vendors who haven't entered yet.",
+      vendors: "Vendors at the show are notified, and so are listed vendors who aren't there.",
       user: 'Only this person sees it.',
     },
     send: 'Send message',
@@ -29,6 +29,10 @@ export const inbox = {
     change: 'Change',
   },
   sent: {
+    closed: {
+      draft: 'A draft reaches nobody else. Publish the show to send messages.',
+      ended: 'This show has ended, so it takes no more messages.',
+    },
     title: 'Sent',
     empty: 'Nothing sent yet',
     emptyHint: 'Messages arrive as notifications and stay in the inbox.',

@@ -43,6 +43,7 @@ export const organizer = {
     cancel: 'Cancel show',
     cancelTitle: 'Cancel {{show}}?',
     cancelBody: "It ends without ever being published. This can't be undone.",
+    upcomingBody: "Its vendors are told that it is cancelled. This can't be undone.",
     keep: 'Keep the show',
   },
   settings: {
@@ -73,6 +74,7 @@ export const organizer = {
     windowTo: 'Window closes',
     passcode: 'Vendor passcode',
     passcodeHint: "For listed vendors outside the window or the geofence. Note it down: it isn't shown again",
+    blankPasscode: 'Enter the new passcode, or choose Keep or Remove',
     newPasscode: 'New vendor passcode',
     passcodeChoice: { keep: 'Keep', replace: 'Replace', clear: 'Remove' },
     plan: 'Floor plan',
@@ -93,6 +95,7 @@ export const organizer = {
     emptyHint: 'Add them one by one, or import a CSV with the columns email, business and table.',
     noMatch: 'No vendor matches that',
     status: { listed: 'Listed', pending: 'Not listed', approved: 'Approved', denied: 'Denied' },
+    removed: 'Removed from the show',
     present: 'In the hall',
     waiting: 'Waiting for approval',
     approve: 'Approve',
@@ -121,6 +124,8 @@ export const organizer = {
     previewCount_other: '{{count}} vendors to list',
     previewHint:
       'Nobody is taken off the list. For an email that is already on it, the name and tables in this file replace the old ones.',
+    checkTables: 'Check these tables',
+    noTable: 'No table',
     skipped_one: '{{count}} line is skipped',
     skipped_other: '{{count}} lines are skipped',
     line: 'Line {{line}}: {{message}}',

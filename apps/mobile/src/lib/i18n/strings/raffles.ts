@@ -2,7 +2,7 @@ export const raffles = {
   title: 'Raffles',
   none: 'No raffles yet',
   noneHint: "You'll be notified when the organizer opens one.",
-  status: { draft: 'Draft', open: 'Open', drawn: 'Drawn' },
+  status: { draft: 'Draft', open: 'Open', drawn: 'Drawn', notDrawn: 'Not drawn' },
   ticket: {
     open: 'Free to enter',
     entered: "You're entered",
@@ -27,6 +27,14 @@ export const raffles = {
     entries_zero: 'No entries yet',
     entries_one: '1 entry',
     entries_other: '{{count}} entries',
+    absent_one: 'Not counted: 1 person who has left the show',
+    absent_other: 'Not counted: {{count}} people who have left the show',
+    keep: 'Keep the raffle',
+    cancel: {
+      label: 'Cancel raffle',
+      title: 'Cancel this raffle?',
+      body: 'Its entries are dropped, and everyone at the show is told that there will be no draw.',
+    },
     winner: 'Winner: {{name}}',
     spoken: '{{action}}: {{prize}}',
     open: {

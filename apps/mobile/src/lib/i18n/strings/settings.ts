@@ -51,6 +51,11 @@ export const settings = {
     title: 'Sign out?',
     body: 'This device stops getting pings and messages. Your inventory and XP stay with your account.',
   },
+  everywhere: {
+    label: 'Sign out everywhere',
+    title: 'Sign out everywhere?',
+    body: 'Every phone and browser on this account is signed out, this one too. Use it if you lost a device.',
+  },
   deletion: {
     label: 'Delete my account',
     title: 'Delete your account?',

@@ -1,4 +1,4 @@
-import { accountRoutes } from '@card-show/core';
+import { accountRoutes, DAY } from '@card-show/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { ApiClient, startTestServer, type TestServer } from '../../../testing';
@@ -45,4 +45,33 @@ test('signing out ends that session and its connection, and no other', async () 
   await expect(phone.connect()).rejects.toMatchObject({ data: { code: 'UNAUTHENTICATED' } });
   expect((await laptop.call(accountRoutes.me)).id).toBe(phone.id);
   expect(laptop.socket!.connected).toBe(true);
+});
+
+const isSignedIn = (person: ApiClient) =>
+  person.call(accountRoutes.me).then(
+    () => true,
+    () => false,
+  );
+
+test("signing out everywhere ends all of a person's sessions, and nobody else's", async () => {
+  const [phone, other] = [await t.person(), await t.person()];
+  const lost = await t.person({ email: phone.email });
+  const dropped = new Promise((resolve) => lost.socket!.once('disconnect', resolve));
+  await phone.call(accountRoutes.signOutEverywhere);
+  expect(await dropped).toBe('io server disconnect');
+  expect(await Promise.all([phone, lost, other].map(isSignedIn))).toEqual([false, false, true]);
+});
+
+test("a session ends after 180 days unused, and an admin's after 30", async () => {
+  const [regular, absent] = [await t.person(), await t.person()];
+  const [busyAdmin, absentAdmin] = [await t.admin(), await t.admin()];
+  await t.advance(29 * DAY);
+  expect(await isSignedIn(busyAdmin)).toBe(true);
+  await t.advance(DAY);
+  expect(await Promise.all([busyAdmin, absentAdmin].map(isSignedIn))).toEqual([true, false]);
+
+  await t.advance(149 * DAY);
+  expect(await isSignedIn(regular)).toBe(true);
+  await t.advance(DAY);
+  expect(await Promise.all([regular, absent].map(isSignedIn))).toEqual([true, false]);
 });

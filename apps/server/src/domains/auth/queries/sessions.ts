@@ -1,8 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import type { IsoTime } from '@card-show/core';
+import { and, arrayContains, eq, lte, or, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { batchedLookup } from '../../../db/lookup';
+import { batched } from '../../../lib/batched';
 import { sessions, users } from '../schema';
 
 export async function insertSessions(tx: Db, rows: (typeof sessions.$inferInsert)[]): Promise<void> {
@@ -12,7 +14,13 @@ export async function insertSessions(tx: Db, rows: (typeof sessions.$inferInsert
 export const findSession = batchedLookup(
   (db) =>
     db
-      .select({ id: users.id, email: users.email, roles: users.roles, sessionId: sessions.id })
+      .select({
+        id: users.id,
+        email: users.email,
+        roles: users.roles,
+        sessionId: sessions.id,
+        lastUsedAt: sessions.lastUsedAt,
+      })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
       .where(isAnyOf(sessions.id, sql.placeholder('keys')))
@@ -20,8 +28,42 @@ export const findSession = batchedLookup(
   (row) => row.sessionId,
 );
 
-export async function deleteSession(tx: Db, sessionId: string): Promise<void> {
-  await tx.delete(sessions).where(eq(sessions.id, sessionId));
+/** A whole hall comes back on the morning of a show, so those who are waiting share one write. */
+export const markSessionUsed = batched<Db, { sessionId: string; now: IsoTime }, null>(
+  { maxSize: 500 },
+  async (db, uses) => {
+    const ids = uses.map(({ sessionId }) => sessionId);
+    // A row that is locked is being marked or deleted already, and waiting for it could deadlock.
+    const free = db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(isAnyOf(sessions.id, ids))
+      .for('update', { skipLocked: true });
+    await db
+      .update(sessions)
+      .set({ lastUsedAt: uses[0].now })
+      .where(sql`${sessions.id} = any(array(${free}))`);
+    return uses.map(() => null);
+  },
+);
+
+export const findSessionsUnusedSince = (
+  db: Db,
+  since: Record<'anyone' | 'admin', IsoTime>,
+): Promise<{ id: string }[]> =>
+  db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      or(
+        lte(sessions.lastUsedAt, since.anyone),
+        and(lte(sessions.lastUsedAt, since.admin), arrayContains(users.roles, ['admin'])),
+      ),
+    );
+
+export async function deleteSessions(tx: Db, sessionIds: string[]): Promise<void> {
+  await tx.delete(sessions).where(isAnyOf(sessions.id, sessionIds));
 }
 
 /** Returns their ids. */

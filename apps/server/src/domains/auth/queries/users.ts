@@ -1,5 +1,5 @@
-import type { IsoTime, Me, Role } from '@card-show/core';
-import { and, arrayContains, eq, isNotNull, not, sql } from 'drizzle-orm';
+import { NAME_TAG_LENGTH, type IsoTime, type Me, type Role } from '@card-show/core';
+import { and, arrayContains, eq, isNotNull, isNull, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
@@ -8,6 +8,15 @@ import { oncePer } from '../../../lib/oncePer';
 import { users } from '../schema';
 
 const { placeholder } = sql;
+
+export const isDeletedAccount = (userId: SQLWrapper): SQL =>
+  sql`exists (select from ${users} where ${and(eq(users.id, userId), isNull(users.email))})`;
+
+/** The name of the `users` row in scope, for a search: with its tag, if `q` asks for one. */
+export const searchedName = (q: string): SQLWrapper =>
+  q.includes('#')
+    ? sql`${users.displayName} || ' #' || left(${users.id}::text, ${NAME_TAG_LENGTH})`
+    : users.displayName;
 
 /** Inserts those that do not exist, and returns them all, locked. */
 export async function upsertUsers(

@@ -8,7 +8,7 @@ import { askedKeys, batchedLookup } from '../../../db/lookup';
 import { oncePer } from '../../../lib/oncePer';
 import { isExpected, isPresent, isWaiting, readEntries } from '../../roster';
 import { vendorEntries } from '../../roster/schema';
-import { isListedAt } from '../../shows';
+import { isListedAt, isRemoved } from '../../shows';
 import { shows } from '../../shows/schema';
 import { tableOrder } from './tables';
 
@@ -42,7 +42,14 @@ export const findAssignableVendors = (db: Db, showId: string): Promise<Layout['v
 
 /** Requests come first, oldest first, so that a new one never slides under a thumb that is on its way to Approve. */
 export function findRoster(db: Db, showId: string): Promise<RosterEntry[]> {
-  const columns = { ...entryColumns, id, email, userId, present: isPresent };
+  const columns = {
+    ...entryColumns,
+    id,
+    email,
+    userId,
+    present: isPresent,
+    removed: isRemoved(email, vendorEntries.showId),
+  };
   const order = [vendorEntries.requestedAt, sql`lower(${businessName})`, email];
   return readEntries(db, columns, eq(vendorEntries.showId, showId), order);
 }

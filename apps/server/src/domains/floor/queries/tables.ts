@@ -81,7 +81,6 @@ export async function freeTablesOf(tx: Db, entryIds: string[]): Promise<void> {
   await tx.delete(tableHolders).where(isAnyOf(tableHolders.entryId, entryIds));
 }
 
-/** The accounts of the vendors at these tables. */
 export async function findHolderEmails(db: Db, tableIds: string[]): Promise<string[]> {
   const holders = await db
     .selectDistinct({ email: vendorEntries.email })

@@ -1,11 +1,11 @@
-import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 
 import type { Db } from '../../../db/database';
 import { users } from '../../auth/schema';
 import { isExpected } from '../../roster';
 import { vendorEntries } from '../../roster/schema';
-import { attendances } from '../../shows/schema';
+import { attendances, shows } from '../../shows/schema';
 import { messages } from '../schema';
 
 /** Announcements reach these vendors wherever they are, since load-in notes go out while the doors are shut. */
@@ -40,8 +40,9 @@ export function isInInboxOf(userId: SQLWrapper): SQL {
   const asExpectedVendor = query
     .select({ id: messages.id })
     .from(vendorEntries)
+    .innerJoin(shows, eq(shows.id, vendorEntries.showId))
     .innerJoin(messages, and(eq(messages.showId, vendorEntries.showId), isNull(messages.toId)))
-    .where(and(eq(vendorEntries.email, email), isAnnouncement, isExpected));
+    .where(and(eq(vendorEntries.email, email), isAnnouncement, isExpected, ne(shows.status, 'draft')));
   // As an array, the ids are found first and by index, whatever the planner guesses about their number.
   return sql`${messages.id} = any(array(${direct.unionAll(asAttendee).unionAll(asExpectedVendor)}))`;
 }

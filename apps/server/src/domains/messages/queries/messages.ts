@@ -4,6 +4,7 @@ import { and, desc, eq, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-o
 import { isAnyOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
+import { searchedName } from '../../auth';
 import { users } from '../../auth/schema';
 import { vendorEntries } from '../../roster/schema';
 import { isAttending } from '../../shows';
@@ -89,8 +90,8 @@ export async function findRecipients(db: Db, showId: string, q: string): Promise
     .select({ id: users.id, name: users.displayName, email: sql<null>`null` })
     .from(attendances)
     .innerJoin(users, eq(users.id, attendances.userId))
-    .where(and(eq(attendances.showId, showId), eq(attendances.role, 'collector'), isAttending, fits(users.displayName)))
-    .orderBy(users.displayName)
+    .where(and(eq(attendances.showId, showId), eq(attendances.role, 'collector'), isAttending, fits(searchedName(q))))
+    .orderBy(users.displayName, users.id)
     .limit(MESSAGE_LIMITS.recipientsFound);
   return [...vendors, ...collectors].slice(0, MESSAGE_LIMITS.recipientsFound);
 }
@@ -106,4 +107,10 @@ export async function deleteMessagesOf(
     .delete(messages)
     .where(or(eq(messages.toId, userId), namesThem))
     .returning({ toId: messages.toId, showId: messages.showId });
+}
+
+/** The messages that ask a show's organizer to decide on this person. Returns whether there were any. */
+export async function deleteReviewRequests(tx: Db, showId: string, userId: string): Promise<boolean> {
+  const isTheirs = and(eq(messages.fromId, userId), eq(messages.showId, showId), eq(messages.kind, 'review'));
+  return (await tx.delete(messages).where(isTheirs).returning({ id: messages.id })).length > 0;
 }

@@ -57,7 +57,7 @@ test('a second entry is refused, and the draw tells everyone at the show', async
   expect(await raffleNews(await server.collector(show))).toEqual([]);
 });
 
-test('a draft is hidden and cannot be entered, and only a draft can be deleted', async () => {
+test('a draft is hidden and cannot be entered, and can be deleted', async () => {
   const show = await server.show();
   const collector = await server.collector(show);
   const draft = await raffleAt(show, 'draft');
@@ -65,7 +65,29 @@ test('a draft is hidden and cannot be entered, and only a draft can be deleted',
   await expect(draft.enter(collector)).rejects.toMatchObject({ code: 'RAFFLE_NOT_OPEN' });
   await draft.remove();
   expect(await draft.managed()).toBeUndefined();
-  await expect((await raffleAt(show)).remove()).rejects.toMatchObject({ code: 'RAFFLE_STARTED' });
+});
+
+test('an open raffle can be cancelled, which the show is told, and a drawn one cannot', async () => {
+  const show = await server.show();
+  const collector = await server.collector(show);
+  const [cancelled, drawn] = [await raffleAt(show), await raffleAt(show)];
+  for (const raffle of [cancelled, drawn]) await raffle.enter(collector);
+  await drawn.draw();
+  await cancelled.remove();
+  await expect(drawn.remove()).rejects.toMatchObject({ code: 'RAFFLE_STARTED' });
+  expect((await collector.events('message:new')).at(-1)).toMatchObject({ title: 'A raffle was cancelled' });
+  expect((await collector.call(routes.list, { params: { id: show.id } })).raffles).toMatchObject([{ id: drawn.id }]);
+});
+
+test("an open raffle's entries are those that can win", async () => {
+  const show = await server.show();
+  const person = await server.collector(show);
+  const raffle = await raffleAt(show);
+  await raffle.enter(person);
+  await person.send('show:leave', { showId: show.id });
+  expect(await raffle.managed()).toMatchObject({ entries: 0, absent: 1 });
+  await server.collector(show, { person });
+  expect(await raffle.managed()).toMatchObject({ entries: 1, absent: 0 });
 });
 
 test('only entrants who are still at the show can win', async () => {

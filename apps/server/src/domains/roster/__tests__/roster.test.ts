@@ -98,6 +98,13 @@ describe('editing', () => {
     });
   });
 
+  test.each(['D7/8', 'D7/D8', 'Q&A'])('keeps the table %s whole when another is added', async (table) => {
+    const show = await hall.show();
+    await list(show, [{ ...ana, table }]);
+    await edit(show, ana, { ...ana, tables: `${table}, Z1` });
+    expect(await tablesOf(show)).toEqual([[table, 'Z1']]);
+  });
+
   test('gives no table to a denied vendor', async () => {
     const show = await hall.show();
     const vendor = await hall.vendor(show);
@@ -126,6 +133,38 @@ test('removing forgets a vendor who never came, and shuts out one who did', asyn
 });
 
 describe('a roster CSV', () => {
+  async function imported(show: TestShow, ...lines: string[]) {
+    const { vendors, warnings } = await preview(show, lines.join('\n'));
+    await list(show, vendors, true);
+    return { warnings: warnings.map(({ line, message }) => `${line}: ${message}`), tables: await tablesOf(show) };
+  }
+
+  test.each(['', 'N/A', 'TBD'])('with %j for a table says that the old one is given up, and frees it', async (cell) => {
+    const show = await hall.show();
+    await list(show, [
+      { ...ana, table: 'B1' },
+      { ...bo, table: cell },
+    ]);
+    expect(await imported(show, 'email,business', `${ana.email},Ana`)).toEqual({ warnings: [], tables: [['B1'], []] });
+    expect(await imported(show, 'email,business,table', `${ana.email},Ana,${cell}`, `${bo.email},Bo,${cell}`)).toEqual({
+      warnings: ['2: Ana has no table in this file, and gives up B1'],
+      tables: [[], []],
+    });
+  });
+
+  test('flags a table that will be shared, and not one that changes hands', async () => {
+    const show = await hall.show();
+    await list(show, [
+      { ...ana, table: 'B1' },
+      { ...bo, table: 'B2' },
+    ]);
+    const lines = [`${bo.email},Bo,b1`, 'cy@example.com,Cy,B2', 'di@example.com,Di,B2'];
+    expect((await imported(show, 'email,business,table', ...lines)).warnings).toEqual([
+      "2: Table b1 is already held by Ana's Slabs. Bo will share it",
+      '4: Table B2 is already held by Cy. Di will share it',
+    ]);
+  });
+
   test('is previewed with errors by line, and changes nothing', async () => {
     const show = await hall.show();
     const denied = await hall.vendor(show);
@@ -141,7 +180,12 @@ describe('a roster CSV', () => {
       `B6,Mint Corner,Vic,${denied.email}`,
     ].join('\r\n');
     expect(await preview(show, csv)).toEqual({
-      vendors: [{ ...ana, table: 'B1' }, { ...ana, table: 'B2' }, bo],
+      vendors: [
+        { ...ana, table: 'B1' },
+        { ...ana, table: 'B2' },
+        { ...bo, table: null },
+      ],
+      warnings: [],
       errors: [
         { line: 4, message: 'Business: Enter the business name' },
         { line: 5, message: 'Email: Enter a valid email address' },

@@ -3,6 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
+import { searchedName } from '../../auth';
 import { users } from '../../auth/schema';
 import { isAttending } from '../../shows';
 import { attendances, removals } from '../../shows/schema';
@@ -23,7 +24,9 @@ const isOwnBooth = (showId: string): SQL | undefined =>
   and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, users.id), isPresent);
 
 function membersOf(showId: string, group: AttendeeGroup): SQL {
-  if (group === 'removed') return sql`select user_id from ${removals} where ${eq(removals.showId, showId)}`;
+  // Someone who was removed may have made a new account since.
+  const accountNow = sql`coalesce((select id from ${users} where email = ${removals.email}), ${removals.userId})`;
+  if (group === 'removed') return sql`select ${accountNow} from ${removals} where ${eq(removals.showId, showId)}`;
   const inRole = group === 'everyone' ? undefined : eq(attendances.role, group);
   return sql`select user_id from ${attendances} where ${and(isHere(showId), inRole)}`;
 }
@@ -34,7 +37,7 @@ async function findPage(
   showId: string,
   { group, q, page }: AttendeeSearch,
 ): Promise<{ ids: string[]; total: number }> {
-  const names = sql`lower(concat_ws(' ', ${users.displayName}, ${vendorEntries.businessName}))`;
+  const names = sql`lower(concat_ws(' ', ${searchedName(q)}, ${vendorEntries.businessName}))`;
   const { rows } = await db.execute<{ ids: string[]; total: number }>(sql`
     with found as materialized (
       select ${users.id}, ${users.displayName} from ${users} left join ${vendorEntries} on ${isOwnBooth(showId)}

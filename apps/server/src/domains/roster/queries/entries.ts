@@ -5,6 +5,7 @@ import { only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { jsonRows } from '../../../db/jsonRows';
 import { oncePer } from '../../../lib/oncePer';
+import { isDeletedAccount } from '../../auth';
 import { attendsAsVendor } from '../../shows';
 import { vendorEntries, type EntryRow } from '../schema';
 
@@ -39,12 +40,12 @@ export const findEntryByEmail = (db: Db, showId: string, email: string): Promise
 export const findEntryByUser = (db: Db, showId: string, userId: string): Promise<EntryRow | undefined> =>
   findOne(db, showId, eq(vendorEntries.userId, userId));
 
-export async function findDeniedEmails(db: Db, showId: string): Promise<string[]> {
-  const denied = await db
-    .select({ email: vendorEntries.email })
+export async function findPendingVendorIds(db: Db, showId: string): Promise<string[]> {
+  const pending = await db
+    .select()
     .from(vendorEntries)
-    .where(atShow(showId, eq(vendorEntries.status, 'denied')));
-  return denied.map(({ email }) => email);
+    .where(atShow(showId, eq(vendorEntries.status, 'pending')));
+  return pending.flatMap(({ userId }) => userId ?? []);
 }
 
 export const countExpected = async (db: Db, showId: string): Promise<number> =>
@@ -113,7 +114,6 @@ export async function deleteEntry(tx: Db, entryId: string): Promise<void> {
   await tx.delete(vendorEntries).where(eq(vendorEntries.id, entryId));
 }
 
-/** Returns the people who were waiting. */
 export async function clearRequestsAt(tx: Db, showId: string): Promise<void> {
   await tx.update(vendorEntries).set({ requestedAt: null }).where(atShow(showId, isWaiting));
 }
@@ -123,3 +123,7 @@ export const findEntriesOf = (db: Db, { id, email }: Account): Promise<EntryRow[
     .select()
     .from(vendorEntries)
     .where(or(eq(vendorEntries.email, email), eq(vendorEntries.userId, id)));
+
+export async function forgetDeletedAccountsEntries(tx: Db, showId: string): Promise<void> {
+  await tx.delete(vendorEntries).where(atShow(showId, isDeletedAccount(vendorEntries.userId)));
+}

@@ -1,4 +1,11 @@
-import { accountRoutes, attendeeRoutes, ATTENDEES_PER_PAGE, rosterRoutes } from '@card-show/core';
+import {
+  accountRoutes,
+  attendeeRoutes,
+  ATTENDEES_PER_PAGE,
+  messageRoutes,
+  rosterRoutes,
+  taggedName,
+} from '@card-show/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, VENUE, type Person, type TestServer, type TestShow } from '../../../testing';
@@ -96,5 +103,15 @@ test('a listed vendor who was removed while only browsing cannot come back as a 
   await remove(show, person);
   await expect(person.send('show:join', { code: show.code, role: 'vendor', position: VENUE })).rejects.toMatchObject({
     code: 'ENTRY_DENIED',
+  });
+});
+
+test('namesakes are found by their tags, in the list and in the message picker', async () => {
+  const show = await hall.show();
+  const [alex] = [await hall.collector(show, { name: 'Alex' }), await hall.collector(show, { name: 'Alex' })];
+  const query = { q: taggedName('Alex', alex.id) };
+  expect((await list(show, query)).attendees).toMatchObject([{ userId: alex.id }]);
+  expect(await show.organizer.call(messageRoutes.recipients, { params: show, query })).toMatchObject({
+    recipients: [{ id: alex.id }],
   });
 });
