@@ -125,6 +125,11 @@ test('the share link shows a vendor their spot before and after signing in, unti
   await expect(app.getByRole('img', { name: 'Table C4, selected' })).toBeVisible();
   await expectAccessible(app);
 
+  const renamed = [{ email: 'slab@example.com', businessName: 'Slab Diner', table: 'C4' }];
+  await show.organizer.call(rosterRoutes.add, { params, body: { vendors: renamed } });
+  await app.getByLabel('Find your business').fill('diner');
+  await expect(app.getByRole('button', { name: /^Slab Diner/ })).toBeVisible();
+
   await button(app, 'Sign in to see your table').click();
   await app.getByLabel('Email').fill(email);
   await button(app, 'Send code').click();
@@ -137,7 +142,6 @@ test('the share link shows a vendor their spot before and after signing in, unti
   await organizer.getByText('The old link stops working').waitFor();
   await button(organizer, 'Replace link').click();
   await expect(organizer.getByText(/\/app\/tables\//)).not.toHaveText(url);
-  await app.reload();
   await expect(app.getByText('This link no longer works')).toBeVisible();
 });
 

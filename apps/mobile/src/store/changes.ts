@@ -1,10 +1,12 @@
-import { everythingChanged, MINUTE, type CachedKind, type Change } from '@card-show/core';
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { everythingChanged, MINUTE, SECOND, type CachedKind, type Change } from '@card-show/core';
+import { createAction, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
+import type { QueryCacheKey } from '@reduxjs/toolkit/query';
 
+import { isFinal, toProblem } from '../lib/problem';
 import { serverEvent, synced } from './actions';
 import { api, tagsOf } from './api';
 import { selectOnline } from './connection';
-import type { AppDispatch, Listen } from './types';
+import type { AppDispatch, AppThunk, Listen } from './types';
 
 /**
  * Kinds that many people keep and few are looking at. A change to one is fetched once a screen that calls `useInView`
@@ -37,6 +39,14 @@ const fetchDue = createAction<Change[]>('changes/fetchDue');
 /** For a slice with its own sync loop: whether the action says to fetch one of these kinds again. */
 export const saysChanged = (action: UnknownAction, ...kinds: CachedKind[]): boolean =>
   fetchDue.match(action) && action.payload.some(({ kind }) => kinds.includes(kind));
+
+const RETRY_MS = 10 * SECOND;
+
+const refetchFailedQueries: AppThunk = (dispatch, getState) => {
+  const { queries, provided } = getState().api;
+  const failed = Object.entries(queries).filter(([, query]) => query?.error && !isFinal(toProblem(query.error)));
+  dispatch(api.util.invalidateTags(failed.flatMap(([key]) => provided.keys[key as QueryCacheKey] ?? [])));
+};
 
 /** Decides when what the server says has changed is fetched. */
 export function listenForChanges(listen: Listen): void {
@@ -93,6 +103,16 @@ export function listenForChanges(listen: Listen): void {
   listen({
     actionCreator: viewClosed,
     effect: ({ payload: kinds }) => kinds.forEach((kind) => openViews.set(kind, (openViews.get(kind) ?? 1) - 1)),
+  });
+  // Nothing else would bring a change whose fetch was lost on a weak signal.
+  listen({
+    matcher: isRejectedWithValue(),
+    async effect(_action, { condition, dispatch, getState, subscribe, unsubscribe }) {
+      unsubscribe();
+      await condition(api.util.resetApiState.match, RETRY_MS * (1 + Math.random()));
+      subscribe();
+      if (selectOnline(getState())) dispatch(refetchFailedQueries);
+    },
   });
   listen({ actionCreator: api.util.resetApiState, effect: () => [...behind.keys()].forEach(forget) });
 }

@@ -6,12 +6,14 @@ import { clearOldImports, identifyStockAnew } from '../domains/inventory';
 import type { Context, Job } from '../context/context';
 import { logFailure } from '../lib/failure';
 import { expirePings, forgetAbandonedPings } from '../domains/pings';
+import { noticeTimePassing } from '../workflows/changes';
 import { clearUnusedImages } from '../workflows/clearImages';
 import { endOverdueShows } from '../workflows/endShow';
 
 export const jobs: Job[] = [
   endOverdueShows,
   expirePings,
+  noticeTimePassing,
   forgetAbandonedPings,
   { name: 'forget old attempts', everyMs: 10 * MINUTE, run: forgetOldAttempts },
   forgetOldCodes,

@@ -20,8 +20,15 @@ export const CONTENT_LIMITS = { pendingSubmissions: 5, listed: 100, sponsors: 20
 const reviewStatusSchema = z.enum(['pending', 'approved', 'rejected']);
 export type ReviewStatus = z.infer<typeof reviewStatusSchema>;
 
-const decisionSchema = z.object({ status: reviewStatusSchema.exclude(['pending']) });
-export type Decision = z.infer<typeof decisionSchema>['status'];
+const decisionSchema = z.object({
+  status: reviewStatusSchema.exclude(['pending']),
+  /** The details that an applicant can still change, as the admin saw them. */
+  seen: z
+    .object({ venue: z.string(), endsAt: z.string(), timeZone: z.string(), contact: z.string(), note: z.string() })
+    .partial()
+    .optional(),
+});
+export type Decision = z.infer<typeof decisionSchema>;
 
 export const newSubmissionSchema = z
   .object({
@@ -193,6 +200,7 @@ export const adminRoutes = {
 export const contentRefusals = {
   TOO_MANY_SUBMISSIONS: [409, `You can have at most ${CONTENT_LIMITS.pendingSubmissions} shows waiting for review`],
   TOO_MANY_SPONSORS: [409, `There can be at most ${CONTENT_LIMITS.sponsors} sponsors. Delete one that has ended`],
+  APPLICATION_CHANGED: [409, 'The applicant has just changed this. Read it again, then decide'],
   ALREADY_DECIDED: [409, 'This has already been decided'],
   ALREADY_ORGANIZER: [409, 'You already have organizer access'],
 } as const satisfies RefusalTable;

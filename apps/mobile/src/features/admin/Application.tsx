@@ -10,7 +10,7 @@ interface Props {
   name: string;
   summary: string;
   sender: string | null;
-  decide: (status: Decision) => Promise<unknown>;
+  decide: (status: Decision['status']) => Promise<unknown>;
 }
 
 /** Something that waits for an admin's yes or no. */

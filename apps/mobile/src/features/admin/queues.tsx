@@ -28,7 +28,7 @@ export function SubmissionQueue(): ReactNode {
             name={show.name}
             summary={`${show.venue}\n${showDates(show)}`}
             sender={`${t('from', { ...show.from, email: show.from.email ?? '' })}\n${t('shows.contact', { contact: show.contact })}`}
-            decide={(status) => decide({ params: { id: show.id }, body: { status } }).unwrap()}
+            decide={(status) => decide({ params: { id: show.id }, body: { status, seen: show } }).unwrap()}
           />
         ))
       }
@@ -54,7 +54,7 @@ export function AccessQueue(): ReactNode {
             name={from.displayName}
             summary={note}
             sender={from.email}
-            decide={(status) => decide({ params: { id }, body: { status } }).unwrap()}
+            decide={(status) => decide({ params: { id }, body: { status, seen: { note } } }).unwrap()}
           />
         ))
       }

@@ -24,10 +24,11 @@ export async function requestAccess(ctx: Context, actor: Actor, note: string): P
   });
 }
 
-export function decideAccess(ctx: Context, actor: Actor, id: string, status: Decision): Promise<void> {
+export function decideAccess(ctx: Context, actor: Actor, id: string, decision: Decision): Promise<void> {
   requireRole(actor, 'admin');
   return ctx.transact(async (transaction) => {
-    const request = decidable(await lockAccessRequest(transaction.tx, id), status);
+    const request = decidable(await lockAccessRequest(transaction.tx, id), decision);
+    const { status } = decision;
     if (request.status === status) return;
     await setAccessStatus(transaction.tx, request.userId, status);
     if (status === 'approved') await grantRole(transaction, request.userId, 'organizer');

@@ -34,10 +34,15 @@ export async function tellApplicant(
   transaction.events.changed('applications', userId);
 }
 
-/** The application, unless it is missing or was decided the other way. The same decision may be repeated. */
-export function decidable<Row extends { status: ReviewStatus }>(row: Row | undefined, decision: Decision): Row {
+/** The application, unless it is missing, was decided the other way, or is no longer what the admin saw. */
+export function decidable<Row extends { status: ReviewStatus }>(
+  row: Row | undefined,
+  { status, seen = {} }: Decision,
+): Row {
   if (!row) throw new Refusal('NOT_FOUND');
-  if (row.status !== 'pending' && row.status !== decision) throw new Refusal('ALREADY_DECIDED');
+  if (row.status !== 'pending' && row.status !== status) throw new Refusal('ALREADY_DECIDED');
+  if (Object.entries(seen).some(([field, value]) => row[field as keyof Row] !== value))
+    throw new Refusal('APPLICATION_CHANGED');
   return row;
 }
 

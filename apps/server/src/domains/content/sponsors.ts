@@ -33,27 +33,30 @@ export function addSponsor(
   settings: WithClientId<SponsorSettings>,
 ): Promise<{ id: string }> {
   requireRole(actor, 'admin');
-  return ctx.transact(async ({ tx }) => {
+  return ctx.transact(async ({ tx, events }) => {
     const earlier = await findEarlierSponsor(tx, settings.id);
     if (earlier) return earlier;
     if ((await lockAndCountSponsors(tx)) >= CONTENT_LIMITS.sponsors) throw new Refusal('TOO_MANY_SPONSORS');
     await requirePicture(tx, settings);
-    return insertSponsor(tx, settings);
+    const sponsor = await insertSponsor(tx, settings);
+    events.changed('sponsors', sponsor.id);
+    return sponsor;
   });
 }
 
-export async function updateSponsor(
-  { db }: Context,
-  actor: Actor,
-  id: string,
-  settings: SponsorSettings,
-): Promise<void> {
+export function updateSponsor(ctx: Context, actor: Actor, id: string, settings: SponsorSettings): Promise<void> {
   requireRole(actor, 'admin');
-  await requirePicture(db, settings);
-  if (!(await saveSponsor(db, id, settings))) throw new Refusal('NOT_FOUND');
+  return ctx.transact(async ({ tx, events }) => {
+    await requirePicture(tx, settings);
+    if (!(await saveSponsor(tx, id, settings))) throw new Refusal('NOT_FOUND');
+    events.changed('sponsors', id);
+  });
 }
 
-export async function removeSponsor({ db }: Context, actor: Actor, id: string): Promise<void> {
+export function removeSponsor(ctx: Context, actor: Actor, id: string): Promise<void> {
   requireRole(actor, 'admin');
-  await deleteSponsor(db, id);
+  return ctx.transact(async ({ tx, events }) => {
+    await deleteSponsor(tx, id);
+    events.changed('sponsors', id);
+  });
 }

@@ -31,6 +31,7 @@ export async function submitShow(
     await lockPeople(tx, actor.id);
     const earlier = await findEarlierSubmission(tx, actor.id, id);
     if (earlier) return earlier;
+    transaction.events.changed('applications', actor.id);
     const pending = await findPendingSubmissionsOf(tx, actor.id);
     // Sent again to mend the details, it replaces the one that is waiting.
     const same = pending.find(({ name, startsAt }) => name === show.name && startsAt === show.startsAt);
@@ -50,18 +51,21 @@ async function createDraft(transaction: Transaction, submission: SubmissionRow):
   await grantRole(transaction, userId, 'organizer');
   await setAccessStatus(transaction.tx, userId, 'approved');
   const settings = { ...DRAFT_DEFAULTS, name, venue, startsAt, endsAt, timeZone };
-  return (await insertShow(transaction.tx, { ...settings, organizerId: userId })).id;
+  const { id } = await insertShow(transaction.tx, { ...settings, organizerId: userId });
+  transaction.events.changed('showSettings', id);
+  return id;
 }
 
 export function decideSubmission(
   ctx: Context,
   actor: Actor,
   id: string,
-  status: Decision,
+  decision: Decision,
 ): Promise<{ showId: string | null }> {
   requireRole(actor, 'admin');
   return ctx.transact(async (transaction) => {
-    const submission = decidable(await lockSubmission(transaction.tx, id), status);
+    const submission = decidable(await lockSubmission(transaction.tx, id), decision);
+    const { status } = decision;
     if (submission.status === status) return submission;
 
     const showId = status === 'approved' ? await createDraft(transaction, submission) : null;

@@ -44,7 +44,7 @@ describe('submitted shows', () => {
         ...more,
       },
     });
-  const decide = (id: string, status: Decision) =>
+  const decide = (id: string, status: Decision['status']) =>
     admin.call(adminRoutes.decideSubmission, { params: { id }, body: { status } });
 
   test('approval makes one draft show, and an organizer of its submitter, who is told', async () => {
@@ -67,6 +67,18 @@ describe('submitted shows', () => {
     await expect(decide(id, 'rejected')).rejects.toMatchObject({ code: 'ALREADY_DECIDED' });
   });
 
+  test('are not approved with details that the admin never saw', async () => {
+    const person = await server.person();
+    const params = await submit(person);
+    const inQueue = async () => (await admin.call(adminRoutes.queue)).submissions.find(({ id }) => id === params.id);
+    const approve = (seen?: object) =>
+      admin.call(adminRoutes.decideSubmission, { params, body: { status: 'approved', seen } });
+    const first = await inQueue();
+    await submit(person, { venue: 'A car park' });
+    await expect(approve(first)).rejects.toMatchObject({ code: 'APPLICATION_CHANGED' });
+    expect(await approve(await inQueue())).toEqual({ showId: expect.any(String) });
+  });
+
   test('rejection grants nothing', async () => {
     const person = await server.person();
     expect(await decide((await submit(person)).id, 'rejected')).toEqual({ showId: null });
@@ -86,7 +98,7 @@ describe('submitted shows', () => {
 
 test('organizer access is refused, asked for again, and granted', async () => {
   const person = await server.person();
-  const askAndHear = async (status: Decision) => {
+  const askAndHear = async (status: Decision['status']) => {
     await person.call(routes.requestAccess, { body: { note: 'I run a monthly show' } });
     expect(await person.call(routes.myAccessRequest)).toEqual({ status: 'pending' });
     const [request] = (await admin.call(adminRoutes.queue)).accessRequests;
