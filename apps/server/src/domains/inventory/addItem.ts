@@ -10,6 +10,7 @@ import type { Listing } from './listing';
 import { chooseShown, insertItem } from './queries/items';
 import { findLists, insertLists, nextRev } from './queries/lists';
 import { insertUnlisted } from './queries/unlisted';
+import { asUnlisted } from './recognition/unlisted';
 import { companyOf } from './rules/grades';
 import { identityOf } from './rules/identity';
 import type { ListRow } from './schema';
@@ -70,9 +71,9 @@ export async function addItem(
     shown: true,
   });
   await chooseShown(tx, list.key, [item.id]);
-  if (!isListed) {
-    const { category, name, set, number, rarity, language } = card;
-    await insertUnlisted(tx, list.key, [{ category, name, set, number, rarity, language }]);
+  const unlisted = isListed ? undefined : asUnlisted(item.listing);
+  if (unlisted) {
+    await insertUnlisted(tx, list.key, [unlisted]);
     transaction.events.changed('inventory', vendorId);
   }
   tellDevices(transaction, vendorId, { item, list });

@@ -13,8 +13,8 @@ import type { ItemRow, ListRow } from './schema';
 /** How many of a list's items with one listing are `shown`: those under a badge, and some to spare for held copies. */
 export const SHOWN_ALIKE = 8;
 
-export type IdentityColumns = Pick<ItemRow, 'cardId' | 'possibleCardIds' | 'nameHash' | 'category'>;
-type Described = Pick<ItemRow, 'listing' | 'cardId' | 'cert'>;
+export type IdentityColumns = Pick<ItemRow, 'cardId' | 'possibleCardIds' | 'nameHash' | 'category' | 'reading'>;
+type Described = Pick<ItemRow, 'listing' | 'reading' | 'cardId' | 'cert'>;
 type Priced = Pick<ItemRow, 'filePrice' | 'typedPrice'>;
 export type VisibleColumns = Described & Priced & Pick<ItemRow, 'id' | 'qty' | 'location' | 'sku'>;
 
@@ -26,18 +26,19 @@ export interface ItemInList {
 /** Names the packs and rules that identify items now. */
 export const identifiedWith = (catalog: { version: string }): string => `${catalog.version}:${RULES_VERSION}`;
 
-export function identityColumns({ cardIds, nameHash, category }: Identity): IdentityColumns {
+export function identityColumns({ cardIds, nameHash, category, reading }: Identity): IdentityColumns {
   const isOneOfSeveral = cardIds.length > 1;
   return {
     cardId: isOneOfSeveral ? null : (cardIds[0] ?? null),
     possibleCardIds: isOneOfSeveral ? cardIds : null,
     nameHash,
     category,
+    reading: reading ?? null,
   };
 }
 
-export function storedIdentity({ cardId, possibleCardIds, nameHash, category }: IdentityColumns): Identity {
-  return { cardIds: cardId ? [cardId] : (possibleCardIds ?? []), nameHash, category };
+export function storedIdentity({ cardId, possibleCardIds, nameHash, category, reading }: IdentityColumns): Identity {
+  return { cardIds: cardId ? [cardId] : (possibleCardIds ?? []), nameHash, category, reading: reading ?? undefined };
 }
 
 /** A price that the vendor typed stands. The file's goes through the list's rule. */
@@ -45,8 +46,9 @@ export function priceOf({ typedPrice, filePrice }: Priced, rule: PriceRule | nul
   return typedPrice ?? (filePrice === null ? null : tablePrice(filePrice, rule));
 }
 
-export function copyWordsOf({ listing, cardId, cert }: Described): CopyWords {
-  const { name, set, setCode, number, variant, rarity, condition, language, grade } = listing;
+export function copyWordsOf({ listing, reading, cardId, cert }: Described): CopyWords {
+  const { name, set, setCode, number, variant, rarity, condition, language, grade } =
+    cardId && reading ? { ...listing, ...reading } : listing;
   // Rarity is what tells one Yu-Gi-Oh printing from the next.
   const details = [listing.category === 'yugioh' && rarity, variant, language !== 'en' && language?.toUpperCase()];
   return {

@@ -13,11 +13,11 @@ export interface Listing {
   language?: string;
   /** `other` is a game that the app does not cover. */
   category?: Category | 'other';
+  /** Such as `baseball`, where a column says so. */
+  sport?: string;
   grade?: Grade;
   /** Its source always says when a card is foil or special, so silence means an ordinary copy. */
   plain?: true;
-  /** The catalogue's name for it, where that has no English form to compare. */
-  knownAs?: string;
 }
 
 /** One in-stock row of a file. */
@@ -39,4 +39,6 @@ export interface UnlistedCard {
   number: string | null;
   rarity: string | null;
   language: string | null;
+  /** A sports card, tidily written. Search shows all the spellings with one `key` as one card. */
+  shownAs?: { key: string; name: string; set: string; number: string | null };
 }

@@ -6,14 +6,14 @@ import { cardKey, categories, foldText, type Category } from '@card-show/core';
 import { catalogLookups, failAt, parsePacks, readPacks, shelve, type CatalogData, type PackLine } from '../catalog';
 import { SetupError } from '../../lib/refusal';
 import { problemAsValue } from '../../lib/sheets/problem';
-import { recogniser } from './importing/recognise';
+import { recogniser } from './recognition/recogniser';
 import type { Listing } from './listing';
 import { RowFault } from './reading/amounts';
 import { readListing } from './reading/readListing';
 import { readStockSheet } from './reading/readStockFile';
-import { setsOf } from './rules/identity';
 import { bareName, readName } from './rules/names';
-import { marksOfCopy } from './rules/variants';
+import { setsOf } from './rules/sets';
+import { marksOfCopy } from './rules/treatments';
 
 export interface PackReport {
   written: { path: string; printings: number }[];
@@ -81,7 +81,7 @@ export async function packExport(file: string, folder: string): Promise<PackRepo
       listing.condition === 'Unopened'
     ) {
       report.skipped += 1;
-    } else if (catalog.recognise(listing).card || catalog.nativeName(listing)) {
+    } else if (catalog.identify(listing).recognised) {
       report.known += 1;
     } else {
       const { category } = listing;

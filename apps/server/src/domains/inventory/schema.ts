@@ -6,6 +6,7 @@ import { bytes, instant, money } from '../../db/columns';
 import { users } from '../auth/schema';
 import { shows } from '../shows/schema';
 import type { Listing, UnlistedCard } from './listing';
+import type { Reading } from './rules/identity';
 
 const person = () =>
   uuid()
@@ -80,6 +81,7 @@ export const stockItems = pgTable(
     cardId: uuid(),
     /** The printings that it fits, where there are several. */
     possibleCardIds: json().$type<string[]>(),
+    reading: json().$type<Reading>(),
     nameHash: integer().notNull(),
     category: text().$type<NonNullable<Listing['category']>>(),
     /** The vendor chose the printing, which then stands for as long as the catalogue has it. */

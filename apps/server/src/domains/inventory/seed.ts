@@ -5,7 +5,7 @@ import { MAIN_LIST } from '@card-show/core';
 import type { Context } from '../../context/context';
 import { planImport } from './importing/plan';
 import { identifyRows } from './importing/prepare';
-import { recogniser } from './importing/recognise';
+import { recogniser } from './recognition/recogniser';
 import { stageList } from './importing/stage';
 import { identifiedWith } from './items';
 import type { FileRow } from './listing';

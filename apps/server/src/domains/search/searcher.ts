@@ -46,8 +46,9 @@ export class Searcher {
     const { cards, more, approximate } = rank(indexes, q, page);
     // A stocked card with no category takes the one searched, or that of the catalogue's best result.
     const assumed = category ?? cards.find(({ id }) => !stock?.card(id))?.category ?? categories[0];
+    const shown = cards.map((card) => stock?.card(stock.shownId(card.id), assumed) ?? card);
     return {
-      cards: cards.map((card) => stock?.card(card.id, assumed) ?? card),
+      cards: [...new Map(shown.map((card) => [card.id, card])).values()],
       nextPage: more ? page + 1 : null,
       approximate,
     };

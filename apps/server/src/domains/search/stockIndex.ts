@@ -4,8 +4,9 @@ import type { UnlistedCard } from '../inventory';
 import { derivedId, tableBuilder } from '../catalog';
 import { openIndex, type SearchIndex } from './searchIndex';
 
-interface StockedCard extends UnlistedCard {
+interface StockedCard extends Omit<UnlistedCard, 'shownAs'> {
   id: string;
+  key: string | undefined;
   /** How many parts of the show's stock hold it. */
   holders: number;
 }
@@ -50,6 +51,8 @@ function extend(segments: Segment[], added: StockedCard[]): void {
 /** One show's stocked cards, kept searchable as the parts of vendors' lists come and go. */
 export class StockIndex {
   private readonly cards = new Map<string, StockedCard>();
+  /** By `shownAs.key`. Each spelling is searched by its own words, and keeps its own id. */
+  private readonly spellings = new Map<string, StockedCard[]>();
   private readonly parts = new Map<string, StockedCard[]>();
   private readonly segments = new Map<Category | null, Segment[]>();
 
@@ -75,8 +78,8 @@ export class StockIndex {
       let stocked = this.cards.get(id);
       if (!stocked) {
         if (this.cards.size >= this.capacity) return [];
-        const { category, name, set, number, rarity, language } = card;
-        stocked = { id, holders: 0, category, name, set, number, rarity, language };
+        const { category, name, set, number, rarity, language, key } = { ...card, ...card.shownAs };
+        stocked = { id, holders: 0, category: key ? 'sports' : category, name, set, number, rarity, language, key };
         this.cards.set(id, stocked);
         fresh.push(stocked);
       }
@@ -88,6 +91,8 @@ export class StockIndex {
   }
 
   private index(cards: StockedCard[]): void {
+    for (const stocked of cards)
+      if (stocked.key) this.spellings.set(stocked.key, [...(this.spellings.get(stocked.key) ?? []), stocked]);
     for (const category of new Set(cards.map((stocked) => stocked.category))) {
       const segments = this.segments.get(category) ?? [];
       this.segments.set(category, segments);
@@ -104,6 +109,7 @@ export class StockIndex {
     if (unheld.length * 5 < this.capacity) return;
     for (const { id } of unheld) this.cards.delete(id);
     this.segments.clear();
+    this.spellings.clear();
     this.index([...this.cards.values()]);
   }
 
@@ -113,6 +119,14 @@ export class StockIndex {
     return groups
       .flatMap((group) => this.segments.get(group) ?? [])
       .map(({ index }) => (category ? { ...index, table: { ...index.table, category } } : index));
+  }
+
+  /** The id of the spelling that stands for this card in results: the fullest one in stock. */
+  shownId(id: string): string {
+    const spellings = this.spellings.get(this.cards.get(idIn(id, categories[0]))?.key ?? '') ?? [];
+    const fuller = (a: StockedCard, b: StockedCard): number =>
+      (b.set ?? '').length - (a.set ?? '').length || (a.id < b.id ? -1 : 1);
+    return spellings.filter(({ holders }) => holders > 0).sort(fuller)[0]?.id ?? id;
   }
 
   /** The card with this id. One that has no category is given `assumed`, or else the one in its id. */

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 
 import { openCatalog } from '../../catalog/catalog';
-import { identifyBatch, prepareImport } from '../importing/prepare';
-import { recogniser } from '../importing/recognise';
+import { prepareImport } from '../importing/prepare';
+import { recogniser } from '../recognition/recogniser';
 import { packExport } from '../pack';
 import { tcgplayerFile, tcgplayerRow } from './files';
 import { writePacks } from './packs';
@@ -46,7 +46,7 @@ it("adds an export's cards, in stock or not, that the folder lacks, and does the
 
   const catalog = await openCatalog({ packDir: folder, cacheDir: scratch });
   const inStock = Buffer.from(tcgplayerFile(...CARDS.map((row) => tcgplayerRow(row))));
-  const { recognised } = identifyBatch(prepareImport(inStock).batches[0], recogniser(catalog.data));
+  const { recognised } = prepareImport(inStock, recogniser(catalog.data)).summary;
   expect(recognised).toBe(CARDS.length);
 });
 

@@ -42,6 +42,28 @@ describe('formats', () => {
     expect([item.qty, item.price]).toEqual([4, undefined]);
   });
 
+  it("takes TCGplayer's Add to Quantity as a change to its total", () => {
+    const rows = ['-3', '-5', '-1', '2'].map((added) => tcgplayerRow('Pokemon|Jungle|Eevee|51', { qty: '3', added }));
+    expect(read(tcgplayerFile(...rows))).toMatchObject({ outOfStock: 2, items: [{ qty: 2 }, { qty: 5 }] });
+  });
+
+  it.each([
+    ['Sold', ['1/3/2027', '95', 'yes', '✓'], ['', 'no', '0']],
+    ['sold_for_price', ['95', '$0.50'], ['', '$0.00']],
+    ['Date Sold', ['2027-01-03'], ['-']],
+    ['Status', ['Sold 1/3', 'Traded'], ['Listed']],
+  ])('leaves out what is marked as sold under %s', (heading, gone, kept) => {
+    const file = [`name,proxy,${heading}`, ...[...gone, ...kept].map((cell) => `Opt,,${cell}`)].join('\n');
+    expect(read(file)).toMatchObject({ outOfStock: gone.length, items: { length: kept.length } });
+  });
+
+  it("prices TopDecked's rows only from PRICE SALE", () => {
+    const { items } = read(
+      'QUANTITY,NAME,SETCODE,FINISH,PRICE,ACQUIRED PRICE,PRICE SALE\n1,Opt,xln,foil,9,8,2\n1,Opt,xln,foil,9,8,',
+    );
+    expect(items.map(({ price }) => price)).toEqual([2, undefined]);
+  });
+
   it('keeps sealed goods and other games', () => {
     const { items } = read(
       tcgplayer('Magic|Theros|Theros - Booster Box|||Unopened', 'Flesh & Blood TCG|Monarch|Prism|MON001'),
@@ -125,6 +147,8 @@ describe('prices', () => {
     ['¥1500', 1500],
     ['0', undefined],
     ['N/A', undefined],
+    ['Make offer', undefined],
+    ['ask', undefined],
   ])('%s is %s', (cell, price) => expect(pricesOf(cell).items).toMatchObject([{ price }]));
 
   it("reads 1.250 by the file's other prices, and says so where there are none", () => {
@@ -166,6 +190,16 @@ describe('grades', () => {
     expect(first(tcgplayer(`Pokemon|Jungle|Eevee|51||Near Mint|${title}`)).grade).toBeUndefined();
   });
 
+  it.each([
+    [template('Mew,Promo,8,,PSA,9 (OC),1,'), 'OC (off-center)'],
+    [template('Mew,Promo,8,,,PSA 8 MK,1,'), 'MK (marked)'],
+    [template('Mew PSA 7 (ST),Promo,8,,,,1,'), 'ST (stained)'],
+    ['name,grade_company,grade,condition\nMew,PSA,9,OF (out of focus)', 'OF (out of focus)'],
+    ['name,notes\nMew,PSA 9 of my own', undefined],
+  ])('keeps the qualifier of %j', (file, condition) =>
+    expect(first(file)).toMatchObject({ name: 'Mew', grade: { company: 'PSA' }, condition }),
+  );
+
   it('does not take a slab of unknown grade for a raw card', () => {
     expect(errorOf(tcgplayer('Pokemon|Jungle|Eevee|51||Near Mint|PSA slab, see photos'))).toContain('graded card');
   });
@@ -180,7 +214,7 @@ it.each([
   ['Mew,Promo,8,,,,-1,', 'Quantity "-1"'],
   ['Mew,Promo,8,,,,1.5,', 'Quantity "1.5"'],
   ['Mew,Promo,8,,,,1,-3', 'Price "-3"'],
-  ['Mew,Promo,8,,,,1,ask me', 'Price "ask me"'],
+  ['Mew,Promo,8,,,,1,cheap', 'Price "cheap"'],
   ['Mew,Promo,8,,,9,1,', 'no grading company'],
   ['Mew,Promo,8,,PSA,,1,', 'no grade number'],
   ['Mew,Promo,8,,PSA,11,1,', 'from 0.5 to 10'],

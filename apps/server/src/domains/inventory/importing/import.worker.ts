@@ -7,7 +7,7 @@ import type { ListRow } from '../schema';
 import { compareWithList, type StoredList } from './pairing';
 import { planImport, type ImportPlan } from './plan';
 import { identifyAnew, prepareImport, unpackItems, type PreparedImport, type Reidentified } from './prepare';
-import { recogniser, type Recogniser } from './recognise';
+import { recogniser, type Recogniser } from '../recognition/recogniser';
 
 /** A list with its items as `itemPages` gave them. */
 export interface PagedList {

@@ -8,7 +8,7 @@ import type { FileRow, Listing, UnlistedCard } from '../listing';
 import { readStockFile } from '../reading/readStockFile';
 import { identityOf } from '../rules/identity';
 import type { ImportRow, ItemRow } from '../schema';
-import type { Identification, Recogniser } from './recognise';
+import type { Identification, Recogniser } from '../recognition/recogniser';
 
 /** A file's equal rows, merged and identified. */
 export interface FileItem extends Omit<FileRow, keyof Listing>, Identification {

@@ -106,9 +106,9 @@ export async function updateIdentities(
   await tx.execute(sql`
     update ${stockItems} item
     set card_id = given."cardId", possible_card_ids = given."possibleCardIds", name_hash = given."nameHash",
-      category = given.category, rev = ${rev}
+      category = given.category, reading = given.reading, rev = ${rev}
     from json_to_recordset(${JSON.stringify(identities)}::json)
-      as given (id uuid, "cardId" uuid, "possibleCardIds" json, "nameHash" int, category text)
+      as given (id uuid, "cardId" uuid, "possibleCardIds" json, "nameHash" int, category text, reading json)
     where item.list_key = ${listKey} and item.id = any(${listOf(
       'uuid',
       identities.map(({ id }) => id),

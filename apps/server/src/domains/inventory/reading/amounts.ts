@@ -29,9 +29,12 @@ export function decimalMarkOf(cells: Iterable<string>, separator: string): Decim
   return marks.size === 1 ? [...marks][0] : undefined;
 }
 
-/** Exports write 0 where no price was set, so that is no price. */
+const ON_REQUEST =
+  /\b(?:offers?|ask|obo|poa|tbd|tba|call|[ie]nquire|negotiable|trade|market|comps?|varies|dm)\b|^\?+$/i;
+
+/** Exports write 0 where no price was set, so that is no price. Nor is "Make offer". */
 export function readPrice(cell: string, mark: DecimalMark): number | undefined | RowFault {
-  if (!cell || /^\p{Sc}\s*-$/u.test(cell)) return undefined;
+  if (!cell || /^\p{Sc}\s*-$/u.test(cell) || (ON_REQUEST.test(cell) && !/\d/.test(cell))) return undefined;
   const { dot, comma } = amountReadings(cell);
   if (dot !== undefined && comma !== undefined && dot !== comma && !mark) {
     return new RowFault(`Price ${quoted(cell)} could mean ${dot} or ${comma}. Write it with two decimals`);

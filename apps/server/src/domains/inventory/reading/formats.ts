@@ -27,7 +27,7 @@ const SYNONYMS = {
   year: ['year'],
   variant: ['variant', 'printing', 'finish', 'variance', 'variation', 'variety', 'parallel', 'variant description'],
   edition: ['edition'],
-  foil: ['foil', 'is foil', 'holo'],
+  foil: ['foil', 'is foil', 'holo', 'extras'],
   reverse: ['reverse holo', 'reverse'],
   firstEdition: ['1st edition', 'first edition', '1st ed'],
   rarity: ['rarity'],
@@ -61,7 +61,17 @@ const SYNONYMS = {
   ],
   addedQty: [],
   price: [
-    ...['asking price', 'ask', 'asking', 'my price', 'sticker price', 'sale price', 'sell price', 'selling price'],
+    ...[
+      'asking price',
+      'ask',
+      'asking',
+      'my price',
+      'sticker price',
+      'sale price',
+      'price sale',
+      'sell price',
+      'selling price',
+    ],
     ...['list price', 'listing price', 'price', 'price each', 'unit price'],
   ],
   cert: ['cert', 'cert number', 'cert no', 'certification number', 'certificate number', 'certification'],
@@ -72,7 +82,11 @@ const SYNONYMS = {
   filePrice: [],
   plain: [],
   status: ['collection status', 'sold status', 'binder type', 'status'],
-  excluded: ['watchlist', 'proxy', 'sold'],
+  excluded: ['watchlist', 'proxy'],
+  sold: ['sold'],
+  soldOn: ['sold date', 'date sold', 'sale date', 'sold on', 'sold at', 'sold to'],
+  soldFor: ['sold for price', 'sold price', 'sold for', 'price sold'],
+  notes: ['notes', 'note', 'my notes', 'comments', 'comment', 'remarks'],
 } satisfies Columns<string>;
 
 export type Field = keyof typeof SYNONYMS;
@@ -129,6 +143,8 @@ const FORMATS: Format[] = [
   { name: 'Collectr', marks: ['product name', 'variance'], columns: { price: ['price override'] }, explicit: true },
   magicApp('ManaBox', ['manabox id']),
   magicApp('Moxfield', ['tradelist count', 'edition', 'collector number'], { setCode: ['edition'], edition: [] }),
+  magicApp('Helvault', ['extras', 'set code', 'collector number']),
+  magicApp('TopDecked', ['price sale', 'acquired price'], { price: ['price sale'] }),
   { name: 'Dragon Shield', marks: ['folder name', 'trade quantity'], columns: { price: [] } },
   {
     name: 'Deckbox',

@@ -2,10 +2,12 @@ import { foldText, type Grade } from '@card-show/core';
 
 import type { Listing } from '../listing';
 import { gameOf } from '../rules/games';
-import { gradeIn, mentionsSlab, readGrade } from '../rules/grades';
+import { gradeIn, gradeInNotes, labelNoteIn, mentionsSlab, readGrade, withoutGrade } from '../rules/grades';
+import { imitationWords } from '../rules/imitations';
 import { hasAsianScript, languageIn, languageOf } from '../rules/languages';
 import { memo } from '../rules/memo';
 import { readName } from '../rules/names';
+import { sportIn } from '../rules/sports/words';
 import { quoted, RowFault } from './amounts';
 import type { Field, Format } from './formats';
 
@@ -23,7 +25,7 @@ const WEAR =
 const PRINTING = /foil|holo|edition|\b(?:1st|unlimited|limited|normal|shadowless)\b/i;
 
 export const isYes = (cell = ''): boolean => /^(?:true|yes|y|x|1|✓)$/i.test(cell);
-const isNo = (cell: string): boolean => /^(?:false|no|n|0)$/i.test(cell);
+export const isNo = (cell: string): boolean => /^(?:false|no|n|0)$/i.test(cell);
 
 /** TCGplayer writes wear, edition, finish and language in one cell: "Near Mint 1st Edition Holofoil - Japanese". */
 const splitCondition = memo((cell) => {
@@ -36,7 +38,7 @@ const splitCondition = memo((cell) => {
   return { wear: words.charAt(0).toUpperCase() + words.slice(1), printing, language, slab: gradeIn(cell)?.grade };
 });
 
-const readGame = memo((cell) => ({ category: gameOf(cell), language: languageIn(cell) }));
+const readGame = memo((cell) => ({ category: gameOf(cell), language: languageIn(cell), sport: sportIn(cell) }));
 const readSetLanguage = memo((set) => ({ code: languageIn(set.replace(/\bjapan\b/i, '')) }));
 
 /** A yes-or-no column's meaning, or the words that it holds instead. */
@@ -45,6 +47,13 @@ function flag(cell: string | undefined, yes: string, no = ''): string {
   return isYes(cell) ? yes : isNo(cell) ? no : cell.charAt(0).toUpperCase() + cell.slice(1);
 }
 
+const PRINTING_NOTE = /^(?:(?:1st|first|edition|ed|unlimited|shadowless|reverse|non|holo|foil|holofoil)\b\W*)+$/i;
+const partsOf = (notes = ''): string[] => notes.split(/[;,]/).map((part) => part.trim());
+
+/** Notes are private, so only what plainly says which card it is gets out of them. */
+const variantInNotes = (notes = ''): string[] =>
+  notes ? [...partsOf(notes).filter((part) => PRINTING_NOTE.test(part)), ...imitationWords(notes)] : [];
+
 function variantOf(cells: Cells, printing: string): string {
   const special = flag(cells.reverse, 'Reverse Holo');
   const parts = [
@@ -52,7 +61,8 @@ function variantOf(cells: Cells, printing: string): string {
     flag(cells.firstEdition, '1st Edition'),
     cells.variant,
     printing,
-    special || flag(cells.foil, 'Foil', cells.variant ? '' : 'Normal'),
+    special || flag(cells.foil?.replace('etchedFoil', 'etched foil'), 'Foil', cells.variant ? '' : 'Normal'),
+    ...variantInNotes(cells.notes),
   ];
   return [...new Set(parts)].filter(Boolean).join(' ');
 }
@@ -67,16 +77,35 @@ function spreadsheetFault(label: string, cell: string | undefined): RowFault | u
 
 /** A slab must never pass for a raw card, wherever its grade is written. */
 function gradeOf(cells: Cells, inCondition: Grade | undefined): Grade | undefined | RowFault {
-  const { gradeCompany = '', title = '', variant = '' } = cells;
+  const { gradeCompany = '', title = '', variant = '', notes = '' } = cells;
   const grade = cells.grade?.normalize('NFKC') ?? '';
   const read = readGrade(
     gradeCompany,
     grade || (gradeCompany && /^\d/.test(cells.condition ?? '') ? (cells.condition ?? '') : ''),
   );
   if (typeof read === 'string') return new RowFault(read);
-  const found = read ?? inCondition ?? gradeIn(title)?.grade ?? gradeIn(variant)?.grade;
+  const found = read ?? inCondition ?? gradeIn(title)?.grade ?? gradeIn(variant)?.grade ?? gradeInNotes(notes);
   if (found || !title || !mentionsSlab(title.replace(cells.name ?? '', ''))) return found;
   return new RowFault(`Title ${quoted(title)} describes a graded card but not its grade. Write it like PSA 9`);
+}
+
+function labelNoteOf(
+  { grade, gradeCompany, condition, title, variant, notes, name }: Cells,
+  inName: boolean,
+): string | undefined {
+  // The app's own export has the note under Condition.
+  const texts = [
+    grade,
+    gradeCompany,
+    `${grade ?? ''} ${condition ?? ''}`.replace(/ \([a-z -]{6,}\)$/, ''),
+    title,
+    variant,
+    inName && name,
+  ];
+  return (
+    [...texts, notes && gradeInNotes(notes) && notes].map((text) => text && labelNoteIn(text)).find(Boolean) ||
+    undefined
+  );
 }
 
 function languageFor(cells: Cells, format: Format, inCondition: string | undefined): string | undefined {
@@ -85,6 +114,7 @@ function languageFor(cells: Cells, format: Format, inCondition: string | undefin
   const asides = [
     ...readName(name).tags,
     variant ?? '',
+    ...partsOf(cells.notes).filter((part) => !part.includes(' ')),
     ...foldText(title ?? '')
       .split(' ')
       .filter((word) => !ownWords.includes(word)),
@@ -105,7 +135,7 @@ export function readListing(cells: Cells, format: Format): Listing | RowFault {
   if (!cells.name) return new RowFault('The name is missing');
   for (const [field, cell] of Object.entries(cells)) {
     const max = field === 'name' || field === 'number' ? MAX_LENGTH[field] : MAX_LENGTH.other;
-    if (cell.length > max) return new RowFault(`${quoted(cell)} is longer than ${max} characters`);
+    if (cell.length > max && field !== 'notes') return new RowFault(`${quoted(cell)} is longer than ${max} characters`);
   }
   if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.name) && !cells.set) {
     return new RowFault('This row is a total, not a card');
@@ -117,10 +147,7 @@ export function readListing(cells: Cells, format: Format): Listing | RowFault {
   const grade = gradeOf(cells, condition.slab);
   if (grade instanceof RowFault) return grade;
   const inName = gradeIn(cells.name);
-  const name = inName
-    ? cells.name.slice(0, cells.name.indexOf(inName.words)).replace(/[\s([,-]+$/, '') ||
-      cells.name.replace(inName.words, '').trim()
-    : cells.name;
+  const name = inName ? withoutGrade(cells.name, inName.words) : cells.name;
   if (!name) return new RowFault('The name is missing');
 
   const game = cells.game ?? format.game ?? '';
@@ -135,10 +162,10 @@ export function readListing(cells: Cells, format: Format): Listing | RowFault {
     year: cells.year || undefined,
     variant: variantOf(cells, condition.printing) || undefined,
     rarity: cells.rarity || undefined,
-    condition:
-      (slabbed ? /black label|pristine/i.exec(`${cells.grade} ${cells.title}`)?.[0] : condition.wear) || undefined,
+    condition: (slabbed ? labelNoteOf(cells, !!inName) : condition.wear) || undefined,
     language: languageFor(cells, format, condition.language),
     category: readGame(game).category ?? (game && format.explicit ? 'other' : undefined),
+    sport: readGame(game).sport,
     grade: slabbed,
     plain: format.explicit || cells.foil === '' || undefined,
   };

@@ -8,6 +8,7 @@ import type { FileRow } from '../listing';
 import { decimalMarkOf, quoted, readPrice, readQty, RowFault, type DecimalMark } from './amounts';
 import { formatOf, KNOWN_HEADINGS, type Field, type Format } from './formats';
 import { isYes, readListing, type Cells } from './readListing';
+import { stockOf } from './stockCount';
 
 export interface StockSheet {
   format: Format;
@@ -27,7 +28,6 @@ export interface StockFile {
 
 const LISTED_COLUMNS = 60;
 const NO_VALUE = /^(?:[-–—]|#?n\/a|null|nan)$/i;
-const NOT_OWNED = /^(?:sold|list|wish ?list|on wish list|wanted|on order|not in collection)$/i;
 
 /** Finds the format, and the cells of every row. */
 export function readStockSheet(bytes: Uint8Array): StockSheet {
@@ -59,14 +59,6 @@ export function readStockSheet(bytes: Uint8Array): StockSheet {
   return { format, separator: header.separator, rows, errors, unusedColumns };
 }
 
-function stockOf({ qty, addedQty, status, excluded }: Cells, counted: boolean): number | RowFault {
-  if (isYes(excluded) || NOT_OWNED.test(status ?? '')) return 0;
-  if (!counted) return 1;
-  if (addedQty === undefined) return qty ? readQty(qty) : new RowFault('The quantity is missing');
-  // TCGplayer's app leaves Total Quantity empty and puts the count in Add to Quantity.
-  return (qty ? readQty(qty) : 0) || (addedQty && !addedQty.startsWith('-') ? readQty(addedQty) : 0);
-}
-
 /** The app's own export says what other files leave to be guessed, and there a price of 0 is a price. */
 function readExported(row: FileRow, cells: Cells, mark: DecimalMark): FileRow | RowFault {
   const filePrice = readPrice(cells.filePrice ?? '', mark);
@@ -86,7 +78,6 @@ function readExported(row: FileRow, cells: Cells, mark: DecimalMark): FileRow | 
 /** A vendor's file as stock. Throws `SheetProblem` where the whole file must be refused. */
 export function readStockFile(bytes: Uint8Array): StockFile {
   const { format, separator, rows, errors, unusedColumns } = readStockSheet(bytes);
-  // A list with no quantities at all holds one of each.
   const counted = rows.some(({ cells }) => cells.qty || cells.addedQty);
   const stocks = rows.map(({ cells }) => stockOf(cells, counted));
   const inStock = stocks.filter((qty, at) => typeof qty === 'number' && qty > 0 && rows[at]?.cells.name).length;

@@ -1,60 +1,42 @@
-import { nameKey, type Want } from '@card-show/core';
+import type { Want } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 
-import type { CatalogLookups } from '../../catalog/lookups';
+import type { CatalogLookups } from '../../catalog';
 import { oncePer } from '../../../lib/oncePer';
 import type { Listing } from '../listing';
+import { judgeByWords } from './described';
 import { gradesAgree } from './grades';
-import { isInLanguage, isPrinting, type Identity } from './identity';
-import { memo } from './memo';
-import { rarityFits } from './rarities';
+import type { Identity } from './identity';
+import { judgeParallel } from './sports/sportsCard';
 import { targetOf, type Target } from './target';
-import { variantFits } from './variants';
-
-const remembered = oncePer((catalog: CatalogLookups) => ({
-  targets: new LRUCache<string, Target>({ max: 5_000 }),
-  printings: memo((name) => catalog.printings(nameKey(name)), 500),
-}));
-
-export function targetFor(catalog: CatalogLookups, { card }: Want): Target {
-  const { targets, printings } = remembered(catalog);
-  let target = targets.get(card.id);
-  if (!target) {
-    const printing = catalog.card(card.id);
-    target = targetOf(card, {
-      listed: !!printing,
-      variants: printing?.variants ?? [],
-      sets: () => catalog.sets(card.category),
-      kin: () => printings(card.nameEn ?? card.name),
-    });
-    targets.set(card.id, target);
-  }
-  return target;
-}
-
-/** Whether a row earns the badge for a ping. In doubt it does not: a wrong badge is worse than a missing one. */
-export function fits(listing: Listing, { grade, variant }: Want, target: Target): boolean {
-  return (
-    gradesAgree(listing.grade, grade) &&
-    isPrinting(listing, target) &&
-    isInLanguage(listing, target) &&
-    rarityFits(listing, target, variant) &&
-    (!variant || variantFits(listing, target, variant))
-  );
-}
-
-/** Only a certain match fills in a price, or is answered automatically. */
-export type Verdict = 'certain' | 'uncertain' | null;
+import { judgeVariant } from './variants';
+import { certainIf, weakest, type Verdict } from './verdict';
 
 export interface IdentifiedListing {
   listing: Listing;
   identity: Identity;
 }
 
-export function judge({ listing, identity }: IdentifiedListing, want: Want, target: Target): Verdict {
-  if (!target.listed)
-    return fits({ ...listing, category: identity.category ?? undefined }, want, target) ? 'certain' : null;
-  if (!identity.cardIds.includes(target.card.id) || !gradesAgree(listing.grade, want.grade)) return null;
-  if (want.variant && !variantFits(listing, target, want.variant)) return null;
-  return identity.cardIds.length === 1 ? 'certain' : 'uncertain';
+const targetsOf = oncePer<CatalogLookups, LRUCache<string, Target>>(() => new LRUCache({ max: 5_000 }));
+
+export function targetFor(catalog: CatalogLookups, { card }: Pick<Want, 'card'>): Target {
+  const targets = targetsOf(catalog);
+  let target = targets.get(card.id);
+  if (!target) targets.set(card.id, (target = targetOf(catalog, card)));
+  return target;
+}
+
+function judgePrinting(row: Listing, identity: Identity, target: Target): Verdict {
+  if (!target.listed) return judgeByWords(row, identity, target);
+  return identity.cardIds.includes(target.card.id) ? certainIf(identity.cardIds.length === 1) : null;
+}
+
+/** Whether an item earns the badge for a ping. A wrong badge is worse than a missing one. */
+export function judge({ listing, identity }: IdentifiedListing, { grade, variant }: Want, target: Target): Verdict {
+  if (!gradesAgree(listing.grade, grade)) return null;
+  const row = identity.reading ? { ...listing, ...identity.reading } : listing;
+  const printing = judgePrinting(row, identity, target);
+  if (!printing) return null;
+  if (target.card.category === 'sports') return weakest(printing, judgeParallel(row, target, variant));
+  return variant ? weakest(printing, judgeVariant(row, target, variant)) : printing;
 }

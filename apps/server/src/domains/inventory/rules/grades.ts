@@ -38,6 +38,53 @@ export function gradeIn(text: string): { grade: Grade; words: string } | undefin
   return undefined;
 }
 
+const QUALIFIERS = new Map(
+  Object.entries({
+    OC: 'off-center',
+    MC: 'miscut',
+    MK: 'marked',
+    ST: 'stained',
+    PD: 'print defect',
+    OF: 'out of focus',
+  }),
+);
+// ST and OF are words too, so they count only in brackets or at the end.
+const QUALIFIER =
+  /(?<=(?<![\d#/])\d{1,2}(?:\.\d)?(?:[\s+-]+(?:gem|mint|mt|nm|ex|vg|good))*\s*\(?)(?:(?:OC|MC|MK|PD)\b|(?:ST|OF)(?=\)|$))/i;
+const SPECIAL_LABEL = /black label|pristine|qualified|restored/i;
+
+/** What a slab's label adds to its grade, such as "OC (off-center)". It stands as the copy's condition. */
+export function labelNoteIn(text: string): string | undefined {
+  const code = QUALIFIER.exec(text)?.[0].toUpperCase();
+  return code ? `${code} (${QUALIFIERS.get(code)})` : SPECIAL_LABEL.exec(text)?.[0];
+}
+
+const AFTER_GRADE = new RegExp(
+  `^(?:[\\s(+-]*\\b(?:gem|mint|mt|nm|pristine|black label|${[...QUALIFIERS.keys()].join('|')})\\b)*\\)?`,
+  'i',
+);
+
+/** A title without the `words` that `gradeIn` found, and what belongs to them. */
+export function withoutGrade(title: string, words: string): string {
+  const at = title.indexOf(words);
+  const before = title.slice(0, at).replace(/[\s([,-]+$/, '');
+  const after = title
+    .slice(at + words.length)
+    .replace(AFTER_GRADE, '')
+    .replace(/^[\s)\],-]+/, '');
+  return (foldText(after).replace(LABELS, '').trim() ? `${before} ${after}` : before).trim();
+}
+
+const ANOTHER_COPY =
+  /\b(?:could|would|should|might|maybe|if|looks?|comps?|sells?|sold|worth|goes|was|cracked|send|submit)\b/i;
+
+/** Notes also speak of what a card might get, or of what a slab of it fetches. */
+export const gradeInNotes = (notes: string): Grade | undefined =>
+  notes
+    .split(/[;,]\s/)
+    .map((part) => (ANOTHER_COPY.test(part) ? undefined : gradeIn(part)?.grade))
+    .find(Boolean);
+
 /** Whether a title speaks of a slab, readable or not. */
 export const mentionsSlab = (text: string): boolean =>
   new RegExp(`\\b(?:${COMPANIES}|graded|slab)\\b`, 'i').test(text) && !HOPED_FOR.test(text);

@@ -1,9 +1,8 @@
-import { foldText } from '@card-show/core';
+import { foldText, type Category } from '@card-show/core';
 
 import type { Listing } from '../listing';
 import { memo } from './memo';
 import { readName } from './names';
-import type { Target } from './target';
 
 const KINDS =
   'quarter century|prismatic|platinum|starlight|starfoil|shatterfoil|mosaic|ghost|gold|premium|ultimate|ultra|super|secret|collectors|parallel|duel terminal|pharaohs';
@@ -31,13 +30,13 @@ const ABBREVIATIONS: Record<string, string> = {
 };
 const SHORT_FORMS = new Map(Object.entries(ABBREVIATIONS));
 
-const rarityKey = memo((text) => {
+export const rarityKey = memo((text) => {
   const words = foldText(text).replace(/(?<=.) rare\b/g, '');
   return SHORT_FORMS.get(words) ?? words;
 });
 
 /** Yu-Gi-Oh sellers also write the rarity as a variant or a tag: "Starfoil Rare", "(UTR)". */
-const rarityIn = memo((text) => {
+export const rarityIn = memo((text) => {
   const words = foldText(text);
   const whole = SHORT_FORMS.has(words) || new RegExp(`^(?:(?:${KINDS}) ?)+$`).test(words);
   return rarityKey(whole ? words : (words.match(RARITY_PHRASE)?.[0] ?? ''));
@@ -47,22 +46,11 @@ const rarityIn = memo((text) => {
 const loosely = (key: string): string =>
   key.replace(/^prismatic (?=ultimate|collectors)/, '').replace(/^(?:super )?short print$/, 'common');
 
-/** Sources word rarities differently, so one counts only between printings that share a set and a number. */
-export function rarityFits(listing: Listing, { card, kin, listed }: Target, variant: string | null): boolean {
-  const asides = card.category === 'yugioh' ? [listing.variant ?? '', ...readName(listing.name).tags] : [];
-  const stated = rarityKey(listing.rarity ?? '') || asides.map(rarityIn).find(Boolean);
-  if (!stated) return true;
+export const raritiesAgree = (one: string, other: string): boolean =>
+  loosely(rarityKey(one)) === loosely(rarityKey(other));
 
-  const asked = variant && card.category === 'yugioh' ? rarityIn(variant) : '';
-  if (asked && loosely(asked) !== loosely(stated)) return false;
-  const own = rarityKey(card.rarity ?? '');
-  if (!own || own === stated) return true;
-
-  if (!listed) return card.category !== 'yugioh' || loosely(stated) === loosely(own);
-
-  const others = kin()
-    .filter(({ set, number, language }) => set === card.set && number === card.number && language === card.language)
-    .map(({ rarity }) => rarityKey(rarity ?? ''))
-    .filter((key) => key !== own);
-  return others.length === 0 || (!others.includes(stated) && loosely(stated) === loosely(own));
+/** The key of the rarity that a row states, or nothing. */
+export function rarityOf({ name, variant = '', rarity = '' }: Listing, category: Category): string {
+  const asides = category === 'yugioh' ? [variant, ...readName(name).tags] : [];
+  return rarityKey(rarity) || (asides.map(rarityIn).find(Boolean) ?? '');
 }

@@ -1,11 +1,12 @@
 import { categories, foldText, nameKey, numberKey, type Category } from '@card-show/core';
 
-import type { CatalogLookups, CatalogSet } from '../../catalog/lookups';
+import type { CatalogLookups, CatalogSet } from '../../catalog';
 import { oncePer } from '../../../lib/oncePer';
+import type { Listing } from '../listing';
 import { languageIn } from './languages';
 import { memo } from './memo';
 import { dropTags } from './names';
-import { SET_ALIASES } from './setAliases';
+import { JAPANESE_SET_NAMES, SET_ALIASES } from './setAliases';
 
 /** The catalogue sets that a seller's words name outright, and those that they may be short for. */
 export interface ResolvedSets {
@@ -31,8 +32,13 @@ function wordBag(text: string): string {
 }
 
 const CODE_PREFIX = /^([a-z]{1,5}-?\d{1,3}(?:\.\d)?[a-z+]{0,2}|[a-z]{1,4}-p)(?:\s*:\s*|\s+-\s+|\s+)(?=\S)/i;
+/** A slab's label puts year, game and language first: "2023 POKEMON JAPANESE SV2a-POKEMON 151". */
+const LABEL_PREFIX =
+  /^(?:\d{4} )?(?:pok[eé]mon|one piece|magic:? the gathering|mtg|yu-?gi-?oh!?|(?:disney )?lorcana|dragon ball super(?: card game)?(?: fusion world)?|riftbound) (?:(?:(?:simplified |traditional )?chinese|japanese|korean|german|french|italian|spanish|portuguese) )?/i;
+/** Then comes a code, with a bare hyphen: "MEW EN-151", "OP07-500 YEARS IN THE FUTURE", "EN 1-THE FIRST CHAPTER". */
+const LABEL_CODE = /^(?:EN )?([a-z\d]{1,6})(?: (?:EN|DE|FR|IT|ES|PT|[CF]))?-(?=\S{2})/i;
 const ERA_PREFIX =
-  /^(?:pok[eé]mon )?(?:sv|swsh|sm|xy|bw|hgss|hs|dp|ex|me|sve|mee|scarlet (?:&|and) violet|sword (?:&|and) shield|sun (?:&|and) moon|black (?:&|and) white)(?:\s*[:—–-]\s*|\s+)(?![\s:—–-]*(?:base\b|promo))/i;
+  /^(?:pok[eé]mon )?(?:sv|swsh|sm|xy|bw|hgss|hs|dp|ex|me|sve|mee|scarlet (?:&|and) violet|sword (?:&|and) shield|sun (?:&|and) moon|black (?:&|and) white|diamond (?:&|and) pearl|platinum|heartgold (?:& |and )?soulsilver)(?:\s*[:—–-]\s*|\s+)(?![\s:—–-]*(?:base\b|promo))/i;
 const ASIDE = /^(?:[A-Z\d-]{2,6}|.*\b(?:1st|first|unlimited|shadowless)\b.*)$/i;
 const isAside = (tag: string): boolean => (ASIDE.test(tag) && !/^\d{4}$/.test(tag)) || !!languageIn(tag);
 
@@ -52,11 +58,10 @@ const WRAPPINGS: Partial<Record<Category, RegExp[]>> = {
 
 /** What sellers leave out of a set's name. Several sets may then share what is left. */
 const OMISSIONS: Partial<Record<Category, RegExp[]>> = {
-  pokemon: [/ (?:trainer gallery|galarian gallery|shiny vault|unown collection)$/i],
+  pokemon: [/ (?:trainer gallery|galarian gallery|shiny vault|unown collection|classic collection)$/i],
   'dragon-ball': [/^(?:fusion world|masters): /i],
   'one-piece': [/^(?:starter|ultra) deck(?: ex)?: /i],
   comics: [/ \(\d{4}\)$/],
-  sports: [/ - (?:(?:low|high) series|series \w+|base set)$/i, / (?:baseball|basketball|football|hockey|soccer)\b/i],
 };
 
 const codeKey = (code: string): string => numberKey(code.replace(/(?<=[a-z])-(?=\d)/gi, ''));
@@ -74,9 +79,15 @@ function indexBy(sets: readonly CatalogSet[], keysOf: (set: CatalogSet) => strin
   return index;
 }
 
+const only = (named: readonly CatalogSet[]): ResolvedSets => ({ named, implied: [] });
+
 function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: string) => ResolvedSets {
   const aliases = new Map(Object.entries(SET_ALIASES[category] ?? {}));
-  const namesOf = ({ name }: CatalogSet): string[] => [name, ...(aliases.get(name) ?? [])];
+  const namesOf = ({ name, code, language }: CatalogSet): string[] => [
+    name,
+    ...(aliases.get(name) ?? []),
+    ...((category === 'pokemon' && language !== 'en' && JAPANESE_SET_NAMES.get(code ?? '')) || []),
+  ];
   const byName = indexBy(sets, (set) => namesOf(set).map(nameKey));
   const byWords = indexBy(sets, (set) => namesOf(set).map(wordBag));
   const byCode = indexBy(sets, ({ code }) => (code ? [codeKey(code)] : []));
@@ -104,23 +115,26 @@ function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: 
     return found;
   }
 
-  return memo((written) => {
-    const text = dropTags(written, isAside).trim();
-    const whole = byText(written) ?? unwrapped(text);
-    if (whole) return whole;
-
-    const [prefix = '', code = text] = CODE_PREFIX.exec(text) ?? [];
+  function afterCode(code: string, name: string): ResolvedSets | undefined {
     const coded = byCode.get(codeKey(code)) ?? [];
-    const name = text.slice(prefix.length);
     // Every era has a base set, which only the code tells apart.
-    if (prefix && /^base set$/i.test(name)) return { named: coded, implied: [] };
-    const rest = prefix ? unwrapped(name) : undefined;
-    // Japanese sets are sold under English names that the catalogue lacks, or gives to another set: "SV2a: 151".
+    if (/^base set$/i.test(name)) return only(coded);
+    const found = unwrapped(name);
+    const both = found?.named.filter((set) => coded.includes(set)) ?? [];
+    if (found && both.length > 0) return { ...found, named: both };
+    // Japanese sets are sold under English names that the catalogue lacks, or gives to another set.
     const foreign = coded.filter(({ language }) => language !== 'en');
-    if (foreign.length > 0 && prefix && !rest?.named.some((set) => coded.includes(set))) {
-      return { named: foreign, implied: [] };
-    }
-    return rest ?? { named: prefix ? [] : coded, implied: [] };
+    return foreign.length > 0 ? only(foreign) : found;
+  }
+
+  return memo((written) => {
+    const whole = dropTags(written, isAside).trim();
+    const text = whole.replace(LABEL_PREFIX, '');
+    const found = byText(written) ?? unwrapped(whole) ?? unwrapped(text);
+    if (found) return found;
+    const [prefix, code] = CODE_PREFIX.exec(text) ?? (text === whole ? null : LABEL_CODE.exec(text)) ?? [];
+    if (prefix && code) return afterCode(code, text.slice(prefix.length)) ?? only([]);
+    return only(byCode.get(codeKey(text)) ?? []);
   }, 5_000);
 }
 
@@ -132,6 +146,21 @@ export function resolveSet(category: Category, sets: readonly CatalogSet[], text
   let resolve = known.get(category);
   if (!resolve) known.set(category, (resolve = buildResolver(category, sets)));
   return resolve(text);
+}
+
+/** A comic's series often stands in for its set, and sports sheets keep the year in a column of its own. */
+export function setTextOf({ name, set, year }: Listing, category: Listing['category']): string | undefined {
+  const text =
+    set ?? (category === 'comics' && (year || /\(\d{4}\)/.test(name)) ? name.replace(/\s#.*/, '') : undefined);
+  const dated = year && (category === 'sports' || category === 'comics') && !/\d{4}/.test(text ?? '');
+  return text && dated ? `${year} ${text}` : text;
+}
+
+/** The sets that a row names, by their name or else by their code. */
+export function setsOf(row: Listing, category: Category, sets: () => readonly CatalogSet[]): ResolvedSets | undefined {
+  return [setTextOf(row, category), row.setCode]
+    .map((text) => (text ? resolveSet(category, sets(), text) : undefined))
+    .find((found) => found && found.named.length + found.implied.length > 0);
 }
 
 /** Builds every category's index of sets, which the first ping or import would otherwise wait for. */

@@ -1,33 +1,40 @@
-import { numberKey, type Card } from '@card-show/core';
+import type { Card } from '@card-show/core';
 
-import type { CatalogSet } from '../../catalog/lookups';
-import { hashName, readName, type CardName } from './names';
+import type { CatalogLookups, CatalogSet } from '../../catalog';
+import type { Listing } from '../listing';
+import { nameHashIn } from './identity';
+import { readSportsTitle } from './sports/titles';
 
-/** What the catalogue knows around a card. */
-export interface Surroundings {
-  /** It is a catalogue printing, not a card that someone described. */
+/** A card, made ready for comparing many items with it. */
+export interface Target {
+  card: Card;
+  /** It is a catalogue printing, not a card that someone described or that only a vendor's stock has. */
   listed: boolean;
   variants: readonly string[];
-  /** Its category's sets. */
-  sets(): readonly CatalogSet[];
-  /** The catalogue's printings of the same name, in every category and language. */
-  kin(): readonly Card[];
-}
-
-/** A card, made ready for comparing many rows with it. */
-export interface Target extends Surroundings {
-  card: Card;
-  name: CardName;
-  englishName: CardName | undefined;
-  number: string;
+  /** The card's own words, as a row would have them. */
+  written: Listing;
   /** Every item that can match has one of these as its identity's `nameHash`. */
   nameHashes: number[];
+  /** Its category's sets. */
+  sets(): readonly CatalogSet[];
 }
 
-export function targetOf(card: Card, { listed, variants, sets, kin }: Surroundings): Target {
-  const name = readName(card.name);
-  const englishName = card.nameEn ? readName(card.nameEn) : undefined;
-  const number = numberKey(card.number ?? (listed ? null : name.number));
-  const nameHashes = [...new Set([name, englishName ?? name].map(hashName))];
-  return { listed, variants, sets, kin, card, name, englishName, number, nameHashes };
+export function targetOf(catalog: CatalogLookups, card: Card): Target {
+  const { name, nameEn, category } = card;
+  const printing = catalog.card(card.id);
+  const title = category === 'sports' && !card.set ? readSportsTitle(name) : undefined;
+  const written = { name, set: card.set ?? undefined, ...title, number: card.number ?? title?.number, category };
+  // An item whose file names no game is filed under its name as it stands, and not as a player's.
+  const hashes = [name, nameEn ?? name, written.name].flatMap((text) => [
+    nameHashIn(category, text),
+    nameHashIn(null, text),
+  ]);
+  return {
+    card,
+    listed: !!printing,
+    variants: printing?.variants ?? [],
+    written,
+    nameHashes: [...new Set(hashes)],
+    sets: () => catalog.sets(category),
+  };
 }

@@ -1,142 +1,102 @@
-import { foldText, type Category } from '@card-show/core';
+import { foldText } from '@card-show/core';
 
 import type { Listing } from '../listing';
-import { withoutLanguages } from './languages';
-import { memo } from './memo';
-import { readName, tagsIn } from './names';
-import { RARITY_PHRASE } from './rarities';
+import { readName } from './names';
+import { raritiesAgree, rarityIn, rarityOf } from './rarities';
 import type { Target } from './target';
+import { ART_HAS_OWN_NUMBER, DONE_TO_A_COPY, marksIn, readTreatment, treatmentOf, type Treatment } from './treatments';
+import { certainIf, type Verdict } from './verdict';
 
-/** What some words say about a copy. `marks` are the words beyond finish and edition: a stamp, a parallel, a chase. */
-interface Treatment {
-  finish: string | undefined;
-  edition: string | undefined;
-  marks: string[];
-}
+/** How a row stands to a variant: it may say less than the variant does, or have marks beyond it. */
+type Likeness = 'same' | 'less' | 'more' | 'other';
 
-/** Where words name several, the first here is meant: "Reverse Holo" is not holo, nor "Normal (Galaxy Foil)" foil. */
-const FINISHES = {
-  reverse: /\b(?:reverse|rev|rh)\b/g,
-  etched: /\betched\b/g,
-  normal: /\b(?:non? ?(?:foil|holo\w*)|normal|regular|standard|base(?! set))\b/g,
-  foil: /\b(?:holo(?:foil|graphic)?|foil)\b/g,
-};
-const EDITIONS = {
-  first: /\b(?:1st|first|1e)\b/g,
-  shadowless: /\bshadowless\b/g,
-  unlimited: /\b(?:unlimited|unl)\b/g,
-  limited: /\blimited\b/g,
-};
+const isBlank = ({ finish, edition, marks }: Treatment): boolean => !finish && !edition && marks.length === 0;
 
-const SYNONYMS: [RegExp, string][] = [
-  [/\b(?:alt(?:ernate|ernative)? art|parallel|aa)\b/g, 'altart'],
-  [/\b(poke|master|love|dusk|quick|friend) ?ball\b/g, '$1ball reverse'],
-  [/\bpre release\b/g, 'prerelease'],
-  [/\bspr\b/g, 'special'],
-  [/\bautograph(?:ed)?\b/g, 'auto'],
-];
-const FILLERS = new Set(
-  'edition ed pattern exclusive version variant cover cold card rc rookie the and cib loose complete sealed'.split(' '),
-);
-
-/** In these games another art has another number, so only what is done to a copy sets it apart. */
-const ART_HAS_OWN_NUMBER: Category[] = ['pokemon', 'mtg', 'lorcana', 'yugioh', 'riftbound'];
-const DONE_TO_A_COPY = /^(?:stamp|staff|prerelease|\w+ball|cosmos|cracked|jumbo|winner|center|misprint|error)$/;
-
-function takeFirst(patterns: Record<string, RegExp>, words: string): [found: string | undefined, rest: string] {
-  let found: string | undefined;
-  let rest = words;
-  for (const [meaning, pattern] of Object.entries(patterns)) {
-    const without = rest.replace(pattern, '');
-    if (without !== rest) found ??= meaning;
-    rest = without;
-  }
-  return [found, rest];
-}
-
-const readTreatment = memo((text): Treatment => {
-  const folded = withoutLanguages(foldText(text.replace(/#?\d*\/\d+/g, ''))).replace(RARITY_PHRASE, '');
-  const words = SYNONYMS.reduce((all, [pattern, word]) => all.replace(pattern, word), folded);
-  const [finish, unfinished] = takeFirst(FINISHES, words.replace('stamped', 'stamp'));
-  const [edition, rest] = takeFirst(EDITIONS, unfinished);
-  return { finish, edition, marks: [...new Set(rest.split(' '))].filter((word) => word && !FILLERS.has(word)) };
-});
-
-export const marksIn = (text: string): string[] => readTreatment(text).marks;
-
-/** Sets carry editions too: "Base Set (Shadowless)". Collectr's "(1st Edition & Shadowless)" promises only the lesser. */
-const setEdition = memo((set) => {
-  const asides = foldText([...tagsIn(set), /(?<=base set ).*/i.exec(set)?.[0] ?? ''].join(' '));
-  return /shadowless/.exec(asides)?.[0] ?? /1st edition|unlimited/.exec(asides)?.[0] ?? '';
-});
-
-export function treatmentOf({ name, variant = '', set = '' }: Listing): Treatment {
-  const tags = readName(name).tags.filter((tag) => !/^\d{4}$/.test(tag));
-  return readTreatment([variant, ...tags, setEdition(set)].join(' '));
-}
-
-/** What a name's tags say beyond its number: "Shanks (Parallel)" and "Pikachu (Staff)" do, "Sol Ring (Showcase)" not. */
-export function marksOfCopy(tags: string[], category: Category): string[] {
-  const isTelling = (word: string): boolean =>
-    ART_HAS_OWN_NUMBER.includes(category) ? DONE_TO_A_COPY.test(word) : !/^\d+$/.test(word);
-  return marksIn(tags.join(' ')).filter(isTelling);
-}
-
-function finishOf(
-  listing: Listing,
-  stated: string | undefined,
-  want: Treatment,
-  { card, variants }: Target,
-): string | undefined {
+function finishOf(row: Listing, want: Treatment, { card, variants }: Target): string | undefined {
+  const stated = treatmentOf(row).finish;
   // Every rare of these games is foil, and the catalogue's "Normal" means the regular art.
   const alwaysFoil = ['one-piece', 'dragon-ball'].includes(card.category) && !/common/i.test(card.rarity ?? 'common');
   if (stated === 'foil' && alwaysFoil && want.finish !== 'foil') return 'normal';
-  if (stated || !listing.plain) return stated;
+  if (stated || !row.plain) return stated;
   const onlyFoil =
     variants.length > 0 && variants.every((text) => (readTreatment(text).finish ?? 'normal') !== 'normal');
-  return onlyFoil ? undefined : 'normal';
+  return onlyFoil ? 'foil' : 'normal';
 }
 
 /** Which marks can tell this printing's copies apart. One that all its variants have cannot. */
-function tellingMarks(
-  { card, variants, listed }: Target,
-  want: Treatment,
-  numbered: boolean,
-): (word: string) => boolean {
+function tellingMarks(row: Listing, want: Treatment, { card, variants, listed }: Target): (of: Treatment) => string[] {
   const known = variants.map(marksIn);
   const inName = marksIn(readName(card.name).tags.join(' '));
-  return (word) => {
+  const artHasOwnNumber = ART_HAS_OWN_NUMBER.includes(card.category);
+  const tells = (word: string): boolean => {
     if (inName.includes(word) || (known.length > 0 && known.every((marks) => marks.includes(word)))) return false;
-    if (!ART_HAS_OWN_NUMBER.includes(card.category) || DONE_TO_A_COPY.test(word)) return true;
-    return known.some((marks) => marks.includes(word)) || (!(listed && numbered) && want.marks.includes(word));
+    if (!artHasOwnNumber || DONE_TO_A_COPY.test(word)) return true;
+    return known.some((marks) => marks.includes(word)) || (!(listed && row.number) && want.marks.includes(word));
+  };
+  return ({ marks, edition }) => {
+    // Elsewhere an edition is a special version: a game's "Limited Edition" is not "Standard".
+    const telling = (edition && !artHasOwnNumber ? [...marks, edition] : marks).filter(tells);
+    return telling.length > 1 ? telling.filter((word) => word !== 'stamp') : telling;
   };
 }
 
-/** Whether a row can be the variant that the collector named. What either side leaves out is no obstacle. */
-export function variantFits(listing: Listing, target: Target, variant: string): boolean {
-  const want = readTreatment(variant);
-  const row = treatmentOf(listing);
-  const finish = finishOf(listing, row.finish, want, target);
-  const { category } = target.card;
+/** What a row says of its copy, by its words or by its source's silence, and what the variant asks of it. */
+function sidesOf(row: Listing, want: Treatment, target: Target): [has: Treatment, wanted: Treatment] {
+  const stated = treatmentOf(row);
+  const telling = tellingMarks(row, want, target);
   // Marketplaces name every first-edition and shadowless Pokémon card, and call the others just "Holofoil".
-  const edition = row.edition ?? (listing.plain && category === 'pokemon' ? 'unlimited' : undefined);
-  if (edition && want.edition && edition !== want.edition) return false;
+  const edition = stated.edition ?? (row.plain && target.card.category === 'pokemon' ? 'unlimited' : undefined);
+  // Where a printing has a first edition, its other variants are not first editions.
+  const isLater = edition === 'first' && target.variants.some((text) => readTreatment(text).edition === 'first');
+  return [
+    { finish: finishOf(row, want, target), edition, marks: telling(stated) },
+    { finish: want.finish, edition: want.edition ?? (isLater ? 'unlimited' : undefined), marks: telling(want) },
+  ];
+}
 
-  const tells = tellingMarks(target, want, !!listing.number);
-  const marksOf = (of: Treatment): string[] => {
-    // Elsewhere these name special versions: a game's "Limited Edition" is not "Standard", nor "Holo Gold" "Gold".
-    const extras = [
-      !ART_HAS_OWN_NUMBER.includes(category) && of.edition,
-      category === 'sports' && of.finish === 'foil' && 'foil',
-    ];
-    const telling = [...of.marks, ...extras.filter((word) => typeof word === 'string')].filter(tells);
-    return telling.length > 1 ? telling.filter((word) => word !== 'stamp') : telling;
-  };
-  const [has, wanted] = [marksOf(row), marksOf(want)];
-  const finishesAgree = !finish || !want.finish || finish === want.finish;
-  if (has.length === 0 && wanted.length === 0) return finishesAgree;
-  // One side has a mark. That is no obstacle only if the other side says nothing of the kind.
-  if (has.length === 0) return !finish && !row.marks.some((word) => want.marks.includes(word));
-  if (wanted.length === 0) return !want.finish && (want.marks.length === 0 || target.variants.length <= 1);
-  return finishesAgree && has.length === wanted.length && has.every((word) => wanted.includes(word));
+function compareMarks(has: Treatment, wanted: Treatment): Likeness {
+  if (has.marks.some((word) => !wanted.marks.includes(word)))
+    return wanted.finish || wanted.marks.length > 0 ? 'other' : 'more';
+  const unsaid = wanted.marks.filter((word) => !has.marks.includes(word));
+  if (unsaid.length === 0) return 'same';
+  // Sellers do not know the catalogue's count in "Alternate Art 4".
+  const onlyCount = unsaid.every((word) => /^\d{1,2}$/.test(word));
+  return onlyCount || (!has.finish && has.marks.length === 0) ? 'less' : 'other';
+}
+
+function compare(has: Treatment, wanted: Treatment): Likeness {
+  if (has.edition && wanted.edition && has.edition !== wanted.edition) return 'other';
+  if (has.finish && wanted.finish && has.finish !== wanted.finish) return 'other';
+  const marks = compareMarks(has, wanted);
+  // "Holofoil" is all that sellers call an "Unlimited Holo".
+  const goesUnsaid = wanted.edition === 'unlimited' && wanted.finish;
+  const unsaid = (wanted.finish && !has.finish) || (wanted.edition && !has.edition && !goesUnsaid);
+  return marks === 'same' && unsaid ? 'less' : marks;
+}
+
+function judgeTreatment(row: Listing, target: Target, want: Treatment): Verdict {
+  const [has, wanted] = sidesOf(row, want, target);
+  if (isBlank(treatmentOf(row)) && !row.plain) return 'uncertain';
+  const likeness = compare(has, wanted);
+  if (likeness === 'other') return null;
+  if (likeness === 'same') return 'certain';
+
+  const others = target.variants.map(readTreatment).filter((other) => JSON.stringify(other) !== JSON.stringify(want));
+  const rivals = others.map((other) => compare(...sidesOf(row, other, target)));
+  const isSetApart = likeness === 'more' || want.edition === 'first' || wanted.marks.length > 0;
+  if (isSetApart && rivals.includes('same')) return null;
+  const isListed = others.length < target.variants.length;
+  return certainIf(likeness === 'less' && isListed && rivals.every((rival) => rival === 'other'));
+}
+
+/** Whether a row is the variant that the collector named. It is uncertain where it could as well be another. */
+export function judgeVariant(row: Listing, target: Target, variant: string): Verdict {
+  const { category, rarity } = target.card;
+  const askedRarity = category === 'yugioh' ? rarityIn(variant) : '';
+  const ownRarity = askedRarity && (rarityOf(row, category) || rarity);
+  if (ownRarity && !raritiesAgree(ownRarity, askedRarity)) return null;
+
+  const want = readTreatment(variant);
+  if (!isBlank(want)) return judgeTreatment(row, target, want);
+  return certainIf(!!ownRarity || foldText(row.variant ?? '') === foldText(variant));
 }

@@ -1,0 +1,68 @@
+import { foldText, nameKey } from '@card-show/core';
+
+import type { Reading } from '../rules/identity';
+import { languageIn } from '../rules/languages';
+import { memo } from '../rules/memo';
+import { setsOf } from '../rules/sets';
+import { isLot, spansOf, titleWords } from '../rules/titleWords';
+import type { ShelfIndex } from './shelfIndex';
+
+const MAX_WORDS = { title: 24, name: 7 };
+const PLAINLY_A_NUMBER = /^(?:#\S+|[a-z]{0,4}\d+[a-z]?\/[a-z]{0,4}\d+|[a-z][a-z\d]{1,4}-[a-z]{0,3}\d{2,3})$/i;
+const PERHAPS_A_NUMBER = /^[a-z]{0,4}\d{1,4}[a-z]?$/i;
+
+const KINDS = {
+  edition: /^(?:1st|first|edition|ed|unlimited|limited|shadowless)$/,
+  variant:
+    /^(?:(?:non ?)?(?:holo|foil|holofoil)|reverse|rev|etched|alt|alternate|full|art|fa|manga|parallel|showcase|borderless|extended|stamp|stamped|staff|rare|common|uncommon|mythic|ultra|super|secret|ultimate|special|illustration|sir|sar|enchanted)$/,
+  talk: /^(?:the|cards?|tcg|pokemon|mtg|yu ?gi ?oh|lorcana|wotc|vintage|nm|lp|mp|near|mint|gem|nm m|lightly|moderately|heavily|played|raw|(?:19|20)\d\d)$/,
+};
+type Kind = keyof typeof KINDS | 'language' | 'other';
+
+const kindOf = memo((word): Kind => {
+  const folded = foldText(word);
+  const [kind] = Object.entries(KINDS).find(([, pattern]) => pattern.test(folded)) ?? [];
+  return (kind as Kind | undefined) ?? (languageIn(word) ? 'language' : 'other');
+});
+const keyOf = memo(nameKey);
+
+const wordsOf = (words: string[], ...kinds: Kind[]): string | undefined =>
+  words.filter((word) => kinds.includes(kindOf(word))).join(' ') || undefined;
+
+/** The ways to part the words around a name into a number, a variant and a set that the game has. */
+function* around(name: string, words: string[], shelves: ShelfIndex[]): Generator<Reading> {
+  const plain = words.filter((word) => PLAINLY_A_NUMBER.test(word));
+  const numbers = plain.length > 0 ? plain : [...words.filter((word) => PERHAPS_A_NUMBER.test(word)), undefined];
+  const isSet = (set: string | undefined): boolean =>
+    shelves.some(({ category, sets }) => setsOf({ name, set }, category, sets));
+  for (const number of numbers) {
+    const rest = words.filter((word) => word !== number);
+    const card = { name, number: number?.replace('#', ''), language: languageIn(wordsOf(rest, 'language') ?? '') };
+    const variant = wordsOf(rest, 'edition', 'variant');
+    // A set's name may hold words that are otherwise idle: "Magic 2010", "Unlimited Edition", "Ultra Prism".
+    const sets = [
+      wordsOf(rest, 'other', 'talk', 'language'),
+      wordsOf(rest, 'other'),
+      wordsOf(rest, 'other', 'edition'),
+      wordsOf(rest, 'other', 'variant'),
+    ];
+    for (const set of new Set(sets)) if (set && isSet(set)) yield { ...card, set, variant };
+    if (number && !wordsOf(rest, 'other')) yield { ...card, variant };
+  }
+}
+
+/**
+ * The ways to read "Charizard Base Set 4/102 Holo", longest name first.
+ * Each accounts for every word, so a title with a word that could mean anything gives none.
+ */
+export function* readGameTitle(title: string, shelves: ShelfIndex[]): Generator<Reading> {
+  const words = titleWords(title.replace(/\b(?:magic:? the gathering|one piece(?! card the))\b/i, ' '));
+  if (words.length > MAX_WORDS.title || isLot(title)) return;
+  const keys = words.map(keyOf);
+  for (const { start, end } of spansOf(words, MAX_WORDS.name)) {
+    const stem = keys.slice(start, end).join('');
+    const holding = shelves.filter((shelf) => shelf.hasName(stem));
+    if (holding.length === 0) continue;
+    yield* around(words.slice(start, end).join(' '), [...words.slice(0, start), ...words.slice(end)], holding);
+  }
+}

@@ -1,0 +1,123 @@
+import { catalogLookups, type CatalogData } from '../../catalog';
+import { oncePer } from '../../../lib/oncePer';
+import type { Listing, UnlistedCard } from '../listing';
+import { nameHashIn, type Identity, type Reading } from '../rules/identity';
+import { languagesAgree } from '../rules/languages';
+import { indexSets } from '../rules/sets';
+import { readPlayer } from '../rules/sports/players';
+import { isSportsRow } from '../rules/sports/sportsCard';
+import { readSportsTitle } from '../rules/sports/titles';
+import { findGameCards } from './gameCards';
+import { readGameTitle } from './gameTitles';
+import { readLabel } from './labels';
+import { inLikeliestLanguage, narrowWithinSet } from './narrowing';
+import { indexShelf, type Printing, type ShelfIndex } from './shelfIndex';
+import { findSportsCards } from './sportsCards';
+import { asUnlisted } from './unlisted';
+
+/** A row that could be more printings than this says too little to earn a badge for any. */
+const MAX_PRINTINGS = 12;
+
+export interface Identification {
+  identity: Identity;
+  /** The catalogue holds it, if only in another language. */
+  recognised: boolean;
+  /** What search should offer, where a collector could not find this very card in the catalogue. */
+  unlisted: UnlistedCard | undefined;
+}
+
+export interface Recogniser {
+  identify(listing: Listing): Identification;
+  /** Builds the indexes now, rather than during the first import. */
+  prepare(): void;
+}
+
+interface Found {
+  printings: Printing[];
+  reading?: Reading;
+}
+
+/** The printings that a row can be. Where they lie in several sets, it is none of them. */
+function findPrintings(row: Listing, shelves: ShelfIndex[]): Printing[] {
+  const all = shelves.flatMap((shelf) => (shelf.category === 'sports' ? findSportsCards : findGameCards)(row, shelf));
+  const cards = inLikeliestLanguage(row, all);
+  // A sports product's series are sets of their own.
+  const sets = new Set(cards.map(({ category, set }) => (category === 'sports' ? category : `${category} ${set}`)));
+  const found = sets.size === 1 ? narrowWithinSet(row, cards) : [];
+  return found.length > MAX_PRINTINGS ? [] : found;
+}
+
+/** What the row's own cells say stands, and the title adds to it. */
+function besideCells({ number, variant, language }: Listing, title: Reading): Reading {
+  return {
+    ...title,
+    number: number ?? title.number,
+    variant: [variant, title.variant].filter(Boolean).join(' ') || undefined,
+    language: title.language ?? language,
+  };
+}
+
+function findByTitle(listing: Listing, shelves: ShelfIndex[]): Found | undefined {
+  const findAs = (title: Reading): Found => {
+    const reading = besideCells(listing, title);
+    return { reading, printings: findPrintings({ ...listing, ...reading }, shelves) };
+  };
+  const sports = shelves.find(({ category }) => category === 'sports');
+  const sportsTitle = sports && readSportsTitle(listing.name, (name) => sports.hasName(readPlayer(name).stem));
+  const asSports = sportsTitle && findAs(sportsTitle);
+  if (asSports && (asSports.printings.length > 0 || isSportsRow({ ...listing, ...sportsTitle }))) return asSports;
+
+  for (const title of readGameTitle(
+    listing.name,
+    shelves.filter((shelf) => shelf !== sports),
+  )) {
+    const found = findAs(title);
+    if (found.printings.length > 0) return found;
+  }
+  return undefined;
+}
+
+function find(listing: Listing, shelves: ShelfIndex[]): Found {
+  const reading = readLabel(listing);
+  const row = reading ? { ...listing, ...reading } : listing;
+  const printings = findPrintings(row, shelves);
+  const mayBeTitle = printings.length === 0 && !row.set && !row.setCode;
+  return (mayBeTitle ? findByTitle(row, shelves) : undefined) ?? { printings, reading };
+}
+
+/** An item is filed under its own name where that is one of the catalogue's, so that a described card finds it too. */
+function nameHashOf(row: Listing, card: Printing | undefined): number {
+  const own = nameHashIn(card?.category ?? (isSportsRow(row) ? 'sports' : null), row.name);
+  return !card || own === nameHashIn(card.category, card.name)
+    ? own
+    : nameHashIn(card.category, card.nameEn ?? card.name);
+}
+
+export function recogniser(data: CatalogData): Recogniser {
+  const catalog = catalogLookups(data);
+  const tables = data.shelves.map(({ table }) => table);
+  const indexOf = oncePer((table: (typeof tables)[number]) => indexShelf(table, () => catalog.sets(table.category)));
+
+  return {
+    identify(listing) {
+      const shelves = tables.filter(({ category }) => (listing.category ?? category) === category).map(indexOf);
+      const { printings, reading } = find(listing, shelves);
+      const row = reading ? { ...listing, ...reading } : listing;
+      const own = printings.filter(({ language }) => languagesAgree(row.language, language));
+      return {
+        identity: {
+          cardIds: own.map((card) => card.id()),
+          nameHash: nameHashOf(row, own[0]),
+          category: printings[0]?.category ?? listing.category ?? null,
+          ...(reading && { reading }),
+        },
+        recognised: printings.length > 0,
+        unlisted: own.length > 0 ? undefined : asUnlisted(row),
+      };
+    },
+    prepare() {
+      tables.forEach(indexOf);
+      indexSets(catalog);
+    },
+  };
+}
