@@ -64,7 +64,7 @@ test('from a ping to a sale, two ratings and a new title', async ({ server, open
   await expect(incoming).toContainText('In your inventory (qty 1)');
   await vendor.getByRole('tab', { name: 'Ratings, 1 new' }).click();
   const deal = shown(vendor, 'deal');
-  await expect(deal).toContainText(/Sam.*\$40.*Charizard.*Sold · Stock lowered by 1/);
+  await expect(deal).toContainText(/Sam.*\$40.*Charizard.*Sold for \$40.*Stock lowered by 1/);
   await button(vendor, 'Undo the sale').click();
   await expect(deal.getByRole('button', { name: 'Mark sold' })).toBeVisible();
   await expectAccessible(vendor);

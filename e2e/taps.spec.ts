@@ -53,6 +53,7 @@ test("a vendor's double tap acts once: Withdraw, Update and Rate", async ({ serv
   expect(await deal()).toMatchObject({ sale: null });
 
   await button(app, 'Mark sold').click();
+  await button(app, 'Sold for $35').click();
   await doubleTap(button(app, 'Rate Sam'), shows('5 stars'));
   await expect(button(app, '5 stars')).toHaveAttribute('aria-busy', 'false');
   expect(await deal()).toMatchObject({ given: { stars: null } });

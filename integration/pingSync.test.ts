@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { accountRoutes, MINUTE, pingRoutes, type FoundCard, type SentPing } from '@card-show/core';
+import { accountRoutes, dealRoutes, MINUTE, pingRoutes, type FoundCard, type SentPing } from '@card-show/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 
 import { foregrounded } from '../apps/mobile/src/store/actions';
-import { selectIncomingPings } from '../apps/mobile/src/store/pings/incomingSelectors';
+import { isOnTheWay, selectIncomingPings } from '../apps/mobile/src/store/pings/incomingSelectors';
 import { acceptOffer } from '../apps/mobile/src/store/pings/acceptances';
 import { ANY_COPY } from '../apps/mobile/src/store/pings/unconfirmed';
 import { selectOpenPings, selectSentPings } from '../apps/mobile/src/store/pings/sentSelectors';
@@ -81,7 +81,17 @@ const answer: Move = (_hall, phone, n) => {
 const navigate: Move = (_hall, phone, n) => {
   const offers = selectSentPings(stateOf(phone)).flatMap(({ responses }) => responses);
   const offer = pick(offers, n);
-  return offer && phone.app.store.dispatch(acceptOffer.queue({ pingId: offer.pingId, vendorId: offer.vendorId }));
+  if (!offer) return;
+  const { pingId, vendorId, price, accepted } = offer;
+  return phone.app.store.dispatch(
+    acceptOffer.queue({ pingId, vendorId, ...(accepted ? { takeBack: true } : { price }) }),
+  );
+};
+
+const sell: Move = (_hall, phone, n) => {
+  const ping = pick(selectIncomingPings(stateOf(phone)).filter(isOnTheWay), n);
+  const sale = ping && { params: { id: ping.id }, body: { sold: !ping.myAnswer?.sold } };
+  return sale && phone.person.call(dealRoutes.setSold, sale).catch(({ code }) => tolerate({ kind: 'refused', code }));
 };
 
 const close: Move = (_hall, phone, n) => {
@@ -105,7 +115,8 @@ const slowRefetch: Move = async (hall, phone) => {
 const MOVES = {
   send: [8, 'collectors', send],
   answer: [12, 'vendors', answer],
-  navigate: [3, 'collectors', navigate],
+  navigate: [5, 'collectors', navigate],
+  sell: [3, 'vendors', sell],
   close: [3, 'collectors', close],
   wait: [2, 'phones', (_hall, _phone, n) => server.advance((n % 10) * MINUTE)],
   restock: [1, 'vendors', ({ card }, { person }, n) => giveStock(server.ctx, person, card, { qty: n + 1 })],

@@ -69,7 +69,7 @@ export async function buildWorld(server: TestServer) {
   await vendor.send('ping:answer', { pingId, answer: 'have', price: PRICE });
   await collector.send('ping:accept', { pingId, vendorId });
   await vendor.call(core.dealRoutes.rate, { params: { id: pingId, vendorId }, body: { stars: 5 } });
-  await vendor.call(core.dealRoutes.setSold, { params: { id: pingId }, body: { sold: true } });
+  const deal = await vendor.call(core.dealRoutes.setSold, { params: { id: pingId }, body: { sold: true } });
   await collector.call(core.pingRoutes.settle, { params: { id: randomUUID() } });
   await vendor.call(core.xpRoutes.celebrate, { body: { title: 'Rookie' } });
 
@@ -103,6 +103,7 @@ export async function buildWorld(server: TestServer) {
     cardId,
     vendorId,
     pingId,
+    dealId: deal.id,
     planId: plan.id,
     importId: stock.id,
     listKey: lists[0]!.key,

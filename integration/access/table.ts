@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { raffleRoutes } from '@card-show/core';
+import { dealRoutes, raffleRoutes } from '@card-show/core';
 
 import { STOCK_FILE, type World } from '../world';
 import {
@@ -98,6 +98,9 @@ export const TABLE: Record<string, Rule> = {
   'GET /pings/:id/deals': rule(SIGNED_IN, about('pingId')),
   'PUT /pings/:id/ratings/:vendorId': rule(only('NOT_YOUR_DEAL', 'collector', 'vendor'), about('pingId', { stars: 4 })),
   'PUT /pings/:id/sale': rule(only('NO_DEAL', 'vendor'), about('pingId', { sold: false })),
+  'PUT /deals/:id/rating': rule(only('NO_DEAL', 'collector', 'vendor'), about('dealId', { stars: 4 })),
+  'PUT /deals/:id/sale': rule(only('NO_DEAL', 'vendor'), about('dealId', { sold: false })),
+  'GET /shows/:id/earlier-offers': rule(VENDORS, atShow()),
   'ping:send': rule(COLLECTORS, ({ showId, cardId }) => ({ id: randomUUID(), showId, cardId })),
   'ping:accept': rule(only('NOT_YOUR_PING', 'collector'), ({ pingId, vendorId }) => ({ pingId, vendorId })),
   'raffle:enter': rule({ ...ATTENDEES, otherVendor: 'ALREADY_ENTERED' }, ({ raffleId }) => ({ raffleId })),
@@ -196,6 +199,10 @@ export const TABLE: Record<string, Rule> = {
   'ping:withdraw': spoiling({ ...VENDORS, collector: 'OWN_PING', otherVendor: 'NO_ANSWER' }, ({ pingId }) => ({
     pingId,
   })),
+  'ping:take-back': spoiling(only('NO_DEAL', 'collector'), async ({ people, pingId, vendorId }) => {
+    await people.vendor.call(dealRoutes.setSold, { params: { id: pingId }, body: { sold: false } });
+    return { pingId, vendorId };
+  }),
   'ping:close': spoiling(only('NOT_YOUR_PING', 'collector'), ({ pingId }) => ({ pingId })),
   'POST /auth/sign-out': spoiling(SIGNED_IN),
   'DELETE /me': spoiling(SIGNED_IN),

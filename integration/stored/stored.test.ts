@@ -2,7 +2,7 @@ import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync }
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { imageRoutes, inventoryRoutes, type Me } from '@card-show/core';
+import { dealRoutes, imageRoutes, inventoryRoutes, type Me } from '@card-show/core';
 import { PGlite } from '@electric-sql/pglite';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
@@ -87,6 +87,17 @@ describe.each(readdirSync(RELEASES))('what %s recorded', (file) => {
         expect(again.replaces).toMatchObject([{ name: 'Main', itemCount: 2, soldQty: 1 }]);
       },
     );
+
+    test("can undo a deal's sale and make it again", async () => {
+      const vendor = new ApiClient(server.url, release.replies.find(({ who }) => who === 'vendor')!.token);
+      const [deal] = (await vendor.call(dealRoutes.list, { query: { role: 'vendor', list: 'all' } })).items;
+      const qtyAfter = async (sold: boolean) => {
+        await vendor.call(dealRoutes.setSold, { params: { id: deal!.pingId! }, body: { sold } });
+        return (await vendor.call(inventoryRoutes.items, { query: { q: 'charizard' } })).items[0]!.qty;
+      };
+      expect(deal).toMatchObject({ sale: { price: deal!.price }, given: { stars: 5 } });
+      expect([await qtyAfter(false), await qtyAfter(true)]).toEqual([2, 1]);
+    });
 
     test('keeps its pictures and passcode, and takes new deals', async () => {
       const plan = await new ApiClient(server.url).call(imageRoutes.read, { params: { id: release.planId } });

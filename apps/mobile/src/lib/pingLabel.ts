@@ -1,4 +1,4 @@
-import type { IncomingPing, TableRef } from '@card-show/core';
+import type { IncomingPing, OfferedCopy, TableRef } from '@card-show/core';
 
 import { gradeLabel, joinFacts } from './cardLabel';
 import { formatMoney } from './format';
@@ -11,6 +11,10 @@ export const wishLabel = ({
   condition,
 }: Pick<IncomingPing, 'grade' | 'variant' | 'condition'>): string =>
   joinFacts(grade && gradeLabel(grade), variant, condition);
+
+/** What sets a copy apart. Its name and set are worth the room only where the vendor's file words them differently. */
+export const copyLabel = (copy: OfferedCopy, card: Pick<IncomingPing['card'], 'name' | 'set'>): string =>
+  joinFacts(copy.name !== card.name && copy.name, copy.set !== card.set && copy.set, wishLabel(copy));
 
 export const priceLabel = (price: number | null, currency: string): string =>
   price === null ? i18n.t('pings:answer.noPrice') : formatMoney(price, currency);

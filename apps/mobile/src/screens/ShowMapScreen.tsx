@@ -15,7 +15,7 @@ import { cardTitle, joinFacts } from '../lib/cardLabel';
 import { goBackTo, goTo } from '../lib/navigate';
 import { priceLabel } from '../lib/pingLabel';
 import type { ScreenProps, StackParams } from '../lib/routes';
-import { acceptOffer } from '../store/pings/acceptances';
+import { setOutFor } from '../store/pings/acceptances';
 import { selectSentPing } from '../store/pings/sentSelectors';
 
 export function ShowMapScreen({ route }: ScreenProps<'ShowMap'>): ReactElement {
@@ -44,9 +44,8 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
   const heading = headingFor({ vendorId, tableId, offers, map, fresh });
 
   function onNavigate(offer: PingResponse): void {
-    const answer = { pingId: offer.pingId, vendorId: offer.vendorId };
-    dispatch(acceptOffer.queue(answer));
-    goTo({ screen: 'ShowMap', params: { ...answer, tableId: offer.table?.id } });
+    dispatch(setOutFor(offer));
+    goTo({ screen: 'ShowMap', params: { pingId: offer.pingId, vendorId: offer.vendorId, tableId: offer.table?.id } });
   }
 
   const headline = heading?.label ? tablesLine([heading.label]) : heading?.businessName;

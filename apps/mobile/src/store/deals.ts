@@ -5,8 +5,6 @@ import type { AppThunk, Listen, RootState } from './types';
 
 const { endpoints, util } = dealsApi;
 
-export const dealKey = ({ pingId, vendorId }: Deal): string => `${pingId}:${vendorId}`;
-
 const selectStanding = endpoints.dealStanding.select();
 
 /** Zero unless something on screen subscribes to the standing. */
@@ -16,15 +14,16 @@ const showSavedDeal =
   (saved: Deal): AppThunk =>
   (dispatch, getState) => {
     const update = (deals: Deal[]): void => {
-      for (const deal of deals) if (dealKey(deal) === dealKey(saved)) Object.assign(deal, saved);
+      for (const deal of deals) if (deal.id === saved.id) Object.assign(deal, saved);
     };
     for (const args of util.selectCachedArgsForQuery(getState(), 'dealList'))
       dispatch(util.updateQueryData('dealList', args, ({ pages }) => update(pages.flatMap(({ items }) => items))));
-    dispatch(util.updateQueryData('dealsOfPing', { params: { id: saved.pingId } }, ({ deals }) => update(deals)));
+    if (saved.pingId)
+      dispatch(util.updateQueryData('dealsOfPing', { params: { id: saved.pingId } }, ({ deals }) => update(deals)));
   };
 
 /** A save shows at once, from its reply. On a weak signal the refetch that follows can take seconds. */
 export function listenForSavedDeals(listen: Listen): void {
-  for (const { matchFulfilled } of [endpoints.rateDeal, endpoints.setSold])
+  for (const { matchFulfilled } of [endpoints.rateDeal, endpoints.setSold, endpoints.setSoldOnPing])
     listen({ matcher: matchFulfilled, effect: ({ payload }, { dispatch }) => dispatch(showSavedDeal(payload)) });
 }

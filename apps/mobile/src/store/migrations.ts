@@ -47,3 +47,13 @@ export const rowsAsOneList = ({
   ...rest,
   lists: { 0: { rev: 0, items: rows.map((row) => ({ ...row, id: itemIdOf(row.id) })) } },
 });
+
+export const addEndedOffers = ({ entries = {}, ...rest }: { entries?: Record<string, { ping?: object }> }): object => ({
+  ...rest,
+  entries: Object.fromEntries(
+    Object.entries(entries).map(([id, entry]) => [
+      id,
+      { ...entry, ping: entry.ping && { ...entry.ping, endedOffers: [] } },
+    ]),
+  ),
+});

@@ -2,7 +2,7 @@ import type { Reducer } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer, type MigrationManifest } from 'redux-persist';
 
 import type { Services } from '../services/types';
-import { queueAcceptances, renameArrivalTimes, inventoryAsOneList, rowsAsOneList } from './migrations';
+import { addEndedOffers, queueAcceptances, renameArrivalTimes, inventoryAsOneList, rowsAsOneList } from './migrations';
 import type { RootState } from './types';
 
 interface Persistence {
@@ -34,7 +34,7 @@ export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
   pingPreferences: { in: 'small' },
   searchHistory: { in: 'small' },
   searchNotices: { in: 'small' },
-  sent: { in: 'large', except: ['overtaken', 'failure'] },
+  sent: { in: 'large', except: ['overtaken', 'failure'], migrations: { 2: addEndedOffers } },
   serverClock: { in: 'small' },
   session: { in: 'small', except: ['status'] },
   stockRows: { in: 'large', migrations: { 2: rowsAsOneList } },

@@ -45,6 +45,7 @@ export const sentPing = (id: string, changes: Partial<SentPing> = {}): SentPing 
   status: 'open',
   reached: 12,
   responses: [],
+  endedOffers: [],
   notCount: 0,
   rev: 1,
   ...changes,
@@ -78,6 +79,8 @@ export const haveAnswer = (
   businessName: vendorId,
   answer: 'have',
   price: 40,
+  copy: null,
+  auto: false,
   accepted: false,
   table: { id: 'table', label: 'B12' },
   reputation,
@@ -101,8 +104,8 @@ export class PingServer extends MemoryServer {
       return reply;
     });
     let rev = 1;
-    this.onCommand('ping:answer', ({ answer, price = null }) => ({
-      myAnswer: { answer, price, accepted: false, rev: ++rev },
+    this.onCommand('ping:answer', ({ answer, price = null, itemId }) => ({
+      myAnswer: { answer, price, itemId, accepted: false, rev: ++rev },
     }));
     this.onCommand('ping:withdraw', () => ({
       myAnswer: { answer: 'withdrawn', price: null, accepted: false, rev: ++rev },

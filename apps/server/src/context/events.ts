@@ -24,6 +24,7 @@ export type ChangeKind =
   | 'vendorEntry'
   | 'broadcasts'
   | 'deal'
+  | 'offer'
   | 'ping';
 
 export interface Written {

@@ -6,7 +6,7 @@ import {
   type CommandReply,
 } from '@card-show/core';
 
-import { acceptAnswer } from '../domains/deals';
+import { acceptAnswer, takeBackDeal } from '../domains/deals';
 import type { Actor, Context } from '../context/context';
 import { asRefusal } from '../lib/failure';
 import { countRequest } from '../lib/limits';
@@ -33,7 +33,8 @@ const handlers: Handlers = {
     myAnswer: await answerPing(ctx, actor, { pingId, answer: 'withdrawn' }),
   }),
   'ping:close': (ctx, actor, { pingId }) => closePing(ctx, actor, pingId),
-  'ping:accept': (ctx, actor, { pingId, vendorId }) => acceptAnswer(ctx, actor, pingId, vendorId),
+  'ping:accept': acceptAnswer,
+  'ping:take-back': takeBackDeal,
   'raffle:enter': (ctx, actor, { raffleId }) => enterRaffle(ctx, actor, raffleId),
 };
 

@@ -11,6 +11,7 @@ import type {
 
 import type { Actor, Context, Transaction } from '../context/context';
 import * as inventory from '../domains/inventory';
+import { endUntrueOffers } from '../domains/pings';
 import { findCard } from '../domains/search';
 import { currentAttendance } from '../domains/shows';
 import { batched } from '../lib/batched';
@@ -25,7 +26,8 @@ const inTurn = <T>(ctx: Context, vendorId: string, work: () => Promise<T>): Prom
   takeTurn(ctx, { vendorId, work }) as Promise<T>;
 
 /** What follows from any change to a vendor's stock, in the same transaction. */
-async function followStock(_transaction: Transaction, _vendorId: string): Promise<void> {}
+const followStock = (transaction: Transaction, vendorId: string): Promise<void> =>
+  endUntrueOffers(transaction, [vendorId]);
 
 function changeStock<T>(ctx: Context, vendorId: string, change: (transaction: Transaction) => Promise<T>): Promise<T> {
   return inTurn(ctx, vendorId, () =>

@@ -1,6 +1,7 @@
 import type { Actor, Context, Transaction } from '../context/context';
 import { lockPeople } from '../domains/auth';
-import { closePingsAt, closePingsOf } from '../domains/pings';
+import { callOffOnMyWays } from '../domains/buylists';
+import { closePingsAt, closePingsOf, endUntrueOffers } from '../domains/pings';
 import { attendanceChanged, holdShow, markLeft, readRoomMembership, type Leavers } from '../domains/shows';
 import { batched } from '../lib/batched';
 
@@ -25,13 +26,20 @@ async function close(transaction: Transaction, showId: string, leavers: Leavers)
   return [...new Set(closed.map(({ userId }) => userId))];
 }
 
-/** Takes these people out of a show in both roles, and closes their pings. */
+/** Nobody is left walking to the table of a vendor who has gone. */
+async function closeTables(transaction: Transaction, showId: string, userIds: string[]): Promise<void> {
+  await endUntrueOffers(transaction, userIds);
+  await callOffOnMyWays(transaction, showId, userIds);
+}
+
+/** Takes these people out of a show in both roles, with their pings and offers. */
 export async function closeAttendance(transaction: Transaction, showId: string, ...userIds: string[]): Promise<void> {
   await lockPeople(transaction.tx, ...userIds);
   const people = await close(transaction, showId, { userIds });
   if (people.length === 0) return;
   transaction.events.setRooms(people, null);
   await closePingsOf(transaction, showId, people);
+  await closeTables(transaction, showId, people);
 }
 
 export async function closeAllAttendances(transaction: Transaction, showId: string): Promise<void> {
@@ -49,6 +57,7 @@ export async function closeVendorAttendance(transaction: Transaction, showId: st
   const membership = await readRoomMembership(transaction.tx, userId);
   transaction.events.setRooms(people, membership);
   if (!membership) await closePingsOf(transaction, showId, people);
+  await closeTables(transaction, showId, people);
 }
 
 const leaveTogether = batched<Context, PersonAtShow, null>(CROWD_AT_A_SHOW, (ctx, people) =>

@@ -1,46 +1,87 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Deal } from '@card-show/core';
-import { eq } from 'drizzle-orm';
+import { sharePrice, type Deal, type DealSale } from '@card-show/core';
 
-import { lockPeople } from '../domains/auth';
-import { findItemsAtTable, matchVendor, recordSale, undoSale } from '../domains/inventory';
-import type { Actor, Context } from '../context/context';
-import { deals } from '../domains/deals/schema';
-import { readDeal, requireDeal } from '../domains/deals';
+import type { Actor, Context, Transaction } from '../context/context';
+import { only } from '../db/columns';
+import type { Db } from '../db/database';
+import type { Catalog } from '../domains/catalog';
+import { linkSale, lockDeal, readDeal, type DealRef, type FullDeal, type FullLine } from '../domains/deals';
+import { matchVendor, recordSale, undoSale, updateSalePrice } from '../domains/inventory';
+import { copyOf, endUntrueOffers, findOffers, saveOffers } from '../domains/pings';
+import type { OfferRow } from '../domains/pings/schema';
+import { Refusal } from '../lib/refusal';
 
-/** The vendor's rows that fit the deal's card. Those at the price that they asked come first. */
-async function likelyRows(ctx: Context, vendorId: string, pingId: string): Promise<string[]> {
-  const { want, offer, deal } = await requireDeal(ctx.db, pingId, vendorId);
-  const [match] = await matchVendor(ctx, vendorId, [want]);
-  const asked = offer.price ?? deal.price;
-  return (match?.rows ?? []).sort((a, b) => Number(b.price === asked) - Number(a.price === asked)).map(({ id }) => id);
+const offerOf = async (tx: Db, line: FullLine): Promise<OfferRow> => only(await findOffers(tx, [line.offer.id]));
+
+/** Each line's part of the price paid. Unless the vendor says otherwise, they were paid what the collector accepted. */
+function pricesPaid(lines: FullLine[], paid: DealSale['price']): (number | null)[] {
+  const agreed = lines.map(({ price, offer }) => price ?? offer.price);
+  return paid == null ? agreed : sharePrice(paid, agreed);
 }
 
-/** Marks the vendor's deal as sold, or undoes that. Stock moves by one, once, however often it is asked. */
-export async function setSold(ctx: Context, { id: vendorId }: Actor, pingId: string, sold: boolean): Promise<Deal> {
-  const rowIds = sold ? await likelyRows(ctx, vendorId, pingId) : [];
+/** An offer made before the stock was imported names no copy. It takes one only where no other could be meant. */
+async function offerToSell(tx: Db, catalog: Catalog, line: FullLine): Promise<OfferRow> {
+  const offer = await offerOf(tx, line);
+  if (offer.itemId) return offer;
+  const [match] = await matchVendor({ db: tx, catalog }, offer.vendorId, [line]);
+  const [row, another] = match?.rows ?? [];
+  return row && !row.uncertain && !another ? { ...offer, ...copyOf(row) } : offer;
+}
+
+/** Lowers each offered copy by one, and refuses if one has sold out. */
+async function sell(
+  transaction: Transaction,
+  catalog: Catalog,
+  { deal, lines }: FullDeal,
+  { soldById, price }: Pick<DealSale, 'price'> & { soldById: string },
+): Promise<void> {
+  const { vendorId, showId } = deal;
+  const prices = pricesPaid(lines, price);
+  for (const [at, line] of lines.entries()) {
+    const offer = await offerToSell(transaction.tx, catalog, line);
+    const sale = { id: randomUUID(), vendorId, soldById, showId, walkUp: false, qty: 1, price: prices[at] };
+    await recordSale(transaction, offer.itemId ? { ...sale, itemId: offer.itemId } : { ...sale, card: line.card });
+    await linkSale(transaction.tx, deal.id, offer.id, sale.id);
+    await saveOffers(transaction, [{ ...offer, sold: true }]);
+  }
+}
+
+async function correctPrice(tx: Db, soldLines: FullLine[], paid: number): Promise<void> {
+  const prices = pricesPaid(soldLines, paid);
+  for (const [at, { sale }] of soldLines.entries()) if (sale) await updateSalePrice(tx, sale.id, prices[at] ?? null);
+}
+
+async function undo(transaction: Transaction, { deal, lines }: FullDeal): Promise<void> {
+  for (const line of lines) {
+    if (!line.sale) continue;
+    await undoSale(transaction, deal.vendorId, line.sale.id);
+    await linkSale(transaction.tx, deal.id, line.offer.id, null);
+    await saveOffers(transaction, [{ ...(await offerOf(transaction.tx, line)), sold: false }]);
+  }
+}
+
+/** Marks the vendor's deal as sold, corrects the price paid, or undoes the sale. Stock moves once, however often it is asked. */
+export function setSold(
+  ctx: Context,
+  actor: Actor,
+  of: { dealId: string } | { pingId: string },
+  { sold, price }: DealSale,
+): Promise<Deal> {
+  const vendorId = actor.id;
+  const ref: DealRef = { ...of, vendorId };
   return ctx.transact(async (transaction) => {
     const { tx, now, events } = transaction;
-    await lockPeople(tx, vendorId);
-    const { deal } = await requireDeal(tx, pingId, vendorId);
-    if (sold !== (deal.soldAt !== null)) {
-      if (deal.soldRowId) await undoSale(transaction, vendorId, deal.soldRowId);
-      // Another sale may have emptied a row since it was matched.
-      const left = await findItemsAtTable(
-        tx,
-        rowIds.map((itemId) => ({ vendorId, itemId })),
-      );
-      const itemId = rowIds.find((id) => left.some((item) => item.id === id));
-      const sale = { id: randomUUID(), vendorId, soldById: vendorId, showId: deal.showId, price: deal.price };
-      if (itemId) await recordSale(transaction, { ...sale, walkUp: false, qty: 1, itemId });
-      const soldRowId = itemId ? sale.id : null;
-      await tx
-        .update(deals)
-        .set({ soldAt: sold ? now : null, soldRowId })
-        .where(eq(deals.id, deal.id));
-      events.changed('deal', deal.id);
-    }
-    return readDeal(tx, deal.id, vendorId, now);
+    const full = await lockDeal(tx, ref, vendorId, 'vendor');
+    if (sold && full.deal.takenBack) throw new Refusal('DEAL_TAKEN_BACK');
+    const soldLines = full.lines.filter(({ sale }) => sale);
+
+    if (!sold) await undo(transaction, full);
+    else if (soldLines.length === 0) await sell(transaction, ctx.catalog, full, { soldById: actor.id, price });
+    else if (price != null) await correctPrice(tx, soldLines, price);
+
+    await endUntrueOffers(transaction, [vendorId]);
+    events.changed('deal', full.deal.id);
+    return readDeal(tx, full.deal.id, vendorId, now);
   });
 }

@@ -1,39 +1,52 @@
 import * as z from 'zod';
 
 import type { CommandTable, RefusalTable } from '../protocol/command';
-import { emptyReply, idField, idParams, timeValue } from '../protocol/fields';
+import { emptyReply, idField, idParams, priceField, timeValue } from '../protocol/fields';
 import { pageOf, pageQuery } from '../protocol/paging';
 import { route } from '../protocol/route';
 import { showRoleSchema } from './attendance';
 import { cardSchema, gradeSchema } from './cards';
 import { tableRefSchema } from './floor';
+import { offerSchema } from './offers';
 import { reputationSchema } from './xp';
 
 const STAR_RANGE = 'Choose 1 to 5 stars';
 export const ratingSchema = z.object({ stars: z.int(STAR_RANGE).min(1, STAR_RANGE).max(5, STAR_RANGE) });
 
-/** An accepted answer, as one of its two sides sees it. */
-export const dealSchema = z.object({
-  pingId: idField,
+/** `price` is what was paid for the whole deal. Left out, it is the price that the collector accepted. */
+const dealSaleSchema = z.object({ sold: z.boolean(), price: priceField.nullish() });
+export type DealSale = z.infer<typeof dealSaleSchema>;
+
+/** What the collector asked for. */
+const asked = z.object({ card: cardSchema, variant: z.string().nullable(), grade: gradeSchema.nullable() });
+
+/** `price` is what the collector accepted, and `offer` is as it is now. */
+const dealLineSchema = asked.extend({ price: z.number().nullable(), offer: offerSchema });
+export type DealLine = z.infer<typeof dealLineSchema>;
+
+/** One or more accepted offers at one table, as one of the two sides sees them. Its card is its first line's. */
+export const dealSchema = asked.extend({
+  id: idField,
+  pingId: idField.nullable(),
   vendorId: idField,
   /** The reader's side. */
   role: showRoleSchema,
   /** The other side: a collector's display name, or a vendor's business name. */
   partner: z.object({ name: z.string(), reputation: reputationSchema }),
   show: z.object({ id: idField, name: z.string(), currency: z.string(), timeZone: z.string() }),
-  card: cardSchema,
-  variant: z.string().nullable(),
-  grade: gradeSchema.nullable(),
+  lines: z.array(dealLineSchema),
   table: tableRefSchema.nullable(),
   createdAt: timeValue,
-  /** The price that the collector accepted. It never changes. */
+  /** The total that the collector accepted. */
   price: z.number().nullable(),
-  /** The vendor's answer as it stands, which they may have changed or withdrawn since. */
+  /** Whether any of its offers has not ended, and the total that the vendor asks now. */
   offer: z.object({ available: z.boolean(), price: z.number().nullable() }),
+  /** The collector has said that they are not coming. */
+  takenBack: z.boolean(),
   /** The collector has closed the ping, so nobody is on the way any more. */
   pingClosed: z.boolean(),
-  /** For the vendor alone. `stockLowered` is false where their inventory held no match. */
-  sale: z.object({ stockLowered: z.boolean() }).nullable(),
+  /** For the vendor alone. `price` is what was paid, and `stockLowered` is false for a card that was in no list. */
+  sale: z.object({ stockLowered: z.boolean(), price: z.number().nullable() }).nullable(),
   /** The reader's rating. It can be given or changed before `until`; `open` says so by the server's clock. */
   given: z.object({ stars: z.number().nullable(), until: timeValue, open: z.boolean() }),
   receivedStars: z.number().nullable(),
@@ -51,13 +64,18 @@ const standingSchema = z.object({
 });
 export type Standing = z.infer<typeof standingSchema>;
 
+const dealOfPing = z.object({ pingId: idField, vendorId: idField });
+
 export const dealCommands = {
-  'ping:accept': { payload: z.object({ pingId: idField, vendorId: idField }), reply: emptyReply },
+  /** `price` is the one on the collector's screen. Left out, it is the vendor's latest. */
+  'ping:accept': { payload: dealOfPing.extend({ price: priceField.nullish() }), reply: emptyReply },
+  'ping:take-back': { payload: dealOfPing, reply: emptyReply },
 } satisfies CommandTable;
 
 export interface DealEvents {
-  /** To the vendor, once: the collector is coming. */
+  /** To the vendor: the collector is coming, or is not after all. */
   'deal:new': Deal;
+  'deal:taken-back': Deal;
 }
 
 export const dealRoutes = {
@@ -92,18 +110,36 @@ export const dealRoutes = {
   setSold: route({
     method: 'PUT',
     path: '/pings/:id/sale',
-    summary: "Mark the caller's deal as sold, which lowers their matching stock by one, or undo that",
+    summary: "Mark the caller's deal on a ping as sold, which lowers the offered copy by one, or undo that",
     params: idParams,
-    body: z.object({ sold: z.boolean() }),
+    body: dealSaleSchema,
+    reply: dealSchema,
+  }),
+  rateById: route({
+    method: 'PUT',
+    path: '/deals/:id/rating',
+    summary: "Give or change the caller's rating of the other side, by the deal's id",
+    params: idParams,
+    body: ratingSchema,
+    reply: dealSchema,
+  }),
+  setSoldById: route({
+    method: 'PUT',
+    path: '/deals/:id/sale',
+    summary: "Mark the caller's deal as sold, correct the price paid, or undo the sale",
+    params: idParams,
+    body: dealSaleSchema,
     reply: dealSchema,
   }),
 };
 
 export const dealRefusals = {
-  NO_HAVE_ANSWER: [409, 'That vendor no longer has this card'],
   NO_DEAL: [404, 'There is no deal yet. It begins when the collector taps Navigate'],
   NOT_YOUR_DEAL: [403, "This isn't your deal"],
   SELF_DEAL: [403, "You can't make a deal with yourself, or rate yourself"],
+  DEAL_TAKEN_BACK: [409, 'The collector has taken this deal back'],
+  ALREADY_RATED: [409, "You have rated this deal, so it can't be taken back"],
+  REMOVED_RATER: [403, "The organizer removed you from that show, so you can't rate its deals"],
   RATING_LOCKED: [409, "It's too late to change this rating. Ratings lock after 24 hours"],
   RATING_CLOSED: [409, "It's too late to rate this deal. Rating closes 24 hours after the show ends"],
 } as const satisfies RefusalTable;

@@ -8,6 +8,7 @@ import { showRoleSchema } from './attendance';
 import { cardIdField, cardSchema, gradeSchema, type Card } from './cards';
 import { tableRefSchema } from './floor';
 import { matchSchema, type Match } from './stock';
+import { offerEndingSchema, offerSchema } from './offers';
 import { reputationSchema } from './xp';
 
 export const PING_RULES = {
@@ -46,16 +47,17 @@ const pingBase = z.object({
  */
 const rev = z.number();
 
-const answerState = z.object({
-  answer: z.enum(['have', 'not', 'withdrawn']),
-  price: z.number().nullable(),
-  /** The collector tapped Navigate on it. */
-  accepted: z.boolean(),
-  rev,
-});
+/** An answer that is or was "have" carries its offer. */
+const answerBase = offerSchema
+  .partial()
+  .required({ price: true, accepted: true })
+  .extend({ answer: z.enum(['have', 'not', 'withdrawn']), rev });
+
+/** As its vendor sees it, with the stock item on offer. */
+const answerState = answerBase.extend({ itemId: z.string().nullish() });
 export type AnswerState = z.infer<typeof answerState>;
 
-export const pingResponseSchema = answerState.extend({
+export const pingResponseSchema = answerBase.required({ copy: true, auto: true }).extend({
   pingId: idField,
   vendorId: idField,
   businessName: z.string(),
@@ -64,12 +66,16 @@ export const pingResponseSchema = answerState.extend({
 });
 export type PingResponse = z.infer<typeof pingResponseSchema>;
 
+const endedOfferSchema = z.object({ vendorId: idField, businessName: z.string(), ended: offerEndingSchema });
+export type EndedOffer = z.infer<typeof endedOfferSchema>;
+
 /** A ping as its collector sees it. `responses` holds the "have" answers, cheapest first. */
 export const sentPingSchema = pingBase.extend({
   status: pingStatusSchema,
   /** Vendors attending when it was sent. */
   reached: z.number(),
   responses: z.array(pingResponseSchema),
+  endedOffers: z.array(endedOfferSchema),
   notCount: z.number(),
   rev,
 });
@@ -101,7 +107,11 @@ const answered = z.object({ myAnswer: answerState });
 export const pingCommands = {
   'ping:send': { payload: pingDraftSchema, reply: z.object({ id: idField, ping: sentPingSchema }) },
   'ping:answer': {
-    payload: pingRef.extend({ answer: z.enum(['have', 'not']), price: priceField.nullish() }),
+    payload: pingRef.extend({
+      answer: z.enum(['have', 'not']),
+      price: priceField.nullish(),
+      itemId: idField.nullish(),
+    }),
     reply: answered,
   },
   'ping:withdraw': { payload: pingRef, reply: answered },
@@ -113,7 +123,7 @@ export interface PingEvents {
   'ping:new': IncomingPing[];
   /** To the collector's own devices. */
   'ping:sent': SentPing;
-  /** To the collector, when an answer is given, changed, withdrawn or accepted. */
+  /** To the collector, when an answer is given, and whenever it or its offer changes. */
   'ping:response': PingResponse & { status: PingStatus; notCount: number };
   /** The same moments, to that vendor's own devices. */
   'ping:answered': { pingId: string; myAnswer: AnswerState };

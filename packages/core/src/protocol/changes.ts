@@ -11,6 +11,7 @@ export const personalKinds = [
   'onMyWay',
   'sentPings',
   'answeringVendors',
+  'earlierOffers',
   'deals',
   'dealPartners',
   'inbox',

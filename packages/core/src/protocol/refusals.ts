@@ -9,6 +9,7 @@ import { floorRefusals } from '../domains/floor';
 import { imageRefusals } from '../domains/images';
 import { inventoryRefusals } from '../domains/inventory';
 import { messageRefusals } from '../domains/messages';
+import { offerRefusals } from '../domains/offers';
 import { pingRefusals } from '../domains/pings';
 import { raffleRefusals } from '../domains/raffles';
 import { rosterRefusals } from '../domains/roster';
@@ -36,6 +37,7 @@ export const refusals = {
   ...imageRefusals,
   ...inventoryRefusals,
   ...messageRefusals,
+  ...offerRefusals,
   ...pingRefusals,
   ...raffleRefusals,
   ...rosterRefusals,

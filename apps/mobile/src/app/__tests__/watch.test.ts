@@ -42,7 +42,7 @@ test('Have on the watch goes to the server with the price in stock, and comes ba
   const { server } = await vendorWithPings();
   const { failure, snapshot } = await askFromWatch(JSON.stringify({ pingId: charizard.id, answer: 'have' }));
   expect(server.commands).toEqual([
-    { name: 'ping:answer', payload: { pingId: charizard.id, answer: 'have', price: 350 } },
+    { name: 'ping:answer', payload: { pingId: charizard.id, answer: 'have', price: 350, itemId: 'row' } },
   ]);
   expect(failure).toBeUndefined();
   expect(snapshot.pings.find(({ id }) => id === charizard.id)?.answer).toBe('have');

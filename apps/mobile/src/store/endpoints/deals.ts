@@ -11,8 +11,9 @@ export const dealsApi = api.injectEndpoints({
     ]),
     dealStanding: read(build, dealRoutes.standing, ['deals'], { offline: true }),
     dealsOfPing: read(build, dealRoutes.ofPing, ['deals', 'dealPartners', 'show']),
-    rateDeal: write(build, dealRoutes.rate, ['deals']),
-    setSold: write(build, dealRoutes.setSold, ['deals']),
+    rateDeal: write(build, dealRoutes.rateById, ['deals']),
+    setSold: write(build, dealRoutes.setSoldById, ['deals']),
+    setSoldOnPing: write(build, dealRoutes.setSold, ['deals']),
   }),
 });
 
@@ -22,4 +23,5 @@ export const {
   useDealsOfPingQuery,
   useRateDealMutation,
   useSetSoldMutation,
+  useSetSoldOnPingMutation,
 } = dealsApi;

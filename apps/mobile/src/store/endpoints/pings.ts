@@ -1,7 +1,10 @@
-import { pingRoutes } from '@card-show/core';
+import { offerRoutes, pingRoutes } from '@card-show/core';
 
 import { api, read } from '../api';
 
-export const { usePresenceQuery } = api.injectEndpoints({
-  endpoints: (build) => ({ presence: read(build, pingRoutes.presence, ['presence']) }),
+export const { usePresenceQuery, useEarlierOffersQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    earlierOffers: read(build, offerRoutes.earlier, ['earlierOffers']),
+    presence: read(build, pingRoutes.presence, ['presence']),
+  }),
 });

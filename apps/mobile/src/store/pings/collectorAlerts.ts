@@ -1,9 +1,9 @@
-import { isLiveStatus, type PingResponse, type SentPing } from '@card-show/core';
+import { isLiveStatus, type OfferEnding, type PingResponse, type SentPing } from '@card-show/core';
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { cardTitle, joinFacts } from '../../lib/cardLabel';
 import { i18n } from '../../lib/i18n';
-import { priceLabel, tableLabel } from '../../lib/pingLabel';
+import { priceLabel, tableLabel, wishLabel } from '../../lib/pingLabel';
 import { serverEvent } from '../actions';
 import { notify, selectAlerts } from '../alerts';
 import type { AppThunk, Listen, RootState } from '../types';
@@ -24,37 +24,44 @@ export const alertUnsent = ({ id, card }: Unconfirmed): AppThunk =>
     evident: true,
   });
 
-type News = { about: 'withdrawn' | 'repriced' | 'have'; response: PingResponse };
+type News = { about: OfferEnding | 'repriced' | 'otherCopy' | 'have'; response: PingResponse; isGone?: boolean };
 
-/** What a collector most needs to hear: first what affects a table they are walking to, then a new "have". */
-function newsBetween(before: PingResponse[], now: PingResponse[]): News | undefined {
-  const sameVendor = (responses: PingResponse[], { vendorId }: PingResponse): PingResponse | undefined =>
-    responses.find((other) => other.vendorId === vendorId);
-  for (const old of before.filter(({ accepted }) => accepted)) {
-    const response = sameVendor(now, old);
-    if (!response) return { about: 'withdrawn', response: old };
-    if (response.price !== old.price) return { about: 'repriced', response };
-  }
-  const response = now.find((answer) => !sameVendor(before, answer));
-  return response && { about: 'have', response };
+const copyFacts = ({ copy }: PingResponse): string => (copy ? wishLabel(copy) : '');
+
+function changeTo(old: PingResponse, { responses, endedOffers }: SentPing): News | undefined {
+  const isSame = ({ vendorId }: { vendorId: string }): boolean => vendorId === old.vendorId;
+  const response = responses.find(isSame);
+  if ((response ?? old).sold) return undefined;
+  if (!response) return { about: endedOffers.find(isSame)?.ended ?? 'withdrawn', response: old, isGone: true };
+  if (copyFacts(response) !== copyFacts(old)) return { about: 'otherCopy', response };
+  return response.price === old.price ? undefined : { about: 'repriced', response };
+}
+
+/** What a collector most needs to hear: what affects a table they are walking to, then a new offer, then any other change. */
+function newsSince(before: PingResponse[], ping: SentPing): News | undefined {
+  const changes = before.flatMap((old) => changeTo(old, ping) ?? []);
+  const response = ping.responses.find(({ vendorId }) => !before.some((old) => old.vendorId === vendorId));
+  return changes.find((change) => change.response.accepted) ?? (response ? { about: 'have', response } : changes[0]);
 }
 
 const alertToChanges =
   (ping: SentPing, before: SentPing | undefined): AppThunk =>
   (dispatch, getState) => {
-    // On a new device, pings that are long over are not news.
-    if (ping === before || !isLiveStatus((before ?? ping).status)) return;
-    const news = newsBetween(before?.responses ?? [], ping.responses);
+    const news = ping !== before && newsSince(before?.responses ?? [], ping);
     if (!news) return;
-    const { about, response } = news;
+    const { about, response, isGone } = news;
+    const isWalking = about !== 'have' && response.accepted && ping.status !== 'closed';
+    // A ping that is long over is not news, but an unread alert about it must not stay wrong.
+    if (!isWalking && !isLiveStatus((before ?? ping).status) && !selectHasNews(getState(), ping.id)) return;
+
     const count = ping.responses.length;
     const title = i18n.t(`pings:alerts.${about}`, { vendor: response.businessName, card: cardTitle(ping.card) });
+    const price = priceLabel(response.price, selectCurrency(getState()));
     const body = joinFacts(
-      about !== 'withdrawn' &&
-        joinFacts(priceLabel(response.price, selectCurrency(getState())), tableLabel(response.table)),
-      (count > 1 || (count > 0 && about === 'withdrawn')) && i18n.t('pings:status.have', { count }),
+      !isGone && joinFacts(price, copyFacts(response), tableLabel(response.table)),
+      count > (isGone ? 0 : 1) && i18n.t('pings:status.have', { count }),
     );
-    dispatch(alertAbout(ping.id, { title, body, evident: about === 'have' }));
+    dispatch(alertAbout(ping.id, { title, body, evident: !isWalking, quiet: about !== 'have' && !isWalking }));
   };
 
 /** Compares states rather than reading events, so that an answer missed offline alerts too, and a repeat does not. */

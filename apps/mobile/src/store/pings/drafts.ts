@@ -11,6 +11,8 @@ export type AskedCopy = Pick<Wish, 'variant' | 'grade' | 'condition'>;
 interface Drafts {
   /** What the vendor has typed, by ping. */
   prices: Record<string, string>;
+  /** The stock item that they have picked, by ping. */
+  itemIds: Record<string, string>;
   /** The answers that are on their way, by ping. */
   answering: Record<string, AnswerState['answer']>;
   /** The last ping that was composed and not sent. */
@@ -19,9 +21,13 @@ interface Drafts {
   asked?: AskedCopy;
 }
 
+function dropAnswerDraft(state: Drafts, pingId: string): void {
+  for (const byPing of [state.prices, state.itemIds]) Reflect.deleteProperty(byPing, pingId);
+}
+
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: { prices: {}, answering: {}, wish: null } as Drafts,
+  initialState: { prices: {}, itemIds: {}, answering: {}, wish: null } as Drafts,
   reducers: {
     priceTyped(state, { payload: { pingId, text } }: PayloadAction<{ pingId: string; text: string }>) {
       state.prices[pingId] = text;
@@ -32,8 +38,17 @@ export const draftsSlice = createSlice({
     answerFinished(state, { payload: pingId }: PayloadAction<string>) {
       Reflect.deleteProperty(state.answering, pingId);
     },
-    priceDropped(state, { payload: pingId }: PayloadAction<string>) {
-      Reflect.deleteProperty(state.prices, pingId);
+    /** The copy's own price takes the place of what was typed. */
+    copyPicked(state, { payload: { pingId, itemId } }: PayloadAction<{ pingId: string; itemId: string }>) {
+      dropAnswerDraft(state, pingId);
+      state.itemIds[pingId] = itemId;
+    },
+    offerSent: (state, { payload: pingId }: PayloadAction<string>) => dropAnswerDraft(state, pingId),
+    /** An offer that is withdrawn becomes a draft again. */
+    offerSetAside(state, { payload }: PayloadAction<{ pingId: string; text: string; itemId?: string | null }>) {
+      if (state.itemIds[payload.pingId]) return;
+      state.prices[payload.pingId] ??= payload.text;
+      if (payload.itemId) state.itemIds[payload.pingId] = payload.itemId;
     },
     wishDrafted(state, { payload }: PayloadAction<Wish | null>) {
       state.wish = payload;
@@ -47,13 +62,23 @@ export const draftsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isPingEnded, (state, { payload }) => void Reflect.deleteProperty(state.prices, payload.pingId)),
+    builder.addMatcher(isPingEnded, (state, { payload }) => dropAnswerDraft(state, payload.pingId)),
   selectors: {
     selectTypedPrice: ({ prices }, pingId: string) => prices[pingId],
+    selectPickedItemId: ({ itemIds }, pingId: string) => itemIds[pingId],
     selectAnswering: ({ answering }, pingId: string) => answering[pingId],
     selectDraftWish: ({ wish }, cardId: string) => (wish?.card.id === cardId ? wish : null),
   },
 });
 
-export const { priceTyped, priceDropped, answerStarted, answerFinished, wishDrafted, copyAsked } = draftsSlice.actions;
-export const { selectTypedPrice, selectAnswering, selectDraftWish } = draftsSlice.selectors;
+export const {
+  priceTyped,
+  copyPicked,
+  offerSent,
+  offerSetAside,
+  answerStarted,
+  answerFinished,
+  wishDrafted,
+  copyAsked,
+} = draftsSlice.actions;
+export const { selectTypedPrice, selectPickedItemId, selectAnswering, selectDraftWish } = draftsSlice.selectors;

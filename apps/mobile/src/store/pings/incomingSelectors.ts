@@ -1,4 +1,4 @@
-import type { IncomingPing } from '@card-show/core';
+import type { IncomingPing, MatchedRow } from '@card-show/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectAttendance } from '../session/slice';
@@ -18,9 +18,23 @@ export const isUnanswered = ({ myAnswer }: IncomingPing): boolean => !myAnswer |
 export const isOnTheWay = (ping: IncomingPing | undefined): boolean =>
   ping?.myAnswer?.answer === 'have' && ping.myAnswer.accepted;
 
-/** The price that Have sends when the vendor types none: the one they already gave, or else the one in their stock. */
-export const usualPrice = ({ myAnswer, match }: IncomingPing): number | null =>
-  myAnswer?.answer === 'have' ? myAnswer.price : (match?.rows[0]?.price ?? null);
+/** The copy that Have offers: the one that the vendor picked, or else the one on offer already, or else the first. */
+export function chosenRow({ myAnswer, match }: IncomingPing, pickedId?: string): MatchedRow | undefined {
+  const rows = match?.rows ?? [];
+  const offeredId = myAnswer?.answer === 'have' && myAnswer.itemId;
+  return rows.find(({ id }) => id === pickedId) ?? (offeredId ? rows.find(({ id }) => id === offeredId) : rows[0]);
+}
+
+/** The vendor has picked a copy that is not the one on offer. */
+export const hasPickedAnother = (ping: IncomingPing, pickedId?: string): boolean =>
+  !!pickedId && chosenRow(ping, pickedId)?.id === pickedId && pickedId !== ping.myAnswer?.itemId;
+
+/** The price that Have sends when the vendor types none: the one they gave for that copy, or else the one in their stock. */
+export function usualPrice(ping: IncomingPing, pickedId?: string): number | null {
+  if (ping.myAnswer?.answer === 'have' && !hasPickedAnother(ping, pickedId)) return ping.myAnswer.price;
+  const row = chosenRow(ping, pickedId);
+  return row && !row.uncertain ? row.price : null;
+}
 
 function rank(ping: IncomingPing, preferences: PingPreferences): number {
   if (isOnTheWay(ping)) return 0;

@@ -10,6 +10,8 @@ interface Dated {
 
 export const newestFirst = (a: Dated, b: Dated): number => ascending(b.createdAt, a.createdAt) || ascending(a.id, b.id);
 
+export const byVendor = (a: { vendorId: string }, b: { vendorId: string }): number => ascending(a.vendorId, b.vendorId);
+
 /** Answers with no price come last. */
 export const cheapestFirst = (a: PingResponse, b: PingResponse): number =>
-  ascending(a.price ?? Infinity, b.price ?? Infinity) || ascending(a.vendorId, b.vendorId);
+  ascending(a.price ?? Infinity, b.price ?? Infinity) || byVendor(a, b);

@@ -5,21 +5,25 @@ import { selectAttendance, selectShowId } from '../session/slice';
 import type { RootState } from '../types';
 import { acceptOffer } from './acceptances';
 import { isDue, selectTimePassed } from './clock';
-import { cheapestFirst, newestFirst } from './order';
+import { byVendor, cheapestFirst, newestFirst } from './order';
 import type { Unconfirmed } from './unconfirmed';
 import type { SentEntry } from './sent';
 
 /** The whole account with what was heard after it. Memoized, so that an unchanged ping keeps its identity. */
 const combine = weakMapMemoize(({ later, ended }: SentEntry, ping: SentPing, due: boolean): SentPing => {
   const { status, notCount, rev } = later.at(-1) ?? ping;
-  const unchanged = ping.responses.filter((old) => !later.some(({ vendorId }) => vendorId === old.vendorId));
+  const isUnchanged = (old: { vendorId: string }): boolean => !later.some(({ vendorId }) => vendorId === old.vendorId);
+  const endings = later.flatMap(({ vendorId, businessName, ended }) =>
+    ended ? { vendorId, businessName, ended } : [],
+  );
   const haves = later.filter(({ answer }) => answer === 'have').map(({ status, notCount, ...response }) => response);
   return {
     ...ping,
     notCount,
     rev,
     status: ended ?? (due ? 'expired' : status),
-    responses: [...unchanged, ...haves].sort(cheapestFirst),
+    responses: [...ping.responses.filter(isUnchanged), ...haves].sort(cheapestFirst),
+    endedOffers: [...ping.endedOffers.filter(isUnchanged), ...endings].sort(byVendor),
   };
 });
 
@@ -77,12 +81,15 @@ export const selectPingsUnderWay = (state: RootState, cardId: string): MyPing[] 
     (ping) => ping.card.id === cardId && (isConfirmed(ping) ? isLiveStatus(ping.status) : ping.status !== 'unsent'),
   );
 
-/** The vendors whom the collector has set out for, though the server has yet to hear of it. */
-export const selectUntoldVendors = createSelector(
+/** By vendor, whether the collector is coming, where the server has yet to hear what they last chose. */
+export const selectUntold = createSelector(
   [acceptOffer.selectWaiting, (_state: RootState, pingId: string) => pingId],
-  (acceptances, id) => acceptances.filter(({ pingId }) => pingId === id).map(({ vendorId }) => vendorId),
+  (waiting, id) =>
+    new Map(waiting.filter(({ pingId }) => pingId === id).map(({ vendorId, takeBack }) => [vendorId, !takeBack])),
 );
 
-/** The collector has tapped Navigate on one of this ping's answers. */
-export const selectHasSetOut = (state: RootState, pingId: string): boolean =>
-  selectHaveAnswers(state, pingId).some(({ accepted }) => accepted) || selectUntoldVendors(state, pingId).length > 0;
+/** The collector is going for one of this ping's offers. */
+export function selectHasSetOut(state: RootState, pingId: string): boolean {
+  const untold = selectUntold(state, pingId);
+  return selectHaveAnswers(state, pingId).some(({ vendorId, accepted }) => untold.get(vendorId) ?? accepted);
+}

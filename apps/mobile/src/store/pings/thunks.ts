@@ -2,13 +2,14 @@ import type { AnswerState } from '@card-show/core';
 
 import { wishLabel } from '../../lib/pingLabel';
 import { isFinal, toProblem } from '../../lib/problem';
+import { priceText } from '../../lib/typedPrice';
 import { sendCommand } from '../server';
 import { selectAttendance } from '../session/slice';
 import { refreshMe } from '../session/thunks';
 import type { AppThunk } from '../types';
 import { answerAcknowledged, endAcknowledged, refetchAsked, sendAcknowledged } from './actions';
-import { answerFinished, answerStarted } from './drafts';
-import { usualPrice } from './incomingSelectors';
+import { answerFinished, answerStarted, offerSetAside } from './drafts';
+import { chosenRow, usualPrice } from './incomingSelectors';
 import { selectPingsUnderWay } from './sentSelectors';
 import { sendDropped, sendInDoubt, sendStarted, type Wish } from './unconfirmed';
 
@@ -62,19 +63,26 @@ interface Answer {
   answer: AnswerState['answer'];
   /** Left out, it is the price already given, or else the one in stock. */
   price?: number | null;
+  pickedId?: string;
 }
 
 /** Gives, changes or withdraws an answer, from the list, a notification or the watch. Rejects with a Problem. */
 export const answerPing =
-  ({ pingId, answer, price }: Answer): AppThunk<Promise<void>> =>
+  ({ pingId, answer, price, pickedId }: Answer): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const ping = getState().incoming.pings[pingId];
-    const asking = price === undefined ? ping && usualPrice(ping) : price;
+    const offer = {
+      price: price === undefined ? ping && usualPrice(ping, pickedId) : price,
+      itemId: ping && chosenRow(ping, pickedId)?.id,
+    };
+    const before = ping?.myAnswer;
+    if (answer !== 'have' && before?.answer === 'have')
+      dispatch(offerSetAside({ pingId, text: priceText(before.price), itemId: before.itemId }));
     dispatch(answerStarted({ pingId, answer }));
     try {
       const { myAnswer } = await (answer === 'withdrawn'
         ? dispatch(sendCommand('ping:withdraw', { pingId }))
-        : dispatch(sendCommand('ping:answer', { pingId, answer, ...(answer === 'have' && { price: asking }) })));
+        : dispatch(sendCommand('ping:answer', { pingId, answer, ...(answer === 'have' && offer) })));
       dispatch(answerAcknowledged({ pingId, myAnswer }));
     } catch (thrown) {
       // The list was out of date.

@@ -63,38 +63,41 @@ function listenForBursts(listen: Listen): void {
   });
 }
 
-function onTheWayAlert(
+/** A visit has one place in the inbox, so "not coming" replaces "on the way". */
+function visitAlert(
   ping: Pick<IncomingPing, 'id' | 'card' | 'variant' | 'grade' | 'condition'>,
   name: string,
+  isComing: boolean,
 ): PushPayload {
-  const title = i18n.t('vendor:onTheWay', { name });
+  const title = i18n.t(isComing ? 'vendor:onTheWay' : 'vendor:notComing', { name });
   const body = joinFacts(cardTitle(ping.card), wishLabel(ping));
   return { id: `on-the-way:${ping.id}`, kind: 'deals', title, body, destination: INCOMING_LIST };
 }
-
-const isAccepted = ({ incoming }: RootState, pingId: string): boolean => !!incoming.pings[pingId]?.myAnswer?.accepted;
 
 function listenForVisits(listen: Listen): void {
   listen({
     matcher: isAnyOf(isPingAnswered, incomingFetched),
     effect(_action, { dispatch, getState, getOriginalState }) {
-      const before = getOriginalState();
-      const { pings } = getState().incoming;
-      for (const ping of Object.values(pings)) {
-        if (isOnTheWay(ping) && !isAccepted(before, ping.id))
-          dispatch(notify(onTheWayAlert(ping, ping.collector.displayName)));
+      const before = getOriginalState().incoming.pings;
+      for (const ping of Object.values(getState().incoming.pings)) {
+        if (isOnTheWay(ping) === isOnTheWay(before[ping.id]) || ping.myAnswer?.sold) continue;
+        const alert = visitAlert(ping, ping.collector.displayName, isOnTheWay(ping));
+        // Where the offer has ended, that was the vendor's own doing.
+        dispatch(notify({ ...alert, quiet: ping.myAnswer?.answer !== 'have' }));
       }
     },
   });
   // Navigate still works after a ping has left the list.
-  listen({
-    actionCreator: serverEvent('deal:new'),
-    effect({ payload: deal }, { dispatch, getState }) {
-      if (getState().incoming.pings[deal.pingId]) return;
-      const alert = onTheWayAlert({ ...deal, id: deal.pingId, condition: null }, deal.partner.name);
-      dispatch(notify({ ...alert, destination: { screen: 'Vendor', params: { tab: 'ratings' } } }));
-    },
-  });
+  for (const actionCreator of [serverEvent('deal:new'), serverEvent('deal:taken-back')])
+    listen({
+      actionCreator,
+      effect({ payload: deal }, { dispatch, getState }) {
+        const id = deal.pingId ?? deal.id;
+        if (getState().incoming.pings[id]) return;
+        const alert = visitAlert({ ...deal, id, condition: null }, deal.partner.name, !deal.takenBack);
+        dispatch(notify({ ...alert, destination: { screen: 'Vendor', params: { tab: 'ratings' } } }));
+      },
+    });
 }
 
 export function listenForVendorAlerts(listen: Listen): void {

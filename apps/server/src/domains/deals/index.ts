@@ -1,5 +1,8 @@
-export { acceptAnswer } from './accept';
+export { acceptAnswer, takeBackDeal } from './accept';
 export { listDeals, listDealsOfPing } from './lists';
-export { rateDeal } from './rate';
+export { lockDeal } from './lock';
+export { openDeal } from './open';
+export { linkSale, type DealRef, type FullDeal, type FullLine } from './queries/deals';
+export { rateDeal, rateDealOfPing } from './rate';
 export { readStanding } from './standing';
-export { readDeal, requireDeal } from './views';
+export { readDeal } from './views';

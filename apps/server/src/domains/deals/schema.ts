@@ -1,10 +1,23 @@
-import type { ShowRole } from '@card-show/core';
+import type { Card, Grade, ShowRole } from '@card-show/core';
 import { sql } from 'drizzle-orm';
-import { bigint, check, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
 import { instant, money } from '../../db/columns';
-import { pings } from '../pings/schema';
+import { sales } from '../inventory/schema';
+import { offers, pings } from '../pings/schema';
 import { shows } from '../shows/schema';
 
 const person = () =>
@@ -25,24 +38,45 @@ export const deals = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     place: place(),
-    pingId: uuid()
-      .notNull()
-      .references(() => pings.id),
+    pingId: uuid().references(() => pings.id),
     vendorId: person(),
     collectorId: person(),
     showId: show(),
-    /** What the answer said when the collector accepted it. */
-    price: money(),
     createdAt: instant().notNull(),
-    soldAt: instant(),
-    /** The inventory row that the sale lowered, for undo. */
-    soldRowId: text(),
+    takenBack: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex().on(table.pingId, table.vendorId),
     index().on(table.vendorId, table.place),
     index().on(table.collectorId, table.place),
     check('deals_two_people', sql`${table.vendorId} <> ${table.collectorId}`),
+  ],
+);
+export type DealRow = typeof deals.$inferSelect;
+
+/** One accepted offer. */
+export const dealLines = pgTable(
+  'deal_lines',
+  {
+    dealId: uuid()
+      .notNull()
+      .references(() => deals.id),
+    offerId: uuid()
+      .notNull()
+      .references(() => offers.id),
+    position: integer().notNull(),
+    /** What the collector asked for. */
+    card: jsonb().$type<Card>().notNull(),
+    variant: text(),
+    grade: jsonb().$type<Grade>(),
+    /** What they accepted. */
+    price: money(),
+    saleId: uuid().references(() => sales.id),
+  },
+  (table) => [
+    primaryKey({ columns: [table.dealId, table.offerId] }),
+    index().on(table.offerId),
+    index().on(table.saleId),
   ],
 );
 

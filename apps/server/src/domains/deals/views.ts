@@ -1,29 +1,40 @@
-import { ratingDeadline, type Deal, type IsoTime, type ShowRole } from '@card-show/core';
+import { ratingDeadline, sumOfPrices, type Deal, type DealLine, type IsoTime, type ShowRole } from '@card-show/core';
 
 import { only } from '../../db/columns';
 import type { Db } from '../../db/database';
-import { Refusal } from '../../lib/refusal';
-import { FORMER_VENDOR } from '../pings';
+import { asOffer, FORMER_VENDOR } from '../pings';
 import { reputationOf } from '../xp';
-import { findDealOfPing, findDeals, type FullDeal } from './queries/deals';
+import { findDeals, type FullDeal, type FullLine } from './queries/deals';
 
 export const otherSide = (role: ShowRole): ShowRole => (role === 'vendor' ? 'collector' : 'vendor');
 
-export async function requireDeal(db: Db, pingId: string, vendorId: string): Promise<FullDeal> {
-  const found = await findDealOfPing(db, pingId, vendorId);
-  if (!found) throw new Refusal('NO_DEAL');
-  return found;
+export const sideOf = ({ deal }: FullDeal, partyId: string): ShowRole =>
+  partyId === deal.vendorId ? 'vendor' : 'collector';
+
+/** One side's rating, and whether they can still give or change it. */
+export function ratingGiven({ deal, show, ratingBy }: FullDeal, role: ShowRole, now: IsoTime): Deal['given'] {
+  const until = ratingDeadline(show, ratingBy[role]?.ratedAt ?? null);
+  return { stars: ratingBy[role]?.stars ?? null, until, open: now < until && !deal.takenBack };
 }
 
-export function asDeal(full: FullDeal, readerId: string, now: IsoTime): Deal {
-  const { deal, want, offer, booth } = full;
+const asLine = ({ sale, offer, ...line }: FullLine): DealLine => ({ ...line, offer: asOffer(offer) });
+
+function asSale(lines: FullLine[]): Deal['sale'] {
+  const sales = lines.flatMap(({ sale }) => sale ?? []);
+  if (sales.length === 0) return null;
+  return { stockLowered: sales.some(({ itemId }) => itemId), price: sumOfPrices(sales.map(({ price }) => price)) };
+}
+
+function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
+  const { deal, booth } = full;
   const { endsAt, endedAt, ...show } = full.show;
-  const role = readerId === deal.vendorId ? 'vendor' : 'collector';
+  const role = sideOf(full, partyId);
   const partner = role === 'vendor' ? full.collector : { ...full.vendor, name: booth?.name ?? FORMER_VENDOR };
-  const { stars, ratedAt } = full.ratingBy[role];
-  const until = ratingDeadline({ endsAt, endedAt }, ratedAt);
+  const lines = full.lines.map(asLine);
+  const { card, variant, grade } = only(lines);
+  const offers = lines.map(({ offer }) => offer);
   return {
-    ...want,
+    id: deal.id,
     pingId: deal.pingId,
     vendorId: deal.vendorId,
     role,
@@ -31,19 +42,24 @@ export function asDeal(full: FullDeal, readerId: string, now: IsoTime): Deal {
     show,
     table: booth?.tables[0] ?? null,
     createdAt: deal.createdAt,
-    price: deal.price,
-    offer: { available: offer.answer === 'have', price: offer.price },
+    lines,
+    card,
+    variant,
+    grade,
+    price: sumOfPrices(lines.map(({ price }) => price)),
+    offer: { available: offers.some(({ ended }) => !ended), price: sumOfPrices(offers.map(({ price }) => price)) },
+    takenBack: deal.takenBack,
     pingClosed: full.pingClosed,
-    sale: role === 'vendor' && deal.soldAt ? { stockLowered: deal.soldRowId !== null } : null,
-    given: { stars, until, open: now < until },
-    receivedStars: full.ratingBy[otherSide(role)].stars,
+    sale: role === 'vendor' ? asSale(full.lines) : null,
+    given: ratingGiven(full, role, now),
+    receivedStars: full.ratingBy[otherSide(role)]?.stars ?? null,
   };
 }
 
-/** In the order of `ids`. The reader must be a side of each. */
-export async function readDeals(db: Db, ids: string[], readerId: string, now: IsoTime): Promise<Deal[]> {
-  return (await findDeals(db, ids)).map((full) => asDeal(full, readerId, now));
+/** In the order of `ids`, as `partyId` sees them, who must be a side of each. */
+export async function readDeals(db: Db, ids: string[], partyId: string, now: IsoTime): Promise<Deal[]> {
+  return (await findDeals(db, ids)).map((full) => asDeal(full, partyId, now));
 }
 
-export const readDeal = async (db: Db, id: string, readerId: string, now: IsoTime): Promise<Deal> =>
-  only(await readDeals(db, [id], readerId, now));
+export const readDeal = async (db: Db, id: string, partyId: string, now: IsoTime): Promise<Deal> =>
+  only(await readDeals(db, [id], partyId, now));

@@ -10,6 +10,7 @@ export type { UnlistedCard } from './listing';
 export { editList, forgetStockOf, removeList } from './lists';
 export { findItemsAtTable, matchShow, matchStock, matchVendor } from './matching';
 export { packExport } from './pack';
+export { updateSalePrice } from './queries/sales';
 export { unlistedCards, unlistedPartsAt } from './queries/unlisted';
 export { readChanges, readInventory, searchStock } from './read';
 export { indexSets } from './rules/sets';

@@ -9,7 +9,7 @@ import { requireAttendance } from '../shows';
 import { OwnParts, PingList } from './pingList';
 import { findAnswersSince } from './queries/answers';
 import { findLivePings } from './queries/pings';
-import { asIncoming } from './views';
+import { asIncoming, asOwnAnswer } from './views';
 
 /** From this many vendors on, matching the whole show at once costs less than matching each. */
 const WHOLE_SHOW_FROM = 10;
@@ -44,7 +44,7 @@ async function readLivePings(
   const own = new OwnParts();
   if (pings[0]) {
     const answers = await findAnswersSince(ctx.db, vendorIds, pings[0].createdAt);
-    for (const { vendorId, pingId, state } of answers) own.add(vendorId, pingId, { myAnswer: state });
+    for (const answer of answers) own.add(answer.vendorId, answer.pingId, { myAnswer: asOwnAnswer(answer) });
     await addMatches(ctx, showId, vendorIds, pings, own);
   }
   return { list: new PingList(live.map(({ ping, collector }) => asIncoming(ping, collector))), own };

@@ -1,42 +1,51 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { AnswerState } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { awardAnsweredPing } from '../xp';
-import { findAnswers, lockPingsWithCollectors, writeAnswers, type AnswerKey } from './queries/answers';
+import {
+  findAnswers,
+  lockPings,
+  writeAnswers,
+  type AnswerKey,
+  type AnswerSoFar,
+  type StoredAnswer,
+} from './queries/answers';
+import { writeOffers } from './queries/offers';
 import type { Vendor } from './queries/people';
-import type { PingRow } from './schema';
-import { asResponse, statusAt } from './views';
+import type { OfferRow, PingRow } from './schema';
+import { asOwnAnswer, asResponse, isLive, statusAt } from './views';
 
 /** A ping and one vendor's answer to it so far. */
-export interface LockedAnswer {
+export interface LockedAnswer extends AnswerSoFar {
   ping: PingRow;
   vendor: Vendor;
   isAttending: boolean;
-  state: AnswerState | null;
 }
 
-/** Some answers, with their pings and collectors locked until the transaction ends. Revise any of them, then save. */
+/**
+ * Some answers, with their pings locked until the transaction ends. Revise any of them, then save.
+ * The caller has locked the vendors, and for a new "have" the collector too, who may earn XP by it.
+ */
 export class LockedAnswers {
-  private readonly revised = new Set<LockedAnswer>();
+  private readonly revised = new Set<LockedAnswer & StoredAnswer>();
   private readonly newlyAnswered: PingRow[] = [];
 
   private constructor(
     private readonly transaction: Transaction,
+    readonly pings: PingRow[],
     private readonly answers: LockedAnswer[],
   ) {}
 
   static async lock(transaction: Transaction, keys: AnswerKey[]): Promise<LockedAnswers> {
-    const pingIds = keys.map(({ pingId }) => pingId);
-    const [pings, found] = await Promise.all([
-      lockPingsWithCollectors(transaction.tx, pingIds),
-      findAnswers(transaction.tx, keys),
-    ]);
-    const answers = found.flatMap(({ pingId, state, isAttending, ...vendor }) => {
+    const [pings, found] = await Promise.all([lockPings(transaction.tx, keys), findAnswers(transaction.tx, keys)]);
+    const answers = found.flatMap(({ pingId, answer, rev, offer, isAttending, ...vendor }) => {
       const ping = pings.find(({ id }) => id === pingId);
-      return ping ? { ping, vendor, state, isAttending } : [];
+      return ping ? { ping, vendor, isAttending, answer, rev, offer } : [];
     });
-    return new LockedAnswers(transaction, answers);
+    return new LockedAnswers(transaction, pings, answers);
   }
 
   get({ pingId, vendorId }: AnswerKey): LockedAnswer {
@@ -46,35 +55,43 @@ export class LockedAnswers {
   }
 
   /** Gives an answer its next state under the ping's next `rev`, and tells both sides. A repeat changes nothing. */
-  revise(locked: LockedAnswer, next: Omit<AnswerState, 'rev'>): AnswerState {
-    const { ping, vendor, state: before } = locked;
-    if (before?.answer === next.answer && before.price === next.price && before.accepted === next.accepted)
-      return before;
+  revise(locked: LockedAnswer, answer: AnswerState['answer'], offer: OfferRow | null): AnswerState {
+    const { ping, vendor, ...before } = locked;
+    if (before.rev && before.answer === answer && isDeepStrictEqual(before.offer, offer))
+      return asOwnAnswer({ answer, offer, rev: before.rev });
 
     const { now, events } = this.transaction;
     ping.rev += 1;
-    ping.notCount += Number(next.answer === 'not') - Number(before?.answer === 'not');
-    if (next.answer === 'have' && ping.firstHaveAt === null) {
+    ping.notCount += Number(answer === 'not') - Number(before.answer === 'not');
+    if (answer === 'have' && ping.firstHaveAt === null) {
       this.newlyAnswered.push(Object.assign(ping, { status: 'answered', firstHaveAt: now }));
     }
-    const state = (locked.state = { ...next, rev: ping.rev });
-    this.revised.add(locked);
+    const revised = Object.assign(locked, { answer, offer, rev: ping.rev });
+    this.revised.add(revised);
 
+    const myAnswer = asOwnAnswer(revised);
     const totals = { status: statusAt(ping, now), notCount: ping.notCount };
-    events.emit({ user: ping.collectorId }, 'ping:response', { ...asResponse(ping.id, state, vendor), ...totals });
-    events.emit({ user: vendor.vendorId }, 'ping:answered', { pingId: ping.id, myAnswer: state });
-    if (state.accepted) events.changed('ping', ping.id);
-    return state;
+    events.emit({ user: ping.collectorId }, 'ping:response', { ...asResponse(ping.id, revised, vendor), ...totals });
+    events.emit({ user: vendor.vendorId }, 'ping:answered', { pingId: ping.id, myAnswer });
+    if (before.offer) events.changed('offer', before.offer.id);
+    if (!isLive(ping, now)) events.changed('earlierOffers', vendor.vendorId);
+    return myAnswer;
   }
 
   async save(): Promise<void> {
     if (this.revised.size === 0) return;
     const { tx, now } = this.transaction;
     const revised = [...this.revised];
-    const answers = revised.flatMap(({ ping, vendor: { vendorId }, state }) =>
-      state ? { ...state, pingId: ping.id, vendorId, createdAt: now } : [],
-    );
-    await writeAnswers(tx, answers, [...new Set(revised.map(({ ping }) => ping))]);
+    const pings = [...new Set(revised.map(({ ping }) => ping))];
+    const offers = revised.flatMap(({ offer }) => offer ?? []);
+    const answers = revised.map(({ ping, vendor: { vendorId }, answer, rev }) => ({
+      pingId: ping.id,
+      vendorId,
+      answer,
+      rev,
+      createdAt: now,
+    }));
+    await Promise.all([writeAnswers(tx, answers, pings), writeOffers(tx, offers)]);
     for (const ping of this.newlyAnswered) await awardAnsweredPing(this.transaction, ping);
   }
 }

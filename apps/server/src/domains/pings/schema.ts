@@ -1,6 +1,14 @@
-import { LIVE_STATUSES, type AnswerState, type Card, type Grade, type PingStatus } from '@card-show/core';
+import {
+  LIVE_STATUSES,
+  type AnswerState,
+  type Card,
+  type Grade,
+  type OfferedCopy,
+  type OfferEnding,
+  type PingStatus,
+} from '@card-show/core';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
 import { instant, money } from '../../db/columns';
@@ -51,13 +59,49 @@ export const pingResponses = pgTable(
       .notNull()
       .references(() => users.id),
     answer: text().$type<AnswerState['answer']>().notNull(),
-    price: money(),
-    accepted: boolean().notNull().default(false),
     rev: integer().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.pingId, table.vendorId] }), index().on(table.vendorId, table.createdAt)],
 );
+
+const person = () => uuid().references(() => users.id);
+
+/** Whether the `offers` row in scope can be accepted, for as long as its show goes on. */
+export const isOpenOffer = sql`"offers"."ended" is null and not "offers"."sold"`;
+
+/** One copy that a vendor offers to one collector. */
+export const offers = pgTable(
+  'offers',
+  {
+    id: uuid().primaryKey(),
+    showId: uuid()
+      .notNull()
+      .references(() => shows.id),
+    vendorId: person().notNull(),
+    collectorId: person().notNull(),
+    /** The ping that it answers, if any. */
+    pingId: uuid().references(() => pings.id),
+    /** The person who last set its terms for the vendor. Null makes it automatic. */
+    offeredById: person(),
+    /** One of the vendor's stock items, and what it was when offered. Both are null for a card that is in no list. */
+    itemId: uuid(),
+    copy: jsonb().$type<OfferedCopy>(),
+    price: money(),
+    /** Latest first. An acceptance of one of them may still be on its way. */
+    formerPrices: jsonb().$type<(number | null)[]>().notNull().default([]),
+    accepted: boolean().notNull().default(false),
+    acceptedPrice: money(),
+    sold: boolean().notNull().default(false),
+    ended: text().$type<OfferEnding>(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.pingId, table.vendorId),
+    index('offers_open').on(table.vendorId, table.showId).where(isOpenOffer),
+  ],
+);
+export type OfferRow = typeof offers.$inferSelect;
 
 /** Ids that a collector was told had not been sent. A copy that was still on its way is refused. */
 export const abandonedPings = pgTable(

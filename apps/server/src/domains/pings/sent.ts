@@ -3,24 +3,24 @@ import type { IsoTime, SentPing } from '@card-show/core';
 import type { Actor, Context } from '../../context/context';
 import type { Db } from '../../db/database';
 import { batched } from '../../lib/batched';
-import { findPingsWithHaves } from './queries/answers';
+import { findPingsWithOffers } from './queries/answers';
 import { findVendors } from './queries/people';
 import { findSentPingIds } from './queries/pings';
 import { asResponse, asSent } from './views';
 
 /** Pings as their collectors see them, in no order. */
 export async function readSentPings(db: Db, ids: string[], now: IsoTime): Promise<SentPing[]> {
-  const found = await findPingsWithHaves(db, ids);
+  const found = await findPingsWithOffers(db, ids);
   const sent: SentPing[] = [];
   for (const showId of new Set(found.map(({ ping }) => ping.showId))) {
     const atShow = found.filter(({ ping }) => ping.showId === showId);
     // A show's pings are answered by the same vendors again and again, so each is read once.
-    const vendorIds = new Set(atShow.flatMap(({ haves }) => haves.map(({ vendorId }) => vendorId)));
+    const vendorIds = new Set(atShow.flatMap(({ answers }) => answers.map(({ vendorId }) => vendorId)));
     const vendors = new Map((await findVendors(db, showId, [...vendorIds])).map((each) => [each.vendorId, each]));
-    for (const { ping, haves } of atShow) {
-      const responses = haves.flatMap(({ vendorId, ...have }) => {
-        const vendor = vendors.get(vendorId);
-        return vendor ? asResponse(ping.id, { answer: 'have', ...have }, vendor) : [];
+    for (const { ping, answers } of atShow) {
+      const responses = answers.flatMap((answer) => {
+        const vendor = vendors.get(answer.vendorId);
+        return vendor ? asResponse(ping.id, answer, vendor) : [];
       });
       sent.push(asSent(ping, responses, now));
     }

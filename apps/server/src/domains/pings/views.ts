@@ -9,6 +9,9 @@ import {
 } from '@card-show/core';
 
 import { reputationOf } from '../xp';
+import { asOffer } from './offers/read';
+import type { StoredAnswer } from './queries/answers';
+import type { ShownOffer } from './queries/offers';
 import type { Collector, Vendor } from './queries/people';
 import type { PingRow } from './schema';
 
@@ -16,13 +19,19 @@ import type { PingRow } from './schema';
 export const statusAt = (ping: Pick<PingRow, 'status' | 'expiresAt'>, now: IsoTime): PingStatus =>
   isLiveStatus(ping.status) && ping.expiresAt <= now ? 'expired' : ping.status;
 
+export const isLive = (ping: PingRow, now: IsoTime): boolean => isLiveStatus(statusAt(ping, now));
+
 function common({ id, showId, card, variant, grade, condition, note, createdAt, expiresAt }: PingRow) {
   return { id, showId, card, variant, grade, condition, note, createdAt, expiresAt };
 }
 
-export function asSent(ping: PingRow, responses: PingResponse[], now: IsoTime): SentPing {
+export function asSent(ping: PingRow, withOffers: PingResponse[], now: IsoTime): SentPing {
   const { reached, notCount, rev } = ping;
-  return { ...common(ping), status: statusAt(ping, now), reached, responses, notCount, rev };
+  const responses = withOffers.filter(({ ended }) => !ended);
+  const endedOffers = withOffers
+    .flatMap(({ vendorId, businessName, ended }) => (ended ? { vendorId, businessName, ended } : []))
+    .sort((a, b) => a.vendorId.localeCompare(b.vendorId));
+  return { ...common(ping), status: statusAt(ping, now), reached, responses, endedOffers, notCount, rev };
 }
 
 /** Every vendor's phone parses this, so it leaves out what is unknown or not shown. */
@@ -36,9 +45,19 @@ export function asIncoming(ping: PingRow, { id, displayName, xp, stars }: Collec
 
 export const FORMER_VENDOR = 'Former vendor';
 
-export function asResponse(pingId: string, state: AnswerState, vendor: Vendor): PingResponse {
+const NO_OFFER = { price: null, copy: null, auto: false, accepted: false };
+
+function answerFields({ answer, rev, offer }: StoredAnswer<ShownOffer>) {
+  return { ...(offer ? asOffer(offer) : NO_OFFER), answer, rev };
+}
+
+export function asOwnAnswer(stored: StoredAnswer): AnswerState {
+  return { ...answerFields(stored), itemId: stored.offer?.itemId ?? null };
+}
+
+export function asResponse(pingId: string, stored: StoredAnswer<ShownOffer>, vendor: Vendor): PingResponse {
   return {
-    ...state,
+    ...answerFields(stored),
     pingId,
     vendorId: vendor.vendorId,
     businessName: vendor.businessName ?? FORMER_VENDOR,

@@ -9,9 +9,9 @@ import type { Db } from '../../db/database';
 import { findUserIdsByEmail } from '../../domains/auth';
 import { users } from '../../domains/auth/schema';
 import { accessRequests, sponsors, submissions } from '../../domains/content/schema';
-import { deals, isWaiting, ratings } from '../../domains/deals/schema';
+import { dealLines, deals, isWaiting, ratings } from '../../domains/deals/schema';
 import { tableLinks } from '../../domains/floor/schema';
-import { hasLiveStatus, pingResponses, pings } from '../../domains/pings/schema';
+import { hasLiveStatus, isOpenOffer, offers, pingResponses, pings } from '../../domains/pings/schema';
 import { raffles } from '../../domains/raffles/schema';
 import { vendorEntries } from '../../domains/roster/schema';
 import { isVendorAttendance, organizersOf } from '../../domains/shows';
@@ -113,6 +113,12 @@ export function dealPartners(db: Db, ids: string[]): Ids {
 }
 
 export const dealsOfPings = (db: Db, pingIds: string[]): Ids => distinct(db, deals.id, isAnyOf(deals.pingId, pingIds));
+
+export const dealsOfOffers = (db: Db, offerIds: string[]): Ids =>
+  distinct(db, dealLines.dealId, isAnyOf(dealLines.offerId, offerIds));
+
+export const vendorsWithOffers = (db: Db, pingIds: string[]): Ids =>
+  distinct(db, offers.vendorId, isAnyOf(offers.pingId, pingIds), isOpenOffer);
 
 export const sidesOfDeals = (db: Db, dealIds: string[]): Ids =>
   together(...[deals.vendorId, deals.collectorId].map((side) => distinct(db, side, isAnyOf(deals.id, dealIds))));

@@ -76,6 +76,8 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   sentPings: { heardBy: [thePerson] },
   /** The titles and averages of those who have answered them. */
   answeringVendors: { heardBy: [thePerson] },
+  /** A vendor's open offers on pings that are over. */
+  earlierOffers: { heardBy: [thePerson] },
   deals: { heardBy: [thePerson], withTime: find.ratersOutOfTime },
   /** The names, titles and averages of those they have dealt with. */
   dealPartners: { heardBy: [thePerson] },
@@ -114,8 +116,9 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   /** By its email, which still tells whose it was once it is deleted. */
   vendorEntry: { alsoChanges: { booth: findUserIdsByEmail } },
   deal: { alsoChanges: { deals: find.sidesOfDeals } },
-  /** It closed, or an accepted answer to it changed. The ping itself travels in its own events. */
-  ping: { alsoChanges: { deal: find.dealsOfPings } },
+  offer: { alsoChanges: { deal: find.dealsOfOffers } },
+  /** It closed or expired. The ping itself travels in its own events. */
+  ping: { alsoChanges: { deal: find.dealsOfPings, earlierOffers: find.vendorsWithOffers } },
   sponsors: { heardBy: [everyone], paced: true, withTime: find.sponsorsStartingOrEnding },
   /** By the applicant. */
   reviewQueue: { heardBy: [people(findAdminIds)] },

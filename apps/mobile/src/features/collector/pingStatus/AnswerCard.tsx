@@ -1,42 +1,33 @@
-import type { PingResponse } from '@card-show/core';
+import type { Card } from '@card-show/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Beside, Button, Icon, Inline, Panel, Stack, Tag, Text } from '../../../components/ui';
+import { Beside, Button, Icon, Inline, Panel, Stack, Text } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { goTo } from '../../../lib/navigate';
-import { priceLabel, tableLabel } from '../../../lib/pingLabel';
-import { acceptOffer } from '../../../store/pings/acceptances';
+import { copyLabel, priceLabel, tableLabel } from '../../../lib/pingLabel';
+import { setOutFor } from '../../../store/pings/acceptances';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
+import { Acceptance, type AcceptanceProps } from './Acceptance';
 
-interface Props {
-  response: PingResponse;
-  /** The collector has set out, and the vendor has yet to be told. */
-  untold: boolean;
+interface Props extends AcceptanceProps {
+  card: Card;
   /** The screen's main action is to go to this vendor. */
   leading: boolean;
-  /** The ping is closed, so an accepted answer is no longer a walk in progress. */
-  closed: boolean;
-  /** False once the collector has left the show. */
-  reachable: boolean;
 }
 
-export const AnswerCard = memo(function AnswerCard({
-  response,
-  untold,
-  leading,
-  closed,
-  reachable,
-}: Props): ReactElement {
+export const AnswerCard = memo(function AnswerCard({ card, leading, ...props }: Props): ReactElement {
   const { t } = useTranslation('pings');
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
+  const { response, reachable, untold } = props;
   const { pingId, vendorId, businessName, price, table, accepted } = response;
+  const copy = response.copy && copyLabel(response.copy, card);
 
   function navigate(): void {
-    if (!accepted) dispatch(acceptOffer.queue({ pingId, vendorId }));
+    if (!(untold ?? accepted)) dispatch(setOutFor(response));
     goTo({ screen: 'ShowMap', params: { pingId, vendorId, ...(table && { tableId: table.id }) } });
   }
 
@@ -55,6 +46,7 @@ export const AnswerCard = memo(function AnswerCard({
           <ReputationLabel reputation={response.reputation} />
         </Stack>
       </Beside>
+      {!!copy && <Text>{copy}</Text>}
       <Inline spread wrap>
         <Inline gap="xs" style={styles.table}>
           <Icon name="location" tone="accent" />
@@ -71,10 +63,7 @@ export const AnswerCard = memo(function AnswerCard({
           />
         )}
       </Inline>
-      {accepted && (
-        <Tag tone="good" icon={closed ? 'checkmark' : 'walk'} label={t(closed ? 'answer.chosen' : 'answer.told')} />
-      )}
-      {!accepted && untold && <Tag tone="caution" icon="time-outline" label={t('answer.untold')} />}
+      <Acceptance {...props} />
     </Panel>
   );
 });

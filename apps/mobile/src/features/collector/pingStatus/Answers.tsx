@@ -6,29 +6,30 @@ import { EmptyView, Button, Gradually, Stack } from '../../../components/ui';
 import { useAttendance } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
 import { ROWS_PER_UNFOLD, useUnfolding } from '../../../lib/useUnfolding';
-import { selectHasSetOut, selectUntoldVendors } from '../../../store/pings/sentSelectors';
+import { selectHasSetOut, selectUntold } from '../../../store/pings/sentSelectors';
 import { AnswerCard } from './AnswerCard';
+import { EndedOffers } from './EndedOffers';
 
 const AT_FIRST = 10;
 
 /** The "have" answers, cheapest first. */
 export function Answers({ ping }: { ping: SentPing }): ReactElement {
   const { t } = useTranslation('pings');
-  const { responses } = ping;
+  const { responses, endedOffers } = ping;
   const { limit, isLast, unfold } = useUnfolding(responses.length, AT_FIRST);
   const reachable = useAttendance()?.show.id === ping.showId;
-  const untold = useAppSelector((state) => selectUntoldVendors(state, ping.id));
+  const untold = useAppSelector((state) => selectUntold(state, ping.id));
   const setOut = useAppSelector((state) => selectHasSetOut(state, ping.id));
   const live = isLiveStatus(ping.status);
 
-  if (responses.length === 0) {
+  if (responses.length + endedOffers.length === 0) {
     return live ? (
       <EmptyView icon="radio-outline" title={t('status.listening')} hint={t('status.listeningHint')} />
     ) : (
       <EmptyView icon="hourglass-outline" title={t('status.unanswered')} hint={t('status.unansweredHint')} />
     );
   }
-  const shown = responses.filter(({ accepted, vendorId }, at) => at < limit || accepted || untold.includes(vendorId));
+  const shown = responses.filter(({ accepted, vendorId }, at) => at < limit || accepted || untold.get(vendorId));
   return (
     <Stack gap="md">
       <Gradually>
@@ -36,7 +37,8 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
           <AnswerCard
             key={response.vendorId}
             response={response}
-            untold={untold.includes(response.vendorId)}
+            card={ping.card}
+            untold={untold.get(response.vendorId)}
             leading={at === 0 && !setOut}
             closed={ping.status === 'closed'}
             reachable={reachable}
@@ -53,6 +55,7 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
           onPress={unfold}
         />
       )}
+      <EndedOffers offers={endedOffers} />
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { isLiveStatus, type Deal } from '@card-show/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,34 +7,46 @@ import { Button, Inline, Stack, Tag, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
-import { cardTitle, joinFacts } from '../../../lib/cardLabel';
+import { cardTitle } from '../../../lib/cardLabel';
+import { formatMoney } from '../../../lib/format';
 import { useSetSoldMutation } from '../../../store/endpoints/deals';
 import { selectSentPing } from '../../../store/pings/sentSelectors';
 import { space } from '../../../theme';
 import { GotItButton } from '../pings/GotItButton';
 import { describeStock } from './describeDeal';
+import { PricePaidSheet } from './PricePaidSheet';
 import { RateButton } from './RateButton';
 import { useRatingWindow } from './useRatingWindow';
 
 /** Sold and its undo for the vendor, "I got it" for the collector, and the way to the stars for both. */
 export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal) => void }): ReactElement {
   const { t } = useTranslation('deals');
-  const { pingId, role, sale } = deal;
+  const { id, role, sale, show } = deal;
+  const pingId = deal.pingId ?? undefined;
+  const [editingPrice, setEditingPrice] = useState(false);
   const offline = !useOnline();
   const { open, words } = useRatingWindow(deal);
   const pingLives = useAppSelector((state) => isLiveStatus(selectSentPing(state, pingId)?.status ?? 'closed'));
   const [setSold] = useSetSoldMutation();
-  const selling = useTask((sold: boolean) => setSold({ params: { id: pingId }, body: { sold } }).unwrap());
+  const selling = useTask((sold: boolean) => setSold({ params: { id }, body: { sold } }).unwrap());
 
   const names = { card: cardTitle(deal.card) };
-  const canSell = role === 'vendor' && !sale;
+  const canSell = role === 'vendor' && !sale && !deal.takenBack;
+  const paid = sale?.price ?? null;
   const quick = { kind: 'secondary', size: 'small', style: styles.button } as const;
   return (
     <Stack gap="sm">
       {sale && (
         <Inline spread>
-          <Stack grow>
-            <Tag tone="good" icon="checkmark" label={joinFacts(t('sale.sold'), describeStock(deal))} />
+          <Stack grow gap="xs">
+            <Tag
+              tone="good"
+              icon="checkmark"
+              label={paid === null ? t('sale.sold') : t('sale.soldFor', { price: formatMoney(paid, show.currency) })}
+            />
+            <Text size="fine" tone="soft">
+              {describeStock(deal)}
+            </Text>
           </Stack>
           <Button
             size="small"
@@ -47,7 +59,7 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
           />
         </Inline>
       )}
-      {(canSell || pingLives || open) && (
+      {(canSell || sale || pingLives || open) && (
         <Inline wrap>
           {canSell && (
             <Button
@@ -59,7 +71,15 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
               onPress={() => selling.run(true)}
             />
           )}
-          {pingLives && <GotItButton {...quick} pingId={pingId} />}
+          {sale && (
+            <Button
+              {...quick}
+              label={t('sale.editPrice')}
+              spoken={t('sale.editPriceSpoken', names)}
+              onPress={() => setEditingPrice(true)}
+            />
+          )}
+          {pingLives && pingId && <GotItButton {...quick} pingId={pingId} />}
           {open && (
             <RateButton
               kind={deal.given.stars ? 'secondary' : 'primary'}
@@ -74,6 +94,14 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
         <Text size="fine" tone="soft">
           {words}
         </Text>
+      )}
+      {editingPrice && (
+        <PricePaidSheet
+          suggested={paid}
+          currency={show.currency}
+          onSave={(price) => setSold({ params: { id }, body: { sold: true, price } }).unwrap()}
+          onClose={() => setEditingPrice(false)}
+        />
       )}
     </Stack>
   );

@@ -8,7 +8,6 @@ import { useTimeLeft } from '../../../hooks/useTimeLeft';
 import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatDayAndTime, formatMoney } from '../../../lib/format';
 import { tableLabel, wishLabel } from '../../../lib/pingLabel';
-import { dealKey } from '../../../store/deals';
 import { space } from '../../../theme';
 import { ReputationLabel } from '../reputation/ReputationLabel';
 import { DealActions } from './DealActions';
@@ -18,7 +17,7 @@ import { Stars } from './Stars';
 export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (deal: Deal) => void }): ReactElement {
   const { t } = useTranslation('deals');
   const { deal } = props;
-  const { partner, card, price, show, table, given, receivedStars } = deal;
+  const { partner, lines, price, show, table, given, receivedStars } = deal;
   return (
     <Panel testID="deal">
       <Beside
@@ -38,10 +37,14 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
         </Stack>
       </Beside>
       <View>
-        <Text medium>{joinFacts(cardTitle(card), wishLabel({ ...deal, condition: null }))}</Text>
-        <Text size="detail" tone="soft">
-          {cardDetails(card)}
-        </Text>
+        {lines.map(({ card, offer, ...asked }) => (
+          <View key={offer.offerId}>
+            <Text medium>{joinFacts(cardTitle(card), wishLabel(offer.copy ?? asked))}</Text>
+            <Text size="detail" tone="soft">
+              {cardDetails(card)}
+            </Text>
+          </View>
+        ))}
         <Text size="fine" tone="soft" style={styles.where}>
           {joinFacts(
             deal.role === 'collector' && table && tableLabel(table),
@@ -58,7 +61,7 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
         </Inline>
       )}
       {/* The key keeps a spinner from following a recycled row to another deal. */}
-      <DealActions key={dealKey(deal)} {...props} />
+      <DealActions key={deal.id} {...props} />
     </Panel>
   );
 });
@@ -67,8 +70,9 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
 function OnTheWay({ deal }: { deal: Deal }): ReactElement | null {
   const { t } = useTranslation('deals');
   const recent = useTimeLeft(addMs(deal.createdAt, PING_RULES.lifetimeMs), MINUTE) > 0;
-  const settled = deal.pingClosed || !deal.offer.available || deal.sale || deal.given.stars || deal.receivedStars;
-  return deal.role === 'vendor' && recent && !settled ? <Tag tone="accent" icon="walk" label={t('onTheWay')} /> : null;
+  const isAccepted = deal.lines.some(({ offer }) => offer.accepted && !offer.ended);
+  const movedOn = deal.pingClosed || !isAccepted || deal.sale || deal.given.stars || deal.receivedStars;
+  return deal.role === 'vendor' && recent && !movedOn ? <Tag tone="accent" icon="walk" label={t('onTheWay')} /> : null;
 }
 
 function Verdict({ label, stars }: { label: string; stars: number | null }): ReactElement | null {

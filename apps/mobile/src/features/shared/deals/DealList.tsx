@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyView, ChoiceRow, PagedList, Stack } from '../../../components/ui';
 import { useInView } from '../../../hooks/inView';
-import { dealKey } from '../../../store/deals';
 import { useDealListInfiniteQuery, useDealStandingQuery } from '../../../store/endpoints/deals';
 import { DealCard } from './DealCard';
 import { StandingPanel } from './StandingPanel';
@@ -32,7 +31,7 @@ export function DealList({ role }: { role: ShowRole }): ReactElement {
       <PagedList
         testID="deal-list"
         query={query}
-        keyExtractor={dealKey}
+        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DealCard deal={item} onRate={setRating} />}
         empty={<EmptyView icon="star-outline" title={t(`empty.${list}`)} hint={t(`empty.${role}`)} />}
         ListHeaderComponent={

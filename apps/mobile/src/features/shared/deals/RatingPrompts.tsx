@@ -25,7 +25,7 @@ export function RatingPrompts({ pingId, leading }: Props): ReactElement {
   return (
     <>
       {currentData?.deals.map((deal) => (
-        <Prompt key={deal.vendorId} deal={deal} leading={leading} onRate={setRating} />
+        <Prompt key={deal.id} deal={deal} leading={leading} onRate={setRating} />
       ))}
       {rating && <StarSheet deal={rating} onClose={() => setRating(undefined)} />}
     </>

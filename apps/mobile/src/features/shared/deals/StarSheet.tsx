@@ -21,7 +21,7 @@ interface Props {
 /** A tap on a star saves the rating and closes the sheet. */
 export function StarSheet({ deal, onClose }: Props): ReactElement {
   const { t } = useTranslation('deals');
-  const { pingId, vendorId, partner, price, given } = deal;
+  const { id, partner, price, given } = deal;
   const { name } = partner;
   const online = useOnline();
   const { open, words } = useRatingWindow(deal);
@@ -31,7 +31,7 @@ export function StarSheet({ deal, onClose }: Props): ReactElement {
   const save = useTask(
     async (stars: number) => {
       setTapped(stars);
-      await rate({ params: { id: pingId, vendorId }, body: { stars } }).unwrap();
+      await rate({ params: { id }, body: { stars } }).unwrap();
       onClose();
       showToast(t('sheet.saved', { name, stars: t('stars', { count: stars }) }), { tone: 'good' });
     },

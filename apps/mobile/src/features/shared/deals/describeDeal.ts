@@ -1,12 +1,18 @@
 import { HOUR, MINUTE, RATING_RULES, type Deal } from '@card-show/core';
 
+import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatMoney } from '../../../lib/format';
 import { i18n } from '../../../lib/i18n';
+import { wishLabel } from '../../../lib/pingLabel';
 
 /** What has become of the vendor's answer since the collector accepted it, if anything has. */
-export function describeOffer({ role, price, offer, sale, show }: Deal): string | undefined {
-  // A vendor who has sold the card withdraws it as a matter of course.
-  if (!offer.available) return sale ? undefined : i18n.t(`deals:offer.withdrawn.${role}`);
+export function describeOffer({ role, price, offer, lines, takenBack, pingClosed, show }: Deal): string | undefined {
+  if (takenBack) return i18n.t(`deals:takenBack.${role}`);
+  if (lines.some((line) => line.offer.sold)) return undefined;
+  const ended = !offer.available && lines[0]?.offer.ended;
+  // Every vendor leaves in the end, which matters only to a collector who may still be walking there.
+  if (ended === 'vendorLeft') return role === 'vendor' || pingClosed ? undefined : i18n.t('deals:offer.vendorLeft');
+  if (ended) return i18n.t(`deals:offer.${ended}.${role}`);
   if (offer.price === price) return undefined;
   if (offer.price === null) return i18n.t(`deals:offer.unpriced.${role}`);
   return i18n.t(`deals:offer.repriced.${role}`, { price: formatMoney(offer.price, show.currency) });
@@ -33,5 +39,11 @@ export function describeWindow({ stars, open }: Deal['given'], msLeft: number): 
     : { open };
 }
 
-export const describeStock = ({ sale }: Deal): string =>
-  i18n.t(sale?.stockLowered ? 'deals:sale.lowered' : 'deals:sale.unmatched');
+/** Names the copies that a sale lowered. */
+export function describeStock({ sale, lines }: Deal): string {
+  if (!sale?.stockLowered) return i18n.t('deals:sale.unmatched');
+  const copies = lines
+    .filter(({ offer }) => offer.sold)
+    .map(({ card, offer: { copy } }) => joinFacts(cardTitle(copy ?? card), copy && wishLabel(copy)));
+  return i18n.t('deals:sale.lowered', { copies: copies.join(', ') });
+}

@@ -18,8 +18,15 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatMoney } from '../../../lib/format';
 import { MAX_PRICE_LENGTH, priceText, readTypedPrice } from '../../../lib/typedPrice';
-import { priceDropped, priceTyped, selectAnswering, selectTypedPrice } from '../../../store/pings/drafts';
-import { isOnTheWay, usualPrice } from '../../../store/pings/incomingSelectors';
+import {
+  copyPicked,
+  offerSent,
+  priceTyped,
+  selectAnswering,
+  selectPickedItemId,
+  selectTypedPrice,
+} from '../../../store/pings/drafts';
+import { chosenRow, hasPickedAnother, isOnTheWay, usualPrice } from '../../../store/pings/incomingSelectors';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { answerPing } from '../../../store/pings/thunks';
 import { radii, sizes, space, tones, type Tone } from '../../../theme';
@@ -47,7 +54,8 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
   const currency = useAppSelector(selectCurrency);
   const { id: pingId, myAnswer } = ping;
   const draft = useAppSelector((state) => selectTypedPrice(state, pingId));
-  const text = draft ?? priceText(usualPrice(ping));
+  const pickedId = useAppSelector((state) => selectPickedItemId(state, pingId));
+  const text = draft ?? priceText(usualPrice(ping, pickedId));
   const sending = useAppSelector((state) => selectAnswering(state, pingId));
   const { price, error } = readTypedPrice(text, currency);
   const [triedFor, setTriedFor] = useState<string>();
@@ -61,8 +69,8 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
   function send(answer: AnswerState['answer']): void {
     if (answer === 'have' && error) return setTriedFor(pingId);
     Keyboard.dismiss();
-    dispatch(answerPing({ pingId, answer, price })).then(
-      () => answer === 'have' && dispatch(priceDropped(pingId)),
+    dispatch(answerPing({ pingId, answer, price, pickedId })).then(
+      () => answer === 'have' && dispatch(offerSent(pingId)),
       showFailure,
     );
   }
@@ -96,7 +104,8 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
   }
 
   function rightSide(): ReactElement {
-    if (!has || price !== myAnswer.price) return button('have', t(has ? 'row.update' : 'row.have'), amount);
+    const isEdited = !myAnswer?.sold && (price !== myAnswer?.price || hasPickedAnother(ping, pickedId));
+    if (!has || isEdited) return button('have', t(has ? 'row.update' : 'row.have'), amount);
     return isOnTheWay(ping) ? (
       <SoldTile
         key={pingId}
@@ -120,7 +129,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
         // Typing replaces a price that was filled in, and continues one that is half typed.
         selectTextOnFocus={draft === undefined && text !== ''}
         maxLength={MAX_PRICE_LENGTH}
-        readOnly={over}
+        readOnly={over || myAnswer?.sold}
         value={text}
         onFocus={() => onTyping(pingId)}
         onBlur={() => onTyping(null)}
@@ -138,7 +147,11 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
         <StockLines
           card={ping.card}
           match={ping.match}
-          choice={{ price, onChoose: (chosen) => dispatch(priceTyped({ pingId, text: priceText(chosen) })) }}
+          choice={{
+            itemId: chosenRow(ping, pickedId)?.id,
+            locked: over || !!myAnswer?.sold,
+            onPick: (itemId) => dispatch(copyPicked({ pingId, itemId })),
+          }}
         />
       )}
       <Beside aside={priceField}>

@@ -11,6 +11,7 @@ import { isUnanswered, selectIncomingPings } from '../../../store/pings/incoming
 import { selectSearchNotices } from '../../../store/pings/searchNotices';
 import { space } from '../../../theme';
 import { usePingsQuery } from '../../shared/pings/usePingsQuery';
+import { EarlierOffers } from './EarlierOffers';
 import { PingList, type Waiting } from './PingList';
 import { SearchNotices } from './SearchNotices';
 import { WhileOnScreen } from './WhileOnScreen';
@@ -50,6 +51,7 @@ export function IncomingTab(): ReactElement {
       <View style={styles.views}>
         <View style={styles.choices}>
           <ChoiceRow scroll hideLabel label={t('views.label')} options={options} value={view} onChange={setView} />
+          {view === 'answered' && <EarlierOffers />}
         </View>
         {waiting && <WaitingPill {...waiting} />}
       </View>

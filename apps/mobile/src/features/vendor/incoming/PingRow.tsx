@@ -7,8 +7,10 @@ import { IconButton, Inline, Panel, Stack, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { useTimeLeft } from '../../../hooks/useTimeLeft';
 import { cardTitle } from '../../../lib/cardLabel';
+import { formatMoney } from '../../../lib/format';
 import { isOnTheWay } from '../../../store/pings/incomingSelectors';
 import { isMuted, selectPingPreferences } from '../../../store/pings/preferences';
+import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { colors, space } from '../../../theme';
 import { WishLines } from '../../shared/pings/WishLines';
 import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
@@ -52,14 +54,23 @@ function Asker({ ping }: { ping: IncomingPing }): ReactElement {
   const muted = useAppSelector((state) => isMuted(ping, selectPingPreferences(state)));
   const left = Math.min(useTimeLeft(ping.expiresAt, 20 * SECOND), PING_RULES.lifetimeMs);
   const minutes = t('row.minutesLeft', { count: Math.max(1, Math.ceil(left / MINUTE)) });
-  const statusLabel = isOnTheWay(ping) ? t('row.onTheWay') : muted ? t('row.muted') : minutes;
+  const currency = useAppSelector(selectCurrency);
+
+  function status(): string {
+    if (!isOnTheWay(ping)) return muted ? t('row.muted') : minutes;
+    const { sold, price, acceptedPrice } = ping.myAnswer ?? {};
+    if (sold) return t('row.bought');
+    if (acceptedPrice == null || acceptedPrice === price) return t('row.onTheWay');
+    return t('row.onTheWayAt', { price: formatMoney(acceptedPrice, currency) });
+  }
+
   return (
     <>
       <Text size="detail" medium>
         {`${ping.collector.displayName} `}
       </Text>
       <Text size="detail" tone={isOnTheWay(ping) ? 'accent' : 'soft'} medium={isOnTheWay(ping)}>
-        {statusLabel}
+        {status()}
       </Text>
       <ReputationLabel reputation={ping.collector.reputation} />
     </>

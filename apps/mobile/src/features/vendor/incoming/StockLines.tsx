@@ -5,28 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Inline, Tappable, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
-import { gradeLabel, joinFacts } from '../../../lib/cardLabel';
+import { joinFacts } from '../../../lib/cardLabel';
 import { formatMoney } from '../../../lib/format';
+import { copyLabel } from '../../../lib/pingLabel';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { PRESSED_OPACITY, radii, sizes, space, tones } from '../../../theme';
 
 interface Props {
   card: IncomingPing['card'];
   match: Match;
-  /** Lets the vendor pick which copy's price to answer with, where the prices differ. */
-  choice?: { price: number | null | undefined; onChoose(price: number | null): void };
-}
-
-/** What sets a row apart. Its name and set are worth the room only where the vendor's file words them differently. */
-function describeRow({ name, set, grade, variant, condition }: MatchedRow, card: IncomingPing['card']): string {
-  const facts = joinFacts(
-    name !== card.name && name,
-    set !== card.set && set,
-    grade && gradeLabel(grade),
-    variant,
-    condition,
-  );
-  return facts || joinFacts(name, set);
+  /** Lets the vendor pick which copy to offer, where there are several. */
+  choice?: { itemId: string | undefined; locked: boolean; onPick(itemId: string): void };
 }
 
 /** The badge, and under it the vendor's own rows, so that they can see why it matched. */
@@ -34,14 +23,18 @@ export function StockLines({ card, match, choice }: Props): ReactElement {
   const { t } = useTranslation('vendor');
   const currency = useAppSelector(selectCurrency);
   const { rows } = match;
-  const choosing = rows.some(({ price }) => price !== rows[0]?.price) ? choice : undefined;
-  const chosen = rows.find(({ price }) => price === choosing?.price);
+  const choosing = rows.length > 1 ? choice : undefined;
+  const unlisted = rows.reduce((left, { qty }) => left - qty, match.qty);
 
-  function line(row: MatchedRow, at: number): ReactElement {
+  function line(row: MatchedRow): ReactElement {
     const words = (
       <>
         <Text size="detail" tone="good" style={styles.facts}>
-          {joinFacts(describeRow(row, card), row.qty > 1 && t('row.qty', { qty: row.qty }))}
+          {joinFacts(
+            copyLabel(row, card) || joinFacts(row.name, row.set),
+            row.qty > 1 && t('row.qty', { qty: row.qty }),
+            row.location,
+          )}
         </Text>
         {row.price !== null && (
           <Text size="detail" tone="good" medium style={styles.price}>
@@ -50,16 +43,18 @@ export function StockLines({ card, match, choice }: Props): ReactElement {
         )}
       </>
     );
-    if (!choosing) return <Inline key={at}>{words}</Inline>;
+    if (!choosing) return <Inline key={row.id}>{words}</Inline>;
+    const isChosen = row.id === choosing.itemId;
     return (
       <Tappable
-        key={at}
+        key={row.id}
         role="radio"
-        aria-checked={row === chosen}
-        onPress={() => choosing.onChoose(row.price)}
+        aria-checked={isChosen}
+        disabled={choosing.locked}
+        onPress={() => isChosen || choosing.onPick(row.id)}
         style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
       >
-        <Icon name={row === chosen ? 'radio-button-on' : 'radio-button-off'} size={18} tone="good" />
+        <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} size={18} tone="good" />
         {words}
       </Tappable>
     );
@@ -74,6 +69,11 @@ export function StockLines({ card, match, choice }: Props): ReactElement {
         </Text>
       </Inline>
       <View {...(choosing && { role: 'radiogroup', 'aria-label': t('row.copy') })}>{rows.map(line)}</View>
+      {unlisted > 0 && (
+        <Text size="fine" tone="good">
+          {t('row.moreCopies', { count: unlisted })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -24,7 +24,10 @@ export const deals = {
   meanings: { of1: 'Bad', of2: 'Poor', of3: 'Okay', of4: 'Good', of5: 'Great' },
   noPrice: 'No price',
   onTheWay: 'On the way',
+  takenBack: { vendor: 'They are not coming after all.', collector: 'You said that you are not going.' },
   offer: {
+    soldOut: { vendor: 'This copy sold out after they set out.', collector: 'They have sold out of this copy.' },
+    vendorLeft: 'They have left the show.',
     withdrawn: { vendor: 'You withdrew your answer after they set out.', collector: 'They no longer have this card.' },
     repriced: {
       vendor: 'You now ask {{price}}. They set out before that.',
@@ -53,9 +56,15 @@ export const deals = {
   },
   sale: {
     sold: 'Sold',
+    soldFor: 'Sold for {{price}}',
+    askPrice: 'What did they pay?',
+    pricePaid: 'Price paid',
+    bothPrices: 'They set out at {{accepted}}, and you now ask {{asked}}.',
+    editPrice: 'Edit price paid',
+    editPriceSpoken: 'Edit price paid: {{card}}',
     mark: 'Mark sold',
     markSpoken: 'Mark sold: {{card}}',
-    lowered: 'Stock lowered by 1',
+    lowered: 'Stock lowered by 1: {{copies}}',
     unmatched: 'No matching stock to lower',
     done: 'Marked as sold',
     next: '{{stock}}. Undo it in Ratings.',

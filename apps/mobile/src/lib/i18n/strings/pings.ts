@@ -99,6 +99,18 @@ export const pings = {
     told: "They know you're coming",
     chosen: 'You chose this vendor',
     untold: "We'll tell them you're coming",
+    acceptedAt: 'The price has changed. You set out at {{price}}.',
+    takeBack: 'Not going',
+    takeBackSpoken: 'Not going to {{vendor}}',
+    untoldTakeBack: "We'll tell them you're not coming",
+    bought: 'Sold to you',
+  },
+  ended: {
+    title: 'No longer on offer',
+    withdrawn: 'Withdrawn',
+    soldOut: 'Sold out',
+    vendorLeft: 'Left the show',
+    more: 'And {{count}} more',
   },
   mine: {
     title: 'My pings',
@@ -113,6 +125,9 @@ export const pings = {
   alerts: {
     have: '{{vendor}} has {{card}}',
     withdrawn: '{{vendor}} no longer has {{card}}',
+    soldOut: '{{vendor}} has sold out of {{card}}',
+    vendorLeft: '{{vendor}}, who had {{card}}, has left the show',
+    otherCopy: '{{vendor}} now offers another copy of {{card}}',
     repriced: '{{vendor}} changed the price of {{card}}',
     unsent: "Your ping for {{card}} wasn't sent",
     unsentBody: 'Send it again if you still want the card.',

@@ -20,6 +20,16 @@ export const vendor = {
   },
   inStock: 'In your inventory (qty {{qty}})',
   onTheWay: '{{name}} is on the way',
+  notComing: '{{name}} is not coming after all',
+  earlier: {
+    count_one: '1 earlier offer is still open',
+    count_other: '{{count}} earlier offers are still open',
+    title: 'Earlier offers',
+    hint: 'These pings are over, but their collectors can still come for the card.',
+    none: 'None is open now.',
+    accepted: 'Accepted',
+    more: 'Show more',
+  },
   views: {
     label: 'Show',
     all: 'All',
@@ -40,7 +50,10 @@ export const vendor = {
     muted: 'Muted',
     /** Follows the collector's name. */
     onTheWay: 'is on the way',
+    onTheWayAt: 'is on the way at {{price}}',
+    bought: 'bought it',
     copy: 'Which copy',
+    moreCopies: 'And {{count}} more in Inventory',
     more: 'More for {{card}}',
     qty: '×{{qty}}',
     price: 'Price',

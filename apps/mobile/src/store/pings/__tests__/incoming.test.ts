@@ -95,7 +95,9 @@ describe('the list', () => {
   test('answers from a notification or the watch with the price in stock', async () => {
     const { server, store } = await start(new PingServer({ vendor: [incomingPing('a', { match: stocked(35) })] }));
     await store.dispatch(answerPing({ pingId: 'a', answer: 'have' }));
-    expect(server.commands).toEqual([{ name: 'ping:answer', payload: { pingId: 'a', answer: 'have', price: 35 } }]);
+    expect(server.commands).toEqual([
+      { name: 'ping:answer', payload: { pingId: 'a', answer: 'have', price: 35, itemId: 'row' } },
+    ]);
   });
 });
 

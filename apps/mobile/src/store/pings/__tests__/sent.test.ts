@@ -6,9 +6,9 @@ import { asCollector, asVendor, sampleMe, sampleShow } from '../../../testing/sa
 import { startTestStore, type TestStoreOptions } from '../../../testing/testStore';
 import { selectAlerts } from '../../alerts';
 import { signOut } from '../../session/thunks';
-import { acceptOffer } from '../acceptances';
+import { acceptOffer, setOutFor } from '../acceptances';
 import { ANY_COPY } from '../unconfirmed';
-import { selectMyPing, selectSentPing, selectSentPings } from '../sentSelectors';
+import { selectHasSetOut, selectMyPing, selectSentPing, selectSentPings } from '../sentSelectors';
 import { sendPing } from '../thunks';
 
 beforeEach(() => jest.useFakeTimers());
@@ -91,6 +91,19 @@ describe('answers', () => {
     expect(alerts()).toMatchObject([{ title: 'Mint changed the price of Charizard', body: '$55 · Table B12' }]);
     server.emit('ping:response', haveAnswer('p', 'Mint', 5, { answer: 'withdrawn', accepted: true }));
     expect(alerts()).toMatchObject([{ title: 'Mint no longer has Charizard' }]);
+  });
+
+  test.each([
+    ['withdrawn', 'Mint no longer has Charizard'],
+    ['soldOut', 'Mint has sold out of Charizard'],
+    ['vendorLeft', 'Mint, who had Charizard, has left the show'],
+  ] as const)('that end as %s take their unread alert with them, also after expiry', async (ended, title) => {
+    const { server, alerts, ping } = await start(new PingServer({ collector: [sentPing('p')] }));
+    server.emit('ping:response', haveAnswer('p', 'Mint', 2));
+    server.emit('ping:expired', { pingId: 'p' });
+    server.emit('ping:response', haveAnswer('p', 'Mint', 4, { answer: 'withdrawn', ended }));
+    expect(alerts()).toMatchObject([{ title, body: '', quiet: true }]);
+    expect(ping()).toMatchObject({ responses: [], endedOffers: [{ businessName: 'Mint', ended }] });
   });
 
   test('stay readable after a restart offline, until signing out', async () => {
@@ -192,6 +205,22 @@ describe('Navigate offline', () => {
       await pass();
     }
     expect(server.commands).toEqual([{ name: 'ping:accept', payload: acceptance }]);
+  });
+
+  test('carries the price on screen, and can be taken back before the connection returns', async () => {
+    const offer = haveAnswer('p', 'Mint', 2, { price: 10 });
+    const { server, store } = await start(new PingServer({ collector: [sentPing('p', { responses: [offer] })] }));
+    server.onCommand('ping:take-back', () => ({})).setOnline(false);
+    store.dispatch(setOutFor(offer));
+    expect(selectHasSetOut(store.getState(), 'p')).toBe(true);
+    store.dispatch(acceptOffer.queue({ ...acceptance, takeBack: true }));
+    expect(selectHasSetOut(store.getState(), 'p')).toBe(false);
+    server.setOnline(true);
+    await pass(100);
+    expect(server.commands).toEqual([
+      { name: 'ping:accept', payload: { ...acceptance, price: 10 } },
+      { name: 'ping:take-back', payload: acceptance },
+    ]);
   });
 
   test('tells the collector if the answer was withdrawn meanwhile', async () => {

@@ -95,11 +95,13 @@ test('a collector who is bringing a card is told when the vendor drops or replac
 });
 
 test('nobody brings a card to themselves, from outside the show, or to a vendor who has left', async () => {
-  const { show, vendor, fill, bring } = await setUp();
+  const { show, vendor, collector, fill, bring } = await setUp();
   await fill(1);
   await expect(bring(vendor)).rejects.toMatchObject({ code: 'OWN_BUYLIST' });
   await expect(bring(await hall.person())).rejects.toMatchObject({ code: 'NOT_ATTENDING' });
+  await bring();
   await vendor.send('show:leave', { showId: show.id });
+  expect(await collector.events('message:new')).toMatchObject([{ title: 'Mint Corner has left the show' }]);
   await expect(bring()).rejects.toMatchObject({ message: 'That vendor has left the show' });
 });
 

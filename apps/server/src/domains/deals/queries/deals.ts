@@ -1,4 +1,4 @@
-import { PAGE_LENGTH, type AnswerState, type Deal, type ShowRole, type TableRef, type Want } from '@card-show/core';
+import { PAGE_LENGTH, type Deal, type ShowRole, type TableRef, type Want } from '@card-show/core';
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
@@ -6,23 +6,34 @@ import type { Db } from '../../../db/database';
 import { PAGE_FETCH } from '../../../db/paging';
 import { oncePer } from '../../../lib/oncePer';
 import { heldTables } from '../../floor';
-import { deals } from '../schema';
+import { shownOffer, type ShownOffer } from '../../pings';
+import { dealLines, deals, type DealRow } from '../schema';
 
 /** One related row as JSON. Unlike a join, it is looked up by key for each deal, however large the tables grow. */
 const related = <Row>(select: SQL): SQL<Row> => sql<Row>`(select to_json(related) from (${select}) related)`;
 
-const ratingBy = (role: ShowRole): SQL<{ stars: number | null; ratedAt: string | null }> =>
+/** Null on a deal that was taken back before that side rated. */
+const ratingBy = (role: ShowRole): SQL<{ stars: number | null; ratedAt: string | null } | null> =>
   related(sql`select stars, rated_at as "ratedAt" from ratings where deal_id = deals.id and role = ${role}`);
 
 type Person = { name: string; xp: number; stars: number[] };
 
+export interface FullLine extends Want {
+  price: number | null;
+  offer: ShownOffer;
+  sale: { id: string; itemId: string | null; price: number | null } | null;
+}
+
+const lines = sql`
+  select card, variant, grade, price,
+    (select ${shownOffer} from offers where offers.id = offer_id) as offer,
+    ${related(sql`select id, item_id as "itemId", price from sales where id = sale_id`)} as sale
+  from deal_lines where deal_id = deals.id order by position`;
+
 const dealColumns = {
   deal: deals,
-  want: related<Want>(sql`select card, variant, grade from pings where id = deals.ping_id`),
-  pingClosed: sql<boolean>`(select status = 'closed' from pings where id = deals.ping_id)`,
-  offer: related<Pick<AnswerState, 'answer' | 'price'>>(
-    sql`select answer, price from ping_responses where ping_id = deals.ping_id and vendor_id = deals.vendor_id`,
-  ),
+  lines: sql<FullLine[]>`to_json(array(select found from (${lines}) found))`,
+  pingClosed: sql<boolean>`(select status from pings where id = deals.ping_id) is not distinct from 'closed'`,
   show: related<Deal['show'] & { endsAt: string; endedAt: string | null }>(
     sql`select id, name, currency, time_zone as "timeZone", ends_at as "endsAt", ended_at as "endedAt"
       from shows where id = deals.show_id`,
@@ -38,14 +49,6 @@ const dealColumns = {
   ratingBy: { vendor: ratingBy('vendor'), collector: ratingBy('collector') },
 };
 
-const selectOfPing = oncePer((db: Db) =>
-  db
-    .select(dealColumns)
-    .from(deals)
-    .where(and(eq(deals.pingId, sql.placeholder('pingId')), eq(deals.vendorId, sql.placeholder('vendorId'))))
-    .prepare('deal_of_ping'),
-);
-
 const selectByIds = oncePer((db: Db) =>
   db
     .select(dealColumns)
@@ -57,8 +60,13 @@ const selectByIds = oncePer((db: Db) =>
 /** A deal with all that either side may be shown. */
 export type FullDeal = Awaited<ReturnType<ReturnType<typeof selectByIds>['execute']>>[number];
 
-export const findDealOfPing = async (db: Db, pingId: string, vendorId: string): Promise<FullDeal | undefined> =>
-  (await selectOfPing(db).execute({ pingId, vendorId }))[0];
+export type DealRef = { dealId: string } | { pingId: string; vendorId: string };
+
+export async function findDealRow(db: Db, ref: DealRef): Promise<DealRow | undefined> {
+  const isIt =
+    'dealId' in ref ? eq(deals.id, ref.dealId) : and(eq(deals.pingId, ref.pingId), eq(deals.vendorId, ref.vendorId));
+  return (await db.select().from(deals).where(isIt))[0];
+}
 
 /** In the order of `ids`. */
 export async function findDeals(db: Db, ids: string[]): Promise<FullDeal[]> {
@@ -106,5 +114,28 @@ const selectOwnOfPing = oncePer((db: Db) =>
 export const findOwnDealIds = async (db: Db, pingId: string, userId: string): Promise<string[]> =>
   (await selectOwnOfPing(db).execute({ pingId, userId })).map(({ id }) => id);
 
-export const insertDeal = async (tx: Db, deal: typeof deals.$inferInsert): Promise<typeof deals.$inferSelect> =>
-  only(await tx.insert(deals).values(deal).returning());
+/** Inserts a deal, or opens again the one that this vendor has on this ping, at the head of the lists. */
+export async function writeDeal(tx: Db, deal: typeof deals.$inferInsert): Promise<DealRow> {
+  const reopened = { takenBack: false, createdAt: deal.createdAt, place: sql`default` };
+  const target = [deals.pingId, deals.vendorId];
+  return only(await tx.insert(deals).values(deal).onConflictDoUpdate({ target, set: reopened }).returning());
+}
+
+export async function writeLines(tx: Db, rows: (typeof dealLines.$inferInsert)[]): Promise<void> {
+  const target = [dealLines.dealId, dealLines.offerId];
+  await tx
+    .insert(dealLines)
+    .values(rows)
+    .onConflictDoUpdate({ target, set: { price: sql`excluded.price` } });
+}
+
+export async function markTakenBack(tx: Db, dealId: string): Promise<void> {
+  await tx.update(deals).set({ takenBack: true }).where(eq(deals.id, dealId));
+}
+
+export async function linkSale(tx: Db, dealId: string, offerId: string, saleId: string | null): Promise<void> {
+  await tx
+    .update(dealLines)
+    .set({ saleId })
+    .where(and(eq(dealLines.dealId, dealId), eq(dealLines.offerId, offerId)));
+}

@@ -7,13 +7,13 @@ import { askedKeys, batchedLookup } from '../../../db/lookup';
 import { PAGE_FETCH } from '../../../db/paging';
 import { oncePer } from '../../../lib/oncePer';
 import { users } from '../../auth/schema';
-import { isGiven, isWaiting, ratings, type deals } from '../schema';
+import { isGiven, isWaiting, ratings, type DealRow } from '../schema';
 import type { Listed, PageAsked } from './deals';
 
 const { placeholder } = sql;
 
 /** One for each side that has none. */
-export async function insertWaitingRatings(tx: Db, deal: typeof deals.$inferSelect): Promise<void> {
+export async function insertWaitingRatings(tx: Db, deal: DealRow): Promise<void> {
   const { id: dealId, showId, vendorId, collectorId } = deal;
   await tx
     .insert(ratings)
@@ -22,6 +22,10 @@ export async function insertWaitingRatings(tx: Db, deal: typeof deals.$inferSele
       { dealId, showId, role: 'collector', raterId: collectorId, ratedId: vendorId },
     ])
     .onConflictDoNothing();
+}
+
+export async function deleteWaitingRatings(tx: Db, dealId: string): Promise<void> {
+  await tx.delete(ratings).where(and(eq(ratings.dealId, dealId), isWaiting));
 }
 
 const setStars = oncePer((db: Db) => {

@@ -24,6 +24,10 @@ export async function insertSale(tx: Db, sale: typeof sales.$inferInsert): Promi
   return only(await tx.insert(sales).values(sale).returning());
 }
 
+export async function updateSalePrice(tx: Db, id: string, price: number | null): Promise<void> {
+  await tx.update(sales).set({ price }).where(eq(sales.id, id));
+}
+
 export async function markUndone(tx: Db, id: string, undoneAt: IsoTime): Promise<SaleRow> {
   return only(await tx.update(sales).set({ undoneAt }).where(eq(sales.id, id)).returning());
 }

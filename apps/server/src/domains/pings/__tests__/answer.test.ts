@@ -72,7 +72,7 @@ test('answers that come at once are all counted', async () => {
 test('after expiry nobody can answer, and the answers can still be read and accepted', async () => {
   await vendor.send('ping:answer', { pingId, answer: 'have', price: 10 });
   await t.advance(15 * MINUTE);
-  await expect(vendor.send('ping:withdraw', { pingId })).rejects.toMatchObject({ code: 'PING_OVER' });
+  await expect(vendor.send('ping:answer', { pingId, answer: 'have' })).rejects.toMatchObject({ code: 'PING_OVER' });
   await collector.send('ping:accept', { pingId, vendorId: vendor.id });
   expect(await first(collector, 'collector')).toMatchObject({
     status: 'expired',

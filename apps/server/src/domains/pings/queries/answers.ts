@@ -8,7 +8,8 @@ import { oncePer } from '../../../lib/oncePer';
 import { users } from '../../auth/schema';
 import { vendorEntries } from '../../roster/schema';
 import { attendsAsVendor } from '../../shows';
-import { pingResponses, pings, type PingRow } from '../schema';
+import { offers, pingResponses, pings, type OfferRow, type PingRow } from '../schema';
+import { shownOffer, type ShownOffer } from './offers';
 import { vendorColumns, type Vendor } from './people';
 
 const { placeholder } = sql;
@@ -18,29 +19,55 @@ export interface AnswerKey {
   vendorId: string;
 }
 
-const { answer, price, accepted, rev } = pingResponses;
-const answerColumns = { answer, price, accepted, rev };
+/** Once a vendor has said "have", the answer keeps its offer, ended or not. */
+export interface StoredAnswer<Offer = OfferRow> extends Pick<AnswerState, 'answer' | 'rev'> {
+  offer: Offer | null;
+}
 
-const selectPingsToAnswer = oncePer((db: Db) =>
+const answerColumns = { answer: pingResponses.answer, rev: pingResponses.rev, offer: offers };
+const isOfferOfAnswer = and(eq(offers.pingId, pingResponses.pingId), eq(offers.vendorId, pingResponses.vendorId));
+
+const asLists = (keys: AnswerKey[]): { pingIds: string[]; vendorIds: string[] } => ({
+  pingIds: keys.map(({ pingId }) => pingId),
+  vendorIds: keys.map(({ vendorId }) => vendorId),
+});
+
+const selectBothSides = oncePer((db: Db) =>
   db
-    .select({ ping: pings })
+    .select({ id: users.id })
     .from(users)
-    .innerJoin(pings, eq(pings.collectorId, users.id))
+    .where(
+      sql`${users.id} = any(${listOf('uuid', placeholder('vendorIds'))}
+        || array(select collector_id from pings where ${isAnyOf(pings.id, placeholder('pingIds'))}))`,
+    )
+    .orderBy(users.id)
+    .for('no key update')
+    .prepare('lock_both_sides'),
+);
+
+/** `lockPeople` for these vendors and the pings' collectors. */
+export async function lockBothSides(tx: Db, keys: AnswerKey[]): Promise<void> {
+  await selectBothSides(tx).execute(asLists(keys));
+}
+
+const selectPings = oncePer((db: Db) =>
+  db
+    .select()
+    .from(pings)
     .where(isAnyOf(pings.id, placeholder('pingIds')))
-    .orderBy(users.id, pings.id)
+    .orderBy(pings.id)
     .for('no key update')
     .prepare('lock_pings'),
 );
 
-export const lockPingsWithCollectors = async (tx: Db, pingIds: string[]): Promise<PingRow[]> =>
-  (await selectPingsToAnswer(tx).execute({ pingIds })).map(({ ping }) => ping);
+export const lockPings = (tx: Db, keys: AnswerKey[]): Promise<PingRow[]> => selectPings(tx).execute(asLists(keys));
 
 const selectAnswers = oncePer((db: Db) =>
   db
     .select({
       ...vendorColumns,
+      ...answerColumns,
       pingId: sql<string>`asked.ping_id`,
-      state: answerColumns,
       isAttending: attendsAsVendor(sql`asked.vendor_id`, sql`asked.show_id`),
     })
     .from(users)
@@ -54,18 +81,18 @@ const selectAnswers = oncePer((db: Db) =>
     )
     .leftJoin(vendorEntries, and(eq(vendorEntries.userId, users.id), eq(vendorEntries.showId, sql`asked.show_id`)))
     .leftJoin(pingResponses, and(eq(pingResponses.vendorId, users.id), eq(pingResponses.pingId, sql`asked.ping_id`)))
+    .leftJoin(offers, isOfferOfAnswer)
     .prepare('find_answers'),
 );
 
-/** Each key's vendor, with their answer so far. */
+/** All null until the vendor answers. */
+export type AnswerSoFar = { [Field in keyof StoredAnswer]: StoredAnswer[Field] | null };
+
 export const findAnswers = (
   tx: Db,
   keys: AnswerKey[],
-): Promise<(Vendor & { pingId: string; state: AnswerState | null; isAttending: boolean })[]> =>
-  selectAnswers(tx).execute({
-    pingIds: keys.map(({ pingId }) => pingId),
-    vendorIds: keys.map(({ vendorId }) => vendorId),
-  });
+): Promise<(Vendor & AnswerSoFar & { pingId: string; isAttending: boolean })[]> =>
+  selectAnswers(tx).execute(asLists(keys));
 
 const upsertAnswers = oncePer((db: Db) => {
   const totals = db.$with('totals', {}).as(sql`
@@ -78,12 +105,7 @@ const upsertAnswers = oncePer((db: Db) => {
     .select(jsonRows(pingResponses, placeholder('answers')))
     .onConflictDoUpdate({
       target: [pingResponses.pingId, pingResponses.vendorId],
-      set: {
-        answer: sql`excluded.answer`,
-        price: sql`excluded.price`,
-        accepted: sql`excluded.accepted`,
-        rev: sql`excluded.rev`,
-      },
+      set: { answer: sql`excluded.answer`, rev: sql`excluded.rev` },
     })
     .prepare('write_answers');
 });
@@ -103,8 +125,9 @@ export async function writeAnswers(
 
 const selectAnswersSince = oncePer((db: Db) =>
   db
-    .select({ vendorId: pingResponses.vendorId, pingId: pingResponses.pingId, state: answerColumns })
+    .select({ ...answerColumns, vendorId: pingResponses.vendorId, pingId: pingResponses.pingId })
     .from(pingResponses)
+    .leftJoin(offers, isOfferOfAnswer)
     .where(
       and(
         isAnyOf(pingResponses.vendorId, placeholder('vendorIds')),
@@ -114,28 +137,26 @@ const selectAnswersSince = oncePer((db: Db) =>
     .prepare('recent_answers'),
 );
 
-export const findAnswersSince = (
-  db: Db,
-  vendorIds: string[],
-  since: IsoTime,
-): Promise<(AnswerKey & { state: AnswerState })[]> => selectAnswersSince(db).execute({ vendorIds, since });
+export const findAnswersSince = (db: Db, vendorIds: string[], since: IsoTime): Promise<(AnswerKey & StoredAnswer)[]> =>
+  selectAnswersSince(db).execute({ vendorIds, since });
 
-type Have = Omit<AnswerState, 'answer'> & { vendorId: string };
+type AnswerWithOffer = StoredAnswer<ShownOffer> & { vendorId: string };
 
-const selectWithHaves = oncePer((db: Db) =>
-  db
-    .select({
-      ping: pings,
-      haves: sql<Have[]>`(
-        select coalesce(json_agg(have order by price, "vendorId"), '[]') from (
-          select vendor_id as "vendorId", price, accepted, r.rev
-          from ping_responses r where r.ping_id = pings.id and r.answer = 'have') have)`,
-    })
+const selectWithOffers = oncePer((db: Db) => {
+  const answers = sql`
+    select offers.vendor_id as "vendorId", answer, ping_responses.rev, ${shownOffer} as offer
+    from offers join ping_responses on ${isOfferOfAnswer}
+    where offers.ping_id = pings.id order by offers.price, offers.vendor_id`;
+  return db
+    .select({ ping: pings, answers: sql<AnswerWithOffer[]>`to_json(array(select found from (${answers}) found))` })
     .from(pings)
     .where(isAnyOf(pings.id, placeholder('ids')))
-    .prepare('pings_with_haves'),
-);
+    .prepare('pings_with_offers');
+});
 
-/** One statement, so that the answers and the ping's `rev` come from the same moment. */
-export const findPingsWithHaves = async (db: Db, ids: string[]): Promise<{ ping: PingRow; haves: Have[] }[]> =>
-  ids.length === 0 ? [] : selectWithHaves(db).execute({ ids });
+/** Offers come cheapest first. It is one statement, so that they and the ping's `rev` come from the same moment. */
+export const findPingsWithOffers = async (
+  db: Db,
+  ids: string[],
+): Promise<{ ping: PingRow; answers: AnswerWithOffer[] }[]> =>
+  ids.length === 0 ? [] : selectWithOffers(db).execute({ ids });

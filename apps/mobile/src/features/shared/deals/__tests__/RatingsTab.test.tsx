@@ -26,22 +26,22 @@ test('a sale shows from its own reply, though the list cannot be fetched again',
   const server = await openWith(sampleDeal());
   expect(screen.getByText('On the way')).toBeOnTheScreen();
   expect(screen.getByLabelText('Regular, 4.8 stars from 12 ratings')).toBeOnTheScreen();
-  server.onRoute(dealRoutes.setSold, () => sampleDeal({ sale: { stockLowered: false } }));
+  server.onRoute(dealRoutes.setSoldById, () => sampleDeal({ sale: { stockLowered: false, price: 40 } }));
 
   await press('Mark sold: Charizard');
-  expect(await screen.findByText('Sold · No matching stock to lower')).toBeOnTheScreen();
+  expect(await screen.findByText('Sold for $40')).toBeOnTheScreen();
   expect(screen.queryByText('On the way')).toBeNull();
 });
 
 test('a rating that fails keeps the sheet open with the reason, and the next tap saves it', async () => {
   const deal = sampleDeal();
   const server = await openWith(deal);
-  server.onRoute(dealRoutes.rate, () => Promise.reject(problemOfKind('timeout')));
+  server.onRoute(dealRoutes.rateById, () => Promise.reject(problemOfKind('timeout')));
   await press('Rate Riley');
   await press('4 stars');
   expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
 
-  server.onRoute(dealRoutes.rate, ({ body }) => ({ ...deal, given: { ...deal.given, ...body } }));
+  server.onRoute(dealRoutes.rateById, ({ body }) => ({ ...deal, given: { ...deal.given, ...body } }));
   await press('4 stars');
   expect(await screen.findByRole('button', { name: 'Change rating of Riley' })).toBeOnTheScreen();
   expect(screen.queryByText('Great')).toBeNull();

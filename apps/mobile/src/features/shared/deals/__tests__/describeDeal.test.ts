@@ -1,17 +1,21 @@
 import { DAY, HOUR, MINUTE, type Deal } from '@card-show/core';
 
 import { describeOffer, describeWindow } from '../describeDeal';
-import { sampleDeal } from './sampleDeal';
+import { sampleDeal, sampleLine } from './sampleDeal';
 
-const withdrawn = { available: false, price: null };
+const gone = (offer) => ({ offer: { available: false, price: null }, lines: [sampleLine(offer)] });
 
 test.each<[Partial<Deal>, string | undefined]>([
   [{}, undefined],
   [{ offer: { available: true, price: 55 } }, 'You now ask $55. They set out before that.'],
   [{ role: 'collector', offer: { available: true, price: 0 } }, 'They now ask $0. That changed after you set out.'],
   [{ role: 'collector', offer: { available: true, price: null } }, 'They have removed the price.'],
-  [{ role: 'collector', offer: withdrawn }, 'They no longer have this card.'],
-  [{ offer: withdrawn, sale: { stockLowered: true } }, undefined],
+  [{ role: 'collector', ...gone({ ended: 'withdrawn' }) }, 'They no longer have this card.'],
+  [{ role: 'collector', ...gone({ ended: 'soldOut' }) }, 'They have sold out of this copy.'],
+  [{ role: 'collector', ...gone({ ended: 'vendorLeft' }) }, 'They have left the show.'],
+  [gone({ ended: 'vendorLeft' }), undefined],
+  [{ takenBack: true }, 'They are not coming after all.'],
+  [gone({ ended: 'withdrawn', sold: true }), undefined],
 ])('an offer of %j reads %s', (changes, words) => {
   expect(describeOffer(sampleDeal(changes))).toBe(words);
 });

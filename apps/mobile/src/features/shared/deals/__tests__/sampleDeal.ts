@@ -1,32 +1,42 @@
-import { DAY, toIso, type Deal } from '@card-show/core';
+import { DAY, toIso, type Deal, type DealLine, type Offer } from '@card-show/core';
 
+import { charizard } from '../../../../testing/pings';
 import { sampleShow } from '../../../../testing/samples';
 
+export const sampleLine = (offer: Partial<Offer> = {}): DealLine => ({
+  card: charizard,
+  variant: null,
+  grade: null,
+  price: 40,
+  offer: {
+    offerId: 'offer',
+    price: 40,
+    copy: null,
+    auto: false,
+    accepted: true,
+    acceptedPrice: 40,
+    sold: false,
+    ended: null,
+    ...offer,
+  },
+});
+
 export const sampleDeal = (changes: Partial<Deal> = {}): Deal => ({
+  id: 'deal',
   pingId: 'ping',
   vendorId: 'vendor',
   role: 'vendor',
   partner: { name: 'Riley', reputation: { title: 'Regular', average: 4.75, count: 12 } },
   show: sampleShow,
-  card: {
-    id: 'card',
-    category: 'pokemon',
-    name: 'Charizard',
-    nameEn: null,
-    set: 'Base Set',
-    setCode: null,
-    number: '4',
-    setSize: 102,
-    rarity: null,
-    language: 'en',
-    year: 1999,
-  },
+  lines: [sampleLine()],
+  card: charizard,
   variant: null,
   grade: null,
   table: null,
   createdAt: toIso(Date.now()),
   price: 40,
   offer: { available: true, price: 40 },
+  takenBack: false,
   pingClosed: false,
   sale: null,
   given: { stars: null, until: toIso(Date.now() + 2 * DAY), open: true },

@@ -42,7 +42,7 @@ test('Have is one tap with the price from stock, and can be changed and withdraw
   expect(screen.getByText('In your inventory (qty 2)')).toBeVisible();
   expect(useKeepAwake).toHaveBeenCalled();
   await press('Have · $35: Mew');
-  expect(lastSent(server)?.payload).toEqual({ pingId: 'Mew', answer: 'have', price: 35 });
+  expect(lastSent(server)?.payload).toEqual({ pingId: 'Mew', answer: 'have', price: 35, itemId: 'row' });
   expect(screen.getByText('You have it')).toBeVisible();
 
   fireEvent.changeText(price('Mew'), '32,50');
@@ -51,16 +51,35 @@ test('Have is one tap with the price from stock, and can be changed and withdraw
 
   await press('Withdraw: Mew');
   expect(lastSent(server)?.name).toBe('ping:withdraw');
+  expect(price('Mew')).toHaveDisplayValue('32.50');
   await press("Don't have: Mew");
   expect(lastSent(server)?.payload).toEqual({ pingId: 'Mew', answer: 'not' });
 });
 
 test('where copies differ in price, tapping one fills in its price', async () => {
   const [cheap] = stocked(35).rows;
-  const match = { qty: 3, rows: [cheap!, { ...cheap!, condition: 'Sealed', qty: 1, price: 90 }] };
+  const match = { qty: 3, rows: [cheap!, { ...cheap!, id: 'sealed', condition: 'Sealed', qty: 1, price: 90 }] };
   await open(new PingServer({ vendor: [incomingPing('Mew', { match })] }));
   fireEvent.press(screen.getByRole('radio', { name: /Sealed/ }));
   expect(screen.getByRole('button', { name: 'Have · $90: Mew' })).toBeEnabled();
+});
+
+test('of two copies at one price, the one that was tapped is offered, and the unlisted ones are counted', async () => {
+  const [first] = stocked(35).rows;
+  const match = { qty: 8, rows: [first!, { ...first!, id: 'played', condition: 'Played', qty: 1 }] };
+  const server = await open(new PingServer({ vendor: [incomingPing('Mew', { match })] }));
+  expect(screen.getByText('And 5 more in Inventory')).toBeVisible();
+  fireEvent.press(screen.getByRole('radio', { name: /Played/ }));
+  fireEvent.changeText(price('Mew'), '30');
+  await press('Have · $30: Mew');
+  expect(lastSent(server)?.payload).toMatchObject({ itemId: 'played', price: 30 });
+
+  await press('Withdraw: Mew');
+  await press('Have · $30: Mew');
+  expect(screen.getByRole('radio', { name: /Played/ })).toBeChecked();
+  fireEvent.press(screen.getByRole('radio', { name: /Near Mint/ }));
+  await press('Update · $35: Mew');
+  expect(lastSent(server)?.payload).toMatchObject({ itemId: 'row', price: 35 });
 });
 
 test('a price that cannot be read is not sent, and a failed answer keeps what was typed', async () => {

@@ -1,0 +1,19 @@
+import type { ShowRole } from '@card-show/core';
+
+import { only } from '../../db/columns';
+import type { Db } from '../../db/database';
+import { Refusal } from '../../lib/refusal';
+import { lockPeople } from '../auth';
+import { findDealRow, findDeals, type DealRef, type FullDeal } from './queries/deals';
+
+/**
+ * A deal, with both of its people locked, for one of them: the one on `side`, if that is given.
+ * Nobody else learns whether there is such a deal.
+ */
+export async function lockDeal(tx: Db, ref: DealRef, partyId: string, side?: ShowRole): Promise<FullDeal> {
+  const deal = await findDealRow(tx, ref);
+  const sides = side ? [side] : (['vendor', 'collector'] as const);
+  if (!deal || !sides.some((role) => deal[`${role}Id`] === partyId)) throw new Refusal('NO_DEAL');
+  await lockPeople(tx, deal.vendorId, deal.collectorId);
+  return only(await findDeals(tx, [deal.id]));
+}

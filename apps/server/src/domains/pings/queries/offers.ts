@@ -1,0 +1,89 @@
+import { OFFER_RULES, type Card } from '@card-show/core';
+import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
+
+import { isAnyOf } from '../../../db/columns';
+import type { Db } from '../../../db/database';
+import { jsonRows } from '../../../db/jsonRows';
+import { oncePer } from '../../../lib/oncePer';
+import { attendsAsVendor } from '../../shows';
+import { attendances, shows } from '../../shows/schema';
+import { hasLiveStatus, isOpenOffer, offers, pings, type OfferRow } from '../schema';
+
+const { placeholder } = sql;
+
+const SHOWN = ['id', 'price', 'copy', 'offeredById', 'accepted', 'acceptedPrice', 'sold', 'ended'] as const;
+
+/** What an `Offer` is made from. */
+export type ShownOffer = Pick<OfferRow, (typeof SHOWN)[number]>;
+
+/** The `offers` row in scope, as JSON. */
+export const shownOffer: SQL<ShownOffer> = sql`json_build_object${SHOWN.flatMap((field) => [sql.raw(`'${field}'`), offers[field]])}`;
+
+export const findOffers = (db: Db, ids: string[]): Promise<OfferRow[]> =>
+  db.select().from(offers).where(isAnyOf(offers.id, ids));
+
+export async function findOfferOnPing(db: Db, pingId: string, vendorId: string): Promise<OfferRow | undefined> {
+  const isTheirs = and(eq(offers.pingId, pingId), eq(offers.vendorId, vendorId));
+  return (await db.select().from(offers).where(isTheirs))[0];
+}
+
+const selectOpen = oncePer((db: Db) => {
+  const showsGoingOn = db
+    .select({ id: shows.id })
+    .from(attendances)
+    .innerJoin(shows, eq(shows.id, attendances.showId))
+    .where(and(isAnyOf(attendances.userId, placeholder('vendorIds')), ne(shows.status, 'ended')));
+  return db
+    .select({ offer: offers, vendorAttends: attendsAsVendor(sql`offers.vendor_id`, sql`offers.show_id`) })
+    .from(offers)
+    .where(
+      and(
+        isAnyOf(offers.vendorId, placeholder('vendorIds')),
+        sql`${offers.showId} = any(array${showsGoingOn})`,
+        isOpenOffer,
+      ),
+    )
+    .prepare('open_offers');
+});
+
+/** At shows that have not ended. */
+export const findOpenOffers = (db: Db, vendorIds: string[]): Promise<{ offer: OfferRow; vendorAttends: boolean }[]> =>
+  selectOpen(db).execute({ vendorIds });
+
+export const findOpenOffersOnEndedPings = (
+  db: Db,
+  showId: string,
+  vendorId: string,
+): Promise<{ offer: OfferRow; pingId: string; card: Card }[]> =>
+  db
+    .select({ offer: offers, pingId: pings.id, card: pings.card })
+    .from(offers)
+    .innerJoin(pings, eq(pings.id, offers.pingId))
+    .where(and(eq(offers.vendorId, vendorId), eq(offers.showId, showId), isOpenOffer, not(hasLiveStatus)))
+    .orderBy(desc(offers.createdAt), offers.id)
+    .limit(OFFER_RULES.earlierListed);
+
+const upsertOffers = oncePer((db: Db) =>
+  db
+    .insert(offers)
+    .select(jsonRows(offers, placeholder('rows')))
+    .onConflictDoUpdate({
+      target: offers.id,
+      set: {
+        offeredById: sql`excluded.offered_by_id`,
+        itemId: sql`excluded.item_id`,
+        copy: sql`excluded.copy`,
+        price: sql`excluded.price`,
+        formerPrices: sql`excluded.former_prices`,
+        accepted: sql`excluded.accepted`,
+        acceptedPrice: sql`excluded.accepted_price`,
+        sold: sql`excluded.sold`,
+        ended: sql`excluded.ended`,
+      },
+    })
+    .prepare('write_offers'),
+);
+
+export async function writeOffers(tx: Db, rows: OfferRow[]): Promise<void> {
+  if (rows.length > 0) await upsertOffers(tx).execute({ rows: JSON.stringify(rows) });
+}
