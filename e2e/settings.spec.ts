@@ -30,7 +30,7 @@ test('Settings changes the name, explains permissions, shows the disclaimer and 
   await expectAccessible(app);
   await app.getByRole('button', { name: 'Back' }).click();
 
-  await app.getByRole('button', { name: 'Sign out' }).click();
+  await app.getByRole('button', { name: 'Sign out', exact: true }).click();
   await app.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(app.getByRole('textbox', { name: 'Email' })).toBeVisible();
 });

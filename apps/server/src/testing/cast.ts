@@ -42,6 +42,9 @@ export class Cast {
   }
 
   organizer(): Promise<Person> {
+    // An account may hold only so many connections, and every test's show signs this one in again.
+    const earlier = this.people.filter(({ email }) => email === LOCAL_ACCOUNTS.organizer);
+    for (const { socket } of earlier.slice(0, -10)) socket?.close();
     return this.person({ email: LOCAL_ACCOUNTS.organizer, name: 'Olga' });
   }
 

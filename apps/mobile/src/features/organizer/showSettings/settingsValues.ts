@@ -53,6 +53,10 @@ export const settingsSchema = showFields
     floorPlan: imageSchema.nullable(),
   })
   .superRefine(checkShowTimes)
+  .refine(({ passcodeChoice, vendorPasscode }) => passcodeChoice !== 'replace' || vendorPasscode !== '', {
+    path: ['vendorPasscode'],
+    error: () => i18n.t('organizer:settings.blankPasscode'),
+  })
   .transform(({ centre, passcodeChoice, vendorPasscode, floorPlan, ...same }): ShowChanges => ({
     ...same,
     ...convertTimes(same, fromVenueReading),

@@ -46,7 +46,6 @@ describe('the settings form', () => {
 
   test.each([
     ['keep', 'typed, then dropped', undefined],
-    ['replace', '', undefined],
     ['replace', ' holo ', 'holo'],
     ['clear', 'holo', null],
   ])('with "%s" and "%s" sends the passcode %s', (passcodeChoice, vendorPasscode, sent) => {
@@ -54,6 +53,7 @@ describe('the settings form', () => {
   });
 
   test('puts each fault beside its field', () => {
+    expect(faults({ passcodeChoice: 'replace', vendorPasscode: ' ' })).toEqual(['vendorPasscode']);
     expect(faults({ radiusM: 'far' })).toEqual(['radiusM']);
     expect(faults({ startsAt: null })).toEqual(['startsAt']);
     expect(faults({ endsAt: typed.startsAt })).toEqual(['endsAt']);
