@@ -71,3 +71,15 @@ test('a sign-out made offline ends the session once the server can be reached', 
   await app.restart();
   await expect.poll(() => person.call(accountRoutes.me).catch(({ code }) => code)).toBe('UNAUTHENTICATED');
 });
+
+test("the admin removes an organizer's access, after a warning about their show", async ({ server, openApp }) => {
+  const { organizer } = await server.show();
+  const app = await openApp(await server.admin(), { path: 'admin' });
+  await app.getByRole('tab', { name: 'Organizers' }).click();
+  await button(app, 'Remove Olga').click();
+  await expect(app.getByRole('dialog')).toContainText('Their show ends now');
+  await expectAccessible(app);
+  await confirm(app, 'Remove access');
+  await expect(button(app, 'Remove Olga')).toHaveCount(0);
+  expect((await organizer.call(accountRoutes.me)).roles).toEqual(['collector']);
+});

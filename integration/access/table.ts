@@ -176,6 +176,7 @@ export const TABLE: Record<string, Rule> = {
   'PUT /admin/sponsors/:id': rule(ADMIN, (w) => about('sponsorId', w.sponsor)(w)),
 
   'DELETE /inventory/lists/:name': spoiling(SIGNED_IN, () => ({ params: { name: 'Main' } })),
+  'DELETE /admin/organizers/:id': spoiling(ADMIN, ({ people }) => ({ params: { id: people.otherOrganizer.id } })),
   'DELETE /admin/sponsors/:id': spoiling(ADMIN, about('sponsorId')),
   'PUT /shows/:id': spoiling(
     ORGANIZER,
@@ -183,6 +184,7 @@ export const TABLE: Record<string, Rule> = {
   ),
   'POST /shows/:id/end': spoiling(ORGANIZER, atShow()),
   'POST /shows/:id/table-link': spoiling(ORGANIZER, atShow()),
+  'DELETE /shows/:id/approval-requests': spoiling(SIGNED_IN, atShow()),
   'POST /shows/:id/approval-requests': spoiling(SIGNED_IN, sending({ businessName: 'Walk-in Cards' })),
   'DELETE /shows/:id/roster/:entryId': spoiling(ORGANIZER, atShow()),
   'DELETE /shows/:id/binders/:binderId': spoiling(ORGANIZER, atShow()),
@@ -205,5 +207,6 @@ export const TABLE: Record<string, Rule> = {
   }),
   'ping:close': spoiling(only('NOT_YOUR_PING', 'collector'), ({ pingId }) => ({ pingId })),
   'POST /auth/sign-out': spoiling(SIGNED_IN),
+  'POST /auth/sign-out-everywhere': spoiling(SIGNED_IN),
   'DELETE /me': spoiling(SIGNED_IN),
 };

@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView, Page, Scroll, TabStrip } from '../components/ui';
-import { AccessQueue, SubmissionQueue } from '../features/admin/queues';
+import { OrganizersTab } from '../features/admin/OrganizersTab';
+import { SubmissionQueue } from '../features/admin/queues';
 import { SponsorManager } from '../features/admin/SponsorManager';
 import { useMe } from '../hooks/session';
 import { useReviewQueueQuery } from '../store/endpoints/content';
 
-const TABS = { shows: SubmissionQueue, access: AccessQueue, sponsors: SponsorManager };
+const TABS = { shows: SubmissionQueue, access: OrganizersTab, sponsors: SponsorManager };
 
 export function AdminScreen(): ReactElement {
   const { t } = useTranslation('admin');

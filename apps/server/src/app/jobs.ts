@@ -1,6 +1,6 @@
 import { MINUTE } from '@card-show/core';
 
-import { forgetOldCodes } from '../domains/auth';
+import { endUnusedSessions, forgetOldCodes } from '../domains/auth';
 import { forgetOldAttempts } from '../db/throttle';
 import { clearOldImports, identifyStockAnew } from '../domains/inventory';
 import type { Context, Job } from '../context/context';
@@ -17,6 +17,7 @@ export const jobs: Job[] = [
   forgetAbandonedPings,
   { name: 'forget old attempts', everyMs: 10 * MINUTE, run: forgetOldAttempts },
   forgetOldCodes,
+  endUnusedSessions,
   clearOldImports,
   identifyStockAnew,
   clearUnusedImages,

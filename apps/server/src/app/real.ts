@@ -1,7 +1,8 @@
 import { SECOND } from '@card-show/core';
 import { createTransport } from 'nodemailer';
 
-import { emailedCodes, ensureUser, grantRole } from '../domains/auth';
+import { emailedCodes } from '../domains/auth';
+import { appointAdmin } from '../workflows/changeRoles';
 import { buildServer, type CardShowServer, type ServerOptions } from './server';
 
 export interface RealOptions extends Omit<ServerOptions, 'mode' | 'codes'> {
@@ -22,9 +23,6 @@ export async function buildRealServer({
   const mailer = createTransport({ url: smtpUrl, ...patience }, { from: mailFrom });
   const server = await buildServer({ ...options, mode: 'real', codes: emailedCodes((mail) => mailer.sendMail(mail)) });
   server.ctx.onClose(() => mailer.close());
-  await server.ctx.transact(async (transaction) => {
-    const adminId = await ensureUser(transaction, adminEmail);
-    for (const role of ['admin', 'organizer'] as const) await grantRole(transaction, adminId, role);
-  });
+  await appointAdmin(server.ctx, adminEmail);
   return server;
 }

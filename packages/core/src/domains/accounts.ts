@@ -15,9 +15,10 @@ export const profileSchema = z.object({ displayName: requiredText(40, 'Enter a n
 
 export const NAME_TAG_LENGTH = 4;
 
-/** "Alex #3F9A": the start of the account's id tells an organizer which Alex this is. */
-export const taggedName = (name: string, userId: string): string =>
-  `${name} #${userId.slice(0, NAME_TAG_LENGTH).toUpperCase()}`;
+/** "#3F9A": the start of the account's id, which tells an organizer which Alex this is. */
+export const nameTag = (userId: string): string => `#${userId.slice(0, NAME_TAG_LENGTH).toUpperCase()}`;
+
+export const taggedName = (name: string, userId: string): string => `${name} ${nameTag(userId)}`;
 
 export const meSchema = z.object({
   id: idField,

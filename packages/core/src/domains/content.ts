@@ -6,6 +6,7 @@ import {
   emptyReply,
   idField,
   idParams,
+  paragraphsField,
   requiredText,
   textField,
   timeField,
@@ -56,13 +57,15 @@ const submissionSchema = z.object({
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
-export const accessRequestSchema = z.object({ note: requiredText(300, 'Say which shows you run') });
+export const accessRequestSchema = z.object({ note: paragraphsField(300).min(1, 'Say which shows you run') });
 
 const applicantSchema = z.object({ displayName: z.string(), email: z.string().nullable() });
 
 const reviewQueueSchema = z.object({
   submissions: z.array(submissionSchema.extend({ from: applicantSchema })),
   accessRequests: z.array(z.object({ id: idField, note: z.string(), from: applicantSchema })),
+  /** Those who have organizer access, each with their number of shows that have yet to end. */
+  organizers: z.array(applicantSchema.extend({ id: idField, shows: z.number() })),
 });
 export type ReviewQueue = z.infer<typeof reviewQueueSchema>;
 
@@ -75,7 +78,7 @@ export const sponsorSettingsSchema = z
   .object({
     kind: sponsorKindSchema,
     title: requiredText(80, 'Enter a title'),
-    text: textField(300).default(''),
+    text: paragraphsField(300).default(''),
     imageId: idField.nullable().default(null),
     link: textField(500)
       .refine((link) => link === '' || isWebAddress(link), 'Enter an address that starts with https:// or http://')
@@ -148,7 +151,7 @@ export const adminRoutes = {
   queue: route({
     method: 'GET',
     path: '/admin/queue',
-    summary: 'Submitted shows and access requests that await a decision, oldest first',
+    summary: 'Submitted shows and access requests that await a decision, oldest first, and the organizers',
     reply: reviewQueueSchema,
   }),
   decideSubmission: route({
@@ -165,6 +168,13 @@ export const adminRoutes = {
     summary: 'Grant or refuse organizer access',
     params: idParams,
     body: decisionSchema,
+    reply: emptyReply,
+  }),
+  revokeOrganizer: route({
+    method: 'DELETE',
+    path: '/admin/organizers/:id',
+    summary: "Take back a person's organizer access, and end their shows",
+    params: idParams,
     reply: emptyReply,
   }),
   sponsors: route({

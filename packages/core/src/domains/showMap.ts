@@ -27,7 +27,3 @@ export const showMapRoutes = {
     reply: showMapSchema,
   }),
 };
-
-export * from '../rules/vendorEntry';
-export * from '../rules/tableLabels';
-export * from '../rules/visibleText';

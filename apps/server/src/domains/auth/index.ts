@@ -7,7 +7,7 @@ export {
   lockPeople,
   searchedName,
 } from './queries/users';
-export { grantRole, requireRole } from './roles';
+export { grantRole, requireRole, revokeRole } from './roles';
 export {
   authenticate,
   endSessionsOf,

@@ -1,9 +1,15 @@
 import type { Decision } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
-import { grantRole, lockPeople, requireRole } from '../auth';
-import { accessStatus, lockAccessRequest, putAccessRequest, setAccessStatus } from './queries/applications';
+import { grantRole, lockPeople, requireRole, revokeRole } from '../auth';
+import {
+  accessStatus,
+  deleteAccessRequest,
+  lockAccessRequest,
+  putAccessRequest,
+  setAccessStatus,
+} from './queries/applications';
 import { askAdmins, countApplication, decidable, tellApplicant } from './review';
 
 const VERDICTS = {
@@ -34,4 +40,12 @@ export function decideAccess(ctx: Context, actor: Actor, id: string, decision: D
     if (status === 'approved') await grantRole(transaction, request.userId, 'organizer');
     await tellApplicant(transaction, request.userId, { ...VERDICTS[status], showId: null });
   });
+}
+
+/** The person is told, and may ask again. */
+export async function revokeAccess(transaction: Transaction, userId: string): Promise<void> {
+  if (!(await revokeRole(transaction, userId, 'organizer'))) return;
+  await deleteAccessRequest(transaction.tx, userId);
+  const news = { title: 'Your organizer access was taken back', body: 'You can ask for it again in Settings.' };
+  await tellApplicant(transaction, userId, { ...news, showId: null });
 }

@@ -1,4 +1,4 @@
-export { decideAccess, requestAccess } from './access';
+export { decideAccess, requestAccess, revokeAccess } from './access';
 export { accessStatus, findAdminIds, forgetApplicationsOf } from './queries/applications';
 export { readReviewQueue } from './review';
 export { addSponsor, listActiveSponsors, listAllSponsors, removeSponsor, updateSponsor } from './sponsors';

@@ -12,7 +12,7 @@ export const organizersOf = (show: ShowRow): string[] => [show.organizerId];
 export const noSuchShow = (): Refusal => new Refusal('NOT_FOUND', "We couldn't find that show");
 
 function requireOrganizer(actor: Actor, show: ShowRow | undefined): ShowRow {
-  if (show && organizersOf(show).includes(actor.id)) return show;
+  if (show && actor.roles.includes('organizer') && organizersOf(show).includes(actor.id)) return show;
   if (!show || show.status === 'draft') throw noSuchShow();
   throw new Refusal('FORBIDDEN', "Only this show's organizer can do that");
 }

@@ -14,6 +14,7 @@ import {
   submitShow,
   updateSponsor,
 } from '../../domains/content';
+import { revokeOrganizer } from '../../workflows/changeRoles';
 import { on } from '../api';
 import { sharedReply } from '../sharedReply';
 
@@ -30,4 +31,5 @@ export const contentEndpoints = [
   on(admin.addSponsor, ({ ctx, actor, body }) => addSponsor(ctx, actor, body)),
   on(admin.updateSponsor, ({ ctx, actor, params, body }) => updateSponsor(ctx, actor, params.id, body)),
   on(admin.removeSponsor, ({ ctx, actor, params }) => removeSponsor(ctx, actor, params.id)),
+  on(admin.revokeOrganizer, ({ ctx, actor, params }) => revokeOrganizer(ctx, actor, params.id)),
 ];

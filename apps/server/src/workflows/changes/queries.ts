@@ -1,7 +1,7 @@
 import { addMs, DAY, RATING_RULES, type IncomingPing, type IsoTime } from '@card-show/core';
 import { tz } from '@date-fns/tz';
 import { isSameDay } from 'date-fns/isSameDay';
-import { and, eq, gt, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { isAnyOf, listOf } from '../../db/columns';
@@ -40,8 +40,9 @@ const latest = (column: PgColumn, of: { person: PgColumn; ids: string[]; order: 
     select ${column} as id from ${column.table} where ${of.person} = person.id order by ${of.order} desc limit ${of.limit}
   ) latest`;
 
-export const waitingApplicants = (db: Db, userIds: string[]): Ids =>
+export const applicantsAndOrganizers = (db: Db, userIds: string[]): Ids =>
   together(
+    distinct(db, users.id, isAnyOf(users.id, userIds), arrayContains(users.roles, ['organizer'])),
     ...[submissions, accessRequests].map(({ userId, status }) =>
       distinct(db, userId, isAnyOf(userId, userIds), eq(status, 'pending')),
     ),

@@ -49,7 +49,7 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
       dealPartners: find.dealPartners,
       attendees: find.showsVisited,
       raffles: find.showsWhereTheyWon,
-      reviewQueue: find.waitingApplicants,
+      reviewQueue: find.applicantsAndOrganizers,
     },
     send: sendCollectorToVendors,
   },
@@ -89,10 +89,10 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   // By a show's id.
   /** What people at the show see of it: its name, dates, status and so on. */
   show: { heardBy: [people(find.visitorsAndVendors)], alsoChanges: { showSettings: same, sharedTables: same } },
-  showSettings: { heardBy: [itsOrganizers], alsoChanges: { showList: find.published } },
+  showSettings: { heardBy: [itsOrganizers], alsoChanges: { showList: find.published, reviewQueue: find.organizers } },
   /** The date at its venue. */
   showDay: { alsoChanges: { xp: find.earnersFromPings }, withTime: find.showsPastMidnight },
-  attendees: { heardBy: [itsOrganizers], paced: true },
+  attendees: { heardBy: [itsOrganizers], alsoChanges: { managedRaffles: same }, paced: true },
   attendingVendors: { alsoChanges: { attendees: same, roster: same, map: same, presence: same, showStock: same } },
   /** Its roster entries. Their writer names each `vendorEntry` too. */
   vendorEntries: { alsoChanges: { attendees: same, floor: same } },

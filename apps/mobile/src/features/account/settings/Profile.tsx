@@ -1,4 +1,4 @@
-import { profileSchema, taggedName } from '@card-show/core';
+import { nameTag, profileSchema } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,7 @@ import {
   useSchemaForm,
 } from '../../../components/ui';
 import { useMe } from '../../../hooks/session';
+import { joinFacts } from '../../../lib/cardLabel';
 import { useUpdateProfileMutation } from '../../../store/endpoints/accounts';
 
 export function Profile(): ReactElement {
@@ -24,8 +25,8 @@ export function Profile(): ReactElement {
   return (
     <Panel rows>
       <ItemRow
-        title={taggedName(displayName, id)}
-        detail={email}
+        title={displayName}
+        detail={joinFacts(nameTag(id), email)}
         trailing={<IconButton icon="pencil" tone="accent" label={t('change')} onPress={() => setEditing(true)} />}
       />
       <Sheet visible={editing} title={t('change')} onClose={close}>

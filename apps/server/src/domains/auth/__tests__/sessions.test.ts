@@ -65,9 +65,11 @@ test("signing out everywhere ends all of a person's sessions, and nobody else's"
 test("a session ends after 180 days unused, and an admin's after 30", async () => {
   const [regular, absent] = [await t.person(), await t.person()];
   const [busyAdmin, absentAdmin] = [await t.admin(), await t.admin()];
+  const dropped = new Promise((resolve) => absentAdmin.socket!.once('disconnect', resolve));
   await t.advance(29 * DAY);
   expect(await isSignedIn(busyAdmin)).toBe(true);
   await t.advance(DAY);
+  expect(await dropped).toBe('io server disconnect');
   expect(await Promise.all([busyAdmin, absentAdmin].map(isSignedIn))).toEqual([true, false]);
 
   await t.advance(149 * DAY);

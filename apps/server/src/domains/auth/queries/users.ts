@@ -92,6 +92,16 @@ export async function addRole(tx: Db, userIds: string[], role: Role): Promise<st
   return changed.map(({ id }) => id);
 }
 
+/** Returns whether they had it. */
+export async function removeRole(tx: Db, userId: string, role: Role): Promise<boolean> {
+  const changed = await tx
+    .update(users)
+    .set({ roles: sql`array_remove(${users.roles}, ${role})` })
+    .where(and(eq(users.id, userId), arrayContains(users.roles, [role])))
+    .returning({ id: users.id });
+  return changed.length > 0;
+}
+
 const lockUsers = oncePer((db: Db) =>
   db
     .select({ id: users.id })

@@ -6,13 +6,14 @@ import {
   type ReviewStatus,
   type WithClientId,
 } from '@card-show/core';
-import { and, arrayContains, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
 import { createdEarlier } from '../../../db/createdEarlier';
 import type { Db } from '../../../db/database';
 import { batchedLookup } from '../../../db/lookup';
 import { users } from '../../auth/schema';
+import { shows } from '../../shows/schema';
 import { accessRequests, submissions, type AccessRequestRow, type SubmissionRow } from '../schema';
 
 export async function findAdminIds(db: Db): Promise<string[]> {
@@ -40,6 +41,15 @@ export async function findReviewQueue(db: Db): Promise<ReviewQueue> {
       .where(eq(accessRequests.status, 'pending'))
       .orderBy(accessRequests.createdAt)
       .limit(CONTENT_LIMITS.listed),
+    organizers: await db
+      .select({
+        id: users.id,
+        ...from,
+        shows: db.$count(shows, and(eq(shows.organizerId, users.id), ne(shows.status, 'ended'))),
+      })
+      .from(users)
+      .where(arrayContains(users.roles, ['organizer']))
+      .orderBy(sql`lower(${users.displayName})`, users.email),
   };
 }
 
@@ -73,6 +83,10 @@ export async function lockAccessRequest(tx: Db, id: string): Promise<AccessReque
 
 export async function setAccessStatus(tx: Db, userId: string, status: ReviewStatus): Promise<void> {
   await tx.update(accessRequests).set({ status }).where(eq(accessRequests.userId, userId));
+}
+
+export async function deleteAccessRequest(tx: Db, userId: string): Promise<void> {
+  await tx.delete(accessRequests).where(eq(accessRequests.userId, userId));
 }
 
 /** Newest first. */
@@ -118,5 +132,5 @@ export const updateSubmission = async (tx: Db, id: string, change: Partial<Submi
 /** Submitted shows, and the request for organizer access. */
 export async function forgetApplicationsOf(tx: Db, userId: string): Promise<void> {
   await tx.delete(submissions).where(eq(submissions.userId, userId));
-  await tx.delete(accessRequests).where(eq(accessRequests.userId, userId));
+  await deleteAccessRequest(tx, userId);
 }
