@@ -1,8 +1,8 @@
 import { commands, type CommandName } from '@card-show/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { endpoints } from '../../apps/server/src/http/routes';
 import { ApiClient, startTestServer, type Person, type TestServer } from '../../apps/server/src/testing';
+import { routesByName as routes } from '../routes';
 import { buildWorld, PRICE, type World } from '../world';
 import type { Outcomes, Rule, Who } from './rules';
 import { TABLE } from './table';
@@ -12,7 +12,6 @@ let intact: World | undefined;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const routes = new Map(endpoints.map(({ route }) => [`${route.method} ${route.path}`, route]));
 const nameOf = (line: string) => line.split('?')[0]!;
 
 async function attempt(name: string, input: any, caller: ApiClient = new ApiClient(server.url)) {

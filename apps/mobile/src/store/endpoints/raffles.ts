@@ -12,7 +12,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     raffles: read(build, routes.list, ['raffles', 'raffleEntries'], { offline: true }),
-    managedRaffles: read(build, routes.manage, ['managedRaffles']),
+    managedRaffles: read(build, routes.manage, ['managedRaffles', 'attendees']),
     createRaffle: write(build, routes.create, ['managedRaffles']),
     openRaffle: write(build, routes.open, ['managedRaffles']),
     drawRaffle: write(build, routes.draw, ['managedRaffles']),

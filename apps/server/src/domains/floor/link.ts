@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import type { Booth, SharedTables } from '@card-show/core';
+import { LRUCache } from 'lru-cache';
 import QRCode from 'qrcode';
 
 import type { Actor, Context } from '../../context/context';
@@ -23,9 +24,15 @@ interface TableLink {
 /** Hex, because chat apps drop a dash or underscore from the end of a link. */
 const randomToken = (): string => randomBytes(16).toString('hex');
 
+/** Drawing one takes about 100 ms, and an open link sheet asks again after each change to the floor. */
+const qrCodes = new LRUCache<string, Promise<Buffer>>({
+  max: 100,
+  memoMethod: (url) => QRCode.toBuffer(url, { scale: 12 }),
+});
+
 async function linkOf(ctx: Context, token: string): Promise<TableLink> {
   const url = `${ctx.publicUrl()}/app/tables/${token}`;
-  return { token, url, qrPng: (await QRCode.toBuffer(url, { scale: 12 })).toString('base64') };
+  return { token, url, qrPng: (await qrCodes.memo(url)).toString('base64') };
 }
 
 export async function readTableLink(ctx: Context, actor: Actor, showId: string): Promise<TableLink> {

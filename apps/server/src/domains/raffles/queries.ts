@@ -100,15 +100,14 @@ export async function deleteRaffle(tx: Db, raffleId: string): Promise<void> {
 
 const selectForEntry = oncePer((db: Db) =>
   db
-    .select({ id, showId: raffles.showId, status, organizerId: shows.organizerId })
+    .select({ id, showId: raffles.showId, status })
     .from(raffles)
-    .innerJoin(shows, eq(shows.id, raffles.showId))
     .where(isAnyOf(raffles.id, sql.placeholder('ids')))
-    .for('share', { of: raffles })
+    .for('share')
     .prepare('raffles_for_entry'),
 );
 
-export type RaffleToEnter = Pick<RaffleRow, 'id' | 'showId' | 'status'> & { organizerId: string };
+export type RaffleToEnter = Pick<RaffleRow, 'id' | 'showId' | 'status'>;
 
 /** Entries share the lock, and the draw waits for them: an entry is either in the draw or refused. */
 export const lockRafflesForEntry = (tx: Db, ids: string[]): Promise<RaffleToEnter[]> =>
