@@ -276,6 +276,7 @@ test('the sixth ping offers to close one, and an expired ping goes again in one 
   const app = await openApp(collector, { path: composer(card) });
   await button(app, 'Send ping').click();
   await expect(app.getByRole('dialog')).toContainText('You have 5 open pings');
+  await expect(app.getByRole('dialog')).toContainText(pikachu.set!);
   await expectAccessible(app);
   await button(app, /^Close Pikachu.* and send/)
     .first()

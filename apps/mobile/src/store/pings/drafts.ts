@@ -1,7 +1,7 @@
 import type { AnswerState } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { isPingEnded } from './actions';
+import { incomingFetched, isPingEnded } from './actions';
 import { ANY_COPY, type Wish } from './unconfirmed';
 
 /** What a search's words ask of a card. */
@@ -62,7 +62,15 @@ export const draftsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isPingEnded, (state, { payload }) => dropAnswerDraft(state, payload.pingId)),
+    builder
+      .addCase(incomingFetched, (state, { payload }) => {
+        // A price that was meant for a copy that has gone must not pass to the next one.
+        for (const { id, match } of payload.pings) {
+          const pickedId = state.itemIds[id];
+          if (pickedId && !match?.rows.some((row) => row.id === pickedId)) dropAnswerDraft(state, id);
+        }
+      })
+      .addMatcher(isPingEnded, (state, { payload }) => dropAnswerDraft(state, payload.pingId)),
   selectors: {
     selectTypedPrice: ({ prices }, pingId: string) => prices[pingId],
     selectPickedItemId: ({ itemIds }, pingId: string) => itemIds[pingId],

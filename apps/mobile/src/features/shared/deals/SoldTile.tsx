@@ -17,7 +17,13 @@ import { describeStock } from './describeDeal';
 import { PricePaidSheet } from './PricePaidSheet';
 
 /** Marks the card sold to whoever is coming. `whenSold` then takes its place, so a double tap undoes nothing. */
-export function SoldTile({ ping, whenSold }: { ping: IncomingPing; whenSold: ReactNode }): ReactNode {
+export function SoldTile({
+  ping,
+  whenSold,
+}: {
+  ping: IncomingPing;
+  whenSold: (paid?: string) => ReactNode;
+}): ReactNode {
   const { t } = useTranslation(['deals', 'vendor']);
   const params = { id: ping.id };
   const { currentData } = useDealsOfPingQuery({ params });
@@ -34,7 +40,8 @@ export function SoldTile({ ping, whenSold }: { ping: IncomingPing; whenSold: Rea
   }
   const selling = useTask(sell);
   const disabled = !useOnline() || selling.busy;
-  if (currentData?.deals[0]?.sale) return whenSold;
+  const sale = currentData?.deals[0]?.sale;
+  if (sale) return whenSold(sale.price === null ? undefined : formatMoney(sale.price, currency));
 
   const name = ping.collector.displayName;
   const coming = t('vendor:onTheWay', { name });

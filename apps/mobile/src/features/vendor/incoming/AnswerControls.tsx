@@ -110,7 +110,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
       <SoldTile
         key={pingId}
         ping={ping}
-        whenSold={<Outcome tone="good" title={t('deals:sale.sold')} detail={amount} />}
+        whenSold={(paid) => <Outcome tone="good" title={t('deals:sale.sold')} detail={paid} />}
       />
     ) : (
       <Outcome tone="good" title={t('row.saidHave')} detail={amount} />
@@ -129,7 +129,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
         // Typing replaces a price that was filled in, and continues one that is half typed.
         selectTextOnFocus={draft === undefined && text !== ''}
         maxLength={MAX_PRICE_LENGTH}
-        readOnly={over || myAnswer?.sold}
+        readOnly={over}
         value={text}
         onFocus={() => onTyping(pingId)}
         onBlur={() => onTyping(null)}
@@ -154,7 +154,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
           }}
         />
       )}
-      <Beside aside={priceField}>
+      <Beside aside={!myAnswer?.sold && priceField}>
         {error && triedFor === pingId ? (
           <Text role="alert" size="detail" tone="bad">
             {error}

@@ -82,6 +82,19 @@ test('of two copies at one price, the one that was tapped is offered, and the un
   expect(lastSent(server)?.payload).toMatchObject({ itemId: 'row', price: 35 });
 });
 
+test('the price of a withdrawn offer does not pass to another copy when its own sells out', async () => {
+  const [played] = stocked(35).rows;
+  const mint = { ...played!, id: 'mint', price: 200 };
+  const server = await open(
+    new PingServer({ vendor: [incomingPing('Mew', { match: { qty: 4, rows: [played!, mint] } })] }),
+  );
+  await press('Have · $35: Mew');
+  await press('Withdraw: Mew');
+  server.lists.vendor = [incomingPing('Mew', { match: { qty: 2, rows: [mint] } })];
+  await act(async () => server.changed('inventory'));
+  expect(await screen.findByRole('button', { name: 'Have · $200: Mew' })).toBeEnabled();
+});
+
 test('a price that cannot be read is not sent, and a failed answer keeps what was typed', async () => {
   const server = await open(new PingServer({ vendor: [incomingPing('Mew')] }));
   fireEvent.changeText(price('Mew'), '1.2.3');
