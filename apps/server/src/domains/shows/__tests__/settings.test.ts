@@ -85,7 +85,10 @@ describe('a draft', () => {
 
   test.each([
     ['no place', { lat: 0, lng: 0 }],
-    ['past dates', { startsAt: '2020-01-01T09:00:00Z', endsAt: '2020-01-01T17:00:00Z' }],
+    [
+      'past dates',
+      { startsAt: '2020-01-01T09:00:00Z', endsAt: '2020-01-01T17:00:00Z', passwordlessFrom: '2020-01-01T08:00:00Z' },
+    ],
   ])('with %s cannot be published', async (_what, settings) => {
     await expect(publish(await hall.show({ status: 'draft', ...settings }))).rejects.toMatchObject({
       code: 'SHOW_NOT_READY',
@@ -137,7 +140,11 @@ describe('changing a show', () => {
 
   test('cannot end it by a mistyped date', async () => {
     const show = await hall.show();
-    const mistyped = change(show, { startsAt: fromNow(-2 * DAY), endsAt: fromNow(-2 * HOUR) });
+    const mistyped = change(show, {
+      startsAt: fromNow(-2 * DAY),
+      endsAt: fromNow(-2 * HOUR),
+      passwordlessFrom: fromNow(-2 * DAY),
+    });
     await expect(mistyped).rejects.toMatchObject({ fields: { endsAt: expect.stringContaining('End show') } });
     expect(await listedIds(show.organizer)).toContain(show.id);
   });
