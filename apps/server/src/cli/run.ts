@@ -48,7 +48,8 @@ async function listen(server: CardShowServer, host: string, port: number, before
     process.on(signal, () => {
       setTimeout(() => process.exit(1), DRAIN_MS).unref();
       beforeClose?.();
-      closing ??= server.close();
+      // If the cluster's adapter was just reconnecting, it would keep trying for ever, and the process alive.
+      closing ??= server.close().then(() => process.exit(0));
     });
   }
   return new URL(address).port || '80';

@@ -103,11 +103,6 @@ export class PendingEvents {
     this.deliveries.push({ kind: 'pings', showId, pings });
   }
 
-  /** @deprecated Use `setRooms`. */
-  seat(userIds: string[], membership: RoomMembership): void {
-    this.setRooms(userIds, membership);
-  }
-
   /** Moves these people's connections into a show's rooms, or out of them. */
   setRooms(userIds: string[], membership: RoomMembership): void {
     this.deliveries.push({ kind: 'rooms', userIds, membership });

@@ -1,14 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  accountRoutes,
-  HOUR,
-  IMPORT_RULES,
-  INVENTORY_TEMPLATE,
-  inventoryRoutes,
-  pingRoutes,
-  type IncomingPing,
-} from '@card-show/core';
+import { accountRoutes, HOUR, IMPORT_RULES, INVENTORY_TEMPLATE, pingRoutes, type IncomingPing } from '@card-show/core';
 import { count } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 

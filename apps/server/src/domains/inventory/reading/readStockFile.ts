@@ -5,7 +5,7 @@ import { findHeader, locateColumns } from '../../../lib/sheets/header';
 import { SheetProblem, type LineError } from '../../../lib/sheets/problem';
 import { readRows, type SheetRow } from '../../../lib/sheets/rows';
 import type { FileRow } from '../listing';
-import { decimalMarkOf, quoted, readPrice, readQty, RowFault, type DecimalMark } from './amounts';
+import { decimalMarkOf, quoted, readPrice, RowFault, type DecimalMark } from './amounts';
 import { formatOf, KNOWN_HEADINGS, type Field, type Format } from './formats';
 import { isYes, readListing, type Cells } from './readListing';
 import { stockOf } from './stockCount';
