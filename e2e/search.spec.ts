@@ -102,3 +102,22 @@ test('what a search asks for reaches the composer, and does not stick to the nex
     .poll(async () => (await vendor.events('ping:new')).flat())
     .toMatchObject([{ grade: { company: 'PSA', value: 10 }, match: { qty: 1 } }]);
 });
+
+test('a row that names no variant gets a badge that says to check it, and fills in no price', async ({
+  server,
+  openApp,
+}) => {
+  const show = await server.show();
+  const [vendor, collector] = [await server.vendor(show), await server.collector(show)];
+  const file = 'name,set,number,grade,price\nCharizard,Base Set,4,PSA 9 (OC),900';
+  await vendor.call(inventoryRoutes.confirm, { params: await vendor.call(inventoryRoutes.upload, { file }) });
+  const [table, app] = [await openApp(vendor, { path: 'vendor' }), await openApp(collector, { path: 'search' })];
+  await app.getByLabel('Search cards').fill('charizard base 1st edition psa 9');
+  await app.getByRole('button', { name: /^Charizard.*Base Set · 4\/102/ }).click();
+  await app.getByRole('button', { name: 'Send ping' }).click();
+
+  await expect(table.getByTestId('incoming-ping')).toContainText(/Check the variant.*PSA 9 · OC \(off-center\)/);
+  await table.getByRole('button', { name: 'Have: Charizard', exact: true }).click();
+  await expect(app.getByText('PSA 9 · OC (off-center)')).toBeVisible();
+  expect(await collector.events('ping:response')).toMatchObject([{ answer: 'have', price: null }]);
+});

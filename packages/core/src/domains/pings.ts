@@ -5,7 +5,7 @@ import { emptyReply, idField, idParams, priceField, textField, timeValue } from 
 import { route } from '../protocol/route';
 import { MINUTE } from '../rules/time';
 import { showRoleSchema } from './attendance';
-import { cardIdField, cardSchema, gradeSchema, type Card } from './cards';
+import { cardIdField, cardSchema, gradeSchema, variantField, type Card } from './cards';
 import { tableRefSchema } from './floor';
 import { matchSchema, type Match } from './stock';
 import { offerEndingSchema, offerSchema } from './offers';
@@ -94,7 +94,7 @@ export const pingDraftSchema = z.object({
   id: idField,
   showId: idField,
   cardId: cardIdField,
-  variant: textField(80).nullish(),
+  variant: variantField.nullish(),
   grade: gradeSchema.nullish(),
   condition: textField(40).nullish(),
   note: textField(PING_RULES.noteLength).nullish(),

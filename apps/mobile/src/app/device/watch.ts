@@ -4,7 +4,7 @@ import { describeBooth } from '../../features/vendor/header/describeBooth';
 import { cardDetails, cardTitle, joinFacts } from '../../lib/cardLabel';
 import { formatMoney } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
-import { wishLabel } from '../../lib/pingLabel';
+import { badgeLabel, wishLabel } from '../../lib/pingLabel';
 import type { Watch, WatchMessage } from '../../services/watch/messages';
 import type { StartedStore } from '../../store/createStore';
 import { selectOnline } from '../../store/connection';
@@ -31,7 +31,7 @@ const selectSnapshot = createSelector(
           id: ping.id,
           title: cardTitle(ping.card),
           detail: joinFacts(wishLabel(ping), cardDetails(ping.card), ping.note),
-          badge: ping.match && i18n.t('vendor:inStock', ping.match),
+          badge: ping.match && badgeLabel(ping.match),
           price: price === null ? null : formatMoney(price, attendance.show.currency),
           answer: ping.myAnswer?.answer === 'withdrawn' ? null : ping.myAnswer?.answer,
           expiresAt: Date.parse(ping.expiresAt) - clockAhead,

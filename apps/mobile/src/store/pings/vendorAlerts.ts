@@ -3,7 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { cardDetails, cardTitle, joinFacts } from '../../lib/cardLabel';
 import { i18n } from '../../lib/i18n';
-import { wishLabel } from '../../lib/pingLabel';
+import { badgeLabel, wishLabel } from '../../lib/pingLabel';
 import type { Destination } from '../../lib/routes';
 import type { PushPayload } from '../../services/push/pushService';
 import { serverEvent } from '../actions';
@@ -29,7 +29,7 @@ function burstAlert(first: IncomingPing, pings: IncomingPing[]): PushPayload {
     destination: INCOMING_LIST,
   } as const;
   if (pings.length === 1) {
-    const stock = first.match && i18n.t('vendor:inStock', first.match);
+    const stock = first.match && badgeLabel(first.match);
     const title = i18n.t('vendor:alerts.one', { name: first.collector.displayName, card });
     return { ...alert, title, body: joinFacts(stock, wishLabel(first), cardDetails(first.card)), pingId: first.id };
   }
@@ -107,7 +107,7 @@ export function listenForVendorAlerts(listen: Listen): void {
     actionCreator: serverEvent('search:notice'),
     effect({ payload: { card, match } }, { dispatch }) {
       const title = i18n.t('vendor:alerts.searched', { card: cardTitle(card) });
-      const body = i18n.t('vendor:inStock', match);
+      const body = badgeLabel(match);
       dispatch(notify({ id: 'searches', kind: 'searches', quiet: true, title, body, destination: INCOMING_LIST }));
     },
   });

@@ -25,19 +25,23 @@ export function StockLines({ card, match, choice }: Props): ReactElement {
   const { rows } = match;
   const choosing = rows.length > 1 ? choice : undefined;
   const unlisted = rows.reduce((left, { qty }) => left - qty, match.qty);
+  const uncertain = rows[0]?.uncertain;
+  const tone = uncertain ? 'caution' : 'good';
 
   function line(row: MatchedRow): ReactElement {
+    const rowTone = row.uncertain ? 'caution' : 'good';
     const words = (
       <>
-        <Text size="detail" tone="good" style={styles.facts}>
+        <Text size="detail" tone={rowTone} style={styles.facts}>
           {joinFacts(
+            row.uncertain && !uncertain && t('checkVariant'),
             copyLabel(row, card) || joinFacts(row.name, row.set),
             row.qty > 1 && t('row.qty', { qty: row.qty }),
             row.location,
           )}
         </Text>
         {row.price !== null && (
-          <Text size="detail" tone="good" medium style={styles.price}>
+          <Text size="detail" tone={rowTone} medium style={styles.price}>
             {formatMoney(row.price, currency)}
           </Text>
         )}
@@ -54,23 +58,24 @@ export function StockLines({ card, match, choice }: Props): ReactElement {
         onPress={() => isChosen || choosing.onPick(row.id)}
         style={({ pressed }) => [styles.choice, pressed && styles.pressed]}
       >
-        <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} size={18} tone="good" />
+        <Icon name={isChosen ? 'radio-button-on' : 'radio-button-off'} size={18} tone={rowTone} />
         {words}
       </Tappable>
     );
   }
 
   return (
-    <View style={styles.stock}>
+    <View style={[styles.stock, { backgroundColor: tones[tone].ground }]}>
       <Inline>
-        <Icon name="checkmark-circle" size={18} tone="good" />
-        <Text tone="good" medium>
+        <Icon name={uncertain ? 'help-circle' : 'checkmark-circle'} size={18} tone={tone} />
+        <Text tone={tone} medium>
           {t('inStock', { qty: match.qty })}
+          {uncertain && `\n${t('checkVariant')}`}
         </Text>
       </Inline>
       <View {...(choosing && { role: 'radiogroup', 'aria-label': t('row.copy') })}>{rows.map(line)}</View>
       {unlisted > 0 && (
-        <Text size="fine" tone="good">
+        <Text size="fine" tone={tone}>
           {t('row.moreCopies', { count: unlisted })}
         </Text>
       )}
@@ -84,7 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radii.control,
-    backgroundColor: tones.good.ground,
   },
   choice: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: sizes.touch },
   pressed: { opacity: PRESSED_OPACITY },

@@ -19,6 +19,7 @@ export const vendor = {
     paused: 'Alerts paused',
   },
   inStock: 'In your inventory (qty {{qty}})',
+  checkVariant: 'Check the variant',
   onTheWay: '{{name}} is on the way',
   notComing: '{{name}} is not coming after all',
   earlier: {

@@ -133,6 +133,7 @@ badges('sets and numbers', [
   ['no set, where the set size settles it', row('Charizard,,4/102'), [charizard()], [baseSet2]],
   ['no set, where it could be either', row('Charizard,,4'), [described('pokemon', 'Charizard')], [charizard(), baseSet2]],
   ['another game', tcgplayer('Flesh & Blood TCG|Ixalan|Terror|182'), [], [described('mtg', 'Terror')]],
+  ['a figure is not a card', row('Charizard,Pop! Games,'), [], [charizard()]],
   ['a card is not a figure', row('Lugia,Aquapolis,149'), [], [listed('Lugia', 'Pop! Games'), described('funko', 'Lugia')]],
 ]);
 
@@ -299,6 +300,13 @@ it('takes the spellings of a sports card that the catalogue lacks for one card',
   // The id that 0.1.0 gave the first spelling.
   const cardId = '38249152-8ea7-8e19-ad8f-63d6d3d5ce54';
   await expect(collector.ping(hall.id, cardId)).resolves.toBeDefined();
+});
+
+it('takes a ping for a variant of any length that a pack may have', async () => {
+  const variant = 'Dark logo on back; '.repeat(26).trim();
+  const collector = await server.collector(show);
+  await collector.ping(show.id, griffey()(server).card.id, { variant });
+  expect((await vendor.events('ping:new')).flat()).toMatchObject([{ variant }]);
 });
 
 it('adds up rows of one card, and leaves out those with none in stock', async () => {

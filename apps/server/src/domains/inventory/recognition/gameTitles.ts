@@ -4,7 +4,7 @@ import type { Reading } from '../rules/identity';
 import { languageIn } from '../rules/languages';
 import { memo } from '../rules/memo';
 import { setsOf } from '../rules/sets';
-import { isLot, spansOf, titleWords } from '../rules/titleWords';
+import { isLot, spansOf, titleWords, type Span } from '../rules/titleWords';
 import type { ShelfIndex } from './shelfIndex';
 
 const MAX_WORDS = { title: 24, name: 7 };
@@ -59,10 +59,14 @@ export function* readGameTitle(title: string, shelves: ShelfIndex[]): Generator<
   const words = titleWords(title.replace(/\b(?:magic:? the gathering|one piece(?! card the))\b/i, ' '));
   if (words.length > MAX_WORDS.title || isLot(title)) return;
   const keys = words.map(keyOf);
+  const names: Span[] = [];
   for (const { start, end } of spansOf(words, MAX_WORDS.name)) {
+    // "Ultimate Spider-Man" is never a variant of Spider-Man.
+    if (names.some((longer) => longer.start <= start && end <= longer.end)) continue;
     const stem = keys.slice(start, end).join('');
     const holding = shelves.filter((shelf) => shelf.hasName(stem));
     if (holding.length === 0) continue;
+    names.push({ start, end });
     yield* around(words.slice(start, end).join(' '), [...words.slice(0, start), ...words.slice(end)], holding);
   }
 }

@@ -3,6 +3,7 @@ import { oncePer } from '../../../lib/oncePer';
 import type { Listing, UnlistedCard } from '../listing';
 import { nameHashIn, type Identity, type Reading } from '../rules/identity';
 import { languagesAgree } from '../rules/languages';
+import { readName } from '../rules/names';
 import { indexSets } from '../rules/sets';
 import { readPlayer } from '../rules/sports/players';
 import { isSportsRow } from '../rules/sports/sportsCard';
@@ -37,10 +38,20 @@ interface Found {
   reading?: Reading;
 }
 
+/** The categories that lack the row's name are searched last, by its set and number. */
+function findOnShelves(row: Listing, shelves: ShelfIndex[]): Printing[] {
+  const findOn = (shelf: ShelfIndex): Printing[] =>
+    (shelf.category === 'sports' ? findSportsCards : findGameCards)(row, shelf);
+  const { stem } = readName(row.name);
+  const likely = shelves.filter((shelf) => shelf.category === 'sports' || shelf.hasName(stem));
+  const found = likely.flatMap(findOn);
+  if (found.length > 0 || !(row.set ?? row.setCode)) return found;
+  return shelves.filter((shelf) => !likely.includes(shelf)).flatMap(findOn);
+}
+
 /** The printings that a row can be. Where they lie in several sets, it is none of them. */
 function findPrintings(row: Listing, shelves: ShelfIndex[]): Printing[] {
-  const all = shelves.flatMap((shelf) => (shelf.category === 'sports' ? findSportsCards : findGameCards)(row, shelf));
-  const cards = inLikeliestLanguage(row, all);
+  const cards = inLikeliestLanguage(row, findOnShelves(row, shelves));
   // A sports product's series are sets of their own.
   const sets = new Set(cards.map(({ category, set }) => (category === 'sports' ? category : `${category} ${set}`)));
   const found = sets.size === 1 ? narrowWithinSet(row, cards) : [];

@@ -26,7 +26,7 @@ export interface ShelfIndex {
   sets(): readonly CatalogSet[];
   hasName(stem: string): boolean;
   /** `stem` is a name's, or in sports a player's. */
-  named(stem: string): Printing[];
+  named(stem: string, inSet?: (set: string) => boolean): Printing[];
   numbered(set: string, number: string): Printing[];
 }
 
@@ -95,15 +95,21 @@ export function indexShelf(table: CardTable, sets: ShelfIndex['sets']): ShelfInd
     for (const row of bySet(text)) if (set(row) === text) rows.set(keyAt(row), [...(rows.get(keyAt(row)) ?? []), row]);
     return rows;
   }, 2_000);
+  const printingsNamed = (stem: string, rows: number[]): Printing[] =>
+    [...new Set(rows)].filter((row) => stems.some((stemAt) => stemAt(row) === stem)).map(printingAt);
+  const allNamed = memo((stem) => printingsNamed(stem, byName(stem)), 5_000);
 
   return {
     category,
     sets,
     hasName: (stem) => byName(stem).length > 0,
-    named: memo(
-      (stem) => [...new Set(byName(stem))].filter((row) => stems.some((at) => at(row) === stem)).map(printingAt),
-      2_000,
-    ),
+    named: (stem, inSet) =>
+      inSet
+        ? printingsNamed(
+            stem,
+            byName(stem).filter((row) => inSet(set(row) ?? '')),
+          )
+        : allNamed(stem),
     numbered: (text, key) => numbersIn(text).get(key)?.map(printingAt) ?? [],
   };
 }

@@ -17,10 +17,9 @@ const productOf = ({ set }: Printing): Product => readProduct(set ?? '');
 const says = ({ words, line, part }: SportsCard, word: string): boolean =>
   words.includes(word) || line.includes(word) || part.includes(word);
 
-const setsByYear = oncePer((shelf: ShelfIndex) => {
-  const sets = shelf.sets().map(({ name }) => ({ name, ...readProduct(name) }));
-  return memo((year) => sets.filter((set) => String(set.year) === year));
-});
+const setsByYear = oncePer((shelf: ShelfIndex) =>
+  memo((year) => shelf.sets().flatMap(({ name }) => (String(readProduct(name).year) === year ? name : []))),
+);
 
 /** The words of the card's insert that the row does not have. */
 const unsaid = (has: SportsCard, card: Printing): string[] => productOf(card).part.filter((word) => !says(has, word));
@@ -73,10 +72,11 @@ function isAlike(one: Player, other: Player): boolean {
 export function findSportsCards(row: Listing, shelf: ShelfIndex): Printing[] {
   if (!row.set) return [];
   const has = sportsCardOf(row);
-  const sets = setsByYear(shelf)(String(has.year))
-    .filter(({ sport, line }) => !differ(sport, has.sport) && line.every((word) => says(has, word)))
-    .map(({ name }) => name);
-  if (sets.length === 0) return [];
+  if (!has.year) return [];
+  const isProduct = (set: string): boolean => {
+    const { year, sport, line } = readProduct(set);
+    return year === has.year && !differ(sport, has.sport) && line.every((word) => says(has, word));
+  };
 
   const imitation = imitationWordsOf(row);
   const fitting = (cards: Printing[]): Printing[] =>
@@ -86,16 +86,17 @@ export function findSportsCards(row: Listing, shelf: ShelfIndex): Printing[] {
         goesBy(imitation, card, card.variants) &&
         leftOver(has, card).every((word) => namesParallel(word, has, card)),
     );
-  const inProduct = new Set<string | null>(sets);
-  const named = fitting(shelf.named(has.player.stem).filter(({ set }) => inProduct.has(set)));
+  const named = shelf.named(has.player.stem, isProduct);
 
-  let found = named.filter((card) =>
-    has.number ? plainNumber(card.numberKey) === has.number : unsaid(has, card).length === 0,
+  let found = fitting(
+    named.filter((card) => (has.number ? plainNumber(card.numberKey) === has.number : unsaid(has, card).length === 0)),
   );
-  if (found.length === 0 && has.number) found = named.filter((card) => differsByPrefix(has, card));
+  if (found.length === 0 && has.number) found = fitting(named.filter((card) => differsByPrefix(has, card)));
   if (found.length === 0 && has.number) {
     const number = numberOf(row);
-    const there = sets.flatMap((set) => shelf.numbered(set, number));
+    const there = setsByYear(shelf)(String(has.year))
+      .filter(isProduct)
+      .flatMap((set) => shelf.numbered(set, number));
     found = fitting(
       there.filter((card) => unsaid(has, card).length === 0 && isAlike(has.player, readPlayer(card.name))),
     );

@@ -20,16 +20,18 @@ const FILLERS = new Set('the and edition set serie card magic mtg pokemon lorcan
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
 
 /** A set's telling words in any order, so that "Commander: Bloomburrow" is "Bloomburrow Commander". */
-function wordBag(text: string): string {
-  return foldText(text.replace(/\b((?:19|20)\d\d)[-/]\d\d\b/, '$1'))
+const wordBag = memo((text) =>
+  foldText(text.replace(/\b((?:19|20)\d\d)[-/]\d\d\b/, '$1'))
     .replace(BRANDS, '')
     .split(' ')
     .map((word) => (ORDINALS.includes(word) ? String(ORDINALS.indexOf(word) + 1) : word))
     .map((word) => word.replace(/(?<=\d)(?:st|nd|rd|th)$|(?<=[a-z]{3})s$/, ''))
     .filter((word) => word && !FILLERS.has(word))
     .sort()
-    .join(' ');
-}
+    .join(' '),
+);
+
+const textKey = memo(nameKey);
 
 const CODE_PREFIX = /^([a-z]{1,5}-?\d{1,3}(?:\.\d)?[a-z+]{0,2}|[a-z]{1,4}-p)(?:\s*:\s*|\s+-\s+|\s+)(?=\S)/i;
 /** A slab's label puts year, game and language first: "2023 POKEMON JAPANESE SV2a-POKEMON 151". */
@@ -39,6 +41,7 @@ const LABEL_PREFIX =
 const LABEL_CODE = /^(?:EN )?([a-z\d]{1,6})(?: (?:EN|DE|FR|IT|ES|PT|[CF]))?-(?=\S{2})/i;
 const ERA_PREFIX =
   /^(?:pok[eé]mon )?(?:sv|swsh|sm|xy|bw|hgss|hs|dp|ex|me|sve|mee|scarlet (?:&|and) violet|sword (?:&|and) shield|sun (?:&|and) moon|black (?:&|and) white|diamond (?:&|and) pearl|platinum|heartgold (?:& |and )?soulsilver)(?:\s*[:—–-]\s*|\s+)(?![\s:—–-]*(?:base\b|promo))/i;
+const FIGURES = /\bfunko\b|^pop\b(?! series| \d)/i;
 const ASIDE = /^(?:[A-Z\d-]{2,6}|.*\b(?:1st|first|unlimited|shadowless)\b.*)$/i;
 const isAside = (tag: string): boolean => (ASIDE.test(tag) && !/^\d{4}$/.test(tag)) || !!languageIn(tag);
 
@@ -101,7 +104,7 @@ function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: 
 
   function byText(text: string): ResolvedSets | undefined {
     const words = wordBag(text);
-    const named = byName.get(nameKey(text)) ?? byWords.get(words) ?? [];
+    const named = byName.get(textKey(text)) ?? byWords.get(words) ?? [];
     const implied = byShortName.get(words) ?? [];
     return named.length + implied.length > 0 ? { named, implied } : undefined;
   }
@@ -128,6 +131,7 @@ function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: 
   }
 
   return memo((written) => {
+    if (category !== 'funko' && FIGURES.test(written)) return only(byName.get(nameKey(written)) ?? []);
     const whole = dropTags(written, isAside).trim();
     const text = whole.replace(LABEL_PREFIX, '');
     const found = byText(written) ?? unwrapped(whole) ?? unwrapped(text);

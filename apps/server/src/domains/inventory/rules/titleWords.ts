@@ -1,5 +1,5 @@
 const LOT =
-  /\b(?:lots?|bundle|playset|mystery|repack|(?:you|u)[ -]?(?:pick|choose)|(?:pick|choose|complete) (?:your|a|from)|(?:complete|team|factory) set|set of|x ?[2-9]\d*|[2-9]\d* ?x|\d{1,3} cards|(?:hobby|blaster|wax|booster) (?:box|pack))\b/i;
+  /\b(?:lots?|bundle|playset|mystery (?:pack|box|bag)|repack|(?:you|u)[ -]?(?:pick|choose)|(?:pick|choose|complete) (?:your|a|from)|(?:complete|team|factory) set|set of|x ?[2-9]\d*|[2-9]\d* ?x|\d{1,3} cards|(?:hobby|blaster|wax|booster) (?:box|pack))\b/i;
 
 /** Whether a title sells something other than one card. */
 export const isLot = (title: string): boolean => LOT.test(title);

@@ -26,7 +26,8 @@ function finishOf(row: Listing, want: Treatment, { card, variants }: Target): st
 /** Which marks can tell this printing's copies apart. One that all its variants have cannot. */
 function tellingMarks(row: Listing, want: Treatment, { card, variants, listed }: Target): (of: Treatment) => string[] {
   const known = variants.map(marksIn);
-  const inName = marksIn(readName(card.name).tags.join(' '));
+  const tags = readTreatment(readName(card.name).tags.join(' '));
+  const inName = [...tags.marks, tags.edition];
   const artHasOwnNumber = ART_HAS_OWN_NUMBER.includes(card.category);
   const tells = (word: string): boolean => {
     if (inName.includes(word) || (known.length > 0 && known.every((marks) => marks.includes(word)))) return false;
