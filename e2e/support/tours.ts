@@ -64,7 +64,7 @@ const vendor: Tour = {
       await at.app.getByRole('radio', { name: 'In stock' }).click();
       await at.see('in stock', at.button(/^Have/));
       await at.tabs({
-        Inventory: { main: at.button('Download the template') },
+        Inventory: { main: at.button('Lists') },
         Buylist: { main: at.button(/^Remove/), sheets: ['Choose a card for slot'] },
         'My table': { main: at.text(/^Table C3/) },
         Messages: { main: at.text(/Load-out/) },
@@ -72,7 +72,8 @@ const vendor: Tour = {
       });
     },
     async Inventory(at) {
-      await at.open('inventory', at.button('Download the template'));
+      await at.open('inventory', at.button('Lists'));
+      await at.sheets(/^Sold: /, /Qty \d/, 'Lists', 'Sales', 'Add a card');
       const [chooser] = await Promise.all([at.app.waitForEvent('filechooser'), at.button(/^Import/).click()]);
       const buffer = Buffer.from('name,set,number,qty,price\nCharizard,Base Set,4/102,1,9000\n,Jungle,60,1,4');
       await chooser.setFiles({ name: 'saturday-stock.csv', mimeType: 'text/csv', buffer });

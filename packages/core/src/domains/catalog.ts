@@ -31,7 +31,7 @@ export const cardPageSchema = z.object({
 export type CardPage = z.infer<typeof cardPageSchema>;
 
 export const describedCardSchema = z.object({
-  showId: idField,
+  showId: idField.optional(),
   category: z.enum(categorySchema.options, 'Choose a category'),
   name: requiredText(120, "Enter the card's name"),
   set: textField(120).nullish(),

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
 import { idField, priceField, requiredText, textField, timeField, timeValue } from '../protocol/fields';
-import { cardIdField, gradeSchema } from './cards';
+import { cardIdField, gradeSchema, variantField } from './cards';
 
 export const STOCK_RULES = {
   maxItems: 100_000,
   maxListItems: 20_000,
   maxLists: 50,
+  listNameLength: 40,
   maxQty: 99_999,
   /** How many walk-up sales are listed for undoing, newest first. */
   recentSales: 50,
@@ -17,7 +18,7 @@ export const MAIN_LIST = 'Main';
 export const HAND_LIST = 'Added by hand';
 
 /** It stands in an address, where a name of dots alone would mean a folder. */
-export const listNameField = requiredText(40, 'Name the list').regex(/[^.]/, 'Name the list');
+export const listNameField = requiredText(STOCK_RULES.listNameLength, 'Name the list').regex(/[^.]/, 'Name the list');
 
 const QTY_MESSAGE = 'Enter a whole number up to 99,999';
 const qtyFrom = (least: number): z.ZodNumber =>
@@ -97,7 +98,7 @@ export const newItemSchema = z.object({
   cardId: cardIdField,
   qty: qtyFrom(1),
   price: priceField.nullish(),
-  variant: textField(200).nullish(),
+  variant: variantField.nullish(),
   condition: textField(40).nullish(),
   grade: gradeSchema.nullish(),
   cert: textField(40).nullish(),

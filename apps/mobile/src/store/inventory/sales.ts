@@ -27,7 +27,7 @@ export const sellToWalkUp = offlineCommand<StockSale & { itemId: string; showId:
     }),
 });
 
-export const undoWalkUpSale = offlineCommand<StockSale>({
+export const undoWalkUpSale = offlineCommand<Pick<StockSale, 'id' | 'itemId'>>({
   kind: 'undoWalkUpSale',
   subjectOf: ({ id, itemId }) => itemId ?? id,
   send:
@@ -41,7 +41,7 @@ export const undoWalkUpSale = offlineCommand<StockSale>({
 
 /** Sells now, with or without a connection. `id` is made once for each sale, so a second tap sells nothing more. */
 export const sellItem =
-  (item: StockItem, paid: Pick<StockSale, 'id' | 'qty' | 'price'>): AppThunk<StockSale> =>
+  (item: StockItem, paid: Pick<StockSale, 'id' | 'qty' | 'price'>): AppThunk =>
   (dispatch, getState) => {
     const { name, set, number, variant, condition, grade } = item;
     const sale = {
@@ -53,5 +53,4 @@ export const sellItem =
       undone: false,
     };
     dispatch(sellToWalkUp.queue(sale));
-    return sale;
   };

@@ -92,8 +92,9 @@ export const inventorySlice = createSlice({
     importMoved(state, { payload }: PayloadAction<ImportStep | undefined>) {
       state.importing = payload;
     },
-    listsSaved(state, { payload }: PayloadAction<Inventory>) {
-      state.lists = factsOf(payload.lists);
+    /** Until a new import has been downloaded the old stock stays, to sell from if the signal goes. */
+    listsSaved(state, { payload: { lists } }: PayloadAction<Inventory>) {
+      if (!state.lists?.length || lists.every(({ key }) => state.changes[key])) state.lists = factsOf(lists);
     },
   },
   extraReducers: (builder) =>

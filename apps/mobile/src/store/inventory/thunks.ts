@@ -56,10 +56,14 @@ export const removeList =
     dispatch(listsSaved(await dispatch(callRoute(inventoryRoutes.removeList, { params: { name } }))));
   };
 
+/** After a lost reply the item is there already, and takes any quantity or price that was corrected meanwhile. */
 export const addItem =
   (body: NewItem): AppThunk<Promise<void>> =>
   async (dispatch) => {
-    dispatch(stockChanged({ item: await dispatch(callRoute(inventoryRoutes.addItem, { body })) }));
+    const item = await dispatch(callRoute(inventoryRoutes.addItem, { body }));
+    dispatch(stockChanged({ item }));
+    const { id, qty, price = null } = body;
+    if (item.qty !== qty || item.price !== price) await dispatch(editItem(id, { qty, price }));
   };
 
 export const editItem =
@@ -67,3 +71,9 @@ export const editItem =
   async (dispatch) => {
     dispatch(stockChanged({ item: await dispatch(callRoute(inventoryRoutes.editItem, { params: { id }, body })) }));
   };
+
+/** Reading a reply as text takes off the byte order mark, which Excel needs. */
+export const exportStock =
+  (list?: string): AppThunk<Promise<string>> =>
+  async (dispatch) =>
+    String(await dispatch(callRoute(inventoryRoutes.export, { query: { list } }))).replace(/^\uFEFF?/, '\uFEFF');

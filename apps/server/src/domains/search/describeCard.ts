@@ -11,7 +11,7 @@ export const DESCRIBE_ALLOWANCE = { limit: 200, windowMs: HOUR };
 
 /** Describing the same card twice gives the same id, so a repeated request adds nothing. */
 export async function describeCard(ctx: Context, actor: Actor, description: DescribedCard): Promise<FoundCard> {
-  await requireShowAccess(ctx, actor, description.showId);
+  if (description.showId) await requireShowAccess(ctx, actor, description.showId);
   if (!(await spendAttempt(ctx, `describe:${actor.id}`, DESCRIBE_ALLOWANCE))) throw new Refusal('TOO_MANY_DESCRIBED');
 
   const { category, name } = description;

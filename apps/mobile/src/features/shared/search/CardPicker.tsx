@@ -14,7 +14,8 @@ import { useCardSearch } from './useCardSearch';
 import { useDescription } from './useDescription';
 
 interface ChooserProps {
-  showId: string;
+  /** Without one, only the catalogue is searched. */
+  showId: string | undefined;
   /** The caller closes the sheet. */
   onPick: (card: FoundCard, asked: AskedCopy) => unknown;
 }
@@ -32,7 +33,8 @@ export function CardPicker({
   );
 }
 
-function CardChooser({ showId, onPick }: ChooserProps): ReactElement {
+/** A CardPicker's content, for a sheet that goes on to another step. */
+export function CardChooser({ showId, onPick }: ChooserProps): ReactElement {
   const { t } = useTranslation('search');
   const search = useCardSearch(showId);
   const pick = (card: FoundCard, words = search.text): unknown => onPick(card, askedCopy(words, card));

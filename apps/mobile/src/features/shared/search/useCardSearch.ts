@@ -30,7 +30,7 @@ export interface CardSearchState extends RecentSearch {
   loadMore: (() => void) | undefined;
 }
 
-export function useCardSearch(showId: string): CardSearchState {
+export function useCardSearch(showId: string | undefined): CardSearchState {
   const dispatch = useAppDispatch();
   const [text, setText] = useState('');
   const [category, setCategory] = useState<Category | null>(null);

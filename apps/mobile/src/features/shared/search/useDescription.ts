@@ -31,7 +31,7 @@ function categoryOf({ category, approximate, rows }: CardSearchState): Category 
  * `onPick` also gets the words that may ask for a grade or a variant.
  */
 export function useDescription(
-  showId: string,
+  showId: string | undefined,
   search: CardSearchState,
   onPick: (card: FoundCard, words: string) => unknown,
 ): Description {

@@ -1,16 +1,18 @@
-import { IMPORT_RULES, INVENTORY_TEMPLATE } from '@card-show/core';
+import { foldText, IMPORT_RULES, INVENTORY_TEMPLATE } from '@card-show/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppDispatch } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { pickCsv } from '../../../services/files';
 import { saveFile } from '../../../services/files/saveFile';
-import { previewFile } from '../../../store/inventory/thunks';
+import { exportStock, previewFile } from '../../../store/inventory/thunks';
 
-export function ChooseFileButton(look: Omit<ComponentProps<typeof Button>, 'onPress'>): ReactElement {
+type Look = Omit<ComponentProps<typeof Button>, 'onPress'>;
+
+export function ChooseFileButton(look: Look): ReactElement {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const { run } = useTask(async () => {
@@ -20,9 +22,18 @@ export function ChooseFileButton(look: Omit<ComponentProps<typeof Button>, 'onPr
   return <Button icon="cloud-upload-outline" {...look} disabled={!online} onPress={run} />;
 }
 
-export function TemplateButton({ compact }: { compact?: boolean }): ReactElement {
+export function TemplateButton(): ReactElement {
   const { t } = useTranslation('inventory');
   const { run } = useTask(() => saveFile(t('templateFile'), 'csv', INVENTORY_TEMPLATE));
-  const button = { icon: 'download-outline', label: t('template'), onPress: run } as const;
-  return compact ? <IconButton {...button} /> : <Button kind="quiet" {...button} />;
+  return <Button kind="quiet" icon="download-outline" label={t('template')} onPress={run} />;
+}
+
+/** Saves one list, or all the stock. */
+export function ExportButton({ list, ...look }: Look & { list?: string }): ReactElement {
+  const { t } = useTranslation('inventory');
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const fileName = `${foldText(`${t('exportFile')} ${list ?? ''}`).replaceAll(' ', '-')}.csv`;
+  const { run, busy } = useTask(async () => saveFile(fileName, 'csv', await dispatch(exportStock(list))));
+  return <Button {...look} disabled={!online} busy={busy} onPress={run} />;
 }

@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { inventoryWanted } from '../../../store/inventory/slices';
 import { selectStock } from '../../../store/inventory/selectors';
 import { selectImportStep } from '../../../store/inventory/thunks';
+import { AddCardButton } from './AddCard';
 import { ChooseFileButton, TemplateButton } from './FileButtons';
 import { ImportProgress } from './ImportProgress';
 import { Preview } from './Preview';
@@ -23,7 +24,7 @@ export function InventoryTab(): ReactElement {
   if (importing) return <ImportProgress state={importing} />;
   return (
     <QueryView padded query={{ currentData: stock, error: problem, refetch: () => dispatch(inventoryWanted()) }}>
-      {(held) => (held.length > 0 ? <StockList stock={held} /> : <NoInventory />)}
+      {(held) => (held.length > 0 ? <StockList lists={held} /> : <NoInventory />)}
     </QueryView>
   );
 }
@@ -35,6 +36,7 @@ function NoInventory(): ReactElement {
     <Scroll>
       <EmptyView icon="albums-outline" title={t('empty')} hint={t('emptyHint')}>
         <ChooseFileButton label={t('choose')} />
+        <AddCardButton kind="secondary" />
         {!online && (
           <Text size="detail" tone="soft" centered>
             {t('needsConnection')}

@@ -33,7 +33,7 @@ export function Preview({ fileName, preview }: { fileName: string; preview: Impo
               {sample.map((row) => (
                 <Fragment key={row.id}>
                   <Divider />
-                  <StockRow row={row} />
+                  <StockRow item={row} />
                 </Fragment>
               ))}
             </Panel>

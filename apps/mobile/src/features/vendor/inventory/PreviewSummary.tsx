@@ -40,6 +40,9 @@ export function PreviewSummary({ fileName, preview }: { fileName: string; previe
       {rowCount === 0 && <Notice message={t('preview.nothing')} />}
       {recognised < rowCount && <Hint text={t('preview.unrecognised', counted(rowCount - recognised))} />}
       {rowCount > 0 && priced === 0 && <Hint text={t('preview.noPrices')} />}
+      {preview.unusedColumns.length > 0 && (
+        <Hint text={t('preview.unused', { names: preview.unusedColumns.join(', ') })} />
+      )}
     </Panel>
   );
 }

@@ -1,40 +1,40 @@
-import type { MatchedRow } from '@card-show/core';
+import type { StockItem } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Inline, Stack, Tag, Text } from '../../../components/ui';
-import { useAttendance } from '../../../hooks/session';
-import { gradeLabel, joinFacts, numberLabel } from '../../../lib/cardLabel';
-import { formatCount, formatMoney } from '../../../lib/format';
+import { Inline, Text } from '../../../components/ui';
+import { joinFacts } from '../../../lib/cardLabel';
+import { formatCount } from '../../../lib/format';
+import { copyFacts, usePriceLabel } from './words';
 
-export function StockRow({ row }: { row: MatchedRow }): ReactElement {
+/** `list` is said after the item's own location. */
+export function StockRow({ item, list }: { item: StockItem; list?: string }): ReactElement {
   const { t } = useTranslation('inventory');
-  // A file names no currency: prices are in that of whichever show the vendor attends.
-  const currency = useAttendance()?.show.currency;
-  const facts = joinFacts(row.set, numberLabel(row), row.variant, row.condition);
+  const priceLabel = usePriceLabel();
+  const facts = joinFacts(copyFacts(item), item.cert && t('cert', { cert: item.cert }));
+  const qty = item.qty > 0 ? t('qty', { qty: formatCount(item.qty) }) : t('soldOut');
   return (
-    <Inline gap="md" style={styles.row} testID="stock-row">
-      <Stack gap="xs" grow>
-        <Text medium>{row.name}</Text>
-        {!!facts && (
-          <Text size="detail" tone="soft">
-            {facts}
-          </Text>
-        )}
-        {row.grade && <Tag tone="accent" label={gradeLabel(row.grade)} />}
-      </Stack>
-      <Stack gap="xs" style={styles.figures}>
-        {row.price !== null && <Text medium>{currency ? formatMoney(row.price, currency) : row.price.toFixed(2)}</Text>}
-        <Text size="detail" tone={row.qty > 0 ? 'soft' : 'caution'}>
-          {row.qty > 0 ? t('qty', { qty: formatCount(row.qty) }) : t('soldOut')}
+    <View testID="stock-row">
+      <Inline wrap style={styles.top}>
+        <Text medium style={styles.name}>
+          {item.name}
         </Text>
-      </Stack>
-    </Inline>
+        {item.price !== null && <Text medium>{priceLabel(item.price)}</Text>}
+      </Inline>
+      {!!facts && (
+        <Text size="detail" tone="soft">
+          {facts}
+        </Text>
+      )}
+      <Text size="detail" tone={item.qty > 0 ? 'plain' : 'caution'}>
+        {joinFacts(qty, item.location ?? item.sku, list)}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  figures: { alignItems: 'flex-end', maxWidth: '45%' },
+  top: { justifyContent: 'space-between', rowGap: 0 },
+  name: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import type { ImportPreview } from '@card-show/core';
 import type { Context } from '../../../context/context';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
+import { Quota } from '../../../lib/quota';
 import { Refusal } from '../../../lib/refusal';
 import { identifiedWith } from '../items';
 import { deleteImportsOf, insertImport } from '../queries/imports';
@@ -15,18 +16,12 @@ import { importThread } from './thread';
 const LIMITS = { reading: 4, previews: 4 };
 
 /** This guards one process's memory, so each process keeps its own count. */
-const filesBeingRead = oncePer(() => new Map<string, number>());
+const filesBeingRead = oncePer(() => new Quota(LIMITS.reading));
 
 async function countedAsReading<T>(ctx: Context, vendorId: string, read: () => Promise<T>): Promise<T> {
-  const reading = filesBeingRead(ctx);
-  const count = reading.get(vendorId) ?? 0;
-  if (count >= LIMITS.reading) throw new Refusal('IMPORTS_BUSY');
-  reading.set(vendorId, count + 1);
-  return read().finally(() => {
-    const left = (reading.get(vendorId) ?? 1) - 1;
-    if (left > 0) reading.set(vendorId, left);
-    else reading.delete(vendorId);
-  });
+  const giveBack = filesBeingRead(ctx).take(vendorId);
+  if (!giveBack) throw new Refusal('IMPORTS_BUSY');
+  return read().finally(giveBack);
 }
 
 /** A list that is just as its file had it has no sale or typed price to warn of, so its items are not read. */

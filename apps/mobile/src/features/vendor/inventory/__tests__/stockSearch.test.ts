@@ -1,4 +1,4 @@
-import { prepareSearch, stockFilter } from '../stockSearch';
+import { findInStock, prepareSearch } from '../stockSearch';
 
 const blank = { id: '', variant: null, condition: null, grade: null, qty: 1, price: null };
 const rows = [
@@ -6,6 +6,9 @@ const rows = [
   { ...blank, name: 'Charizard', set: 'Base Set', number: '004/102', grade: { company: 'PSA', value: 10 } },
   { ...blank, name: '喷火龙GX', set: null, number: '176' },
 ];
+
+const placesFound = (items: typeof rows, query: string) =>
+  findInStock([{ stored: items, items }], query).map(({ item }) => items.indexOf(item as never));
 
 it.each([
   ['', [0, 1, 2]],
@@ -16,15 +19,15 @@ it.each([
   ['火龙', [2]],
   ['mew', []],
 ])('"%s" finds rows %j', (query, found) => {
-  expect([0, 1, 2].filter(stockFilter(rows, query))).toEqual(found);
+  expect(placesFound(rows, query)).toEqual(found);
 });
 
 it('a search that comes before the rows are prepared finds them all the same', () => {
   jest.useFakeTimers();
   const many = Array.from({ length: 2500 }, (_, n) => ({ ...blank, name: `Card ${n}x`, set: null, number: null }));
-  prepareSearch(many);
+  prepareSearch([{ stored: many, items: many }]);
   jest.advanceTimersToNextTimer();
-  const found = (query: string) => [...many.keys()].filter(stockFilter(many, query));
+  const found = (query: string) => placesFound(many, query);
   expect([found('7x'), found('2499x')]).toEqual([[7], [2499]]);
   jest.runAllTimers();
   expect(found('1000x')).toEqual([1000]);

@@ -11,10 +11,12 @@ const SHOWN_AT_FIRST = 4;
 interface Props {
   variants: string[];
   value: string | null;
+  /** What choosing none is called, where that is not "Any". */
+  unstated?: string;
   onChange: (variant: string | null) => void;
 }
 
-export function VariantField({ variants, value, onChange }: Props): ReactNode {
+export function VariantField({ variants, value, unstated, onChange }: Props): ReactNode {
   const { t } = useTranslation('pings');
   // A search can name one that the catalogue does not list, or lists far down.
   const [asked] = useState(value);
@@ -42,7 +44,7 @@ export function VariantField({ variants, value, onChange }: Props): ReactNode {
       <ChoiceRow<string | null>
         label={t('composer.variant')}
         hint={filter && fitting.length === 0 ? t('composer.noSuchVariant') : undefined}
-        options={[{ value: null, label: t('composer.any') }, ...options]}
+        options={[{ value: null, label: unstated ?? t('composer.any') }, ...options]}
         value={value}
         onChange={onChange}
       />

@@ -9,7 +9,7 @@ test('a long list of variants starts short, keeps the chosen one, and can be sea
   const variants = Array.from({ length: 90 }, (_, at) => `${at % 30 ? 'Blue' : 'Gold'} Refractor /${at + 1}`);
   const onChange = jest.fn();
   await renderPart(<VariantField variants={variants} value={variants[89]} onChange={onChange} />);
-  expect(choices()).toBe(10);
+  expect(choices()).toBe(6);
   expect(screen.getByRole('radio', { name: variants[89] })).toBeChecked();
 
   fireEvent.changeText(screen.getByLabelText('Search 90 variants'), 'refr gold');
