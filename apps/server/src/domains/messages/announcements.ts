@@ -6,7 +6,7 @@ import { ensureUser } from '../auth';
 import { findEntry, findEntryByUser } from '../roster';
 import { currentAttendance, lockOwnShow, organizersOf, requireOwnShow } from '../shows';
 import { postMessage, type Recipients } from './post';
-import { countAnnouncements, findAnnouncements, findMessage, findRecipients } from './queries/messages';
+import { countAnnouncements, findAnnouncements, findEarlierMessage, findRecipients } from './queries/messages';
 
 /** The account behind a roster entry or an attendee. A listed vendor who never signed in finds the message when they do. */
 async function accountOf(transaction: Transaction, showId: string, toId: string): Promise<string> {
@@ -27,9 +27,8 @@ export function sendAnnouncement(
   return ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
     const show = await lockOwnShow(tx, actor, showId);
-    const earlier = id ? await findMessage(tx, id) : undefined;
-    if (earlier?.fromId === actor.id && earlier.showId === showId) return earlier;
-    if (earlier) throw Refusal.field('id', 'That id is in use');
+    const earlier = await findEarlierMessage(tx, { fromId: actor.id, showId }, id);
+    if (earlier) return earlier;
     if (show.status === 'draft') throw new Refusal('SHOW_NOT_READY', 'Publish the show before you send messages');
     if (isOver(show, now)) throw new Refusal('SHOW_ENDED');
     if ((await countAnnouncements(tx, showId, organizersOf(show))) >= MESSAGE_LIMITS.perShow)

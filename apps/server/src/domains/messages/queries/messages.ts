@@ -2,6 +2,7 @@ import { MESSAGE_LIMITS, type Message, type Recipient, type SentMessage } from '
 import { and, desc, eq, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
+import { createdEarlier } from '../../../db/createdEarlier';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
 import { searchedName } from '../../auth';
@@ -46,10 +47,11 @@ const addMessage = oncePer((db: Db) =>
 export const insertMessage = async (tx: Db, message: Omit<MessageRow, 'seq'>): Promise<Message> =>
   only(await addMessage(tx).execute(message));
 
-export async function findMessage(db: Db, messageId: string): Promise<MessageRow | undefined> {
-  const [message] = await db.select().from(messages).where(eq(messages.id, messageId));
-  return message;
-}
+export const findEarlierMessage = (
+  tx: Db,
+  sender: Pick<MessageRow, 'fromId' | 'showId'>,
+  id?: string,
+): Promise<MessageRow | undefined> => createdEarlier(tx, messages, id, sender);
 
 const isAnnouncementAt = (showId: string): SQL | undefined =>
   and(eq(messages.showId, showId), eq(messages.kind, 'organizer'));
