@@ -31,6 +31,7 @@ const DOMAINS = [
   'search',
   'pings',
   'deals',
+  'wants',
   'buylists',
 ];
 const publicFiles = (domain) => [`${domain}/index.ts`, `${domain}/schema.ts`];

@@ -78,6 +78,11 @@ export const TABLE: Record<string, Rule> = {
     body: { atShow: true },
   })),
 
+  'GET /wants': rule(SIGNED_IN),
+  'POST /wants': rule(SIGNED_IN, ({ cardId }) => ({ body: { wants: [{ cardId }] } })),
+  'PATCH /wants': rule(SIGNED_IN, () => ({ body: { ids: [randomUUID()], got: 1 } })),
+  'POST /wants/remove': rule(SIGNED_IN, () => ({ body: { ids: [randomUUID()] } })),
+
   'GET /shows/:id/pings': rule(
     VENDORS,
     atShow(() => ({ query: { role: 'vendor' } })),

@@ -9,6 +9,7 @@ import { forgetRaffleEntriesOf } from '../domains/raffles';
 import { forgetEntriesOf } from '../domains/roster';
 import { forgetDescribedCardsOf } from '../domains/search';
 import { currentAttendance, forgetRemovalsOf } from '../domains/shows';
+import { forgetWantsOf } from '../domains/wants';
 import { endShowsOf } from './endShow';
 import { closeAttendance } from './leave';
 
@@ -38,6 +39,7 @@ export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
     await forgetDescribedCardsOf(tx, id);
     events.changed('onMyWay', await forgetOnMyWaysOf(tx, id));
     await forgetPingsOf(tx, id);
+    await forgetWantsOf(tx, id);
     await forgetIdentityOf(transaction, actor);
   });
 }

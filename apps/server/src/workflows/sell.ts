@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { sharePrice, type Deal, type DealSale } from '@card-show/core';
+import { sharePrice, totalPrice, type Deal, type DealSale } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../context/context';
 import { only } from '../db/columns';
@@ -10,13 +10,14 @@ import { linkSale, lockDeal, readDeal, type DealRef, type FullDeal, type FullLin
 import { matchVendor, recordSale, undoSale, updateSalePrice } from '../domains/inventory';
 import { copyOf, endUntrueOffers, findOffers, saveOffers } from '../domains/pings';
 import type { OfferRow } from '../domains/pings/schema';
+import { tickOffBought } from '../domains/wants';
 import { Refusal } from '../lib/refusal';
 
 const offerOf = async (tx: Db, line: FullLine): Promise<OfferRow> => only(await findOffers(tx, [line.offer.id]));
 
 /** Each line's part of the price paid. Unless the vendor says otherwise, they were paid what the collector accepted. */
 function pricesPaid(lines: FullLine[], paid: DealSale['price']): (number | null)[] {
-  const agreed = lines.map(({ price, offer }) => price ?? offer.price);
+  const agreed = lines.map(({ price, offer }) => totalPrice(price ?? offer.price, offer.qty));
   return paid == null ? agreed : sharePrice(paid, agreed);
 }
 
@@ -26,10 +27,10 @@ async function offerToSell(tx: Db, catalog: Catalog, line: FullLine): Promise<Of
   if (offer.itemId) return offer;
   const [match] = await matchVendor({ db: tx, catalog }, offer.vendorId, [line]);
   const [row, another] = match?.rows ?? [];
-  return row && !row.uncertain && !another ? { ...offer, ...copyOf(row) } : offer;
+  return row && !row.uncertain && !another ? { ...offer, ...copyOf(row, offer.qty) } : offer;
 }
 
-/** Lowers each offered copy by one, and refuses if one has sold out. */
+/** Lowers the stock by the copies on offer, and refuses if one has sold out. */
 async function sell(
   transaction: Transaction,
   catalog: Catalog,
@@ -40,7 +41,7 @@ async function sell(
   const prices = pricesPaid(lines, price);
   for (const [at, line] of lines.entries()) {
     const offer = await offerToSell(transaction.tx, catalog, line);
-    const sale = { id: randomUUID(), vendorId, soldById, showId, walkUp: false, qty: 1, price: prices[at] };
+    const sale = { id: randomUUID(), vendorId, soldById, showId, walkUp: false, qty: offer.qty, price: prices[at] };
     await recordSale(transaction, offer.itemId ? { ...sale, itemId: offer.itemId } : { ...sale, card: line.card });
     await linkSale(transaction.tx, deal.id, offer.id, sale.id);
     await saveOffers(transaction, [{ ...offer, sold: true }]);
@@ -80,6 +81,12 @@ export function setSold(
     else if (soldLines.length === 0) await sell(transaction, ctx.catalog, full, { soldById: actor.id, price });
     else if (price != null) await correctPrice(tx, soldLines, price);
 
+    const purchases = full.lines.map((line) => ({
+      offerId: line.offer.id,
+      asked: line,
+      qty: sold ? line.offer.qty : 0,
+    }));
+    if (sold || soldLines.length > 0) await tickOffBought(transaction, full.deal.collectorId, purchases);
     await endUntrueOffers(transaction, [vendorId]);
     events.changed('deal', full.deal.id);
     return readDeal(tx, full.deal.id, vendorId, now);

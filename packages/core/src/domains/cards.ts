@@ -44,12 +44,3 @@ export const gradeSchema = z.object({
   value: z.number('Enter a grade').min(0.5, 'Grades run from 0.5 to 10').max(10, 'Grades run from 0.5 to 10'),
 });
 export type Grade = z.infer<typeof gradeSchema>;
-
-/** What a collector is after: the part of a ping that stock is matched against. */
-export interface Want {
-  card: Card;
-  variant: string | null;
-  grade: Grade | null;
-  /** It orders the matching rows, and never rules one out. */
-  condition?: string | null;
-}

@@ -4,8 +4,8 @@ import type { CommandTable, RefusalTable } from '../protocol/command';
 import { emptyReply, idField, idParams, priceField, timeValue } from '../protocol/fields';
 import { pageOf, pageQuery } from '../protocol/paging';
 import { route } from '../protocol/route';
+import { askSchema } from './asks';
 import { showRoleSchema } from './attendance';
-import { cardSchema, gradeSchema } from './cards';
 import { tableRefSchema } from './floor';
 import { offerSchema } from './offers';
 import { reputationSchema } from './xp';
@@ -17,15 +17,12 @@ export const ratingSchema = z.object({ stars: z.int(STAR_RANGE).min(1, STAR_RANG
 const dealSaleSchema = z.object({ sold: z.boolean(), price: priceField.nullish() });
 export type DealSale = z.infer<typeof dealSaleSchema>;
 
-/** What the collector asked for. */
-const asked = z.object({ card: cardSchema, variant: z.string().nullable(), grade: gradeSchema.nullable() });
-
-/** `price` is what the collector accepted, and `offer` is as it is now. */
-const dealLineSchema = asked.extend({ price: z.number().nullable(), offer: offerSchema });
+/** What the collector asked for. `price` is what they accepted for each copy, and `offer` is as it is now. */
+const dealLineSchema = askSchema.extend({ price: z.number().nullable(), offer: offerSchema });
 export type DealLine = z.infer<typeof dealLineSchema>;
 
 /** One or more accepted offers at one table, as one of the two sides sees them. Its card is its first line's. */
-export const dealSchema = asked.extend({
+export const dealSchema = askSchema.extend({
   id: idField,
   pingId: idField.nullable(),
   vendorId: idField,

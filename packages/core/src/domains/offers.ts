@@ -32,7 +32,9 @@ export type OfferEnding = z.infer<typeof offerEndingSchema>;
 /** One copy that a vendor offers to one collector. */
 export const offerSchema = z.object({
   offerId: idField,
-  /** Null for "ask at the table", and once the offer has ended. */
+  /** How many of the copies asked for the vendor has. */
+  qty: z.number(),
+  /** For each copy. Null for "ask at the table", and once the offer has ended. */
   price: z.number().nullable(),
   /** Null for a card that is not in the vendor's stock. */
   copy: offeredCopySchema.nullable(),

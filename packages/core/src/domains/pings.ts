@@ -4,8 +4,9 @@ import type { CommandTable, RefusalTable } from '../protocol/command';
 import { emptyReply, idField, idParams, priceField, textField, timeValue } from '../protocol/fields';
 import { route } from '../protocol/route';
 import { MINUTE } from '../rules/time';
+import { askFields, askSchema, oneWayOfGrading } from './asks';
 import { showRoleSchema } from './attendance';
-import { cardIdField, cardSchema, gradeSchema, variantField, type Card } from './cards';
+import { cardIdField, cardSchema, type Card } from './cards';
 import { tableRefSchema } from './floor';
 import { matchSchema, type Match } from './stock';
 import { offerEndingSchema, offerSchema } from './offers';
@@ -29,13 +30,9 @@ export type PingStatus = z.infer<typeof pingStatusSchema>;
 export const LIVE_STATUSES: readonly PingStatus[] = ['open', 'answered'];
 export const isLiveStatus = (status: PingStatus): boolean => LIVE_STATUSES.includes(status);
 
-const pingBase = z.object({
+const pingBase = askSchema.extend({
   id: idField,
   showId: idField,
-  card: cardSchema,
-  variant: z.string().nullable(),
-  grade: gradeSchema.nullable(),
-  condition: z.string().nullable(),
   note: z.string().nullable(),
   createdAt: timeValue,
   expiresAt: timeValue,
@@ -82,7 +79,7 @@ export const sentPingSchema = pingBase.extend({
 export type SentPing = z.infer<typeof sentPingSchema>;
 
 /** A live ping as one vendor sees it. Unknown facts are absent, and so is `myAnswer` until they answer. */
-export const incomingPingSchema = pingBase.partial({ variant: true, grade: true, condition: true }).extend({
+export const incomingPingSchema = pingBase.extend({
   card: cardSchema.omit({ setCode: true, year: true }).partial().required({ id: true, category: true, name: true }),
   collector: z.object({ id: idField, displayName: z.string(), reputation: reputationSchema }),
   match: matchSchema.nullable(),
@@ -90,15 +87,14 @@ export const incomingPingSchema = pingBase.partial({ variant: true, grade: true,
 });
 export type IncomingPing = z.infer<typeof incomingPingSchema>;
 
-export const pingDraftSchema = z.object({
-  id: idField,
-  showId: idField,
-  cardId: cardIdField,
-  variant: variantField.nullish(),
-  grade: gradeSchema.nullish(),
-  condition: textField(40).nullish(),
-  note: textField(PING_RULES.noteLength).nullish(),
-});
+export const pingDraftSchema = z
+  .object({
+    id: idField,
+    showId: idField,
+    ...askFields,
+    note: textField(PING_RULES.noteLength).nullish(),
+  })
+  .check(oneWayOfGrading);
 export type PingDraft = z.infer<typeof pingDraftSchema>;
 
 const pingRef = z.object({ pingId: idField });

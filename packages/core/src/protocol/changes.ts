@@ -10,6 +10,7 @@ export const personalKinds = [
   'buylist',
   'onMyWay',
   'sentPings',
+  'wants',
   'answeringVendors',
   'earlierOffers',
   'deals',

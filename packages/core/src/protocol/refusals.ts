@@ -14,6 +14,7 @@ import { pingRefusals } from '../domains/pings';
 import { raffleRefusals } from '../domains/raffles';
 import { rosterRefusals } from '../domains/roster';
 import { showRefusals } from '../domains/shows';
+import { wantRefusals } from '../domains/wants';
 import type { RefusalTable } from './command';
 
 export const refusals = {
@@ -42,6 +43,7 @@ export const refusals = {
   ...raffleRefusals,
   ...rosterRefusals,
   ...showRefusals,
+  ...wantRefusals,
 } as const satisfies RefusalTable;
 
 export type RefusalCode = keyof typeof refusals;

@@ -1,4 +1,4 @@
-import { isOver, type Want } from '@card-show/core';
+import { isOver, termsOf, type Ask } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
@@ -13,7 +13,7 @@ import { readDeal } from './views';
 /** An offer as `acceptOffer` returned it, and what the collector had asked for. */
 export interface AcceptedOffer {
   offer: OfferRow;
-  asked: Want;
+  asked: Ask;
 }
 
 /**
@@ -33,13 +33,12 @@ export async function openDeal(
   const offers = accepted.map(({ offer }) => offer);
   const pingId = offers.find((offer) => offer.pingId)?.pingId;
   const deal = await writeDeal(tx, { pingId, vendorId, collectorId, showId: show.id, createdAt: now });
-  const lines = accepted.map(({ offer, asked: { card, variant, grade } }, position) => ({
+  const lines = accepted.map(({ offer, asked }, position) => ({
     dealId: deal.id,
     offerId: offer.id,
     position,
-    card,
-    variant,
-    grade,
+    card: asked.card,
+    ...termsOf(asked),
     price: offer.acceptedPrice,
   }));
   await saveOffers(transaction, offers);

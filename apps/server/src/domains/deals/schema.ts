@@ -1,4 +1,4 @@
-import type { Card, Grade, ShowRole } from '@card-show/core';
+import type { ShowRole } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -6,7 +6,6 @@ import {
   check,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -17,7 +16,7 @@ import {
 import { users } from '../auth/schema';
 import { instant, money } from '../../db/columns';
 import { sales } from '../inventory/schema';
-import { offers, pings } from '../pings/schema';
+import { askColumns, offers, pings } from '../pings/schema';
 import { shows } from '../shows/schema';
 
 const person = () =>
@@ -66,10 +65,8 @@ export const dealLines = pgTable(
       .references(() => offers.id),
     position: integer().notNull(),
     /** What the collector asked for. */
-    card: jsonb().$type<Card>().notNull(),
-    variant: text(),
-    grade: jsonb().$type<Grade>(),
-    /** What they accepted. */
+    ...askColumns,
+    /** What they accepted, for each copy. */
     price: money(),
     saleId: uuid().references(() => sales.id),
   },
@@ -108,6 +105,7 @@ export const ratings = pgTable(
     index('ratings_waiting').on(table.raterId, table.role, table.showId, table.place).where(isWaiting),
     index('ratings_given').on(table.raterId, table.role, table.place).where(isGiven),
     index('ratings_received').on(table.ratedId, table.role, table.place).where(isGiven),
+    index('ratings_by_time').on(table.ratedAt),
     check('ratings_stars', sql`${table.stars} between 1 and 5`),
   ],
 );

@@ -1,4 +1,12 @@
-import { ratingDeadline, sumOfPrices, type Deal, type DealLine, type IsoTime, type ShowRole } from '@card-show/core';
+import {
+  ratingDeadline,
+  sumOfPrices,
+  totalPrice,
+  type Deal,
+  type DealLine,
+  type IsoTime,
+  type ShowRole,
+} from '@card-show/core';
 
 import { only } from '../../db/columns';
 import type { Db } from '../../db/database';
@@ -31,7 +39,7 @@ function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
   const role = sideOf(full, partyId);
   const partner = role === 'vendor' ? full.collector : { ...full.vendor, name: booth?.name ?? FORMER_VENDOR };
   const lines = full.lines.map(asLine);
-  const { card, variant, grade } = only(lines);
+  const { price, offer, ...asked } = only(lines);
   const offers = lines.map(({ offer }) => offer);
   return {
     id: deal.id,
@@ -43,11 +51,12 @@ function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
     table: booth?.tables[0] ?? null,
     createdAt: deal.createdAt,
     lines,
-    card,
-    variant,
-    grade,
-    price: sumOfPrices(lines.map(({ price }) => price)),
-    offer: { available: offers.some(({ ended }) => !ended), price: sumOfPrices(offers.map(({ price }) => price)) },
+    ...asked,
+    price: sumOfPrices(lines.map(({ price, offer }) => totalPrice(price, offer.qty))),
+    offer: {
+      available: offers.some(({ ended }) => !ended),
+      price: sumOfPrices(offers.map(({ price, qty }) => totalPrice(price, qty))),
+    },
     takenBack: deal.takenBack,
     pingClosed: full.pingClosed,
     sale: role === 'vendor' ? asSale(full.lines) : null,

@@ -13,5 +13,6 @@ export { packExport } from './pack';
 export { updateSalePrice } from './queries/sales';
 export { unlistedCards, unlistedPartsAt } from './queries/unlisted';
 export { readChanges, readInventory, searchStock } from './read';
-export { indexSets } from './rules/sets';
+export { judgeCondition } from './rules/conditions';
+export { indexSets, resolveSet } from './rules/sets';
 export { recordSale, sellToWalkUp, undoSale, undoWalkUpSale } from './sales';

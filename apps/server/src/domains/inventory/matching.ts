@@ -1,4 +1,4 @@
-import { idField, type Match, type MatchedRow, type Want } from '@card-show/core';
+import { idField, type Match, type MatchedRow, type Ask } from '@card-show/core';
 
 import type { Context } from '../../context/context';
 import type { Db } from '../../db/database';
@@ -6,18 +6,19 @@ import { groupBy, inBatches } from '../../lib/lists';
 import { asMatchedRow, storedIdentity } from './items';
 import { findCandidates, type Candidate, type CandidateSearch, type Vendors } from './queries/candidates';
 import { findItems, type ItemKey } from './queries/items';
+import { judgeCondition } from './rules/conditions';
 import { judge, targetFor } from './rules/fit';
 import type { Target } from './rules/target';
 
 const ROWS_UNDER_BADGE = 3;
 /** Keeps each query short, since on the embedded database a vendor's answer waits for it. */
-const WANTS_PER_QUERY = { hall: 25, oneVendor: 500 };
+const ASKS_PER_QUERY = { hall: 25, oneVendor: 500 };
 
 /** Inside a transaction, `db` is that transaction's. */
 type Reader = Pick<Context, 'db' | 'catalog'>;
 
 interface Search {
-  want: Want;
+  ask: Ask;
   target: Target;
 }
 
@@ -36,19 +37,13 @@ function whereToLook(searches: Search[]): CandidateSearch {
   return { cardIds: printings, resolvedNames, unresolvedNames: namesOf(searches) };
 }
 
-/** Whether a row is in the condition that was wished for: "Near Mint", which files also write as "NM". */
-function isInCondition({ condition }: MatchedRow, wish: Want['condition']): boolean {
-  if (!wish || !condition) return false;
-  const [written, wished] = [condition.toLowerCase(), wish.toLowerCase()];
-  return written.startsWith(wished) || written === wished.replace(/(\S)\S*\s*/g, '$1');
-}
-
-/** The first row's price fills in the answer: certain rows lead, then the wished condition, a stated number, and price. */
-function bestFirst(fits: Fit[], { condition }: Want): Fit[] {
+/** The first row's price fills in the answer: certain rows lead, then a good enough condition, a stated number, and price. */
+function bestFirst(fits: Fit[], { condition }: Ask): Fit[] {
+  const shortfall = (row: MatchedRow): number => ['certain', 'uncertain', null].indexOf(judgeCondition(row, condition));
   return fits.sort(
     ({ row: a }, { row: b }) =>
       Number(!!a.uncertain) - Number(!!b.uncertain) ||
-      Number(isInCondition(b, condition)) - Number(isInCondition(a, condition)) ||
+      shortfall(a) - shortfall(b) ||
       Number(!a.number) - Number(!b.number) ||
       (a.price ?? Number.MAX_VALUE) - (b.price ?? Number.MAX_VALUE) ||
       (a.id < b.id ? -1 : 1),
@@ -56,34 +51,34 @@ function bestFirst(fits: Fit[], { condition }: Want): Fit[] {
 }
 
 /** One vendor's match, if any of their candidates fits. */
-function matchAmong(candidates: Candidate[], { want, target }: Search, maxRows: number): Match | undefined {
+function matchAmong(candidates: Candidate[], { ask, target }: Search, maxRows: number): Match | undefined {
   const fits = new Map<string, Fit>();
   for (const item of candidates) {
-    const verdict = judge({ listing: item.listing, identity: storedIdentity(item) }, want, target);
+    const verdict = judge({ listing: item.listing, identity: storedIdentity(item) }, ask, target);
     if (!verdict) continue;
     const row = asMatchedRow(item, { name: item.listName, priceRule: item.priceRule });
     if (verdict === 'uncertain') row.uncertain = true;
     fits.set(item.id, { item, row });
   }
   if (fits.size === 0) return undefined;
-  const sorted = bestFirst([...fits.values()], want);
+  const sorted = bestFirst([...fits.values()], ask);
   return {
     qty: sorted.reduce((sum, { item }) => sum + item.qty + item.hiddenQty, 0),
     rows: sorted.slice(0, maxRows).map(({ row }) => row),
   };
 }
 
-/** For each want, the matches of these vendors, by vendor. */
+/** For each ask, the matches of these vendors, by vendor. */
 export async function matchStock(
   { db, catalog }: Reader,
   vendors: Vendors,
-  wants: Want[],
+  asks: Ask[],
   maxRows = ROWS_UNDER_BADGE,
 ): Promise<Map<string, Match>[]> {
   const isOneVendor = 'vendorIds' in vendors && vendors.vendorIds.length === 1;
   const matches: Map<string, Match>[] = [];
-  for (const some of inBatches(wants, WANTS_PER_QUERY[isOneVendor ? 'oneVendor' : 'hall'])) {
-    const searches = some.map((want) => ({ want, target: targetFor(catalog, want) }));
+  for (const some of inBatches(asks, ASKS_PER_QUERY[isOneVendor ? 'oneVendor' : 'hall'])) {
+    const searches = some.map((ask) => ({ ask, target: targetFor(catalog, ask) }));
     const byName = groupBy(await findCandidates(db, vendors, whereToLook(searches)), (item) => item.nameHash);
     for (const search of searches) {
       const named = search.target.nameHashes.flatMap((name) => byName.get(name) ?? []);
@@ -98,19 +93,19 @@ export async function matchStock(
   return matches;
 }
 
-/** For each want, the matches of the vendors attending the show, or of `among`, who must be attending it. */
+/** For each ask, the matches of the vendors attending the show, or of `among`, who must be attending it. */
 export function matchShow(
   reader: Reader,
   showId: string,
-  wants: Want[],
+  asks: Ask[],
   among?: string[],
 ): Promise<Map<string, Match>[]> {
-  return matchStock(reader, among ? { vendorIds: among } : { showId }, wants);
+  return matchStock(reader, among ? { vendorIds: among } : { showId }, asks);
 }
 
-/** For each want, this vendor's match. */
-export async function matchVendor(reader: Reader, vendorId: string, wants: Want[]): Promise<(Match | null)[]> {
-  return (await matchStock(reader, { vendorIds: [vendorId] }, wants)).map((matches) => matches.get(vendorId) ?? null);
+/** For each ask, this vendor's match. */
+export async function matchVendor(reader: Reader, vendorId: string, asks: Ask[]): Promise<(Match | null)[]> {
+  return (await matchStock(reader, { vendorIds: [vendorId] }, asks)).map((matches) => matches.get(vendorId) ?? null);
 }
 
 /** Those of these items that can be offered now: in stock, and not left at home. */

@@ -38,7 +38,7 @@ function offerAfter(
 ): OfferRow | null {
   const { pingId, vendorId, offeredById, price = null } = given;
   if (given.answer !== 'have') return offer && endOffer(offer, 'withdrawn');
-  const terms = { ...chooseCopy(offer, matching, given.itemId), price, offeredById };
+  const terms = { ...chooseCopy(offer, matching, ping.qty, given.itemId), price, offeredById };
   const parties = { pingId, vendorId, showId: ping.showId, collectorId: ping.collectorId };
   return offer ? changeOffer(offer, terms) : makeOffer(parties, terms, now);
 }

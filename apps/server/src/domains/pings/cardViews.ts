@@ -11,7 +11,7 @@ import { requireAttendance } from '../shows';
 export async function noticeCardView(ctx: Context, actor: Actor, showId: string, cardId: string): Promise<void> {
   await requireAttendance(ctx.db, actor.id, showId, 'collector');
   const card = await findCard(ctx, { userId: actor.id, showId, cardId });
-  const [matches = []] = await matchShow(ctx, showId, [{ card, variant: null, grade: null }]);
+  const [matches = []] = await matchShow(ctx, showId, [{ card }]);
   const stockists = [...matches].filter(([vendorId]) => vendorId !== actor.id);
   const once = { limit: 1, windowMs: PING_RULES.searchNoticeGapMs };
   if (stockists.length === 0 || !(await spendAttempt(ctx, `view:${showId}:${card.id}`, once))) return;

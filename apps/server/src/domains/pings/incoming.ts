@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { Match, Want } from '@card-show/core';
+import type { Match, Ask } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import { batched } from '../../lib/batched';
@@ -18,7 +18,7 @@ async function addMatches(
   ctx: Context,
   showId: string,
   vendorIds: string[],
-  live: (Want & { id: string })[],
+  live: (Ask & { id: string })[],
   own: OwnParts,
 ): Promise<void> {
   const add = (vendorId: string, ping: { id: string } | undefined, match: Match | null): void => {

@@ -8,7 +8,18 @@ import {
   type PingStatus,
 } from '@card-show/core';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
 import { instant, money } from '../../db/columns';
@@ -16,6 +27,18 @@ import { shows } from '../shows/schema';
 
 /** Literal text, so that the planner sees that the partial indexes apply to prepared statements. */
 export const hasLiveStatus = sql.raw(`"pings"."status" in ('${LIVE_STATUSES.join("', '")}')`);
+
+/** An `Ask`, as pings, wants and deals' lines store it. */
+export const askColumns = {
+  card: jsonb().$type<Card>().notNull(),
+  anyPrinting: boolean().notNull().default(false),
+  qty: integer().notNull().default(1),
+  variant: text(),
+  grade: jsonb().$type<Grade>(),
+  minGrade: doublePrecision(),
+  rawOrGraded: boolean().notNull().default(false),
+  condition: text(),
+};
 
 export const pings = pgTable(
   'pings',
@@ -27,10 +50,7 @@ export const pings = pgTable(
     collectorId: uuid()
       .notNull()
       .references(() => users.id),
-    card: jsonb().$type<Card>().notNull(),
-    variant: text(),
-    grade: jsonb().$type<Grade>(),
-    condition: text(),
+    ...askColumns,
     note: text(),
     status: text().$type<PingStatus>().notNull(),
     reached: integer().notNull(),
@@ -87,6 +107,8 @@ export const offers = pgTable(
     /** One of the vendor's stock items, and what it was when offered. Both are null for a card that is in no list. */
     itemId: uuid(),
     copy: jsonb().$type<OfferedCopy>(),
+    /** How many of that copy, at `price` each. */
+    qty: integer().notNull().default(1),
     price: money(),
     /** Latest first. An acceptance of one of them may still be on its way. */
     formerPrices: jsonb().$type<(number | null)[]>().notNull().default([]),

@@ -1,4 +1,4 @@
-import { addMs, PING_RULES, type Card, type IsoTime, type PingDraft, type SentPing } from '@card-show/core';
+import { addMs, PING_RULES, termsOf, type Card, type IsoTime, type PingDraft, type SentPing } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
@@ -37,9 +37,7 @@ function judge({ collectorId, draft, card }: Send, known: Circumstances): PingWi
       showId: draft.showId,
       collectorId,
       card,
-      variant: draft.variant || null,
-      grade: draft.grade ?? null,
-      condition: draft.condition || null,
+      ...termsOf(draft),
       note: draft.note || null,
       status: 'open',
       reached: known.vendorsAtShow - Number(known.isAlsoVendor),

@@ -1,5 +1,7 @@
 import {
   isLiveStatus,
+  statedTerms,
+  termsOf,
   type AnswerState,
   type IncomingPing,
   type IsoTime,
@@ -21,8 +23,8 @@ export const statusAt = (ping: Pick<PingRow, 'status' | 'expiresAt'>, now: IsoTi
 
 export const isLive = (ping: PingRow, now: IsoTime): boolean => isLiveStatus(statusAt(ping, now));
 
-function common({ id, showId, card, variant, grade, condition, note, createdAt, expiresAt }: PingRow) {
-  return { id, showId, card, variant, grade, condition, note, createdAt, expiresAt };
+function common({ id, showId, card, note, createdAt, expiresAt }: PingRow) {
+  return { id, showId, card, note, createdAt, expiresAt };
 }
 
 export function asSent(ping: PingRow, withOffers: PingResponse[], now: IsoTime): SentPing {
@@ -31,7 +33,16 @@ export function asSent(ping: PingRow, withOffers: PingResponse[], now: IsoTime):
   const endedOffers = withOffers
     .flatMap(({ vendorId, businessName, ended }) => (ended ? { vendorId, businessName, ended } : []))
     .sort((a, b) => a.vendorId.localeCompare(b.vendorId));
-  return { ...common(ping), status: statusAt(ping, now), reached, responses, endedOffers, notCount, rev };
+  return {
+    ...common(ping),
+    ...termsOf(ping),
+    status: statusAt(ping, now),
+    reached,
+    responses,
+    endedOffers,
+    notCount,
+    rev,
+  };
 }
 
 /** Every vendor's phone parses this, so it leaves out what is unknown or not shown. */
@@ -40,7 +51,7 @@ export function asIncoming(ping: PingRow, { id, displayName, xp, stars }: Collec
   const known = <T extends object>(facts: T): T =>
     Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null)) as T;
   const collector = { id, displayName, reputation: reputationOf(xp, stars) };
-  return { ...known(common(ping)), card: known(card), note: ping.note, collector };
+  return { ...common(ping), ...statedTerms(ping), card: known(card), collector };
 }
 
 export const FORMER_VENDOR = 'Former vendor';

@@ -15,6 +15,7 @@ import { pingEndpoints } from './pings';
 import { raffleEndpoints } from './raffles';
 import { rosterEndpoints } from './roster';
 import { showEndpoints } from './shows';
+import { wantEndpoints } from './wants';
 import { xpEndpoints } from './xp';
 
 export const endpoints: Endpoint[] = [
@@ -34,5 +35,6 @@ export const endpoints: Endpoint[] = [
   ...raffleEndpoints,
   ...rosterEndpoints,
   ...showEndpoints,
+  ...wantEndpoints,
   ...xpEndpoints,
 ];

@@ -73,6 +73,7 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   buylist: { heardBy: [thePerson], alsoChanges: { map: find.showsSellingAt } },
   /** The on-my-way notices that they have sent or received. */
   onMyWay: { heardBy: [thePerson] },
+  wants: { heardBy: [thePerson] },
   sentPings: { heardBy: [thePerson] },
   /** The titles and averages of those who have answered them. */
   answeringVendors: { heardBy: [thePerson] },

@@ -36,7 +36,7 @@ export function CopyFields({ card, copy, unstated, onChange }: Props): ReactElem
         key={card.id}
         unstated={unstated}
         variants={card.variants}
-        value={copy.variant}
+        value={copy.variant ?? null}
         onChange={(variant) => onChange({ variant })}
       />
       <ChoiceRow

@@ -1,4 +1,4 @@
-import { PAGE_LENGTH, type Deal, type ShowRole, type TableRef, type Want } from '@card-show/core';
+import { PAGE_LENGTH, type Deal, type ShowRole, type TableRef, type Ask } from '@card-show/core';
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
@@ -18,14 +18,15 @@ const ratingBy = (role: ShowRole): SQL<{ stars: number | null; ratedAt: string |
 
 type Person = { name: string; xp: number; stars: number[] };
 
-export interface FullLine extends Want {
+export interface FullLine extends Ask {
   price: number | null;
   offer: ShownOffer;
   sale: { id: string; itemId: string | null; price: number | null } | null;
 }
 
 const lines = sql`
-  select card, variant, grade, price,
+  select card, any_printing as "anyPrinting", qty, variant, grade, min_grade as "minGrade",
+    raw_or_graded as "rawOrGraded", price,
     (select ${shownOffer} from offers where offers.id = offer_id) as offer,
     ${related(sql`select id, item_id as "itemId", price from sales where id = sale_id`)} as sale
   from deal_lines where deal_id = deals.id order by position`;

@@ -1,11 +1,12 @@
-import type { Want } from '@card-show/core';
+import type { Ask } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
 
 import type { CatalogLookups } from '../../catalog';
 import { oncePer } from '../../../lib/oncePer';
 import type { Listing } from '../listing';
+import { isPrintingOf, judgeByName, widenTarget } from './anyPrinting';
 import { judgeByWords } from './described';
-import { gradesAgree } from './grades';
+import { meetsGrade } from './grades';
 import type { Identity } from './identity';
 import { judgeParallel } from './sports/sportsCard';
 import { targetOf, type Target } from './target';
@@ -19,24 +20,48 @@ export interface IdentifiedListing {
 
 const targetsOf = oncePer<CatalogLookups, LRUCache<string, Target>>(() => new LRUCache({ max: 5_000 }));
 
-export function targetFor(catalog: CatalogLookups, { card }: Pick<Want, 'card'>): Target {
+function anyPrintingOf(catalog: CatalogLookups, exact: Target): Target {
+  const target = widenTarget(catalog, exact);
+  const known = new Map<string, Target | null>();
+  function printing(cardId: string): Target | null {
+    if (!known.has(cardId)) {
+      const card = catalog.card(cardId);
+      const candidate = card && targetOf(catalog, card);
+      known.set(cardId, candidate && isPrintingOf(candidate, target) ? candidate : null);
+    }
+    return known.get(cardId) ?? null;
+  }
+  return { ...target, printing };
+}
+
+export function targetFor(catalog: CatalogLookups, { card, anyPrinting }: Ask): Target {
   const targets = targetsOf(catalog);
-  let target = targets.get(card.id);
-  if (!target) targets.set(card.id, (target = targetOf(catalog, card)));
+  const key = anyPrinting ? `any ${card.id}` : card.id;
+  let target = targets.get(key);
+  if (!target) {
+    const exact = targetOf(catalog, card);
+    targets.set(key, (target = anyPrinting ? anyPrintingOf(catalog, exact) : exact));
+  }
   return target;
 }
 
 function judgePrinting(row: Listing, identity: Identity, target: Target): Verdict {
-  if (!target.listed) return judgeByWords(row, identity, target);
-  return identity.cardIds.includes(target.card.id) ? certainIf(identity.cardIds.length === 1) : null;
+  const { cardIds } = identity;
+  if (target.printing && cardIds.length === 0) return judgeByName(row, identity, target);
+  if (!target.printing && !target.listed) return judgeByWords(row, identity, target);
+  const asked = cardIds.filter((cardId) => cardId === target.card.id || target.printing?.(cardId));
+  return asked.length > 0 ? certainIf(asked.length === cardIds.length) : null;
 }
 
-/** Whether an item earns the badge for a ping. A wrong badge is worse than a missing one. */
-export function judge({ listing, identity }: IdentifiedListing, { grade, variant }: Want, target: Target): Verdict {
-  if (!gradesAgree(listing.grade, grade)) return null;
+/** Whether an item earns the badge for a ping or a want. A wrong badge is worse than a missing one. */
+export function judge({ listing, identity }: IdentifiedListing, ask: Ask, target: Target): Verdict {
+  if (!meetsGrade(listing.grade, ask)) return null;
   const row = identity.reading ? { ...listing, ...identity.reading } : listing;
   const printing = judgePrinting(row, identity, target);
   if (!printing) return null;
-  if (target.card.category === 'sports') return weakest(printing, judgeParallel(row, target, variant));
-  return variant ? weakest(printing, judgeVariant(row, target, variant)) : printing;
+  // Each printing has variants of its own.
+  const [cardId] = identity.cardIds;
+  const own = (cardId && target.printing?.(cardId)) || target;
+  if (own.card.category === 'sports') return weakest(printing, judgeParallel(row, own, ask.variant ?? null));
+  return ask.variant ? weakest(printing, judgeVariant(row, own, ask.variant)) : printing;
 }

@@ -1,4 +1,4 @@
-import { foldText, gradeSchema, type Grade } from '@card-show/core';
+import { foldText, gradeSchema, type Ask, type Grade } from '@card-show/core';
 
 const COMPANIES = 'PSA|BGS|BVG|BCCG|CGC|CSG|SGC|CBCS|PGX|HGA|GMA|AGS|ARS|ISA|KSA|PCA|VGA|WATA|Beckett';
 const FULL_NAMES: Record<string, string> = {
@@ -22,9 +22,11 @@ export function companyOf(text: string): string {
   return FULL_NAMES[words] ?? words.toUpperCase();
 }
 
-export function gradesAgree(row: Grade | undefined, want: Grade | null): boolean {
-  if (!row || !want) return !row && !want;
-  return row.value === want.value && row.company === companyOf(want.company);
+export function meetsGrade(slab: Grade | undefined, { grade, minGrade, rawOrGraded }: Ask): boolean {
+  if (rawOrGraded) return true;
+  if (!slab) return !grade && !minGrade;
+  if (minGrade) return slab.value >= minGrade;
+  return !!grade && slab.value === grade.value && slab.company === companyOf(grade.company);
 }
 
 /** A slab named in running text, such as a title, with the words that name it. */

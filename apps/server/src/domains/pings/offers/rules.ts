@@ -7,7 +7,7 @@ import { Refusal } from '../../../lib/refusal';
 import type { OfferRow } from '../schema';
 
 type Parties = Pick<OfferRow, 'showId' | 'vendorId' | 'collectorId' | 'pingId'>;
-type ChosenCopy = Pick<OfferRow, 'itemId' | 'copy'>;
+type ChosenCopy = Pick<OfferRow, 'itemId' | 'copy' | 'qty'>;
 type Terms = ChosenCopy & Pick<OfferRow, 'price' | 'offeredById'>;
 
 const NOT_ACCEPTED = { accepted: false, acceptedPrice: null };
@@ -16,15 +16,25 @@ function requireUnsold(offer: OfferRow): void {
   if (offer.sold) throw new Refusal('ALREADY_SOLD');
 }
 
-export const copyOf = (row: MatchedRow): ChosenCopy => ({ itemId: row.id, copy: offeredCopySchema.parse(row) });
+/** As many of it as were asked for, or as the vendor has. */
+export const copyOf = (row: MatchedRow, askedQty: number): ChosenCopy => ({
+  itemId: row.id,
+  copy: offeredCopySchema.parse(row),
+  qty: Math.min(askedQty, row.qty),
+});
 
 /** The item that the vendor picked, or else the one on offer already, or else the first that matches. */
-export function chooseCopy(before: OfferRow | null, matching: MatchedRow[], pickedId?: string | null): ChosenCopy {
+export function chooseCopy(
+  before: OfferRow | null,
+  matching: MatchedRow[],
+  askedQty: number,
+  pickedId?: string | null,
+): ChosenCopy {
   if (before?.itemId && !before.ended && (pickedId ?? before.itemId) === before.itemId)
-    return { itemId: before.itemId, copy: before.copy };
+    return { itemId: before.itemId, copy: before.copy, qty: before.qty };
   const row = pickedId ? matching.find(({ id }) => id === pickedId) : matching[0];
   if (pickedId && !row) throw new Refusal('COPY_NOT_IN_STOCK');
-  return row ? copyOf(row) : { itemId: null, copy: null };
+  return row ? copyOf(row, askedQty) : { itemId: null, copy: null, qty: askedQty };
 }
 
 export function makeOffer(parties: Parties, terms: Terms, now: IsoTime): OfferRow {

@@ -11,7 +11,7 @@ import { hasLiveStatus, isOpenOffer, offers, pings, type OfferRow } from '../sch
 
 const { placeholder } = sql;
 
-const SHOWN = ['id', 'price', 'copy', 'offeredById', 'accepted', 'acceptedPrice', 'sold', 'ended'] as const;
+const SHOWN = ['id', 'qty', 'price', 'copy', 'offeredById', 'accepted', 'acceptedPrice', 'sold', 'ended'] as const;
 
 /** What an `Offer` is made from. */
 export type ShownOffer = Pick<OfferRow, (typeof SHOWN)[number]>;
@@ -73,6 +73,7 @@ const upsertOffers = oncePer((db: Db) =>
         offeredById: sql`excluded.offered_by_id`,
         itemId: sql`excluded.item_id`,
         copy: sql`excluded.copy`,
+        qty: sql`excluded.qty`,
         price: sql`excluded.price`,
         formerPrices: sql`excluded.former_prices`,
         accepted: sql`excluded.accepted`,

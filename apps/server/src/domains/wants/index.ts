@@ -1,0 +1,6 @@
+export { addWants } from './add';
+export { editWants, removeWants } from './edit';
+export { isWithinLimits } from './limits';
+export { readWants } from './list';
+export { findWants, forgetWantsOf } from './queries';
+export { tickOffBought } from './tickOff';
