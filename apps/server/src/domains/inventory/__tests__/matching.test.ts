@@ -234,6 +234,7 @@ badges("slabs' labels", [
   ['an art before it', label('2021,POKEMON SWORD & SHIELD EVOLVING SKIES,215,FA/UMBREON VMAX,SECRET'), [listed('Umbreon VMAX', '215', psa9)], [listed('Umbreon VMAX', '214', psa9)]],
   ['a shortened name', label('2022,POKEMON SWORD & SHIELD ASTRAL RADIANCE,198,FA/ORGN.FRM.DIALGA VSTAR,'), [listed('Origin Forme Dialga VSTAR', '', psa9)], []],
   ['an English set code', label('2023,POKEMON MEW EN-151,199,CHARIZARD ex,', '2023,POKEMON MEW EN-151,175,PSYDUCK,'), [listed('Charizard ex', '199', psa9), listed('Psyduck', '', psa9)], [listed('コダック', '', psa9)]],
+  ['a code beside a name of its own', label('2026,POKEMON MEP EN-ME BLACK STAR PROMO,044,LITTEN,FIRST PARTNER COLLECTION'), [listed('Litten', '', psa9)], []],
   ['a Japanese one', label('2023,POKEMON JAPANESE SV2a-POKEMON 151,175,PSYDUCK,ART RARE'), [listed('コダック', '', psa9)], [listed('可達鴨', '', psa9), listed('Psyduck', '', psa9)]],
   ['a language that the catalogue lacks', label('2023,POKEMON KOREAN SV2a-POKEMON CARD 151,175,PSYDUCK,'), [], ['コダック', '可達鴨', 'Psyduck'].map((name) => listed(name, '', psa9))],
   ['a Japanese set with no code', label('2022,POKEMON JAPANESE SWORD & SHIELD VSTAR UNIVERSE,205,FA/PIKACHU,'), [listed('ピカチュウ', '', psa9)], []],

@@ -21,6 +21,7 @@ const PACKS: Record<string, string[]> = {
     'Snorlax|Jungle|base2|27/64|Normal,1st Edition',
     'Charizard|Celebrations Classic Collection|cel25cc|CC002/25|Holo',
     'Origin Forme Dialga VSTAR|Astral Radiance|swsh10|198/189',
+    'Litten|MEP Black Star Promos|mep|044',
     'Psyduck|151|sv03.5|175/165',
     'コダック|ポケモンカード151|SV2a|175/165|||jp|Psyduck',
     '可達鴨|寶可夢卡牌151|SV2a|175/165|||tw|Psyduck',

@@ -131,11 +131,13 @@ function languageFor(cells: Cells, format: Format, inCondition: string | undefin
 }
 
 /** Everything in a row but its quantity and price. */
-export function readListing(cells: Cells, format: Format): Listing | RowFault {
+export function readListing(row: Cells, format: Format): Listing | RowFault {
+  // Notes are not kept, so a long one is no fault.
+  const cells = row.notes ? { ...row, notes: row.notes.slice(0, MAX_LENGTH.other) } : row;
   if (!cells.name) return new RowFault('The name is missing');
   for (const [field, cell] of Object.entries(cells)) {
     const max = field === 'name' || field === 'number' ? MAX_LENGTH[field] : MAX_LENGTH.other;
-    if (cell.length > max && field !== 'notes') return new RowFault(`${quoted(cell)} is longer than ${max} characters`);
+    if (cell.length > max) return new RowFault(`${quoted(cell)} is longer than ${max} characters`);
   }
   if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.name) && !cells.set) {
     return new RowFault('This row is a total, not a card');

@@ -137,8 +137,10 @@ function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: 
     const found = byText(written) ?? unwrapped(whole) ?? unwrapped(text);
     if (found) return found;
     const [prefix, code] = CODE_PREFIX.exec(text) ?? (text === whole ? null : LABEL_CODE.exec(text)) ?? [];
-    if (prefix && code) return afterCode(code, text.slice(prefix.length)) ?? only([]);
-    return only(byCode.get(codeKey(text)) ?? []);
+    if (!prefix || !code) return only(byCode.get(codeKey(text)) ?? []);
+    // A code with its language is the one printed on the card, so it holds however the name is worded.
+    const printed = / EN-$/i.test(prefix) ? byCode.get(codeKey(code)) : undefined;
+    return afterCode(code, text.slice(prefix.length)) ?? only(printed ?? []);
   }, 5_000);
 }
 
