@@ -1,7 +1,7 @@
 import { TAP_GUARD_MS } from '@card-show/core';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { Button, SwitchRow, TapSubject, Text } from '..';
+import { Button, Stack, SwitchRow, TapSubject } from '..';
 import { noteUncovered, TapGuard } from '../tapGuard';
 
 let now = 0;
@@ -18,9 +18,11 @@ const lift = () => fireEvent.press(screen.getByRole('button'), FINGER);
 describe('a button', () => {
   const onPress = jest.fn();
   const button = (label: string, subject = 'Ann') => (
-    <TapSubject value={subject}>
-      <Button label={label} onPress={onPress} />
-    </TapSubject>
+    <Stack>
+      <TapSubject value={subject}>
+        <Button label={label} onPress={onPress} />
+      </TapSubject>
+    </Stack>
   );
   function takes(tap: () => unknown = () => [land('button'), lift()]) {
     onPress.mockClear();
@@ -29,7 +31,7 @@ describe('a button', () => {
   }
 
   test('takes no tap just after it appears, changes its label, or passes to another person', () => {
-    render(<Text>Loading</Text>);
+    render(<Stack>{null}</Stack>);
     for (const next of [button('Approve'), button('Deny'), button('Deny', 'Bob')]) {
       screen.rerender(next);
       expect(takes()).toBe(false);

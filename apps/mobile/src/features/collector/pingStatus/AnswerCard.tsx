@@ -59,6 +59,7 @@ export const AnswerCard = memo(function AnswerCard({ card, leading, ...props }: 
             icon="navigate"
             label={t('answer.navigate')}
             spoken={t('answer.navigateSpoken', { vendor: businessName })}
+            meaning={price ?? 'no price'}
             onPress={navigate}
           />
         )}
