@@ -61,8 +61,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Card Show uploads the floor plan or sponsor picture that you choose.',
-        cameraPermission: false,
+        photosPermission: 'Card Show uploads the card photo, floor plan or sponsor picture that you choose.',
+        cameraPermission: 'Card Show takes a photo of the card that you are offering.',
         microphonePermission: false,
       },
     ],

@@ -4,6 +4,7 @@ import { APP_ID, type Project } from './projects';
 
 /** Every permission text that the app may carry. docs/phone-build.md says what each is for. */
 const USAGE_KEYS = [
+  'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',

@@ -1,6 +1,6 @@
 import type { StoredImage } from '@card-show/core';
 
-import { pickImage } from '../services/files';
+import { pickArtwork } from '../services/files/photos';
 import { useUploadImageMutation } from '../store/endpoints/images';
 import { useTask } from './useTask';
 
@@ -16,7 +16,7 @@ export function usePictureUpload(onStored: (image: StoredImage) => void): Pictur
   const [upload, { isLoading }] = useUploadImageMutation();
   const { run, problem } = useTask(
     async () => {
-      const file = await pickImage();
+      const file = await pickArtwork();
       if (file) onStored(await upload({ file }).unwrap());
     },
     { inline: true },

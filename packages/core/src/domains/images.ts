@@ -4,7 +4,15 @@ import type { RefusalTable } from '../protocol/command';
 import { idField, idParams } from '../protocol/fields';
 import { route } from '../protocol/route';
 
-export const IMAGE_LIMITS = { bytes: 10_000_000, pixels: 50_000_000, storedEdge: 3000 } as const;
+export const IMAGE_LIMITS = {
+  bytes: 25_000_000,
+  /** A "50 MP" picture has up to 50.4 million. */
+  pixels: 51_000_000,
+  /** For a JPEG that is not progressive, as cameras write it. */
+  cameraPixels: 202_000_000,
+  storedEdge: 3000,
+  photoEdge: 1600,
+} as const;
 
 /** An uploaded picture. `url` is a path on our own server. */
 export const imageSchema = z.object({ id: idField, url: z.string(), width: z.number(), height: z.number() });
@@ -22,5 +30,5 @@ export const imageRoutes = {
 };
 
 export const imageRefusals = {
-  BAD_IMAGE: [400, 'Choose a PNG, JPEG or WebP picture of at most 50 megapixels'],
+  BAD_IMAGE: [400, 'Choose an undamaged PNG, JPEG or WebP picture of at most 50 megapixels'],
 } as const satisfies RefusalTable;

@@ -1,6 +1,4 @@
-import { IMAGE_LIMITS } from '@card-show/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 
 import { i18n } from '../../lib/i18n';
 import { refusedProblem } from '../../lib/problem';
@@ -13,7 +11,7 @@ export interface PickedFile {
   bytes: ArrayBuffer;
 }
 
-async function readWithin(asset: Parameters<typeof openAsset>[0], maxBytes: number): Promise<ArrayBuffer> {
+export async function readWithin(asset: Parameters<typeof openAsset>[0], maxBytes: number): Promise<ArrayBuffer> {
   const file = await openAsset(asset);
   if (file.size > maxBytes) {
     const message = i18n.t('problem.fileTooLarge', { megabytes: Math.floor(maxBytes / 1_000_000) });
@@ -26,16 +24,4 @@ async function readWithin(asset: Parameters<typeof openAsset>[0], maxBytes: numb
 export async function pickCsv(maxBytes: number): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
   return asset ? { name: asset.name, mimeType: 'text/csv', bytes: await readWithin(asset, maxBytes) } : null;
-}
-
-/** Null when cancelled. The system's picker needs no permission. */
-export async function pickImage(): Promise<PickedFile | null> {
-  const { assets } = await launchImageLibraryAsync({
-    // An iPhone then hands over JPEG rather than HEIC.
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
-  const asset = assets?.[0];
-  if (!asset) return null;
-  const bytes = await readWithin(asset, IMAGE_LIMITS.bytes);
-  return { name: asset.fileName ?? '', mimeType: asset.mimeType ?? 'image/jpeg', bytes };
 }

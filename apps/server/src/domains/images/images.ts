@@ -1,6 +1,5 @@
 import { HOUR, IMAGE_LIMITS, type StoredImage } from '@card-show/core';
 import { LRUCache } from 'lru-cache';
-import sharp from 'sharp';
 
 import { spendAttempt } from '../../db/throttle';
 import type { Actor, Context } from '../../context/context';
@@ -8,30 +7,14 @@ import { oncePer } from '../../lib/oncePer';
 import { Refusal } from '../../lib/refusal';
 import { requireRole } from '../auth';
 import { findImageBytes, insertImage } from './queries';
+import { reencode } from './reencode';
 
-const RASTER_FORMATS = ['png', 'jpeg', 'webp'];
 const UPLOADS = { limit: 60, windowMs: HOUR };
-
-/** Keeps only the pixels: upright, no larger than needed, and without the file's metadata. */
-async function reencode(file: Buffer): Promise<{ webp: Buffer; width: number; height: number }> {
-  try {
-    const picture = sharp(file, { limitInputPixels: IMAGE_LIMITS.pixels });
-    if (!RASTER_FORMATS.includes((await picture.metadata()).format)) throw new Error('Not a raster picture');
-    const { data, info } = await picture
-      .autoOrient()
-      .resize(IMAGE_LIMITS.storedEdge, IMAGE_LIMITS.storedEdge, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: 85 })
-      .toBuffer({ resolveWithObject: true });
-    return { webp: data, width: info.width, height: info.height };
-  } catch {
-    throw new Refusal('BAD_IMAGE');
-  }
-}
 
 export async function storeImage(ctx: Context, actor: Actor, file: Buffer): Promise<StoredImage> {
   requireRole(actor, 'organizer', 'admin');
   if (!(await spendAttempt(ctx, `upload:${actor.id}`, UPLOADS))) throw new Refusal('RATE_LIMITED');
-  const picture = await reencode(file);
+  const picture = await reencode(file, IMAGE_LIMITS.storedEdge);
   return insertImage(ctx.db, { ...picture, ownerId: actor.id, createdAt: ctx.now() });
 }
 

@@ -15,6 +15,10 @@ export const device = {
     title: "You're at {{show}}",
     body: 'Tap to join',
   },
+  photos: {
+    noCamera: "Allow the camera in your phone's settings, or choose a photo instead",
+    unreadable: "This device can't open that picture. Save it as a JPEG or PNG, and try again",
+  },
   channels: {
     pings: 'Incoming pings',
     answers: 'Answers to your pings',

@@ -44,3 +44,22 @@ test('a small file of too many pixels is refused', async () => {
   const file = await blank(8000, 8000).png().toBuffer();
   await expect(organizer.call(imageRoutes.upload, { file })).rejects.toMatchObject({ code: 'BAD_IMAGE' });
 });
+
+test.each([
+  [8160, 6144, 2259],
+  [12_000, 9000, 2250],
+])("a phone's photo of %i by %i is stored", async (width, height, storedHeight) => {
+  const file = await blank(width, height).jpeg({ optimiseCoding: false }).toBuffer();
+  expect(await organizer.call(imageRoutes.upload, { file })).toMatchObject({ width: 3000, height: storedHeight });
+});
+
+test("a JPEG with Samsung's invalid scan parameters is stored, but one that is cut short is not", async () => {
+  const file = await blank(800, 600).jpeg().toBuffer();
+  const endOfSpectrum = file.indexOf(Buffer.from([0xff, 0xda])) + 12;
+  file[endOfSpectrum] = 0;
+  await expect(sharp(file).toBuffer()).rejects.toThrow('Invalid SOS parameters for sequential JPEG');
+  expect(await organizer.call(imageRoutes.upload, { file })).toMatchObject({ width: 800, height: 600 });
+
+  const half = file.subarray(0, file.length / 2);
+  await expect(organizer.call(imageRoutes.upload, { file: half })).rejects.toMatchObject({ code: 'BAD_IMAGE' });
+});
