@@ -9,7 +9,7 @@ import type { PushPayload } from '../../services/push/pushService';
 import { serverEvent } from '../actions';
 import { notify } from '../alerts';
 import { selectDevice } from '../device';
-import type { Listen, RootState } from '../types';
+import type { Listen } from '../types';
 import { incomingFetched, isPingAnswered } from './actions';
 import { isOnTheWay, selectWaitingPings } from './incomingSelectors';
 

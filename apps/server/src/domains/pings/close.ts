@@ -31,8 +31,7 @@ export async function closePingsOf(transaction: Transaction, showId: string, col
 }
 
 /** For a show that ends. Everyone hears of that, so nobody is told of each ping. */
-export async function closePingsAt(transaction: Transaction, showId: string, collectorId?: string): Promise<void> {
-  if (collectorId) return closePingsOf(transaction, showId, [collectorId]);
+export async function closePingsAt(transaction: Transaction, showId: string): Promise<void> {
   await endPingsAtShow(transaction.tx, transaction.now, showId);
 }
 
