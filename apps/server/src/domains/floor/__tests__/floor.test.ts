@@ -114,7 +114,7 @@ describe('the map', () => {
       fetch(`${hall.url}/shows/${show.id}/map`, { headers: { authorization: `Bearer ${collector.token}`, ...more } });
     await place(
       show,
-      Array.from({ length: 50 }, (_, n) => ({ label: `B${n}`, at })),
+      Array.from({ length: 100 }, (_, n) => ({ label: `B${n}`, at })),
     );
     const first = await get();
     expect(first.headers.get('content-encoding')).toBe('gzip');
