@@ -125,10 +125,9 @@ test('the share link shows a vendor their spot before and after signing in, unti
   await expect(app.getByRole('img', { name: 'Table C4, selected' })).toBeVisible();
   await expectAccessible(app);
 
-  const renamed = [{ email: 'slab@example.com', businessName: 'Slab Diner', table: 'C4' }];
-  await show.organizer.call(rosterRoutes.add, { params, body: { vendors: renamed } });
-  await app.getByLabel('Find your business').fill('diner');
-  await expect(app.getByRole('button', { name: /^Slab Diner/ })).toBeVisible();
+  const moved = [{ email: 'slab@example.com', businessName: 'Slab Café', table: 'D2' }];
+  await show.organizer.call(rosterRoutes.add, { params, body: { vendors: moved, replaceTables: true } });
+  await expect(app.getByRole('img', { name: 'Table D2, selected' })).toBeVisible();
 
   await button(app, 'Sign in to see your table').click();
   await app.getByLabel('Email').fill(email);

@@ -9,7 +9,7 @@ import { HeadingDetails } from '../features/shared/showMap/Details';
 import { headingFor } from '../features/shared/showMap/heading';
 import { MapViews } from '../features/shared/showMap/MapViews';
 import { useShowMap } from '../features/shared/showMap/useShowMap';
-import { useAttendance } from '../hooks/session';
+import { useAttendance, useOnline } from '../hooks/session';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { cardTitle, joinFacts } from '../lib/cardLabel';
 import { goBackTo, goTo } from '../lib/navigate';
@@ -40,7 +40,10 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
   const offers = ping?.responses;
   const otherOffers = useMemo(() => offers?.filter((offer) => offer.vendorId !== vendorId) ?? [], [offers, vendorId]);
   const map = query.currentData;
-  const fresh = query.fulfilledTimeStamp !== lastFetchBeforeOpening;
+  // The map follows changes by itself, but in a full hall an offer can be ahead of it.
+  const isBestKnown =
+    useOnline() && !query.isFetching && !query.error && !offers?.some((offer) => offer.vendorId === vendorId);
+  const fresh = isBestKnown || query.fulfilledTimeStamp !== lastFetchBeforeOpening;
   const heading = headingFor({ vendorId, tableId, offers, map, fresh });
 
   function onNavigate(offer: PingResponse): void {

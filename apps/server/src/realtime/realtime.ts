@@ -7,12 +7,12 @@ import { Server } from 'socket.io';
 
 import { authenticate } from '../domains/auth';
 import type { Context } from '../context/context';
+import { requireLinkedShow } from '../domains/floor';
 import { asRefusal } from '../lib/failure';
 import { countRequest, LIMITS } from '../lib/limits';
 import type { Delivery, Written } from '../context/events';
 import { Refusal } from '../lib/refusal';
 import { readRoomMembership } from '../domains/shows';
-import { showsWithTableLink } from '../workflows/changes';
 import { joinCluster } from './cluster';
 import { runCommand } from './commands';
 import { Connections, type SocketServer, type ClientSocket, type SocketData } from './connections';
@@ -31,9 +31,8 @@ export interface Realtime {
 
 async function showOfTableLink(ctx: Context, token: unknown): Promise<string> {
   const parsed = tableLinkRoutes.open.params.safeParse({ token });
-  const [showId] = parsed.success ? await showsWithTableLink(ctx.db, parsed.data.token) : [];
-  if (!showId) throw new Refusal('DEAD_TABLE_LINK');
-  return showId;
+  if (!parsed.success) throw new Refusal('DEAD_TABLE_LINK');
+  return (await requireLinkedShow(ctx.db, parsed.data.token)).id;
 }
 
 /** With `postgres`, events also reach the connections of every other process on that database. */

@@ -7,10 +7,11 @@ export const dealsApi = api.injectEndpoints({
     dealList: readPages<Deal, { role: ShowRole; list: DealListName }>(build, dealRoutes.list, [
       'deals',
       'dealPartners',
+      'booth',
       'show',
     ]),
     dealStanding: read(build, dealRoutes.standing, ['deals'], { offline: true }),
-    dealsOfPing: read(build, dealRoutes.ofPing, ['deals', 'dealPartners', 'show']),
+    dealsOfPing: read(build, dealRoutes.ofPing, ['deals', 'dealPartners', 'booth', 'show']),
     rateDeal: write(build, dealRoutes.rateById, ['deals']),
     setSold: write(build, dealRoutes.setSoldById, ['deals']),
     setSoldOnPing: write(build, dealRoutes.setSold, ['deals']),

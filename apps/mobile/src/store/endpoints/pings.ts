@@ -4,7 +4,7 @@ import { api, read } from '../api';
 
 export const { usePresenceQuery, useEarlierOffersQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    earlierOffers: read(build, offerRoutes.earlier, ['earlierOffers']),
+    earlierOffers: read(build, offerRoutes.earlier, ['earlierOffers', 'attendance']),
     presence: read(build, pingRoutes.presence, ['presence']),
   }),
 });

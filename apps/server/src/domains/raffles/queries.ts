@@ -8,7 +8,7 @@ import { batchedLookup } from '../../db/lookup';
 import { oncePer } from '../../lib/oncePer';
 import { users } from '../auth/schema';
 import { isAttending } from '../shows';
-import { attendances, shows } from '../shows/schema';
+import { attendances } from '../shows/schema';
 import { raffleEntries, raffles, type RaffleEntry, type RaffleRow } from './schema';
 
 const { id, prize, status, winnerId } = raffles;

@@ -1,3 +1,2 @@
 export { deliveriesFor } from './deliveries';
-export { showsWithTableLink } from './queries';
 export { noticeTimePassing } from './time';

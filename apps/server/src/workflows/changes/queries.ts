@@ -10,7 +10,6 @@ import { findUserIdsByEmail } from '../../domains/auth';
 import { users } from '../../domains/auth/schema';
 import { accessRequests, sponsors, submissions } from '../../domains/content/schema';
 import { dealLines, deals, isWaiting, ratings } from '../../domains/deals/schema';
-import { tableLinks } from '../../domains/floor/schema';
 import { hasLiveStatus, isOpenOffer, offers, pingResponses, pings } from '../../domains/pings/schema';
 import { raffles } from '../../domains/raffles/schema';
 import { vendorEntries } from '../../domains/roster/schema';
@@ -53,9 +52,6 @@ export const organizers = async (db: Db, showIds: string[]): Ids =>
 
 export const published = (db: Db, showIds: string[]): Ids =>
   distinct(db, shows.id, isAnyOf(shows.id, showIds), ne(shows.status, 'draft'));
-
-export const showsWithTableLink = (db: Db, token: string): Ids =>
-  distinct(db, tableLinks.showId, eq(tableLinks.token, token));
 
 /** All who have been at these shows, or are on their rosters. A draft has none. */
 export async function visitorsAndVendors(db: Db, showIds: string[]): Ids {
@@ -136,7 +132,10 @@ export async function ratersOutOfTime(db: Db, from: IsoTime, to: IsoTime): Ids {
   const closed = await distinct(db, shows.id, cameBetween(shows.endedAt, from, to, RATING_RULES.afterShowMs));
   const neverRated =
     closed.length > 0 ? await distinct(db, ratings.raterId, isAnyOf(ratings.showId, closed), isWaiting) : [];
-  return neverRated;
+  return [
+    ...neverRated,
+    ...(await distinct(db, ratings.raterId, cameBetween(ratings.ratedAt, from, to, RATING_RULES.editMs))),
+  ];
 }
 
 export async function showsPastMidnight(db: Db, from: IsoTime, to: IsoTime): Ids {

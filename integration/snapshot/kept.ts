@@ -1,0 +1,138 @@
+import { inventoryRoutes, messageRoutes, pingRoutes, type ShowRole, type StockItem } from '@card-show/core';
+
+import { selectInbox } from '../../apps/mobile/src/store/inbox/slice';
+import { priced, selectStock } from '../../apps/mobile/src/store/inventory/selectors';
+import { selectIncomingPings } from '../../apps/mobile/src/store/pings/incomingSelectors';
+import { selectSentPings } from '../../apps/mobile/src/store/pings/sentSelectors';
+import type { RootState } from '../../apps/mobile/src/store/types';
+import type { ApiClient } from '../../apps/server/src/testing';
+import type { Who } from '../access/rules';
+import type { World } from '../world';
+
+const COLLECTORS: Who[] = ['collector', 'otherCollector'];
+const VENDORS: Who[] = ['vendor', 'otherVendor'];
+/** The two sides of the world's deal. */
+const TRADERS: Who[] = ['collector', 'vendor'];
+/** The stranger comes and goes. */
+const VISITORS: Who[] = [...TRADERS, 'stranger'];
+const SIGNED_IN: Who[] = [...COLLECTORS, ...VENDORS, 'stranger', 'organizer', 'admin'];
+export const WATCHERS: Who[] = [...SIGNED_IN, 'signedOut'];
+
+const keptBy = (roles: Who[], inputs: (w: World) => unknown[] = () => [undefined]) => ({ roles, inputs });
+const ofShow = (w: World) => [{ params: { id: w.showId } }];
+const ofLink = ({ token }: World) => [{ params: { token } }];
+const ofShowWith =
+  (...queries: object[]) =>
+  (w: World) =>
+    queries.map((query) => ({ params: { id: w.showId }, query }));
+
+/** Every query in the app's cache, by its endpoint's name: who keeps it, and with which arguments. */
+export const QUERIES: Record<string, ReturnType<typeof keptBy>> = {
+  me: keptBy(SIGNED_IN),
+  xpStatus: keptBy(VISITORS),
+  xpHistory: keptBy(TRADERS, () => [{}]),
+  showList: keptBy(['collector', 'stranger']),
+  showByCode: keptBy(['stranger'], ({ code }) => [{ params: { code } }]),
+  sponsors: keptBy(['collector', 'stranger']),
+  catalogCredits: keptBy(['stranger']),
+  mySubmissions: keptBy(['stranger']),
+  myAccessRequest: keptBy(['stranger']),
+  sharedTables: keptBy(['signedOut', 'vendor'], ofLink),
+  ownBooth: keptBy(['vendor'], ofLink),
+  ownEntries: keptBy([...VENDORS, 'stranger']),
+
+  showMap: keptBy(VISITORS, ofShow),
+  presence: keptBy(['collector'], ofShow),
+  searchCards: keptBy(['collector'], ({ showId }) => [{ showId, q: 'charizard base set 4', category: 'pokemon' }]),
+  raffles: keptBy(VISITORS, ofShow),
+  earlierOffers: keptBy(['vendor'], ofShow),
+  buylist: keptBy(VENDORS, ofShow),
+  bringing: keptBy(COLLECTORS, ofShow),
+  dealStanding: keptBy(TRADERS),
+  dealsOfPing: keptBy(TRADERS, (w) => [{ params: { id: w.pingId } }]),
+  dealList: keptBy(TRADERS, () =>
+    ['collector', 'vendor'].flatMap((role) => ['all', 'toRate'].map((list) => ({ role, list }))),
+  ),
+
+  ownShows: keptBy(['organizer', 'stranger']),
+  ownShow: keptBy(['organizer'], ofShow),
+  attendees: keptBy(['organizer'], ofShowWith({ group: 'everyone' }, { group: 'removed' })),
+  headcount: keptBy(['organizer'], ofShow),
+  roster: keptBy(['organizer'], ofShow),
+  layout: keptBy(['organizer'], ofShow),
+  tableLink: keptBy(['organizer'], ofShow),
+  binders: keptBy(['organizer'], ofShow),
+  sentMessages: keptBy(['organizer'], ofShow),
+  recipients: keptBy(['organizer'], ofShowWith({ q: '' })),
+  managedRaffles: keptBy(['organizer'], ofShow),
+
+  reviewQueue: keptBy(['admin']),
+  allSponsors: keptBy(['admin']),
+};
+
+// An ending says nothing of its `rev`.
+const comparablePings = (pings: { id: string }[]) =>
+  pings.toSorted((a, b) => a.id.localeCompare(b.id)).map((ping) => ({ ...ping, rev: undefined }));
+
+const freshPings = (role: ShowRole) => (client: ApiClient, w: World) =>
+  client.call(pingRoutes.list, { params: { id: w.showId }, query: { role } }).then(
+    ({ pings }) => comparablePings(pings),
+    (error) => (error.code === 'NOT_ATTENDING' ? [] : Promise.reject(error)),
+  );
+
+const inStock = (items: readonly StockItem[]) =>
+  Object.fromEntries(items.flatMap((item) => (item.qty > 0 ? [[item.id, item]] : [])));
+
+const keptStock = (state: RootState) => ({
+  lists: state.inventory.lists,
+  recentSales: state.inventory.recentSales,
+  items: selectStock(state)?.map((list) => inStock(list.items.map((item) => priced(item, list)))),
+});
+
+async function freshStock(client: ApiClient) {
+  const { lists, recentSales } = await client.call(inventoryRoutes.current);
+  const whole = await Promise.all(
+    lists.map(({ key }) => client.call(inventoryRoutes.changes, { query: { list: key } })),
+  );
+  return {
+    lists: lists.map((list) => ({ ...list, rev: undefined })),
+    recentSales,
+    items: whole.map(({ items }) => inStock(items)),
+  };
+}
+
+interface Slice {
+  roles: Who[];
+  kept(state: RootState): unknown;
+  fresh(client: ApiClient, world: World): Promise<unknown>;
+}
+
+/** Every slice that has its own sync loop. */
+export const SLICES: Record<string, Slice> = {
+  sentPings: {
+    roles: COLLECTORS,
+    kept: (state) => comparablePings(selectSentPings(state)),
+    fresh: freshPings('collector'),
+  },
+  incomingPings: {
+    roles: VENDORS,
+    kept: (state) => comparablePings(selectIncomingPings(state)),
+    fresh: freshPings('vendor'),
+  },
+  inbox: {
+    roles: SIGNED_IN,
+    kept: (state) => selectInbox(state).messages,
+    fresh: async (client) => (await client.call(messageRoutes.inbox, { query: {} })).messages,
+  },
+  stock: { roles: VENDORS, kept: keptStock, fresh: freshStock },
+};
+
+/** The GET routes of which no phone here keeps a copy, and why. */
+export const NOT_KEPT: Record<string, string> = {
+  'GET /health': 'for operators',
+  'GET /images/:id': 'an image never changes',
+  'GET /inventory/export': 'a file to save',
+  'GET /inventory/items': 'for other clients',
+  'GET /wants': 'no screen shows it',
+  'GET /shows/:id/poster': 'a page to print',
+};
