@@ -62,13 +62,15 @@ function ofSuffixedNumber(row: Listing, cards: Printing[]): Printing[] {
 /** Within a set, a seller may leave out the prefix, the region or the star that the catalogue's number has. */
 function ofShortenedNumber(row: Listing, cards: Printing[]): Printing[] {
   const [number, size] = [numberOf(row), setSizeOf(row)];
-  return cards.filter((card) => {
+  const fitting = cards.filter((card) => {
     const unnumbered = card.category === 'mtg' && (card.year ?? Infinity) < MAGIC_NUMBERED_FROM;
     if (unnumbered || RENUMBERED.test(card.set ?? '')) return /^\d+$/.test(number) && size !== card.setSize;
     if (size && card.setSize && size !== card.setSize) return false;
     if (card.category === 'yugioh' && number === numberKey(card.number?.replace('-EN', '-'))) return true;
     return endsNumber(number, card.numberKey) || (card.numberKey === `${number}*` && /promos$/i.test(card.set ?? ''));
   });
+  // A bare 001 is LOB-001 rather than LOB-EN001.
+  return prefer(fitting, (card) => numberKey(card.number?.split('-')[1]) === number);
 }
 
 /** A game that prints one set in several languages gives it one code. Pokémon's codes recur between unlike sets. */

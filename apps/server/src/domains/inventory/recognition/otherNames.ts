@@ -15,7 +15,7 @@ const abbreviates = (short: string, word: string): boolean =>
 /** Labels are short of room: "ORGN.FRM.DIALGA VSTAR". Sellers leave out what the number implies: "Charizard" 199. */
 function shortens(written: string, full: string): boolean {
   const [short, whole] = [foldText(bareName(written)), foldText(bareName(full))];
-  if (short === whole.replace(MECHANIC, '')) return true;
+  if ([whole.replace(MECHANIC, ''), whole.replace(' with ', ' ')].includes(short)) return true;
   const [parts, words] = [short.split(' '), whole.split(' ')];
   return (
     written.includes('.') &&

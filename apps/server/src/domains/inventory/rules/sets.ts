@@ -138,9 +138,11 @@ function buildResolver(category: Category, sets: readonly CatalogSet[]): (text: 
     if (found) return found;
     const [prefix, code] = CODE_PREFIX.exec(text) ?? (text === whole ? null : LABEL_CODE.exec(text)) ?? [];
     if (!prefix || !code) return only(byCode.get(codeKey(text)) ?? []);
-    // A code with its language is the one printed on the card, so it holds however the name is worded.
-    const printed = / EN-$/i.test(prefix) ? byCode.get(codeKey(code)) : undefined;
-    return afterCode(code, text.slice(prefix.length)) ?? only(printed ?? []);
+    const name = text.slice(prefix.length);
+    if (!/ EN-$/i.test(prefix)) return afterCode(code, name) ?? only([]);
+    // This is the code that is printed on an English card, so it holds however the name is worded.
+    const english = byCode.get(codeKey(code))?.filter(({ language }) => language === 'en') ?? [];
+    return english.length > 0 ? only(english) : (unwrapped(name) ?? only([]));
   }, 5_000);
 }
 
