@@ -1,17 +1,17 @@
-import type { Position } from '@card-show/core';
+import type { Fix } from '@card-show/core';
 import { useCallback } from 'react';
 
 import type { Permission } from '../services/permission';
-import { askForNotifications, locate, selectDevice, type LocateResult } from '../store/device';
+import { askForNotifications, locate, selectDevice, type LocateOptions, type LocateResult } from '../store/device';
 import { useAppDispatch, useAppSelector } from './store';
 
 interface LocationState {
   permission: Permission | null;
   /** How the latest check stands. Null before the first. */
   status: LocateResult['status'] | 'locating' | null;
-  position: Position | null;
+  position: Fix | null;
   /** Stable between renders. Never rejects, and waits for a fix no longer than the deadline. */
-  locate(options: { ask: boolean }): Promise<LocateResult>;
+  locate(options: LocateOptions): Promise<LocateResult>;
 }
 
 export function useLocation(): LocationState {

@@ -1,4 +1,4 @@
-import { SECOND, type Position } from '@card-show/core';
+import { SECOND, type Fix } from '@card-show/core';
 import { addListener, createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Permission } from '../services/permission';
@@ -8,7 +8,7 @@ import type { AppThunk, Listen } from './types';
 export const LOCATION_DEADLINE_MS = 20 * SECOND;
 
 /** `unavailable` is a time-out, or a device that could not tell. */
-export type LocateResult = { status: 'found'; position: Position } | { status: 'denied' | 'unasked' | 'unavailable' };
+export type LocateResult = { status: 'found'; position: Fix } | { status: 'denied' | 'unasked' | 'unavailable' };
 
 interface Permissions {
   /** Each is null until the system has been asked what it is. */
@@ -85,7 +85,7 @@ const explainLocation = (): AppThunk<Promise<boolean>> => (dispatch) =>
     dispatch(locationExplained());
   });
 
-function withinDeadline(fix: Promise<Position>): Promise<LocateResult> {
+function withinDeadline(fix: Promise<Fix>): Promise<LocateResult> {
   return new Promise((resolve) => {
     const giveUp = (): void => resolve({ status: 'unavailable' });
     const timer = setTimeout(giveUp, LOCATION_DEADLINE_MS);
@@ -93,15 +93,23 @@ function withinDeadline(fix: Promise<Position>): Promise<LocateResult> {
   });
 }
 
-/** One position, within the deadline. With `ask`, someone who was never asked gets our explanation, then the system's question. */
+export interface LocateOptions {
+  /** Someone who was never asked gets our explanation, then the system's question. */
+  ask: boolean;
+  /** Someone who allowed only an approximate location is asked for the precise one. */
+  precise?: boolean;
+}
+
+/** One position, within the deadline. */
 export const locate =
-  ({ ask }: { ask: boolean }): AppThunk<Promise<LocateResult>> =>
+  ({ ask, precise }: LocateOptions): AppThunk<Promise<LocateResult>> =>
   async (dispatch, _getState, { locator }) => {
     let permission = await locator.permission();
     if (permission === 'unasked' && ask && (await dispatch(explainLocation()))) permission = await locator.ask();
+    if (permission === 'granted' && precise) await locator.askForPrecise?.();
     dispatch(permissionsChecked({ location: permission }));
     dispatch(locateStarted());
-    const result = permission === 'granted' ? await withinDeadline(locator.position()) : { status: permission };
+    const result = permission === 'granted' ? await withinDeadline(locator.position({ ask })) : { status: permission };
     dispatch(locateEnded(result));
     return result;
   };

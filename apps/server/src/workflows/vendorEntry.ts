@@ -1,4 +1,4 @@
-import { isListed, judgeVendorEntry, MINUTE, ROSTER_LIMITS, type OwnEntry, type Position } from '@card-show/core';
+import { isListed, judgeVendorEntry, MINUTE, ROSTER_LIMITS, type Fix, type OwnEntry } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../context/context';
 import { spendAttempt } from '../db/throttle';
@@ -13,7 +13,7 @@ import { Refusal } from '../lib/refusal';
 
 export interface EnteringVendor {
   actor: Actor;
-  position?: Position | null;
+  position?: Fix | null;
   businessName?: string | null;
   /** The stored hash that the vendor's passcode was found to fit. */
   provenHash?: string;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { CommandTable, RefusalTable } from '../protocol/command';
-import { emptyReply, idField, idParams, positionSchema, textField } from '../protocol/fields';
+import { emptyReply, fixSchema, idField, idParams, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
 import { tableRefSchema } from './floor';
 import { showCodeField, showSchema } from './shows';
@@ -75,7 +75,7 @@ export const attendanceCommands = {
     payload: z.object({
       code: showCodeField,
       role: showRoleSchema,
-      position: positionSchema.nullish(),
+      position: fixSchema.nullish(),
       passcode: textField(64).nullish(),
       businessName: textField(80).nullish(),
     }),

@@ -61,3 +61,7 @@ export const positionSchema = z.object({
   lng: z.number().min(-180).max(180),
 });
 export type Position = z.infer<typeof positionSchema>;
+
+/** Where a device is, give or take `accuracyM` metres. Without that, the position counts as exact. */
+export const fixSchema = positionSchema.extend({ accuracyM: z.number().min(0).nullish() });
+export type Fix = z.infer<typeof fixSchema>;

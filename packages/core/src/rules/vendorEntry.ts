@@ -1,10 +1,10 @@
 import type { EntryStatus } from '../domains/roster';
-import type { Position } from '../protocol/fields';
-import { isInsideFence, type Fence } from './fence';
+import type { Fix } from '../protocol/fields';
+import { placeFix, type Fence } from './fence';
 import { isPasswordless, type ShowHours } from './showPhase';
 import type { IsoTime } from './time';
 
-export type PasscodeReason = 'outsideWindow' | 'outsideFence' | 'noPosition';
+export type PasscodeReason = 'outsideWindow' | 'outsideFence' | 'noPosition' | 'roughPosition';
 
 export type EntryVerdict =
   | { outcome: 'enters' | 'needsApproval' | 'refused' }
@@ -15,7 +15,7 @@ interface EntryAttempt {
   /** Undefined for an email that is not on the roster. */
   status: EntryStatus | undefined;
   show: ShowHours & Fence;
-  position: Position | null | undefined;
+  position: Fix | null | undefined;
   now: IsoTime;
 }
 
@@ -26,5 +26,7 @@ export function judgeVendorEntry({ status, show, position, now }: EntryAttempt):
   if (status !== 'listed') return { outcome: 'needsApproval' };
   if (!isPasswordless(show, now)) return { outcome: 'needsPasscode', why: 'outsideWindow' };
   if (!position) return { outcome: 'needsPasscode', why: 'noPosition' };
-  return isInsideFence(position, show) ? { outcome: 'enters' } : { outcome: 'needsPasscode', why: 'outsideFence' };
+  const place = placeFix(position, show);
+  if (place === 'inside') return { outcome: 'enters' };
+  return { outcome: 'needsPasscode', why: place === 'outside' ? 'outsideFence' : 'roughPosition' };
 }

@@ -20,6 +20,6 @@ export const locator: Locator = {
 
   async position() {
     const { coords } = await fix({ enableHighAccuracy: true, maximumAge: 0 });
-    return { lat: coords.latitude, lng: coords.longitude };
+    return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
   },
 };

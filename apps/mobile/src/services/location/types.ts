@@ -1,4 +1,4 @@
-import type { Fence, Position } from '@card-show/core';
+import type { Fence, Fix } from '@card-show/core';
 
 import type { Permission } from '../permission';
 
@@ -6,8 +6,13 @@ export interface Locator {
   permission(): Promise<Permission>;
   /** Shows the system's question. */
   ask(): Promise<Permission>;
-  /** A fresh fix. It may never settle, so the caller sets the deadline. */
-  position(): Promise<Position>;
+  /** Leads someone who allowed only an approximate location to allow the precise one. A browser has no way to. */
+  askForPrecise?(): Promise<unknown>;
+  /**
+   * A fresh fix. It may never settle, so the caller sets the deadline.
+   * Only with `ask` may the system offer to turn location on.
+   */
+  position(options: { ask: boolean }): Promise<Fix>;
 }
 
 /** The system's watch on regions, which goes on while the app is closed. */

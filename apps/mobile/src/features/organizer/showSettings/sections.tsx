@@ -1,3 +1,4 @@
+import { isPrecise } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -57,16 +58,25 @@ export function DatesSection({ form }: Props): ReactElement {
 
 export function FenceSection({ form }: Props): ReactElement {
   const { t } = useTranslation('organizer', { keyPrefix: 'settings' });
-  const { locate } = useLocation();
+  const { position, locate } = useLocation();
+  const isRough = !!position && !isPrecise(position);
   const { run, busy } = useTask(async () => {
-    const fix = await locate({ ask: true });
+    const fix = await locate({ ask: true, precise: isRough });
     if (fix.status !== 'found') return form.setError('centre', { message: t('noLocation') });
+    if (!isPrecise(fix.position)) return form.setError('centre', { message: t('roughLocation') });
     form.setValue('centre', writeCoordinates(fix.position), { shouldDirty: true, shouldValidate: true });
   });
   return (
     <Panel title={t('fence')}>
       <FormText form={form} name="centre" label={t('centre')} hint={t('centreHint')} {...VERBATIM} />
-      <Button kind="secondary" size="small" icon="locate" label={t('useLocation')} busy={busy} onPress={run} />
+      <Button
+        kind="secondary"
+        size="small"
+        icon="locate"
+        label={t(isRough ? 'usePrecise' : 'useLocation')}
+        busy={busy}
+        onPress={run}
+      />
       <FormText form={form} name="radiusM" label={t('radius')} hint={t('radiusHint')} inputMode="numeric" />
     </Panel>
   );

@@ -18,7 +18,8 @@ export function LobbyHeader({ status, action }: { status: LobbyStatus; action?: 
   const { displayName } = useMe();
   const attendance = useAttendance();
   const { status: location, locate } = useLocation();
-  const canLocate = !attendance && (location === 'unasked' || location === 'unavailable');
+  const precise = status.isGuess;
+  const canLocate = precise || location === 'unasked' || location === 'unavailable';
   return (
     <NavyHeader
       kicker={t('lobby.hello', { name: displayName })}
@@ -30,7 +31,14 @@ export function LobbyHeader({ status, action }: { status: LobbyStatus; action?: 
       {attendance ? (
         <WaysOn attendance={attendance} />
       ) : (
-        canLocate && <Button icon="locate" label={t('lobby.useLocation')} onPress={() => locate({ ask: true })} />
+        canLocate && (
+          <Button
+            kind={precise ? 'navy' : 'primary'}
+            icon="locate"
+            label={t(precise ? 'entry.usePrecise' : 'lobby.useLocation')}
+            onPress={() => locate({ ask: true, precise })}
+          />
+        )
       )}
     </NavyHeader>
   );

@@ -13,7 +13,11 @@ export interface LobbyStatus {
   banners: ListedShow[];
   /** Detection has failed, so the field for the show ID opens by itself. */
   needsCode: boolean;
+  /** The banners come from an approximate location. */
+  isGuess?: boolean;
 }
+
+const MOST_GUESSES = 3;
 
 interface Situation {
   attendance: Attendance | null;
@@ -42,6 +46,11 @@ export function lobbyStatus({ attendance, shows, location }: Situation): LobbySt
       banners: here,
       needsCode: false,
     };
+  }
+  const guesses = shows.filter(({ live, maybeInside }) => live && maybeInside).map(({ show }) => show);
+  if (guesses.length > 0) {
+    const banners = guesses.slice(0, MOST_GUESSES);
+    return { headline: t('maybe'), subline: t('maybeHint'), tone: 'caution', banners, needsCode: false, isGuess: true };
   }
   const failed = location === 'denied' || location === 'unavailable';
   return {

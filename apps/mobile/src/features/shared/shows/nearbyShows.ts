@@ -1,12 +1,4 @@
-import {
-  isInsideFence,
-  isListed,
-  metresBetween,
-  showPhase,
-  type IsoTime,
-  type ListedShow,
-  type Position,
-} from '@card-show/core';
+import { isListed, metresBetween, placeFix, showPhase, type Fix, type IsoTime, type ListedShow } from '@card-show/core';
 
 import { toWallClock } from '../../../components/ui/wallClock';
 import { deviceTimeZone } from '../../../lib/format';
@@ -17,6 +9,8 @@ export interface NearbyShow {
   /** Null while the position is unknown. */
   metres: number | null;
   inside: boolean;
+  /** The position is too rough to tell. */
+  maybeInside: boolean;
 }
 
 /** Reading a zone's clock is slow, and the list is sorted again every few seconds. */
@@ -37,19 +31,20 @@ const continentOf = (timeZone: string): string | undefined => timeZone.split('/'
  * Shows in reach, and then the others. Each part has live shows first, then goes day by day, the nearest first.
  * With no position, the device's time zone tells the continent. The position never leaves the device.
  */
-export function nearbyShows(shows: readonly ListedShow[], position: Position | null, now: IsoTime): NearbyShow[] {
+export function nearbyShows(shows: readonly ListedShow[], position: Fix | null, now: IsoTime): NearbyShow[] {
   const continent = continentOf(deviceTimeZone());
   return shows
     .filter((show) => isListed(show, now))
     .map((show) => {
       const live = showPhase(show, now) === 'live';
       const metres = position && metresBetween(position, show);
+      const place = position && placeFix(position, show);
       const day = live ? '' : firstDayOf(show);
       const far = metres === null ? continentOf(show.timeZone) !== continent : metres > IN_REACH_M;
       return {
         far: Number(far),
         day,
-        nearby: { show, live, metres, inside: !!position && isInsideFence(position, show) },
+        nearby: { show, live, metres, inside: place === 'inside', maybeInside: place === 'unsure' },
       };
     })
     .sort((a, b) => a.far - b.far || a.day.localeCompare(b.day) || (a.nearby.metres ?? 0) - (b.nearby.metres ?? 0))

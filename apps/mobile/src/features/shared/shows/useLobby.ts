@@ -21,6 +21,6 @@ export function useLobby(): Lobby {
   const listed = query.currentData?.shows;
   const shows = useMemo(() => nearbyShows(listed ?? [], position, now), [listed, position, now]);
   const status = lobbyStatus({ attendance, shows, location });
-  usePositionChecks({ repeat: !attendance && status.banners.length === 0 });
+  usePositionChecks({ repeat: !attendance && (status.isGuess ?? status.banners.length === 0) });
   return { query, shows, status };
 }

@@ -27,8 +27,9 @@ export function PasscodeOrApproval({ join, entry, why }: Props): ReactElement {
   const { permission, locate } = useLocation();
   const [requestApproval] = useRequestApprovalMutation();
   const request = useTask(() => requestApproval({ params: { id }, body: { businessName } }).unwrap());
+  const precise = why === 'roughPosition';
   const recheck = useTask(async () => {
-    const fix = await locate({ ask: true });
+    const fix = await locate({ ask: true, precise });
     if (fix.status === 'found') await join.enterFrom(fix.position);
   });
   return (
@@ -46,7 +47,13 @@ export function PasscodeOrApproval({ join, entry, why }: Props): ReactElement {
         />
       )}
       {why !== 'outsideWindow' && permission !== 'denied' && (
-        <Button kind="quiet" size="small" label={t('recheck')} busy={recheck.busy} onPress={recheck.run} />
+        <Button
+          kind="quiet"
+          size="small"
+          label={t(precise ? 'usePrecise' : 'recheck')}
+          busy={recheck.busy}
+          onPress={recheck.run}
+        />
       )}
     </>
   );

@@ -1,11 +1,11 @@
 import {
   isOpenTo,
   judgeVendorEntry,
+  type Fix,
   type IsoTime,
   type ListedShow,
   type OwnEntry,
   type PasscodeReason,
-  type Position,
 } from '@card-show/core';
 
 import type { LocateResult } from '../../../store/device';
@@ -19,7 +19,7 @@ export type EntryStep =
 interface Situation {
   show: ListedShow;
   entry: OwnEntry | undefined;
-  position: Position | null;
+  position: Fix | null;
   location: LocateResult['status'] | 'locating' | null;
   now: IsoTime;
 }

@@ -1,4 +1,4 @@
-import { isInsideFence, type ListedShow, type OwnEntry, type Position } from '@card-show/core';
+import { isInsideFence, type Fix, type ListedShow, type OwnEntry } from '@card-show/core';
 
 import { useLocation } from '../../../hooks/device';
 import { useShowClock, useJoinShow } from '../../../hooks/shows';
@@ -11,7 +11,7 @@ export interface VendorJoin {
   state: EntryStep;
   /** Both reject with a Problem. */
   enter(passcode?: string): Promise<void>;
-  enterFrom(position: Position): Promise<void>;
+  enterFrom(position: Fix): Promise<void>;
 }
 
 export function useVendorJoin(show: ListedShow, entries: readonly OwnEntry[]): VendorJoin {
@@ -21,13 +21,13 @@ export function useVendorJoin(show: ListedShow, entries: readonly OwnEntry[]): V
   const entry = entries.find(({ showId }) => showId === show.id);
   const state = entryStep({ show, entry, position, location, now });
 
-  async function knock(proof: { position?: Position; passcode?: string }): Promise<void> {
+  async function knock(proof: { position?: Fix; passcode?: string }): Promise<void> {
     await joinShow({ code: show.code, role: 'vendor', ...proof });
     goTo({ screen: 'Vendor' });
   }
 
   // The position is sent only when it is what lets the vendor in.
-  const enterFrom = (fix: Position): Promise<void> => knock(isInsideFence(fix, show) ? { position: fix } : {});
+  const enterFrom = (fix: Fix): Promise<void> => knock(isInsideFence(fix, show) ? { position: fix } : {});
 
   async function enter(passcode?: string): Promise<void> {
     if (passcode || state.step !== 'free') return knock({ passcode });

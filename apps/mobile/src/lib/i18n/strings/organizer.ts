@@ -63,6 +63,9 @@ export const organizer = {
     centreHint: 'Paste coordinates or a map link, such as 41.8512, -87.617',
     badCentre: 'Enter latitude and longitude, such as 41.8512, -87.617',
     useLocation: 'Use my location',
+    usePrecise: 'Use precise location',
+    roughLocation:
+      "Your location is only approximate. Turn on precise location in your phone's settings, or paste the coordinates",
     noLocation: "We couldn't get your location. Paste the coordinates instead",
     radius: 'Radius in metres',
     radiusHint: '50 to 2000. Cover the hall and its loading dock',
@@ -78,7 +81,7 @@ export const organizer = {
     newPasscode: 'New vendor passcode',
     passcodeChoice: { keep: 'Keep', replace: 'Replace', clear: 'Remove' },
     plan: 'Floor plan',
-    planHint: 'A PNG, JPEG or WebP picture of the hall, up to 10 MB. Tables are placed on it.',
+    planHint: 'A picture of the hall, up to 25 MB. Tables are placed on it.',
     uploadPlan: 'Upload floor plan',
     replacePlan: 'Replace floor plan',
     removePlan: 'Remove floor plan',

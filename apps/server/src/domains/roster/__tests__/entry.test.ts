@@ -44,6 +44,8 @@ test.each([
       [open, { position: JUST_INSIDE }, inside],
       [open, { position: JUST_INSIDE, passcode: 'wrong' }, inside],
       [open, { position: JUST_OUTSIDE }, otherwise],
+      [open, { position: { ...JUST_OUTSIDE, accuracyM: 40 } }, inside],
+      [open, { position: { ...JUST_INSIDE, accuracyM: 2000 } }, otherwise],
       [open, {}, otherwise],
       [open, { passcode: '' }, otherwise],
       [open, { passcode: 'wrong' }, otherwise],
