@@ -32,6 +32,36 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+/** A card tile's colours. Ink is readable on the ground, and white on the ink. */
+export const categoryTints = {
+  pokemon: { ground: '#F6E7A9', edge: '#D9C265', ink: '#634E00' },
+  'one-piece': { ground: '#F5D3CF', edge: '#DFA39C', ink: '#862C24' },
+  lorcana: { ground: '#DAD9F7', edge: '#AEACE4', ink: '#403C94' },
+  mtg: { ground: '#E6DACB', edge: '#C2AD94', ink: '#58402A' },
+  sports: { ground: '#D5E8C8', edge: '#A3C58D', ink: '#33591F' },
+  funko: { ground: '#F6D5E6', edge: '#DFA3C1', ink: '#822857' },
+  comics: { ground: '#CFE5F7', edge: '#97C0E2', ink: '#1B527E' },
+  'video-games': { ground: '#D5DBE5', edge: '#A6B1C3', ink: '#333F55' },
+  yugioh: { ground: '#E7D4F1', edge: '#C4A1D7', ink: '#612E7D' },
+  'dragon-ball': { ground: '#FADBBB', edge: '#E6AE76', ink: '#843F05' },
+  riftbound: { ground: '#C8E8E6', edge: '#89C4C0', ink: '#115956' },
+  unknown: { ground: colors.field, edge: colors.line, ink: colors.textSoft },
+} as const;
+
+/** The sheen across a foil card's tile. */
+export const foilBands = {
+  plain: { borderTopColor: '#FFFFFF66', backgroundColor: '#FFFFFFD9', borderBottomColor: '#FFFFFF66' },
+  rainbow: { borderTopColor: '#FF8FC7', backgroundColor: '#8FF5C0', borderBottomColor: '#8FB8FF' },
+} as const;
+
+/** The frames of the grading companies' labels. Any other company's is grey. */
+export const slabLabels = new Map<string, TextStyle>([
+  ['PSA', { borderColor: '#C8372F' }],
+  ['BGS', { borderColor: '#A8862F', backgroundColor: '#F6EBC8' }],
+  ['CGC', { borderColor: '#2A7FB8' }],
+  ['SGC', { borderColor: colors.navy }],
+]);
+
 export const fonts = { regular: 'Inter_400Regular', medium: 'Inter_500Medium' } as const;
 
 export const textSizes = {

@@ -9,6 +9,7 @@ import { Text, textColors } from './Text';
 const KINDS = {
   primary: { ground: colors.accent, pressed: colors.accentPressed, tone: 'white' },
   secondary: { ground: colors.field, pressed: colors.line, tone: 'plain' },
+  tinted: { ground: colors.tint, pressed: colors.line, tone: 'accent' },
   danger: { ground: tones.bad.text, pressed: colors.navy, tone: 'white' },
   quiet: { ground: 'transparent', pressed: colors.tint, tone: 'accent' },
   navy: { ground: colors.navyRaised, pressed: colors.accent, tone: 'white' },
@@ -22,7 +23,7 @@ export const HUGE_TEXT_SCALE = 1.4;
 interface Props {
   label: string;
   onPress: () => unknown;
-  /** `navy` is for use on the marquee. */
+  /** `navy` is for use on the marquee, and `tinted` for an action that every row of a list has. */
   kind?: keyof typeof KINDS;
   size?: keyof typeof HEIGHTS;
   icon?: IconName;

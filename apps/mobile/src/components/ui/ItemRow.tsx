@@ -15,6 +15,8 @@ interface RowWords {
 }
 
 interface ItemRowProps extends RowWords {
+  /** A picture, in place of the icon. */
+  leading?: ReactNode;
   /** A value, a tag, or (when the row itself is not pressable) a control. */
   trailing?: ReactNode;
   onPress?: () => unknown;
@@ -25,10 +27,11 @@ interface ItemRowProps extends RowWords {
 /** From this text size on, the words need the icon's room. */
 const ICONLESS_FROM = 1.5;
 
-function RowContent({ title, detail, icon, danger, trailing }: Omit<ItemRowProps, 'onPress'>): ReactElement {
+function RowContent({ title, detail, icon, danger, leading, trailing }: Omit<ItemRowProps, 'onPress'>): ReactElement {
   const roomy = useTextScale() < ICONLESS_FROM;
   return (
     <>
+      {roomy && leading}
       {icon && roomy && (
         <View style={styles.icon}>
           <Icon name={icon} tone={danger ? 'bad' : 'accent'} />

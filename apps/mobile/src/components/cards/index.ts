@@ -1,0 +1,3 @@
+export { AskLine } from './AskLine';
+export { CardLine, CardTile } from './CardTile';
+export { SlabLabel } from './SlabLabel';
