@@ -7,6 +7,7 @@ import {
   emptyReply,
   idField,
   idParams,
+  paragraphsField,
   positionSchema,
   requiredText,
   textField,
@@ -18,6 +19,11 @@ import { imageSchema } from './images';
 
 export const SHOW_CODE_LENGTH = 6;
 export const FENCE_RADIUS_M = { min: 50, max: 2000 } as const;
+export const MAX_OPENING_DAYS = 31;
+
+const openingSchema = z.object({ opensAt: timeValue, closesAt: timeValue });
+/** One day's opening hours. */
+export type Opening = z.infer<typeof openingSchema>;
 
 /** What anyone signed in may know of a published show. */
 export const showSchema = z.object({
@@ -34,6 +40,8 @@ export const showSchema = z.object({
   radiusM: z.number(),
   status: z.enum(['draft', 'live', 'ended']),
   floorPlan: imageSchema.nullable(),
+  /** In order. With none, the show is open throughout. */
+  hours: z.array(openingSchema).optional(),
 });
 export type Show = z.infer<typeof showSchema>;
 
@@ -42,6 +50,8 @@ export const listedShowSchema = showSchema.extend({
   passwordlessFrom: timeValue.nullable(),
   passwordlessTo: timeValue.nullable(),
   hasPasscode: z.boolean(),
+  address: z.string().optional(),
+  details: z.string().optional(),
 });
 export type ListedShow = z.infer<typeof listedShowSchema>;
 
@@ -83,9 +93,34 @@ export const showFields = z.object({
   /** This and the floor plan stay as they are when left out, and are cleared by null. */
   vendorPasscode: passcodeField.nullish(),
   floorPlanId: idField.nullish(),
+  /** These three also stay as they are when left out. */
+  address: textField(200).optional(),
+  details: paragraphsField(600).optional(),
+  hours: z
+    .array(z.object({ opensAt: timeField, closesAt: timeField }))
+    .max(MAX_OPENING_DAYS, `Give hours for at most ${MAX_OPENING_DAYS} days`)
+    .optional(),
 });
 
-type ShowTimes = Pick<z.infer<typeof showFields>, 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo'>;
+type ShowTimes = Pick<
+  z.infer<typeof showFields>,
+  'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo' | 'hours'
+>;
+
+/** Opening hours must be in order, and within the show's dates. */
+export function faultsInHours({
+  startsAt,
+  endsAt,
+  hours = [],
+}: ShowTimes): { path: (string | number)[]; message: string }[] {
+  return hours.flatMap(({ opensAt, closesAt }, day) => {
+    const fault = (field: keyof Opening, message: string) => ({ path: ['hours', day, field], message });
+    if (opensAt < startsAt) return fault('opensAt', 'This is before the show starts');
+    if (opensAt < (hours[day - 1]?.closesAt ?? startsAt)) return fault('opensAt', 'The day before is still open then');
+    if (closesAt <= opensAt) return fault('closesAt', 'The day must close after it opens');
+    return closesAt > endsAt ? fault('closesAt', 'This is after the show ends') : [];
+  });
+}
 
 export function checkShowTimes(show: ShowTimes, check: z.RefinementCtx): void {
   const { startsAt, endsAt, passwordlessFrom: from, passwordlessTo: to } = show;
@@ -97,6 +132,7 @@ export function checkShowTimes(show: ShowTimes, check: z.RefinementCtx): void {
   if (from && from >= endsAt && endsAt > startsAt)
     fault('passwordlessFrom', 'The window must open before the show ends');
   else if (from && to && to <= from) fault('passwordlessTo', 'The window must close after it opens');
+  for (const issue of faultsInHours(show)) check.addIssue({ code: 'custom', ...issue });
 }
 
 export const showChangesSchema = showFields.superRefine(checkShowTimes);

@@ -23,6 +23,12 @@ export function showPhase(show: Dates, now: IsoTime): ShowPhase {
 /** Ended by its organizer, or by its time, even if the server has yet to store that. */
 export const isOver = (show: Dates, now: IsoTime): boolean => showPhase(show, now) === 'ended';
 
+/** The show is live and within its opening hours, if it has any. Joining and attendance do not go by this. */
+export function isOpenNow(show: Dates & Pick<Show, 'hours'>, now: IsoTime): boolean {
+  if (showPhase(show, now) !== 'live') return false;
+  return !show.hours?.length || show.hours.some((day) => day.opensAt <= now && now < day.closesAt);
+}
+
 export type ShowHours = Dates & Pick<ListedShow, 'passwordlessFrom' | 'passwordlessTo'>;
 
 /** Collectors come in from the start. Vendors may set up from the start of the passwordless window. */

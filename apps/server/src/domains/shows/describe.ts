@@ -11,10 +11,17 @@ export interface ShowWithPlan {
 export function describeShow({ show, floorPlan }: ShowWithPlan): Show {
   const { id, code, name, venue, startsAt, endsAt, timeZone, currency, lat, lng, radiusM, status } = show;
   const known = { id, code, name, venue, startsAt, endsAt, timeZone, currency, lat, lng, radiusM, status };
-  return { ...known, floorPlan: floorPlan && describeImage(floorPlan) };
+  return { ...known, hours: show.hours, floorPlan: floorPlan && describeImage(floorPlan) };
 }
 
 export function describeListedShow(row: ShowWithPlan): ListedShow {
-  const { passwordlessFrom, passwordlessTo, vendorPasscodeHash } = row.show;
-  return { ...describeShow(row), passwordlessFrom, passwordlessTo, hasPasscode: vendorPasscodeHash !== null };
+  const { passwordlessFrom, passwordlessTo, vendorPasscodeHash, address, details } = row.show;
+  return {
+    ...describeShow(row),
+    passwordlessFrom,
+    passwordlessTo,
+    address,
+    details,
+    hasPasscode: vendorPasscodeHash !== null,
+  };
 }

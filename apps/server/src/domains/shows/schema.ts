@@ -1,6 +1,16 @@
-import type { Show, ShowRole } from '@card-show/core';
+import type { Opening, Show, ShowRole } from '@card-show/core';
 import { isNull } from 'drizzle-orm';
-import { doublePrecision, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
 import { instant } from '../../db/columns';
@@ -16,8 +26,11 @@ export const shows = pgTable(
       .references(() => users.id),
     name: text().notNull(),
     venue: text().notNull(),
+    address: text().notNull().default(''),
+    details: text().notNull().default(''),
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
+    hours: jsonb().$type<Opening[]>().notNull().default([]),
     timeZone: text().notNull(),
     currency: text().notNull(),
     lat: doublePrecision().notNull(),

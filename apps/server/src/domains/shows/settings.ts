@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  faultsInHours,
   hasVenuePosition,
   isListed,
   isOver,
@@ -60,8 +61,9 @@ export async function updateShow(ctx: Context, actor: Actor, showId: string, cha
     const { tx, now, events } = transaction;
     const before = await lockShowToChange(transaction, actor, showId);
     const after = await updateShowRow(tx, showId, columns);
-    // An ended show cannot be reopened, so a mistyped date must not end one.
+    // A mistyped date must not take everyone out of the show.
     if (isOver(after, now)) throw Refusal.field('endsAt', 'That time has passed. To stop now, use End show');
+    if (faultsInHours(after).length > 0) throw Refusal.field('hours', 'Move the opening hours to the new dates too');
 
     const isUnseen =
       before.floorPlanId === after.floorPlanId &&

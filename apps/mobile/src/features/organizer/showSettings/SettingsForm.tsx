@@ -17,6 +17,7 @@ import { useCreateOnce } from '../../../hooks/useCreateOnce';
 import { usePictureUpload } from '../../../hooks/usePictureUpload';
 import { goBack, goTo } from '../../../lib/navigate';
 import { useCreateShowMutation, useOwnShowQuery, useUpdateShowMutation } from '../../../store/endpoints/shows';
+import { HoursSection } from './HoursSection';
 import { PlanSection } from './PlanSection';
 import { DatesSection, EntrySection, FenceSection, NameSection } from './sections';
 import { settingsSchema, settingsValues, type SettingsValues } from './settingsValues';
@@ -70,6 +71,7 @@ export function SettingsForm({ show }: { show?: OwnShow }): ReactElement {
           <>
             <NameSection form={form} />
             <DatesSection form={form} />
+            <HoursSection form={form} />
             <FenceSection form={form} />
           </>
         }

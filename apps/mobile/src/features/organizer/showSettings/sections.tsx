@@ -22,6 +22,8 @@ export function NameSection({ form }: Props): ReactElement {
     <Panel title={t('show')}>
       <FormText form={form} name="name" label={t('name')} autoCapitalize="words" />
       <FormText form={form} name="venue" label={t('venue')} autoCapitalize="words" />
+      <FormText form={form} name="address" label={t('address')} autoCapitalize="words" />
+      <FormText form={form} name="details" label={t('details')} hint={t('detailsHint')} multiline />
       <FormText
         form={form}
         name="currency"

@@ -24,7 +24,7 @@ const centreField = z.string().transform((text, check) => {
   return position ?? z.NEVER;
 });
 
-type Times = Pick<ShowChanges, 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo' | 'timeZone'>;
+type Times = Pick<ShowChanges, 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo' | 'timeZone' | 'hours'>;
 
 function convertTimes(show: Times, convert: (time: IsoTime, timeZone: string) => IsoTime): Times {
   const { timeZone, passwordlessFrom: from, passwordlessTo: to } = show;
@@ -34,10 +34,14 @@ function convertTimes(show: Times, convert: (time: IsoTime, timeZone: string) =>
     endsAt: convert(show.endsAt, timeZone),
     passwordlessFrom: from && convert(from, timeZone),
     passwordlessTo: to && convert(to, timeZone),
+    hours: show.hours?.map((day) => ({
+      opensAt: convert(day.opensAt, timeZone),
+      closesAt: convert(day.closesAt, timeZone),
+    })),
   };
 }
 
-const NO_TIMES = { startsAt: '', endsAt: '', passwordlessFrom: null, passwordlessTo: null };
+const NO_TIMES = { startsAt: '', endsAt: '', passwordlessFrom: null, passwordlessTo: null, hours: [] };
 
 /** The server's rules, applied to the settings as they are typed. */
 export const settingsSchema = showFields
@@ -72,6 +76,8 @@ export function settingsValues(show?: OwnShow): SettingsValues {
   return {
     name: show?.name ?? '',
     venue: show?.venue ?? '',
+    address: show?.address ?? '',
+    details: show?.details ?? '',
     currency: show?.currency ?? 'USD',
     ...(show ? convertTimes(show, toVenueReading) : { ...NO_TIMES, timeZone: deviceTimeZone() }),
     centre: show && hasVenuePosition(show) ? writeCoordinates(show) : '',

@@ -1,13 +1,16 @@
-import type { Show } from '@card-show/core';
+import type { Opening, Show } from '@card-show/core';
 
 import { formatClock, formatCount, formatDay } from '../../../lib/format';
 import { i18n } from '../../../lib/i18n';
+
+export const openingLine = ({ opensAt, closesAt }: Opening, timeZone: string): string =>
+  `${formatDay(opensAt, timeZone)}, ${formatClock(opensAt, timeZone)} – ${formatClock(closesAt, timeZone)}`;
 
 /** "Sat, Jan 9, 9:00 AM – 5:00 PM" or "Sat, Jan 9 – Sun, Jan 10", by the venue's clock. */
 export function showDates({ startsAt, endsAt, timeZone }: Pick<Show, 'startsAt' | 'endsAt' | 'timeZone'>): string {
   const [first, last] = [formatDay(startsAt, timeZone), formatDay(endsAt, timeZone)];
   if (first !== last) return `${first} – ${last}`;
-  return `${first}, ${formatClock(startsAt, timeZone)} – ${formatClock(endsAt, timeZone)}`;
+  return openingLine({ opensAt: startsAt, closesAt: endsAt }, timeZone);
 }
 
 const METRES = { km: 1000, miles: 1609.344 };
