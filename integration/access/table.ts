@@ -80,6 +80,8 @@ export const TABLE: Record<string, Rule> = {
 
   'GET /wants': rule(SIGNED_IN),
   'POST /wants': rule(SIGNED_IN, ({ cardId }) => ({ body: { wants: [{ cardId }] } })),
+  'POST /wants/previews': rule(SIGNED_IN, () => ({ body: { text: '2 Charizard' } })),
+  'POST /wants/file-previews': rule(SIGNED_IN, () => ({ query: {}, file: '2 Charizard' })),
   'PATCH /wants': rule(SIGNED_IN, () => ({ body: { ids: [randomUUID()], got: 1 } })),
   'POST /wants/remove': rule(SIGNED_IN, () => ({ body: { ids: [randomUUID()] } })),
 

@@ -125,6 +125,8 @@ const stock = [
 
 const newWants = (more?: object) => (s: Scene) => ({ body: { ids: [s.replies['POST /wants'].wants[0].id], ...more } });
 const wants = [
+  unseen('collector', 'POST /wants/previews', () => ({ body: { text: '2 Charizard' } })),
+  unseen('collector', 'POST /wants/file-previews', () => ({ query: {}, file: '2 Charizard' })),
   unseen('collector', 'POST /wants', ({ cardId }) => ({ body: { wants: [{ cardId }] } })),
   unseen('collector', 'PATCH /wants', newWants({ got: 1 })),
   unseen('collector', 'POST /wants/remove', newWants()),

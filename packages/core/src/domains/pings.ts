@@ -111,7 +111,11 @@ export const pingCommands = {
     reply: answered,
   },
   'ping:withdraw': { payload: pingRef, reply: answered },
-  'ping:close': { payload: pingRef, reply: z.object({ status: pingStatusSchema }) },
+  /** With `gotIt`, the collector has the card in hand. */
+  'ping:close': {
+    payload: pingRef.extend({ gotIt: z.boolean().optional() }),
+    reply: z.object({ status: pingStatusSchema }),
+  },
 } satisfies CommandTable;
 
 export interface PingEvents {

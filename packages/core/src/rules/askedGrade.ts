@@ -5,14 +5,26 @@ const COMPANY = 'psa|bgs|beckett|cgc|sgc|cbcs|pgx|hga|wata|tag|(?<=\\S\\s+)(?<!\
 const LABEL = '(?: (?:gem mint|gem mt|mint|pristine))?';
 /** A number that goes on, as in 9/102 or 1-120, is the card's own. */
 const VALUE = '(10(?:\\.0)?|[1-9](?:\\.\\d)?|0\\.5)\\b(?![/-]|\\.\\d)';
-const SLAB = new RegExp(`\\b(${COMPANY})${LABEL}[ -]?${VALUE}${LABEL}\\b`, 'gi');
+const OR_BETTER = '\\+| (?:or|and) (?:better|higher|above|up)\\b';
+const SLAB = new RegExp(
+  `\\b(?:(${COMPANY})|graded?(?= [\\d.]+(?:${OR_BETTER})))${LABEL}[ -]?${VALUE}${LABEL}\\b(${OR_BETTER})?`,
+  'gi',
+);
+
+const narrow = (search: string): string => search.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
+const slabIn = (search: string): (string | undefined)[] => [...narrow(search).matchAll(SLAB)][0] ?? [];
 
 /** Parts a search into the slab that it asks for, such as "psa 10", and the words that name the card. */
 export function splitAskedGrade(search: string): { grade: Grade | null; rest: string } {
-  const text = search.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
-  const [, company, value] = [...text.matchAll(SLAB)][0] ?? [];
+  const [, company, value] = slabIn(search);
   return {
     grade: company ? { company: company.toUpperCase().replace('BECKETT', 'BGS'), value: Number(value) } : null,
-    rest: text.replace(SLAB, ' '),
+    rest: narrow(search).replace(SLAB, ' '),
   };
+}
+
+/** "psa 9" asks for that slab, and "psa 9+" or "grade 9 or better" for a lowest grade. */
+export function askedGrading(search: string): { grade: Grade | null; minGrade: number | null } {
+  const [, , value, orBetter] = slabIn(search);
+  return orBetter ? { grade: null, minGrade: Number(value) } : { grade: splitAskedGrade(search).grade, minGrade: null };
 }

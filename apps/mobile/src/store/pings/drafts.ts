@@ -1,11 +1,8 @@
-import type { AnswerState } from '@card-show/core';
+import type { AnswerState, AskTerms } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { incomingFetched, isPingEnded } from './actions';
 import { ANY_COPY, type Wish } from './unconfirmed';
-
-/** What a search's words ask of a card. */
-export type AskedCopy = Pick<Wish, 'variant' | 'grade' | 'condition'>;
 
 /** Work in progress. It lives here because rows are recycled and screens are left. */
 interface Drafts {
@@ -18,7 +15,7 @@ interface Drafts {
   /** The last ping that was composed and not sent. */
   wish: Wish | null;
   /** What the search that led to it asked for. */
-  asked?: AskedCopy;
+  asked?: Partial<AskTerms>;
 }
 
 function dropAnswerDraft(state: Drafts, pingId: string): void {
@@ -54,7 +51,7 @@ export const draftsSlice = createSlice({
       state.wish = payload;
     },
     /** A search that asks for something new replaces an unsent wish's choices. Its note is kept. */
-    copyAsked(state, { payload: { card, asked } }: PayloadAction<{ card: Wish['card']; asked: AskedCopy }>) {
+    copyAsked(state, { payload: { card, asked } }: PayloadAction<{ card: Wish['card']; asked: Partial<AskTerms> }>) {
       const unsent = state.wish?.card.id === card.id ? state.wish : null;
       if (!unsent || JSON.stringify(asked) !== JSON.stringify(state.asked))
         state.wish = { ...ANY_COPY, ...unsent, ...asked, card };

@@ -14,6 +14,16 @@ const SURE = {
 };
 const NICKNAME_SHARE = 0.9;
 
+export const SLIPS_FROM_LENGTH = 7;
+
+/** Whether a word that was found this surely is spelled out, or is a long word with one slip in it. */
+export function spellingOf(word: string, sureness: number): 'whole' | 'slip' | undefined {
+  if (sureness >= SURE.exact * NICKNAME_SHARE) return 'whole';
+  return word.length >= SLIPS_FROM_LENGTH && (sureness === SURE.typo(word.length, 1) || sureness >= SURE.part(7 / 8))
+    ? 'slip'
+    : undefined;
+}
+
 /** Which entries each token of a query finds. It lasts until the next call of `findHits`. */
 export interface Hits {
   /** For each entry, the tokens that find it, as a bit mask. */
@@ -61,14 +71,14 @@ function allowedEdits(text: string): number {
   return letters < 8 ? 1 : 2;
 }
 
-function findToken(index: SearchIndex, { text, role }: Token, token: number, stillTyping: boolean): void {
+function findToken(index: SearchIndex, { text, role, spelledOut }: Token, token: number, stillTyping: boolean): void {
   const { vocabulary } = index;
   const lengthOf = (term: number): number => (vocabulary.terms[term] as string).length;
   const isNumber = /\d$/.test(text);
   const [from, to] = vocabulary.startingWith(text);
   const isKnown = vocabulary.terms[from] === text;
   if (isKnown) record(index, from, token, SURE.exact);
-  if (role !== 'any') return;
+  if (role !== 'any' || spelledOut) return;
 
   const recordPart = (term: number): void =>
     record(index, term, token, isNumber ? SURE.partOfNumber : SURE.part(text.length / lengthOf(term)));

@@ -1,5 +1,6 @@
 export { describeCard } from './describeCard';
 export { findCard } from './findCard';
+export type { CardLookup, IdentifiedCard } from './identify';
 export { forgetDescribedCardsOf } from './queries';
 export { searchCards } from './searchCards';
 export { openSearch, type SearchThread } from './searchThread';

@@ -9,6 +9,8 @@ export interface Token {
   role: 'number' | 'setSize' | 'any';
   /** Set where a printing that lacks it still fits: what it is then worth, out of 1. */
   unmet?: number;
+  /** It is neither the start of a word nor a slip for one. */
+  spelledOut?: boolean;
 }
 
 export interface Query {

@@ -35,8 +35,12 @@ export interface Ranking {
 
 const bestFirst = (a: Candidate, b: Candidate): number => b.score - a.score;
 
+/** As a bit mask. */
+export const requiredTokens = ({ tokens }: Query): number =>
+  tokens.reduce((mask, token, at) => (isRequired(token) ? mask | (1 << at) : mask), 0);
+
 /** Which tokens each row holds, in any column. */
-function tokensByRow({ table, firstEntry }: SearchIndex, hits: Hits): Uint32Array {
+export function tokensByRow({ table, firstEntry }: SearchIndex, hits: Hits): Uint32Array {
   const found = new Uint32Array(table.size);
   for (const column of COLUMNS) {
     const { codes, offsets } = table.columns[column];
@@ -67,7 +71,7 @@ function promisingRows(found: Uint32Array, required: number): number[] {
 
 /** With `strict`, an index that lacks one of the words altogether is not searched, and gives nothing. */
 function bestOf(index: SearchIndex, query: Query, strict: boolean): Candidate[] | undefined {
-  const required = query.tokens.reduce((mask, token, at) => (isRequired(token) ? mask | (1 << at) : mask), 0);
+  const required = requiredTokens(query);
   if (required === 0) return [];
   const hits = findHits(index, query, strict ? required : 0);
   if (!hits) return undefined;

@@ -50,6 +50,10 @@ export interface Scorer {
   fit(row: number): number;
   /** For the row last given to `fit`: a bonus for a name, set or number typed in full, less the words not typed. */
   closeness(): number;
+  /** For the same row: where a token was found, and how surely. */
+  placeOf(token: number): { column: ColumnName; sureness: number } | undefined;
+  /** For the same row: the share of a column's words that were typed. */
+  shareTyped(column: ColumnName): number;
 }
 
 export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { tokens }: Query, hits: Hits): Scorer {
@@ -60,6 +64,7 @@ export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { toke
   const entries = new Uint32Array(width);
   const found = new Uint32Array(width);
   const claimed = new Uint32Array(width);
+  const places = new Int8Array(tokens.length);
 
   function fitToken(token: number): number {
     let bestWorth = 0;
@@ -78,6 +83,7 @@ export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { toke
     }
     const { unmet = 0, role } = tokens[token] as Token;
     const least = role === 'setSize' && entryWords[entries[SET_SIZE] as number] === 0 ? UNKNOWN_SET_SIZE : unmet;
+    places[token] = bestWorth > 0 && bestWorth >= least ? bestColumn : -1;
     if (bestWorth < least) return least;
     (claimed[bestColumn] as number) |= bestWords;
     return bestWorth;
@@ -105,6 +111,18 @@ export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { toke
       let fit = 0;
       for (let token = 0; token < tokens.length; token++) fit += fitToken(token);
       return fit;
+    },
+    placeOf(token) {
+      const at = places[token] as number;
+      const column = COLUMNS[at];
+      return (
+        column && { column, sureness: hitSureness(hits.best[(entries[at] as number) * MAX_WORDS + token] as number) }
+      );
+    },
+    shareTyped(column) {
+      const at = COLUMNS.indexOf(column);
+      const words = entryWords[entries[at] as number] as number;
+      return words && countBits(words & (claimed[at] as number)) / countBits(words);
     },
     closeness() {
       const name = claimed[NAME] === 0 ? NAME_EN : NAME;

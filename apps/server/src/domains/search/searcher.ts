@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { UnlistedCard } from '../inventory';
 import type { CacheSlot, CardTable } from '../catalog';
+import { identify, type CardLookup, type IdentifiedCard } from './identify';
 import { loadIndex } from './indexCache';
 import { rank } from './rank';
 import type { SearchIndex } from './searchIndex';
@@ -37,12 +38,17 @@ export class Searcher {
     return this.shows.get(showId)?.card(cardId);
   }
 
+  private indexesOf(category: Category | null | undefined): SearchIndex[] {
+    return (category ? [category] : categories).flatMap((searched) => this.catalogue.get(searched) ?? []);
+  }
+
+  identify(lookup: CardLookup): IdentifiedCard | null {
+    return identify(this.indexesOf(lookup.category), lookup);
+  }
+
   search({ showId, category, q, page }: CardSearch): CardPage {
     const stock = showId ? this.shows.get(showId) : undefined;
-    const indexes = [
-      ...(category ? [category] : categories).flatMap((searched) => this.catalogue.get(searched) ?? []),
-      ...(stock?.indexes(category) ?? []),
-    ];
+    const indexes = [...this.indexesOf(category), ...(stock?.indexes(category) ?? [])];
     const { cards, more, approximate } = rank(indexes, q, page);
     // A stocked card with no category takes the one searched, or that of the catalogue's best result.
     const assumed = category ?? cards.find(({ id }) => !stock?.card(id))?.category ?? categories[0];

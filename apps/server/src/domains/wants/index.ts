@@ -2,5 +2,6 @@ export { addWants } from './add';
 export { editWants, removeWants } from './edit';
 export { isWithinLimits } from './limits';
 export { readWants } from './list';
+export { previewWantFile, previewWants } from './preview';
 export { findWants, forgetWantsOf } from './queries';
 export { tickOffBought } from './tickOff';

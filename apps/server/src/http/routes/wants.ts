@@ -1,6 +1,6 @@
 import { wantRoutes as routes } from '@card-show/core';
 
-import { addWants, editWants, readWants, removeWants } from '../../domains/wants';
+import { addWants, editWants, previewWantFile, previewWants, readWants, removeWants } from '../../domains/wants';
 import { on } from '../api';
 
 export const wantEndpoints = [
@@ -8,4 +8,6 @@ export const wantEndpoints = [
   on(routes.add, async ({ ctx, actor, body }) => ({ wants: await addWants(ctx, actor, body.wants) })),
   on(routes.edit, ({ ctx, actor, body }) => editWants(ctx, actor, body)),
   on(routes.remove, ({ ctx, actor, body }) => removeWants(ctx, actor, body.ids)),
+  on(routes.preview, ({ ctx, body }) => previewWants(ctx, body.text, body.category)),
+  on(routes.previewFile, ({ ctx, query, body }) => previewWantFile(ctx, body, query.category)),
 ];

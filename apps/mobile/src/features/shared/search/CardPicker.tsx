@@ -1,11 +1,9 @@
-import type { FoundCard } from '@card-show/core';
+import { askedCopy, type AskedCopy, type FoundCard } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Sheet, Stack } from '../../../components/ui';
-import type { AskedCopy } from '../../../store/pings/drafts';
-import { askedCopy } from './askedCopy';
 import { DescribeCard } from './DescribeCard';
 import { PrintingRow } from './PrintingRow';
 import { CategoryRow, QueryField } from './SearchControls';

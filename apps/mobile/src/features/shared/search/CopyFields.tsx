@@ -1,15 +1,13 @@
-import type { FoundCard } from '@card-show/core';
+import { choicesFor, type AskedCopy, type FoundCard } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '../../../components/ui';
-import type { AskedCopy } from '../../../store/pings/drafts';
-import { choicesFor } from './choices';
 import { VariantField } from './VariantField';
 
 interface Props {
   card: FoundCard;
-  copy: AskedCopy;
+  copy: Partial<AskedCopy>;
   /** What choosing no variant or condition is called. */
   unstated: string;
   onChange: (change: Partial<AskedCopy>) => void;
@@ -65,7 +63,7 @@ export function CopyFields({ card, copy, unstated, onChange }: Props): ReactElem
       ) : (
         <ChoiceRow
           label={t('composer.condition')}
-          options={orAny(conditions.map((condition) => t(`conditions.${condition}`)))}
+          options={orAny(conditions)}
           value={copy.condition}
           onChange={(condition) => onChange({ condition })}
         />

@@ -1,4 +1,5 @@
 import {
+  cardWordsIn,
   describedCardSchema,
   splitAskedGrade,
   type Category,
@@ -9,7 +10,6 @@ import { useState } from 'react';
 
 import { submitWith, useSchemaForm, type Form } from '../../../components/ui';
 import { useDescribeCardMutation } from '../../../store/endpoints/catalog';
-import { cardWordsIn } from './askedCopy';
 import type { CardSearchState } from './useCardSearch';
 
 export interface Description {

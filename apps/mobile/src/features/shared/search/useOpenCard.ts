@@ -1,4 +1,4 @@
-import type { Attendance, FoundCard } from '@card-show/core';
+import { askedCopy, type Attendance, type FoundCard } from '@card-show/core';
 import { Keyboard } from 'react-native';
 
 import { useOnline } from '../../../hooks/session';
@@ -7,7 +7,6 @@ import { goTo } from '../../../lib/navigate';
 import { useViewCardMutation } from '../../../store/endpoints/catalog';
 import { copyAsked } from '../../../store/pings/drafts';
 import { cardOpened } from '../../../store/searchHistory';
-import { askedCopy } from './askedCopy';
 
 /** Opens the composer for a card as the search asked for it, and lets the vendors who stock it know that somebody is looking. */
 export function useOpenCard({ show, roles }: Attendance): (card: FoundCard, search: string) => void {

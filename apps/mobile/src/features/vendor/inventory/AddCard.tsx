@@ -1,4 +1,4 @@
-import { newItemSchema, type FoundCard } from '@card-show/core';
+import { newItemSchema, type AskedCopy, type FoundCard } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,6 @@ import { useAppDispatch } from '../../../hooks/store';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
 import { newId } from '../../../lib/ids';
 import { addItem } from '../../../store/inventory/thunks';
-import type { AskedCopy } from '../../../store/pings/drafts';
 import { CardChooser } from '../../shared/search/CardPicker';
 import { CopyFields } from '../../shared/search/CopyFields';
 import { FieldRow, type ButtonLook } from './parts';

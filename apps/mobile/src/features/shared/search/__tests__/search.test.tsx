@@ -1,4 +1,4 @@
-import { catalogRoutes, pingRoutes, type FoundCard } from '@card-show/core';
+import { askedCopy, cardWordsIn, catalogRoutes, pingRoutes, type FoundCard } from '@card-show/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { cardDetails, cardTitle, gradeLabel } from '../../../../lib/cardLabel';
@@ -10,7 +10,6 @@ import { cardOpened, searchHistorySlice, searchMade } from '../../../../store/se
 import { MemoryServer } from '../../../../testing/memoryServer';
 import { renderPart } from '../../../../testing/render';
 import { asCollector, sampleMe } from '../../../../testing/samples';
-import { askedCopy, cardWordsIn } from '../askedCopy';
 import { CardPicker } from '../CardPicker';
 import { CatalogCredits } from '../CatalogCredits';
 import { resultRows, variantsLine } from '../resultRows';

@@ -1,25 +1,12 @@
-import { foldText, splitAskedGrade, type FoundCard } from '@card-show/core';
+import type { AskTerms } from '../domains/asks';
+import type { FoundCard } from '../domains/catalog';
+import { askedGrading, splitAskedGrade } from './askedGrade';
+import { foldText } from './cardText';
+import { CONDITIONS, type Condition } from './conditions';
+import { choicesFor } from './copyChoices';
 
-import { i18n } from '../../../lib/i18n';
-import type { AskedCopy } from '../../../store/pings/drafts';
-import { choicesFor, type Condition } from './choices';
-
-/** As they are typed. A Pokémon's 120 HP is no condition. */
-const CONDITIONS: Record<Condition, RegExp> = {
-  mintBox: /\b(?:mint (?:in )?box|[mn]ib)\b/i,
-  wornBox: /\b(?:worn|damaged) box\b/i,
-  nearMint: /\b(?:nm(?:[-/]mt?)?|(?:near )?mint)\b/i,
-  lightlyPlayed: /\b(?:lp|light(?:ly)? play(?:ed)?)\b/i,
-  moderatelyPlayed: /\b(?:mp|moderate(?:ly)? play(?:ed)?)\b/i,
-  heavilyPlayed: /\b(?:(?<!\b\d+0 )hp(?! \d)|heav(?:il)?y play(?:ed)?)\b/i,
-  excellent: /\b(?:ex|excellent)\b/i,
-  veryFine: /\b(?:vf|very fine)\b/i,
-  fine: /\b(?:fn|fine)\b/i,
-  veryGood: /\b(?:vg|very good)\b/i,
-  sealed: /\bsealed\b/i,
-  complete: /\b(?:cib|complete(?: in box)?)\b/i,
-  loose: /\b(?:loose|oob|cart only)\b/i,
-};
+/** The terms that describe one copy. */
+export type AskedCopy = Pick<AskTerms, 'variant' | 'grade' | 'condition'>;
 
 /** Editions and finishes that can be asked for though the catalogue does not list them. */
 const COMMON_VARIANTS = {
@@ -83,22 +70,32 @@ function variantIn(text: string, { variants }: FoundCard): string | null {
 export function askedCopy(search: string, card: FoundCard): AskedCopy {
   const { grade, rest } = splitAskedGrade(search);
   const text = wordsBeyond(card, rest);
-  const condition = choicesFor(card.category).conditions.find((choice) => CONDITIONS[choice].test(text));
+  const condition = choicesFor(card.category).conditions.find((choice) => CONDITIONS[choice].typed.test(text));
   return {
-    variant: variantIn(condition ? text.replace(CONDITIONS[condition], '') : text, card),
+    variant: variantIn(condition ? text.replace(CONDITIONS[condition].typed, '') : text, card),
     grade,
-    condition: condition && !grade ? i18n.t(`pings:conditions.${condition}`) : null,
+    condition: condition && !grade ? condition : null,
   };
 }
 
+/** The same for a ping or a want, which can also ask for "psa 9 or better". */
+export const askedTerms = (search: string, card: FoundCard): AskedCopy & Pick<AskTerms, 'minGrade'> => ({
+  ...askedCopy(search, card),
+  ...askedGrading(search),
+});
+
 const NUMBER = /(?:^|\s)(?:#(\w[\w/-]*)|(\w+\d\/\w*\d|\d\/\d+))(?=\s|$)/;
-const NEVER_A_NAME: Condition[] = ['nearMint', 'lightlyPlayed', 'moderatelyPlayed', 'heavilyPlayed'];
+const NEVER_A_NAME: Condition[] = ['Near Mint', 'Lightly Played', 'Moderately Played', 'Heavily Played'];
 
 /** The part of a search that says which card it is. A grade or a finish in its name would match nobody's stock. */
 export function cardWordsIn(search: string): { name: string; number: string } {
   const { rest } = splitAskedGrade(search);
   const [, hashed, printed] = NUMBER.exec(rest) ?? [];
-  const ofCopy = [NUMBER, ...Object.values(COMMON_VARIANTS), ...NEVER_A_NAME.map((condition) => CONDITIONS[condition])];
+  const ofCopy = [
+    NUMBER,
+    ...Object.values(COMMON_VARIANTS),
+    ...NEVER_A_NAME.map((condition) => CONDITIONS[condition].typed),
+  ];
   const name = ofCopy.reduce((text, pattern) => text.replace(pattern, ' '), rest);
   return { name: name.replace(/\s+/g, ' ').trim(), number: hashed ?? printed ?? '' };
 }

@@ -1,0 +1,68 @@
+import {
+  askedTerms,
+  MAX_ASKED_QTY,
+  statedTerms,
+  termsOf,
+  toOneLine,
+  WANT_RULES,
+  type Category,
+  type WantLine,
+  type WantPreview,
+} from '@card-show/core';
+
+import type { Context } from '../../context/context';
+import { oncePer } from '../../lib/oncePer';
+import { Refusal } from '../../lib/refusal';
+import { problemAsValue } from '../../lib/sheets/problem';
+import { startThread } from '../../lib/threads';
+import type { IdentifiedCard } from '../search';
+import type { decodeList } from './reading/decodeList';
+import type { Entry } from './reading/entry';
+import { findCards } from './reading/findCards';
+import { MAX_LINE_LENGTH, readLines } from './reading/lines';
+import { readTable } from './reading/table';
+
+const SKIPPED_SHOWN = 100;
+
+const shown = (text: string): string => toOneLine(text.slice(0, MAX_LINE_LENGTH));
+
+function asLine(entry: Entry, found: IdentifiedCard | null): WantLine {
+  const { words = '', asSearch = words, finish = '', qty = 1, maxPrice = null } = entry;
+  const card = found && qty <= MAX_ASKED_QTY ? found.card : null;
+  const typed = card && askedTerms(`${asSearch} ${finish}`, card);
+  // A finish that all of this printing's variants have may still tell other printings apart.
+  const isImplied = !found?.byNameAlone && card?.variants.length === 1;
+  const variant = typed?.variant ?? (isImplied ? null : finish);
+  const terms = termsOf({ ...typed, variant, ...statedTerms(entry.terms ?? {}), anyPrinting: found?.byNameAlone });
+  return { ...terms, text: shown(entry.text), qty: Math.min(qty, MAX_ASKED_QTY), card, maxPrice };
+}
+
+/** What a pasted list would add. A line that names no card for certain is kept, with none. */
+export async function previewWants(ctx: Context, pasted: string, category?: Category | null): Promise<WantPreview> {
+  const text = pasted.replace(/^\uFEFF/, '').replace(/\r\n?|[\u2028\u2029]/g, '\n');
+  const list = problemAsValue(() => readTable(text) ?? readLines(text));
+  if ('problem' in list) throw new Refusal('BAD_WANT_FILE', list.problem);
+  if (list.entries.length > WANT_RULES.maxCards) {
+    throw new Refusal(
+      'TOO_MANY_WANTS',
+      `This has more than ${WANT_RULES.maxCards} cards, which is all that a want list holds. Leave some out`,
+    );
+  }
+  const found = await findCards(ctx, list.entries, category);
+  return {
+    lines: list.entries.map((entry, at) => asLine(entry, found[at] ?? null)),
+    skipped: list.skipped.slice(0, SKIPPED_SHOWN).map(shown),
+  };
+}
+
+const decoder = oncePer((ctx: Context) => {
+  const thread = startThread<{ decodeList: typeof decodeList }>('wantFile', import.meta.url);
+  ctx.onClose(thread.stop);
+  return thread.api;
+});
+
+export async function previewWantFile(ctx: Context, file: Buffer, category?: Category | null): Promise<WantPreview> {
+  const decoded = await decoder(ctx).decodeList(file);
+  if ('problem' in decoded) throw new Refusal('BAD_WANT_FILE', decoded.problem);
+  return previewWants(ctx, decoded.text, category);
+}

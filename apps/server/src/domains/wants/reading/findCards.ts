@@ -1,0 +1,86 @@
+import { categories, type Category } from '@card-show/core';
+
+import type { Context } from '../../../context/context';
+import { groupBy } from '../../../lib/lists';
+import type { CardLookup, IdentifiedCard } from '../../search';
+import type { Entry } from './entry';
+import { MAX_LINE_LENGTH } from './lines';
+import { setsNamed } from './sets';
+
+type Reader = Pick<Context, 'catalog' | 'searcher'>;
+
+const SET_CODE = /^[a-z\d]{2,6}$/i;
+const BASIC_ENERGY = /^(?:basic )?(?=(?:grass|fire|water|lightning|psychic|fighting|darkness|metal|fairy) energy$)/i;
+
+/** Catalogues differ on whether a name has its back face, and an Energy its "Basic". */
+const spellingsOf = (words: string): string[] => [
+  ...new Set([words.replace(BASIC_ENERGY, ''), words, words.replace(/ ?\/\/ ?.*| \/ .*/, '')]),
+];
+
+/** The searches that could find an entry's card, the most exact first. */
+function* lookupsFor({ catalog }: Reader, entry: Entry, game: Category | null | undefined): Generator<CardLookup> {
+  const { words, set, number, asSearch } = entry;
+  const spellings = words ? spellingsOf(words) : [];
+  const games = game ? [game] : categories;
+
+  if (!set) {
+    for (const q of words || !number ? spellings : [number]) if (/\p{L}/u.test(q)) yield { q, category: game, number };
+    return;
+  }
+  const inSets = games
+    .map((category) => ({ category, sets: setsNamed(catalog, category, set) }))
+    .filter(({ sets }) => sets.length > 0);
+  for (const inSet of inSets) for (const q of words ? spellings : [`#${number}`]) yield { ...inSet, q, number };
+  // Promos and galleries have a prefix that lists leave out: 23 for TG23.
+  if (number) for (const inSet of inSets) for (const q of spellings) yield { ...inSet, q: `${q} #${number}` };
+  if (asSearch) yield { q: asSearch, category: game };
+
+  // Only in Magic, and among basic Energy, is a name the same card in a printing that the catalogue lacks.
+  const category = BASIC_ENERGY.test(words ?? '') ? 'pokemon' : 'mtg';
+  const inSet = inSets.find((known) => known.category === category);
+  if (!games.includes(category) || !(inSet || SET_CODE.test(set))) return;
+  for (const q of spellings) yield* [...(inSet ? [{ ...inSet, q }] : []), { category, q }];
+}
+
+async function findCard(reader: Reader, entry: Entry, game?: Category | null): Promise<IdentifiedCard | null> {
+  const { words = '', set = '', number = '' } = entry;
+  if (!(words || number) || (words + set + number).length > MAX_LINE_LENGTH) return null;
+  for (const lookup of lookupsFor(reader, entry, entry.category ?? game)) {
+    const found = await reader.searcher.identify(lookup);
+    if (found) return found;
+  }
+  return null;
+}
+
+/** The game that more than half of the cards are from, with its share of them. */
+function mainGame(found: (IdentifiedCard | null)[]): { game: Category; share: number } | undefined {
+  const cards = found.flatMap((one) => one?.card ?? []);
+  return [...groupBy(cards, ({ category }) => category)]
+    .map(([game, { length }]) => ({ game, share: length / cards.length }))
+    .find(({ share }) => share > 0.5);
+}
+
+/** In a deck, a short name or a number from another game is more likely a card that the catalogue lacks. */
+const isStray = ({ qty, set, words = '' }: Entry): boolean => qty !== undefined && !set && words.split(' ').length < 3;
+const DECK_SHARE = 0.85;
+
+/** Each entry's card. They are looked up one at a time, so that other people's searches get their turn in between. */
+export async function findCards(
+  reader: Reader,
+  entries: Entry[],
+  category?: Category | null,
+): Promise<(IdentifiedCard | null)[]> {
+  const found: (IdentifiedCard | null)[] = [];
+  for (const entry of entries) found.push(await findCard(reader, entry, category));
+
+  // Games share names, such as Forest, so the rest of the list says which is meant.
+  const main = mainGame(found);
+  for (const [at, entry] of entries.entries()) {
+    const first = found[at];
+    if (!main || !first || first.card.category === main.game || entry.category) continue;
+    const otherwise = main.share >= DECK_SHARE && isStray(entry) ? null : first;
+    const inMainGame = await findCard(reader, entry, main.game);
+    found[at] = inMainGame && (inMainGame.byNameAlone || !first.byNameAlone) ? inMainGame : otherwise;
+  }
+  return found;
+}

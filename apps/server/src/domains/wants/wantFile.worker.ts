@@ -1,0 +1,4 @@
+import { serveThread } from '../../lib/threads';
+import { decodeList } from './reading/decodeList';
+
+serveThread({ decodeList });
