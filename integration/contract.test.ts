@@ -135,6 +135,28 @@ describe('cards and stock', () => {
     expect(await badges()).toMatchObject({ [ten]: { qty: 1 } });
   });
 
+  test('stock is listed, added to, edited, sold, priced by rule and left at home', async () => {
+    const { vendor, ping, pingsOf } = await trading();
+    const { id } = await vendor.ok('POST /inventory/imports', `${HEADER}Charizard,Base Set,4/102,,,,3,101\n`);
+    await vendor.ok(`POST /inventory/imports/${id}/confirm`, { list: 'Singles' });
+    await vendor.ok('PATCH /inventory/lists/Singles', { priceRule: { percent: 90, step: 5, minimum: 1 } });
+    const [item] = (await vendor.ok('GET /inventory/items?q=charizard')).items;
+    expect(item).toMatchObject({ name: 'Charizard', set: 'Base Set', number: '4/102', grade: null, qty: 3, price: 95 });
+
+    const sale = { id: randomUUID() };
+    for (let times = 0; times < 2; times += 1) await vendor.ok(`POST /inventory/items/${item.id}/sales`, sale);
+    await vendor.ok(`PATCH /inventory/items/${item.id}`, { price: 80 });
+    await vendor.refused(400, `PATCH /inventory/items/${item.id}`, { qty: -1 });
+    await ping();
+    const [{ card, match }] = await pingsOf(vendor, 'vendor');
+    expect(match).toMatchObject({ qty: 2, rows: [{ id: item.id, price: 80 }] });
+
+    const added = { id: randomUUID(), cardId: card.id, qty: 1 };
+    await vendor.ok('POST /inventory/items', added);
+    await vendor.ok('PATCH /inventory/lists/Singles', { atShow: false });
+    expect(await pingsOf(vendor, 'vendor')).toMatchObject([{ match: { qty: 1, rows: [{ id: added.id }] } }]);
+  });
+
   test('one account imports many times before any show, and a described card matches its stock', async () => {
     const seller = await person();
     for (let qty = 1; qty <= 25; qty += 1) {

@@ -127,11 +127,11 @@ export const stockRowsSlice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder.addCase(stockFetched, (state, { payload: { lists, whole } }) => {
-      for (const held of Object.keys(state.lists).map(Number)) {
-        if (!lists.some(({ key }) => key === held)) delete state.lists[held];
-      }
+      const isUnchanged = Object.keys(whole).length === 0 && Object.keys(state.lists).length === lists.length;
+      if (isUnchanged) return state;
       // Frozen already, a list is not walked by Immer.
-      for (const list of Object.values(whole)) Object.freeze(list);
-      Object.assign(state.lists, whole);
+      return {
+        lists: Object.fromEntries(lists.map(({ key }) => [key, Object.freeze(whole[key]) ?? state.lists[key]])),
+      };
     }),
 });

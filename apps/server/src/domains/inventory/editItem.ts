@@ -48,7 +48,7 @@ export function tellDevices(
   sale?: StockSale,
 ): StockChange {
   const change = { item: saved && asChangedItem(saved), sale };
-  const nameStem = saved && readName(saved.item.listing.name).stem;
+  const nameStem = saved && readName(saved.item.reading?.name ?? saved.item.listing.name).stem;
   if (saved || sale) events.emit({ user: vendorId }, 'stock:changed', { ...change, nameStem });
   return change;
 }

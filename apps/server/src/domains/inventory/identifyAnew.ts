@@ -13,7 +13,7 @@ import { findOutdatedLists, nextRev, updateList } from './queries/lists';
 import { deleteUnlisted, insertUnlisted } from './queries/unlisted';
 import type { ListRow } from './schema';
 
-/** Starting and stopping the server wait for a run. Only vendors who are at a show are worth a longer one. */
+/** Starting and stopping the server wait for a run. */
 const RUN_MS = 5 * SECOND;
 
 /** Stops with a refusal if the list is replaced meanwhile. */
@@ -47,7 +47,9 @@ export const identifyStockAnew: Job = {
   async run(ctx) {
     const deadline = performance.now() + RUN_MS;
     for (const { list, isAtShow } of await findOutdatedLists(ctx.db, identifiedWith(ctx.catalog))) {
-      if (!isAtShow && performance.now() > deadline) return;
+      // Stock that release 0.1.0 stored matches no printing until it is identified, so at a show it cannot wait.
+      const isUrgent = isAtShow && !list.identifiedWith;
+      if (!isUrgent && performance.now() > deadline) return;
       await orRefusal(() => identifyList(ctx, list));
     }
   },

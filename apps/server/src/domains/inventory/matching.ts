@@ -27,14 +27,17 @@ interface Fit {
   row: MatchedRow;
 }
 
-/** Whether an item that was resolved to a printing can match only if it is this very one. */
+/** Whether only items that were taken for this very printing can match. */
 const asksOnePrinting = ({ target }: Search): boolean => target.listed;
 
 function whereToLook(searches: Search[]): CandidateSearch {
   const namesOf = (some: Search[]): number[] => some.flatMap(({ target }) => target.nameHashes);
-  const resolvedNames = namesOf(searches.filter((search) => !asksOnePrinting(search)));
-  const printings = searches.filter(asksOnePrinting).map(({ target }) => target.card.id);
-  return { cardIds: printings, resolvedNames, unresolvedNames: namesOf(searches) };
+  const exact = searches.filter(asksOnePrinting);
+  return {
+    cardIds: exact.map(({ target }) => target.card.id),
+    ambiguousNames: namesOf(exact),
+    names: namesOf(searches.filter((search) => !asksOnePrinting(search))),
+  };
 }
 
 /** The first row's price fills in the answer: certain rows lead, then a good enough condition, a stated number, and price. */

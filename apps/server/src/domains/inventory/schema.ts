@@ -65,6 +65,9 @@ export const stockLists = pgTable(
 );
 export type ListRow = typeof stockLists.$inferSelect;
 
+/** How many of the catalogue's printings the item in scope fits: 0, 1, or 2 for several. */
+export const printingsFitted = sql`(case when card_id is not null then 1 when possible_card_ids is null then 0 else 2 end)`;
+
 /** No foreign keys, which would be checked for every row of an import. An item that sells out stays, with no copies. */
 export const stockItems = pgTable(
   'stock_items',
@@ -105,7 +108,7 @@ export const stockItems = pgTable(
     index('stock_items_by_card')
       .on(table.cardId, table.vendorId)
       .where(sql`${table.shown} and ${table.cardId} is not null`),
-    index('stock_items_by_name').on(table.nameHash, table.shown, sql`(${table.cardId} is null)`, table.vendorId),
+    index('stock_items_by_name').on(table.nameHash, table.shown, printingsFitted, table.vendorId),
     index('stock_items_changed')
       .on(table.listKey, table.id, table.rev)
       .where(sql`${table.rev} > 0`),

@@ -6,7 +6,7 @@ import { oncePer } from '../../../lib/oncePer';
 import { isVendorAttendance } from '../../shows';
 import { attendances } from '../../shows/schema';
 import type { IdentityColumns, VisibleColumns } from '../items';
-import { stockItems, stockLists, type ItemRow, type ListRow } from '../schema';
+import { printingsFitted, stockItems, stockLists, type ItemRow, type ListRow } from '../schema';
 import { namedAsFields } from './fields';
 import { isCurrent } from './lists';
 
@@ -18,10 +18,10 @@ export type Vendors = { showId: string } | { vendorIds: string[] };
 export interface CandidateSearch {
   /** The items that were resolved to these printings. */
   cardIds: string[];
-  /** The items of these names that were resolved to any printing. */
-  resolvedNames: number[];
-  /** The items of these names that fit no printing, or several. */
-  unresolvedNames: number[];
+  /** The items of these names that fit several printings. */
+  ambiguousNames: number[];
+  /** All items of these names. */
+  names: number[];
 }
 
 /** An item in stock, in a list that is not at home, that may match a want. */
@@ -45,8 +45,8 @@ function prepareSearch(
     where ${isAsked} and ${shown} and ${read.vendorId} = any((select ids from vendors)::uuid[])`;
   const branches = [
     sql`card_id = any(${listOf('uuid', placeholder('cardIds'))}) and card_id is not null`,
-    sql`name_hash = any(${listOf('int', placeholder('resolvedNames'))}) and (card_id is null) = (select false)`,
-    sql`name_hash = any(${listOf('int', placeholder('unresolvedNames'))}) and (card_id is null) = (select true)`,
+    sql`name_hash = any(${listOf('int', placeholder('ambiguousNames'))}) and ${printingsFitted} = 2`,
+    sql`name_hash = any(${listOf('int', placeholder('names'))}) and ${printingsFitted} = any('{0,1,2}')`,
   ];
   return db
     .select({ found: sql<Candidate[] | null>`json_agg(found)` })

@@ -6,7 +6,7 @@ import { jsonRows } from '../../../db/jsonRows';
 import { askedKeys } from '../../../db/lookup';
 import { oncePer } from '../../../lib/oncePer';
 import { SHOWN_ALIKE, type IdentityColumns, type ItemInList } from '../items';
-import { stockItems, stockLists, type ItemRow, type ListRow, type NewItemRow } from '../schema';
+import { printingsFitted, stockItems, stockLists, type ItemRow, type ListRow, type NewItemRow } from '../schema';
 import { namedAsFields } from './fields';
 import { isCurrent } from './lists';
 
@@ -128,7 +128,7 @@ export async function chooseShown(db: Db, listKey: number, itemIds: string[]): P
           partition by typed_price is null order by qty = 0, coalesce(typed_price, file_price), id
         ) as place
         from ${stockItems}
-        where name_hash = sample.name_hash and shown = any('{true,false}') and (card_id is null) = (sample.card_id is null)
+        where name_hash = sample.name_hash and shown = any('{true,false}') and ${printingsFitted} = any('{0,1,2}')
           and vendor_id = sample.vendor_id and listing::text = sample.listing::text
           and (list_key, card_id) is not distinct from (sample.list_key, sample.card_id)
       ) alike

@@ -1,0 +1,2 @@
+DROP INDEX "stock_items_by_name";--> statement-breakpoint
+CREATE INDEX "stock_items_by_name" ON "stock_items" USING btree ("name_hash","shown",(case when card_id is not null then 1 when possible_card_ids is null then 0 else 2 end),"vendor_id");
