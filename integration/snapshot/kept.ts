@@ -31,6 +31,7 @@ export const QUERIES: Record<string, ReturnType<typeof keptBy>> = {
   me: keptBy(SIGNED_IN),
   xpStatus: keptBy(VISITORS),
   xpHistory: keptBy(TRADERS, () => [{}]),
+  wants: keptBy(['collector']),
   showList: keptBy(['collector', 'stranger']),
   showByCode: keptBy(['stranger'], ({ code }) => [{ params: { code } }]),
   sponsors: keptBy(['collector', 'stranger']),
@@ -133,6 +134,5 @@ export const NOT_KEPT: Record<string, string> = {
   'GET /images/:id': 'an image never changes',
   'GET /inventory/export': 'a file to save',
   'GET /inventory/items': 'for other clients',
-  'GET /wants': 'no screen shows it',
   'GET /shows/:id/poster': 'a page to print',
 };

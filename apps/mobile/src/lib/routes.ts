@@ -12,6 +12,8 @@ export type StackParams = {
   Composer: { card: FoundCard };
   PingStatus: { pingId: string };
   MyPings: undefined;
+  WantList: undefined;
+  PasteWants: undefined;
   ShowMap: { vendorId?: string; tableId?: string; pingId?: string } | undefined;
   Inventory: undefined;
   Deals: undefined;

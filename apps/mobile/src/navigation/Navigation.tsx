@@ -42,6 +42,8 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Composer" component={inner.ComposerScreen} />
         <Stack.Screen name="PingStatus" component={inner.PingStatusScreen} />
         <Stack.Screen name="MyPings" component={inner.MyPingsScreen} />
+        <Stack.Screen name="WantList" component={inner.WantListScreen} />
+        <Stack.Screen name="PasteWants" component={inner.PasteWantsScreen} />
         <Stack.Screen name="ShowMap" component={inner.ShowMapScreen} />
         <Stack.Screen name="Inventory" component={inner.InventoryScreen} />
         <Stack.Screen name="Deals" component={inner.DealsScreen} />

@@ -26,6 +26,8 @@ export const linking: LinkingOptions<RootParams> = {
       },
       PingStatus: 'pings/:pingId',
       MyPings: 'pings',
+      WantList: 'wants',
+      PasteWants: 'wants/paste',
       ShowMap: 'map',
       Inventory: 'inventory',
       Deals: 'deals',

@@ -6,11 +6,12 @@ import { EmptyView, Button, NavyHeader, Notice, Page, Text } from '../components
 import { OpenLimitSheet } from '../features/collector/composer/OpenLimitSheet';
 import { useSendPing } from '../features/collector/composer/useSendPing';
 import { WishFields } from '../features/collector/composer/WishFields';
+import { AddToWantsButton } from '../features/collector/wants/AddToWantsButton';
 import { useAttendance, useOnline } from '../hooks/session';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
-import { cardDetails, cardTitle, joinFacts } from '../lib/cardLabel';
+import { cardTitle, joinFacts } from '../lib/cardLabel';
 import { goTo } from '../lib/navigate';
-import { wishLabel } from '../lib/pingLabel';
+import { askDetails, wishLabel } from '../lib/pingLabel';
 import type { ScreenProps } from '../lib/routes';
 import { selectDraftWish, wishDrafted } from '../store/pings/drafts';
 import { ANY_COPY } from '../store/pings/unconfirmed';
@@ -41,7 +42,7 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
 
   return (
     <Page
-      header={<NavyHeader back kicker={t('composer.title')} headline={cardTitle(card)} subline={cardDetails(card)} />}
+      header={<NavyHeader back kicker={t('composer.title')} headline={cardTitle(card)} subline={askDetails(wish)} />}
       footer={
         <>
           <Notice message={sender.problem?.message} />
@@ -74,6 +75,7 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
         noteError={noteError}
         onChange={(change) => dispatch(wishDrafted({ ...wish, ...change }))}
       />
+      <AddToWantsButton ask={wish} />
       <OpenLimitSheet sender={sender} />
     </Page>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../components/ui';
+import { WantListRow } from '../features/collector/wants/WantListRow';
 import { InboxButton } from '../features/shared/inbox/InboxButton';
 import { RaffleBanner } from '../features/shared/raffles/RaffleBanner';
 import { Errands } from '../features/account/settings/Errands';
@@ -16,6 +17,7 @@ export function ForYouScreen(): ReactElement {
     <Page header={<LobbyHeader status={lobby.status} action={<InboxButton />} />}>
       <RaffleBanner />
       <Errands />
+      <WantListRow />
       <ShowFinder lobby={lobby} />
       <SponsorShelf />
       <SubmitShowRow />

@@ -7,6 +7,7 @@ import { RatingPrompts } from '../features/shared/deals/RatingPrompts';
 import { Answers } from '../features/collector/pingStatus/Answers';
 import { StatusActions } from '../features/collector/pingStatus/StatusActions';
 import { StatusHeader } from '../features/collector/pingStatus/StatusHeader';
+import { AddToWantsButton } from '../features/collector/wants/AddToWantsButton';
 import { useAlertsSeen } from '../features/shared/pings/useAlertsSeen';
 import { usePingsQuery } from '../features/shared/pings/usePingsQuery';
 import { WishLines } from '../features/shared/pings/WishLines';
@@ -30,6 +31,7 @@ export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactEle
     <Page key={ping.id} header={<StatusHeader ping={ping} />} footer={actionable && <StatusActions ping={ping} />}>
       <WishLines untitled wish={ping} />
       {isConfirmed(ping) ? <Outcome ping={ping} /> : <NotConfirmed status={ping.status} />}
+      {isConfirmed(ping) && ping.responses.length === 0 && <AddToWantsButton ask={ping} />}
     </Page>
   );
 }

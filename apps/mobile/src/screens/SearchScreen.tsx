@@ -34,9 +34,9 @@ function SearchAtShow({ attendance }: { attendance: Attendance }): ReactElement 
   const openCard = useOpenCard(attendance);
   const description = useDescription(show.id, search, pick);
 
-  function pick(card: FoundCard, words = search.text): void {
+  function pick(card: FoundCard, words = search.text, anyPrinting = false): void {
     search.remember();
-    openCard(card, words);
+    openCard(card, words, anyPrinting);
   }
 
   const header = (
@@ -49,7 +49,12 @@ function SearchAtShow({ attendance }: { attendance: Attendance }): ReactElement 
       <View style={styles.categories}>
         <CategoryRow search={search} />
       </View>
-      <SearchResults search={search} onPick={pick} onDescribe={description.open} />
+      <SearchResults
+        search={search}
+        onPick={pick}
+        onPickAny={(card) => pick(card, search.text, true)}
+        onDescribe={description.open}
+      />
       <Sheet visible={description.isOpen} title={t('describe.open')} onClose={description.close}>
         <DescribeCard {...description} />
       </Sheet>

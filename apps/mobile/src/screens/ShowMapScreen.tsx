@@ -58,7 +58,11 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
       kicker={heading?.label ? heading.businessName : show.name}
       headline={headline}
       subline={
-        ping && joinFacts(cardTitle(ping.card), heading?.offer && priceLabel(heading.offer.price, show.currency))
+        ping &&
+        joinFacts(
+          cardTitle(ping.card),
+          heading?.offer && priceLabel(heading.offer.price, show.currency, heading.offer.qty),
+        )
       }
     />
   ) : (

@@ -1,6 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from './clipboard';
 
 export async function shareLink(url: string): Promise<'shared' | 'copied'> {
-  if (!(await setStringAsync(url))) throw new Error('The browser refused the clipboard');
+  await copyText(url);
   return 'copied';
 }

@@ -11,6 +11,7 @@ import { listenForPingSync } from './pings/sync';
 import { listenForVendorAlerts } from './pings/vendorAlerts';
 import { listenForSession } from './session/listeners';
 import type { Listen } from './types';
+import { changeWants } from './wants/commands';
 
 /** What the store does in answer to actions, whichever screen is open. */
 export const listeners: ((listen: Listen) => void)[] = [
@@ -19,7 +20,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   listenForMessages,
   listenForAnswers,
   listenForPingSync,
-  listenForQueuedCommands([sellToWalkUp, undoWalkUpSale, acceptOffer]),
+  listenForQueuedCommands([sellToWalkUp, undoWalkUpSale, acceptOffer, changeWants]),
   listenForVendorAlerts,
   listenForSavedDeals,
   listenForPermissions,

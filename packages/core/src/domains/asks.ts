@@ -21,14 +21,14 @@ const termsSchema = z.object({
 });
 export type AskTerms = z.infer<typeof termsSchema>;
 
+export const UNGRADED = { grade: null, minGrade: null, rawOrGraded: false };
+
 /** One raw copy of this printing, in any variant and condition. */
 export const PLAIN_TERMS: AskTerms = {
   anyPrinting: false,
   qty: 1,
   variant: null,
-  grade: null,
-  minGrade: null,
-  rawOrGraded: false,
+  ...UNGRADED,
   condition: null,
 };
 

@@ -50,7 +50,7 @@ export const offerSchema = z.object({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
-const earlierOfferSchema = offerSchema.extend({ pingId: idField, card: cardSchema });
+const earlierOfferSchema = offerSchema.extend({ pingId: idField, card: cardSchema, anyPrinting: z.boolean() });
 export type EarlierOffer = z.infer<typeof earlierOfferSchema>;
 
 export const offerRoutes = {

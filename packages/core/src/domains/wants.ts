@@ -4,11 +4,11 @@ import type { RefusalTable } from '../protocol/command';
 import { emptyReply, idField, priceField } from '../protocol/fields';
 import { route } from '../protocol/route';
 import { conditionRank } from '../rules/conditions';
-import { askFields, askSchema, MAX_ASKED_QTY, oneWayOfGrading } from './asks';
+import { askFields, askSchema, MAX_ASKED_QTY, oneWayOfGrading, termsOf, UNGRADED, type AskTerms } from './asks';
 import { categorySchema } from './cards';
 import { foundCardSchema } from './catalog';
 
-export const WANT_RULES = { maxCards: 500, maxTextLength: 250_000, maxFileBytes: 500_000 } as const;
+export const WANT_RULES = { maxCards: 500, maxTextLength: 250_000, maxFileBytes: 1_000_000 } as const;
 
 const TOO_MANY = `A want list holds up to ${WANT_RULES.maxCards} cards`;
 
@@ -47,10 +47,21 @@ const wantEditSchema = wantFields
   .check(oneWayOfGrading);
 export type WantEdit = z.infer<typeof wantEditSchema>;
 
-/** One wanted card of a pasted list. `card` is null where `text` could not be read. */
+/** Asking for one way of grading drops the others. */
+export function editedWant<W extends AskTerms & Pick<Want, 'maxPrice' | 'got'>>(want: W, edit: Partial<WantEdit>): W {
+  const { maxPrice = want.maxPrice, got = want.got, grade, minGrade, rawOrGraded } = edit;
+  return {
+    ...want,
+    ...termsOf({ ...want, ...((grade || minGrade || rawOrGraded) && UNGRADED), ...edit }),
+    maxPrice,
+    got,
+  };
+}
+
+/** One wanted card of a pasted list. `card` is null where `text` could not be read, and `words` would search for it. */
 const wantLineSchema = askSchema
   .required()
-  .extend({ text: z.string(), card: foundCardSchema.nullable(), maxPrice: z.number().nullable() });
+  .extend({ text: z.string(), words: z.string(), card: foundCardSchema.nullable(), maxPrice: z.number().nullable() });
 export type WantLine = z.infer<typeof wantLineSchema>;
 
 const wantPreviewSchema = z.object({

@@ -1,4 +1,4 @@
-import type { AskTerms } from '../domains/asks';
+import { termsOf, type AskTerms } from '../domains/asks';
 import type { FoundCard } from '../domains/catalog';
 import { askedGrading, splitAskedGrade } from './askedGrade';
 import { foldText } from './cardText';
@@ -79,10 +79,8 @@ export function askedCopy(search: string, card: FoundCard): AskedCopy {
 }
 
 /** The same for a ping or a want, which can also ask for "psa 9 or better". */
-export const askedTerms = (search: string, card: FoundCard): AskedCopy & Pick<AskTerms, 'minGrade'> => ({
-  ...askedCopy(search, card),
-  ...askedGrading(search),
-});
+export const askedTerms = (search: string, card: FoundCard, anyPrinting = false): AskTerms =>
+  termsOf({ ...askedCopy(search, card), ...askedGrading(search), anyPrinting });
 
 const NUMBER = /(?:^|\s)(?:#(\w[\w/-]*)|(\w+\d\/\w*\d|\d\/\d+))(?=\s|$)/;
 const NEVER_A_NAME: Condition[] = ['Near Mint', 'Lightly Played', 'Moderately Played', 'Heavily Played'];

@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { describeBooth } from '../../features/vendor/header/describeBooth';
-import { cardDetails, cardTitle, joinFacts } from '../../lib/cardLabel';
-import { formatMoney } from '../../lib/format';
+import { cardTitle, joinFacts } from '../../lib/cardLabel';
 import { i18n } from '../../lib/i18n';
-import { badgeLabel, wishLabel } from '../../lib/pingLabel';
+import { askDetails, badgeLabel, priceLabel, wishLabel } from '../../lib/pingLabel';
 import type { Watch, WatchMessage } from '../../services/watch/messages';
 import type { StartedStore } from '../../store/createStore';
 import { selectOnline } from '../../store/connection';
@@ -30,9 +29,9 @@ const selectSnapshot = createSelector(
         return {
           id: ping.id,
           title: cardTitle(ping.card),
-          detail: joinFacts(wishLabel(ping), cardDetails(ping.card), ping.note),
+          detail: joinFacts(wishLabel(ping), askDetails(ping), ping.note),
           badge: ping.match && badgeLabel(ping.match),
-          price: price === null ? null : formatMoney(price, attendance.show.currency),
+          price: price === null ? null : priceLabel(price, attendance.show.currency, ping.qty),
           answer: ping.myAnswer?.answer === 'withdrawn' ? null : ping.myAnswer?.answer,
           expiresAt: Date.parse(ping.expiresAt) - clockAhead,
         };

@@ -26,6 +26,7 @@ export { Question } from './Question';
 export { SearchField } from './SearchField';
 export { Sheet } from './Sheet';
 export { Inline, Stack } from './Stack';
+export { Stepper } from './Stepper';
 export { submitEdit } from './submitEdit';
 export { TabStrip } from './TabStrip';
 export { Tag } from './Tag';

@@ -3,7 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { cardTitle, joinFacts } from '../../lib/cardLabel';
 import { i18n } from '../../lib/i18n';
-import { priceLabel, tableLabel, wishLabel } from '../../lib/pingLabel';
+import { copyLabel, priceLabel, shareLabel, tableLabel, wishLabel } from '../../lib/pingLabel';
 import { serverEvent } from '../actions';
 import { notify, selectAlerts } from '../alerts';
 import type { AppThunk, Listen, RootState } from '../types';
@@ -26,14 +26,16 @@ export const alertUnsent = ({ id, card }: Unconfirmed): AppThunk =>
 
 type News = { about: OfferEnding | 'repriced' | 'otherCopy' | 'have'; response: PingResponse; isGone?: boolean };
 
-const copyFacts = ({ copy }: PingResponse): string => (copy ? wishLabel(copy) : '');
+const copyFacts = ({ copy, qty = 1 }: PingResponse, ping: SentPing): string =>
+  joinFacts(copy && (ping.anyPrinting ? copyLabel(copy, ping) : wishLabel(copy)), shareLabel(qty, ping.qty));
 
-function changeTo(old: PingResponse, { responses, endedOffers }: SentPing): News | undefined {
+function changeTo(old: PingResponse, ping: SentPing): News | undefined {
+  const { responses, endedOffers } = ping;
   const isSame = ({ vendorId }: { vendorId: string }): boolean => vendorId === old.vendorId;
   const response = responses.find(isSame);
   if ((response ?? old).sold) return undefined;
   if (!response) return { about: endedOffers.find(isSame)?.ended ?? 'withdrawn', response: old, isGone: true };
-  if (copyFacts(response) !== copyFacts(old)) return { about: 'otherCopy', response };
+  if (copyFacts(response, ping) !== copyFacts(old, ping)) return { about: 'otherCopy', response };
   return response.price === old.price ? undefined : { about: 'repriced', response };
 }
 
@@ -56,9 +58,9 @@ const alertToChanges =
 
     const count = ping.responses.length;
     const title = i18n.t(`pings:alerts.${about}`, { vendor: response.businessName, card: cardTitle(ping.card) });
-    const price = priceLabel(response.price, selectCurrency(getState()));
+    const price = priceLabel(response.price, selectCurrency(getState()), response.qty);
     const body = joinFacts(
-      !isGone && joinFacts(price, copyFacts(response), tableLabel(response.table)),
+      !isGone && joinFacts(price, copyFacts(response, ping), tableLabel(response.table)),
       count > (isGone ? 0 : 1) && i18n.t('pings:status.have', { count }),
     );
     dispatch(alertAbout(ping.id, { title, body, evident: !isWalking, quiet: about !== 'have' && !isWalking }));

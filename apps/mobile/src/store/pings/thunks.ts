@@ -1,6 +1,5 @@
-import type { AnswerState } from '@card-show/core';
+import { termsOf, type AnswerState } from '@card-show/core';
 
-import { wishLabel } from '../../lib/pingLabel';
 import { isFinal, toProblem } from '../../lib/problem';
 import { priceText } from '../../lib/typedPrice';
 import { sendCommand } from '../server';
@@ -23,7 +22,8 @@ const joinAsCollector = (): AppThunk<Promise<void>> => async (dispatch, getState
 
 /** Whether sending `wish` would tell vendors nothing that `ping` does not. */
 const isAskedBy = (ping: Wish, wish: Wish): boolean =>
-  wishLabel(ping) === wishLabel(wish) && (!wish.note || wish.note.trim() === ping.note?.trim());
+  JSON.stringify(termsOf(ping)) === JSON.stringify(termsOf(wish)) &&
+  (!wish.note || wish.note.trim() === ping.note?.trim());
 
 /**
  * Sends a ping once, and resolves with its id, or with that of the same ping if one is under way already.
@@ -33,11 +33,11 @@ export const sendPing =
   (id: string, showId: string, wish: Wish): AppThunk<Promise<string>> =>
   async (dispatch, getState) => {
     await dispatch(joinAsCollector());
-    const { card, variant, grade, condition, note } = wish;
+    const { card, note } = wish;
     const same = selectPingsUnderWay(getState(), card.id).find((ping) => isAskedBy(ping, wish));
     if (same) return same.id;
 
-    const fields = { id, showId, variant, grade, condition, note };
+    const fields = { id, showId, ...termsOf(wish), note };
     dispatch(sendStarted({ ...fields, card }));
     try {
       const { ping } = await dispatch(sendCommand('ping:send', { ...fields, cardId: card.id }));
@@ -52,9 +52,9 @@ export const sendPing =
   };
 
 export const closePing =
-  (pingId: string): AppThunk<Promise<void>> =>
+  (pingId: string, { gotIt }: { gotIt?: true } = {}): AppThunk<Promise<void>> =>
   async (dispatch) => {
-    const { status } = await dispatch(sendCommand('ping:close', { pingId }));
+    const { status } = await dispatch(sendCommand('ping:close', { pingId, gotIt }));
     dispatch(endAcknowledged({ pingId, expired: status === 'expired' }));
   };
 

@@ -1,11 +1,11 @@
-import type { SentPing } from '@card-show/core';
+import type { Ask, SentPing } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { signedIn } from '../actions';
 import { isPingSent, sentFetched } from './actions';
 
 /** What a collector asks for. */
-export type Wish = Pick<SentPing, 'card' | 'variant' | 'grade' | 'condition' | 'note'>;
+export type Wish = Ask & Pick<SentPing, 'note'>;
 
 export const ANY_COPY: Omit<Wish, 'card'> = { variant: null, grade: null, condition: null, note: null };
 

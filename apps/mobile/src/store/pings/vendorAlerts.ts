@@ -1,9 +1,9 @@
 import { SECOND, type IncomingPing } from '@card-show/core';
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { cardDetails, cardTitle, joinFacts } from '../../lib/cardLabel';
+import { cardTitle, joinFacts } from '../../lib/cardLabel';
 import { i18n } from '../../lib/i18n';
-import { badgeLabel, wishLabel } from '../../lib/pingLabel';
+import { askDetails, badgeLabel, wishLabel } from '../../lib/pingLabel';
 import type { Destination } from '../../lib/routes';
 import type { PushPayload } from '../../services/push/pushService';
 import { serverEvent } from '../actions';
@@ -31,7 +31,7 @@ function burstAlert(first: IncomingPing, pings: IncomingPing[]): PushPayload {
   if (pings.length === 1) {
     const stock = first.match && badgeLabel(first.match);
     const title = i18n.t('vendor:alerts.one', { name: first.collector.displayName, card });
-    return { ...alert, title, body: joinFacts(stock, wishLabel(first), cardDetails(first.card)), pingId: first.id };
+    return { ...alert, title, body: joinFacts(stock, wishLabel(first), askDetails(first)), pingId: first.id };
   }
   const matches = pings.filter(({ match }) => match).length;
   return {

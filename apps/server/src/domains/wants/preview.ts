@@ -1,6 +1,7 @@
 import {
   askedTerms,
   MAX_ASKED_QTY,
+  MAX_QUERY_LENGTH,
   statedTerms,
   termsOf,
   toOneLine,
@@ -34,7 +35,14 @@ function asLine(entry: Entry, found: IdentifiedCard | null): WantLine {
   const isImplied = !found?.byNameAlone && card?.variants.length === 1;
   const variant = typed?.variant ?? (isImplied ? null : finish);
   const terms = termsOf({ ...typed, variant, ...statedTerms(entry.terms ?? {}), anyPrinting: found?.byNameAlone });
-  return { ...terms, text: shown(entry.text), qty: Math.min(qty, MAX_ASKED_QTY), card, maxPrice };
+  return {
+    ...terms,
+    text: shown(entry.text),
+    words: shown(words || entry.text).slice(0, MAX_QUERY_LENGTH),
+    qty: Math.min(qty, MAX_ASKED_QTY),
+    card,
+    maxPrice,
+  };
 }
 
 /** What a pasted list would add. A line that names no card for certain is kept, with none. */

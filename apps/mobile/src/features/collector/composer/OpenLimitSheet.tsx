@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { Button, ItemRow, Sheet, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
-import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
-import { wishLabel } from '../../../lib/pingLabel';
+import { cardTitle, joinFacts } from '../../../lib/cardLabel';
+import { askDetails, wishLabel } from '../../../lib/pingLabel';
 import { selectOpenPings } from '../../../store/pings/sentSelectors';
 import { describeStatus } from '../../shared/pings/describeStatus';
 import type { Sender } from './useSendPing';
@@ -23,14 +23,14 @@ export function OpenLimitSheet({ sender: { atLimit } }: { sender: Sender }): Rea
           <ItemRow
             key={ping.id}
             title={cardTitle(ping.card)}
-            detail={joinFacts(cardDetails(ping.card), wishLabel(ping), describeStatus(ping).headline)}
+            detail={joinFacts(askDetails(ping), wishLabel(ping), describeStatus(ping).headline)}
             trailing={
               <Button
                 kind="secondary"
                 size="small"
                 label={t('limit.swap')}
                 spoken={t('limit.swapSpoken', {
-                  card: joinFacts(cardTitle(ping.card), cardDetails(ping.card), wishLabel(ping)),
+                  card: joinFacts(cardTitle(ping.card), askDetails(ping), wishLabel(ping)),
                 })}
                 style={{ maxWidth: '50%' }}
                 onPress={() => atLimit.swap(ping.id)}

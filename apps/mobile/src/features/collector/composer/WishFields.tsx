@@ -1,10 +1,10 @@
-import { PING_RULES, type FoundCard } from '@card-show/core';
+import { PING_RULES, termsOf, type FoundCard } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../components/ui';
 import type { Wish } from '../../../store/pings/unconfirmed';
-import { CopyFields } from '../../shared/search/CopyFields';
+import { AskFields } from './AskFields';
 
 interface Props {
   card: FoundCard;
@@ -18,7 +18,7 @@ export function WishFields({ card, wish, noteError, onChange }: Props): ReactEle
   const { note } = wish;
   return (
     <>
-      <CopyFields card={card} copy={wish} unstated={t('composer.any')} onChange={onChange} />
+      <AskFields card={card} terms={termsOf(wish)} onChange={onChange} />
       <TextField
         multiline
         label={t('composer.note')}

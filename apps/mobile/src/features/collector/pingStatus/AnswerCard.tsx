@@ -1,30 +1,38 @@
-import type { Card } from '@card-show/core';
+import { totalPrice, type Ask } from '@card-show/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Beside, Button, Icon, Inline, Panel, Stack, Text } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { joinFacts } from '../../../lib/cardLabel';
 import { goTo } from '../../../lib/navigate';
-import { copyLabel, priceLabel, tableLabel } from '../../../lib/pingLabel';
+import { copyLabel, priceLabel, shareLabel, tableLabel } from '../../../lib/pingLabel';
 import { setOutFor } from '../../../store/pings/acceptances';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
 import { Acceptance, type AcceptanceProps } from './Acceptance';
 
-interface Props extends AcceptanceProps {
-  card: Card;
+interface Props extends AcceptanceProps, Pick<Ask, 'card' | 'anyPrinting' | 'qty'> {
   /** The screen's main action is to go to this vendor. */
   leading: boolean;
 }
 
-export const AnswerCard = memo(function AnswerCard({ card, leading, ...props }: Props): ReactElement {
+export const AnswerCard = memo(function AnswerCard({
+  card,
+  anyPrinting,
+  qty: wanted,
+  leading,
+  ...props
+}: Props): ReactElement {
   const { t } = useTranslation('pings');
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
   const { response, reachable, untold } = props;
-  const { pingId, vendorId, businessName, price, table, accepted } = response;
-  const copy = response.copy && copyLabel(response.copy, card);
+  const { pingId, vendorId, businessName, price, qty = 1, table, accepted } = response;
+  const copy = response.copy && copyLabel(response.copy, { card, anyPrinting });
+  const total = qty > 1 && price !== null && t('ask.total', { price: priceLabel(totalPrice(price, qty), currency) });
+  const share = joinFacts(shareLabel(qty, wanted), total);
 
   function navigate(): void {
     if (!(untold ?? accepted)) dispatch(setOutFor(response));
@@ -37,7 +45,7 @@ export const AnswerCard = memo(function AnswerCard({ card, leading, ...props }: 
         top
         aside={
           <Text size={price === null ? 'detail' : 'title'} tone={price === null ? 'soft' : 'plain'}>
-            {priceLabel(price, currency)}
+            {priceLabel(price, currency, qty)}
           </Text>
         }
       >
@@ -47,6 +55,7 @@ export const AnswerCard = memo(function AnswerCard({ card, leading, ...props }: 
         </Stack>
       </Beside>
       {!!copy && <Text>{copy}</Text>}
+      {!!share && <Text medium>{share}</Text>}
       <Inline spread wrap>
         <Inline gap="xs" style={styles.table}>
           <Icon name="location" tone="accent" />

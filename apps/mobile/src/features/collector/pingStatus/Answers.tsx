@@ -38,6 +38,8 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
             key={response.vendorId}
             response={response}
             card={ping.card}
+            anyPrinting={ping.anyPrinting}
+            qty={ping.qty}
             untold={untold.get(response.vendorId)}
             leading={at === 0 && !setOut}
             closed={ping.status === 'closed'}

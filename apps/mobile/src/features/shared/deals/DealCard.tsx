@@ -7,7 +7,7 @@ import { Beside, Inline, Notice, Panel, Stack, Tag, Text } from '../../../compon
 import { useTimeLeft } from '../../../hooks/useTimeLeft';
 import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatDayAndTime, formatMoney } from '../../../lib/format';
-import { tableLabel, wishLabel } from '../../../lib/pingLabel';
+import { askDetails, tableLabel, wishLabel } from '../../../lib/pingLabel';
 import { space } from '../../../theme';
 import { ReputationLabel } from '../reputation/ReputationLabel';
 import { DealActions } from './DealActions';
@@ -39,9 +39,9 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
       <View>
         {lines.map(({ card, offer, ...asked }) => (
           <View key={offer.offerId}>
-            <Text medium>{joinFacts(cardTitle(card), wishLabel(offer.copy ?? asked))}</Text>
+            <Text medium>{joinFacts(cardTitle(card), wishLabel({ ...(offer.copy ?? asked), qty: offer.qty }))}</Text>
             <Text size="detail" tone="soft">
-              {cardDetails(card)}
+              {asked.anyPrinting && offer.copy ? cardDetails(offer.copy) : askDetails({ ...asked, card })}
             </Text>
           </View>
         ))}

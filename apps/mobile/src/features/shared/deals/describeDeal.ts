@@ -42,8 +42,8 @@ export function describeWindow({ stars, open }: Deal['given'], msLeft: number): 
 /** Names the copies that a sale lowered. */
 export function describeStock({ sale, lines }: Deal): string {
   if (!sale?.stockLowered) return i18n.t('deals:sale.unmatched');
-  const copies = lines
-    .filter(({ offer }) => offer.sold)
-    .map(({ card, offer: { copy } }) => joinFacts(cardTitle(copy ?? card), copy && wishLabel(copy)));
-  return i18n.t('deals:sale.lowered', { copies: copies.join(', ') });
+  const sold = lines.filter(({ offer }) => offer.sold);
+  const qty = sold.reduce((sum, { offer }) => sum + offer.qty, 0);
+  const copies = sold.map(({ card, offer: { copy } }) => joinFacts(cardTitle(copy ?? card), copy && wishLabel(copy)));
+  return i18n.t('deals:sale.lowered', { qty, copies: copies.join(', ') });
 }

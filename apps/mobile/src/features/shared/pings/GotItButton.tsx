@@ -18,7 +18,7 @@ export function GotItButton({ pingId, onClosed, ...look }: Props): ReactElement 
   const dispatch = useAppDispatch();
   const offline = !useOnline();
   const { run, busy } = useTask(async () => {
-    await dispatch(closePing(pingId));
+    await dispatch(closePing(pingId, { gotIt: true }));
     onClosed?.();
   });
   return <Button {...look} label={t('status.gotIt')} busy={busy} disabled={offline} onPress={run} />;

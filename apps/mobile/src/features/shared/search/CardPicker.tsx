@@ -1,4 +1,4 @@
-import { askedCopy, type AskedCopy, type FoundCard } from '@card-show/core';
+import { askedCopy, askedTerms, type AskedCopy, type AskTerms, type FoundCard } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -31,11 +31,21 @@ export function CardPicker({
   );
 }
 
+interface AskChooserProps extends Pick<ChooserProps, 'showId'> {
+  /** What to search for at first. */
+  words?: string;
+  /** In place of `onPick`, where any printing or a grade or better will do. */
+  onAsk: (card: FoundCard, asked: AskTerms) => unknown;
+}
+
 /** A CardPicker's content, for a sheet that goes on to another step. */
-export function CardChooser({ showId, onPick }: ChooserProps): ReactElement {
+export function CardChooser({ showId, ...props }: ChooserProps | AskChooserProps): ReactElement {
   const { t } = useTranslation('search');
-  const search = useCardSearch(showId);
-  const pick = (card: FoundCard, words = search.text): unknown => onPick(card, askedCopy(words, card));
+  const asking = 'onAsk' in props;
+  const search = useCardSearch(showId, asking ? props.words : '');
+  const pick = (card: FoundCard, words = search.text): unknown =>
+    asking ? props.onAsk(card, askedTerms(words, card)) : props.onPick(card, askedCopy(words, card));
+  const pickAny = asking ? (card: FoundCard) => props.onAsk(card, askedTerms(search.text, card, true)) : undefined;
   const description = useDescription(showId, search, pick);
   // A steady height, so that the field stays put as results come and go.
   const minHeight = useWindowDimensions().height * 0.75;
@@ -61,7 +71,13 @@ export function CardChooser({ showId, onPick }: ChooserProps): ReactElement {
         <View>
           <AboveRows {...parts} />
           {search.rows.map((row) => (
-            <PrintingRow key={row.card.id} row={row} withCategory={!search.category} onPick={pick} />
+            <PrintingRow
+              key={row.card.id}
+              row={row}
+              withCategory={!search.category}
+              onPick={pick}
+              onPickAny={pickAny}
+            />
           ))}
           <BelowRows {...parts} />
         </View>

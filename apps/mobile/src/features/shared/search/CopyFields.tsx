@@ -1,4 +1,4 @@
-import { choicesFor, type AskedCopy, type FoundCard } from '@card-show/core';
+import { choicesFor, UNGRADED, type AskTerms, type FoundCard } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,10 +7,12 @@ import { VariantField } from './VariantField';
 
 interface Props {
   card: FoundCard;
-  copy: Partial<AskedCopy>;
+  copy: Partial<AskTerms>;
+  /** It is what a collector will take, which can be wider than any one copy. */
+  asking?: boolean;
   /** What choosing no variant or condition is called. */
   unstated: string;
-  onChange: (change: Partial<AskedCopy>) => void;
+  onChange: (change: Partial<AskTerms>) => void;
 }
 
 const asOptions = <V extends string | number>(values: readonly V[]): { value: V; label: string }[] =>
@@ -19,11 +21,30 @@ const asOptions = <V extends string | number>(values: readonly V[]): { value: V;
 /** A search can name a slab that is not among the usual choices. */
 const including = <V,>(values: V[], chosen: V): V[] => (values.includes(chosen) ? values : [chosen, ...values]);
 
+const KINDS = ['raw', 'graded'] as const;
+const ASKED_KINDS = [...KINDS, 'either', 'orBetter'] as const;
+type Kind = (typeof ASKED_KINDS)[number];
+
+const USUAL_LOWEST_GRADE = 9;
+
+function kindOf({ grade, minGrade, rawOrGraded }: Partial<AskTerms>): Kind {
+  if (grade) return 'graded';
+  if (minGrade) return 'orBetter';
+  return rawOrGraded ? 'either' : 'raw';
+}
+
 /** A copy's variant, and its condition or grade. */
-export function CopyFields({ card, copy, unstated, onChange }: Props): ReactElement {
+export function CopyFields({ card, copy, asking, unstated, onChange }: Props): ReactElement {
   const { t } = useTranslation('pings');
-  const { grade } = copy;
+  const { grade, minGrade, condition = null } = copy;
   const { conditions, companies, grades, usual } = choicesFor(card.category);
+  const chosenGrade = grade?.value ?? minGrade;
+  const termsFor: Record<Kind, Partial<AskTerms>> = {
+    raw: { grade: null },
+    graded: { grade: grade ?? usual, condition: null },
+    orBetter: { minGrade: minGrade ?? USUAL_LOWEST_GRADE, condition: null },
+    either: { rawOrGraded: true },
+  };
   const orAny = (values: string[]): { value: string | null; label: string }[] => [
     { value: null, label: unstated },
     ...asOptions(values),
@@ -39,33 +60,33 @@ export function CopyFields({ card, copy, unstated, onChange }: Props): ReactElem
       />
       <ChoiceRow
         label={t('composer.kind')}
-        options={(['raw', 'graded'] as const).map((value) => ({ value, label: t(`composer.${value}`) }))}
-        value={grade ? 'graded' : 'raw'}
-        onChange={(kind) => onChange(kind === 'raw' ? { grade: null } : { grade: grade ?? usual, condition: null })}
+        options={(asking ? ASKED_KINDS : KINDS).map((value) => ({ value, label: t(`composer.${value}`) }))}
+        value={kindOf(copy)}
+        onChange={(kind) => onChange(asking ? { ...UNGRADED, ...termsFor[kind] } : termsFor[kind])}
       />
-      {grade ? (
-        <>
-          <ChoiceRow
-            scroll
-            label={t('composer.company')}
-            options={asOptions(including(companies, grade.company))}
-            value={grade.company}
-            onChange={(company) => onChange({ grade: { ...grade, company } })}
-          />
-          <ChoiceRow
-            scroll
-            label={t('composer.grade')}
-            options={asOptions(including(grades, grade.value))}
-            value={grade.value}
-            onChange={(value) => onChange({ grade: { ...grade, value } })}
-          />
-        </>
+      {grade && (
+        <ChoiceRow
+          scroll
+          label={t('composer.company')}
+          options={asOptions(including(companies, grade.company))}
+          value={grade.company}
+          onChange={(company) => onChange({ grade: { ...grade, company } })}
+        />
+      )}
+      {chosenGrade ? (
+        <ChoiceRow
+          scroll
+          label={t(grade ? 'composer.grade' : 'composer.minGrade')}
+          options={asOptions(including(grades, chosenGrade))}
+          value={chosenGrade}
+          onChange={(value) => onChange(grade ? { grade: { ...grade, value } } : { minGrade: value })}
+        />
       ) : (
         <ChoiceRow
-          label={t('composer.condition')}
-          options={orAny(conditions)}
-          value={copy.condition}
-          onChange={(condition) => onChange({ condition })}
+          label={t(asking ? 'composer.lowestCondition' : 'composer.condition')}
+          options={orAny(condition ? including<string>(conditions, condition) : conditions)}
+          value={condition}
+          onChange={(chosen) => onChange({ condition: chosen })}
         />
       )}
     </>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Stack, Tag, Tappable, Text } from '../../../components/ui';
 import { cardDetails, cardTitle, categoryLabel, joinFacts } from '../../../lib/cardLabel';
+import { anyPrintingLabel } from '../../../lib/pingLabel';
 import { colors, radii, sizes, space } from '../../../theme';
 import { variantsLine, type ResultRow } from './resultRows';
 
@@ -12,10 +13,17 @@ interface Props {
   /** Where the results span categories. */
   withCategory: boolean;
   onPick: (card: FoundCard) => unknown;
+  /** Left out where only one printing will do. */
+  onPickAny?: (card: FoundCard) => unknown;
 }
 
 /** One printing. A card's printings are drawn as one panel, and the first carries the card's name. */
-export function PrintingRow({ row: { card, first, last }, withCategory, onPick }: Props): ReactElement {
+export function PrintingRow({
+  row: { card, first, last, leadsName },
+  withCategory,
+  onPick,
+  onPickAny,
+}: Props): ReactElement {
   const facts = cardDetails({ ...card, set: null });
   const variants = variantsLine(card);
   return (
@@ -27,6 +35,22 @@ export function PrintingRow({ row: { card, first, last }, withCategory, onPick }
           </Text>
           {withCategory && <Tag label={categoryLabel(card.category)} />}
         </View>
+      )}
+      {first && leadsName && onPickAny && (
+        <Tappable
+          role="button"
+          aria-label={`${anyPrintingLabel(card)}: ${cardTitle(card)}`}
+          onPress={() => onPickAny(card)}
+          style={({ pressed }) => [styles.printing, pressed && styles.pressed]}
+        >
+          <Icon name="albums-outline" tone="accent" />
+          <Stack grow>
+            <Text medium tone="accent">
+              {anyPrintingLabel(card)}
+            </Text>
+          </Stack>
+          <Icon name="chevron-forward" tone="soft" />
+        </Tappable>
       )}
       <Tappable
         role="button"

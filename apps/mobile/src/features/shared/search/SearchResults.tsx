@@ -14,11 +14,12 @@ import type { CardSearchState } from './useCardSearch';
 interface Props {
   search: CardSearchState;
   onPick: (card: FoundCard) => unknown;
+  onPickAny: (card: FoundCard) => unknown;
   onDescribe: () => void;
 }
 
 /** All that is under the search field. Without a connection that is the history. */
-export function SearchResults({ search, onPick, onDescribe }: Props): ReactElement {
+export function SearchResults({ search, onPick, onPickAny, onDescribe }: Props): ReactElement {
   const { t } = useTranslation(['search', 'common']);
   const list = useRef<FlashListRef<ResultRow>>(null);
   const { text, category } = search;
@@ -50,7 +51,9 @@ export function SearchResults({ search, onPick, onDescribe }: Props): ReactEleme
       data={search.rows}
       keyExtractor={({ card }) => card.id}
       getItemType={({ first }) => (first ? 'first' : 'other')}
-      renderItem={({ item }) => <PrintingRow row={item} withCategory={!category} onPick={onPick} />}
+      renderItem={({ item }) => (
+        <PrintingRow row={item} withCategory={!category} onPick={onPick} onPickAny={onPickAny} />
+      )}
       ItemSeparatorComponent={undefined}
       ListHeaderComponent={
         <>

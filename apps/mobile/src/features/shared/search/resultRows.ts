@@ -1,4 +1,4 @@
-import type { FoundCard } from '@card-show/core';
+import { anyPrintingKey, type FoundCard } from '@card-show/core';
 
 import { i18n } from '../../../lib/i18n';
 
@@ -9,6 +9,8 @@ export interface ResultRow {
   card: FoundCard;
   first: boolean;
   last: boolean;
+  /** The first of its name in the results, so "Any printing" stands above it. */
+  leadsName: boolean;
 }
 
 const isSameCard = (card: FoundCard, other: FoundCard | undefined): boolean =>
@@ -18,10 +20,12 @@ const isSameCard = (card: FoundCard, other: FoundCard | undefined): boolean =>
 export function resultRows(cards: FoundCard[]): ResultRow[] {
   // A vendor's arrival between two pages can push a card from one onto the next.
   const distinct = [...new Map(cards.map((card) => [card.id, card])).values()];
+  const names = distinct.map(anyPrintingKey);
   return distinct.map((card, at) => ({
     card,
     first: !isSameCard(card, distinct[at - 1]),
     last: !isSameCard(card, distinct[at + 1]),
+    leadsName: card.category !== 'comics' && names.indexOf(anyPrintingKey(card)) === at,
   }));
 }
 

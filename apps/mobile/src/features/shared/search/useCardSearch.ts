@@ -1,4 +1,4 @@
-import { splitAskedGrade, type Category, type Grade } from '@card-show/core';
+import { askedGrading, type Category, type Grade } from '@card-show/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useState } from 'react';
 
@@ -30,11 +30,11 @@ export interface CardSearchState extends RecentSearch {
   loadMore: (() => void) | undefined;
 }
 
-export function useCardSearch(showId: string | undefined): CardSearchState {
+export function useCardSearch(showId: string | undefined, firstText = ''): CardSearchState {
   const dispatch = useAppDispatch();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(firstText);
   const [category, setCategory] = useState<Category | null>(null);
-  const [searched, setSearched] = useState('');
+  const [searched, setSearched] = useState(firstText);
   const typed = text.trim();
   useEffect(() => {
     const timer = setTimeout(() => setSearched(typed), typed ? TYPING_PAUSE_MS : 0);
@@ -68,7 +68,7 @@ export function useCardSearch(showId: string | undefined): CardSearchState {
       setCategory(search.category);
     },
     remember: () => void dispatch(searchMade({ text: typed, category })),
-    grade: splitAskedGrade(typed).grade,
+    grade: askedGrading(typed).grade,
     status: status(),
     rows,
     approximate: pages?.[0]?.approximate ?? false,

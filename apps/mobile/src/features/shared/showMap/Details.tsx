@@ -74,7 +74,7 @@ export function HeadingDetails({
             <OtherOffer key={other.vendorId} offer={other} onNavigate={onNavigate}>
               <Text medium>{other.businessName}</Text>
               <Text size="detail" tone="soft">
-                {joinFacts(tableLabel(other.table), priceLabel(other.price, currency))}
+                {joinFacts(tableLabel(other.table), priceLabel(other.price, currency, other.qty))}
               </Text>
             </OtherOffer>
           ))}

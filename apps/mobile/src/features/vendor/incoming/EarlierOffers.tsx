@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { Button, ItemRow, Sheet, showFailure, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
-import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
-import { copyLabel, priceLabel } from '../../../lib/pingLabel';
+import { cardTitle, joinFacts } from '../../../lib/cardLabel';
+import { askDetails, copyLabel, priceLabel } from '../../../lib/pingLabel';
 import { ROWS_PER_UNFOLD, useUnfolding } from '../../../lib/useUnfolding';
 import { useEarlierOffersQuery } from '../../../store/endpoints/pings';
 import { selectAnswering } from '../../../store/pings/drafts';
@@ -40,7 +40,8 @@ export function EarlierOffers(): ReactElement {
   );
 }
 
-function OfferRow({ offer: { pingId, card, copy, price, accepted } }: { offer: EarlierOffer }): ReactElement {
+function OfferRow({ offer }: { offer: EarlierOffer }): ReactElement {
+  const { pingId, card, copy, price, accepted } = offer;
   const { t } = useTranslation('vendor');
   const dispatch = useAppDispatch();
   const online = useOnline();
@@ -48,8 +49,8 @@ function OfferRow({ offer: { pingId, card, copy, price, accepted } }: { offer: E
   const sending = useAppSelector((state) => selectAnswering(state, pingId));
   return (
     <ItemRow
-      title={joinFacts(cardTitle(card), priceLabel(price, currency))}
-      detail={joinFacts(accepted && t('earlier.accepted'), copy && copyLabel(copy, card), cardDetails(card))}
+      title={joinFacts(cardTitle(card), priceLabel(price, currency, offer.qty))}
+      detail={joinFacts(accepted && t('earlier.accepted'), copy && copyLabel(copy, offer), askDetails(offer))}
       trailing={
         <Button
           kind="secondary"

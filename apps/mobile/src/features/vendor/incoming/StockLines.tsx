@@ -14,12 +14,13 @@ import { PRESSED_OPACITY, radii, sizes, space, tones } from '../../../theme';
 interface Props {
   card: IncomingPing['card'];
   match: Match;
+  asked?: Pick<IncomingPing, 'anyPrinting' | 'qty'>;
   /** Lets the vendor pick which copy to offer, where there are several. */
   choice?: { itemId: string | undefined; locked: boolean; onPick(itemId: string): void };
 }
 
 /** The badge, and under it the vendor's own rows, so that they can see why it matched. */
-export function StockLines({ card, match, choice }: Props): ReactElement {
+export function StockLines({ card, match, asked, choice }: Props): ReactElement {
   const { t } = useTranslation('vendor');
   const currency = useAppSelector(selectCurrency);
   const { rows } = match;
@@ -35,7 +36,7 @@ export function StockLines({ card, match, choice }: Props): ReactElement {
         <Text size="detail" tone={rowTone} style={styles.facts}>
           {joinFacts(
             row.uncertain && !uncertain && t('checkVariant'),
-            copyLabel(row, card) || joinFacts(row.name, row.set),
+            copyLabel(row, { ...asked, card }) || joinFacts(row.name, row.set),
             row.qty > 1 && t('row.qty', { qty: row.qty }),
             row.location,
           )}

@@ -14,13 +14,14 @@ import {
 } from '../../../components/ui';
 import { useAttendance, useOnline } from '../../../hooks/session';
 import { useAppDispatch } from '../../../hooks/store';
+import { useTypedPrice } from '../../../hooks/useTypedPrice';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
 import { newId } from '../../../lib/ids';
 import { addItem } from '../../../store/inventory/thunks';
 import { CardChooser } from '../../shared/search/CardPicker';
 import { CopyFields } from '../../shared/search/CopyFields';
 import { FieldRow, type ButtonLook } from './parts';
-import { PRICE_INPUT, QTY_INPUT, typedNumber, useTypedPrice } from './typedFields';
+import { PRICE_INPUT, QTY_INPUT, typedNumber } from './typedFields';
 
 interface Picked {
   card: FoundCard;

@@ -6,13 +6,14 @@ import * as z from 'zod';
 import { Button, FormNotice, FormText, Question, Sheet, submitWith, useSchemaForm } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppDispatch } from '../../../hooks/store';
+import { useTypedPrice } from '../../../hooks/useTypedPrice';
 import { newId } from '../../../lib/ids';
 import { priceText } from '../../../lib/typedPrice';
 import { sellItem } from '../../../store/inventory/sales';
 import { editItem } from '../../../store/inventory/thunks';
 import { FieldRow, NeedsConnection } from './parts';
 import { StockRow } from './StockRow';
-import { PRICE_INPUT, QTY_INPUT, typedNumber, useTypedPrice } from './typedFields';
+import { PRICE_INPUT, QTY_INPUT, typedNumber } from './typedFields';
 
 export interface OpenItem {
   action: 'sell' | 'edit';

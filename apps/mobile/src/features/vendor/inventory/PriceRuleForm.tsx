@@ -17,11 +17,12 @@ import {
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
+import { useTypedPrice } from '../../../hooks/useTypedPrice';
 import { priceText } from '../../../lib/typedPrice';
 import type { HeldList } from '../../../store/inventory/selectors';
 import { editList } from '../../../store/inventory/thunks';
 import { FieldRow } from './parts';
-import { PRICE_INPUT, typedNumber, useTypedPrice } from './typedFields';
+import { PRICE_INPUT, typedNumber } from './typedFields';
 import { usePriceLabel } from './words';
 
 type Ruled = StockItem & { filePrice: number };

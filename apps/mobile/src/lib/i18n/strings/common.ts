@@ -5,6 +5,8 @@ export const common = {
   close: 'Close',
   done: 'Done',
   save: 'Save',
+  fewer: '{{label}}: one fewer',
+  oneMore: '{{label}}: one more',
   retry: 'Try again',
   loading: 'Loading',
   reconnecting: 'Reconnecting…',

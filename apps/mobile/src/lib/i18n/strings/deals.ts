@@ -64,7 +64,7 @@ export const deals = {
     editPriceSpoken: 'Edit price paid: {{card}}',
     mark: 'Mark sold',
     markSpoken: 'Mark sold: {{card}}',
-    lowered: 'Stock lowered by 1: {{copies}}',
+    lowered: 'Stock lowered by {{qty}}: {{copies}}',
     unmatched: 'No matching stock to lower',
     done: 'Marked as sold',
     next: '{{stock}}. Undo it in Ratings.',

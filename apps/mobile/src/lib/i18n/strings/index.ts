@@ -14,6 +14,7 @@ import { settings } from './settings';
 import { shows } from './shows';
 import { signIn } from './signIn';
 import { vendor } from './vendor';
+import { wants } from './wants';
 import { xp } from './xp';
 
 /** One namespace for each part of the app. */
@@ -34,5 +35,6 @@ export const strings = {
   shows,
   signIn,
   vendor,
+  wants,
   xp,
 };

@@ -54,9 +54,9 @@ export const findOpenOffersOnEndedPings = (
   db: Db,
   showId: string,
   vendorId: string,
-): Promise<{ offer: OfferRow; pingId: string; card: Card }[]> =>
+): Promise<{ offer: OfferRow; pingId: string; card: Card; anyPrinting: boolean }[]> =>
   db
-    .select({ offer: offers, pingId: pings.id, card: pings.card })
+    .select({ offer: offers, pingId: pings.id, card: pings.card, anyPrinting: pings.anyPrinting })
     .from(offers)
     .innerJoin(pings, eq(pings.id, offers.pingId))
     .where(and(eq(offers.vendorId, vendorId), eq(offers.showId, showId), isOpenOffer, not(hasLiveStatus)))

@@ -10,6 +10,7 @@ export const sampleLine = (offer: Partial<Offer> = {}): DealLine => ({
   price: 40,
   offer: {
     offerId: 'offer',
+    qty: 1,
     price: 40,
     copy: null,
     auto: false,
