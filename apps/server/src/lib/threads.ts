@@ -36,14 +36,19 @@ function bundleOf(file: URL): string {
 }
 
 /**
- * Starts `<name>.worker.ts`, which lies beside the module `from` (pass `import.meta.url`) and calls `serveThread`.
+ * `<name>.worker.ts` lies beside the module `from` (pass `import.meta.url`).
  * The built server has every worker as `<name>.worker.js` beside its one bundle, so names are unique.
- * Errors cross as plain `Error`s: return a refusal as a value.
  */
+export function workerScript(name: string, from: string): { source: string } | { file: URL } {
+  return from.endsWith('.ts')
+    ? { source: bundleOf(new URL(`${name}.worker.ts`, from)) }
+    : { file: new URL(`${name}.worker.js`, from) };
+}
+
+/** Starts a `workerScript` that calls `serveThread`. Errors cross as plain `Error`s: return a refusal as a value. */
 export function startThread<Api>(name: string, from: string): Thread<Api> {
-  const isSource = from.endsWith('.ts');
-  const file = new URL(`${name}.worker.${isSource ? 'ts' : 'js'}`, from);
-  const worker = isSource ? new Worker(bundleOf(file), { eval: true, execArgv: [] }) : new Worker(file);
+  const script = workerScript(name, from);
+  const worker = 'source' in script ? new Worker(script.source, { eval: true, execArgv: [] }) : new Worker(script.file);
   return {
     api: wrap<Api>(asEndpoint(worker)),
     stop: async () => void (await worker.terminate()),

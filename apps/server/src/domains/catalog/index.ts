@@ -7,3 +7,4 @@ export { cached, digest, type CacheSlot } from './diskCache';
 export { catalogLookups, shelve, type CatalogData, type CatalogLookups, type CatalogSet } from './lookups';
 export { failAt, parsePacks, readPacks } from './packs/packFiles';
 export type { PackLine } from './packs/packLine';
+export { readCardWords, type CardWord } from './cardWords';

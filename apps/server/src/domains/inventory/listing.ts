@@ -16,6 +16,8 @@ export interface Listing {
   /** Such as `baseball`, where a column says so. */
   sport?: string;
   grade?: Grade;
+  /** A slab whose file gives no grade. It is neither a raw card nor any one grade. */
+  gradeUnknown?: true;
   /** Its source always says when a card is foil or special, so silence means an ordinary copy. */
   plain?: true;
 }
@@ -24,6 +26,8 @@ export interface Listing {
 export interface FileRow extends Listing {
   qty: number;
   price?: number;
+  /** The file's market estimate, or else its cost. It only orders the preview, and is not kept. */
+  worth?: number;
   cert?: string;
   location?: string;
   sku?: string;

@@ -1,5 +1,6 @@
 import { splitAskedGrade, type Category } from '@card-show/core';
 
+import { readCardWords } from '../catalog';
 import { readPhrase, type Term } from './terms';
 import { CATEGORY_WORDS, DESCRIBING_WORDS, FILLER_WORDS } from './wording';
 
@@ -18,21 +19,16 @@ export interface Query {
   joined: Term[];
 }
 
-const OUT_OF = /^(?:#?(\S*\d[^\s/]?))?\/[a-z]*(\d+)$/i;
-
-function readChunks(text: string): { text: string; role: Token['role'] }[] {
-  return splitAskedGrade(text)
-    .rest.replace(/(?<=\d)\s+\/\s+(?=\d)/g, '/')
-    .replace(/(?<=\p{L}{5})(?=#?\d+\/)/gu, ' ')
-    .split(/\s+/)
-    .flatMap((chunk): ReturnType<typeof readChunks> => {
-      const [, number = '', setSize] = chunk.replace(/[(),]/g, '').match(OUT_OF) ?? [];
-      if (!setSize) return [{ text: chunk, role: /^#\S*\d/.test(chunk) ? 'number' : 'any' }];
+function readChunks(search: string): { text: string; role: Token['role'] }[] {
+  return readCardWords(splitAskedGrade(search).rest).flatMap(
+    ({ text, shape, number = '', outOf }): ReturnType<typeof readChunks> => {
+      if (!outOf) return [{ text, role: shape === 'marked' && /\d/.test(number) ? 'number' : 'any' }];
       return [
         { text: number, role: 'number' },
-        { text: setSize, role: 'setSize' },
+        { text: outOf, role: 'setSize' },
       ];
-    });
+    },
+  );
 }
 
 /** The positions of the words that only name the category: "pokemon" in "pokemon charizard". */

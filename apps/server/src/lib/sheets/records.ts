@@ -24,6 +24,7 @@ export function eachRecord(text: string, delimiter: string, visit: (record: Shee
       } else {
         // One stray quote swallows the lines after it. Read alone, those are usually sound.
         lines.forEach((alone, offset) => {
+          if (!alone) return;
           const reread = Papa.parse<string[]>(alone, options);
           const cells = reread.data[0] ?? [];
           if (!isBlank(cells)) visit({ line: line + offset, cells, broken: reread.errors.length > 0 });

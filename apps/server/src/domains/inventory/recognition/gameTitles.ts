@@ -1,15 +1,15 @@
 import { foldText, nameKey } from '@card-show/core';
 
+import { readCardWords, type CardWord } from '../../catalog';
 import type { Reading } from '../rules/identity';
 import { languageIn } from '../rules/languages';
 import { memo } from '../rules/memo';
 import { setsOf } from '../rules/sets';
-import { isLot, spansOf, titleWords, type Span } from '../rules/titleWords';
+import { isLot, spansOf, type Span } from '../rules/titleWords';
 import type { ShelfIndex } from './shelfIndex';
 
 const MAX_WORDS = { title: 24, name: 7 };
-const PLAINLY_A_NUMBER = /^(?:#\S+|[a-z]{0,4}\d+[a-z]?\/[a-z]{0,4}\d+|[a-z][a-z\d]{1,4}-[a-z]{0,3}\d{2,3})$/i;
-const PERHAPS_A_NUMBER = /^[a-z]{0,4}\d{1,4}[a-z]?$/i;
+const PLAINLY_A_NUMBER: CardWord['shape'][] = ['marked', 'outOf', 'coded'];
 
 const KINDS = {
   edition: /^(?:1st|first|edition|ed|unlimited|limited|shadowless)$/,
@@ -30,14 +30,14 @@ const wordsOf = (words: string[], ...kinds: Kind[]): string | undefined =>
   words.filter((word) => kinds.includes(kindOf(word))).join(' ') || undefined;
 
 /** The ways to part the words around a name into a number, a variant and a set that the game has. */
-function* around(name: string, words: string[], shelves: ShelfIndex[]): Generator<Reading> {
-  const plain = words.filter((word) => PLAINLY_A_NUMBER.test(word));
-  const numbers = plain.length > 0 ? plain : [...words.filter((word) => PERHAPS_A_NUMBER.test(word)), undefined];
+function* around(name: string, words: CardWord[], shelves: ShelfIndex[]): Generator<Reading> {
+  const plain = words.filter(({ shape }) => PLAINLY_A_NUMBER.includes(shape));
+  const numbers = plain.length > 0 ? plain : [...words.filter(({ number }) => number), undefined];
   const isSet = (set: string | undefined): boolean =>
     shelves.some(({ category, sets }) => setsOf({ name, set }, category, sets));
   for (const number of numbers) {
-    const rest = words.filter((word) => word !== number);
-    const card = { name, number: number?.replace('#', ''), language: languageIn(wordsOf(rest, 'language') ?? '') };
+    const rest = words.filter((word) => word !== number).map(({ text }) => text);
+    const card = { name, number: number?.text.replace('#', ''), language: languageIn(wordsOf(rest, 'language') ?? '') };
     const variant = wordsOf(rest, 'edition', 'variant');
     // A set's name may hold words that are otherwise idle: "Magic 2010", "Unlimited Edition", "Ultra Prism".
     const sets = [
@@ -56,9 +56,10 @@ function* around(name: string, words: string[], shelves: ShelfIndex[]): Generato
  * Each accounts for every word, so a title with a word that could mean anything gives none.
  */
 export function* readGameTitle(title: string, shelves: ShelfIndex[]): Generator<Reading> {
-  const words = titleWords(title.replace(/\b(?:magic:? the gathering|one piece(?! card the))\b/i, ' '));
+  const words = readCardWords(title.replace(/\b(?:magic:? the gathering|one piece(?! card the))\b/i, ' '));
   if (words.length > MAX_WORDS.title || isLot(title)) return;
-  const keys = words.map(keyOf);
+  const texts = words.map(({ text }) => text);
+  const keys = texts.map(keyOf);
   const names: Span[] = [];
   for (const { start, end } of spansOf(words, MAX_WORDS.name)) {
     // "Ultimate Spider-Man" is never a variant of Spider-Man.
@@ -67,6 +68,6 @@ export function* readGameTitle(title: string, shelves: ShelfIndex[]): Generator<
     const holding = shelves.filter((shelf) => shelf.hasName(stem));
     if (holding.length === 0) continue;
     names.push({ start, end });
-    yield* around(words.slice(start, end).join(' '), [...words.slice(0, start), ...words.slice(end)], holding);
+    yield* around(texts.slice(start, end).join(' '), [...words.slice(0, start), ...words.slice(end)], holding);
   }
 }

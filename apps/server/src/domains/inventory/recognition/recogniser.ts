@@ -8,6 +8,7 @@ import { indexSets } from '../rules/sets';
 import { readPlayer } from '../rules/sports/players';
 import { isSportsRow } from '../rules/sports/sportsCard';
 import { readSportsTitle } from '../rules/sports/titles';
+import { isLot } from '../rules/titleWords';
 import { findGameCards } from './gameCards';
 import { readGameTitle } from './gameTitles';
 import { readLabel } from './labels';
@@ -89,6 +90,7 @@ function findByTitle(listing: Listing, shelves: ShelfIndex[]): Found | undefined
 }
 
 function find(listing: Listing, shelves: ShelfIndex[]): Found {
+  if (!listing.set && readName(listing.name).tags.some(isLot)) return { printings: [] };
   const reading = readLabel(listing);
   const row = reading ? { ...listing, ...reading } : listing;
   const printings = findPrintings(row, shelves);

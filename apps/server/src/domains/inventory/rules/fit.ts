@@ -55,7 +55,7 @@ function judgePrinting(row: Listing, identity: Identity, target: Target): Verdic
 
 /** Whether an item earns the badge for a ping or a want. A wrong badge is worse than a missing one. */
 export function judge({ listing, identity }: IdentifiedListing, ask: Ask, target: Target): Verdict {
-  if (!meetsGrade(listing.grade, ask)) return null;
+  if (!meetsGrade(listing, ask)) return null;
   const row = identity.reading ? { ...listing, ...identity.reading } : listing;
   const printing = judgePrinting(row, identity, target);
   if (!printing) return null;

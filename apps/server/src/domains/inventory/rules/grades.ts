@@ -1,6 +1,7 @@
-import { foldText, gradeSchema, type Ask, type Grade } from '@card-show/core';
+import { foldText, GRADE_WORDS, GRADER_NAMES, gradeSchema, gradesIn, type Ask, type Grade } from '@card-show/core';
 
-const COMPANIES = 'PSA|BGS|BVG|BCCG|CGC|CSG|SGC|CBCS|PGX|HGA|GMA|AGS|ARS|ISA|KSA|PCA|VGA|WATA|Beckett';
+import type { Listing } from '../listing';
+
 const FULL_NAMES: Record<string, string> = {
   beckett: 'BGS',
   'beckett grading services': 'BGS',
@@ -8,34 +9,28 @@ const FULL_NAMES: Record<string, string> = {
   'certified guaranty company': 'CGC',
   'sportscard guaranty corporation': 'SGC',
 };
-const LABEL_WORDS = 'gem|mint|mt|nm|near|ex|vg|vf|fn|good|fair|poor|very|fine|excellent|pristine|black|label|graded?';
-const NUMBER = '(\\d+(?:[.,]\\d+)?)(?![\\d/]|st|nd|rd|th)';
+const NUMBER = /\d+(?:[.,]\d+)?(?![\d/]|st|nd|rd|th)/;
 
-// ACE and TAG are also words on cards, so in running text they count only in capitals.
-const SLAB = new RegExp(`\\b(${COMPANIES}|ACE|TAG)(?:[\\s:+-]|${LABEL_WORDS}){0,12}${NUMBER}`, 'gi');
 const HOPED_FOR = /\b(?:candidate|potential|ready|worthy|contender|possible|quality|likely)\b|\d\s*\?/i;
 const NOT_GRADED = /^(?:ungraded|not graded|raw|none|no|n a|na|false|0)?$/;
-const LABELS = new RegExp(`\\b(?:${LABEL_WORDS})\\b`, 'g');
+const LABELS = new RegExp(`\\b(?:${GRADE_WORDS})\\b`, 'g');
 
 export function companyOf(text: string): string {
   const words = foldText(/\((\w+)\)/.exec(text)?.[1] ?? text).replace(/ (?:grading|cards|comics)$/, '');
   return FULL_NAMES[words] ?? words.toUpperCase();
 }
 
-export function meetsGrade(slab: Grade | undefined, { grade, minGrade, rawOrGraded }: Ask): boolean {
+export function meetsGrade({ grade: slab, gradeUnknown }: Listing, { grade, minGrade, rawOrGraded }: Ask): boolean {
   if (rawOrGraded) return true;
-  if (!slab) return !grade && !minGrade;
+  if (!slab) return !grade && !minGrade && !gradeUnknown;
   if (minGrade) return slab.value >= minGrade;
   return !!grade && slab.value === grade.value && slab.company === companyOf(grade.company);
 }
 
 /** A slab named in running text, such as a title, with the words that name it. */
 export function gradeIn(text: string): { grade: Grade; words: string } | undefined {
-  if (!/\d/.test(text) || HOPED_FOR.test(text)) return undefined;
-  for (const [words, company = '', value = ''] of text.matchAll(SLAB)) {
-    if (/^(?:ace|tag)$/i.test(company) && company !== company.toUpperCase()) continue;
-    const { data } = gradeSchema.safeParse({ company: companyOf(company), value: Number(value.replace(',', '.')) });
-    if (data) return { grade: data, words };
+  for (const { company, value, words } of /\d/.test(text) ? gradesIn(text, { isTyped: false }) : []) {
+    if (company && !HOPED_FOR.test(text)) return { grade: { company, value }, words };
   }
   return undefined;
 }
@@ -87,15 +82,17 @@ export const gradeInNotes = (notes: string): Grade | undefined =>
     .map((part) => (ANOTHER_COPY.test(part) ? undefined : gradeIn(part)?.grade))
     .find(Boolean);
 
+const SLAB_WORD = new RegExp(`\\b(?:${GRADER_NAMES}|graded|slab)\\b`, 'i');
+const GRADER = new RegExp(`^(?:${GRADER_NAMES})$`, 'i');
+
 /** Whether a title speaks of a slab, readable or not. */
-export const mentionsSlab = (text: string): boolean =>
-  new RegExp(`\\b(?:${COMPANIES}|graded|slab)\\b`, 'i').test(text) && !HOPED_FOR.test(text);
+export const mentionsSlab = (text: string): boolean => SLAB_WORD.test(text) && !HOPED_FOR.test(text);
 
 /** Reads a grade cell with its company cell. A string says what is wrong with them; undefined is a raw card. */
 export function readGrade(companyCell: string, gradeCell: string): Grade | string | undefined {
   if (!companyCell && !gradeCell) return undefined;
   const stated = NOT_GRADED.test(foldText(companyCell)) ? '' : companyCell;
-  const written = new RegExp(NUMBER).exec(gradeCell);
+  const written = NUMBER.exec(gradeCell);
   if (!written || NOT_GRADED.test(foldText(gradeCell))) {
     const both = gradeIn(stated)?.grade;
     if (both || !(stated || mentionsSlab(gradeCell.replace(/not graded/i, '')))) return both;
@@ -104,7 +101,7 @@ export function readGrade(companyCell: string, gradeCell: string): Grade | strin
 
   const before = foldText(gradeCell.slice(0, written.index)).replace(LABELS, '').trim();
   const after = /^\s*([a-z]+)$/i.exec(gradeCell.slice(written.index + written[0].length))?.[1] ?? '';
-  const named = before || (new RegExp(`^(?:${COMPANIES})$`, 'i').test(after) ? after : '');
+  const named = before || (GRADER.test(after) ? after : '');
   const company = companyOf(stated || named);
   if (!company) return `Grade "${gradeCell}" has no grading company. Add one, such as PSA, or clear it for a raw card`;
   if (named && companyOf(named) !== company) return `Grade "${gradeCell}" does not agree with company "${stated}"`;

@@ -4,17 +4,13 @@ const LOT =
 /** Whether a title sells something other than one card. */
 export const isLot = (title: string): boolean => LOT.test(title);
 
-/** A title's words, without the dashes, brackets and emoji between them. */
-export const titleWords = (title: string): string[] =>
-  title.split(/[\s()[\]|,"]+|(?![♀♂★])\p{Extended_Pictographic}/u).filter((word) => /[\p{L}\p{N}&♀♂★☆]/u.test(word));
-
 export interface Span {
   start: number;
   end: number;
 }
 
 /** Every run of at most `longest` words, the longer ones first. */
-export function spansOf(words: string[], longest: number): Span[] {
+export function spansOf(words: readonly unknown[], longest: number): Span[] {
   const spans: Span[] = [];
   for (let length = Math.min(longest, words.length); length > 0; length--) {
     for (let start = 0; start + length <= words.length; start++) spans.push({ start, end: start + length });

@@ -1,15 +1,13 @@
+import { readCardWords, type CardWord } from '../../../catalog';
 import type { Reading } from '../identity';
 import { imitationWords } from '../imitations';
-import { isLot, spansOf, titleWords, type Span } from '../titleWords';
-import { SEASON } from './products';
+import { isLot, spansOf, type Span } from '../titleWords';
 import { withoutTeams } from './teams';
-import { COLOUR_WORDS, PARALLEL_WORDS, PRINT_RUN, PRODUCT_WORDS, sportIn, SUBSET_WORDS, tellingWords } from './words';
+import { COLOUR_WORDS, PARALLEL_WORDS, PRODUCT_WORDS, sportIn, SUBSET_WORDS, tellingWords } from './words';
 
-const NUMBER = /(?:#\s?|\bno\.\s?)([a-z\d][\w-]*)/gi;
-const BARE_NUMBER = /(?<=\s)(\d{1,3})(?=\s|$)/g;
 const PARTICLE = /^(?:jr|sr|ii|iii|iv|de|del|la|van|von|st|[a-z])\.?$/i;
 const SALES_TALK =
-  /\b(?:rc|(?:rated )?rookie(?: card)?(?! auto)|hof|goat|mvp|roy|gem|near|mint|nm|mt|ex|vg|raw|sharp|centered|rare|hot|invest|series (?:\d|one|two))\b/gi;
+  /\b(?:rc|(?:rated )?rookie(?: card)?(?! auto)|hof|goat|mvp|roy|gem|near|mint|nm|mt|ex|vg|raw|sharp|centered|rare|hot|invest|1 of 1|sn\d+|series (?:\d|one|two))\b/gi;
 
 const isAmong = (word: string, ...vocabularies: ReadonlySet<string>[]): boolean =>
   tellingWords(word).every((telling) => vocabularies.some((known) => known.has(telling)));
@@ -24,14 +22,29 @@ function unknownRun(words: string[]): Span | undefined {
   return COLOUR_WORDS.has(words[start + 1]?.toLowerCase() ?? '') ? { start, end: start + 2 } : undefined;
 }
 
+/** A title may open with a clipped year: "89 Upper Deck". */
+const isSeason = ({ shape, text }: CardWord, at: number): boolean =>
+  shape === 'year' || (at === 0 && /^\d\d(?:[-–/]\d\d)?$/.test(text));
+
+/** The words that give the card's number: those with a #, or else any that could. In sports, 02/25 is a print run. */
+function numbersAmong(words: CardWord[]): CardWord[] {
+  const marked = words.filter(({ shape }) => shape === 'marked');
+  return marked.length > 0 ? marked : words.filter(({ shape }) => shape === 'numeric' || shape === 'coded');
+}
+
 /** Reads "1989 Upper Deck Ken Griffey Jr. #1 RC", in any order. A lot or a doubtful title gives nothing. */
 export function readSportsTitle(title: string, isPlayer?: (name: string) => boolean): Reading | undefined {
-  const season = SEASON.exec(title)?.[0];
+  if (!/\d{4}|(?:^|['’])\d\d/.test(title)) return undefined;
+  const all = readCardWords(
+    withoutTeams(title)
+      .replace(SALES_TALK, ' ')
+      .replace(/\bno\.\s?(?=\w)/i, '#'),
+  );
+  const season = all.find(isSeason)?.text;
   if (!season || isLot(title) || imitationWords(title).length > 0) return undefined;
-  const text = withoutTeams(title.replaceAll(season, ' ')).replace(PRINT_RUN, ' ').replace(SALES_TALK, ' ');
-  const pattern = text.search(NUMBER) < 0 ? BARE_NUMBER : NUMBER;
-  const [number, another] = Array.from(text.matchAll(pattern), ([, found]) => found);
-  const words = titleWords(text.replace(pattern, ' '));
+  const others = all.filter(({ text, shape }) => text !== season && shape !== 'outOf');
+  const [numbered, another] = numbersAmong(others);
+  const words = others.filter((word) => word !== numbered).map(({ text }) => text);
 
   const nameAt = ({ start, end }: Span): string => words.slice(start, end).join(' ');
   const mayBeName = ({ start, end }: Span): boolean => end - start > 1 && !isAmong(words[start] ?? '', PRODUCT_WORDS);
@@ -44,7 +57,7 @@ export function readSportsTitle(title: string, isPlayer?: (name: string) => bool
   if (tellingWords(line).length === 0) return undefined;
   const part = partAt < 0 ? [] : rest.slice(partAt);
   const isParallel = part.every((word) => !sportIn(word) && (isAmong(word, PARALLEL_WORDS) || /^prizms?$/i.test(word)));
-  const card = { name: nameAt(player), set: `${season} ${line}`, number };
+  const card = { name: nameAt(player), set: `${season} ${line}`, number: numbered?.number };
   if (part.length === 0) return card;
   return isParallel ? { ...card, variant: part.join(' ') } : { ...card, set: `${card.set} - ${part.join(' ')}` };
 }
