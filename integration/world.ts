@@ -8,6 +8,8 @@ import { VENUE, type TestServer } from '../apps/server/src/testing';
 
 /** The vendor's asking price, which appears nowhere else. */
 export const PRICE = 4321.09;
+/** What the organizer has noted of the vendor. */
+export const PRIVATE_NOTES = { phone: '555 0142', notes: 'Owes for the second table' };
 export const STOCK_FILE = `name,set,number,qty,price\nCharizard,Base Set,4,2,${PRICE}\nHome-made Token,Kitchen,1,1,2\n`;
 
 export const picture = () =>
@@ -41,8 +43,13 @@ async function gather(server: TestServer) {
     otherVendor: await server.vendor(show, { person: await person('Val'), businessName: 'Top Loaders' }),
     otherOrganizer,
     organizer,
+    coOrganizer: await person('Cora'),
     admin: await person('Ada', 'admin'),
   };
+  await organizer.call(core.showRoutes.nameCoOrganizers, {
+    params: { id: show.id },
+    body: { emails: [people.coOrganizer.email] },
+  });
   return { show, plan, people };
 }
 
@@ -96,7 +103,10 @@ export async function buildWorld(server: TestServer) {
   await stranger.call(core.contentRoutes.requestAccess, { body: { note: 'I run the Spring Fair' } });
   const sponsor = await admin.call(core.adminRoutes.addSponsor, { body: dates(server).sponsor });
   const { accessRequests } = await admin.call(core.adminRoutes.queue);
-  const { vendors } = await organizer.call(core.rosterRoutes.read, { params });
+  const { vendors } = await organizer.call(core.rosterRoutes.add, {
+    params,
+    body: { vendors: [{ email: vendor.email, businessName: 'Mint Corner', ...PRIVATE_NOTES }] },
+  });
 
   const ids = {
     showId: show.id,

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { ApiClient, startTestServer, type Person, type TestServer } from '../../apps/server/src/testing';
 import { routesByName as routes } from '../routes';
-import { buildWorld, PRICE, type World } from '../world';
+import { buildWorld, PRICE, PRIVATE_NOTES, type World } from '../world';
 import type { Outcomes, Rule, Who } from './rules';
 import { TABLE } from './table';
 
@@ -30,12 +30,17 @@ const expected = (outcomes: Outcomes, who: Who) =>
 
 /** What this text tells `who` that is not theirs to know. */
 function leaks({ people }: World, who: Who, text: string, name?: string): string[] {
+  const organizes = who === 'organizer' || who === 'coOrganizer';
   // The admin decides on applicants, and writes back to them.
   const mayKnow = (owner: string) =>
-    owner === who || (who === 'organizer' && /vendor/i.test(owner)) || (who === 'admin' && name === 'GET /admin/queue');
+    owner === who ||
+    (organizes && /vendor|coOrganizer/i.test(owner)) ||
+    (who === 'admin' && name === 'GET /admin/queue');
   const found = Object.entries(people).flatMap(([owner, { email }]) =>
     text.includes(email) && !mayKnow(owner) ? `${who} saw the email of ${owner}` : [],
   );
+  if (!organizes && Object.values(PRIVATE_NOTES).some((note) => text.includes(note)))
+    found.push(`${who} saw the organizer's notes`);
   const seesAnswer = text.includes(String(PRICE)) || text.includes('"answer":"have"');
   return seesAnswer && who !== 'collector' && who !== 'vendor' ? [...found, `${who} saw the answer`] : found;
 }
@@ -59,8 +64,38 @@ test('the search for leaks finds what the organizer and the collector are rightl
   const world = (intact ??= await buildWorld(server));
   const roster = await attempt('GET /shows/:id/roster', { params: { id: world.showId } }, world.people.organizer);
   expect(leaks(world, 'stranger', roster.text)).toContain('stranger saw the email of vendor');
+  expect(leaks(world, 'vendor', roster.text)).toContain("vendor saw the organizer's notes");
   const events = JSON.stringify(await world.people.collector.allEvents());
   expect(leaks(world, 'stranger', events)).toEqual(['stranger saw the answer']);
+});
+
+test.each([
+  ['a co-organizer gets every event that the organizer does', true],
+  ['a former co-organizer gets no event, and is refused on every route of the organizer', false],
+])('%s', async (_title, isNamed) => {
+  const world = await buildWorld(server);
+  const { organizer, coOrganizer, stranger } = world.people;
+  const run = async (name: string, who: Person) => (await attempt(name, await TABLE[name]!.input(world), who)).outcome;
+  if (!isNamed)
+    await attempt('PUT /shows/:id/organizers', { params: { id: world.showId }, body: { emails: [] } }, organizer);
+  for (const [name, { outcomes }] of isNamed ? [] : Object.entries(TABLE))
+    if (outcomes.coOrganizer) expect.soft(await run(name, coOrganizer), name).toBe(outcomes.rest);
+
+  const heard = async (who: Person) => ({
+    changes: new Set(await who.newChanges()),
+    requests: (await who.events('message:new')).filter(({ kind }) => kind === 'review').length,
+    draws: (await who.events('raffle:drawn')).length,
+    ends: (await who.events('show:ended')).length,
+  });
+  await Promise.all([organizer, coOrganizer].map(heard));
+  await run('POST /shows/:id/approval-requests', stranger);
+  for (const name of ['POST /shows/:id/messages', 'POST /raffles/:id/draw', 'POST /shows/:id/end'])
+    await run(name, organizer);
+  const owners = await heard(organizer);
+  expect(owners).toMatchObject({ requests: 1, draws: 1, ends: 1 });
+  expect(await heard(coOrganizer)).toEqual(
+    isNamed ? owners : { changes: new Set(['showList']), requests: 0, draws: 0, ends: 0 },
+  );
 });
 
 test.each(Object.entries(TABLE))('%s', async (line, rule) => {

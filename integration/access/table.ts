@@ -52,7 +52,9 @@ export const TABLE: Record<string, Rule> = {
   'PUT /me/xp/celebrated': rule(SIGNED_IN, () => ({ body: { title: 'Rookie' } })),
   'GET /inbox': rule(SIGNED_IN),
   'POST /inbox/read': rule(SIGNED_IN, () => ({ body: { through: 1 } })),
-  'POST /images': rule(only('FORBIDDEN', 'organizer', 'otherOrganizer', 'admin'), ({ file }) => ({ file })),
+  'POST /images': rule(only('FORBIDDEN', 'organizer', 'coOrganizer', 'otherOrganizer', 'admin'), ({ file }) => ({
+    file,
+  })),
   'GET /images/:id': rule(ANYONE, about('planId')),
 
   'GET /cards': rule(ATTENDEES_AND_ORGANIZER, ({ showId }) => ({ query: { showId, q: 'token' } })),
@@ -117,12 +119,24 @@ export const TABLE: Record<string, Rule> = {
   'POST /shows': rule(only('FORBIDDEN', 'organizer', 'otherOrganizer'), ({ show }) => ({ body: show })),
   'GET /shows/:id': rule(ORGANIZER, atShow()),
   'POST /shows/:id/publish': rule(ORGANIZER, atShow()),
+  'POST /shows/:id/reopen': rule(ORGANIZER, atShow()),
+  'POST /shows/:id/copies': rule(
+    ORGANIZER,
+    atShow(({ show }) => ({ body: show })),
+  ),
+  'PUT /shows/:id/organizers': rule(
+    only('FORBIDDEN', 'organizer'),
+    atShow(({ people }) => ({ body: { emails: [people.coOrganizer.email] } })),
+  ),
   'GET /shows/:id/poster': rule(ANYONE, atShow()),
   'GET /shows/:id/attendees': rule(ORGANIZER, atShow()),
   'GET /shows/:id/headcount': rule(ORGANIZER, atShow()),
   'PUT /shows/:id/removals/:userId': rule(ORGANIZER, atShow()),
   'DELETE /shows/:id/removals/:userId': rule(ORGANIZER, atShow()),
   'GET /shows/:id/roster': rule(ORGANIZER, atShow()),
+  'GET /shows/:id/roster.csv': rule(ORGANIZER, atShow()),
+  'PUT /shows/:id/roster/:entryId/arrived': rule(ORGANIZER, sending({ arrived: true })),
+  'PUT /shows/:id/sells': rule(only('FORBIDDEN', 'vendor', 'otherVendor'), sending({ sells: ['pokemon'] })),
   'POST /shows/:id/roster': rule(ORGANIZER, sending({ vendors: [listing] })),
   'POST /shows/:id/roster-previews': rule(
     ORGANIZER,
@@ -135,6 +149,7 @@ export const TABLE: Record<string, Rule> = {
   'PUT /shows/:id/roster/:entryId/status': rule(ORGANIZER, sending({ status: 'approved' })),
 
   'GET /shows/:id/map': rule(ATTENDEES, atShow()),
+  'GET /shows/:id/vendors': rule(ATTENDEES, atShow()),
   'GET /shows/:id/tables': rule(ORGANIZER, atShow()),
   'POST /shows/:id/tables': rule(ORGANIZER, sending({ tables: [{ label: 'C1', at: null }] })),
   'POST /shows/:id/tables/remove': rule(ORGANIZER, sending({ tableIds: [randomUUID()] })),

@@ -1,4 +1,4 @@
-import type { FoundCard } from '@card-show/core';
+import type { FoundCard, Ware } from '@card-show/core';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 export type TabParams = {
@@ -14,7 +14,7 @@ export type StackParams = {
   MyPings: undefined;
   WantList: undefined;
   PasteWants: undefined;
-  ShowMap: { vendorId?: string; tableId?: string; pingId?: string } | undefined;
+  ShowMap: { vendorId?: string; tableId?: string; pingId?: string; sells?: Ware } | undefined;
   Inventory: undefined;
   Deals: undefined;
   Xp: undefined;

@@ -14,6 +14,7 @@ import { showDates } from '../features/shared/shows/showWords';
 import { TablesTab } from '../features/organizer/tables/TablesTab';
 import { useShowClock } from '../hooks/shows';
 import { goTo } from '../lib/navigate';
+import { isFinal, toProblem } from '../lib/problem';
 import type { ScreenProps } from '../lib/routes';
 import { useHeadcountQuery, useOwnShowQuery } from '../store/endpoints/shows';
 
@@ -32,11 +33,12 @@ const TAB_KEYS = Object.keys(TABS) as (keyof typeof TABS)[];
 export function OrganizerShowScreen({ route: { params } }: ScreenProps<'OrganizerShow'>): ReactElement {
   const { t } = useTranslation('organizer');
   const query = useOwnShowQuery({ params: { id: params.showId } });
-  const show = query.currentData;
+  // A co-organizer may be dropped while they look.
+  const show = query.error && isFinal(toProblem(query.error)) ? undefined : query.currentData;
   if (!show) {
     return (
       <Page wide title={t('portal')}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryView query={{ ...query, currentData: undefined }}>{() => null}</QueryView>
       </Page>
     );
   }

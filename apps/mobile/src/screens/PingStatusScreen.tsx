@@ -8,6 +8,7 @@ import { Answers } from '../features/collector/pingStatus/Answers';
 import { StatusActions } from '../features/collector/pingStatus/StatusActions';
 import { StatusHeader } from '../features/collector/pingStatus/StatusHeader';
 import { AddToWantsButton } from '../features/collector/wants/AddToWantsButton';
+import { TablesThatSell } from '../features/shared/directory/TablesThatSell';
 import { useAlertsSeen } from '../features/shared/pings/useAlertsSeen';
 import { usePingsQuery } from '../features/shared/pings/usePingsQuery';
 import { WishLines } from '../features/shared/pings/WishLines';
@@ -31,6 +32,9 @@ export function PingStatusScreen({ route }: ScreenProps<'PingStatus'>): ReactEle
     <Page key={ping.id} header={<StatusHeader ping={ping} />} footer={actionable && <StatusActions ping={ping} />}>
       <WishLines untitled wish={ping} />
       {isConfirmed(ping) ? <Outcome ping={ping} /> : <NotConfirmed status={ping.status} />}
+      {isConfirmed(ping) && ping.responses.length === 0 && (
+        <TablesThatSell showId={ping.showId} category={ping.card.category} />
+      )}
       {isConfirmed(ping) && ping.responses.length === 0 && <AddToWantsButton ask={ping} />}
     </Page>
   );

@@ -31,7 +31,7 @@ export function ShowMapScreen({ route }: ScreenProps<'ShowMap'>): ReactElement {
   );
 }
 
-function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParams['ShowMap']): ReactElement {
+function AtShow({ show, vendorId, tableId, pingId, sells }: { show: Show } & StackParams['ShowMap']): ReactElement {
   const { t } = useTranslation('floor');
   const dispatch = useAppDispatch();
   const query = useShowMap(show.id);
@@ -87,7 +87,7 @@ function AtShow({ show, vendorId, tableId, pingId }: { show: Show } & StackParam
         </Scroll>
       ) : (
         <QueryView query={query} padded>
-          {(loaded) => <MapViews {...mapProps} map={loaded} heading={heading} />}
+          {(loaded) => <MapViews key={sells} {...mapProps} sells={sells} map={loaded} heading={heading} />}
         </QueryView>
       )}
     </Page>

@@ -1,4 +1,4 @@
-import { everythingChanged, MINUTE, SECOND, type CachedKind, type Change } from '@card-show/core';
+import { everythingChanged, MINUTE, SECOND, showKinds, type CachedKind, type Change } from '@card-show/core';
 import { createAction, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
 import type { QueryCacheKey } from '@reduxjs/toolkit/query';
 
@@ -29,8 +29,11 @@ export type ViewedKind = keyof typeof UNSEEN_WAIT_MS;
 export const viewedKinds = Object.keys(UNSEEN_WAIT_MS) as ViewedKind[];
 const isViewedKind = (kind: CachedKind): kind is ViewedKind => kind in UNSEEN_WAIT_MS;
 
-/** Only those at a show hear of these, so someone who comes back has missed some. */
-const MISSED_WHILE_AWAY: Change[] = [{ kind: 'map' }, { kind: 'presence' }, { kind: 'raffles' }, { kind: 'showStock' }];
+/** Only those at a show, or its organizers, hear of its changes. So someone whose part in it changes has missed some. */
+const MISSED_WHILE_AWAY: { [Kind in CachedKind]?: readonly CachedKind[] } = {
+  attendance: ['map', 'presence', 'raffles', 'showStock'],
+  organizing: showKinds,
+};
 
 export const viewOpened = createAction<ViewedKind[]>('changes/viewOpened');
 export const viewClosed = createAction<ViewedKind[]>('changes/viewClosed');
@@ -79,7 +82,7 @@ export function listenForChanges(listen: Listen): void {
   listen({
     actionCreator: serverEvent('data:changed'),
     effect({ payload: { changes } }, { dispatch }) {
-      const missed = changes.some(({ kind }) => kind === 'attendance') ? MISSED_WHILE_AWAY : [];
+      const missed = changes.flatMap(({ kind }) => MISSED_WHILE_AWAY[kind] ?? []).map((kind) => ({ kind }));
       const due = putOffSome([...changes, ...missed], dispatch);
       if (due.length > 0) dispatch(fetchDue(due));
     },

@@ -13,3 +13,9 @@ export const callRoute =
   <R extends Route>(route: R, input: RouteInput<R>, signal?: AbortSignal): AppThunk<Promise<RouteReply<R>>> =>
   (_dispatch, _getState, { transport }) =>
     transport.request({ ...(input as object), route }, signal) as Promise<RouteReply<R>>;
+
+/** A route's CSV, ready to save. Reading a reply as text takes off the byte order mark, which Excel needs. */
+export const fetchCsv =
+  <R extends Route>(route: R, input: RouteInput<R>): AppThunk<Promise<string>> =>
+  async (dispatch) =>
+    String(await dispatch(callRoute(route, input))).replace(/^\uFEFF?/, '\uFEFF');

@@ -8,6 +8,7 @@ import { findRemovedAmong, hasAttended } from '../domains/shows';
 import type { ShowRow } from '../domains/shows/schema';
 import { Refusal } from '../lib/refusal';
 import { closeVendorAttendance } from './leave';
+import { mergeNamesakes } from './mergeListings';
 
 type Decision = 'approved' | 'denied';
 
@@ -39,7 +40,7 @@ async function decide(transaction: Transaction, show: ShowRow, entry: EntryRow, 
   await postMessage(transaction, { user: entry.userId }, news);
 }
 
-async function requireNotRemoved({ tx }: Transaction, { showId, email }: EntryRow): Promise<void> {
+async function requireNotRemoved({ tx }: Transaction, showId: string, email: string): Promise<void> {
   const removed = await findRemovedAmong(tx, showId, await findUserIdsByEmail(tx, [email]));
   if (removed.length === 0) return;
   throw new Refusal(
@@ -52,8 +53,10 @@ async function requireNotRemoved({ tx }: Transaction, { showId, email }: EntryRo
 export function decideEntry(ctx: Context, actor: Actor, ref: EntryRef, status: Decision): Promise<void> {
   return ctx.transact(async (transaction) => {
     const { show, entry } = await lockEntry(transaction, actor, ref);
-    if (status === 'approved') await requireNotRemoved(transaction, entry);
+    if (!entry.email) throw Refusal.field('email', "Add this vendor's email first");
+    if (status === 'approved') await requireNotRemoved(transaction, show.id, entry.email);
     await decide(transaction, show, entry, status);
+    await mergeNamesakes(transaction, show.id);
   });
 }
 

@@ -8,7 +8,7 @@ import { forgetPingsOf } from '../domains/pings';
 import { forgetRaffleEntriesOf } from '../domains/raffles';
 import { forgetEntriesOf } from '../domains/roster';
 import { forgetDescribedCardsOf } from '../domains/search';
-import { currentAttendance, forgetRemovalsOf } from '../domains/shows';
+import { currentAttendance, dropCoOrganizer, forgetRemovalsOf } from '../domains/shows';
 import { forgetWantsOf } from '../domains/wants';
 import { endShowsOf } from './endShow';
 import { closeAttendance } from './leave';
@@ -23,6 +23,7 @@ export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
   return ctx.transact(async (transaction) => {
     const { tx, events } = transaction;
     await endShowsOf(transaction, id);
+    events.changed('showSettings', await dropCoOrganizer(tx, id));
     await lockPeople(tx, id);
     await endSessionsOf(transaction, id);
     const at = await currentAttendance(tx, id);

@@ -2,7 +2,13 @@ import { endsByItselfAt, isOver, SECOND, showPhase, type IsoTime } from '@card-s
 
 import type { Actor, Context, Job, Transaction } from '../context/context';
 import { postMessage } from '../domains/messages';
-import { clearRequestsAt, findPendingVendorIds, forgetDeletedAccountsEntries } from '../domains/roster';
+import {
+  clearRequestsAt,
+  entriesChanged,
+  findPendingVendorIds,
+  forgetDeletedAccountsEntries,
+  renewRequestsAt,
+} from '../domains/roster';
 import {
   findOverdueShows,
   forgetDeletedAccountsRemovals,
@@ -10,9 +16,11 @@ import {
   lockShow,
   lockUnendedShowsOf,
   organizersOf,
+  requireActiveOwner,
   updateShowRow,
 } from '../domains/shows';
 import type { ShowRow } from '../domains/shows/schema';
+import { Refusal } from '../lib/refusal';
 import { closeAllAttendances } from './leave';
 
 /** The caller holds the show's lock. */
@@ -20,7 +28,7 @@ async function finishShow(transaction: Transaction, show: ShowRow, endedAt: IsoT
   const { tx, events } = transaction;
   const showId = show.id;
   if (show.status === 'ended') return;
-  await updateShowRow(tx, showId, { status: 'ended', endedAt });
+  await updateShowRow(tx, showId, { status: 'ended', endedAt, statusBeforeEnd: show.status });
   const everyone = [{ show: showId }, { users: organizersOf(show) }];
   events.emit(everyone, 'show:ended', { showId });
   await clearRequestsAt(tx, showId);
@@ -40,6 +48,27 @@ async function finishShow(transaction: Transaction, show: ShowRow, endedAt: IsoT
 export function endShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
   return ctx.transact(async (transaction) => {
     await finishShow(transaction, await lockOwnShow(transaction.tx, actor, showId), transaction.now);
+  });
+}
+
+/** Undoes an end, but puts nobody back: people join again. A cancelled draft becomes a draft again. */
+export function reopenShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
+  return ctx.transact(async (transaction) => {
+    const { tx, now, events } = transaction;
+    const show = await lockOwnShow(tx, actor, showId);
+    if (!isOver(show, now)) return;
+    if (now >= show.endsAt) throw new Refusal('SHOW_ENDED', "This show's end time has passed, so it can't be reopened");
+    await requireActiveOwner(tx, show);
+    const status = show.statusBeforeEnd ?? 'draft';
+    await updateShowRow(tx, showId, { status, endedAt: null, statusBeforeEnd: null });
+    entriesChanged(transaction, showId, await renewRequestsAt(tx, showId, now));
+    events.changed('show', showId);
+    if (status === 'draft') return;
+    const news = {
+      title: `${show.name} is on again`,
+      body: 'The organizer has reopened this show. Enter it again to get pings.',
+    };
+    await postMessage(transaction, { vendors: showId }, { ...news, showId, kind: 'organizer' });
   });
 }
 

@@ -2,6 +2,7 @@ import { isOpenTo, type CommandPayload, type ShowRole } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../context/context';
 import { grantRole, lockPeople } from '../domains/auth';
+import { recordArrivals } from '../domains/roster';
 import {
   attendanceChanged,
   currentAttendance,
@@ -77,7 +78,7 @@ const admitVendor = batched<Context, PersonAtShow & EnteringVendor, null>(CROWD_
     const welcome = ids.filter((_, at) => !refusals[at]);
     const arrived = await openAttendances(transaction, welcome, show, 'vendor');
     if (arrived.length === 0) return refusals;
-    await grantRole(transaction, arrived, 'vendor');
+    await Promise.all([grantRole(transaction, arrived, 'vendor'), recordArrivals(transaction.tx, show.id, arrived)]);
     return refusals;
   }),
 );

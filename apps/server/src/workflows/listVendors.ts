@@ -1,29 +1,30 @@
 import {
   holdsSeparator,
+  isExpectedVendor,
   MAX_ROSTER_ROWS,
   namesTable,
-  splitTables,
   type RosterEntry,
   type RosterPreview,
   type RosterRow,
-  type VendorChanges,
 } from '@card-show/core';
 
-import type { Actor, Context } from '../context/context';
+import type { Actor, Context, Transaction } from '../context/context';
 import type { Db } from '../db/database';
 import { assignTablesByLabel, findRoster, findTables, freeTablesOf } from '../domains/floor';
 import {
+  amendEntries,
   countExpected,
   entriesChanged,
-  findEntryByEmail,
-  lockEntry,
+  findEntryNames,
+  businessKey,
   readRosterFile,
-  updateEntry,
   upsertListings,
-  type EntryRef,
+  vendorKeyAmong,
 } from '../domains/roster';
 import { lockShowToChange, requireOwnShow } from '../domains/shows';
+import { groupBy } from '../lib/lists';
 import { Refusal } from '../lib/refusal';
+import { mergeNamesakes } from './mergeListings';
 
 export async function readRoster({ db }: Context, actor: Actor, showId: string): Promise<{ vendors: RosterEntry[] }> {
   await requireOwnShow(db, actor, showId);
@@ -31,7 +32,7 @@ export async function readRoster({ db }: Context, actor: Actor, showId: string):
 }
 
 /** The labels of the show's tables that look like several, such as "D7/D8". */
-const findWholeLabels = async (db: Db, showId: string): Promise<string[]> =>
+export const findWholeLabels = async (db: Db, showId: string): Promise<string[]> =>
   (await findTables(db, showId)).map(({ label }) => label).filter(holdsSeparator);
 
 export async function previewRoster(ctx: Context, actor: Actor, showId: string, file: Buffer): Promise<RosterPreview> {
@@ -39,59 +40,72 @@ export async function previewRoster(ctx: Context, actor: Actor, showId: string, 
   return readRosterFile(ctx, file, { roster, wholeLabels: await findWholeLabels(ctx.db, showId) });
 }
 
-/** Lists vendors and gives them their tables. Of several rows with one email, the last has the name. */
+/** Gives each vendor in these rows one listed or approved entry. Of several rows with one email, the last has the name. */
+async function ensureEntries(transaction: Transaction, showId: string, rows: RosterRow[]): Promise<void> {
+  const { tx } = transaction;
+  const entries = await findEntryNames(tx, showId);
+  const expected = entries.filter(isExpectedVendor);
+  const keyOf = vendorKeyAmong([...expected, ...rows]);
+
+  const emailsInUse = new Set(entries.map(({ email }) => email));
+  const gainingEmail = expected.filter(
+    (entry) => keyOf(entry) !== businessKey(entry) && !emailsInUse.has(keyOf(entry)),
+  );
+  await amendEntries(
+    tx,
+    gainingEmail.map((entry) => ({ id: entry.id, email: keyOf(entry) })),
+  );
+
+  const listed = new Set(expected.map(keyOf));
+  const toStore = rows.filter((row) => row.email || (keyOf(row) === businessKey(row) && !listed.has(keyOf(row))));
+  await upsertListings(tx, showId, [...new Map(toStore.map((row) => [keyOf(row), row])).values()]);
+  if (expected.some(({ email }) => !email)) await mergeNamesakes(transaction, showId);
+  if ((await countExpected(tx, showId)) > MAX_ROSTER_ROWS) throw new Refusal('ROSTER_FULL');
+}
+
+/** Lists vendors, with their details and tables. The caller holds the show's lock. */
+export async function listRows(
+  transaction: Transaction,
+  showId: string,
+  rows: RosterRow[],
+  replaceTables = false,
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { tx } = transaction;
+  await ensureEntries(transaction, showId, rows);
+  const entries = (await findEntryNames(tx, showId)).filter(isExpectedVendor);
+  const keyOf = vendorKeyAmong(entries);
+  const rowsByVendor = groupBy(rows, keyOf);
+  const vendors = entries.flatMap((entry) => {
+    const own = rowsByVendor.get(keyOf(entry));
+    return own ? { ...entry, own } : [];
+  });
+
+  const details = vendors.map(({ id, own }) => {
+    const { sells, phone, notes, approved } = own.reduce((earlier, row) => ({ ...earlier, ...row }));
+    return { id, sells, phone, notes, ...(approved && { status: 'approved' as const }) };
+  });
+  await amendEntries(tx, details);
+
+  const moving = vendors.filter(({ own }) => own.some(({ table }) => table !== undefined)).map(({ id }) => id);
+  if (replaceTables) await freeTablesOf(tx, moving);
+  const assignments = vendors.flatMap(({ id: entryId, own }) =>
+    own.flatMap(({ table: label }) => (label && namesTable(label) ? { entryId, label } : [])),
+  );
+  await assignTablesByLabel(transaction, showId, assignments);
+  entriesChanged(transaction, showId, vendors);
+}
+
 export async function listVendors(
   ctx: Context,
   actor: Actor,
   showId: string,
   rows: RosterRow[],
-  replaceTables = false,
+  replaceTables?: boolean,
 ): Promise<{ vendors: RosterEntry[] }> {
   await ctx.transact(async (transaction) => {
-    const { tx } = transaction;
-    const show = await lockShowToChange(transaction, actor, showId);
-    if (rows.length === 0) return;
-    const entries = await upsertListings(tx, showId, [...new Map(rows.map((row) => [row.email, row])).values()]);
-    if ((await countExpected(tx, showId)) > MAX_ROSTER_ROWS) throw new Refusal('ROSTER_FULL');
-
-    const entryIds = new Map(entries.map(({ email, id }) => [email, id]));
-    const assignments = rows.flatMap(({ email, table: label }) => {
-      const entryId = entryIds.get(email);
-      return label && namesTable(label) && entryId ? [{ entryId, label }] : [];
-    });
-    const moving = rows.flatMap(({ email, table }) => (table !== undefined && entryIds.get(email)) || []);
-    if (replaceTables) await freeTablesOf(tx, moving);
-    await assignTablesByLabel(transaction, showId, assignments);
-    entriesChanged(transaction, show.id, entries);
+    await lockShowToChange(transaction, actor, showId);
+    await listRows(transaction, showId, rows, replaceTables);
   });
   return readRoster(ctx, actor, showId);
-}
-
-export function editVendor(
-  ctx: Context,
-  actor: Actor,
-  ref: EntryRef,
-  { email, businessName, tables }: VendorChanges,
-): Promise<void> {
-  return ctx.transact(async (transaction) => {
-    const { tx } = transaction;
-    const { show, entry } = await lockEntry(transaction, actor, ref);
-    if (email !== entry.email) {
-      if (entry.userId)
-        throw Refusal.field('email', 'This vendor already uses the old email. Add the new one as another vendor');
-      if (await findEntryByEmail(tx, show.id, email)) throw Refusal.field('email', 'That email is already on the list');
-    }
-    await updateEntry(tx, entry.id, { email, businessName });
-    if (tables !== undefined) {
-      const assignments = splitTables(tables, await findWholeLabels(tx, show.id)).map((label) => ({
-        entryId: entry.id,
-        label,
-      }));
-      if (assignments.length > 0 && entry.status === 'denied')
-        throw Refusal.field('tables', 'Approve this vendor before giving them a table');
-      await freeTablesOf(tx, [entry.id]);
-      await assignTablesByLabel(transaction, show.id, assignments);
-    }
-    entriesChanged(transaction, show.id, [entry, { email }]);
-  });
 }

@@ -4,7 +4,7 @@ import type { Actor, Context } from '../context/context';
 import type { Db } from '../db/database';
 import { findProfile } from '../domains/auth';
 import { findBooth } from '../domains/floor';
-import { currentAttendance, describeShow, findShowWithPlan } from '../domains/shows';
+import { coOrganizesAnyShow, currentAttendance, describeShow, findShowWithPlan } from '../domains/shows';
 
 async function readAttendance(db: Db, userId: string): Promise<Attendance | null> {
   const at = await currentAttendance(db, userId);
@@ -15,6 +15,6 @@ async function readAttendance(db: Db, userId: string): Promise<Attendance | null
 }
 
 export async function readMe({ db }: Context, { id, email }: Actor): Promise<Me> {
-  const profile = await findProfile(db, id);
-  return { email, ...profile, title: titleFor(profile.xp), attendance: await readAttendance(db, id) };
+  const [profile, coOrganizes] = await Promise.all([findProfile(db, id), coOrganizesAnyShow(db, id)]);
+  return { email, ...profile, coOrganizes, title: titleFor(profile.xp), attendance: await readAttendance(db, id) };
 }

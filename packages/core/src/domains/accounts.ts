@@ -27,11 +27,16 @@ export const meSchema = z.object({
   /** True until the person replaces the random name that a new account starts with. */
   needsName: z.boolean(),
   roles: z.array(roleSchema),
+  /** They are a co-organizer of some show, which takes no role. */
+  coOrganizes: z.boolean().optional(),
   xp: z.number(),
   title: titleSchema,
   attendance: attendanceSchema.nullable(),
 });
 export type Me = z.infer<typeof meSchema>;
+
+export const hasOrganizerPortal = ({ roles, coOrganizes = false }: Me): boolean =>
+  coOrganizes || roles.includes('organizer');
 
 export const accountRoutes = {
   requestCode: route({

@@ -5,6 +5,7 @@ import { emptyReply, fixSchema, idField, idParams, textField } from '../protocol
 import { route } from '../protocol/route';
 import { tableRefSchema } from './floor';
 import { showCodeField, showSchema } from './shows';
+import { sellsValue } from './wares';
 
 export const showRoleSchema = z.enum(['collector', 'vendor']);
 export type ShowRole = z.infer<typeof showRoleSchema>;
@@ -14,7 +15,9 @@ export const attendanceSchema = z.object({
   show: showSchema,
   roles: z.array(showRoleSchema),
   /** Set while they attend as a vendor. */
-  booth: z.object({ businessName: z.string(), tables: z.array(tableRefSchema) }).nullable(),
+  booth: z
+    .object({ businessName: z.string(), tables: z.array(tableRefSchema), sells: sellsValue.optional() })
+    .nullable(),
 });
 export type Attendance = z.infer<typeof attendanceSchema>;
 

@@ -48,7 +48,7 @@ export const tableRowSchema = z.object({
 
 const layoutSchema = floorSchema.extend({
   /** Listed and approved vendors, whether or not they have arrived. */
-  vendors: z.array(boothSchema.extend({ entryId: idField, email: z.string() })),
+  vendors: z.array(boothSchema.extend({ entryId: idField, email: z.string().nullable() })),
 });
 export type Layout = z.infer<typeof layoutSchema>;
 

@@ -5,6 +5,7 @@ import { emailField, emptyReply, idField, idParams, requiredText, textField } fr
 import { route } from '../protocol/route';
 import { splitTables } from '../rules/tableLabels';
 import { TABLE_LIMITS, tableRefSchema } from './floor';
+import { sellsField, sellsSchema, sellsValue } from './wares';
 
 export const MAX_ROSTER_ROWS = 5000;
 export const ROSTER_LIMITS = { fileBytes: 1_000_000, waiting: 1000 } as const;
@@ -14,17 +15,30 @@ export type EntryStatus = z.infer<typeof entryStatusSchema>;
 
 const businessNameField = requiredText(80, 'Enter the business name');
 
-export const rosterRowSchema = z.object({
-  email: emailField,
+/** What is left out stays as it is. */
+const listingSchema = z.object({
+  /** A vendor with none is on the map, and cannot enter. */
+  email: z
+    .string()
+    .trim()
+    .transform((text) => text || null)
+    .pipe(emailField.nullable())
+    .nullish(),
   businessName: businessNameField,
+  sells: sellsField.optional(),
+  /** These two are for the organizers alone. */
+  phone: textField(80).optional(),
+  notes: textField(1000).optional(),
+});
+
+export const rosterRowSchema = listingSchema.extend({
   table: textField(TABLE_LIMITS.labelLength).nullish(),
+  approved: z.boolean().optional(),
 });
 export type RosterRow = z.infer<typeof rosterRowSchema>;
 
 /** One vendor as an organizer writes them down, in a form or on a line of a sheet. */
-export const vendorDetailsSchema = z.object({
-  email: emailField,
-  businessName: businessNameField,
+export const vendorDetailsSchema = listingSchema.extend({
   tables: textField(2500)
     .refine(
       (text) => splitTables(text).length <= TABLE_LIMITS.perVendor,
@@ -41,9 +55,10 @@ export type VendorDetails = z.infer<typeof vendorDetailsSchema>;
 export const vendorChangesSchema = vendorDetailsSchema.partial({ tables: true });
 export type VendorChanges = z.infer<typeof vendorChangesSchema>;
 
-export function toRosterRows({ tables, ...vendor }: VendorDetails): RosterRow[] {
-  const labels = splitTables(tables);
-  return labels.length > 0 ? labels.map((table) => ({ ...vendor, table })) : [vendor];
+/** A row for each table, or one that says there is none. Only the first carries the vendor's details. */
+export function toRosterRows(vendor: Omit<RosterRow, 'table'>, [first, ...more]: readonly string[]): RosterRow[] {
+  const { email, businessName } = vendor;
+  return [{ ...vendor, table: first ?? null }, ...more.map((table) => ({ email, businessName, table }))];
 }
 
 const entrySchema = z.object({
@@ -52,11 +67,16 @@ const entrySchema = z.object({
   /** They have asked for approval and have no answer yet. */
   waiting: z.boolean(),
   tables: z.array(tableRefSchema),
+  sells: sellsValue,
 });
 
 export const rosterEntrySchema = entrySchema.extend({
   id: idField,
-  email: z.string(),
+  email: z.string().nullable(),
+  phone: z.string(),
+  notes: z.string(),
+  /** Marked by an organizer, or by entering. Leaving does not undo it. */
+  arrived: z.boolean(),
   /** Null until the person with that email first tries to enter. */
   userId: idField.nullable(),
   /** They are at the show as a vendor now. */
@@ -72,10 +92,10 @@ export type OwnEntry = z.infer<typeof ownEntrySchema>;
 const lineNotesSchema = z.array(z.object({ line: z.number(), message: z.string() }));
 
 export const rosterPreviewSchema = z.object({
-  vendors: z.array(z.object({ email: z.string(), businessName: z.string(), table: z.string().nullish() })),
+  vendors: z.array(rosterRowSchema.extend({ email: z.string().nullish() })),
   /** Lines that are skipped. */
   errors: lineNotesSchema,
-  /** Lines that share a table with another vendor, or leave a vendor without theirs. */
+  /** Lines that are listed, and may not do what was meant: a shared table, say. */
   warnings: lineNotesSchema,
 });
 export type RosterPreview = z.infer<typeof rosterPreviewSchema>;
@@ -108,15 +128,37 @@ export const rosterRoutes = {
   preview: route({
     method: 'POST',
     path: '/shows/:id/roster-previews',
-    summary: 'Read a roster CSV (email, business, table) into rows to list, changing nothing',
+    summary: 'Read a roster CSV into rows to list, changing nothing',
     params: idParams,
     upload: { maxBytes: ROSTER_LIMITS.fileBytes },
     reply: rosterPreviewSchema,
   }),
+  export: route({
+    method: 'GET',
+    path: '/shows/:id/roster.csv',
+    summary: 'The listed and approved vendors, as a CSV that imports again',
+    params: idParams,
+  }),
+  markArrived: route({
+    method: 'PUT',
+    path: '/shows/:id/roster/:entryId/arrived',
+    summary: 'Mark a vendor as arrived, or not',
+    params: entryParams,
+    body: z.object({ arrived: z.boolean() }),
+    reply: emptyReply,
+  }),
+  saySells: route({
+    method: 'PUT',
+    path: '/shows/:id/sells',
+    summary: "Say what the caller's table sells",
+    params: idParams,
+    body: sellsSchema,
+    reply: emptyReply,
+  }),
   edit: route({
     method: 'PUT',
     path: '/shows/:id/roster/:entryId',
-    summary: "Change a vendor's email, business name and tables",
+    summary: "Change a vendor's details and tables",
     params: entryParams,
     body: vendorChangesSchema,
     reply: emptyReply,

@@ -5,11 +5,16 @@ import { route } from '../protocol/route';
 import { binderSchema } from './binders';
 import { wantedCardSchema } from './buylists';
 import { boothSchema, floorSchema } from './floor';
+import { sellsValue } from './wares';
 import { reputationSchema } from './xp';
 
 const mapVendorSchema = boothSchema.extend({
+  /** Their user id, or their roster entry's while they are absent. */
   id: idField,
-  reputation: reputationSchema,
+  /** They are on the roster but not in the show, so they get no pings. Their reputation and buylist are left out. */
+  absent: z.boolean().optional(),
+  sells: sellsValue.optional(),
+  reputation: reputationSchema.nullable(),
   /** Their buylist, without its empty slots. */
   wanted: z.array(wantedCardSchema),
 });
@@ -18,12 +23,24 @@ export type MapVendor = z.infer<typeof mapVendorSchema>;
 const showMapSchema = floorSchema.extend({ vendors: z.array(mapVendorSchema), binders: z.array(binderSchema) });
 export type ShowMap = z.infer<typeof showMapSchema>;
 
+const directorySchema = z.object({
+  vendors: z.array(boothSchema.extend({ sells: sellsValue, answering: z.boolean() })),
+});
+export type Directory = z.infer<typeof directorySchema>;
+
 export const showMapRoutes = {
   read: route({
     method: 'GET',
     path: '/shows/:id/map',
-    summary: 'Tables, attending vendors, most-wanted lists and binders, for anyone at the show. Takes If-None-Match',
+    summary: 'Tables, vendors, most-wanted lists and binders, for anyone at the show. Takes If-None-Match',
     params: idParams,
     reply: showMapSchema,
+  }),
+  directory: route({
+    method: 'GET',
+    path: '/shows/:id/vendors',
+    summary: 'Every listed and approved vendor, and whether they answer pings, for anyone at the show',
+    params: idParams,
+    reply: directorySchema,
   }),
 };

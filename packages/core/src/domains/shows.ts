@@ -4,6 +4,7 @@ import type { RefusalTable } from '../protocol/command';
 import {
   clientId,
   codeField,
+  emailField,
   emptyReply,
   idField,
   idParams,
@@ -19,6 +20,7 @@ import { imageSchema } from './images';
 
 export const SHOW_CODE_LENGTH = 6;
 export const FENCE_RADIUS_M = { min: 50, max: 2000 } as const;
+export const MAX_CO_ORGANIZERS = 20;
 export const MAX_OPENING_DAYS = 31;
 
 const openingSchema = z.object({ opensAt: timeValue, closesAt: timeValue });
@@ -59,6 +61,10 @@ export const ownShowSchema = listedShowSchema.extend({
   joinUrl: z.string(),
   /** `joinUrl` as a QR code, in a `data:` URL. */
   qrCode: z.string(),
+  /** Their emails. */
+  coOrganizers: z.array(z.string()),
+  /** False for a co-organizer. */
+  isOwner: z.boolean(),
 });
 export type OwnShow = z.infer<typeof ownShowSchema>;
 
@@ -150,6 +156,10 @@ export const showSettingsSchema = showFields
   .superRefine(checkShowTimes);
 export type ShowSettings = z.infer<typeof showSettingsSchema>;
 
+export const showCopySchema = showFields.pick({ name: true, startsAt: true, endsAt: true }).superRefine(checkShowTimes);
+export type ShowCopy = z.infer<typeof showCopySchema>;
+
+const newShowReply = z.object({ id: idField, code: z.string() });
 const showListSchema = z.object({ shows: z.array(listedShowSchema) });
 
 export const showRoutes = {
@@ -172,7 +182,25 @@ export const showRoutes = {
     path: '/shows',
     summary: 'Create a show',
     body: showSettingsSchema.safeExtend(clientId),
-    reply: z.object({ id: idField, code: z.string() }),
+    reply: newShowReply,
+  }),
+  copy: route({
+    method: 'POST',
+    path: '/shows/:id/copies',
+    summary: "Make a draft with this show's venue, plan, tables, roster and binders",
+    params: idParams,
+    body: showCopySchema.safeExtend(clientId),
+    reply: newShowReply,
+  }),
+  nameCoOrganizers: route({
+    method: 'PUT',
+    path: '/shows/:id/organizers',
+    summary: "Replace the list of a show's co-organizers",
+    params: idParams,
+    body: z.object({
+      emails: z.array(emailField).max(MAX_CO_ORGANIZERS, `Name at most ${MAX_CO_ORGANIZERS} co-organizers`),
+    }),
+    reply: emptyReply,
   }),
   read: route({
     method: 'GET',
@@ -204,6 +232,13 @@ export const showRoutes = {
     params: idParams,
   }),
   end: route({ method: 'POST', path: '/shows/:id/end', summary: 'End a show', params: idParams, reply: emptyReply }),
+  reopen: route({
+    method: 'POST',
+    path: '/shows/:id/reopen',
+    summary: 'Reopen an ended show, until its own end time',
+    params: idParams,
+    reply: emptyReply,
+  }),
 };
 
 export const showRefusals = {

@@ -18,6 +18,7 @@ export const personalKinds = [
   'inbox',
   'raffleEntries',
   'applications',
+  'organizing',
 ] as const;
 
 /** One show's. They come with its id. */

@@ -17,17 +17,24 @@ function splitAtSlashes(text: string): string[] {
 /** Whether a label could be read as several. */
 export const holdsSeparator = (label: string): boolean => SEPARATOR.test(label) || label.includes('/');
 
+const QUOTED = /(?:^|,)\s*"([^"]+)"\s*(?=,|$)/g;
+
 const betweenCommas = (text: string): string =>
   `,${text
     .split(',')
     .map((part) => part.trim())
     .join(',')},`;
 
-/** The labels in "B12, B13" or "B12 & B13". The show's `existing` labels stay whole, whatever they hold. */
+/** The labels in "B12, B13" or "B12 & B13". The show's `existing` labels, and those in quotes, stay whole. */
 export function splitTables(text: string, existing: readonly string[] = []): string[] {
-  let rest = betweenCommas(text);
+  const quoted = Array.from(text.matchAll(QUOTED), ([, label = '']) => label.trim());
+  let rest = betweenCommas(text.replace(QUOTED, ','));
   const whole = existing.filter((label) => rest.includes(betweenCommas(label)));
   for (const label of whole) rest = rest.replace(betweenCommas(label), ',');
   const others = rest.split(SEPARATOR).flatMap((part) => splitAtSlashes(part.trim()));
-  return [...whole, ...others].filter(namesTable);
+  return [...quoted, ...whole, ...others].filter(namesTable);
 }
+
+/** The text from which `splitTables` gets these labels back. */
+export const joinTables = (labels: readonly string[]): string =>
+  labels.map((label) => (splitTables(label).length > 1 ? `"${label}"` : label)).join(', ');

@@ -11,6 +11,10 @@ export type EntryVerdict =
   /** An approval does as well as the passcode. */
   | { outcome: 'needsPasscode'; why: PasscodeReason };
 
+/** The organizer expects this vendor, whether or not they have arrived. */
+export const isExpectedVendor = ({ status }: { status: EntryStatus }): boolean =>
+  status === 'listed' || status === 'approved';
+
 interface EntryAttempt {
   /** Undefined for an email that is not on the roster. */
   status: EntryStatus | undefined;

@@ -1,4 +1,4 @@
-import type { Me, Message } from '@card-show/core';
+import { hasOrganizerPortal, type Me, type Message } from '@card-show/core';
 
 import type { Destination } from '../../lib/routes';
 
@@ -13,7 +13,7 @@ export function destinationOf({ kind, showId }: Message, me: Me): Destination | 
     case 'review':
       return showId ? { screen: 'OrganizerShow', params: { showId, tab: 'vendors' } } : { screen: 'Admin' };
     case 'platform':
-      return me.roles.includes('organizer') ? { screen: 'Organizer' } : undefined;
+      return hasOrganizerPortal(me) ? { screen: 'Organizer' } : undefined;
     case 'organizer':
     case 'on-my-way':
       return undefined;

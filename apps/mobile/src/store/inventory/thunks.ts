@@ -9,7 +9,7 @@ import {
 
 import { toProblem } from '../../lib/problem';
 import type { PickedFile } from '../../services/files';
-import { callRoute } from '../server';
+import { callRoute, fetchCsv } from '../server';
 import type { AppThunk, RootState } from '../types';
 import { importMoved, listsSaved, stockChanged, type ImportStep } from './slices';
 
@@ -72,8 +72,5 @@ export const editItem =
     dispatch(stockChanged({ item: await dispatch(callRoute(inventoryRoutes.editItem, { params: { id }, body })) }));
   };
 
-/** Reading a reply as text takes off the byte order mark, which Excel needs. */
-export const exportStock =
-  (list?: string): AppThunk<Promise<string>> =>
-  async (dispatch) =>
-    String(await dispatch(callRoute(inventoryRoutes.export, { query: { list } }))).replace(/^\uFEFF?/, '\uFEFF');
+export const exportStock = (list?: string): AppThunk<Promise<string>> =>
+  fetchCsv(inventoryRoutes.export, { query: { list } });

@@ -1,6 +1,7 @@
 export { emailedCodes, forgetOldCodes } from './emailedCodes';
 export {
   findEmailOf,
+  findEmailsOf,
   findProfile,
   findUserIdsByEmail,
   isDeletedAccount,
@@ -18,4 +19,4 @@ export {
   signOut,
   signOutEverywhere,
 } from './sessions';
-export { DELETED_NAME, ensureUser, forgetIdentityOf, rename } from './users';
+export { DELETED_NAME, ensureUser, ensureUsers, forgetIdentityOf, rename } from './users';

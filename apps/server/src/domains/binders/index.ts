@@ -1,2 +1,2 @@
 export { addBinder, changeBinder, listBinders, removeBinder } from './binders';
-export { findBinders } from './queries';
+export { copyBinders, findBinders } from './queries';

@@ -58,3 +58,13 @@ export const updateBinder = async (tx: Db, ref: BinderRef, binder: NewBinder): P
 export async function deleteBinder(tx: Db, ref: BinderRef): Promise<void> {
   await tx.delete(binders).where(isBinder(ref));
 }
+
+/** Each goes to the other show's table with the same label. */
+export async function copyBinders(tx: Db, fromShowId: string, toShowId: string): Promise<void> {
+  await tx.execute(sql`
+    insert into ${binders} (show_id, title, region, table_id)
+    select ${toShowId}, title, region, twin.id from ${binders}
+    left join ${showTables} on ${showTables.id} = ${binders.tableId}
+    left join ${showTables} twin on twin.show_id = ${toShowId} and lower(twin.label) = lower(${showTables.label})
+    where ${binders.showId} = ${fromShowId}`);
+}

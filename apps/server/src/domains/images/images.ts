@@ -5,14 +5,12 @@ import { spendAttempt } from '../../db/throttle';
 import type { Actor, Context } from '../../context/context';
 import { oncePer } from '../../lib/oncePer';
 import { Refusal } from '../../lib/refusal';
-import { requireRole } from '../auth';
 import { findImageBytes, insertImage } from './queries';
 import { reencode } from './reencode';
 
 const UPLOADS = { limit: 60, windowMs: HOUR };
 
 export async function storeImage(ctx: Context, actor: Actor, file: Buffer): Promise<StoredImage> {
-  requireRole(actor, 'organizer', 'admin');
   if (!(await spendAttempt(ctx, `upload:${actor.id}`, UPLOADS))) throw new Refusal('RATE_LIMITED');
   const picture = await reencode(file, IMAGE_LIMITS.storedEdge);
   return insertImage(ctx.db, { ...picture, ownerId: actor.id, createdAt: ctx.now() });

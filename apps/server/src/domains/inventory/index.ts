@@ -15,7 +15,6 @@ export { unlistedCards, unlistedPartsAt } from './queries/unlisted';
 export { readChanges, readInventory, searchStock } from './read';
 export { decimalMarkOf, readPrice, readQty, RowFault, type DecimalMark } from './reading/amounts';
 export { judgeCondition } from './rules/conditions';
-export { gameOf } from './rules/games';
 export { languageOf } from './rules/languages';
 export { indexSets, resolveSet } from './rules/sets';
 export { recordSale, sellToWalkUp, undoSale, undoWalkUpSale } from './sales';

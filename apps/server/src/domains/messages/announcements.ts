@@ -4,7 +4,7 @@ import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { ensureUser } from '../auth';
 import { findEntry, findEntryByUser } from '../roster';
-import { currentAttendance, lockOwnShow, organizersOf, requireOwnShow } from '../shows';
+import { currentAttendance, lockOwnShow, requireOwnShow } from '../shows';
 import { postMessage, type Recipients } from './post';
 import { countAnnouncements, findAnnouncements, findEarlierMessage, findRecipients } from './queries/messages';
 
@@ -12,7 +12,7 @@ import { countAnnouncements, findAnnouncements, findEarlierMessage, findRecipien
 async function accountOf(transaction: Transaction, showId: string, toId: string): Promise<string> {
   const { tx } = transaction;
   const entry = (await findEntry(tx, showId, toId)) ?? (await findEntryByUser(tx, showId, toId));
-  if (entry) return ensureUser(transaction, entry.email);
+  if (entry?.email) return ensureUser(transaction, entry.email);
   if ((await currentAttendance(tx, toId))?.showId === showId) return toId;
   throw Refusal.field('toId', 'That person is not at this show');
 }
@@ -31,8 +31,7 @@ export function sendAnnouncement(
     if (earlier) return earlier;
     if (show.status === 'draft') throw new Refusal('SHOW_NOT_READY', 'Publish the show before you send messages');
     if (isOver(show, now)) throw new Refusal('SHOW_ENDED');
-    if ((await countAnnouncements(tx, showId, organizersOf(show))) >= MESSAGE_LIMITS.perShow)
-      throw new Refusal('TOO_MANY_MESSAGES');
+    if ((await countAnnouncements(tx, showId)) >= MESSAGE_LIMITS.perShow) throw new Refusal('TOO_MANY_MESSAGES');
 
     const broadcast: Recipients = audience === 'vendors' ? { vendors: showId } : { show: showId };
     const to = toId ? { user: await accountOf(transaction, showId, toId) } : broadcast;
@@ -44,7 +43,7 @@ export function sendAnnouncement(
 
 export async function listAnnouncements({ db }: Context, actor: Actor, showId: string): Promise<SentMessage[]> {
   const show = await requireOwnShow(db, actor, showId);
-  return findAnnouncements(db, showId, organizersOf(show));
+  return findAnnouncements(db, showId);
 }
 
 export async function listRecipients({ db }: Context, actor: Actor, showId: string, q: string): Promise<Recipient[]> {

@@ -25,6 +25,7 @@ export const messages = pgTable(
   (table) => [
     index().on(table.toId),
     index().on(table.fromId, table.showId),
+    index().on(table.showId, table.kind),
     index('messages_broadcasts').on(table.showId).where(isNull(table.toId)),
   ],
 );

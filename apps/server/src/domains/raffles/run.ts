@@ -5,7 +5,7 @@ import { isOver, MAX_RAFFLES, type WithClientId } from '@card-show/core';
 import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { postMessage } from '../messages';
-import { lockShowToChange, requireOwnShow } from '../shows';
+import { lockShowToChange, organizersOf, requireOwnShow } from '../shows';
 import type { ShowRow } from '../shows/schema';
 import {
   countRaffles,
@@ -81,7 +81,10 @@ export function drawRaffle(ctx: Context, actor: Actor, raffleId: string): Promis
     if (!winner) throw new Refusal('NO_ENTRIES');
 
     await advance(transaction, raffle, show, { status: 'drawn', winnerId: winner.id });
-    transaction.events.emit([{ show: show.id }, { user: actor.id }], 'raffle:drawn', { raffleId, winnerId: winner.id });
+    transaction.events.emit([{ show: show.id }, { users: organizersOf(show) }], 'raffle:drawn', {
+      raffleId,
+      winnerId: winner.id,
+    });
     const about = { showId: show.id, kind: 'raffle', fromId: winner.id } as const;
     const body = `Prize: ${raffle.prize}`;
     await postMessage(transaction, { show: show.id }, { ...about, title: `${winner.name} won the raffle`, body });

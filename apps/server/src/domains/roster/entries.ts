@@ -1,4 +1,4 @@
-import type { Actor, Transaction } from '../../context/context';
+import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { DELETED_NAME } from '../auth';
 import { findShow, lockShowToChange } from '../shows';
@@ -25,9 +25,17 @@ export async function lockEntry(
 }
 
 export function entriesChanged({ events }: Transaction, showId: string, entries: Pick<EntryRow, 'email'>[]): void {
-  const emails = entries.map(({ email }) => email);
+  const emails = entries.flatMap(({ email }) => email ?? []);
   events.changed('vendorEntries', showId);
   events.changed('vendorEntry', emails);
+}
+
+export function markArrived(ctx: Context, actor: Actor, ref: EntryRef, arrived: boolean): Promise<void> {
+  return ctx.transact(async (transaction) => {
+    const { show, entry } = await lockEntry(transaction, actor, ref);
+    await updateEntry(transaction.tx, entry.id, { arrived });
+    transaction.events.changed('roster', show.id);
+  });
 }
 
 /**

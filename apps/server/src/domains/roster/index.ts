@@ -1,7 +1,10 @@
 export { countHeads, listAttendees } from './attendees';
-export { entriesChanged, forgetEntriesOf, lockEntry, type EntryRef } from './entries';
+export { entriesChanged, forgetEntriesOf, lockEntry, markArrived, type EntryRef } from './entries';
+export { rosterAsCsv } from './export';
+export { businessKey, vendorKeyAmong } from './identity';
 export { readRosterFile } from './preview';
 export {
+  amendEntries,
   claimEntry,
   clearRequestsAt,
   countExpected,
@@ -10,14 +13,19 @@ export {
   findEntry,
   findEntryByEmail,
   findEntryByUser,
+  findEntryNames,
   findExpectedEntry,
   findPendingVendorIds,
   forgetDeletedAccountsEntries,
   isExpected,
+  isExpectedAt,
   isPresent,
   isWaiting,
+  recordArrivals,
+  renewRequestsAt,
   updateEntry,
   upsertListings,
   upsertRequest,
 } from './queries/entries';
 export { readEntries } from './queries/slices';
+export { saySells } from './saySells';

@@ -1,6 +1,9 @@
 import {
+  isExpectedVendor,
   MAX_ROSTER_ROWS,
+  namesTable,
   splitTables,
+  toRosterRows,
   vendorDetailsSchema,
   type RosterEntry,
   type RosterPreview,
@@ -9,6 +12,9 @@ import {
 
 import { problemAsValue, SheetProblem } from '../../lib/sheets/problem';
 import { readSheet } from '../../lib/sheets/readSheet';
+import type { SheetRow } from '../../lib/sheets/rows';
+import { businessKey, vendorKeyAmong } from './identity';
+import { readWares } from './readWares';
 import { tableWarnings, type VendorLine } from './tableWarnings';
 
 const LAYOUT = {
@@ -39,12 +45,46 @@ const LAYOUT = {
       'booth number',
       'booth no',
     ],
+    sells: [
+      'sells',
+      'categories',
+      'category',
+      'what they sell',
+      'what do you sell',
+      'selling',
+      'products',
+      'merchandise',
+      'games',
+    ],
+    tags: ['tags', 'specialty', 'specialties', 'speciality'],
+    phone: [
+      'phone',
+      'phone number',
+      'phone no',
+      'contact phone',
+      'telephone',
+      'tel',
+      'mobile',
+      'mobile number',
+      'cell',
+      'cell phone',
+    ],
+    notes: ['notes', 'note', 'comments', 'comment', 'remarks'],
+    // Not "status": an organizer's own "approved" must not waive the passcode.
+    status: ['entry status'],
   },
-  required: ['email', 'businessName'],
+  required: ['businessName'],
+  paragraphs: ['notes'],
   maxRows: MAX_ROSTER_ROWS,
 } as const;
 
-const COLUMN_NAMES: Record<string, string> = { email: 'Email', businessName: 'Business', tables: 'Table' };
+const COLUMN_NAMES: Record<string, string> = {
+  email: 'Email',
+  businessName: 'Business',
+  tables: 'Table',
+  phone: 'Phone',
+  notes: 'Notes',
+};
 
 /** A mail program's "Ana <ana@example.com>" and a spreadsheet's "mailto:" link both hold a plain address. */
 const plainAddress = (cell: string): string => cell.replace(/^[^<@]*<([^<>]*)>$/, '$1').replace(/^mailto:/i, '');
@@ -62,38 +102,96 @@ function whyKeptOut({ email, status, removed }: RosterEntry): string | undefined
   return status === 'denied' ? `You denied ${email}. To let them in, approve them in the list` : undefined;
 }
 
-function toRows({ email, businessName, labels }: VendorLine): RosterRow[] {
-  if (!labels) return [{ email, businessName }];
-  return (labels.length > 0 ? labels : [null]).map((table) => ({ email, businessName, table }));
+const toRows = ({ vendor, labels }: VendorLine): RosterRow[] => (labels ? toRosterRows(vendor, labels) : [vendor]);
+
+type Row = SheetRow<keyof typeof LAYOUT.columns>;
+
+/** People write "N/A" or "none" in any column, as they do for a table. */
+const filled = (cell = ''): string | undefined => (namesTable(cell) ? cell : undefined);
+
+const TOTALS = /^(?:grand |sub ?)?totals?(?: (?:vendors|tables))?[\s:\d]*$/i;
+
+/** The vendor on a line, or why it is skipped. */
+function readLine({ line, cells }: Row, wholeLabels: string[]): VendorLine | string {
+  const { businessName = '', tables = '', phone, notes } = cells;
+  const email = plainAddress(filled(cells.email) ?? '');
+  if (!email && TOTALS.test(businessName)) return 'This looks like a total, not a vendor';
+  const { data, error } = vendorDetailsSchema.safeParse({
+    email,
+    businessName,
+    tables,
+    phone: phone || undefined,
+    notes: notes || undefined,
+  });
+  if (!data) return error.issues.map(({ path, message }) => `${COLUMN_NAMES[String(path[0])]}: ${message}`).join('. ');
+  const { tables: tableText, ...details } = data;
+  const { sells, unknown } = readWares([cells.sells, cells.tags].map(filled).join());
+  return {
+    line,
+    vendor: {
+      ...details,
+      ...(sells.length > 0 && { sells }),
+      ...(cells.status?.toLowerCase() === 'approved' && { approved: true }),
+    },
+    labels: cells.tables === undefined ? undefined : splitTables(tableText, wholeLabels),
+    unknownWares: unknown,
+  };
 }
+
+const byLine = (a: { line: number }, b: { line: number }): number => a.line - b.line;
 
 function readVendors(bytes: Uint8Array, { roster, wholeLabels }: ShowSoFar): RosterPreview {
   const { rows, errors } = readSheet(bytes, LAYOUT);
+  const read: VendorLine[] = [];
+  for (const row of rows) {
+    const result = readLine(row, wholeLabels);
+    if (typeof result === 'string') errors.push({ line: row.line, message: result });
+    else read.push(result);
+  }
+  const [inFile, expected] = [read.map(({ vendor }) => vendor), roster.filter(isExpectedVendor)];
+  const keyOf = vendorKeyAmong([...expected, ...inFile]);
+  const listed = new Set(expected.map(keyOf));
   const keptOut = new Map(roster.map((entry) => [entry.email, whyKeptOut(entry)]));
+  const keyAmongAll = vendorKeyAmong([...roster, ...inFile]);
+
   const lines: VendorLine[] = [];
+  const warnings: RosterPreview['warnings'] = [];
   const firstSeen = new Map<string, VendorLine>();
-  for (const { line, cells } of rows) {
-    const { email = '', businessName = '', tables = '' } = cells;
-    const { data, error } = vendorDetailsSchema.safeParse({ email: plainAddress(email), businessName, tables });
-    const first = data && firstSeen.get(data.email);
-    const refusal = data && keptOut.get(data.email);
-    const skip = (message: string): unknown => errors.push({ line, message });
-    if (!data) skip(error.issues.map(({ path, message }) => `${COLUMN_NAMES[String(path[0])]}: ${message}`).join('. '));
-    else if (refusal) skip(refusal);
-    else if (first && first.businessName.toLowerCase() !== data.businessName.toLowerCase()) {
-      skip(`Line ${first.line} has ${data.email} as "${first.businessName}". Give each business its own email`);
+  for (const { line, vendor, ...rest } of read) {
+    const key = keyOf(vendor);
+    const refusal = keptOut.get(listed.has(key) ? key : keyAmongAll(vendor));
+    const first = firstSeen.get(key) ?? { line, vendor, ...rest };
+    const { businessName } = first.vendor;
+    if (refusal) errors.push({ line, message: refusal });
+    else if (businessKey(first.vendor) !== businessKey(vendor)) {
+      errors.push({
+        line,
+        message: `Line ${first.line} has ${key} as "${businessName}". Give each business its own email`,
+      });
     } else {
-      const labels = cells.tables === undefined ? undefined : splitTables(data.tables, wholeLabels);
-      const vendor = { line, email: data.email, businessName: (first ?? data).businessName, labels };
-      if (!first) firstSeen.set(data.email, vendor);
-      lines.push(vendor);
+      firstSeen.set(key, first);
+      lines.push({ line, vendor: { ...vendor, businessName }, ...rest });
+      if (!vendor.email && key !== businessKey(vendor))
+        warnings.push({ line, message: `${businessName} has no email here, and is taken to be ${key}` });
+      if (rest.unknownWares.length > 0)
+        warnings.push({ line, message: `No category or tag fits "${rest.unknownWares.join(', ').slice(0, 100)}"` });
     }
   }
+  if (rows[0] && rows[0].cells.email === undefined)
+    warnings.unshift({
+      line: rows[0].line,
+      message: 'This file has no "email" column. A vendor needs an email to enter',
+    });
+
   const vendors = lines.flatMap(toRows);
   if (vendors.length > MAX_ROSTER_ROWS)
     throw new SheetProblem(`This file has more than ${MAX_ROSTER_ROWS} tables. Split it in two`);
   if (vendors.length + errors.length === 0) throw new SheetProblem('This file has a header but no vendors under it');
-  return { vendors, errors: errors.sort((a, b) => a.line - b.line), warnings: tableWarnings(lines, roster) };
+  return {
+    vendors,
+    errors: errors.sort(byLine),
+    warnings: [...warnings, ...tableWarnings(lines, roster, keyOf)].sort(byLine),
+  };
 }
 
 export function readRosterSheet(bytes: Uint8Array, show: ShowSoFar): RosterPreview | { problem: string } {

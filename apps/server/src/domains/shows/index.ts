@@ -1,8 +1,17 @@
 export { attendanceChanged, currentAttendance, readRoomMembership, requireAttendance } from './attendance';
 export { insertShow, tryShowCode } from './codes';
+export { settingsForCopy } from './copy';
 export { describeListedShow, describeShow, type ShowWithPlan } from './describe';
 export { listOwnShows, listShows } from './lists';
-export { lockOwnShow, lockShowToChange, noSuchShow, organizersOf, requireOwnShow } from './organizers';
+export {
+  isOwnerOf,
+  lockOwnShow,
+  lockShowToChange,
+  noSuchShow,
+  organizersOf,
+  requireActiveOwner,
+  requireOwnShow,
+} from './organizers';
 export { provePasscode } from './passcode';
 export { readOwnShow, renderPoster } from './poster';
 export {
@@ -24,6 +33,9 @@ export {
   isRemoved,
 } from './queries/removals';
 export {
+  coOrganizesAnyShow,
+  dropCoOrganizer,
+  findEarlierShow,
   findOverdueShows,
   findShow,
   findShowWithPlan,

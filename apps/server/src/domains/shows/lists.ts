@@ -9,5 +9,5 @@ const readList = batchedRead(async (ctx: Context) => ({ shows: await findListedS
 
 export const listShows = (ctx: Context): Promise<{ shows: ListedShow[] }> => readList(ctx, 'listed');
 
-export const listOwnShows = async ({ db }: Context, actor: Actor): Promise<ListedShow[]> =>
-  actor.roles.includes('organizer') ? findShowsOrganizedBy(db, actor.id) : [];
+export const listOwnShows = ({ db }: Context, actor: Actor): Promise<ListedShow[]> =>
+  findShowsOrganizedBy(db, actor.id, { withOwn: actor.roles.includes('organizer') });

@@ -3,21 +3,25 @@ import { isOver } from '@card-show/core';
 import type { Actor, Transaction } from '../../context/context';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
+import { findProfile } from '../auth';
 import { findShow, lockShow } from './queries/shows';
 import type { ShowRow } from './schema';
 
-/** Who organizes a show. Every right over a show, and all news for its organizer, goes by this list. */
-export const organizersOf = (show: ShowRow): string[] => [show.organizerId];
+/** Who organizes a show. All news for its organizers goes by this list. */
+export const organizersOf = (show: ShowRow): string[] => [show.organizerId, ...show.coOrganizerIds];
 
 export const noSuchShow = (): Refusal => new Refusal('NOT_FOUND', "We couldn't find that show");
 
+export const isOwnerOf = (show: ShowRow, actor: Actor): boolean =>
+  show.organizerId === actor.id && actor.roles.includes('organizer');
+
 function requireOrganizer(actor: Actor, show: ShowRow | undefined): ShowRow {
-  if (show && actor.roles.includes('organizer') && organizersOf(show).includes(actor.id)) return show;
+  if (show && (isOwnerOf(show, actor) || show.coOrganizerIds.includes(actor.id))) return show;
   if (!show || show.status === 'draft') throw noSuchShow();
   throw new Refusal('FORBIDDEN', "Only this show's organizer can do that");
 }
 
-/** The show, for its own organizer only. */
+/** The show, for its owner and co-organizers only. */
 export const requireOwnShow = async (db: Db, actor: Actor, showId: string): Promise<ShowRow> =>
   requireOrganizer(actor, await findShow(db, showId));
 
@@ -30,4 +34,10 @@ export async function lockShowToChange({ tx, now }: Transaction, actor: Actor, s
   const show = await lockOwnShow(tx, actor, showId);
   if (isOver(show, now)) throw new Refusal('SHOW_ENDED');
   return show;
+}
+
+/** A co-organizer must not start a show in the name of someone who can no longer run one. */
+export async function requireActiveOwner(db: Db, show: ShowRow): Promise<void> {
+  if ((await findProfile(db, show.organizerId)).roles.includes('organizer')) return;
+  throw new Refusal('FORBIDDEN', "This show's owner no longer has organizer access");
 }

@@ -1,22 +1,27 @@
 import { isListed, type OwnShow } from '@card-show/core';
-import QRCode from 'qrcode';
 
 import type { Actor, Context } from '../../context/context';
+import { qrCodeOf } from '../../lib/qrCode';
+import { findEmailsOf } from '../auth';
 import { describeListedShow } from './describe';
-import { noSuchShow, requireOwnShow } from './organizers';
+import { isOwnerOf, noSuchShow, requireOwnShow } from './organizers';
 import { findShow, findShowWithPlan } from './queries/shows';
 
 async function joinLink(ctx: Context, code: string): Promise<Pick<OwnShow, 'joinUrl' | 'qrCode'>> {
   const joinUrl = `${ctx.publicUrl()}/app/join/${code}`;
-  const svg = await QRCode.toString(joinUrl, { type: 'svg', width: 1024 });
-  return { joinUrl, qrCode: `data:image/svg+xml;base64,${Buffer.from(svg).toString('base64')}` };
+  return { joinUrl, qrCode: await qrCodeOf(joinUrl) };
 }
 
 export async function readOwnShow(ctx: Context, actor: Actor, showId: string): Promise<OwnShow> {
   const { code } = await requireOwnShow(ctx.db, actor, showId);
   const show = await findShowWithPlan(ctx.db, showId);
   if (!show) throw noSuchShow();
-  return { ...describeListedShow(show), ...(await joinLink(ctx, code)) };
+  return {
+    ...describeListedShow(show),
+    ...(await joinLink(ctx, code)),
+    coOrganizers: await findEmailsOf(ctx.db, show.show.coOrganizerIds),
+    isOwner: isOwnerOf(show.show, actor),
+  };
 }
 
 const asText = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);

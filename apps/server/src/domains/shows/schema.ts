@@ -24,6 +24,7 @@ export const shows = pgTable(
     organizerId: uuid()
       .notNull()
       .references(() => users.id),
+    coOrganizerIds: uuid().array().notNull().default([]),
     name: text().notNull(),
     venue: text().notNull(),
     address: text().notNull().default(''),
@@ -38,12 +39,18 @@ export const shows = pgTable(
     radiusM: integer().notNull(),
     status: text().$type<Show['status']>().notNull(),
     endedAt: instant(),
+    /** What an ended show goes back to when it is reopened. */
+    statusBeforeEnd: text().$type<Show['status']>(),
     passwordlessFrom: instant(),
     passwordlessTo: instant(),
     vendorPasscodeHash: text(),
     floorPlanId: uuid().references(() => images.id),
   },
-  (table) => [index().on(table.status, table.endsAt), index().on(table.organizerId)],
+  (table) => [
+    index().on(table.status, table.endsAt),
+    index().on(table.organizerId),
+    index().using('gin', table.coOrganizerIds),
+  ],
 );
 export type ShowRow = typeof shows.$inferSelect;
 export type NewShow = Omit<typeof shows.$inferInsert, 'code'>;

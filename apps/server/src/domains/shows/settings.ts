@@ -26,9 +26,10 @@ async function toColumns(
   { db }: Context,
   actor: Actor,
   { vendorPasscode, ...settings }: ShowChanges,
+  planNow?: string | null,
 ): Promise<Omit<NewShow, 'organizerId' | 'status'>> {
   const { floorPlanId, passwordlessFrom = null, passwordlessTo = null } = settings;
-  if (floorPlanId && !(await ownsImage(db, actor.id, floorPlanId))) {
+  if (floorPlanId && floorPlanId !== planNow && !(await ownsImage(db, actor.id, floorPlanId))) {
     throw Refusal.field('floorPlanId', 'Upload the floor plan again');
   }
   const vendorPasscodeHash = vendorPasscode && (await hashPasscode(vendorPasscode));
@@ -55,8 +56,8 @@ export async function createShow(
 const SEEN_BY_ATTENDEES = showSchema.omit({ floorPlan: true });
 
 export async function updateShow(ctx: Context, actor: Actor, showId: string, changes: ShowChanges): Promise<void> {
-  await requireOwnShow(ctx.db, actor, showId);
-  const columns = await toColumns(ctx, actor, changes);
+  const { floorPlanId } = await requireOwnShow(ctx.db, actor, showId);
+  const columns = await toColumns(ctx, actor, changes, floorPlanId);
   await ctx.transact(async (transaction) => {
     const { tx, now, events } = transaction;
     const before = await lockShowToChange(transaction, actor, showId);

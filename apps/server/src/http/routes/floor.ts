@@ -12,13 +12,16 @@ import {
   replaceTableLink,
   unassignTable,
 } from '../../domains/floor';
-import { readShowMap } from '../../workflows/readMap';
+import { readDirectory, readShowMap } from '../../workflows/readMap';
 import { on } from '../api';
 import { sharedReply } from '../sharedReply';
 
 export const floorEndpoints = [
   on(showMapRoutes.read, async ({ ctx, actor, params, reply }) =>
     sharedReply(reply, await readShowMap(ctx, actor, params.id)),
+  ),
+  on(showMapRoutes.directory, async ({ ctx, actor, params, reply }) =>
+    sharedReply(reply, await readDirectory(ctx, actor, params.id)),
   ),
   on(tables.layout, ({ ctx, actor, params }) => readLayout(ctx, actor, params.id)),
   on(tables.place, async ({ ctx, actor, params, body }) => ({

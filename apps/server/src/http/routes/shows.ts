@@ -9,8 +9,10 @@ import {
   renderPoster,
   updateShow,
 } from '../../domains/shows';
-import { endShow } from '../../workflows/endShow';
+import { copyShow } from '../../workflows/copyShow';
+import { endShow, reopenShow } from '../../workflows/endShow';
 import { readShowByCode } from '../../workflows/findShowByCode';
+import { nameCoOrganizers } from '../../workflows/nameCoOrganizers';
 import { on } from '../api';
 import { sharedReply } from '../sharedReply';
 
@@ -28,4 +30,7 @@ export const showEndpoints = [
     return page;
   }),
   on(routes.end, ({ ctx, actor, params }) => endShow(ctx, actor, params.id)),
+  on(routes.reopen, ({ ctx, actor, params }) => reopenShow(ctx, actor, params.id)),
+  on(routes.copy, ({ ctx, actor, params, body }) => copyShow(ctx, actor, params.id, body)),
+  on(routes.nameCoOrganizers, ({ ctx, actor, params, body }) => nameCoOrganizers(ctx, actor, params.id, body.emails)),
 ];

@@ -8,6 +8,8 @@ export interface SheetLayout<F extends string> {
   /** The file is refused without these columns. */
   required: readonly NoInfer<F>[];
   maxRows: number;
+  /** Columns in which people write several lines. */
+  paragraphs?: readonly NoInfer<F>[];
 }
 
 export function missingColumn(headings: readonly string[]): SheetProblem {
@@ -23,5 +25,5 @@ export function readSheet<F extends string>(bytes: Uint8Array, layout: SheetLayo
   const columns = locateColumns<F>(header, layout.columns);
   const missing = layout.required.find((field) => !columns.has(field));
   if (missing) throw missingColumn(layout.columns[missing]);
-  return readRows(text, header, columns, layout.maxRows);
+  return readRows(text, header, columns, layout.maxRows, layout.paragraphs);
 }

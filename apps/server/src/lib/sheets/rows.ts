@@ -43,6 +43,7 @@ export function readRows<F extends string>(
   header: Header,
   columns: Map<F, number>,
   maxRows: number,
+  paragraphs: readonly F[] = [],
 ): SheetRows<F> {
   const repeatsHeader = (cells: string[]): boolean =>
     header.keys.every((key, at) => key === headingKey(cells[at] ?? ''));
@@ -65,7 +66,7 @@ export function readRows<F extends string>(
     let fault = faultOf(record, header, width);
     for (const [field, at] of columns) {
       const cell = cleanCell(record.cells[at] ?? '');
-      if (cell.includes('\n') && cell.includes(header.separator)) {
+      if (cell.includes('\n') && cell.includes(header.separator) && !paragraphs.includes(field)) {
         fault ??= 'A quoted value runs on into the next lines. Check the quote marks (") on this line';
       }
       cells[field] = (/[^ -~]/.test(cell) ? toOneLine(cell) : cell).replace(/\s{2,}|[^\S ]/g, ' ');

@@ -66,6 +66,8 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   account: { heardBy: [thePerson] },
   /** They joined or left a show. */
   attendance: { heardBy: [thePerson] },
+  /** They were named a co-organizer, or dropped. */
+  organizing: { heardBy: [thePerson], alsoChanges: { account: same } },
   xp: { heardBy: [thePerson] },
   /** A vendor's business name, tables or entry status. */
   booth: { heardBy: [thePerson], alsoChanges: { sentPings: find.collectorsAnswered, deals: find.dealPartners } },

@@ -1,3 +1,4 @@
+import { hasOrganizerPortal } from '@card-show/core';
 import type { ReactElement } from 'react';
 
 import { Panel } from '../../../components/ui';
@@ -8,7 +9,7 @@ import { OrganizerRow } from './OrganizerRow';
 
 /** What would otherwise be found only in Settings: deals that wait for a rating, and an organizer's own shows. */
 export function Errands(): ReactElement | null {
-  const organizes = useMe().roles.includes('organizer');
+  const organizes = hasOrganizerPortal(useMe());
   const owesRatings = useDealsToRate() > 0;
   if (!organizes && !owesRatings) return null;
   return (

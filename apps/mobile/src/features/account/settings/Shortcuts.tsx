@@ -1,3 +1,4 @@
+import { hasOrganizerPortal } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,7 @@ import { OrganizerRow } from './OrganizerRow';
 /** The ways to the screens that have no place on the floating menu. */
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation('settings');
-  const { roles } = useMe();
+  const me = useMe();
   const unread = useAppSelector(selectBadgeCount);
   return (
     <Panel rows>
@@ -25,8 +26,9 @@ export function Shortcuts(): ReactElement {
       />
       <DealsRow />
       <ItemRow icon="albums-outline" title={t('inventory')} onPress={() => goTo({ screen: 'Inventory' })} />
-      {roles.includes('organizer') ? <OrganizerRow /> : <AccessRequestRow />}
-      {roles.includes('admin') && (
+      {hasOrganizerPortal(me) && <OrganizerRow />}
+      {!me.roles.includes('organizer') && <AccessRequestRow />}
+      {me.roles.includes('admin') && (
         <ItemRow icon="shield-checkmark-outline" title={t('admin')} onPress={() => goTo({ screen: 'Admin' })} />
       )}
     </Panel>

@@ -1,10 +1,10 @@
 import { routePath, showRoutes, type OwnShow } from '@card-show/core';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
 import { Button, Panel, showToast, Text } from '../../../components/ui';
+import { QrCode } from '../../../components/ui/QrCode';
 import { useTask } from '../../../hooks/useTask';
 import { shareLink } from '../../../services/share';
 import { serverUrl } from '../../../services/urls';
@@ -21,7 +21,7 @@ export function JoinCode({ show }: { show: OwnShow }): ReactElement {
       <Text size="headline" centered selectable testID="show-code" style={styles.code}>
         {show.code}
       </Text>
-      <Image source={show.qrCode} accessibilityLabel={t('overview.qr')} style={styles.qr} />
+      <QrCode source={show.qrCode} label={t('overview.qr')} />
       <Button icon="print-outline" label={t('overview.print')} onPress={print.run} />
       <Button kind="secondary" icon="share-outline" label={t('overview.share')} onPress={share.run} />
     </Panel>
@@ -30,5 +30,4 @@ export function JoinCode({ show }: { show: OwnShow }): ReactElement {
 
 const styles = StyleSheet.create({
   code: { letterSpacing: 4 },
-  qr: { width: 180, height: 180, alignSelf: 'center' },
 });

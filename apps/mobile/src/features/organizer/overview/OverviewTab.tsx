@@ -9,8 +9,11 @@ import { goTo } from '../../../lib/navigate';
 import { useHeadcountQuery, useOwnShowQuery, usePublishShowMutation } from '../../../store/endpoints/shows';
 import { ShowFacts } from '../../shared/shows/ShowFacts';
 import { writeCoordinates } from '../showSettings/coordinates';
+import { CoOrganizers } from './CoOrganizers';
+import { CopyShow } from './CopyShow';
 import { EndShow } from './EndShow';
 import { JoinCode } from './JoinCode';
+import { ReopenShow } from './ReopenShow';
 
 const editSettings = ({ id }: OwnShow): void => goTo({ screen: 'ShowSettings', params: { showId: id } });
 
@@ -27,6 +30,7 @@ export function OverviewTab({ showId }: { showId: string }): ReactElement {
                 {show.status !== 'ended' && <VendorEntryWarning show={show} />}
                 {show.status === 'draft' && <Publish show={show} />}
                 {show.status === 'ended' && <Notice tone="neutral" message={t('overview.ended')} />}
+                {show.status === 'ended' && <ReopenShow show={show} />}
                 {show.status === 'live' && <Headcount showId={showId} />}
                 {show.status === 'live' && <JoinCode show={show} />}
               </>
@@ -34,6 +38,8 @@ export function OverviewTab({ showId }: { showId: string }): ReactElement {
             second={
               <>
                 <Summary show={show} />
+                <CoOrganizers show={show} />
+                <CopyShow show={show} />
                 {show.status !== 'ended' && <EndShow show={show} />}
               </>
             }

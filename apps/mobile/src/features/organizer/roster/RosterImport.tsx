@@ -46,7 +46,7 @@ function Preview({ showId, read, onClose }: { showId: string; read: Read; onClos
   const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
   const [listVendors] = useListVendorsMutation();
   const { fileName, vendors, errors, warnings, problem } = read;
-  const count = new Set(vendors.map(({ email }) => email)).size;
+  const count = new Set(vendors.map(({ email, businessName }) => email ?? businessName)).size;
   const title = t('previewTitle', { file: fileName });
   const skipped = errors.length > 0 && (
     <Notice tone="caution" icon="alert-circle-outline" message={t('skipped', { count: errors.length })}>
@@ -83,7 +83,7 @@ function Preview({ showId, read, onClose }: { showId: string; read: Read; onClos
       <Text medium>{t('previewCount', { count })}</Text>
       <Lines tone="plain" lines={lines} most={SHOWN.vendors} />
       {warnings.length > 0 && (
-        <Notice tone="caution" icon="grid-outline" message={t('checkTables')}>
+        <Notice tone="caution" icon="grid-outline" message={t('checkLines')}>
           <Lines tone="caution" lines={warnings.map((warning) => t('line', warning))} most={SHOWN.errors} />
         </Notice>
       )}

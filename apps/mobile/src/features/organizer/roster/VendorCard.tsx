@@ -1,10 +1,12 @@
-import type { EntryStatus, RosterEntry } from '@card-show/core';
+import { isExpectedVendor, type EntryStatus, type RosterEntry } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Icon, Inline, Panel, Stack, Tag, Text } from '../../../components/ui';
+import { Button, IconButton, Inline, Panel, Stack, Tag, Tappable, Text } from '../../../components/ui';
 import { useTask } from '../../../hooks/useTask';
-import type { Tone } from '../../../theme';
+import { joinFacts } from '../../../lib/cardLabel';
+import { useMarkArrivedMutation } from '../../../store/endpoints/roster';
+import { PRESSED_OPACITY, type Tone } from '../../../theme';
 import { tablesLine } from '../../shared/floorPlan/words';
 import { useApprove } from './useApprove';
 
@@ -14,6 +16,8 @@ const STATUS_TONES: Record<EntryStatus, Tone> = {
   approved: 'accent',
   denied: 'bad',
 };
+
+const OPENER = { flex: 1, minWidth: 0, flexDirection: 'row' } as const;
 
 interface Props {
   showId: string;
@@ -35,17 +39,44 @@ export function VendorCard({ showId, vendor, onOpen }: Props): ReactElement {
     );
   }
   return (
-    <Panel testID="roster-vendor" onPress={onOpen && (() => onOpen('edit'))}>
+    <Panel testID="roster-vendor">
       <Inline>
-        <Details vendor={vendor} />
-        {onOpen && <Icon name="chevron-forward" tone="soft" />}
+        {onOpen ? (
+          <Tappable
+            role="button"
+            onPress={() => onOpen('edit')}
+            style={({ pressed }) => [OPENER, pressed && { opacity: PRESSED_OPACITY }]}
+          >
+            <Details vendor={vendor} />
+          </Tappable>
+        ) : (
+          <Details vendor={vendor} />
+        )}
+        {onOpen && isExpectedVendor(vendor) && <ArrivedMark key={vendor.id} showId={showId} vendor={vendor} />}
       </Inline>
     </Panel>
   );
 }
 
+function ArrivedMark({ showId, vendor: { id: entryId, businessName: name, arrived } }: Props): ReactElement {
+  const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
+  const [markArrived] = useMarkArrivedMutation();
+  const { run, busy } = useTask(() =>
+    markArrived({ params: { id: showId, entryId }, body: { arrived: !arrived } }).unwrap(),
+  );
+  return (
+    <IconButton
+      icon={arrived ? 'checkmark-circle' : 'checkmark-circle-outline'}
+      tone={arrived ? 'good' : 'soft'}
+      label={t(arrived ? 'undoArrivedNamed' : 'markArrivedNamed', { name })}
+      disabled={busy}
+      onPress={run}
+    />
+  );
+}
+
 function Details({
-  vendor: { businessName, email, status, waiting, present, removed, tables },
+  vendor: { businessName, email, phone, notes, arrived, status, waiting, present, removed, tables },
 }: {
   vendor: RosterEntry;
 }): ReactElement {
@@ -54,11 +85,13 @@ function Details({
     <Stack gap="xs" style={{ flexGrow: 3, flexShrink: 1, flexBasis: 220, minWidth: 0 }}>
       <Text medium>{businessName}</Text>
       <Text size="detail" tone="soft">
-        {email}
+        {joinFacts(email ?? t('roster.noEmail'), phone)}
       </Text>
+      {!!notes && <Text size="detail">{notes}</Text>}
       <Inline wrap gap="xs">
         {waiting && <Tag tone="caution" icon="time-outline" label={t('roster.waiting')} />}
         {present && <Tag tone="good" label={t('roster.present')} />}
+        {arrived && !present && <Tag tone="good" label={t('roster.arrived')} />}
         {removed && <Tag tone="bad" label={t('roster.removed')} />}
         <Tag tone={STATUS_TONES[status]} label={t(`roster.status.${status}`)} />
         {tables.length > 0 && <Tag label={tablesLine(tables.map(({ label }) => label))} />}

@@ -1,9 +1,19 @@
-import { toRosterRows, vendorDetailsSchema, type RosterEntry, type VendorDetails } from '@card-show/core';
+import {
+  foldText,
+  joinTables,
+  splitTables,
+  toRosterRows,
+  vendorDetailsSchema,
+  type RosterEntry,
+  type VendorDetails,
+} from '@card-show/core';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, FormNotice, FormText, showToast, Stack, submitEdit, useSchemaForm } from '../../../components/ui';
 import { useEditVendorMutation, useListVendorsMutation, useRosterQuery } from '../../../store/endpoints/roster';
+import { SellsField } from '../../shared/directory/SellsField';
 import { useApprove } from './useApprove';
 
 interface Props {
@@ -18,7 +28,10 @@ interface Props {
 const valuesOf = (vendor?: RosterEntry): VendorDetails => ({
   email: vendor?.email ?? '',
   businessName: vendor?.businessName ?? '',
-  tables: vendor?.tables.map(({ label }) => label).join(', ') ?? '',
+  tables: joinTables(vendor?.tables.map(({ label }) => label) ?? []),
+  sells: vendor?.sells ?? [],
+  phone: vendor?.phone ?? '',
+  notes: vendor?.notes ?? '',
 });
 
 export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props): ReactElement {
@@ -29,6 +42,7 @@ export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props)
   const approve = useApprove(showId);
   const form = useSchemaForm(vendorDetailsSchema, valuesOf(vendor));
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const { value: sells, onChange: setSells } = useController({ control: form.control, name: 'sells' }).field;
 
   async function fetchSaved(): Promise<VendorDetails | undefined> {
     const saved = vendor && (await refetch().unwrap()).vendors.find(({ id }) => id === vendor.id);
@@ -41,10 +55,16 @@ export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props)
         if (andApprove) await approve(vendor);
         const body = { ...details, tables: dirtyFields.tables ? details.tables : undefined };
         if (isDirty) await editVendor({ params: { id: showId, entryId: vendor.id }, body }).unwrap();
-      } else if (vendors.some(({ email, status }) => email === details.email && status !== 'pending')) {
+      } else if (vendors.some(({ email, status }) => email && email === details.email && status !== 'pending')) {
         return form.setError('email', { message: t('roster.alreadyListed') });
+      } else if (
+        !details.email &&
+        vendors.some(({ businessName }) => foldText(businessName) === foldText(details.businessName))
+      ) {
+        return form.setError('businessName', { message: t('roster.nameListed') });
       } else {
-        await listVendors({ params: { id: showId }, body: { vendors: toRosterRows(details) } }).unwrap();
+        const rows = toRosterRows(details, splitTables(details.tables));
+        await listVendors({ params: { id: showId }, body: { vendors: rows } }).unwrap();
         showToast(t('roster.listed', { name: details.businessName }));
       }
       onDone();
@@ -72,10 +92,13 @@ export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props)
         autoCorrect={false}
         onSubmitEditing={save(false)}
       />
+      <FormText form={form} name="phone" label={t('roster.phone')} inputMode="tel" autoComplete="off" />
+      <FormText form={form} name="notes" label={t('roster.notes')} hint={t('roster.privateHint')} />
+      <SellsField value={sells} onChange={setSells} />
       <FormNotice form={form} />
       <Stack gap="sm">
         <Button label={vendor ? t('common:save') : t('roster.saveNew')} busy={isSubmitting} onPress={save(false)} />
-        {vendor && vendor.status !== 'approved' && (
+        {!!vendor?.email && vendor.status !== 'approved' && (
           <Button kind="secondary" label={t('roster.approveAlways')} disabled={isSubmitting} onPress={save(true)} />
         )}
         {vendor && vendor.status !== 'denied' && (

@@ -1,19 +1,22 @@
-import type { RosterEntry } from '@card-show/core';
-import { useState, type ReactElement } from 'react';
+import { isExpectedVendor, type RosterEntry } from '@card-show/core';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AskSheet, EmptyView, Button, Inline, List, QueryView, Sheet, Stack } from '../../../components/ui';
+import { AskSheet, EmptyView, Button, Chip, Inline, List, QueryView, Sheet, Stack } from '../../../components/ui';
 import { useDecideEntryMutation, useRemoveVendorMutation, useRosterQuery } from '../../../store/endpoints/roster';
 import { useSearch } from '../../shared/floorPlan/SearchList';
 import { useShowIsOver } from '../overview/useShowIsOver';
+import { RosterExport } from './RosterExport';
 import { RosterImport } from './RosterImport';
 import { VendorCard } from './VendorCard';
 import { VendorForm } from './VendorForm';
 
 type OpenSheet = { kind: 'add' } | { kind: 'edit' | 'deny' | 'remove'; vendor: RosterEntry };
 
-const textOf = ({ businessName, email, tables }: RosterEntry): string =>
-  [businessName, email, ...tables.map(({ label }) => label)].join(' ');
+const textOf = ({ businessName, email, phone, notes, tables }: RosterEntry): string =>
+  [businessName, email, phone, notes, ...tables.map(({ label }) => label)].join(' ');
+
+const isAwaited = (vendor: RosterEntry): boolean => isExpectedVendor(vendor) && !vendor.arrived;
 
 export function VendorsTab({ showId }: { showId: string }): ReactElement {
   const query = useRosterQuery({ params: { id: showId } });
@@ -28,7 +31,10 @@ function Roster({ showId, vendors }: { showId: string; vendors: RosterEntry[] })
   const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
   const isOver = useShowIsOver(showId);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const { found, field } = useSearch(vendors, textOf, t('search'));
+  const [onlyAwaited, setOnlyAwaited] = useState(false);
+  const awaited = useMemo(() => vendors.filter(isAwaited), [vendors]);
+  const shown = onlyAwaited ? awaited : vendors;
+  const { found, field } = useSearch(shown, textOf, t('search'));
   const header = (
     <Stack gap="md">
       {!isOver && (
@@ -38,6 +44,17 @@ function Roster({ showId, vendors }: { showId: string; vendors: RosterEntry[] })
         </Inline>
       )}
       {vendors.length > 0 && field}
+      {vendors.length > 0 && (
+        <Inline wrap style={{ justifyContent: 'space-between' }}>
+          <Chip
+            role="checkbox"
+            label={t('notArrived', { count: awaited.length })}
+            selected={onlyAwaited}
+            onPress={() => setOnlyAwaited(!onlyAwaited)}
+          />
+          <RosterExport showId={showId} />
+        </Inline>
+      )}
     </Stack>
   );
   return (
@@ -49,7 +66,7 @@ function Roster({ showId, vendors }: { showId: string; vendors: RosterEntry[] })
         ListHeaderComponent={header}
         ListEmptyComponent={
           vendors.length > 0 ? (
-            <EmptyView icon="search" title={t('noMatch')} />
+            <EmptyView icon="search" title={t(shown.length > 0 ? 'noMatch' : 'allArrived')} />
           ) : (
             <EmptyView icon="storefront-outline" title={t('empty')} hint={t('emptyHint')} />
           )

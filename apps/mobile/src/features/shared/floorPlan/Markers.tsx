@@ -2,7 +2,7 @@ import { memo, useSyncExternalStore, type ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
-import { colors, fonts } from '../../../theme';
+import { colors, fonts, tones } from '../../../theme';
 import type { CameraRig } from './CameraRig';
 import { fitLabel, inPatch, isCrowded, isWithin, markerPath, markerSize, patchFor, tablesToLabel } from './drawing';
 import type { PlacedTable, Stage } from './geometry';
@@ -11,7 +11,11 @@ import { MarkTag, type Mark } from './Pins';
 const LOOKS = {
   taken: { fill: colors.navyRaised, edge: colors.navyRaised, text: colors.white },
   free: { fill: colors.panel, edge: colors.outline, text: colors.textSoft },
+  marked: { fill: tones.accent.ground, edge: tones.accent.mark, text: tones.accent.text },
 } as const;
+
+/** Each tag is a view of its own. Beyond this many, marked tables are drawn with the rest, in another look. */
+const MAX_TAGS = 150;
 
 interface Props {
   rig: CameraRig;
@@ -33,16 +37,19 @@ export const Markers = memo(function Markers({ rig, stage, tables, taken, marks 
   const size = markerSize(camera, stage);
   const corner = Math.min(4, size.width / 5);
   const inner = { width: size.width - 2 * corner, height: size.height - 2 * corner };
-  const tags = marks.map((mark) => ({ mark, ...centreOf(mark.table) }));
-  const tagged = new Set(marks.map(({ table }) => table.id));
+  const nearby = marks.map((mark) => ({ mark, ...centreOf(mark.table) })).filter((at) => isWithin(at, patch));
+  const tags = nearby.length > MAX_TAGS ? [] : nearby;
+  const tagged = new Set(tags.map(({ mark }) => mark.table.id));
+  const marked = new Set(marks.map(({ table }) => table.id));
   const drawn = tables.filter((table) => !tagged.has(table.id) && isWithin(centreOf(table), patch));
-  const lookOf = ({ label }: PlacedTable) => (taken.has(label) ? LOOKS.taken : LOOKS.free);
+  const lookOf = ({ id, label }: PlacedTable) =>
+    marked.has(id) ? LOOKS.marked : taken.has(label) ? LOOKS.taken : LOOKS.free;
   const transform = [{ scale: 1 / camera.zoom }, { translateX: patch.left }, { translateY: patch.top }];
 
   return (
     <View style={[styles.layer, { width, height, transform }]}>
       <Svg aria-hidden width={width} height={height}>
-        {[LOOKS.free, LOOKS.taken].map((look) => {
+        {[LOOKS.free, LOOKS.taken, LOOKS.marked].map((look) => {
           const path = markerPath(drawn.filter((table) => lookOf(table) === look).map(centreOf), inner);
           return (
             <G key={look.fill} strokeLinejoin="round">

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyView, Divider, Icon, IconButton, Panel } from '../../../components/ui';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
+import { sellsLine } from '../directory/wareWords';
 import { SearchList } from '../floorPlan/SearchList';
 import { boothText } from '../floorPlan/words';
 import { VendorLine, WantedList } from './VendorParts';
@@ -15,11 +16,13 @@ interface Props {
 
 const idOf = ({ id }: MapVendor): string => id;
 
+const vendorText = (vendor: MapVendor): string => `${boothText(vendor)} ${sellsLine(vendor.sells)}`;
+
 export function VendorList({ vendors, onChoose }: Props): ReactElement {
   const { t } = useTranslation('floor');
   const empty = <EmptyView icon="storefront-outline" title={t('map.noVendors')} hint={t('map.noVendorsHint')} />;
   return (
-    <SearchList label={t('findVendor')} items={vendors} textOf={boothText} keyOf={idOf} empty={empty}>
+    <SearchList label={t('findVendor')} items={vendors} textOf={vendorText} keyOf={idOf} empty={empty}>
       {(vendor) => (
         <Panel onPress={() => onChoose(vendor)}>
           <VendorLine vendor={vendor} trailing={<Icon name="chevron-forward" tone="soft" />} />

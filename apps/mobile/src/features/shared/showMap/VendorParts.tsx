@@ -4,15 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Inline, Stack, Text } from '../../../components/ui';
 import { space } from '../../../theme';
+import { sellsLine } from '../directory/wareWords';
 import { tablesLine } from '../floorPlan/words';
 import { ReputationLabel } from '../reputation/ReputationLabel';
 import { WantedRow } from './WantedRow';
 
-type Named = Pick<MapVendor, 'businessName' | 'tables' | 'reputation'>;
+type Named = Pick<MapVendor, 'businessName' | 'tables' | 'reputation' | 'absent' | 'sells'>;
 
 const FACTS = { columnGap: space.md, rowGap: 0 };
 
 export function VendorLine({ vendor, trailing }: { vendor: Named; trailing?: ReactNode }): ReactElement {
+  const { t } = useTranslation('directory');
   return (
     <Inline>
       <Stack gap="xs" grow>
@@ -21,8 +23,14 @@ export function VendorLine({ vendor, trailing }: { vendor: Named; trailing?: Rea
           <Text size="detail" medium tone={vendor.tables.length > 0 ? 'accent' : 'soft'}>
             {tablesLine(vendor.tables)}
           </Text>
-          <ReputationLabel reputation={vendor.reputation} />
+          {vendor.reputation && <ReputationLabel reputation={vendor.reputation} />}
+          {vendor.absent && (
+            <Text size="detail" tone="soft">
+              {t('absent')}
+            </Text>
+          )}
         </Inline>
+        {!!vendor.sells?.length && <Text size="detail">{sellsLine(vendor.sells)}</Text>}
       </Stack>
       {trailing}
     </Inline>

@@ -8,6 +8,7 @@ import { useShowClock } from '../../../hooks/shows';
 import { useTask } from '../../../hooks/useTask';
 import { formatDayAndTime } from '../../../lib/format';
 import { tablesLine } from '../../shared/floorPlan/words';
+import { WhatYouSell } from '../myTable/WhatYouSell';
 import { ApprovalForm } from './ApprovalForm';
 import { PasscodeOrApproval } from './PasscodeOrApproval';
 import { useVendorJoin, type VendorJoin } from './useVendorJoin';
@@ -63,6 +64,7 @@ export function JoinAsVendor({ show, entries }: { show: ListedShow; entries: rea
       )}
       {state.step === 'denied' && <Notice message={t('denied')} />}
       {state.step === 'early' && <Notice tone="accent" message={t('early', { time })} />}
+      {state.step === 'early' && <WhatYouSell showId={show.id} sells={entry?.sells} />}
       {lockedBy && entry && <PasscodeOrApproval join={join} entry={entry} why={lockedBy} />}
       {!lockedBy && (state.step === 'free' || state.step === 'approved') && (
         <>

@@ -2,11 +2,12 @@ import type { Attendance } from '@card-show/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, QueryView, Scroll, Text } from '../../../components/ui';
+import { Button, Panel, QueryView, Scroll, Text } from '../../../components/ui';
 import { useAttendance, useMe } from '../../../hooks/session';
 import { goTo } from '../../../lib/navigate';
 import { useShowMap } from '../../shared/showMap/useShowMap';
 import { BoothPlan } from './BoothPlan';
+import { WhatYouSell } from './WhatYouSell';
 
 export function MyTableTab(): ReactElement | null {
   const attendance = useAttendance();
@@ -21,6 +22,9 @@ function MyTable({ showId, held }: { showId: string; held: NonNullable<Attendanc
   return (
     <Scroll>
       <BoothPlan booth={booth} floor={query.currentData} own />
+      <Panel rows>
+        <WhatYouSell showId={showId} sells={held.sells} />
+      </Panel>
       <QueryView query={query}>
         {({ vendors }) => {
           const names = vendors

@@ -36,7 +36,7 @@ export const floor = {
     askForVendor: "This vendor has no table yet. Ask for them at the organizer's desk.",
     vendorGone: 'This vendor has left the show.',
     offerGone: 'This vendor no longer has the card.',
-    nobodyAt: 'Nobody has checked in at this table.',
+    nobodyAt: 'No vendor has this table.',
     hasIt: 'Has it',
     hasItFor: 'Has it for {{price}}',
     alsoHave: 'Others who have it',

@@ -3,6 +3,7 @@ import { common } from './common';
 import { content } from './content';
 import { deals } from './deals';
 import { device } from './device';
+import { directory } from './directory';
 import { floor } from './floor';
 import { inbox } from './inbox';
 import { inventory } from './inventory';
@@ -24,6 +25,7 @@ export const strings = {
   content,
   deals,
   device,
+  directory,
   floor,
   inbox,
   inventory,

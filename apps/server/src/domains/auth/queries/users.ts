@@ -56,8 +56,17 @@ export const findProfile = async (db: Db, userId: string): Promise<Profile> => o
 
 /** Null if there is no such account, or it has been deleted. */
 export async function findEmailOf(db: Db, userId: string): Promise<string | null> {
-  const [user] = await db.select({ email: users.email }).from(users).where(eq(users.id, userId));
-  return user?.email ?? null;
+  return (await findEmailsOf(db, [userId]))[0] ?? null;
+}
+
+/** In alphabetical order. */
+export async function findEmailsOf(db: Db, userIds: string[]): Promise<string[]> {
+  const found = await db
+    .select({ email: users.email })
+    .from(users)
+    .where(isAnyOf(users.id, userIds))
+    .orderBy(users.email);
+  return found.flatMap(({ email }) => email ?? []);
 }
 
 export async function findUserIdsByEmail(db: Db, emails: string[]): Promise<string[]> {

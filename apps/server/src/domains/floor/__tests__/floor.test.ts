@@ -33,7 +33,7 @@ const boothLabels = async (vendor: Person) =>
   (await vendor.call(accountRoutes.me)).attendance!.booth!.tables.map(({ label }) => label);
 
 describe('the map', () => {
-  test('holds every table and the vendors who are here, and no email', async () => {
+  test('holds every table and every vendor, and no email', async () => {
     const show = await hall.show();
     const vendor = await hall.vendor(show, { businessName: 'Mint Corner', table: 'B12' });
     const gone = await hall.vendor(show, { businessName: 'Gone Early', table: 'B9' });
@@ -54,7 +54,17 @@ describe('the map', () => {
       ],
       vendors: [
         {
+          id: expect.any(String),
+          businessName: 'Gone Early',
+          tables: ['B9'],
+          absent: true,
+          sells: [],
+          wanted: [],
+          reputation: null,
+        },
+        {
           id: vendor.id,
+          sells: [],
           businessName: 'Mint Corner',
           tables: ['B12'],
           wanted: [],

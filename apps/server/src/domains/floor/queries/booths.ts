@@ -1,19 +1,19 @@
 // Vendors' entries, read together with the tables that they hold.
-import type { Attendance, Booth, IsoTime, Layout, OwnEntry, RosterEntry, TableRef } from '@card-show/core';
+import type { Attendance, Booth, Directory, IsoTime, Layout, OwnEntry, RosterEntry, TableRef } from '@card-show/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { askedKeys, batchedLookup } from '../../../db/lookup';
 import { oncePer } from '../../../lib/oncePer';
-import { isExpected, isPresent, isWaiting, readEntries } from '../../roster';
+import { isExpected, isExpectedAt, isPresent, isWaiting, readEntries } from '../../roster';
 import { vendorEntries } from '../../roster/schema';
 import { isListedAt, isRemoved } from '../../shows';
 import { shows } from '../../shows/schema';
 import { tableOrder } from './tables';
 
 const { placeholder } = sql;
-const { id, email, userId, businessName, status } = vendorEntries;
+const { id, email, userId, businessName, status, sells, phone, notes, arrived } = vendorEntries;
 
 const ofHeldTables = <Item>(item: SQL): SQL<Item[]> => sql<Item[]>`(
   select coalesce(json_agg(${item} order by ${tableOrder}), '[]')
@@ -29,14 +29,15 @@ export const boothColumns = { businessName, tables: ofHeldTables<string>(sql`sho
 
 export const byBusinessName = [sql`lower(${businessName})`, id];
 
-const entryColumns = { businessName, status, waiting: isWaiting, tables: heldTables };
-
-const isExpectedAt = (showId: string): SQL | undefined => and(eq(vendorEntries.showId, showId), isExpected);
+const entryColumns = { businessName, status, sells, waiting: isWaiting, tables: heldTables };
 
 export const findExpectedBooths = (db: Db, showId: string): Promise<Booth[]> =>
   readEntries(db, boothColumns, isExpectedAt(showId), byBusinessName);
 
-/** The same with emails, so for the organizer alone. */
+export const findDirectory = (db: Db, showId: string): Promise<Directory['vendors']> =>
+  readEntries(db, { ...boothColumns, sells, answering: isPresent }, isExpectedAt(showId), byBusinessName);
+
+/** With emails, so for the organizer alone. */
 export const findAssignableVendors = (db: Db, showId: string): Promise<Layout['vendors']> =>
   readEntries(db, { ...boothColumns, entryId: id, email }, isExpectedAt(showId), byBusinessName);
 
@@ -47,10 +48,13 @@ export function findRoster(db: Db, showId: string): Promise<RosterEntry[]> {
     id,
     email,
     userId,
+    phone,
+    notes,
+    arrived,
     present: isPresent,
     removed: isRemoved(email, vendorEntries.showId),
   };
-  const order = [vendorEntries.requestedAt, sql`lower(${businessName})`, email];
+  const order = [vendorEntries.requestedAt, sql`lower(${businessName})`, email, id];
   return readEntries(db, columns, eq(vendorEntries.showId, showId), order);
 }
 
@@ -75,7 +79,7 @@ const asked = askedKeys({ showId: 'uuid', userId: 'uuid' });
 const findBooths = batchedLookup(
   (db) =>
     db
-      .select({ key: asked.key, booth: { businessName, tables: heldTables } })
+      .select({ key: asked.key, booth: { businessName, sells, tables: heldTables } })
       .from(vendorEntries)
       .innerJoin(asked.table, and(eq(vendorEntries.showId, asked.key.showId), eq(userId, asked.key.userId)))
       .prepare('find_booths'),

@@ -31,6 +31,12 @@ export async function insertMissingTables(tx: Db, showId: string, labels: string
     insert into ${showTables} (show_id, label) select ${showId}, unnest(${listOf('text', labels)}) on conflict do nothing`);
 }
 
+export async function copyTables(tx: Db, fromShowId: string, toShowId: string): Promise<void> {
+  await tx.execute(sql`
+    insert into ${showTables} (show_id, label, x, y)
+    select ${toShowId}, label, x, y from ${showTables} where ${showTables.showId} = ${fromShowId}`);
+}
+
 export type PlacedTable = Table & { created: boolean };
 
 /** A table that exists keeps its spelling and its vendors. Of two placements with one label, the later wins. */
@@ -77,6 +83,14 @@ export async function deleteHolder(tx: Db, tableId: string, entryId: string): Pr
   await tx.delete(tableHolders).where(and(eq(tableHolders.tableId, tableId), eq(tableHolders.entryId, entryId)));
 }
 
+/** Gives one entry the tables of another as well. */
+export async function shareTablesOf(tx: Db, fromEntryId: string, toEntryId: string): Promise<void> {
+  await tx.execute(sql`
+    insert into ${tableHolders} (entry_id, table_id)
+    select ${toEntryId}, table_id from ${tableHolders} where ${tableHolders.entryId} = ${fromEntryId}
+    on conflict do nothing`);
+}
+
 export async function freeTablesOf(tx: Db, entryIds: string[]): Promise<void> {
   await tx.delete(tableHolders).where(isAnyOf(tableHolders.entryId, entryIds));
 }
@@ -87,7 +101,7 @@ export async function findHolderEmails(db: Db, tableIds: string[]): Promise<stri
     .from(tableHolders)
     .innerJoin(vendorEntries, eq(vendorEntries.id, tableHolders.entryId))
     .where(isAnyOf(tableHolders.tableId, tableIds));
-  return holders.map(({ email }) => email);
+  return holders.flatMap(({ email }) => email ?? []);
 }
 
 /** The most tables that any one of these vendors holds. */

@@ -1,7 +1,6 @@
-import { foldText, type Grade } from '@card-show/core';
+import { gameOf, foldText, type Grade } from '@card-show/core';
 
 import type { Listing } from '../listing';
-import { gameOf } from '../rules/games';
 import { gradeIn, gradeInNotes, labelNoteIn, mentionsSlab, readGrade, withoutGrade } from '../rules/grades';
 import { imitationWords } from '../rules/imitations';
 import { hasAsianScript, languageIn, languageOf } from '../rules/languages';

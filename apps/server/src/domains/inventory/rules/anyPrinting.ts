@@ -1,9 +1,8 @@
-import { nameKey, numberKey, type Card } from '@card-show/core';
+import { gameOf, nameKey, numberKey, type Card } from '@card-show/core';
 
 import type { CatalogLookups } from '../../catalog';
 import type { Listing } from '../listing';
 import { judgeByWords } from './described';
-import { gameOf } from './games';
 import type { Identity } from './identity';
 import { languagesAgree } from './languages';
 import { readName } from './names';

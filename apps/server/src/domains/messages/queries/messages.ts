@@ -1,7 +1,7 @@
 import { MESSAGE_LIMITS, type Message, type Recipient, type SentMessage } from '@card-show/core';
-import { and, desc, eq, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { isAnyOf, only } from '../../../db/columns';
+import { only } from '../../../db/columns';
 import { createdEarlier } from '../../../db/createdEarlier';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
@@ -53,14 +53,15 @@ export const findEarlierMessage = (
   id?: string,
 ): Promise<MessageRow | undefined> => createdEarlier(tx, messages, id, sender);
 
+/** Written by one of its organizers, who may since have gone. */
 const isAnnouncementAt = (showId: string): SQL | undefined =>
-  and(eq(messages.showId, showId), eq(messages.kind, 'organizer'));
+  and(eq(messages.showId, showId), eq(messages.kind, 'organizer'), isNotNull(messages.fromId));
 
-export const countAnnouncements = async (db: Db, showId: string, senderIds: string[]): Promise<number> =>
-  db.$count(messages, and(isAnyOf(messages.fromId, senderIds), isAnnouncementAt(showId)));
+export const countAnnouncements = async (db: Db, showId: string): Promise<number> =>
+  db.$count(messages, isAnnouncementAt(showId));
 
 /** Newest first. */
-export const findAnnouncements = (db: Db, showId: string, senderIds: string[]): Promise<SentMessage[]> =>
+export const findAnnouncements = (db: Db, showId: string): Promise<SentMessage[]> =>
   db
     .select({
       ...messageColumns,
@@ -70,7 +71,7 @@ export const findAnnouncements = (db: Db, showId: string, senderIds: string[]): 
     .from(messages)
     .leftJoin(users, eq(users.id, messages.toId))
     .leftJoin(vendorEntries, and(eq(vendorEntries.showId, showId), eq(vendorEntries.email, users.email)))
-    .where(and(isAnyOf(messages.fromId, senderIds), isAnnouncementAt(showId)))
+    .where(isAnnouncementAt(showId))
     .orderBy(desc(messages.seq));
 
 /** Vendors first, by business name or email; then collectors at the show, by display name. */
@@ -83,6 +84,7 @@ export async function findRecipients(db: Db, showId: string, q: string): Promise
       and(
         eq(vendorEntries.showId, showId),
         ne(vendorEntries.status, 'denied'),
+        isNotNull(vendorEntries.email),
         fits(sql`${vendorEntries.businessName} || ' ' || ${vendorEntries.email}`),
       ),
     )

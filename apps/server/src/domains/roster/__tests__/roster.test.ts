@@ -198,7 +198,7 @@ describe('a roster CSV', () => {
 
   test.each([
     ['', 'empty'],
-    ['business,table\nMint,B1', 'no "email" column'],
+    ['email,table\na@example.com,B1', 'no "business" column'],
     ['email,business,table\n', 'no vendors'],
     ['PK\x03\x04', 'workbook'],
   ])('%j is refused with its cause', async (file, cause) => {

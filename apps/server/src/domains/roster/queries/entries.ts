@@ -1,7 +1,7 @@
-import type { IsoTime } from '@card-show/core';
+import type { IsoTime, RosterRow } from '@card-show/core';
 import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 
-import { only } from '../../../db/columns';
+import { isAnyOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { jsonRows } from '../../../db/jsonRows';
 import { oncePer } from '../../../lib/oncePer';
@@ -22,6 +22,8 @@ export const isPresent = attendsAsVendor(vendorEntries.userId, vendorEntries.sho
 
 const atShow = (showId: string, where: SQL | undefined): SQL | undefined =>
   and(eq(vendorEntries.showId, showId), where);
+
+export const isExpectedAt = (showId: string): SQL | undefined => atShow(showId, isExpected);
 
 async function findOne(db: Db, showId: string, where: SQL | undefined): Promise<EntryRow | undefined> {
   const [entry] = await db.select().from(vendorEntries).where(atShow(showId, where));
@@ -49,7 +51,7 @@ export async function findPendingVendorIds(db: Db, showId: string): Promise<stri
 }
 
 export const countExpected = async (db: Db, showId: string): Promise<number> =>
-  db.$count(vendorEntries, atShow(showId, isExpected));
+  db.$count(vendorEntries, isExpectedAt(showId));
 
 export const countWaiting = async (db: Db, showId: string): Promise<number> =>
   db.$count(vendorEntries, atShow(showId, isWaiting));
@@ -72,14 +74,17 @@ interface Account {
 export const claimEntry = async (tx: Db, showId: string, { id, email }: Account): Promise<EntryRow | undefined> =>
   (await setUser(tx).execute({ userId: id, showId, email }))[0];
 
-/** An email that is there already takes the new name and becomes listed, unless it is approved. */
-export function upsertListings(
-  tx: Db,
-  showId: string,
-  vendors: Pick<EntryRow, 'email' | 'businessName'>[],
-): Promise<Pick<EntryRow, 'id' | 'email'>[]> {
+export type EntryName = Pick<EntryRow, 'id' | 'email' | 'businessName' | 'status'>;
+
+export function findEntryNames(db: Db, showId: string): Promise<EntryName[]> {
+  const { id, email, businessName, status } = vendorEntries;
+  return db.select({ id, email, businessName, status }).from(vendorEntries).where(eq(vendorEntries.showId, showId));
+}
+
+/** An email that is there already takes the new name and becomes listed, unless it is approved. A vendor with none is added. */
+export async function upsertListings(tx: Db, showId: string, vendors: RosterRow[]): Promise<void> {
   const rows = vendors.map(({ email, businessName }) => ({ showId, email, businessName, status: 'listed' }));
-  return tx
+  await tx
     .insert(vendorEntries)
     .select(jsonRows(vendorEntries, JSON.stringify(rows)))
     .onConflictDoUpdate({
@@ -88,8 +93,7 @@ export function upsertListings(
         businessName: sql`excluded.business_name`,
         status: sql`case when ${vendorEntries.status} = 'approved' then 'approved' else 'listed' end`,
       },
-    })
-    .returning({ id: vendorEntries.id, email: vendorEntries.email });
+    });
 }
 
 /** Adds a pending entry. One that is there already keeps its status and its name. */
@@ -110,6 +114,31 @@ export async function updateEntry(tx: Db, entryId: string, change: Partial<Entry
   await tx.update(vendorEntries).set(change).where(eq(vendorEntries.id, entryId));
 }
 
+type Amendment = Pick<EntryRow, 'id'> & Partial<Pick<EntryRow, 'email' | 'status' | 'sells' | 'phone' | 'notes'>>;
+
+/** Changes many entries in one statement. What an amendment leaves out stays as it is. */
+export async function amendEntries(tx: Db, amendments: Amendment[]): Promise<void> {
+  if (amendments.length === 0) return;
+  await tx.execute(sql`
+    update ${vendorEntries} e set email = coalesce(given.email, e.email), status = coalesce(given.status, e.status),
+      sells = coalesce(given.sells, e.sells), phone = coalesce(given.phone, e.phone), notes = coalesce(given.notes, e.notes)
+    from json_to_recordset(${JSON.stringify(amendments)}::json)
+      as given (id uuid, email text, status text, sells text[], phone text, notes text)
+    where e.id = given.id and num_nonnulls(given.email, given.status, given.sells, given.phone, given.notes) > 0`);
+}
+
+const setArrived = oncePer((db: Db) =>
+  db
+    .update(vendorEntries)
+    .set({ arrived: true })
+    .where(and(eq(vendorEntries.showId, placeholder('showId')), isAnyOf(vendorEntries.userId, placeholder('userIds'))))
+    .prepare('set_arrived'),
+);
+
+export async function recordArrivals(tx: Db, showId: string, userIds: string[]): Promise<void> {
+  await setArrived(tx).execute({ showId, userIds });
+}
+
 export async function deleteEntry(tx: Db, entryId: string): Promise<void> {
   await tx.delete(vendorEntries).where(eq(vendorEntries.id, entryId));
 }
@@ -117,6 +146,14 @@ export async function deleteEntry(tx: Db, entryId: string): Promise<void> {
 export async function clearRequestsAt(tx: Db, showId: string): Promise<void> {
   await tx.update(vendorEntries).set({ requestedAt: null }).where(atShow(showId, isWaiting));
 }
+
+/** Puts the pending vendors before the organizer again, and returns them. */
+export const renewRequestsAt = (tx: Db, showId: string, requestedAt: IsoTime): Promise<EntryRow[]> =>
+  tx
+    .update(vendorEntries)
+    .set({ requestedAt })
+    .where(atShow(showId, eq(vendorEntries.status, 'pending')))
+    .returning();
 
 export const findEntriesOf = (db: Db, { id, email }: Account): Promise<EntryRow[]> =>
   db

@@ -1,7 +1,7 @@
 import { SHOW_GRACE_MS, type IsoTime, type ListedShow } from '@card-show/core';
-import { and, desc, eq, gt, lte, ne, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, gt, lte, ne, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
-import { isAnyOf, only } from '../../../db/columns';
+import { isAnyOf, listOf, only } from '../../../db/columns';
 import { createdEarlier } from '../../../db/createdEarlier';
 import type { Db } from '../../../db/database';
 import { batchedLookup } from '../../../db/lookup';
@@ -59,8 +59,37 @@ async function findShows(db: Db, where: SQL | undefined, order: SQL): Promise<Li
 export const findListedShows = (db: Db, now: IsoTime): Promise<ListedShow[]> =>
   findShows(db, isListedAt(now), sql`${shows.startsAt}`);
 
-export const findShowsOrganizedBy = (db: Db, userId: string): Promise<ListedShow[]> =>
-  findShows(db, eq(shows.organizerId, userId), desc(shows.startsAt));
+const hasCoOrganizer = (userId: string): SQL => arrayContains(shows.coOrganizerIds, [userId]);
+
+export const findShowsOrganizedBy = (
+  db: Db,
+  userId: string,
+  { withOwn }: { withOwn: boolean },
+): Promise<ListedShow[]> =>
+  findShows(db, or(hasCoOrganizer(userId), withOwn ? eq(shows.organizerId, userId) : undefined), desc(shows.startsAt));
+
+const findCoOrganizers = batchedLookup(
+  (db) =>
+    db
+      .selectDistinct({ id: sql<string>`unnest(${shows.coOrganizerIds})` })
+      .from(shows)
+      .where(sql`${shows.coOrganizerIds} && ${listOf('uuid', placeholder('keys'))}`)
+      .prepare('co_organizers'),
+  (row) => row.id,
+);
+
+export const coOrganizesAnyShow = async (db: Db, userId: string): Promise<boolean> =>
+  (await findCoOrganizers(db, userId)).length > 0;
+
+/** Returns the shows that they had co-organized. */
+export async function dropCoOrganizer(tx: Db, userId: string): Promise<string[]> {
+  const changed = await tx
+    .update(shows)
+    .set({ coOrganizerIds: sql`array_remove(${shows.coOrganizerIds}, ${userId}::uuid)` })
+    .where(hasCoOrganizer(userId))
+    .returning({ id: shows.id });
+  return changed.map(({ id }) => id);
+}
 
 /** Published shows whose time has run out, and whose end has yet to be stored. */
 export const findOverdueShows = (db: Db, now: IsoTime): Promise<{ id: string }[]> =>

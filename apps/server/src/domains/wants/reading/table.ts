@@ -1,9 +1,9 @@
-import { askedGrading, conditionRank, WANT_RULES } from '@card-show/core';
+import { askedGrading, conditionRank, gameOf, WANT_RULES } from '@card-show/core';
 
 import { findHeader, locateColumns } from '../../../lib/sheets/header';
 import { missingColumn } from '../../../lib/sheets/readSheet';
 import { readRows, type SheetRow } from '../../../lib/sheets/rows';
-import { decimalMarkOf, gameOf, languageOf, readPrice, readQty, RowFault, type DecimalMark } from '../../inventory';
+import { decimalMarkOf, languageOf, readPrice, readQty, RowFault, type DecimalMark } from '../../inventory';
 import type { Entry, ListEntries } from './entry';
 
 const COLUMNS = {

@@ -1,6 +1,7 @@
+import { gameOf } from '@card-show/core';
+
 import { oncePer } from '../../../../lib/oncePer';
 import type { Listing } from '../../listing';
-import { gameOf } from '../games';
 import { readName } from '../names';
 import { numberOf } from '../numbers';
 import type { Target } from '../target';

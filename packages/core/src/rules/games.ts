@@ -1,4 +1,5 @@
-import { foldText, type Category } from '@card-show/core';
+import type { Category } from '../domains/cards';
+import { foldText } from './cardText';
 
 /** Tried in order, so that "Funko Pop! Pokémon" is a figure. */
 const GAMES: [Category | 'other', RegExp][] = [
@@ -19,4 +20,10 @@ const GAMES: [Category | 'other', RegExp][] = [
 export function gameOf(cell: string): Category | 'other' | undefined {
   const words = foldText(cell);
   return GAMES.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+/** Every category that the text names. */
+export function categoriesIn(text: string): Category[] {
+  const words = foldText(text);
+  return GAMES.flatMap(([game, pattern]) => (game !== 'other' && pattern.test(words) ? game : []));
 }
