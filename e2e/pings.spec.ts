@@ -17,6 +17,9 @@ const button = (app: AppPage, name: string | RegExp) => app.getByRole('button', 
 const headline = (app: AppPage) => app.getByRole('heading', { level: 1 });
 const rows = (app: AppPage) => app.getByTestId('incoming-ping');
 
+const openRow = (app: AppPage, hasText: string) =>
+  rows(app).filter({ hasText }).getByRole('button', { expanded: false }).click();
+
 const sentBy = async (collector: Person, show: TestShow) =>
   (await collector.call(pingRoutes.list, { params: { id: show.id }, query: { role: 'collector' } }))
     .pings as SentPing[];
@@ -183,10 +186,11 @@ test('a vendor who loses the link in mid-answer catches up, and keeps a half-typ
   openApp,
 }) => {
   const { show, collector, mint, card } = await openHall(server);
-  const ping = (note: string) => collector.ping(show.id, card.id, { note });
+  const ping = (variant: string) => collector.ping(show.id, card.id, { variant });
   const [closing] = [await ping('closing'), await ping('typing'), await ping('answering')];
   const app = await openApp(mint, { path: 'vendor', viewport: { width: 390, height: 1400 } });
   const row = (note: string) => rows(app).filter({ hasText: note });
+  await openRow(app, 'typing');
   await row('typing').getByRole('textbox').fill('12,');
 
   app.network.loseReplies();
@@ -202,15 +206,17 @@ test('a vendor who loses the link in mid-answer catches up, and keeps a half-typ
   await expect(row('closing')).toBeHidden();
   await app.getByRole('tab', { name: 'Inventory' }).click();
   await app.getByRole('tab', { name: 'Incoming' }).click();
+  await openRow(app, 'typing');
   await expect(row('typing').getByRole('textbox')).toHaveValue('12,');
 });
 
 test('rows hold still while the vendor types, whatever arrives, closes or is answered', async ({ server, openApp }) => {
   const { show, collector, mint, card } = await openHall(server);
-  const ping = (note: string) => collector.ping(show.id, card.id, { note });
+  const ping = (variant: string) => collector.ping(show.id, card.id, { variant });
   const [, answered, closed] = [await ping('typing'), await ping('answered'), await ping('closed')];
   const app = await openApp(mint, { path: 'vendor', viewport: { width: 390, height: 1400 } });
   const price = rows(app).filter({ hasText: 'typing' }).getByRole('textbox');
+  await openRow(app, 'typing');
   await price.click();
   await app.keyboard.type('1');
   const place = await price.boundingBox();
@@ -239,7 +245,7 @@ test('in a long list, a half-typed price stays with its ping, and new pings wait
   const pikachu = await server.card(collector, show, 'pikachu');
   for (let person = 0; person < 6; person++) {
     const other = await server.collector(show);
-    for (let sent = 0; sent < 5; sent++) await other.ping(show.id, pikachu.id, { note: `Number ${person}.${sent}` });
+    for (let sent = 0; sent < 5; sent++) await other.ping(show.id, pikachu.id, { variant: `Number ${person}.${sent}` });
   }
   await giveStock(server.ctx, mint, card, { price: 90, condition: 'Near Mint' }, { price: 40, condition: 'Damaged' });
   await collector.ping(show.id, card.id, { condition: 'Near Mint' });
@@ -247,6 +253,7 @@ test('in a long list, a half-typed price stays with its ping, and new pings wait
   await expect(button(app, 'Have · $90')).toBeInViewport();
   await expectAccessible(app);
   const typed = rows(app).filter({ hasText: 'Number 5.4' }).getByRole('textbox');
+  await openRow(app, 'Number 5.4');
   await typed.fill('8');
 
   await app.getByTestId('incoming-list').hover();
@@ -278,7 +285,7 @@ test('the sixth ping offers to close one, and an expired ping goes again in one 
   await expect(app.getByRole('dialog')).toContainText('You have 5 open pings');
   await expect(app.getByRole('dialog')).toContainText(pikachu.set!);
   await expectAccessible(app);
-  await button(app, /^Close Pikachu.* and send/)
+  await button(app, /^Close and send: Pikachu/)
     .first()
     .click();
   await expect(headline(app)).toHaveText('Waiting for answers');

@@ -13,7 +13,7 @@ const TALL = { width: 390, height: 1400 };
 
 test('a tap is lost only on the row that has just moved', async ({ server, openApp }) => {
   const { show, collector, vendor, cardId } = await Pair.meet(server);
-  const ping = (note: string) => collector.ping(show.id, cardId, { note });
+  const ping = (variant: string) => collector.ping(show.id, cardId, { variant });
   const [, middle, top] = [await ping('bottom'), await ping('middle'), await ping('top')];
   const app = await openApp(vendor, { path: 'vendor', viewport: TALL, touch: true });
   await expect(app.getByTestId('incoming-ping')).toHaveCount(3);

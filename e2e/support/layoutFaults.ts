@@ -8,6 +8,7 @@ export function layoutFaults(): string[] {
   const faults = new Set<string>();
   const top = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const isShown = (element: Element) => element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
+  const isCutShort = (text: Element) => text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight;
   const scrolls = (overflow: string) => overflow === 'auto' || overflow === 'scroll';
   const outAcross = (a: DOMRect, box: DOMRect) => a.left < box.left - SLACK || a.right > box.right + SLACK;
   const outDown = (a: DOMRect, box: DOMRect) => a.top < box.top - SLACK || a.bottom > box.bottom + SLACK;
@@ -56,6 +57,9 @@ export function layoutFaults(): string[] {
     const [owner, text] = [node.parentElement!, node.textContent!.trim()];
     // The plan pans and zooms, so its labels do pass its edges.
     if (!text || !isShown(owner) || owner.closest('[aria-hidden=true], [aria-label="Floor plan"], textarea')) continue;
+
+    // A compact row cuts its words short, and a tap shows them whole.
+    if (owner.closest('[data-testid=incoming-ping] [aria-expanded=false]') && isCutShort(owner)) continue;
 
     const lines = words(node, /\S+/g).flatMap((word) => word.lines);
     if (escapes(owner, lines)) faults.add(`Clipped: ${text}`);

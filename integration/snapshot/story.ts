@@ -52,6 +52,7 @@ const binder = { title: 'Legends', region: 'Johto', table: 'B12' };
 const trading = [
   step('collector', 'PATCH /me', named('Samira')),
   step('vendor', 'PATCH /me', named('Victor')),
+  step('vendor', 'PATCH /me/alert-words', () => ({ body: { add: ['Umbreon'] } })),
   step('collector', 'PUT /pings/:id/ratings/:vendorId', on('pingId', { stars: 5 })),
   step('vendor', 'PUT /pings/:id/ratings/:vendorId', on('pingId', { stars: 4 })),
   step('vendor', 'PUT /pings/:id/sale', on('pingId', { sold: false })),

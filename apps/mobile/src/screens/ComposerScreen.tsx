@@ -2,6 +2,7 @@ import { MINUTE, PING_RULES, pingDraftSchema, type FoundCard, type Show } from '
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { askedCard, CardTile } from '../components/cards';
 import { EmptyView, Button, NavyHeader, Notice, Page, Text } from '../components/ui';
 import { OpenLimitSheet } from '../features/collector/composer/OpenLimitSheet';
 import { useSendPing } from '../features/collector/composer/useSendPing';
@@ -42,7 +43,15 @@ function Composer({ card, show }: { card: FoundCard; show: Show }): ReactElement
 
   return (
     <Page
-      header={<NavyHeader back kicker={t('composer.title')} headline={cardTitle(card)} subline={askDetails(wish)} />}
+      header={
+        <NavyHeader
+          back
+          picture={<CardTile size="large" card={askedCard(wish)} variant={wish.variant} />}
+          kicker={t('composer.title')}
+          headline={cardTitle(card)}
+          subline={askDetails(wish)}
+        />
+      }
       footer={
         <>
           <Notice message={sender.problem?.message} />

@@ -2,6 +2,7 @@ import { isLiveStatus, type PingResponse, type Show } from '@card-show/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { askedCard, CardTile } from '../components/cards';
 import { EmptyView, Button, LoadFailed, NavyHeader, Page, QueryView, Scroll } from '../components/ui';
 import { tablesLine } from '../features/shared/floorPlan/words';
 import { GotItButton } from '../features/shared/pings/GotItButton';
@@ -57,6 +58,14 @@ function AtShow({ show, vendorId, tableId, pingId, sells }: { show: Show } & Sta
       back
       kicker={heading?.label ? heading.businessName : show.name}
       headline={headline}
+      picture={
+        ping && (
+          <CardTile
+            card={askedCard(ping, heading?.offer?.copy)}
+            variant={heading?.offer?.copy?.variant ?? ping.variant}
+          />
+        )
+      }
       subline={
         ping &&
         joinFacts(

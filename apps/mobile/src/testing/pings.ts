@@ -54,7 +54,7 @@ export const sentPing = (id: string, changes: Partial<SentPing> = {}): SentPing 
 /** The card is named after the ping, so that tests can tell rows apart. */
 export const incomingPing = (id: string, changes: Partial<IncomingPing> = {}): IncomingPing => ({
   ...basics(id),
-  card: { ...charizard, name: id },
+  card: { ...charizard, id, name: id },
   collector: { id: 'ana', displayName: 'Ana', reputation },
   match: null,
   ...changes,

@@ -29,6 +29,7 @@ export const sampleMe = (changes: Partial<Me> = {}): Me => ({
   email: 'sam@example.com',
   displayName: 'Sam',
   needsName: false,
+  alertWords: [],
   roles: ['collector'],
   xp: 0,
   title: 'Rookie',

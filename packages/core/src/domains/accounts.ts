@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { RefusalTable } from '../protocol/command';
 import { codeField, emailField, emptyReply, idField, requiredText } from '../protocol/fields';
 import { route } from '../protocol/route';
+import { foldText } from '../rules/cardText';
 import { attendanceSchema } from './attendance';
 import { titleSchema } from './xp';
 
@@ -20,6 +21,17 @@ export const nameTag = (userId: string): string => `#${userId.slice(0, NAME_TAG_
 
 export const taggedName = (name: string, userId: string): string => `${name} ${nameTag(userId)}`;
 
+export const ALERT_WORD_RULES = { maxWords: 50, length: 40 } as const;
+
+const TOO_MANY_WORDS = `You can have ${ALERT_WORD_RULES.maxWords} alert words. Remove some first`;
+const alertWordsField = z
+  .array(requiredText(ALERT_WORD_RULES.length, 'Enter a word').refine(foldText, 'A word needs a letter or a digit'))
+  .max(ALERT_WORD_RULES.maxWords, TOO_MANY_WORDS)
+  .optional();
+
+export const alertWordsChangeSchema = z.object({ add: alertWordsField, remove: alertWordsField });
+export type AlertWordsChange = z.infer<typeof alertWordsChangeSchema>;
+
 export const meSchema = z.object({
   id: idField,
   email: z.string(),
@@ -31,6 +43,8 @@ export const meSchema = z.object({
   coOrganizes: z.boolean().optional(),
   xp: z.number(),
   title: titleSchema,
+  /** A ping that names one of these alerts a vendor, with or without stock. */
+  alertWords: z.array(z.string()),
   attendance: attendanceSchema.nullable(),
 });
 export type Me = z.infer<typeof meSchema>;
@@ -70,10 +84,18 @@ export const accountRoutes = {
     body: profileSchema,
     reply: meSchema,
   }),
+  changeAlertWords: route({
+    method: 'PATCH',
+    path: '/me/alert-words',
+    summary: 'Add and remove the words that alert a vendor',
+    body: alertWordsChangeSchema,
+    reply: meSchema,
+  }),
   deleteAccount: route({ method: 'DELETE', path: '/me', summary: 'Delete this account', reply: emptyReply }),
 };
 
 export const accountRefusals = {
   MAIL_FAILED: [503, "We couldn't send the email. Check the address and try again"],
+  TOO_MANY_ALERT_WORDS: [409, TOO_MANY_WORDS],
   WRONG_CODE: [401, 'That code is wrong or has expired'],
 } as const satisfies RefusalTable;

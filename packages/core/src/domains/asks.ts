@@ -67,12 +67,14 @@ export const oneWayOfGrading = z.refine<SomeTerms>(
   { path: ['minGrade'], error: 'Ask for one grade, a grade or better, or raw or graded, not for several of them' },
 );
 
+type NamedCard = Pick<Card, 'id' | 'category' | 'name'> & Partial<Card>;
+
 /** Equal for the printings of one name, game and language. A comic's name is its series, so its issue counts too. */
-export const anyPrintingKey = ({ category, language, name, number }: Card): string =>
+export const anyPrintingKey = ({ category, language, name, number }: NamedCard): string =>
   [category, language ?? 'en', nameKey(name), category === 'comics' ? numberKey(number) : ''].join('|');
 
 /** Equal for two asks that the same stock matches. */
-export function askKey(ask: Ask): string {
+export function askKey(ask: SomeTerms & { card: NamedCard }): string {
   const { anyPrinting, variant, grade, minGrade, rawOrGraded } = termsOf(ask);
   const card = anyPrinting ? anyPrintingKey(ask.card) : ask.card.id;
   return [card, variant?.toLowerCase(), grade?.company, grade?.value, minGrade, rawOrGraded].join('|');

@@ -15,6 +15,7 @@ export const ON_MY_WAY_RULES = { maxPerWindow: 20, windowMs: 10 * MINUTE, listed
 export const wantedCardSchema = cardSchema
   .pick({
     id: true,
+    category: true,
     name: true,
     nameEn: true,
     set: true,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { idField, priceField, requiredText, textField, timeField, timeValue } from '../protocol/fields';
-import { cardIdField, gradeSchema, variantField } from './cards';
+import { cardIdField, categorySchema, gradeSchema, variantField } from './cards';
 
 export const STOCK_RULES = {
   maxItems: 100_000,
@@ -28,6 +28,7 @@ const qtyFrom = (least: number): z.ZodNumber =>
 const copyWords = z.object({
   /** The catalogue's printing, where the words fit exactly one. */
   cardId: z.string().optional(),
+  category: categorySchema.optional(),
   name: z.string(),
   set: z.string().nullable(),
   number: z.string().nullable(),

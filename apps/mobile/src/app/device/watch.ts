@@ -8,7 +8,7 @@ import type { Watch, WatchMessage } from '../../services/watch/messages';
 import type { StartedStore } from '../../store/createStore';
 import { selectOnline } from '../../store/connection';
 import { selectClockAhead } from '../../store/pings/clock';
-import { selectIncomingPings, usualPrice } from '../../store/pings/incomingSelectors';
+import { selectRankedPings, usualPrice } from '../../store/pings/incomingSelectors';
 import { selectAttendance } from '../../store/session/slice';
 import { answerFromOutside, wakeUp } from './answerFromOutside';
 import { follow } from './follow';
@@ -17,19 +17,19 @@ import { follow } from './follow';
 const MAX_PINGS = 25;
 
 const selectSnapshot = createSelector(
-  [selectIncomingPings, selectAttendance, selectOnline, selectClockAhead],
+  [selectRankedPings, selectAttendance, selectOnline, selectClockAhead],
   (pings, attendance, online, clockAhead): WatchMessage<'WatchSnapshot'> => {
     if (!attendance?.booth) return { headline: i18n.t('device:watchAway'), canAnswer: false, pings: [] };
     const { tables } = attendance.booth;
     return {
       headline: describeBooth({ online, fetched: true, tables, toAnswer: 0, inStock: 0, paused: false }).headline,
       canAnswer: online,
-      pings: pings.slice(0, MAX_PINGS).map((ping) => {
+      pings: pings.slice(0, MAX_PINGS).map(({ ping, word }) => {
         const price = usualPrice(ping);
         return {
           id: ping.id,
           title: cardTitle(ping.card),
-          detail: joinFacts(wishLabel(ping), askDetails(ping), ping.note),
+          detail: joinFacts(word && i18n.t('vendor:row.word', { word }), wishLabel(ping), askDetails(ping), ping.note),
           badge: ping.match && badgeLabel(ping.match),
           price: price === null ? null : priceLabel(price, attendance.show.currency, ping.qty),
           answer: ping.myAnswer?.answer === 'withdrawn' ? null : ping.myAnswer?.answer,

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   // One slanted view, whose borders and ground are the three bands.
   sheen: {
     position: 'absolute',
-    top: '8%',
+    top: 0,
     left: '-50%',
     width: '200%',
     height: 21,
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 7,
     transform: [{ rotate: '-38deg' }],
   },
-  faint: { opacity: 0.4 },
+  faint: { opacity: 0.45 },
   number: { fontFamily: fonts.medium, letterSpacing: -0.3 },
   edition: {
     alignSelf: 'stretch',

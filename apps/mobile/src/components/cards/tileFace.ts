@@ -35,6 +35,12 @@ function shortNumber(number: string): string | null {
   return [own, ...(own.match(/\d+/g) ?? []).reverse()].find((part) => part && part.length <= NUMBER_LENGTH) ?? null;
 }
 
+/** An ask for any printing has no number or signs of its own, until a `copy` is offered for it. */
+export const askedCard = (
+  { card, anyPrinting }: { card: TileCard; anyPrinting?: boolean },
+  copy?: TileCard | null,
+): TileCard => (anyPrinting ? { category: card.category, number: copy?.number } : card);
+
 /** With no variant stated, a printing that comes in only one is drawn as that one. */
 export function tileFace({ category, number, rarity, variants }: TileCard, variant?: string | null): TileFace {
   const stated = variant ?? (variants?.length === 1 ? variants[0] : '') ?? '';

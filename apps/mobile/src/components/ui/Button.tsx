@@ -31,7 +31,7 @@ interface Props {
   disabled?: boolean;
   /** Shares a row evenly with its neighbours. */
   grow?: boolean;
-  /** A fuller label for screen readers, such as "Have Charizard". */
+  /** A fuller label for screen readers, such as "Have Charizard". It holds the label whole, for voice control. */
   spoken?: string;
   /** What it does, where its label changes without that changing, or the other way round. See Tappable. */
   meaning?: Meaning;

@@ -10,18 +10,28 @@ import { Text } from './Text';
 interface ChipProps {
   label: string;
   onPress: () => unknown;
+  /** A fuller label for screen readers, which holds the visible one. */
+  spoken?: string;
   selected?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
 }
 
-export function Chip({ label, onPress, selected = false, icon, role = 'button', disabled }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  spoken,
+  onPress,
+  selected = false,
+  icon,
+  role = 'button',
+  disabled,
+}: ChipProps): ReactElement {
   const tone = selected ? 'white' : 'plain';
   return (
     <Tappable
       role={role}
-      aria-label={label}
+      aria-label={spoken ?? label}
       aria-checked={role === 'button' ? undefined : selected}
       disabled={disabled}
       meaning={role === 'button' && label}

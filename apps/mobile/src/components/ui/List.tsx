@@ -10,8 +10,14 @@ import { TapSubject } from './Tappable';
 
 const Gap = (): ReactElement => <View style={{ height: space.md }} />;
 
+interface Props<T> extends FlashListProps<T> {
+  ref?: Ref<FlashListRef<T>>;
+  /** For rows that bring their own spacing. */
+  flush?: boolean;
+}
+
 /** A recycling list with the gutter and gaps, ending clear of the floating menu. Put it in a Page that doesn't scroll. */
-export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement {
+export function List<T>({ flush, ...props }: Props<T>): ReactElement {
   const paddingBottom = useBottomClearance() + space.sm;
   // FlashList changes its layouts while it renders, so rows from a transition that React abandons would corrupt them.
   const [committed, setCommitted] = useState(props.data);
@@ -28,11 +34,11 @@ export function List<T>(props: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> 
       {...CHECKS_FOR_MOVES}
       onCommitLayoutEffect={checkForMoves}
       keyboardShouldPersistTaps="handled"
-      ItemSeparatorComponent={Gap}
+      ItemSeparatorComponent={flush ? undefined : Gap}
       // Left on, rows added at the top would land out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponentStyle={{ paddingBottom: space.md }}
-      contentContainerStyle={{ paddingHorizontal: space.gutter, paddingTop: space.lg, paddingBottom }}
+      contentContainerStyle={{ paddingHorizontal: space.gutter, paddingTop: flush ? 0 : space.lg, paddingBottom }}
       {...props}
       data={committed}
       renderItem={renderRow}

@@ -24,6 +24,8 @@ interface Props {
   figures?: readonly Figure[];
   /** Top right: white IconButtons. */
   action?: ReactNode;
+  /** Beside the headline, such as a card's tile. */
+  picture?: ReactNode;
   back?: boolean;
   /** Smaller type, for a screen whose list needs the room. */
   compact?: boolean;
@@ -35,7 +37,7 @@ const LONG_HEADLINE = 44;
 
 /** The navy header that answers a screen's one question. Give it to Page as `header`. */
 export function NavyHeader(props: Props): ReactElement {
-  const { headline, kicker, subline, tone, figures = [], action, back, compact, children } = props;
+  const { headline, kicker, subline, tone, figures = [], action, picture, back, compact, children } = props;
   const { t } = useTranslation();
   const growth = { maxFontSizeMultiplier: compact ? HEADER_TEXT_SCALE : undefined };
   const heading = (
@@ -68,7 +70,12 @@ export function NavyHeader(props: Props): ReactElement {
         </View>
         {!!action && <View style={styles.action}>{action}</View>}
       </View>
-      {!compact && heading}
+      {!compact && (
+        <Inline gap="lg">
+          {picture}
+          {heading}
+        </Inline>
+      )}
       {!!subline && (
         <Inline>
           {tone && <View style={[styles.dot, { backgroundColor: tones[tone].mark }]} />}

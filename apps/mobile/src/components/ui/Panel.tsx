@@ -11,14 +11,13 @@ interface Props {
   gap?: Space;
   /** For a panel of ItemRows and SwitchRows, which bring their own height. */
   rows?: boolean;
-  /** Makes the whole panel one button, so it must hold no other control. */
+  /** Makes the whole panel one button, so it must hold no other control. Its words are its name. */
   onPress?: () => unknown;
-  spoken?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
-export function Panel({ children, title, gap = 'md', rows, onPress, spoken, style, testID }: Props): ReactElement {
+export function Panel({ children, title, gap = 'md', rows, onPress, style, testID }: Props): ReactElement {
   const look = [styles.panel, rows ? styles.rows : { gap: space[gap] }, style];
   const content = (
     <>
@@ -33,7 +32,6 @@ export function Panel({ children, title, gap = 'md', rows, onPress, spoken, styl
   return onPress ? (
     <Tappable
       role="button"
-      aria-label={spoken}
       testID={testID}
       onPress={onPress}
       style={({ pressed }) => [look, pressed && styles.pressed]}

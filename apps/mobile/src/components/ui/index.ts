@@ -33,5 +33,5 @@ export { Tag } from './Tag';
 export { Tappable, TapSubject } from './Tappable';
 export { Text, type TextTone } from './Text';
 export { TextField } from './TextField';
-export { showFailure, showToast } from './toast';
+export { keepToastsLow, showFailure, showToast } from './toast';
 export { useTextScale } from './textScale';

@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-notifications/lib/module/toast';
 
 import { toProblem } from '../../lib/problem';
+import { useKeyboardOpen } from '../../lib/useKeyboardOpen';
 import { useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, HEADER_TEXT_SCALE, radii, shadows, sizes, space, tones, type Tone } from '../../theme';
+import { useMenuLift } from './clearance';
 import { Icon, type IconName } from './Icon';
 import { TONE_ICONS } from './Notice';
 import { Tappable, useCover } from './Tappable';
@@ -23,9 +25,11 @@ type ShownToast = ToastOptions & { id: string; message: string };
 
 const SHOWN_MS = 4000;
 let shown = 0;
-let host: { show(toast: ShownToast): void; setTabs: Dispatch<SetStateAction<View | null>> } | undefined;
+let host:
+  | { show(toast: ShownToast): void; setTabs: Dispatch<SetStateAction<View | null>>; setLow(low: boolean): void }
+  | undefined;
 
-/** A passing message at the top of the screen. It takes the place of the one before. */
+/** A passing message. It takes the place of the one before. */
 export function showToast(message: string, options: ToastOptions = {}): void {
   host?.show({ ...options, message, id: String(++shown) });
   AccessibilityInfo.announceForAccessibility([message, options.detail].filter(Boolean).join('. '));
@@ -40,21 +44,37 @@ export function keepToastsOff(tabs: View | null): () => void {
   return () => host?.setTabs((latest) => (latest === tabs ? null : latest));
 }
 
+/** For a screen whose top is all controls: toasts sit above the menu. Returns what to call when it leaves. */
+export function keepToastsLow(): () => void {
+  host?.setLow(true);
+  return () => host?.setLow(false);
+}
+
 export function ToastHost(): ReactElement | null {
   const [toast, setToast] = useState<ShownToast>();
   const [tabs, setTabs] = useState<View | null>(null);
+  const [low, setLow] = useState(false);
+  const keyboardOpen = useKeyboardOpen();
   useLayoutEffect(() => {
-    host = { show: setToast, setTabs };
+    host = { show: setToast, setTabs, setLow };
     return () => (host = undefined);
   }, []);
   if (!toast) return null;
   const forget = (): void => setToast((latest) => (latest === toast ? undefined : latest));
-  return <PlacedToast key={toast.id} toast={toast} tabs={tabs} onGone={forget} />;
+  return <PlacedToast key={toast.id} toast={toast} tabs={tabs} low={low && !keyboardOpen} onGone={forget} />;
+}
+
+interface PlacedProps {
+  toast: ShownToast;
+  tabs: View | null;
+  low: boolean;
+  onGone(): void;
 }
 
 /** Below the title bar, so that Back and the header's buttons stay in reach, and below the tabs if they are there. */
-function PlacedToast({ toast, tabs, onGone }: { toast: ShownToast; tabs: View | null; onGone(): void }): ReactElement {
+function PlacedToast({ toast, tabs, low, onGone }: PlacedProps): ReactElement {
   const underTitle = useSafeAreaInsets().top + sizes.touch + space.md;
+  const aboveMenu = useMenuLift() + sizes.menu + space.sm;
   const still = useReducedMotion();
   const [open, setOpen] = useState(true);
   const [height, setHeight] = useState<number>(sizes.button);
@@ -66,14 +86,14 @@ function PlacedToast({ toast, tabs, onGone }: { toast: ShownToast; tabs: View | 
   const hide = (): void => setOpen(false);
   return (
     <View
-      style={[styles.dock, { top: collides ? strip.bottom + space.xs : underTitle }]}
+      style={[styles.dock, low ? { bottom: aboveMenu } : { top: collides ? strip.bottom + space.xs : underTitle }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <Toast
         id={toast.id}
         message={toast.message}
         open={open}
-        placement="top"
+        placement={low ? 'bottom' : 'top'}
         swipeEnabled
         duration={SHOWN_MS}
         animationDuration={still ? 0 : 150}

@@ -6,8 +6,10 @@ export const accountsApi = api.injectEndpoints({
   endpoints: (build) => ({
     me: read(build, accountRoutes.me, ['account', 'attendance', 'xp', 'booth', 'show']),
     requestCode: write(build, accountRoutes.requestCode),
+    changeAlertWords: write(build, accountRoutes.changeAlertWords, ['account']),
     updateProfile: write(build, accountRoutes.updateProfile, ['account']),
   }),
 });
 
-export const { useMeQuery, useRequestCodeMutation, useUpdateProfileMutation } = accountsApi;
+export const { useChangeAlertWordsMutation, useMeQuery, useRequestCodeMutation, useUpdateProfileMutation } =
+  accountsApi;

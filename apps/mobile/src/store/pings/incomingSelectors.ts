@@ -1,8 +1,9 @@
-import type { IncomingPing, MatchedRow } from '@card-show/core';
+import { categories, type Category, type IncomingPing, type MatchedRow } from '@card-show/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectAttendance } from '../session/slice';
 import type { RootState } from '../types';
+import { selectWordFinder } from './alertWords';
 import { isDue, selectTimePassed } from './clock';
 import { newestFirst } from './order';
 import { isMuted, isOfInterest, selectPingPreferences, type PingPreferences } from './preferences';
@@ -36,31 +37,67 @@ export function usualPrice(ping: IncomingPing, pickedId?: string): number | null
   return row && !row.uncertain ? row.price : null;
 }
 
-function rank(ping: IncomingPing, preferences: PingPreferences): number {
-  if (isOnTheWay(ping)) return 0;
-  if (isMuted(ping, preferences)) return 5;
-  if (ping.myAnswer?.answer === 'not') return 4;
-  if (ping.match && isUnanswered(ping)) return 1;
-  return isOfInterest(ping, preferences) || !isUnanswered(ping) ? 2 : 3;
+/** The list's order. `unsold` is a category that the vendor does not sell, which the list folds away. */
+const RANKS = ['coming', 'match', 'offered', 'word', 'chosen', 'other', 'passed', 'muted', 'unsold'] as const;
+
+export interface RankedPing {
+  ping: IncomingPing;
+  rank: (typeof RANKS)[number];
+  /** The vendor's alert word that it names, where no stock matches. */
+  word?: string;
 }
 
-/**
- * Every live ping: collectors on their way, unanswered matches, other pings of interest, the rest,
- * those turned down, and muted collectors. Newest first within each.
- */
-export const selectIncomingPings = createSelector(
-  [(state: RootState) => state.incoming.pings, selectVendorShowId, selectTimePassed, selectPingPreferences],
-  (pings, showId, passed, preferences) =>
-    Object.values(pings)
-      .filter((ping) => ping.showId === showId && !isDue(ping, passed))
-      .map((ping) => ({ ping, rank: rank(ping, preferences) }))
-      .sort((a, b) => a.rank - b.rank || newestFirst(a.ping, b.ping))
-      .map(({ ping }) => ping),
+function rankOf(
+  ping: IncomingPing,
+  word: string | undefined,
+  preferences: PingPreferences,
+  sold: Category[],
+): RankedPing['rank'] {
+  const answer = isUnanswered(ping) ? undefined : ping.myAnswer?.answer;
+  const isSold = sold.length === 0 || sold.includes(ping.card.category);
+  if (isOnTheWay(ping)) return 'coming';
+  if (!isSold && !ping.match && !word && answer !== 'have') return 'unsold';
+  if (isMuted(ping, preferences)) return 'muted';
+  if (answer === 'not') return 'passed';
+  if (ping.match) return answer ? 'offered' : 'match';
+  if (word) return 'word';
+  return answer || isOfInterest(ping, preferences) ? 'chosen' : 'other';
+}
+
+/** What the table says it sells, and the categories chosen for alerts. None means that the vendor has not said. */
+const selectSoldCategories = createSelector(
+  [(state: RootState) => selectAttendance(state)?.booth?.sells, selectPingPreferences],
+  (sells, { scope, categories: chosen }) =>
+    categories.filter((category) => sells?.includes(category) || (scope === 'categories' && chosen.includes(category))),
 );
 
+/** Every live ping, by what needs the vendor most, and then newest first. */
+export const selectRankedPings = createSelector(
+  [
+    (state: RootState) => state.incoming.pings,
+    selectVendorShowId,
+    selectTimePassed,
+    selectPingPreferences,
+    selectWordFinder,
+    selectSoldCategories,
+  ],
+  (pings, showId, passed, preferences, findWord, sold): RankedPing[] =>
+    Object.values(pings)
+      .filter((ping) => ping.showId === showId && !isDue(ping, passed))
+      .map((ping) => {
+        const word = ping.match ? undefined : findWord(ping);
+        return { ping, word, rank: rankOf(ping, word, preferences, sold) };
+      })
+      .sort((a, b) => RANKS.indexOf(a.rank) - RANKS.indexOf(b.rank) || newestFirst(a.ping, b.ping)),
+);
+
+export const selectIncomingPings = createSelector([selectRankedPings], (ranked) => ranked.map(({ ping }) => ping));
+
 /** The pings that the vendor wants to hear of and has not answered, in the list's order. */
-export const selectWaitingPings = createSelector([selectIncomingPings, selectPingPreferences], (pings, preferences) =>
-  pings.filter((ping) => isUnanswered(ping) && isOfInterest(ping, preferences)),
+export const selectWaitingPings = createSelector([selectRankedPings, selectPingPreferences], (ranked, preferences) =>
+  ranked
+    .filter(({ ping, rank }) => isUnanswered(ping) && (rank === 'word' || isOfInterest(ping, preferences)))
+    .map(({ ping }) => ping),
 );
 
 /** How many of them came since the vendor last had the list open. */

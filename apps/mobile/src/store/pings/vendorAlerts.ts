@@ -11,6 +11,7 @@ import { notify } from '../alerts';
 import { selectDevice } from '../device';
 import type { Listen } from '../types';
 import { incomingFetched, isPingAnswered } from './actions';
+import { selectWordFinder } from './alertWords';
 import { isOnTheWay, selectWaitingPings } from './incomingSelectors';
 
 const INCOMING_LIST: Destination = { screen: 'Vendor', params: { tab: 'incoming' } };
@@ -18,27 +19,28 @@ const INCOMING_LIST: Destination = { screen: 'Vendor', params: { tab: 'incoming'
 /** Pings this close together are one burst. One that never lets up still alerts at intervals. */
 export const BURST = { gapMs: 0.4 * SECOND, longestMs: 5 * SECOND } as const;
 
-/** `first` leads the list, so it is a match if any is. */
-function burstAlert(first: IncomingPing, pings: IncomingPing[]): PushPayload {
+/** `first` leads the list, so it is a match if any is, or else names an alert `word` if any does. */
+function burstAlert(first: IncomingPing, pings: IncomingPing[], word: string | undefined): PushPayload {
   const card = cardTitle(first.card);
-  // A match keeps its own place in the inbox. Other pings take one another's.
+  const named = word && i18n.t('vendor:row.word', { word });
+  // A match or an alert word keeps its own place in the inbox. Other pings take one another's.
   const alert = {
-    id: first.match ? `pings:${first.id}` : 'pings',
+    id: first.match || word ? `pings:${first.id}` : 'pings',
     kind: 'pings',
     evident: true,
     destination: INCOMING_LIST,
   } as const;
   if (pings.length === 1) {
-    const stock = first.match && badgeLabel(first.match);
+    const reason = first.match ? badgeLabel(first.match) : named;
     const title = i18n.t('vendor:alerts.one', { name: first.collector.displayName, card });
-    return { ...alert, title, body: joinFacts(stock, wishLabel(first), askDetails(first)), pingId: first.id };
+    return { ...alert, title, body: joinFacts(reason, wishLabel(first), askDetails(first)), pingId: first.id };
   }
   const matches = pings.filter(({ match }) => match).length;
   return {
     ...alert,
     title: i18n.t('vendor:alerts.several', { count: pings.length }),
     body: joinFacts(
-      matches > 0 && i18n.t('vendor:alerts.matches', { count: matches }),
+      matches > 0 ? i18n.t('vendor:alerts.matches', { count: matches }) : named,
       i18n.t('vendor:alerts.including', { card }),
     ),
   };
@@ -58,7 +60,7 @@ function listenForBursts(listen: Listen): void {
       while (selectDevice(getState()).inFront && (await take(isArrival, BURST.gapMs)) && Date.now() < deadline);
       subscribe();
       const fresh = selectWaitingPings(getState()).filter(({ id }) => !known[id]);
-      if (fresh[0]) dispatch(notify(burstAlert(fresh[0], fresh)));
+      if (fresh[0]) dispatch(notify(burstAlert(fresh[0], fresh, selectWordFinder(getState())(fresh[0]))));
     },
   });
 }

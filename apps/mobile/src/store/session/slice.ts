@@ -14,7 +14,7 @@ function endAttendance({ me }: Session, { payload }: PayloadAction<{ showId: str
   if (me?.attendance?.show.id === payload.showId) me.attendance = null;
 }
 
-const { me, updateProfile } = accountsApi.endpoints;
+const { me, updateProfile, changeAlertWords } = accountsApi.endpoints;
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -27,10 +27,13 @@ export const sessionSlice = createSlice({
       })
       .addCase(signedOut, () => ({ status: 'signedOut' as const, me: null }))
       .addCase(serverEvent('show:ended'), endAttendance)
-      .addMatcher(isAnyOf(me.matchFulfilled, updateProfile.matchFulfilled), (state, { payload }) => {
-        // Every screen reads this, so an unchanged reply must not render them all again.
-        if (state.status === 'signedIn' && JSON.stringify(state.me) !== JSON.stringify(payload)) state.me = payload;
-      }),
+      .addMatcher(
+        isAnyOf(me.matchFulfilled, updateProfile.matchFulfilled, changeAlertWords.matchFulfilled),
+        (state, { payload }) => {
+          // Every screen reads this, so an unchanged reply must not render them all again.
+          if (state.status === 'signedIn' && JSON.stringify(state.me) !== JSON.stringify(payload)) state.me = payload;
+        },
+      ),
 });
 
 type State = { session: Session };

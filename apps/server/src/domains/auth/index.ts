@@ -1,3 +1,4 @@
+export { changeAlertWords } from './alertWords';
 export { emailedCodes, forgetOldCodes } from './emailedCodes';
 export {
   findEmailOf,

@@ -18,6 +18,7 @@ export const users = pgTable('users', {
   xp: integer().notNull().default(0),
   collectorStars: starCounts(),
   vendorStars: starCounts(),
+  alertWords: text().array().notNull().default([]),
   createdAt: instant().notNull(),
 });
 

@@ -14,7 +14,7 @@ import type { ItemRow, ListRow } from './schema';
 export const SHOWN_ALIKE = 8;
 
 export type IdentityColumns = Pick<ItemRow, 'cardId' | 'possibleCardIds' | 'nameHash' | 'category' | 'reading'>;
-type Described = Pick<ItemRow, 'listing' | 'reading' | 'cardId' | 'cert'>;
+type Described = Pick<ItemRow, 'listing' | 'reading' | 'cardId' | 'category' | 'cert'>;
 type Priced = Pick<ItemRow, 'filePrice' | 'typedPrice'>;
 export type VisibleColumns = Described & Priced & Pick<ItemRow, 'id' | 'qty' | 'location' | 'sku'>;
 
@@ -46,13 +46,14 @@ export function priceOf({ typedPrice, filePrice }: Priced, rule: PriceRule | nul
   return typedPrice ?? (filePrice === null ? null : tablePrice(filePrice, rule));
 }
 
-export function copyWordsOf({ listing, reading, cardId, cert }: Described): CopyWords {
+export function copyWordsOf({ listing, reading, cardId, category, cert }: Described): CopyWords {
   const { name, set, setCode, number, variant, rarity, condition, language, grade } =
     cardId && reading ? { ...listing, ...reading } : listing;
   // Rarity is what tells one Yu-Gi-Oh printing from the next.
   const details = [listing.category === 'yugioh' && rarity, variant, language !== 'en' && language?.toUpperCase()];
   return {
     cardId: cardId ?? undefined,
+    category: category && category !== 'other' ? category : undefined,
     name,
     set: set ?? setCode?.toUpperCase() ?? null,
     number: number ?? null,

@@ -2,7 +2,7 @@ import { accountRoutes as routes } from '@card-show/core';
 
 import { deleteAccount } from '../../workflows/deleteAccount';
 import { readMe } from '../../workflows/readMe';
-import { rename, signIn, signOut, signOutEverywhere } from '../../domains/auth';
+import { changeAlertWords, rename, signIn, signOut, signOutEverywhere } from '../../domains/auth';
 import { on } from '../api';
 
 export const accountEndpoints = [
@@ -13,6 +13,10 @@ export const accountEndpoints = [
   on(routes.me, ({ ctx, actor }) => readMe(ctx, actor)),
   on(routes.updateProfile, async ({ ctx, actor, body }) => {
     await rename(ctx, actor, body.displayName);
+    return readMe(ctx, actor);
+  }),
+  on(routes.changeAlertWords, async ({ ctx, actor, body }) => {
+    await changeAlertWords(ctx, actor, body);
     return readMe(ctx, actor);
   }),
   on(routes.deleteAccount, ({ ctx, actor }) => deleteAccount(ctx, actor)),

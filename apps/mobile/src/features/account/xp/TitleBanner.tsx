@@ -25,6 +25,7 @@ export function TitleBanner({ title, onSeen }: { title: Title; onSeen: () => voi
     const timer = setTimeout(() => onTimeUp(), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [headline]);
+  const detail = t('celebration.detail', { level: levelOf(title) });
 
   return (
     <>
@@ -33,7 +34,7 @@ export function TitleBanner({ title, onSeen }: { title: Title; onSeen: () => voi
         <View role="status" testID="celebration" style={styles.frame}>
           <Tappable
             role="button"
-            aria-label={`${headline}. ${t('celebration.dismiss')}`}
+            aria-label={`${headline} ${detail} ${t('celebration.dismiss')}`}
             onPress={onSeen}
             style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
           >
@@ -43,7 +44,7 @@ export function TitleBanner({ title, onSeen }: { title: Title; onSeen: () => voi
                 {headline}
               </Text>
               <Text size="detail" tone="white" maxFontSizeMultiplier={1.5}>
-                {t('celebration.detail', { level: levelOf(title) })}
+                {detail}
               </Text>
             </View>
             <Icon name="close" tone="white" />

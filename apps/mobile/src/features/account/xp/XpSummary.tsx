@@ -16,7 +16,7 @@ export function XpSummary(): ReactElement {
   const rank = rankFor(me.xp);
   const words = { level: rank.level, title: t(`titles.${rank.title}`), xp: formatCount(me.xp) };
   return (
-    <Panel testID="xp-summary" spoken={t('openHistory', words)} onPress={() => goTo({ screen: 'Xp' })}>
+    <Panel testID="xp-summary" onPress={() => goTo({ screen: 'Xp' })}>
       <Inline gap="md">
         <Medal title={rank.title} />
         <Stack gap="xs" grow>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { askedCard, CardTile } from '../../../components/cards';
 import { Button, ItemRow, Sheet, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { cardTitle, joinFacts } from '../../../lib/cardLabel';
@@ -22,6 +23,7 @@ export function OpenLimitSheet({ sender: { atLimit } }: { sender: Sender }): Rea
         {open.map((ping) => (
           <ItemRow
             key={ping.id}
+            leading={<CardTile card={askedCard(ping)} variant={ping.variant} />}
             title={cardTitle(ping.card)}
             detail={joinFacts(askDetails(ping), wishLabel(ping), describeStatus(ping).headline)}
             trailing={

@@ -1,13 +1,14 @@
 import { addMs, MINUTE, PING_RULES, type Deal } from '@card-show/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { askedCard, AskLine, CardLine } from '../../../components/cards';
 import { Beside, Inline, Notice, Panel, Stack, Tag, Text } from '../../../components/ui';
 import { useTimeLeft } from '../../../hooks/useTimeLeft';
 import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatDayAndTime, formatMoney } from '../../../lib/format';
-import { askDetails, tableLabel, wishLabel } from '../../../lib/pingLabel';
+import { askDetails, tableLabel } from '../../../lib/pingLabel';
 import { space } from '../../../theme';
 import { ReputationLabel } from '../reputation/ReputationLabel';
 import { DealActions } from './DealActions';
@@ -36,23 +37,28 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
           <ReputationLabel reputation={partner.reputation} />
         </Stack>
       </Beside>
-      <View>
+      <Stack gap="sm">
         {lines.map(({ card, offer, ...asked }) => (
-          <View key={offer.offerId}>
-            <Text medium>{joinFacts(cardTitle(card), wishLabel({ ...(offer.copy ?? asked), qty: offer.qty }))}</Text>
+          <CardLine
+            key={offer.offerId}
+            card={askedCard({ ...asked, card }, offer.copy)}
+            variant={(offer.copy ?? asked).variant}
+          >
+            <Text medium>{cardTitle(card)}</Text>
             <Text size="detail" tone="soft">
               {asked.anyPrinting && offer.copy ? cardDetails(offer.copy) : askDetails({ ...asked, card })}
             </Text>
-          </View>
+            <AskLine ask={{ ...(offer.copy ?? asked), qty: offer.qty }} />
+          </CardLine>
         ))}
-        <Text size="fine" tone="soft" style={styles.where}>
+        <Text size="fine" tone="soft">
           {joinFacts(
             deal.role === 'collector' && table && tableLabel(table),
             show.name,
             formatDayAndTime(deal.createdAt),
           )}
         </Text>
-      </View>
+      </Stack>
       <Notice tone="caution" icon="swap-horizontal" message={describeOffer(deal)} />
       {!!(given.stars ?? receivedStars) && (
         <Inline wrap gap="xl" style={styles.verdicts}>
@@ -88,6 +94,5 @@ function Verdict({ label, stars }: { label: string; stars: number | null }): Rea
 }
 
 const styles = StyleSheet.create({
-  where: { marginTop: space.xs },
   verdicts: { rowGap: space.sm },
 });

@@ -2,6 +2,7 @@ import type { FoundCard } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { askedCard, CardTile } from '../../../components/cards';
 import { Icon, Stack, Tag, Tappable, Text } from '../../../components/ui';
 import { cardDetails, cardTitle, categoryLabel, joinFacts } from '../../../lib/cardLabel';
 import { anyPrintingLabel } from '../../../lib/pingLabel';
@@ -43,7 +44,7 @@ export function PrintingRow({
           onPress={() => onPickAny(card)}
           style={({ pressed }) => [styles.printing, pressed && styles.pressed]}
         >
-          <Icon name="albums-outline" tone="accent" />
+          <CardTile card={askedCard({ card, anyPrinting: true })} />
           <Stack grow>
             <Text medium tone="accent">
               {anyPrintingLabel(card)}
@@ -58,6 +59,7 @@ export function PrintingRow({
         onPress={() => onPick(card)}
         style={({ pressed }) => [styles.printing, pressed && styles.pressed]}
       >
+        <CardTile card={card} />
         <Stack gap="xs" grow>
           <Text medium>{card.set ?? card.name}</Text>
           {!!facts && <Text size="detail">{facts}</Text>}

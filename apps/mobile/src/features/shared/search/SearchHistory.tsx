@@ -2,6 +2,7 @@ import type { FoundCard } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardTile } from '../../../components/cards';
 import { AskSheet, Button, Chip, Inline, ItemRow, Panel } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
@@ -36,7 +37,13 @@ export function SearchHistory({ search, onPick }: Props): ReactElement | null {
       {cards.length > 0 && (
         <Panel title={t('recent.cards')} rows>
           {cards.map((card) => (
-            <ItemRow key={card.id} title={cardTitle(card)} detail={cardDetails(card)} onPress={() => onPick(card)} />
+            <ItemRow
+              key={card.id}
+              leading={<CardTile card={card} />}
+              title={cardTitle(card)}
+              detail={cardDetails(card)}
+              onPress={() => onPick(card)}
+            />
           ))}
         </Panel>
       )}

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AskLine, CardLine } from '../../../components/cards';
 import { Button, Inline, showToast, Tag, Text } from '../../../components/ui';
 import { useMe, useOnline } from '../../../hooks/session';
 import { useTask } from '../../../hooks/useTask';
-import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
-import { wishLabel } from '../../../lib/pingLabel';
+import { cardDetails, cardTitle } from '../../../lib/cardLabel';
 import { useBringCardMutation, useBringingQuery } from '../../../store/endpoints/floor';
 
 interface Props {
@@ -35,10 +35,13 @@ export function WantedRow({ showId, vendor, card }: Props): ReactElement {
   return (
     <Inline wrap>
       <View style={styles.words}>
-        <Text medium>{joinFacts(cardTitle(card), wishLabel(card))}</Text>
-        <Text size="detail" tone="soft">
-          {cardDetails(card)}
-        </Text>
+        <CardLine card={card} variant={card.variant}>
+          <Text medium>{cardTitle(card)}</Text>
+          <Text size="detail" tone="soft">
+            {cardDetails(card)}
+          </Text>
+          <AskLine ask={card} />
+        </CardLine>
       </View>
       {told ? (
         <Tag tone="good" icon="checkmark" label={t('wanted.told')} />
@@ -59,4 +62,4 @@ export function WantedRow({ showId, vendor, card }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 200 } });

@@ -2,11 +2,11 @@ import type { BuylistSlot, BuylistWish } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AskLine, CardLine } from '../../../components/cards';
 import { AskSheet, Button, Inline, Panel, QueryView, Scroll, Stack, Tag, Text } from '../../../components/ui';
 import { useAttendance, useOnline } from '../../../hooks/session';
 import { useTask } from '../../../hooks/useTask';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
-import { wishLabel } from '../../../lib/pingLabel';
 import {
   useBuylistQuery,
   useClearBuylistSlotMutation,
@@ -48,7 +48,6 @@ function Slot({ showId, slot, card, bringing }: BuylistSlot & { showId: string }
   });
   const common = { kind: 'secondary', size: 'small', grow: true, disabled: !online } as const;
   const picking = { ...common, busy: save.busy, onPress: () => setSheet('pick') };
-  const wish = card && wishLabel(card);
   const named = { card: card?.name ?? '' };
 
   return (
@@ -57,11 +56,19 @@ function Slot({ showId, slot, card, bringing }: BuylistSlot & { showId: string }
         <Text size="fine" tone="soft" medium>
           {t('buylist.slot', { slot })}
         </Text>
-        {card && <Text size="heading">{cardTitle(card)}</Text>}
-        <Text size="detail" tone="soft">
-          {card ? cardDetails(card) : t('buylist.empty')}
-        </Text>
-        {!!wish && <Text medium>{wish}</Text>}
+        {card ? (
+          <CardLine size="large" card={card} variant={card.variant}>
+            <Text size="heading">{cardTitle(card)}</Text>
+            <Text size="detail" tone="soft">
+              {cardDetails(card)}
+            </Text>
+            <AskLine ask={card} />
+          </CardLine>
+        ) : (
+          <Text size="detail" tone="soft">
+            {t('buylist.empty')}
+          </Text>
+        )}
       </Stack>
       {bringing > 0 && <Tag tone="good" icon="walk" label={t('buylist.bringing', { count: bringing })} />}
       <Inline>

@@ -15,6 +15,7 @@ import {
   selectAlertsPaused,
   selectPingPreferences,
 } from '../../../store/pings/preferences';
+import { AlertWords } from './AlertWords';
 
 export function AlertSettings(): ReactElement {
   const { t } = useTranslation('vendor');
@@ -44,6 +45,7 @@ export function AlertSettings(): ReactElement {
           onChange={(value) => dispatch(categoryToggled(value))}
         />
       )}
+      <AlertWords />
       {muted.length > 0 && (
         <FieldFrame label={t('settings.muted')}>
           {muted.map(({ id, displayName: name }) => (

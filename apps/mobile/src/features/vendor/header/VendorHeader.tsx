@@ -7,14 +7,14 @@ import { shallowEqual } from 'react-redux';
 import { IconButton, NavyHeader, Sheet } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
-import { isUnanswered, selectIncomingPings } from '../../../store/pings/incomingSelectors';
+import { isUnanswered, selectRankedPings } from '../../../store/pings/incomingSelectors';
 import { selectAlertsPaused } from '../../../store/pings/preferences';
 import { AlertSettings } from './AlertSettings';
 import { describeBooth } from './describeBooth';
 
-const selectCounts = createSelector([selectIncomingPings], (pings) => {
-  const unanswered = pings.filter(isUnanswered);
-  return { toAnswer: unanswered.length, inStock: unanswered.filter(({ match }) => match).length };
+const selectCounts = createSelector([selectRankedPings], (ranked) => {
+  const unanswered = ranked.filter(({ ping, rank }) => isUnanswered(ping) && rank !== 'unsold');
+  return { toAnswer: unanswered.length, inStock: unanswered.filter(({ ping }) => ping.match).length };
 });
 
 export function VendorHeader({ attendance }: { attendance: Attendance }): ReactElement {

@@ -1,41 +1,24 @@
 import type { AnswerState, Deal, IncomingPing } from '@card-show/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  Beside,
-  Button,
-  HUGE_TEXT_SCALE,
-  Inline,
-  showFailure,
-  Text,
-  TextField,
-  useTextScale,
-} from '../../../components/ui';
-import { useOnline } from '../../../hooks/session';
-import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { Beside, Button, HUGE_TEXT_SCALE, Inline, Text, TextField, useTextScale } from '../../../components/ui';
+import { useAppDispatch } from '../../../hooks/store';
 import { cardTitle, joinFacts } from '../../../lib/cardLabel';
-import { formatMoney } from '../../../lib/format';
-import { MAX_PRICE_LENGTH, priceText, readTypedPrice } from '../../../lib/typedPrice';
-import {
-  copyPicked,
-  offerSent,
-  priceTyped,
-  selectAnswering,
-  selectPickedItemId,
-  selectTypedPrice,
-} from '../../../store/pings/drafts';
-import { chosenRow, hasPickedAnother, isOnTheWay, usualPrice } from '../../../store/pings/incomingSelectors';
-import { selectCurrency } from '../../../store/pings/sentSelectors';
-import { answerPing } from '../../../store/pings/thunks';
+import { MAX_PRICE_LENGTH } from '../../../lib/typedPrice';
+import { copyPicked, priceTyped } from '../../../store/pings/drafts';
+import { chosenRow, hasPickedAnother, isOnTheWay } from '../../../store/pings/incomingSelectors';
 import { radii, sizes, space, tones, type Tone } from '../../../theme';
 import { RateWhenSold } from '../../shared/deals/RateWhenSold';
 import { SoldTile } from '../../shared/deals/SoldTile';
 import { StockLines } from './StockLines';
+import { useAnswer } from './useAnswer';
 
 interface Props {
   ping: IncomingPing;
+  /** The rest of its group, who get the same answer. */
+  others: IncomingPing[];
   over: boolean;
   /** Who is asking, shown beside the price. */
   asker: ReactNode;
@@ -47,33 +30,17 @@ interface Props {
 const PRICE_WIDTH = 104;
 
 /** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
-export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): ReactElement {
-  const { t } = useTranslation(['vendor', 'deals']);
+export function AnswerControls({ ping, others, over, asker, onTyping, onRate }: Props): ReactElement {
+  const { t } = useTranslation(['vendor', 'deals', 'pings']);
   const dispatch = useAppDispatch();
-  const online = useOnline();
-  const currency = useAppSelector(selectCurrency);
   const { id: pingId, myAnswer } = ping;
-  const draft = useAppSelector((state) => selectTypedPrice(state, pingId));
-  const pickedId = useAppSelector((state) => selectPickedItemId(state, pingId));
-  const text = draft ?? priceText(usualPrice(ping, pickedId));
-  const sending = useAppSelector((state) => selectAnswering(state, pingId));
-  const { price, error } = readTypedPrice(text, currency);
+  const { online, draft, pickedId, sending, text, price, error, amount, qty, send } = useAnswer(ping, others);
   const [triedFor, setTriedFor] = useState<string>();
 
   const textScale = useTextScale();
   const minHeight = sizes.answerButton * Math.min(textScale, HUGE_TEXT_SCALE);
   const card = cardTitle(ping.card);
   const has = myAnswer?.answer === 'have';
-  const amount = price == null ? undefined : formatMoney(price, currency);
-
-  function send(answer: AnswerState['answer']): void {
-    if (answer === 'have' && error) return setTriedFor(pingId);
-    Keyboard.dismiss();
-    dispatch(answerPing({ pingId, answer, price, pickedId })).then(
-      () => answer === 'have' && dispatch(offerSent(pingId)),
-      showFailure,
-    );
-  }
 
   const button = (answer: AnswerState['answer'], verb: string, asking?: string): ReactElement => (
     <Button
@@ -87,7 +54,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
       busy={sending === answer}
       disabled={!online || (!!sending && sending !== answer)}
       style={styles.half}
-      onPress={() => send(answer)}
+      onPress={() => (answer === 'have' && error ? setTriedFor(pingId) : send(answer))}
     />
   );
 
@@ -124,7 +91,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
         key={pingId}
         hideLabel
         label={t('row.priceSpoken', { card })}
-        placeholder={t('row.price')}
+        placeholder={t(qty > 1 ? 'pings:ask.priceEach' : 'row.price')}
         inputMode="decimal"
         // Typing replaces a price that was filled in, and continues one that is half typed.
         selectTextOnFocus={draft === undefined && text !== ''}
@@ -146,6 +113,7 @@ export function AnswerControls({ ping, over, asker, onTyping, onRate }: Props): 
       {ping.match && (
         <StockLines
           card={ping.card}
+          asked={ping}
           match={ping.match}
           choice={{
             itemId: chosenRow(ping, pickedId)?.id,

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { askedCard, CardTile } from '../../../components/cards';
 import { Button, ItemRow, Sheet, showFailure, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
@@ -49,6 +50,7 @@ function OfferRow({ offer }: { offer: EarlierOffer }): ReactElement {
   const sending = useAppSelector((state) => selectAnswering(state, pingId));
   return (
     <ItemRow
+      leading={<CardTile card={askedCard(offer, copy)} variant={copy?.variant} />}
       title={joinFacts(cardTitle(card), priceLabel(price, currency, offer.qty))}
       detail={joinFacts(accepted && t('earlier.accepted'), copy && copyLabel(copy, offer), askDetails(offer))}
       trailing={

@@ -7,7 +7,7 @@ import { ChoiceRow, EmptyView, Pill, QueryView } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { joinFacts } from '../../../lib/cardLabel';
 import { useInView } from '../../../lib/useInView';
-import { isUnanswered, selectIncomingPings } from '../../../store/pings/incomingSelectors';
+import { isUnanswered, selectIncomingPings, selectRankedPings } from '../../../store/pings/incomingSelectors';
 import { selectSearchNotices } from '../../../store/pings/searchNotices';
 import { space } from '../../../theme';
 import { usePingsQuery } from '../../shared/pings/usePingsQuery';
@@ -81,10 +81,11 @@ interface PingsProps extends Pick<ComponentProps<typeof PingList>, 'empty' | 'on
 
 function Pings({ fits, ...list }: PingsProps): ReactElement {
   const live = useAppSelector(selectIncomingPings);
-  const listed = useMemo(() => live.filter(fits), [live, fits]);
+  const all = useAppSelector(selectRankedPings);
+  const ranked = useMemo(() => all.filter(({ ping }) => fits(ping)), [all, fits]);
   return (
     <QueryView padded query={usePingsQuery('incoming', live)}>
-      {() => <PingList listed={listed} live={live} {...list} />}
+      {() => <PingList ranked={ranked} live={live} {...list} />}
     </QueryView>
   );
 }

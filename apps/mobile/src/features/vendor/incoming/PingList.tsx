@@ -1,11 +1,15 @@
 import type { Deal, IncomingPing } from '@card-show/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { List, Stack } from '../../../components/ui';
+import type { RankedPing } from '../../../store/pings/incomingSelectors';
 import { StarSheet } from '../../shared/deals/StarSheet';
-import { arrange, leftOut, type Row } from './arrange';
+import { arrange, leftOut, pingsOf, type Row } from './arrange';
+import { CompactRow } from './CompactRow';
+import { Fold } from './Fold';
 import { MoreSheet } from './MoreSheet';
 import { PingRow } from './PingRow';
 import { HOLD_MS, useGrip } from './useGrip';
@@ -20,7 +24,7 @@ export interface Waiting {
 
 interface Props {
   /** What belongs in this view, out of all the live pings. */
-  listed: IncomingPing[];
+  ranked: RankedPing[];
   live: IncomingPing[];
   empty: ReactElement;
   onWaiting: (waiting: Waiting | undefined) => void;
@@ -30,30 +34,61 @@ interface Props {
 const DRAW_DISTANCE = 250;
 
 const rowId = ({ ping }: Row): string => ping.id;
-const rowType = ({ ping }: Row): string => (ping.match ? 'match' : 'plain');
+const isFolded = ({ rank }: RankedPing): boolean => rank === 'unsold';
 
 /** A list of pings that holds still while the vendor works in it. */
-export function PingList({ listed, live, empty, onWaiting }: Props): ReactElement {
+export function PingList({ ranked, live, empty, onWaiting }: Props): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
   const { grip, typingIn, hands } = useGrip();
   const [moreFor, setMoreFor] = useState<string>();
   // Kept here because a row leaves the list when its collector closes the ping.
   const [rating, setRating] = useState<Deal>();
 
-  const [last, setLast] = useState(() => ({ listed, grip, rows: arrange([], listed, live, grip) }));
-  if (last.listed !== listed || last.grip !== grip) {
-    setLast({ listed, grip, rows: arrange(last.rows, listed, live, grip) });
+  const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
+  const [apart, setApart] = useState<ReadonlySet<string>>(new Set());
+  const [unfolded, setUnfolded] = useState(false);
+  const folded = ranked.filter(isFolded);
+  const listed = useMemo(() => (unfolded ? ranked : ranked.filter((ping) => !isFolded(ping))), [ranked, unfolded]);
+
+  const wanted = { listed, live, grip, apart, unfolded };
+  const [last, setLast] = useState(() => ({ wanted, rows: arrange([], wanted) }));
+  if (!shallowEqual(last.wanted, wanted)) {
+    setLast({ wanted, rows: arrange(last.wanted.unfolded === unfolded ? last.rows : [], wanted) });
   }
   const rows = useOneByOne(last.rows);
   const waiting = leftOut(last.rows, listed);
   const count = waiting.length;
   const inStock = waiting.filter(({ match }) => match).length;
 
+  const open = useCallback((pingId: string) => setOpened((ids) => new Set(ids).add(pingId)), []);
+  const shrink = useCallback(
+    (pingId: string) => setOpened((ids) => new Set([...ids].filter((id) => id !== pingId))),
+    [],
+  );
+  const split = useCallback((pingIds: string[]) => {
+    for (const set of [setApart, setOpened]) set((ids) => new Set([...ids, ...pingIds]));
+  }, []);
+
+  const rowType = useCallback(
+    ({ ping, large }: Row) => (!large && !opened.has(ping.id) ? 'compact' : ping.match ? 'match' : 'plain'),
+    [opened],
+  );
   const renderRow = useCallback(
-    ({ item }: { item: Row }) => (
-      <PingRow {...item} onTyping={hands.onTyping} onGone={hands.onRowGone} onMore={setMoreFor} onRate={setRating} />
-    ),
-    [hands],
+    ({ item }: { item: Row }) =>
+      rowType(item) === 'compact' ? (
+        <CompactRow {...item} onOpen={open} />
+      ) : (
+        <PingRow
+          {...item}
+          onTyping={hands.onTyping}
+          onGone={hands.onRowGone}
+          onMore={setMoreFor}
+          onRate={setRating}
+          onSplit={split}
+          onShrink={item.large ? undefined : shrink}
+        />
+      ),
+    [hands, rowType, open, shrink, split],
   );
 
   const show = useCallback(() => {
@@ -67,7 +102,9 @@ export function PingList({ listed, live, empty, onWaiting }: Props): ReactElemen
     return () => onWaiting(undefined);
   }, [count, inStock, show, onWaiting]);
 
-  const newest = last.rows.reduce((latest, { ping }) => (ping.createdAt > latest ? ping.createdAt : latest), '');
+  const newest = last.rows
+    .flatMap(pingsOf)
+    .reduce((latest, ping) => (ping.createdAt > latest ? ping.createdAt : latest), '');
   useEffect(() => {
     if (newest) hands.onArrival();
   }, [newest, hands]);
@@ -100,7 +137,11 @@ export function PingList({ listed, live, empty, onWaiting }: Props): ReactElemen
           keyExtractor={rowId}
           getItemType={rowType}
           renderItem={renderRow}
-          ListEmptyComponent={last.rows.length === 0 ? empty : null}
+          flush
+          ListEmptyComponent={last.rows.length + folded.length === 0 ? empty : null}
+          ListFooterComponent={
+            folded.length > 0 ? <Fold folded={folded} open={unfolded} onToggle={() => setUnfolded(!unfolded)} /> : null
+          }
           drawDistance={DRAW_DISTANCE}
           onScroll={hands.onScroll}
         />

@@ -3,7 +3,7 @@ import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Inline, Panel, Stack, Text } from '../../../components/ui';
+import { Icon, IconButton, Inline, Panel, Stack, Tag, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { useTimeLeft } from '../../../hooks/useTimeLeft';
 import { cardTitle } from '../../../lib/cardLabel';
@@ -11,66 +11,110 @@ import { formatMoney } from '../../../lib/format';
 import { isOnTheWay } from '../../../store/pings/incomingSelectors';
 import { isMuted, selectPingPreferences } from '../../../store/pings/preferences';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
-import { colors, space } from '../../../theme';
+import { colors, radii, space } from '../../../theme';
 import { WishLines } from '../../shared/pings/WishLines';
 import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
 import { AnswerControls } from './AnswerControls';
-import type { Row } from './arrange';
+import { pingsOf, sharedAsk, type Row } from './arrange';
+import { Askers, OwnWishes } from './Askers';
 
 interface Props extends Row {
   onTyping: (pingId: string | null) => void;
   onGone: (pingId: string) => void;
   onMore: (pingId: string) => void;
   onRate: (deal: Deal) => void;
+  onSplit: (pingIds: string[]) => void;
+  /** Given where the vendor opened a compact row. */
+  onShrink?: (pingId: string) => void;
 }
 
-/** A row keeps its height whether it is answered, accepted or over, so that nothing below it moves. */
-export const PingRow = memo(function PingRow({ ping, over, onTyping, onGone, onMore, onRate }: Props): ReactElement {
+/** A ping in full. It keeps its height whether it is answered, accepted or over, so that nothing below it moves. */
+export const PingRow = memo(function PingRow(props: Props): ReactElement {
+  const { ping, others, over, onTyping, onGone, onMore, onRate, onSplit, onShrink } = props;
   const { t } = useTranslation('vendor');
   useEffect(() => () => onGone(ping.id), [ping.id, onGone]);
+  const pings = pingsOf(props);
+  const shared = sharedAsk(props);
+  const isGroup = others.length > 0;
+  const isVisit = props.rank === 'coming';
+  const card = cardTitle(ping.card);
+  const asker = isGroup ? (
+    <Askers count={pings.length} onSplit={() => onSplit(pings.map(({ id }) => id))} />
+  ) : (
+    <Asker ping={ping} saysVisit={!isVisit && isOnTheWay(ping)} />
+  );
   return (
-    <Panel testID="incoming-ping" gap="sm" style={isOnTheWay(ping) && styles.expected}>
+    <Panel testID="incoming-ping" gap="sm" style={[styles.panel, isOnTheWay(ping) && styles.expected]}>
+      {isVisit && <VisitBanner ping={ping} />}
       <Inline style={styles.top}>
-        <Stack grow>
-          <WishLines wish={ping} />
+        <Stack grow gap="sm">
+          <WishLines wish={shared} />
+          {!!props.word && <Tag tone="accent" icon="notifications" label={t('row.word', { word: props.word })} />}
         </Stack>
         <View style={styles.corner}>
-          <IconButton
-            icon="ellipsis-horizontal"
-            tone="soft"
-            label={t('row.more', { card: cardTitle(ping.card) })}
-            disabled={over}
-            onPress={() => onMore(ping.id)}
-          />
+          {onShrink && (
+            <IconButton
+              icon="chevron-up"
+              tone="soft"
+              label={t('row.shrink', { card })}
+              onPress={() => onShrink(ping.id)}
+            />
+          )}
+          {!isGroup && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              tone="soft"
+              label={t('row.more', { card })}
+              disabled={over}
+              onPress={() => onMore(ping.id)}
+            />
+          )}
         </View>
       </Inline>
-      <AnswerControls ping={ping} over={over} onTyping={onTyping} onRate={onRate} asker={<Asker ping={ping} />} />
+      {isGroup && <OwnWishes pings={pings} shared={shared} />}
+      <AnswerControls ping={ping} others={others} over={over} onTyping={onTyping} onRate={onRate} asker={asker} />
     </Panel>
   );
 });
 
-function Asker({ ping }: { ping: IncomingPing }): ReactElement {
+/** What a collector who accepted is doing, in words that follow their name. */
+function useVisitWords({ myAnswer }: IncomingPing): string {
+  const { t } = useTranslation('vendor');
+  const currency = useAppSelector(selectCurrency);
+  const { sold, price, acceptedPrice } = myAnswer ?? {};
+  if (sold) return t('row.bought');
+  if (acceptedPrice == null || acceptedPrice === price) return t('row.onTheWay');
+  return t('row.onTheWayAt', { price: formatMoney(acceptedPrice, currency) });
+}
+
+function VisitBanner({ ping }: { ping: IncomingPing }): ReactElement {
+  const { t } = useTranslation('vendor');
+  const name = ping.collector.displayName;
+  const visit = useVisitWords(ping);
+  return (
+    <Inline style={styles.banner}>
+      <Icon name={ping.myAnswer?.sold ? 'checkmark' : 'walk'} tone="white" />
+      <Text medium tone="white">
+        {isOnTheWay(ping) ? `${name} ${visit}` : t('notComing', { name })}
+      </Text>
+    </Inline>
+  );
+}
+
+/** `saysVisit` stands in for the banner while the list holds still. */
+function Asker({ ping, saysVisit }: { ping: IncomingPing; saysVisit: boolean }): ReactElement {
   const { t } = useTranslation('vendor');
   const muted = useAppSelector((state) => isMuted(ping, selectPingPreferences(state)));
   const left = Math.min(useTimeLeft(ping.expiresAt, 20 * SECOND), PING_RULES.lifetimeMs);
   const minutes = t('row.minutesLeft', { count: Math.max(1, Math.ceil(left / MINUTE)) });
-  const currency = useAppSelector(selectCurrency);
-
-  function status(): string {
-    if (!isOnTheWay(ping)) return muted ? t('row.muted') : minutes;
-    const { sold, price, acceptedPrice } = ping.myAnswer ?? {};
-    if (sold) return t('row.bought');
-    if (acceptedPrice == null || acceptedPrice === price) return t('row.onTheWay');
-    return t('row.onTheWayAt', { price: formatMoney(acceptedPrice, currency) });
-  }
-
+  const visit = useVisitWords(ping);
   return (
     <>
       <Text size="detail" medium>
         {`${ping.collector.displayName} `}
       </Text>
-      <Text size="detail" tone={isOnTheWay(ping) ? 'accent' : 'soft'} medium={isOnTheWay(ping)}>
-        {status()}
+      <Text size="detail" tone={saysVisit ? 'accent' : 'soft'} medium={saysVisit}>
+        {saysVisit ? visit : muted ? t('row.muted') : minutes}
       </Text>
       <ReputationLabel reputation={ping.collector.reputation} />
     </>
@@ -78,7 +122,17 @@ function Asker({ ping }: { ping: IncomingPing }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  expected: { borderColor: colors.mark, boxShadow: `0 0 0 1px ${colors.mark}` },
+  panel: { marginVertical: space.xs + 2 },
+  expected: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  banner: {
+    margin: -space.lg,
+    marginBottom: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopLeftRadius: radii.panel - 1,
+    borderTopRightRadius: radii.panel - 1,
+    backgroundColor: colors.accent,
+  },
   top: { alignItems: 'flex-start' },
   corner: { margin: -space.md },
 });

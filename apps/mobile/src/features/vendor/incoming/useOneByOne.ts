@@ -3,7 +3,7 @@ import { startTransition, useEffect, useMemo, useState } from 'react';
 import type { Row } from './arrange';
 
 /** No more rows than this are drawn at the top of the list, so those further down cost nothing to add. */
-const SCREENFUL = 8;
+const SCREENFUL = 12;
 
 /**
  * Lets new rows into the list one render at a time. The list draws and measures all its rows in view

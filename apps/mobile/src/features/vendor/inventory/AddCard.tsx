@@ -2,6 +2,7 @@ import { newItemSchema, type AskedCopy, type FoundCard } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardTile } from '../../../components/cards';
 import {
   Button,
   FormNotice,
@@ -67,6 +68,7 @@ function NewItemForm({ card, asked, onBack, onAdded }: Picked & { onBack(): void
   return (
     <>
       <ItemRow
+        leading={<CardTile card={card} variant={copy.variant} />}
         title={cardTitle(card)}
         detail={cardDetails(card)}
         trailing={<Button kind="quiet" size="small" label={t('add.change')} onPress={onBack} />}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CardTile } from '../../../components/cards';
 import { Beside, Button, EmptyView, ItemRow, Sheet, Tag, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
@@ -87,7 +88,15 @@ function RecentSales(): ReactElement {
       {sales.map((sale) => {
         const { title, waiting } = wordsOf(sale);
         const detail = [copyFacts(sale.copy), waiting ?? formatDayAndTime(sale.soldAt)].filter(Boolean).join('\n');
-        return <ItemRow key={sale.id} title={title} detail={detail} trailing={<Undo sale={sale} />} />;
+        return (
+          <ItemRow
+            key={sale.id}
+            leading={<CardTile card={sale.copy} variant={sale.copy.variant} />}
+            title={title}
+            detail={detail}
+            trailing={<Undo sale={sale} />}
+          />
+        );
       })}
     </View>
   );

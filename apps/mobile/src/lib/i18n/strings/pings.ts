@@ -47,7 +47,7 @@ export const pings = {
     title: 'You have {{count}} open pings',
     body: 'Close one to send this ping. Its answers stay readable.',
     swap: 'Close and send',
-    swapSpoken: 'Close {{card}} and send',
+    swapSpoken: 'Close and send: {{card}}',
   },
   status: {
     title: 'Ping status',

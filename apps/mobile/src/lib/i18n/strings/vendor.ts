@@ -46,7 +46,21 @@ export const vendor = {
     searches: { title: 'No searches yet', hint: 'When a collector looks at a card that you stock, it appears here.' },
   },
   fresh: '{{count}} new',
+  fold: { show: "Show {{count}} in categories you don't sell", hide: "Hide {{count}} in categories you don't sell" },
+  words: {
+    label: 'Alert words',
+    hint: 'A player, character or set. Pings that name one alert you, in any category. Put commas between several.',
+    example: 'Umbreon',
+    add: 'Add',
+    remove: 'Remove {{word}}',
+  },
   row: {
+    asking: '{{count}} asking',
+    split: 'Answer one by one',
+    moreWishes: 'And {{count}} more',
+    word: 'Alert: {{word}}',
+    coming: 'On the way',
+    shrink: 'Show less of {{card}}',
     minutesLeft: '{{count}} min left',
     muted: 'Muted',
     /** Follows the collector's name. */

@@ -14,7 +14,6 @@ export const xp = {
   toNext: '{{xp}} XP to {{title}}',
   atTop: 'The highest title',
   progress: 'Progress to the next title',
-  openHistory: 'Level {{level}}, {{title}}, {{xp}} XP. Open your XP history',
   figures: { xp: 'XP', level: 'Level', today: 'Ping XP today' },
   capReached: "You've reached today's {{cap}} XP from pings. It starts again at midnight, show time.",
   tabs: { history: 'History', guide: 'How to earn XP' },

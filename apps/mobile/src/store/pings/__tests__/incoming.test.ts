@@ -17,7 +17,7 @@ afterEach(() => jest.useRealTimers());
 const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 async function start(server = new PingServer()) {
-  const starting = startTestStore({ me: sampleMe({ attendance: asVendor }), server });
+  const starting = startTestStore({ me: sampleMe({ attendance: asVendor, alertWords: ['Umbreon'] }), server });
   await pass(BURST.longestMs);
   const { store } = await starting;
   const alerts: PushPayload[] = [];
@@ -58,8 +58,8 @@ describe('the list', () => {
     arrive();
     await pass();
     expect(pings()).toMatchObject([
-      { id: 'meanwhile' },
       { id: 'open', match: { qty: 2 }, myAnswer: { answer: 'have' } },
+      { id: 'meanwhile' },
     ]);
   });
 
@@ -79,17 +79,29 @@ describe('the list', () => {
     const vendor = [
       incomingPing('coming', { myAnswer: answered('have', 3, true) }),
       incomingPing('match', { match: stocked(5) }),
+      incomingPing('offered', { match: stocked(5), myAnswer: answered('have') }),
+      incomingPing('Umbreon'),
       magic('older chosen'),
       magic('newer chosen'),
       incomingPing('other'),
-      incomingPing('passed', { myAnswer: answered('not') }),
+      { ...magic('passed'), myAnswer: answered('not') },
       incomingPing('muted', { collector: pest, match: stocked(5) }),
     ];
     const { store, ids } = await start(new PingServer({ vendor }));
     for (const action of [scopeChosen('categories'), categoryToggled('mtg'), collectorMuted(pest)])
       store.dispatch(action);
-    expect(ids()).toEqual(['coming', 'match', 'newer chosen', 'older chosen', 'other', 'passed', 'muted']);
-    expect(selectVendorBadge(store.getState())).toBe(3);
+    expect(ids()).toEqual([
+      'coming',
+      'match',
+      'offered',
+      'Umbreon',
+      'newer chosen',
+      'older chosen',
+      'passed',
+      'muted',
+      'other',
+    ]);
+    expect(selectVendorBadge(store.getState())).toBe(4);
   });
 
   test('answers from a notification or the watch with the price in stock', async () => {
@@ -152,6 +164,14 @@ describe('alerts', () => {
     expect(await arrive(match('f'))).toEqual([]);
     store.dispatch(collectorUnmuted('ana'));
     expect(await arrive(match('g'))).toEqual(['g']);
+  });
+
+  test('an alert word gets through any scope, and claims no stock', async () => {
+    const { server, store, alerts } = await start();
+    store.dispatch(scopeChosen('matches'));
+    server.emit('ping:new', [incomingPing('Umbreon VMAX'), incomingPing('Mew')]);
+    await pass(BURST.longestMs);
+    expect(alerts).toMatchObject([{ pingId: 'Umbreon VMAX', body: expect.stringMatching(/^Alert: Umbreon · Base/) }]);
   });
 
   test('what happened offline alerts on reconnecting', async () => {

@@ -43,6 +43,7 @@ const findProfiles = batchedLookup(
         needsName: users.needsName,
         roles: users.roles,
         xp: users.xp,
+        alertWords: users.alertWords,
       })
       .from(users)
       .where(isAnyOf(users.id, placeholder('keys')))
@@ -50,7 +51,7 @@ const findProfiles = batchedLookup(
   (row) => row.id,
 );
 
-type Profile = Pick<Me, 'id' | 'displayName' | 'needsName' | 'roles' | 'xp'>;
+type Profile = Pick<Me, 'id' | 'displayName' | 'needsName' | 'roles' | 'xp' | 'alertWords'>;
 
 export const findProfile = async (db: Db, userId: string): Promise<Profile> => only(await findProfiles(db, userId));
 
@@ -87,8 +88,24 @@ export async function setDisplayName(tx: Db, userId: string, displayName: string
   await updateName(tx).execute({ userId, displayName });
 }
 
+export async function lockAlertWords(tx: Db, userId: string): Promise<string[]> {
+  const found = await tx
+    .select({ words: users.alertWords })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  return only(found).words;
+}
+
+export async function setAlertWords(tx: Db, userId: string, alertWords: string[]): Promise<void> {
+  await tx
+    .update(users)
+    .set({ alertWords })
+    .where(and(eq(users.id, userId), isNotNull(users.email)));
+}
+
 export async function anonymizeUser(tx: Db, userId: string, displayName: string): Promise<void> {
-  await tx.update(users).set({ email: null, displayName, roles: [] }).where(eq(users.id, userId));
+  await tx.update(users).set({ email: null, displayName, roles: [], alertWords: [] }).where(eq(users.id, userId));
 }
 
 /** Returns those who lacked it. */

@@ -31,8 +31,8 @@ const press = (name: string | RegExp) => act(async () => fireEvent.press(screen.
 const price = (card: string) => screen.getByLabelText(`Price for ${card}`);
 const listed = () =>
   screen
-    .queryAllByLabelText(/^Price for/)
-    .map(({ props }) => props['aria-label'].slice(10))
+    .queryAllByText(/^(Mew|Eevee|Ditto)$/)
+    .map(({ props }) => props.children)
     .sort();
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const lastSent = (server: PingServer) => server.commands.at(-1);
@@ -112,7 +112,7 @@ test('a price that cannot be read is not sent, and a failed answer keeps what wa
 test('under a finger, new pings wait and closed ones keep their place', async () => {
   const server = await open(new PingServer({ vendor: [incomingPing('Mew'), incomingPing('Eevee')] }));
   jest.useFakeTimers();
-  fireEvent(price('Mew'), 'touchStart');
+  fireEvent(screen.getByText('Mew'), 'touchStart');
   act(() => {
     server.emit('ping:new', [incomingPing('Ditto', { match: stocked(5) })]);
     server.emit('ping:closed', { pingId: 'Eevee' });
@@ -122,7 +122,7 @@ test('under a finger, new pings wait and closed ones keep their place', async ()
   expect(screen.getByText('No longer open')).toBeVisible();
   expect(screen.getByRole('button', { name: /^1 new/ })).toHaveTextContent(/1 in stock/);
 
-  fireEvent(price('Mew'), 'touchEnd');
+  fireEvent(screen.getByText('Mew'), 'touchEnd');
   await pass(HOLD_MS.touch);
   expect(listed()).toEqual(['Ditto', 'Mew']);
 });

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "alert_words" text[] DEFAULT '{}' NOT NULL;
