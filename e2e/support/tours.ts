@@ -30,6 +30,18 @@ const collector: Tour = {
       await at.sheets('Close ping');
     },
     MyPings: (at) => at.open('pings', at.button(/Charizard/)),
+    async PasteWants(at) {
+      await at.open('wants/paste', at.field('Your list'));
+      await at.field('Your list').fill('Deck\n4 Sol Ring\ncharizard base 4/102 psa 9\nno such card');
+      await at.button('Read the list').click();
+      await at.see('preview', at.button('Add 2 cards'));
+      await at.button('Add 2 cards').click();
+      await at.button('Done').click();
+    },
+    async WantList(at) {
+      await at.open('wants', at.button(/Sol Ring/));
+      await at.sheets(/Sol Ring/, 'List options');
+    },
     async ShowMap(at, { pingId, rival }) {
       await at.open(`map?pingId=${pingId}&vendorId=${rival.id}`, at.button('Zoom in'));
       await at.tabs({

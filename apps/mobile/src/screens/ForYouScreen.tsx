@@ -17,8 +17,9 @@ export function ForYouScreen(): ReactElement {
     <Page header={<LobbyHeader status={lobby.status} action={<InboxButton />} />}>
       <RaffleBanner />
       <Errands />
-      <WantListRow />
-      <ShowFinder lobby={lobby} />
+      <ShowFinder lobby={lobby}>
+        <WantListRow />
+      </ShowFinder>
       <SponsorShelf />
       <SubmitShowRow />
     </Page>

@@ -109,8 +109,10 @@ export function findHits(index: SearchIndex, { tokens, joined }: Query, needed: 
   hits.tokens.fill(0, 0, entries);
   hits.found = 0;
   for (const term of joined) findJoined(index, term);
-  const longestFirst = [...tokens.entries()].sort(([, a], [, b]) => b.text.length - a.text.length);
-  for (const [at, token] of longestFirst) {
+  const quickestToRuleOut = [...tokens.entries()].sort(
+    ([, a], [, b]) => Number(!!b.spelledOut) - Number(!!a.spelledOut) || b.text.length - a.text.length,
+  );
+  for (const [at, token] of quickestToRuleOut) {
     findToken(index, token, at, at === tokens.length - 1);
     if (needed & ~hits.found & (1 << at)) return undefined;
   }

@@ -97,6 +97,7 @@ function candidatesIn(index: SearchIndex, { q, sets, number }: CardLookup, withS
     const isPlaced = isNumbered && (hasSet || isCoded(row) || (hasName && (said.has('setSize') || said.has('year'))));
     const isShortenedInSet = NAMES_ARE_SHORTENED.includes(table.category) && hasName && hasSet;
     if (!hasWholeName && !isPlaced && !isShortenedInSet) return undefined;
+    if (table.category === 'comics' && !isNumbered) return undefined;
     // Where an alternate art is no variant, it has a number of its own.
     if (!isNumbered && query.tokens.some(({ text }, at) => text === 'alt' && !scorer.placeOf(at))) return undefined;
     const asksForLanguage = said.has('name') || said.has('language') || hasSet || said.has('setSize');

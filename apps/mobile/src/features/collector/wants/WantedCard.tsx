@@ -24,7 +24,7 @@ export function WantedCard({ want, tickedOff, children }: Props): ReactElement {
   const currency = useAppSelector(selectCurrency);
   const { card, qty, variant, maxPrice } = want;
   return (
-    <CardLine card={card} variant={variant}>
+    <CardLine card={want.anyPrinting ? { category: card.category } : card} variant={variant}>
       <Text medium tone={tickedOff ? 'soft' : 'plain'} style={tickedOff && { textDecorationLine: 'line-through' }}>
         {qty > 1 ? `${qty} × ${cardTitle(card)}` : cardTitle(card)}
       </Text>

@@ -2,7 +2,7 @@ import { choicesFor, UNGRADED, type AskTerms, type FoundCard } from '@card-show/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '../../../components/ui';
+import { ChoiceRow, SwitchRow } from '../../../components/ui';
 import { VariantField } from './VariantField';
 
 interface Props {
@@ -22,14 +22,13 @@ const asOptions = <V extends string | number>(values: readonly V[]): { value: V;
 const including = <V,>(values: V[], chosen: V): V[] => (values.includes(chosen) ? values : [chosen, ...values]);
 
 const KINDS = ['raw', 'graded'] as const;
-const ASKED_KINDS = [...KINDS, 'either', 'orBetter'] as const;
+const ASKED_KINDS = [...KINDS, 'either'] as const;
 type Kind = (typeof ASKED_KINDS)[number];
 
 const USUAL_LOWEST_GRADE = 9;
 
 function kindOf({ grade, minGrade, rawOrGraded }: Partial<AskTerms>): Kind {
-  if (grade) return 'graded';
-  if (minGrade) return 'orBetter';
+  if (grade || minGrade) return 'graded';
   return rawOrGraded ? 'either' : 'raw';
 }
 
@@ -42,7 +41,6 @@ export function CopyFields({ card, copy, asking, unstated, onChange }: Props): R
   const termsFor: Record<Kind, Partial<AskTerms>> = {
     raw: { grade: null },
     graded: { grade: grade ?? usual, condition: null },
-    orBetter: { minGrade: minGrade ?? USUAL_LOWEST_GRADE, condition: null },
     either: { rawOrGraded: true },
   };
   const orAny = (values: string[]): { value: string | null; label: string }[] => [
@@ -62,8 +60,23 @@ export function CopyFields({ card, copy, asking, unstated, onChange }: Props): R
         label={t('composer.kind')}
         options={(asking ? ASKED_KINDS : KINDS).map((value) => ({ value, label: t(`composer.${value}`) }))}
         value={kindOf(copy)}
-        onChange={(kind) => onChange(asking ? { ...UNGRADED, ...termsFor[kind] } : termsFor[kind])}
+        onChange={(kind) =>
+          kind === kindOf(copy) || onChange(asking ? { ...UNGRADED, ...termsFor[kind] } : termsFor[kind])
+        }
       />
+      {asking && !!chosenGrade && (
+        <SwitchRow
+          title={t('composer.orBetter')}
+          value={!grade}
+          onChange={(on) =>
+            onChange(
+              on
+                ? { grade: null, minGrade: Math.min(chosenGrade, USUAL_LOWEST_GRADE) }
+                : { grade: { ...usual, value: chosenGrade }, minGrade: null },
+            )
+          }
+        />
+      )}
       {grade && (
         <ChoiceRow
           scroll

@@ -1,5 +1,5 @@
 import type { Show } from '@card-show/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAttendance } from '../../../hooks/session';
@@ -12,8 +12,8 @@ import type { Lobby } from './useLobby';
 
 const openJoinScreen = ({ code }: Show): void => goTo({ screen: 'Join', params: { code } });
 
-/** The top of For You: the three ways into a show. */
-export function ShowFinder({ lobby }: { lobby: Lobby }): ReactElement {
+/** The top of For You: the three ways into a show. The children stand above the last, which is a long list. */
+export function ShowFinder({ lobby, children }: { lobby: Lobby; children?: ReactNode }): ReactElement {
   const { t } = useTranslation('shows');
   const attendance = useAttendance();
   const joinShow = useJoinShow();
@@ -26,6 +26,7 @@ export function ShowFinder({ lobby }: { lobby: Lobby }): ReactElement {
       {!attendance && (
         <ShowIdForm open={needsCode} action={t('join')} onSubmit={(code) => joinShow({ code, role: 'collector' })} />
       )}
+      {children}
       <ShowList lobby={lobby} onChoose={openJoinScreen} />
     </>
   );

@@ -8,7 +8,7 @@ export const wants = {
   empty: {
     headline: 'What are you after?',
     title: 'Your list is empty',
-    hint: 'Paste a deck or the gaps in a set before you go. The list stays on your account from show to show.',
+    hint: 'Paste a deck or the gaps in a set. Your list goes with you from show to show.',
   },
   filter: 'Find on your list',
   noMatch: 'No card on your list has those words',
@@ -53,7 +53,7 @@ export const wants = {
     title: 'Paste a list',
     label: 'Your list',
     placeholder: '4 Counterspell\n3 Charizard ex OBF 125\n4xOP01-016\n1989 Upper Deck: 1 13 25',
-    hint: 'A deck export, a set and its numbers, or one card a line.',
+    hint: 'A deck, a set and its numbers, or one card a line.',
     file: 'Choose a text or CSV file',
     read: 'Read the list',
     nothing: 'That names no cards to find. Put one card on each line.',

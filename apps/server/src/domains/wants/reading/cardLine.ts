@@ -3,8 +3,8 @@ import { readWrittenTerm, TERM_SEPARATOR } from '@card-show/core';
 import type { Entry } from './entry';
 
 const BULLET = /^(?:SB: ?|[-–*•☐□▪] ?(?:\[ ?\] )?|\[ ?\] |\d{1,3}[.)] )/;
-/** "4 Name", "4x Name" and "4xOP17-023", but not "1989 Topps", nor the X of "1 X-Men". */
-const COUNT_FIRST = /^(?:(\d{1,3})(?: ?[x×] |X |[x×](?=[A-Z])|[,;](?!\d{3}) ?| (?:- )?)|[x×](\d{1,3}) )(?=\S)/;
+/** "4 Name", "4x Name" and "4xOP17-023", but not "1989 Topps" or "025 Pikachu", nor the X of "1 X-Men". */
+const COUNT_FIRST = /^(?:(0|[1-9]\d{0,2})(?: ?[x×] |X |[x×](?=[A-Z])|[,;](?!\d{3}) ?| (?:- )?)|[x×](\d{1,3}) )(?=\S)/;
 const COUNT_LAST = /(?:,? \(?[x×] ?(\d{1,3})\)?| \(?(\d{1,3})[x×]\)?|[,;](\d{1,2}))$/;
 /** Moxfield's #tags, Archidekt's ^labels^ and [categories], Deckstats' comments, and the star that marks a favourite. */
 const REMARKS =
