@@ -73,7 +73,10 @@ export async function buildWorld(server: TestServer) {
   await collector.call(core.catalogRoutes.describe, { body: { showId: show.id, category: 'mtg', name: 'Misprint' } });
 
   const { id: pingId } = await collector.ping(show.id, cardId, { note: 'Any condition' });
-  await vendor.send('ping:answer', { pingId, answer: 'have', price: PRICE });
+  const { myAnswer } = await vendor.send('ping:answer', { pingId, answer: 'have', price: PRICE });
+  const photo = { params: { id: myAnswer.offerId! }, file: await picture() };
+  const { offerId, photoId } = await vendor.call(core.offerRoutes.setPhoto, photo);
+  await vendor.call(core.autoAnswerRoutes.set, { body: { on: false, maxPrice: 5000 } });
   await collector.send('ping:accept', { pingId, vendorId });
   await vendor.call(core.dealRoutes.rate, { params: { id: pingId, vendorId }, body: { stars: 5 } });
   const deal = await vendor.call(core.dealRoutes.setSold, { params: { id: pingId }, body: { sold: true } });
@@ -95,6 +98,7 @@ export async function buildWorld(server: TestServer) {
   await organizer.call(core.messageRoutes.send, { params, body: { audience: 'everyone', body: 'Doors close at six' } });
   await vendor.call(core.messageRoutes.markRead, { body: { through: Number.MAX_SAFE_INTEGER } });
   const removed = await server.collector(show, { name: 'Rex' });
+  await vendor.call(core.offerRoutes.setMuted, { params: { id: removed.id }, body: { muted: true } });
   await organizer.call(core.attendeeRoutes.remove, { params: { ...params, userId: removed.id } });
 
   const submission = await stranger.call(core.contentRoutes.submitShow, {
@@ -113,6 +117,8 @@ export async function buildWorld(server: TestServer) {
     cardId,
     vendorId,
     pingId,
+    offerId,
+    photoId,
     dealId: deal.id,
     planId: plan.id,
     importId: stock.id,

@@ -38,6 +38,12 @@ async function draftRaffle({ people, showId }: World) {
   };
 }
 
+/** The world's offer is sold, so that is undone first. */
+const onOpenOffer = (id: keyof World, body?: object) => async (w: World) => {
+  await w.people.vendor.call(dealRoutes.setSold, { params: { id: w.pingId }, body: { sold: false } });
+  return { params: { id: w[id] }, body };
+};
+
 /** Every route, by method and path, and every command, by name. After a `?` comes another way to call the same route. */
 export const TABLE: Record<string, Rule> = {
   'GET /health': rule(ANYONE),
@@ -110,6 +116,14 @@ export const TABLE: Record<string, Rule> = {
   'PUT /deals/:id/rating': rule(only('NO_DEAL', 'collector', 'vendor'), about('dealId', { stars: 4 })),
   'PUT /deals/:id/sale': rule(only('NO_DEAL', 'vendor'), about('dealId', { sold: false })),
   'GET /shows/:id/earlier-offers': rule(VENDORS, atShow()),
+  'GET /shows/:id/visits': rule(VENDORS, atShow()),
+  'GET /pings/:id/copies': rule(VENDORS, about('pingId')),
+  'GET /photos/:id': rule(only('NOT_FOUND', 'collector', 'vendor'), about('photoId')),
+  'GET /me/auto-answer': rule(SIGNED_IN),
+  'PUT /me/auto-answer': rule(SIGNED_IN, () => ({ body: { on: false } })),
+  'PUT /shows/:id/away': rule(VENDORS, sending({ away: false })),
+  'GET /me/muted': rule(SIGNED_IN),
+  'PUT /me/muted/:id': rule(SIGNED_IN, about('removedId', { muted: true })),
   'ping:send': rule(COLLECTORS, ({ showId, cardId }) => ({ id: randomUUID(), showId, cardId })),
   'ping:accept': rule(only('NOT_YOUR_PING', 'collector'), ({ pingId, vendorId }) => ({ pingId, vendorId })),
   'raffle:enter': rule({ ...ATTENDEES, otherVendor: 'ALREADY_ENTERED' }, ({ raffleId }) => ({ raffleId })),
@@ -227,6 +241,13 @@ export const TABLE: Record<string, Rule> = {
     await people.vendor.call(dealRoutes.setSold, { params: { id: pingId }, body: { sold: false } });
     return { pingId, vendorId };
   }),
+  'PUT /pings/:id/hold': spoiling(only('NO_OFFER', 'vendor'), onOpenOffer('pingId', { held: true })),
+  'PUT /offers/:id/hold': spoiling(only('NO_OFFER', 'vendor'), onOpenOffer('offerId', { held: true })),
+  'PUT /offers/:id/photo': spoiling(only('NO_OFFER', 'vendor'), async (w) => ({
+    ...(await onOpenOffer('offerId')(w)),
+    file: w.file,
+  })),
+  'DELETE /offers/:id/photo': spoiling(only('NO_OFFER', 'vendor'), onOpenOffer('offerId')),
   'ping:close': spoiling(only('NOT_YOUR_PING', 'collector'), ({ pingId }) => ({ pingId })),
   'POST /auth/sign-out': spoiling(SIGNED_IN),
   'POST /auth/sign-out-everywhere': spoiling(SIGNED_IN),

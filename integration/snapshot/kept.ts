@@ -132,6 +132,11 @@ export const SLICES: Record<string, Slice> = {
 export const NOT_KEPT: Record<string, string> = {
   'GET /health': 'for operators',
   'GET /images/:id': 'an image never changes',
+  'GET /photos/:id': 'a photo never changes',
+  'GET /me/auto-answer': 'no screen shows it',
+  'GET /me/muted': 'no screen shows it',
+  'GET /pings/:id/copies': 'no screen shows it',
+  'GET /shows/:id/visits': 'no screen shows it',
   'GET /inventory/export': 'a file to save',
   'GET /inventory/items': 'for other clients',
   'GET /shows/:id/poster': 'a page to print',

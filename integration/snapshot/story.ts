@@ -81,6 +81,17 @@ const trading = [
   step('vendor', 'PUT /me/xp/celebrated', () => ({ body: { title: XP_RULES.titles[1].name } })),
   step('vendor', 'ping:withdraw', newPing()),
   step('collector', 'ping:close', newPing()),
+  step('otherCollector', 'ping:send', aPing),
+  step('vendor', 'PUT /me/auto-answer', () => ({ body: { on: true, unpriced: true } })),
+  unseen('vendor', 'PUT /shows/:id/away', atShow({ away: true })),
+  step('otherCollector', 'ping:accept', newPing()),
+  step('vendor', 'PUT /pings/:id/hold', onNew('ping:send', { held: true })),
+  step('otherCollector', 'ping:close', newPing({ gotIt: true })),
+  step('vendor', 'PUT /me/muted/:id', (s) => ({ params: { id: s.people.otherCollector.id }, body: { muted: true } })),
+  step('vendor', 'PUT /offers/:id/hold', on('offerId', { held: true })),
+  step('vendor', 'DELETE /offers/:id/photo', on('offerId')),
+  step('vendor', 'PUT /offers/:id/photo', ({ offerId: id, file }) => ({ params: { id }, file })),
+
   unseen('collector', 'POST /pings/:id/settle', () => ({ params: { id: randomUUID() } })),
   unseen(
     'collector',

@@ -1,6 +1,7 @@
 export * from './domains/accounts';
 export * from './domains/asks';
 export * from './domains/attendance';
+export * from './domains/autoAnswer';
 export * from './domains/binders';
 export * from './domains/buylists';
 export * from './domains/cards';
@@ -48,4 +49,5 @@ export * from './rules/time';
 export * from './rules/vendorEntry';
 export * from './rules/visibleText';
 export * from './rules/wantText';
+export * from './rules/wishFit';
 export * from './rules/xp';

@@ -5,7 +5,13 @@ import { forgetOldAttempts } from '../db/throttle';
 import { clearOldImports, identifyStockAnew } from '../domains/inventory';
 import type { Context, Job } from '../context/context';
 import { logFailure } from '../lib/failure';
-import { expirePings, forgetAbandonedPings } from '../domains/pings';
+import {
+  answerWaitingPings,
+  clearPhotosOfGoneCopies,
+  expireClaims,
+  expirePings,
+  forgetAbandonedPings,
+} from '../domains/pings';
 import { noticeTimePassing } from '../workflows/changes';
 import { clearUnusedImages } from '../workflows/clearImages';
 import { endOverdueShows } from '../workflows/endShow';
@@ -13,6 +19,8 @@ import { endOverdueShows } from '../workflows/endShow';
 export const jobs: Job[] = [
   endOverdueShows,
   expirePings,
+  expireClaims,
+  answerWaitingPings,
   noticeTimePassing,
   forgetAbandonedPings,
   { name: 'forget old attempts', everyMs: 10 * MINUTE, run: forgetOldAttempts },
@@ -21,6 +29,7 @@ export const jobs: Job[] = [
   clearOldImports,
   identifyStockAnew,
   clearUnusedImages,
+  clearPhotosOfGoneCopies,
 ];
 
 /** Repeats a job, never overlapping itself. Returns a stop that waits for a run in progress. */

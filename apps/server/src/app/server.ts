@@ -10,6 +10,7 @@ import { buildHttp, type HttpOptions } from '../http/server';
 import { openSearch } from '../domains/search';
 import type { Context, SignInCodes } from '../context/context';
 import { PendingEvents } from '../context/events';
+import { logFailure } from '../lib/failure';
 import { startRealtime, type Realtime } from '../realtime/realtime';
 import { jobs, repeatJob } from './jobs';
 
@@ -71,16 +72,20 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
       publicUrl: () => publicUrl,
       now: () => toIso(options.clock()),
       async transact(run) {
-        const { result, events } = await database
+        const { result, events, followUps } = await database
           .transaction(async (tx) => {
             const events = new PendingEvents();
-            return { result: await run({ tx, events, now: ctx.now() }), events };
+            const followUps: ((ctx: Context) => Promise<unknown>)[] = [];
+            const result = await run({ tx, events, now: ctx.now(), afterCommit: (work) => followUps.push(work) });
+            return { result, events, followUps };
           })
           .catch((error: unknown) => {
             if (error instanceof CommitInDoubt) ctx.publish([{ kind: 'resync' }]);
             throw error;
           });
         ctx.publish(events.deliveries);
+        for (const work of followUps)
+          await work(ctx).catch((error: unknown) => logFailure(ctx.log, error, 'after a commit'));
         return result;
       },
       publish: (deliveries) => realtime.publish(deliveries),

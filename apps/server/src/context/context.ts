@@ -17,6 +17,8 @@ export interface Transaction {
   tx: Db;
   now: IsoTime;
   events: PendingEvents;
+  /** For work in a transaction of its own. The caller's reply waits for it, and does not depend on its success. */
+  afterCommit(work: (ctx: Context) => Promise<unknown>): void;
 }
 
 /** How one-time codes are given out and checked. */

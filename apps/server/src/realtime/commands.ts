@@ -11,9 +11,9 @@ import type { Actor, Context } from '../context/context';
 import { asRefusal } from '../lib/failure';
 import { countRequest } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
-import { answerPing, closePing, sendPing } from '../domains/pings';
+import { answerPing, sendPing } from '../domains/pings';
 import { enterRaffle } from '../domains/raffles';
-import { closeAsGot } from '../workflows/gotIt';
+import { finishPing } from '../workflows/gotIt';
 import { joinShow } from '../workflows/join';
 import { leaveShow } from '../workflows/leave';
 
@@ -33,7 +33,7 @@ const handlers: Handlers = {
   'ping:withdraw': async (ctx, actor, { pingId }) => ({
     myAnswer: await answerPing(ctx, actor, { pingId, answer: 'withdrawn' }),
   }),
-  'ping:close': (ctx, actor, { pingId, gotIt }) => (gotIt ? closeAsGot : closePing)(ctx, actor, pingId),
+  'ping:close': finishPing,
   'ping:accept': acceptAnswer,
   'ping:take-back': takeBackDeal,
   'raffle:enter': (ctx, actor, { raffleId }) => enterRaffle(ctx, actor, raffleId),

@@ -11,7 +11,7 @@ import type {
 
 import type { Actor, Context, Transaction } from '../context/context';
 import * as inventory from '../domains/inventory';
-import { endUntrueOffers } from '../domains/pings';
+import { answerOpenPings, correctOffers } from '../domains/pings';
 import { findCard } from '../domains/search';
 import { currentAttendance } from '../domains/shows';
 import { batched } from '../lib/batched';
@@ -25,15 +25,28 @@ const takeTurn = batched<Context, { vendorId: string; work(): Promise<unknown> }
 const inTurn = <T>(ctx: Context, vendorId: string, work: () => Promise<T>): Promise<T> =>
   takeTurn(ctx, { vendorId, work }) as Promise<T>;
 
-/** What follows from any change to a vendor's stock, in the same transaction. */
-const followStock = (transaction: Transaction, vendorId: string): Promise<void> =>
-  endUntrueOffers(transaction, [vendorId]);
+/** How far a change reaches. Unless it says otherwise, any item may have come or gone. */
+interface Reach {
+  itemIds?: string[];
+  onlyTakes?: true;
+}
 
-function changeStock<T>(ctx: Context, vendorId: string, change: (transaction: Transaction) => Promise<T>): Promise<T> {
+/** What follows from any change to a vendor's stock. */
+async function followStock(transaction: Transaction, vendorId: string, reach: Reach = {}): Promise<void> {
+  await correctOffers(transaction, [vendorId], reach.itemIds);
+  if (!reach.onlyTakes) answerOpenPings(transaction, [vendorId]);
+}
+
+function changeStock<T>(
+  ctx: Context,
+  vendorId: string,
+  change: (transaction: Transaction) => Promise<T>,
+  reach?: Reach,
+): Promise<T> {
   return inTurn(ctx, vendorId, () =>
     ctx.transact(async (transaction) => {
       const result = await change(transaction);
-      await followStock(transaction, vendorId);
+      await followStock(transaction, vendorId, reach);
       return result;
     }),
   );
@@ -56,11 +69,18 @@ export async function importStock(
 export async function addItem(ctx: Context, { id: vendorId }: Actor, item: NewItem): Promise<ChangedItem> {
   const at = await currentAttendance(ctx.db, vendorId);
   const card = await findCard(ctx, { userId: vendorId, showId: at?.showId, cardId: item.cardId });
-  return changeStock(ctx, vendorId, (transaction) => inventory.addItem(transaction, ctx.catalog, vendorId, card, item));
+  return changeStock(
+    ctx,
+    vendorId,
+    (transaction) => inventory.addItem(transaction, ctx.catalog, vendorId, card, item),
+    { itemIds: [item.id] },
+  );
 }
 
 export function editItem(ctx: Context, { id: vendorId }: Actor, itemId: string, edit: ItemEdit): Promise<ChangedItem> {
-  return changeStock(ctx, vendorId, (transaction) => inventory.editItem(transaction, vendorId, itemId, edit));
+  return changeStock(ctx, vendorId, (transaction) => inventory.editItem(transaction, vendorId, itemId, edit), {
+    itemIds: [itemId],
+  });
 }
 
 export function sellToWalkUp(
@@ -69,8 +89,11 @@ export function sellToWalkUp(
   itemId: string,
   sale: WalkUpSale,
 ): Promise<StockChange> {
-  return changeStock(ctx, vendorId, (transaction) =>
-    inventory.sellToWalkUp(transaction, { vendorId, soldById: vendorId }, itemId, sale),
+  return changeStock(
+    ctx,
+    vendorId,
+    (transaction) => inventory.sellToWalkUp(transaction, { vendorId, soldById: vendorId }, itemId, sale),
+    { itemIds: [itemId], onlyTakes: true },
   );
 }
 

@@ -39,7 +39,7 @@ export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
     events.changed('applications', id);
     await forgetDescribedCardsOf(tx, id);
     events.changed('onMyWay', await forgetOnMyWaysOf(tx, id));
-    await forgetPingsOf(tx, id);
+    await forgetPingsOf(transaction, id);
     await forgetWantsOf(tx, id);
     await forgetIdentityOf(transaction, actor);
   });

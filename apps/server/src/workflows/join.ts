@@ -3,6 +3,7 @@ import { isOpenTo, type CommandPayload, type ShowRole } from '@card-show/core';
 import type { Actor, Context, Transaction } from '../context/context';
 import { grantRole, lockPeople } from '../domains/auth';
 import { recordArrivals } from '../domains/roster';
+import { answerOpenPings } from '../domains/pings';
 import {
   attendanceChanged,
   currentAttendance,
@@ -79,6 +80,7 @@ const admitVendor = batched<Context, PersonAtShow & EnteringVendor, null>(CROWD_
     const arrived = await openAttendances(transaction, welcome, show, 'vendor');
     if (arrived.length === 0) return refusals;
     await Promise.all([grantRole(transaction, arrived, 'vendor'), recordArrivals(transaction.tx, show.id, arrived)]);
+    answerOpenPings(transaction, arrived);
     return refusals;
   }),
 );

@@ -1,7 +1,7 @@
 import type { Actor, Context, Transaction } from '../context/context';
 import { lockPeople } from '../domains/auth';
 import { callOffOnMyWays } from '../domains/buylists';
-import { closePingsAt, closePingsOf, endUntrueOffers } from '../domains/pings';
+import { closePingsAt, closePingsOf, correctOffers, dropClaimsOf } from '../domains/pings';
 import { attendanceChanged, holdShow, markLeft, readRoomMembership, type Leavers } from '../domains/shows';
 import { batched } from '../lib/batched';
 
@@ -28,13 +28,13 @@ async function close(transaction: Transaction, showId: string, leavers: Leavers)
 
 /** Nobody is left walking to the table of a vendor who has gone. */
 async function closeTables(transaction: Transaction, showId: string, userIds: string[]): Promise<void> {
-  await endUntrueOffers(transaction, userIds);
+  await correctOffers(transaction, userIds);
   await callOffOnMyWays(transaction, showId, userIds);
 }
 
 /** Takes these people out of a show in both roles, with their pings and offers. */
 export async function closeAttendance(transaction: Transaction, showId: string, ...userIds: string[]): Promise<void> {
-  await lockPeople(transaction.tx, ...userIds);
+  await dropClaimsOf(transaction, showId, userIds);
   const people = await close(transaction, showId, { userIds });
   if (people.length === 0) return;
   transaction.events.setRooms(people, null);

@@ -8,7 +8,15 @@ import type { Db } from '../db/database';
 import type { Catalog } from '../domains/catalog';
 import { linkSale, lockDeal, readDeal, type DealRef, type FullDeal, type FullLine } from '../domains/deals';
 import { matchVendor, recordSale, undoSale, updateSalePrice } from '../domains/inventory';
-import { copyOf, endUntrueOffers, findOffers, saveOffers } from '../domains/pings';
+import {
+  answerOpenPings,
+  applyToOffers,
+  copyOf,
+  correctOffers,
+  findOffers,
+  freeCopy,
+  saveOffers,
+} from '../domains/pings';
 import type { OfferRow } from '../domains/pings/schema';
 import { tickOffBought } from '../domains/wants';
 import { Refusal } from '../lib/refusal';
@@ -44,7 +52,7 @@ async function sell(
     const sale = { id: randomUUID(), vendorId, soldById, showId, walkUp: false, qty: offer.qty, price: prices[at] };
     await recordSale(transaction, offer.itemId ? { ...sale, itemId: offer.itemId } : { ...sale, card: line.card });
     await linkSale(transaction.tx, deal.id, offer.id, sale.id);
-    await saveOffers(transaction, [{ ...offer, sold: true }]);
+    await saveOffers(transaction, [{ ...freeCopy(offer), sold: true }]);
   }
 }
 
@@ -53,13 +61,21 @@ async function correctPrice(tx: Db, soldLines: FullLine[], paid: number): Promis
   for (const [at, { sale }] of soldLines.entries()) if (sale) await updateSalePrice(tx, sale.id, prices[at] ?? null);
 }
 
+/** "Not sold" undoes a sale. Where there was none, it answers the buyer's "I got it", and frees the copy. */
 async function undo(transaction: Transaction, { deal, lines }: FullDeal): Promise<void> {
   for (const line of lines) {
     if (!line.sale) continue;
     await undoSale(transaction, deal.vendorId, line.sale.id);
     await linkSale(transaction.tx, deal.id, line.offer.id, null);
-    await saveOffers(transaction, [{ ...(await offerOf(transaction.tx, line)), sold: false }]);
   }
+  const offers = await findOffers(
+    transaction.tx,
+    lines.map(({ offer }) => offer.id),
+  );
+  await applyToOffers(transaction, offers, (offer) => ({ ...freeCopy(offer), sold: false }));
+  // The vendor may have left since the sale.
+  await correctOffers(transaction, [deal.vendorId]);
+  answerOpenPings(transaction, [deal.vendorId]);
 }
 
 /** Marks the vendor's deal as sold, corrects the price paid, or undoes the sale. Stock moves once, however often it is asked. */
@@ -87,7 +103,6 @@ export function setSold(
       qty: sold ? line.offer.qty : 0,
     }));
     if (sold || soldLines.length > 0) await tickOffBought(transaction, full.deal.collectorId, purchases);
-    await endUntrueOffers(transaction, [vendorId]);
     events.changed('deal', full.deal.id);
     return readDeal(tx, full.deal.id, vendorId, now);
   });

@@ -18,7 +18,12 @@ const dealSaleSchema = z.object({ sold: z.boolean(), price: priceField.nullish()
 export type DealSale = z.infer<typeof dealSaleSchema>;
 
 /** What the collector asked for. `price` is what they accepted for each copy, and `offer` is as it is now. */
-const dealLineSchema = askSchema.extend({ price: z.number().nullable(), offer: offerSchema });
+const dealLineSchema = askSchema.extend({
+  price: z.number().nullable(),
+  offer: offerSchema,
+  /** Where the copy is, for the vendor alone. */
+  location: z.string().optional(),
+});
 export type DealLine = z.infer<typeof dealLineSchema>;
 
 /** One or more accepted offers at one table, as one of the two sides sees them. Its card is its first line's. */
@@ -26,6 +31,7 @@ export const dealSchema = askSchema.extend({
   id: idField,
   pingId: idField.nullable(),
   vendorId: idField,
+  collectorId: idField,
   /** The reader's side. */
   role: showRoleSchema,
   /** The other side: a collector's display name, or a vendor's business name. */
@@ -88,6 +94,13 @@ export const dealRoutes = {
     path: '/deals/standing',
     summary: "The caller's reputation in each role, and how many deals wait for their rating",
     reply: z.object({ collector: standingSchema, vendor: standingSchema }),
+  }),
+  visits: route({
+    method: 'GET',
+    path: '/shows/:id/visits',
+    summary: "The calling vendor's deals whose collector is on the way, has a hold, or says that they got the card",
+    params: idParams,
+    reply: z.object({ deals: z.array(dealSchema) }),
   }),
   ofPing: route({
     method: 'GET',

@@ -9,7 +9,7 @@ import { showRoleSchema } from './attendance';
 import { cardIdField, cardSchema, type Card } from './cards';
 import { tableRefSchema } from './floor';
 import { matchSchema, type Match } from './stock';
-import { offerEndingSchema, offerSchema } from './offers';
+import { OFFER_RULES, offerEndingSchema, offerSchema } from './offers';
 import { reputationSchema } from './xp';
 
 export const PING_RULES = {
@@ -50,8 +50,8 @@ const answerBase = offerSchema
   .required({ price: true, accepted: true })
   .extend({ answer: z.enum(['have', 'not', 'withdrawn']), rev });
 
-/** As its vendor sees it, with the stock item on offer. */
-const answerState = answerBase.extend({ itemId: z.string().nullish() });
+/** As its vendor sees it, with the stock item on offer and where it is. */
+const answerState = answerBase.extend({ itemId: z.string().nullish(), location: z.string().optional() });
 export type AnswerState = z.infer<typeof answerState>;
 
 export const pingResponseSchema = answerBase.required({ copy: true, auto: true }).extend({
@@ -82,6 +82,8 @@ export type SentPing = z.infer<typeof sentPingSchema>;
 export const incomingPingSchema = pingBase.extend({
   card: cardSchema.omit({ setCode: true, year: true }).partial().required({ id: true, category: true, name: true }),
   collector: z.object({ id: idField, displayName: z.string(), reputation: reputationSchema }),
+  /** Its sender was selling at the show. */
+  dealer: z.literal(true).optional(),
   match: matchSchema.nullable(),
   myAnswer: answerState.optional(),
 });
@@ -107,13 +109,19 @@ export const pingCommands = {
       answer: z.enum(['have', 'not']),
       price: priceField.nullish(),
       itemId: idField.nullish(),
+      /** Left out, these two stay as they were for the same copy. */
+      condition: askFields.condition,
+      note: textField(OFFER_RULES.noteLength).nullish(),
     }),
     reply: answered,
   },
   'ping:withdraw': { payload: pingRef, reply: answered },
-  /** With `gotIt`, the collector has the card in hand. */
+  /**
+   * With `gotIt`, the collector has the card in hand: from `vendorId`, or else from the last vendor they set out for.
+   * That vendor is asked whether it was sold, unless `gotIt` is false.
+   */
   'ping:close': {
-    payload: pingRef.extend({ gotIt: z.boolean().optional() }),
+    payload: pingRef.extend({ gotIt: z.boolean().optional(), vendorId: idField.optional() }),
     reply: z.object({ status: pingStatusSchema }),
   },
 } satisfies CommandTable;

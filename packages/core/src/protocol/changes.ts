@@ -7,6 +7,8 @@ export const personalKinds = [
   'xp',
   'booth',
   'inventory',
+  'autoAnswer',
+  'muted',
   'buylist',
   'onMyWay',
   'sentPings',

@@ -34,6 +34,7 @@ test('simulated vendors answer the card to try from their stock, in a furnished 
     ['have', 450, 'D9'],
     ['not', null, 'A4'],
   ]);
+  expect((await collector.events('ping:response')).filter(({ auto }) => auto)).toHaveLength(3);
   const params = { id: show.id };
   const map = await collector.call(showMapRoutes.read, { params });
   expect([map.tables.length, map.vendors.length, map.binders.length]).toEqual([60, 5, 4]);

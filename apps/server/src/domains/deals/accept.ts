@@ -4,7 +4,7 @@ import type { Actor, Context } from '../../context/context';
 import { only } from '../../db/columns';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
-import { acceptOffer, findOfferOnPing, findOffers, findPing, saveOffers, takeBackAcceptance } from '../pings';
+import { acceptOffer, applyToOffers, findOfferOnPing, findOffers, findPing, takeBackAcceptance } from '../pings';
 import { holdShow } from '../shows';
 import { lockDeal } from './lock';
 import { openDeal } from './open';
@@ -43,7 +43,7 @@ export function takeBackDeal(ctx: Context, actor: Actor, ref: DealRef): Promise<
     if (ratingBy.collector?.stars) throw new Refusal('ALREADY_RATED');
 
     const offerIds = lines.map(({ offer }) => offer.id);
-    await saveOffers(transaction, (await findOffers(tx, offerIds)).map(takeBackAcceptance));
+    await applyToOffers(transaction, await findOffers(tx, offerIds), takeBackAcceptance);
     await markTakenBack(tx, deal.id);
     await deleteWaitingRatings(tx, deal.id);
     events.changed('deal', deal.id);

@@ -1,5 +1,5 @@
 export { acceptAnswer, takeBackDeal } from './accept';
-export { listDeals, listDealsOfPing } from './lists';
+export { listDeals, listDealsOfPing, listVisits } from './lists';
 export { lockDeal } from './lock';
 export { openDeal } from './open';
 export { linkSale, type DealRef, type FullDeal, type FullLine } from './queries/deals';

@@ -2,7 +2,8 @@ import type { Deal, DealListName, PageOf, ShowRole } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import { asPage, pageStart } from '../../db/paging';
-import { findAllListed, findOwnDealIds, type Listed, type PageAsked } from './queries/deals';
+import { requireAttendance } from '../shows';
+import { findAllListed, findClaimedDealIds, findOwnDealIds, type Listed, type PageAsked } from './queries/deals';
 import { findRatedListed, findUnratedListed } from './queries/ratings';
 import { readRater } from './standing';
 import { otherSide, readDeals } from './views';
@@ -29,3 +30,9 @@ export async function listDeals(
 /** A vendor's own deal on a ping, or the latest of its collector's. */
 export const listDealsOfPing = async (ctx: Context, { id: userId }: Actor, pingId: string): Promise<Deal[]> =>
   readDeals(ctx.db, await findOwnDealIds(ctx.db, pingId, userId), userId, ctx.now());
+
+/** The deals that a vendor has yet to see through, oldest first. */
+export async function listVisits(ctx: Context, { id: vendorId }: Actor, showId: string): Promise<Deal[]> {
+  await requireAttendance(ctx.db, vendorId, showId, 'vendor');
+  return readDeals(ctx.db, await findClaimedDealIds(ctx.db, vendorId, showId), vendorId, ctx.now());
+}

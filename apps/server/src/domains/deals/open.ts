@@ -2,7 +2,7 @@ import { isOver, termsOf, type Ask } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
-import { saveOffers } from '../pings';
+import { saveOffers, setOut } from '../pings';
 import type { OfferRow } from '../pings/schema';
 import { requireAttendance } from '../shows';
 import type { ShowRow } from '../shows/schema';
@@ -30,7 +30,7 @@ export async function openDeal(
   if (isOver(show, now)) throw new Refusal('SHOW_ENDED');
   await requireAttendance(tx, collectorId, show.id);
 
-  const offers = accepted.map(({ offer }) => offer);
+  const offers = accepted.map(({ offer }) => setOut(offer, now));
   const pingId = offers.find((offer) => offer.pingId)?.pingId;
   const deal = await writeDeal(tx, { pingId, vendorId, collectorId, showId: show.id, createdAt: now });
   const lines = accepted.map(({ offer, asked }, position) => ({

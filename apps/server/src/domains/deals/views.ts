@@ -25,7 +25,11 @@ export function ratingGiven({ deal, show, ratingBy }: FullDeal, role: ShowRole, 
   return { stars: ratingBy[role]?.stars ?? null, until, open: now < until && !deal.takenBack };
 }
 
-const asLine = ({ sale, offer, ...line }: FullLine): DealLine => ({ ...line, offer: asOffer(offer) });
+const asLine = ({ sale, offer, location, ...line }: FullLine, role: ShowRole): DealLine => ({
+  ...line,
+  offer: asOffer(offer),
+  ...(role === 'vendor' && location && { location }),
+});
 
 function asSale(lines: FullLine[]): Deal['sale'] {
   const sales = lines.flatMap(({ sale }) => sale ?? []);
@@ -38,13 +42,14 @@ function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
   const { endsAt, endedAt, ...show } = full.show;
   const role = sideOf(full, partyId);
   const partner = role === 'vendor' ? full.collector : { ...full.vendor, name: booth?.name ?? FORMER_VENDOR };
-  const lines = full.lines.map(asLine);
-  const { price, offer, ...asked } = only(lines);
+  const lines = full.lines.map((line) => asLine(line, role));
+  const { price, offer, location, ...asked } = only(lines);
   const offers = lines.map(({ offer }) => offer);
   return {
     id: deal.id,
     pingId: deal.pingId,
     vendorId: deal.vendorId,
+    collectorId: deal.collectorId,
     role,
     partner: { name: partner.name, reputation: reputationOf(partner.xp, partner.stars) },
     show,

@@ -8,7 +8,15 @@ export { previewImport } from './importing/preview';
 export { warmUpImports } from './importing/thread';
 export type { UnlistedCard } from './listing';
 export { editList, forgetStockOf, removeList } from './lists';
-export { findItemsAtTable, matchShow, matchStock, matchVendor } from './matching';
+export {
+  findItemsAtTable,
+  findItemsInStock,
+  matchListedRows,
+  matchShow,
+  matchStock,
+  matchVendor,
+  type ListedRow,
+} from './matching';
 export { packExport } from './pack';
 export { updateSalePrice } from './queries/sales';
 export { unlistedCards, unlistedPartsAt } from './queries/unlisted';

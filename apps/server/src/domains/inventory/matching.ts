@@ -1,4 +1,4 @@
-import { idField, type Match, type MatchedRow, type Ask } from '@card-show/core';
+import { idField, toIso, type IsoTime, type Match, type MatchedRow, type Ask } from '@card-show/core';
 
 import type { Context } from '../../context/context';
 import type { Db } from '../../db/database';
@@ -21,6 +21,9 @@ interface Search {
   ask: Ask;
   target: Target;
 }
+
+/** A row, and when its list was imported or begun. */
+export type ListedRow = MatchedRow & { listedAt: IsoTime };
 
 interface Fit {
   item: Candidate;
@@ -53,8 +56,8 @@ function bestFirst(fits: Fit[], { condition }: Ask): Fit[] {
   );
 }
 
-/** One vendor's match, if any of their candidates fits. */
-function matchAmong(candidates: Candidate[], { ask, target }: Search, maxRows: number): Match | undefined {
+/** Those of one vendor's candidates that fit, best first. */
+function fitsAmong(candidates: Candidate[], { ask, target }: Search): Fit[] {
   const fits = new Map<string, Fit>();
   for (const item of candidates) {
     const verdict = judge({ listing: item.listing, identity: storedIdentity(item) }, ask, target);
@@ -63,38 +66,50 @@ function matchAmong(candidates: Candidate[], { ask, target }: Search, maxRows: n
     if (verdict === 'uncertain') row.uncertain = true;
     fits.set(item.id, { item, row });
   }
-  if (fits.size === 0) return undefined;
-  const sorted = bestFirst([...fits.values()], ask);
-  return {
-    qty: sorted.reduce((sum, { item }) => sum + item.qty + item.hiddenQty, 0),
-    rows: sorted.slice(0, maxRows).map(({ row }) => row),
-  };
+  return bestFirst([...fits.values()], ask);
 }
 
-/** For each ask, the matches of these vendors, by vendor. */
-export async function matchStock(
+async function findFits<Found>(
   { db, catalog }: Reader,
   vendors: Vendors,
   asks: Ask[],
-  maxRows = ROWS_UNDER_BADGE,
-): Promise<Map<string, Match>[]> {
+  describe: (fits: Fit[]) => Found,
+): Promise<Map<string, Found>[]> {
   const isOneVendor = 'vendorIds' in vendors && vendors.vendorIds.length === 1;
-  const matches: Map<string, Match>[] = [];
+  const matches: Map<string, Found>[] = [];
   for (const some of inBatches(asks, ASKS_PER_QUERY[isOneVendor ? 'oneVendor' : 'hall'])) {
     const searches = some.map((ask) => ({ ask, target: targetFor(catalog, ask) }));
     const byName = groupBy(await findCandidates(db, vendors, whereToLook(searches)), (item) => item.nameHash);
     for (const search of searches) {
       const named = search.target.nameHashes.flatMap((name) => byName.get(name) ?? []);
-      const byVendor = new Map<string, Match>();
+      const byVendor = new Map<string, Found>();
       for (const [vendorId, candidates] of groupBy(named, (item) => item.vendorId)) {
-        const match = matchAmong(candidates, search, maxRows);
-        if (match) byVendor.set(vendorId, match);
+        const fits = fitsAmong(candidates, search);
+        if (fits.length > 0) byVendor.set(vendorId, describe(fits));
       }
       matches.push(byVendor);
     }
   }
   return matches;
 }
+
+/** For each ask, the matches of these vendors, by vendor. */
+export const matchStock = (
+  reader: Reader,
+  vendors: Vendors,
+  asks: Ask[],
+  maxRows = ROWS_UNDER_BADGE,
+): Promise<Map<string, Match>[]> =>
+  findFits(reader, vendors, asks, (fits) => ({
+    qty: fits.reduce((sum, { item }) => sum + item.qty + item.hiddenQty, 0),
+    rows: fits.slice(0, maxRows).map(({ row }) => row),
+  }));
+
+/** For each ask, all the matching rows of these vendors, by vendor. */
+export const matchListedRows = (reader: Reader, vendors: Vendors, asks: Ask[]): Promise<Map<string, ListedRow[]>[]> =>
+  findFits(reader, vendors, asks, (fits) =>
+    fits.map(({ item, row }) => Object.assign(row, { listedAt: toIso(Date.parse(item.listedAt)) })),
+  );
 
 /** For each ask, the matches of the vendors attending the show, or of `among`, who must be attending it. */
 export function matchShow(
@@ -112,10 +127,14 @@ export async function matchVendor(reader: Reader, vendorId: string, asks: Ask[])
 }
 
 /** Those of these items that can be offered now: in stock, and not left at home. */
-export async function findItemsAtTable(db: Db, keys: ItemKey[]): Promise<(MatchedRow & { vendorId: string })[]> {
+export async function findItemsAtTable(db: Db, keys: ItemKey[]): Promise<(ListedRow & { vendorId: string })[]> {
   const wellFormed = keys.filter(({ itemId }) => idField.safeParse(itemId).success);
   if (wellFormed.length === 0) return [];
   return (await findItems(db, wellFormed))
     .filter(({ item, list }) => item.qty > 0 && list.atShow)
-    .map(({ item, list }) => ({ ...asMatchedRow(item, list), vendorId: item.vendorId }));
+    .map(({ item, list }) => ({ ...asMatchedRow(item, list), vendorId: item.vendorId, listedAt: list.createdAt }));
 }
+
+/** Those of these items that have a copy left, at the show or at home. */
+export const findItemsInStock = async (db: Db, keys: ItemKey[]): Promise<ItemKey[]> =>
+  (await findItems(db, keys)).flatMap(({ item }) => (item.qty > 0 ? { vendorId: item.vendorId, itemId: item.id } : []));

@@ -6,7 +6,9 @@ import { orRefusal, Refusal } from '../../lib/refusal';
 import type { Catalog } from '../catalog';
 import { matchStock } from '../inventory';
 import { LockedAnswers, type LockedAnswer } from './lockedAnswers';
-import { changeOffer, chooseCopy, endOffer, makeOffer } from './offers/rules';
+import { readCopyFacts } from './offers/copyFacts';
+import { changeOffer, chooseCopy, endOffer, isClaimed, makeOffer, stateCondition } from './offers/rules';
+import { followClaims, type OfferChange } from './offers/save';
 import { lockBothSides } from './queries/answers';
 import type { OfferRow } from './schema';
 import { isLive } from './views';
@@ -15,10 +17,12 @@ interface Answer {
   pingId: string;
   vendorId: string;
   /** The person who gives it for that vendor. */
-  offeredById: string | null;
+  offeredById: string;
   answer: AnswerState['answer'];
   price?: number | null;
   itemId?: string | null;
+  condition?: string | null;
+  note?: string | null;
 }
 
 /** An answer can be given or changed while the ping lives, and withdrawn afterwards too. */
@@ -29,7 +33,7 @@ function requireMayAnswer({ ping, isAttending, answer: before }: LockedAnswer, g
   if (given.answer !== 'withdrawn' && !isLive(ping, now)) throw new Refusal('PING_OVER');
 }
 
-/** "Have" is an offer of one copy, and any other answer ends that offer. */
+/** "Have" is an offer of one copy, and any other answer ends that offer. Either way, it is automatic no more. */
 function offerAfter(
   { ping, offer }: LockedAnswer,
   given: Answer,
@@ -37,8 +41,16 @@ function offerAfter(
   now: IsoTime,
 ): OfferRow | null {
   const { pingId, vendorId, offeredById, price = null } = given;
-  if (given.answer !== 'have') return offer && endOffer(offer, 'withdrawn');
-  const terms = { ...chooseCopy(offer, matching, ping.qty, given.itemId), price, offeredById };
+  if (given.answer !== 'have') return offer && { ...endOffer(offer, 'withdrawn'), offeredById, listedAt: null };
+  const chosen = chooseCopy(offer, matching, ping.qty, given.itemId);
+  const { note = chosen.note } = given;
+  const terms = {
+    ...chosen,
+    copy: stateCondition(chosen, ping, given.condition),
+    note: note || null,
+    price,
+    offeredById,
+  };
   const parties = { pingId, vendorId, showId: ping.showId, collectorId: ping.collectorId };
   return offer ? changeOffer(offer, terms) : makeOffer(parties, terms, now);
 }
@@ -50,20 +62,30 @@ async function giveAnswers(
   group: Answer[],
 ): Promise<(AnswerState | Refusal)[]> {
   const { tx, now } = transaction;
-  const [, answers] = await Promise.all([lockBothSides(tx, group), LockedAnswers.lock(transaction, group)]);
   const haves = group.filter(({ answer }) => answer === 'have');
-  const pings = answers.pings.filter(({ id }) => haves.some(({ pingId }) => pingId === id));
   const vendorIds = [...new Set(haves.map(({ vendorId }) => vendorId))];
+  const [, answers, addCopyFacts] = await Promise.all([
+    lockBothSides(tx, group),
+    LockedAnswers.lock(transaction, group),
+    readCopyFacts(tx, vendorIds, now),
+  ]);
+  const pings = answers.pings.filter(({ id }) => haves.some(({ pingId }) => pingId === id));
   const matches = await matchStock({ db: tx, catalog }, { vendorIds }, pings, Infinity);
 
+  const claimChanges: OfferChange[] = [];
   function give(given: Answer): AnswerState {
     const locked = answers.get(given);
     requireMayAnswer(locked, given, now);
     const matching = matches[pings.indexOf(locked.ping)]?.get(given.vendorId)?.rows ?? [];
-    return answers.revise(locked, given.answer, offerAfter(locked, given, matching, now));
+    const { offer: before } = locked;
+    let after = offerAfter(locked, given, matching, now);
+    if (after && !after.ended) after = addCopyFacts(after, matching.find(({ id }) => id === after?.itemId)?.qty);
+    if (before && after && isClaimed(before)) claimChanges.push({ before, after });
+    return answers.revise(locked, given.answer, after);
   }
   const outcomes = await Promise.all(group.map((given) => orRefusal(() => give(given))));
   await answers.save();
+  await followClaims(transaction, claimChanges);
   return outcomes;
 }
 

@@ -2,6 +2,11 @@ import { SECOND, type PingStatus } from '@card-show/core';
 
 import type { Actor, Context, Job, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
+import { lockOffers } from './offers/lock';
+import { sayGotIt, stopComing } from './offers/rules';
+import { applyToOffers } from './offers/save';
+import { findOffersGoneFor } from './queries/claims';
+import { findVendorsMuting } from './queries/mutes';
 import { endOverduePings, endOwnPing, endPingsAtShow, findPing, type EndedPing } from './queries/pings';
 
 function tellOfEndings({ events }: Transaction, ended: EndedPing[]): void {
@@ -12,10 +17,28 @@ function tellOfEndings({ events }: Transaction, ended: EndedPing[]): void {
   }
 }
 
+interface Closing {
+  pingId: string;
+  /** The vendor of whom the collector says "I got it". */
+  gotFrom?: string;
+}
+
+/** Nobody is on the way to a closed ping's offers. */
+async function closeClaims(transaction: Transaction, collectorId: string, { pingId, gotFrom }: Closing): Promise<void> {
+  const { tx } = transaction;
+  const offers = await lockOffers(tx, () => findOffersGoneFor(tx, pingId, collectorId), [collectorId]);
+  if (offers.length === 0) return;
+  const muting = await findVendorsMuting(tx, [collectorId]);
+  const isAsked = (vendorId: string): boolean => gotFrom === vendorId && !muting.includes(vendorId);
+  await applyToOffers(transaction, offers, (offer) => (isAsked(offer.vendorId) ? sayGotIt(offer) : stopComing(offer)));
+}
+
 /** Closes a ping for its collector. Closing it again changes nothing. */
-export function closePing(ctx: Context, actor: Actor, pingId: string): Promise<{ status: PingStatus }> {
+export function closePing(ctx: Context, actor: Actor, closing: Closing): Promise<{ status: PingStatus }> {
+  const { pingId } = closing;
   return ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
+    await closeClaims(transaction, actor.id, closing);
     const ended = await endOwnPing(tx, now, actor.id, pingId);
     tellOfEndings(transaction, ended);
     const ping = ended[0] ?? (await findPing(tx, pingId));

@@ -4,7 +4,7 @@ import type { AnswerState } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
-import { awardAnsweredPing } from '../xp';
+import { awardAnsweredPings } from '../xp';
 import {
   findAnswers,
   lockPings,
@@ -36,20 +36,22 @@ export class LockedAnswers {
   private constructor(
     private readonly transaction: Transaction,
     readonly pings: PingRow[],
-    private readonly answers: LockedAnswer[],
+    private readonly answers: Map<string, LockedAnswer>,
   ) {}
 
   static async lock(transaction: Transaction, keys: AnswerKey[]): Promise<LockedAnswers> {
     const [pings, found] = await Promise.all([lockPings(transaction.tx, keys), findAnswers(transaction.tx, keys)]);
-    const answers = found.flatMap(({ pingId, answer, rev, offer, isAttending, ...vendor }) => {
-      const ping = pings.find(({ id }) => id === pingId);
-      return ping ? { ping, vendor, isAttending, answer, rev, offer } : [];
-    });
+    const pingsById = new Map(pings.map((ping) => [ping.id, ping]));
+    const answers = new Map<string, LockedAnswer>();
+    for (const { pingId, answer, rev, offer, isAttending, ...vendor } of found) {
+      const ping = pingsById.get(pingId);
+      if (ping) answers.set(pingId + vendor.vendorId, { ping, vendor, isAttending, answer, rev, offer });
+    }
     return new LockedAnswers(transaction, pings, answers);
   }
 
   get({ pingId, vendorId }: AnswerKey): LockedAnswer {
-    const found = this.answers.find(({ ping, vendor }) => ping.id === pingId && vendor.vendorId === vendorId);
+    const found = this.answers.get(pingId + vendorId);
     if (!found) throw new Refusal('NO_SUCH_PING');
     return found;
   }
@@ -92,6 +94,6 @@ export class LockedAnswers {
       createdAt: now,
     }));
     await Promise.all([writeAnswers(tx, answers, pings), writeOffers(tx, offers)]);
-    for (const ping of this.newlyAnswered) await awardAnsweredPing(this.transaction, ping);
+    await awardAnsweredPings(this.transaction, this.newlyAnswered);
   }
 }

@@ -1,6 +1,7 @@
 import {
   LIVE_STATUSES,
   type AnswerState,
+  type AutoAnswer,
   type Card,
   type Grade,
   type OfferedCopy,
@@ -13,6 +14,7 @@ import {
   doublePrecision,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   primaryKey,
@@ -22,7 +24,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
-import { instant, money } from '../../db/columns';
+import { bytes, instant, money } from '../../db/columns';
 import { shows } from '../shows/schema';
 
 /** Literal text, so that the planner sees that the partial indexes apply to prepared statements. */
@@ -52,6 +54,8 @@ export const pings = pgTable(
       .references(() => users.id),
     ...askColumns,
     note: text(),
+    /** Its sender was selling at the show. */
+    dealer: boolean().notNull().default(false),
     status: text().$type<PingStatus>().notNull(),
     reached: integer().notNull(),
     notCount: integer().notNull(),
@@ -90,6 +94,9 @@ const person = () => uuid().references(() => users.id);
 /** Whether the `offers` row in scope can be accepted, for as long as its show goes on. */
 export const isOpenOffer = sql`"offers"."ended" is null and not "offers"."sold"`;
 
+/** Whether the `offers` row in scope is a claim: its collector is on the way, has a hold, or has said "I got it". */
+export const isClaim = sql`${isOpenOffer} and ("offers"."coming_until" is not null or "offers"."held_until" is not null or "offers"."got_it" = 'waiting')`;
+
 /** One copy that a vendor offers to one collector. */
 export const offers = pgTable(
   'offers',
@@ -107,6 +114,11 @@ export const offers = pgTable(
     /** One of the vendor's stock items, and what it was when offered. Both are null for a card that is in no list. */
     itemId: uuid(),
     copy: jsonb().$type<OfferedCopy>(),
+    /** For the vendor alone. */
+    location: text(),
+    /** When the list behind an automatic offer was imported, or begun. */
+    listedAt: instant(),
+    note: text(),
     /** How many of that copy, at `price` each. */
     qty: integer().notNull().default(1),
     price: money(),
@@ -116,14 +128,58 @@ export const offers = pgTable(
     acceptedPrice: money(),
     sold: boolean().notNull().default(false),
     ended: text().$type<OfferEnding>(),
+    /** A job clears these two when their time is up. */
+    comingUntil: instant(),
+    heldUntil: instant(),
+    /** The collector's "I got it" waits for the vendor's word on whether it was sold. */
+    gotIt: text().$type<'waiting' | 'answered'>(),
+    /** These three follow the stock item, and are kept here so that a change to them takes the ping's next `rev`. */
+    photoId: uuid(),
+    othersComing: integer().notNull().default(0),
+    spokenFor: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.pingId, table.vendorId),
     index('offers_open').on(table.vendorId, table.showId).where(isOpenOffer),
+    index('offers_claims_by_vendor').on(table.vendorId).where(isClaim),
+    index('offers_claims_by_collector').on(table.collectorId).where(isClaim),
+    index('offers_with_photos')
+      .on(table.photoId, table.collectorId)
+      .where(sql`${table.photoId} is not null`),
   ],
 );
 export type OfferRow = typeof offers.$inferSelect;
+
+/** A vendor with no row here has automatic answers off. */
+export const autoAnswers = pgTable('auto_answers', {
+  vendorId: person().primaryKey(),
+  settings: json().$type<AutoAnswer>().notNull(),
+});
+
+/** One for a stock item, or for an offer of a card that is in no list. */
+export const copyPhotos = pgTable(
+  'copy_photos',
+  {
+    id: uuid().primaryKey(),
+    vendorId: person().notNull(),
+    itemId: uuid(),
+    webp: bytes().notNull(),
+    thumbnail: bytes().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.vendorId, table.itemId)],
+);
+
+export const mutes = pgTable(
+  'mutes',
+  {
+    vendorId: person().notNull(),
+    collectorId: person().notNull(),
+    place: integer().notNull().generatedAlwaysAsIdentity(),
+  },
+  (table) => [primaryKey({ columns: [table.vendorId, table.collectorId] }), index().on(table.collectorId)],
+);
 
 /** Ids that a collector was told had not been sent. A copy that was still on its way is refused. */
 export const abandonedPings = pgTable(

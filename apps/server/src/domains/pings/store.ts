@@ -39,6 +39,7 @@ function judge({ collectorId, draft, card }: Send, known: Circumstances): PingWi
       card,
       ...termsOf(draft),
       note: draft.note || null,
+      dealer: known.isAlsoVendor,
       status: 'open',
       reached: known.vendorsAtShow - Number(known.isAlsoVendor),
       notCount: 0,

@@ -51,7 +51,7 @@ export function asIncoming(ping: PingRow, { id, displayName, xp, stars }: Collec
   const known = <T extends object>(facts: T): T =>
     Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null)) as T;
   const collector = { id, displayName, reputation: reputationOf(xp, stars) };
-  return { ...common(ping), ...statedTerms(ping), card: known(card), collector };
+  return { ...common(ping), ...statedTerms(ping), card: known(card), collector, ...(ping.dealer && { dealer: true }) };
 }
 
 export const FORMER_VENDOR = 'Former vendor';
@@ -63,7 +63,11 @@ function answerFields({ answer, rev, offer }: StoredAnswer<ShownOffer>) {
 }
 
 export function asOwnAnswer(stored: StoredAnswer): AnswerState {
-  return { ...answerFields(stored), itemId: stored.offer?.itemId ?? null };
+  return {
+    ...answerFields(stored),
+    itemId: stored.offer?.itemId ?? null,
+    location: stored.offer?.location ?? undefined,
+  };
 }
 
 export function asResponse(pingId: string, stored: StoredAnswer<ShownOffer>, vendor: Vendor): PingResponse {

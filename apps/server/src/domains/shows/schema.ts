@@ -1,6 +1,7 @@
 import type { Opening, Show, ShowRole } from '@card-show/core';
 import { isNull } from 'drizzle-orm';
 import {
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -68,6 +69,8 @@ export const attendances = pgTable(
     role: text().$type<ShowRole>().notNull(),
     joinedAt: instant().notNull(),
     leftAt: instant(),
+    /** A vendor has stepped away from the table. */
+    away: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex('attendances_open').on(table.userId, table.role).where(isNull(table.leftAt)),

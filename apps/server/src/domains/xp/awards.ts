@@ -20,16 +20,30 @@ export function awardAttendance(transaction: Transaction, userId: string, showId
   return give(transaction, { userId, showId, amount, reason: 'attendance', source: showId, cardName: null });
 }
 
-/** For a ping's first "have", within the daily cap. The caller holds the collector's lock, which guards the cap. */
-export async function awardAnsweredPing(
+/** For each ping's first "have", within the daily cap. The caller holds the collectors' locks, which guard the cap. */
+export async function awardAnsweredPings(
   transaction: Transaction,
-  { id, collectorId: userId, showId, card }: { id: string; collectorId: string; showId: string; card: Card },
+  pings: { id: string; collectorId: string; showId: string; card: Card }[],
 ): Promise<void> {
   const { tx, now } = transaction;
   const amount = XP_RULES.awards.answeredPing;
-  const recent = await findRecentPingAwards(tx, { userId, showId, since: lookBackFrom(now) });
-  if (pingXpToday(recent, now) + amount > XP_RULES.dailyPingCap) return;
-  await give(transaction, { userId, showId, amount, reason: 'answeredPing', source: id, cardName: card.name });
+  const awards = pings.map(({ id, collectorId: userId, showId, card }) => ({
+    userId,
+    showId,
+    amount,
+    reason: 'answeredPing' as const,
+    source: id,
+    cardName: card.name,
+  }));
+  const since = lookBackFrom(now);
+  const recent = await Promise.all(
+    awards.map(({ userId, showId }) => findRecentPingAwards(tx, { userId, showId, since })),
+  );
+  const withinCap = awards.filter(({ userId }, at) => {
+    const inThisGroup = awards.slice(0, at + 1).filter((award) => award.userId === userId).length;
+    return pingXpToday(recent[at] ?? null, now) + inThisGroup * amount <= XP_RULES.dailyPingCap;
+  });
+  await Promise.all(withinCap.map((award) => give(transaction, award)));
 }
 
 /** Gives or takes the vendor's XP when a rating crosses the line. `source` names this one change of it. */

@@ -11,6 +11,7 @@ import { healthEndpoints } from './health';
 import { imageEndpoints } from './images';
 import { inventoryEndpoints } from './inventory';
 import { messageEndpoints } from './messages';
+import { offerEndpoints } from './offers';
 import { pingEndpoints } from './pings';
 import { raffleEndpoints } from './raffles';
 import { rosterEndpoints } from './roster';
@@ -32,6 +33,7 @@ export const endpoints: Endpoint[] = [
   ...inventoryEndpoints,
   ...messageEndpoints,
   ...pingEndpoints,
+  ...offerEndpoints,
   ...raffleEndpoints,
   ...rosterEndpoints,
   ...showEndpoints,

@@ -1,13 +1,6 @@
-import { offerRoutes, pingRoutes as routes } from '@card-show/core';
+import { pingRoutes as routes } from '@card-show/core';
 
-import {
-  listEarlierOffers,
-  listIncomingPings,
-  listSentPings,
-  noticeCardView,
-  readPresence,
-  settlePing,
-} from '../../domains/pings';
+import { listIncomingPings, listSentPings, noticeCardView, readPresence, settlePing } from '../../domains/pings';
 import { on, WrittenJson } from '../api';
 
 export const pingEndpoints = [
@@ -16,9 +9,6 @@ export const pingEndpoints = [
     const list = await listIncomingPings(ctx, actor, params.id);
     return new WrittenJson(Buffer.concat([Buffer.from(`{"now":"${ctx.now()}","pings":`), ...list, Buffer.from('}')]));
   }),
-  on(offerRoutes.earlier, async ({ ctx, actor, params }) => ({
-    offers: await listEarlierOffers(ctx, actor, params.id),
-  })),
   on(routes.settle, async ({ ctx, actor, params }) => ({ ping: await settlePing(ctx, actor, params.id) })),
   on(routes.presence, ({ ctx, actor, params }) => readPresence(ctx, actor, params.id)),
   on(routes.viewCard, ({ ctx, actor, params, body }) => noticeCardView(ctx, actor, params.id, body.cardId)),

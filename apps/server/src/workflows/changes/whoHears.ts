@@ -4,6 +4,7 @@ import type { Audience, ChangeKind, PendingEvents } from '../../context/events';
 import type { Db } from '../../db/database';
 import { findUserIdsByEmail } from '../../domains/auth';
 import { findAdminIds } from '../../domains/content';
+import { findVendorsMuting } from '../../domains/pings';
 import * as find from './queries';
 
 /** From the ids of what changed, to other ids. */
@@ -46,6 +47,7 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   name: {
     alsoChanges: {
       account: same,
+      muted: findVendorsMuting,
       dealPartners: find.dealPartners,
       attendees: find.showsVisited,
       raffles: find.showsWhereTheyWon,
@@ -72,6 +74,10 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   /** A vendor's business name, tables or entry status. */
   booth: { heardBy: [thePerson], alsoChanges: { sentPings: find.collectorsAnswered, deals: find.dealPartners } },
   inventory: { heardBy: [thePerson], alsoChanges: { showStock: find.showsSellingAt } },
+  /** Their settings for automatic answers, or being away. */
+  autoAnswer: { heardBy: [thePerson] },
+  /** The collectors whom they have muted. */
+  muted: { heardBy: [thePerson] },
   buylist: { heardBy: [thePerson], alsoChanges: { map: find.showsSellingAt } },
   /** The on-my-way notices that they have sent or received. */
   onMyWay: { heardBy: [thePerson] },

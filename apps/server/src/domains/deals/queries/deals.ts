@@ -7,7 +7,10 @@ import { PAGE_FETCH } from '../../../db/paging';
 import { oncePer } from '../../../lib/oncePer';
 import { heldTables } from '../../floor';
 import { shownOffer, type ShownOffer } from '../../pings';
+import { isClaim, offers } from '../../pings/schema';
 import { dealLines, deals, type DealRow } from '../schema';
+
+const MAX_VISITS = 200;
 
 /** One related row as JSON. Unlike a join, it is looked up by key for each deal, however large the tables grow. */
 const related = <Row>(select: SQL): SQL<Row> => sql<Row>`(select to_json(related) from (${select}) related)`;
@@ -21,12 +24,14 @@ type Person = { name: string; xp: number; stars: number[] };
 export interface FullLine extends Ask {
   price: number | null;
   offer: ShownOffer;
+  location: string | null;
   sale: { id: string; itemId: string | null; price: number | null } | null;
 }
 
 const lines = sql`
   select card, any_printing as "anyPrinting", qty, variant, grade, min_grade as "minGrade",
     raw_or_graded as "rawOrGraded", price,
+    (select location from offers where offers.id = offer_id),
     (select ${shownOffer} from offers where offers.id = offer_id) as offer,
     ${related(sql`select id, item_id as "itemId", price from sales where id = sale_id`)} as sale
   from deal_lines where deal_id = deals.id order by position`;
@@ -114,6 +119,21 @@ const selectOwnOfPing = oncePer((db: Db) =>
 
 export const findOwnDealIds = async (db: Db, pingId: string, userId: string): Promise<string[]> =>
   (await selectOwnOfPing(db).execute({ pingId, userId })).map(({ id }) => id);
+
+const selectClaimed = oncePer((db: Db) =>
+  db
+    .selectDistinct({ id: deals.id, place: deals.place })
+    .from(offers)
+    .innerJoin(dealLines, eq(dealLines.offerId, offers.id))
+    .innerJoin(deals, and(eq(deals.id, dealLines.dealId), eq(deals.takenBack, false)))
+    .where(and(eq(offers.vendorId, sql.placeholder('vendorId')), eq(offers.showId, sql.placeholder('showId')), isClaim))
+    .orderBy(deals.place)
+    .limit(MAX_VISITS)
+    .prepare('claimed_deals'),
+);
+
+export const findClaimedDealIds = async (db: Db, vendorId: string, showId: string): Promise<string[]> =>
+  (await selectClaimed(db).execute({ vendorId, showId })).map(({ id }) => id);
 
 /** Inserts a deal, or opens again the one that this vendor has on this ping, at the head of the lists. */
 export async function writeDeal(tx: Db, deal: typeof deals.$inferInsert): Promise<DealRow> {

@@ -28,6 +28,7 @@ export interface CandidateSearch {
 export interface Candidate
   extends VisibleColumns, IdentityColumns, Pick<ItemRow, 'vendorId' | 'hiddenQty'>, Pick<ListRow, 'priceRule'> {
   listName: string;
+  listedAt: string;
 }
 
 function prepareSearch(
@@ -36,11 +37,16 @@ function prepareSearch(
   vendorIds: SQL,
 ): { execute(values: Record<string, unknown>): Promise<{ found: Candidate[] | null }[]> } {
   const { listKey, picked: _picked, sold: _sold, rev: _rev, shown, ...read } = getTableColumns(stockItems);
-  const columns = namedAsFields({ ...read, listName: stockLists.name, priceRule: stockLists.priceRule });
+  const columns = namedAsFields({
+    ...read,
+    listName: stockLists.name,
+    listedAt: stockLists.createdAt,
+    priceRule: stockLists.priceRule,
+  });
   // With the vendors as a list, the index steps over everyone else's items. `offset 0` keeps the order: item, then list.
   const select = (isAsked: SQL): SQL => sql`
     select ${columns} from ${stockItems}, lateral (
-      select name, price_rule from ${stockLists} where key = ${listKey} and ${isCurrent} and at_show offset 0
+      select name, price_rule, created_at from ${stockLists} where key = ${listKey} and ${isCurrent} and at_show offset 0
     ) ${stockLists}
     where ${isAsked} and ${shown} and ${read.vendorId} = any((select ids from vendors)::uuid[])`;
   const branches = [

@@ -1,27 +1,48 @@
 // What can happen to an offer, whatever it answers. Each rule returns the offer as it is afterwards, and stores nothing.
 import { randomUUID } from 'node:crypto';
 
-import { OFFER_RULES, offeredCopySchema, type IsoTime, type MatchedRow, type OfferEnding } from '@card-show/core';
+import { addMs, OFFER_RULES, type Ask, type IsoTime, type MatchedRow, type OfferEnding } from '@card-show/core';
 
 import { Refusal } from '../../../lib/refusal';
 import type { OfferRow } from '../schema';
 
 type Parties = Pick<OfferRow, 'showId' | 'vendorId' | 'collectorId' | 'pingId'>;
-type ChosenCopy = Pick<OfferRow, 'itemId' | 'copy' | 'qty'>;
-type Terms = ChosenCopy & Pick<OfferRow, 'price' | 'offeredById'>;
+type ChosenCopy = Pick<OfferRow, 'itemId' | 'copy' | 'qty' | 'location'>;
+export type Terms = ChosenCopy & Pick<OfferRow, 'price' | 'offeredById'> & Partial<Pick<OfferRow, 'note' | 'listedAt'>>;
 
-const NOT_ACCEPTED = { accepted: false, acceptedPrice: null };
+const NO_CLAIM = { comingUntil: null, heldUntil: null, gotIt: null };
+const NOT_ACCEPTED = { accepted: false, acceptedPrice: null, ...NO_CLAIM };
+const NOTHING_KNOWN_OF_COPY = { photoId: null, othersComing: 0, spokenFor: false, heldUntil: null };
+const NO_EXTRA_TERMS = { note: null, listedAt: null };
 
 function requireUnsold(offer: OfferRow): void {
   if (offer.sold) throw new Refusal('ALREADY_SOLD');
 }
 
+type ClaimFields = Pick<OfferRow, 'ended' | 'sold' | keyof typeof NO_CLAIM>;
+
+export const isOpen = ({ ended, sold }: ClaimFields): boolean => !ended && !sold;
+
+/** Its copy is held, or its buyer has said "I got it" and awaits the vendor's word. */
+export const setsCopyAside = (offer: ClaimFields): boolean =>
+  isOpen(offer) && (!!offer.heldUntil || offer.gotIt === 'waiting');
+
+export const isClaimed = (offer: ClaimFields): boolean =>
+  setsCopyAside(offer) || (isOpen(offer) && !!offer.comingUntil);
+
+/** An automatic offer goes by the stock and the vendor's settings, until it is accepted or held. */
+export const followsStock = (offer: OfferRow): boolean => !offer.offeredById && !offer.accepted && !offer.heldUntil;
+
 /** As many of it as were asked for, or as the vendor has. */
-export const copyOf = (row: MatchedRow, askedQty: number): ChosenCopy => ({
-  itemId: row.id,
-  copy: offeredCopySchema.parse(row),
-  qty: Math.min(askedQty, row.qty),
-});
+export function copyOf(row: MatchedRow, askedQty: number): ChosenCopy {
+  const { name, set, number, variant, condition, grade, cert } = row;
+  return {
+    itemId: row.id,
+    copy: { name, set, number, variant, condition, grade, ...(cert && { cert }) },
+    qty: Math.min(askedQty, row.qty),
+    location: row.location ?? null,
+  };
+}
 
 /** The item that the vendor picked, or else the one on offer already, or else the first that matches. */
 export function chooseCopy(
@@ -29,25 +50,42 @@ export function chooseCopy(
   matching: MatchedRow[],
   askedQty: number,
   pickedId?: string | null,
-): ChosenCopy {
-  if (before?.itemId && !before.ended && (pickedId ?? before.itemId) === before.itemId)
-    return { itemId: before.itemId, copy: before.copy, qty: before.qty };
+): ChosenCopy & Pick<OfferRow, 'note'> {
   const row = pickedId ? matching.find(({ id }) => id === pickedId) : matching[0];
+  if (before && !before.ended && (pickedId ?? before.itemId ?? row?.id ?? null) === before.itemId) {
+    const { itemId, copy, qty, location, note } = before;
+    return { itemId, copy, qty, location, note };
+  }
   if (pickedId && !row) throw new Refusal('COPY_NOT_IN_STOCK');
-  return row ? copyOf(row, askedQty) : { itemId: null, copy: null, qty: askedQty };
+  return { ...(row ? copyOf(row, askedQty) : { itemId: null, copy: null, qty: askedQty, location: null }), note: null };
+}
+
+/** The vendor has the card in hand, so their word stands. One that is in no list is taken to be the card asked for. */
+export function stateCondition({ itemId, copy }: ChosenCopy, asked: Ask, condition?: string | null): OfferRow['copy'] {
+  if (!condition) return itemId || condition === undefined ? copy : null;
+  if (copy) return { ...copy, condition };
+  const { card, anyPrinting, variant = null, grade = null } = asked;
+  const printing = anyPrinting ? { set: null, number: null } : { set: card.set, number: card.number };
+  return { name: card.name, ...printing, variant, grade, condition };
 }
 
 export function makeOffer(parties: Parties, terms: Terms, now: IsoTime): OfferRow {
-  const untouched = { ...NOT_ACCEPTED, formerPrices: [], sold: false, ended: null };
-  return { id: randomUUID(), ...parties, ...terms, ...untouched, createdAt: now };
+  const untouched = { ...NOT_ACCEPTED, ...NOTHING_KNOWN_OF_COPY, formerPrices: [], sold: false, ended: null };
+  return { id: randomUUID(), ...parties, ...NO_EXTRA_TERMS, ...terms, ...untouched, createdAt: now };
 }
 
 /** An offer that had ended is made anew. Its collector was told that it was gone, so they have to accept it again. */
 export function changeOffer(offer: OfferRow, terms: Terms): OfferRow {
   requireUnsold(offer);
   const formerPrices = [offer.price, ...offer.formerPrices].filter((price) => price !== terms.price);
-  const renewal = offer.ended && { ...NOT_ACCEPTED, ended: null };
-  return { ...offer, ...terms, ...renewal, formerPrices: formerPrices.slice(0, OFFER_RULES.pricesKept) };
+  return {
+    ...offer,
+    ...NO_EXTRA_TERMS,
+    ...terms,
+    ...(terms.itemId !== offer.itemId && NOTHING_KNOWN_OF_COPY),
+    ...(offer.ended && { ...NOT_ACCEPTED, ended: null }),
+    formerPrices: formerPrices.slice(0, OFFER_RULES.pricesKept),
+  };
 }
 
 export const endOffer = (offer: OfferRow, ending: OfferEnding): OfferRow => ({
@@ -64,7 +102,33 @@ export function acceptOffer(offer: OfferRow, seenPrice = offer.price): OfferRow 
   return { ...offer, accepted: true, acceptedPrice: seenPrice };
 }
 
+export const setOut = (offer: OfferRow, now: IsoTime): OfferRow => ({
+  ...offer,
+  comingUntil: addMs(now, OFFER_RULES.comingMs),
+});
+
 export function takeBackAcceptance(offer: OfferRow): OfferRow {
   requireUnsold(offer);
   return { ...offer, ...NOT_ACCEPTED };
+}
+
+/** The collector has closed the ping or left the show. Their deal stands, and so does an "I got it". */
+export const stopComing = (offer: OfferRow): OfferRow => ({ ...offer, comingUntil: null, heldUntil: null });
+
+/** It counts once, so a repeat does not ask the vendor again. */
+export const sayGotIt = (offer: OfferRow): OfferRow => ({
+  ...stopComing(offer),
+  gotIt: offer.gotIt ?? (offer.accepted ? 'waiting' : null),
+});
+
+/** The vendor has said whether it was sold, or has muted the buyer. */
+export const freeCopy = (offer: OfferRow): OfferRow => ({
+  ...offer,
+  heldUntil: null,
+  gotIt: offer.gotIt && 'answered',
+});
+
+export function dropOverdueClaims(offer: OfferRow, now: IsoTime): OfferRow {
+  const unlessPast = (until: IsoTime | null): IsoTime | null => (until && until > now ? until : null);
+  return { ...offer, comingUntil: unlessPast(offer.comingUntil), heldUntil: unlessPast(offer.heldUntil) };
 }

@@ -1,17 +1,35 @@
-import { OFFER_RULES, type Card } from '@card-show/core';
+import { OFFER_RULES, type AutoAnswer, type Card } from '@card-show/core';
 import { and, desc, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 
-import { isAnyOf } from '../../../db/columns';
+import { isAnyOf, listOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { jsonRows } from '../../../db/jsonRows';
 import { oncePer } from '../../../lib/oncePer';
 import { attendsAsVendor } from '../../shows';
 import { attendances, shows } from '../../shows/schema';
-import { hasLiveStatus, isOpenOffer, offers, pings, type OfferRow } from '../schema';
+import { autoAnswers, hasLiveStatus, isOpenOffer, offers, pings, type OfferRow } from '../schema';
 
 const { placeholder } = sql;
 
-const SHOWN = ['id', 'qty', 'price', 'copy', 'offeredById', 'accepted', 'acceptedPrice', 'sold', 'ended'] as const;
+const SHOWN = [
+  'id',
+  'qty',
+  'price',
+  'copy',
+  'offeredById',
+  'accepted',
+  'acceptedPrice',
+  'sold',
+  'ended',
+  'note',
+  'photoId',
+  'listedAt',
+  'comingUntil',
+  'heldUntil',
+  'gotIt',
+  'othersComing',
+  'spokenFor',
+] as const;
 
 /** What an `Offer` is made from. */
 export type ShownOffer = Pick<OfferRow, (typeof SHOWN)[number]>;
@@ -27,6 +45,14 @@ export async function findOfferOnPing(db: Db, pingId: string, vendorId: string):
   return (await db.select().from(offers).where(isTheirs))[0];
 }
 
+export interface OpenOffer {
+  offer: OfferRow;
+  vendorAttends: boolean;
+  /** Its vendor's, for automatic answers. */
+  settings: AutoAnswer | null;
+  toDealer: boolean;
+}
+
 const selectOpen = oncePer((db: Db) => {
   const showsGoingOn = db
     .select({ id: shows.id })
@@ -34,21 +60,28 @@ const selectOpen = oncePer((db: Db) => {
     .innerJoin(shows, eq(shows.id, attendances.showId))
     .where(and(isAnyOf(attendances.userId, placeholder('vendorIds')), ne(shows.status, 'ended')));
   return db
-    .select({ offer: offers, vendorAttends: attendsAsVendor(sql`offers.vendor_id`, sql`offers.show_id`) })
+    .select({
+      offer: offers,
+      vendorAttends: attendsAsVendor(sql`offers.vendor_id`, sql`offers.show_id`),
+      settings: autoAnswers.settings,
+      toDealer: sql<boolean>`coalesce((select dealer from pings where id = offers.ping_id), ${attendsAsVendor(sql`offers.collector_id`, sql`offers.show_id`)})`,
+    })
     .from(offers)
+    .leftJoin(autoAnswers, eq(autoAnswers.vendorId, offers.vendorId))
     .where(
       and(
         isAnyOf(offers.vendorId, placeholder('vendorIds')),
         sql`${offers.showId} = any(array${showsGoingOn})`,
         isOpenOffer,
+        sql`(${listOf('uuid', placeholder('itemIds'))} is null or ${isAnyOf(offers.itemId, placeholder('itemIds'))})`,
       ),
     )
     .prepare('open_offers');
 });
 
 /** At shows that have not ended. */
-export const findOpenOffers = (db: Db, vendorIds: string[]): Promise<{ offer: OfferRow; vendorAttends: boolean }[]> =>
-  selectOpen(db).execute({ vendorIds });
+export const findOpenOffers = (db: Db, vendorIds: string[], itemIds?: string[]): Promise<OpenOffer[]> =>
+  selectOpen(db).execute({ vendorIds, itemIds: itemIds ?? null });
 
 export const findOpenOffersOnEndedPings = (
   db: Db,
@@ -80,6 +113,15 @@ const upsertOffers = oncePer((db: Db) =>
         acceptedPrice: sql`excluded.accepted_price`,
         sold: sql`excluded.sold`,
         ended: sql`excluded.ended`,
+        location: sql`excluded.location`,
+        listedAt: sql`excluded.listed_at`,
+        note: sql`excluded.note`,
+        comingUntil: sql`excluded.coming_until`,
+        heldUntil: sql`excluded.held_until`,
+        gotIt: sql`excluded.got_it`,
+        photoId: sql`excluded.photo_id`,
+        othersComing: sql`excluded.others_coming`,
+        spokenFor: sql`excluded.spoken_for`,
       },
     })
     .prepare('write_offers'),
@@ -87,4 +129,8 @@ const upsertOffers = oncePer((db: Db) =>
 
 export async function writeOffers(tx: Db, rows: OfferRow[]): Promise<void> {
   if (rows.length > 0) await upsertOffers(tx).execute({ rows: JSON.stringify(rows) });
+}
+
+export async function eraseOfferWordsOf(tx: Db, vendorId: string): Promise<void> {
+  await tx.update(offers).set({ note: null, location: null, photoId: null }).where(eq(offers.vendorId, vendorId));
 }

@@ -7,6 +7,7 @@ import { jsonRows } from '../../../db/jsonRows';
 import { askedKeys, batchedLookup } from '../../../db/lookup';
 import { oncePer } from '../../../lib/oncePer';
 import { users } from '../../auth/schema';
+import { shows, type ShowRow } from '../../shows/schema';
 import { hasLiveStatus, pings, type PingRow } from '../schema';
 import { collectorColumns, type Collector } from './people';
 
@@ -54,6 +55,17 @@ const selectLive = oncePer((db: Db) =>
 export const findLivePings = (db: Db, showId: string, now: IsoTime): Promise<PingWithCollector[]> =>
   selectLive(db).execute({ showId, now });
 
+export const findShowsWithLivePings = (db: Db): Promise<ShowRow[]> =>
+  db
+    .select()
+    .from(shows)
+    .where(
+      and(
+        eq(shows.status, 'live'),
+        sql`exists (select from pings where show_id = shows.id and ${hasLiveStatus} offset 0)`,
+      ),
+    );
+
 const asked = askedKeys({ collectorId: 'uuid', showId: 'uuid' });
 
 /** A collector's latest pings at a show, newest first. */
@@ -99,8 +111,7 @@ export function endOverduePings(tx: Db, now: IsoTime): Promise<EndedPing[]> {
   return endPings(tx, now, inArray(pings.id, overdue));
 }
 
-/** For an account that is being deleted. The pings stay, without their notes, since other people's deals rest on them. */
-export async function forgetPingsOf(tx: Db, userId: string): Promise<void> {
+export async function erasePingNotesOf(tx: Db, userId: string): Promise<void> {
   await tx
     .update(pings)
     .set({ note: null })

@@ -1,0 +1,21 @@
+import type { AskTerms } from '../domains/asks';
+import type { OfferedCopy } from '../domains/offers';
+import { conditionRank } from './conditions';
+
+export type Shortfall = 'lowerCondition' | 'conditionUnknown' | 'variantUnknown' | 'fewer';
+
+/** The ways in which an offer misses what was asked for, or may miss it. A slab's grade stands for its condition. */
+export function shortfallsOf(
+  { copy, qty }: { copy: OfferedCopy | null; qty?: number },
+  asked: Partial<Pick<AskTerms, 'condition' | 'variant' | 'qty'>>,
+): Shortfall[] {
+  const found: Shortfall[] = [];
+  if (asked.condition && copy && !copy.grade && copy.condition !== asked.condition) {
+    const [has, least] = [conditionRank(copy.condition), conditionRank(asked.condition)];
+    if (!has || !least) found.push('conditionUnknown');
+    else if (has < least) found.push('lowerCondition');
+  }
+  if (asked.variant && copy && !copy.variant) found.push('variantUnknown');
+  if (qty && asked.qty && qty < asked.qty) found.push('fewer');
+  return found;
+}
