@@ -21,6 +21,7 @@ export { Page, Scroll } from './Page';
 export { PagedList } from './PagedList';
 export { Divider, Panel } from './Panel';
 export { Pill } from './Pill';
+export { QrCode } from './QrCode';
 export { QueryView } from './QueryView';
 export { Question } from './Question';
 export { SearchField } from './SearchField';

@@ -37,7 +37,7 @@ test('simulated vendors answer the card to try from their stock, in a furnished 
   expect((await collector.events('ping:response')).filter(({ auto }) => auto)).toHaveLength(3);
   const params = { id: show.id };
   const map = await collector.call(showMapRoutes.read, { params });
-  expect([map.tables.length, map.vendors.length, map.binders.length]).toEqual([60, 5, 4]);
+  expect([map.tables.length, map.vendors.length, map.binders.length]).toEqual([60, 8, 4]);
   expect((await collector.call(raffleRoutes.list, { params })).raffles).toMatchObject([{ status: 'open' }]);
   expect((await collector.call(contentRoutes.sponsors)).sponsors).toHaveLength(4);
 });

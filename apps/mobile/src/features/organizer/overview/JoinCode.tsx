@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
-import { Button, Panel, showToast, Text } from '../../../components/ui';
-import { QrCode } from '../../../components/ui/QrCode';
+import { Button, Panel, QrCode, showToast, Text } from '../../../components/ui';
 import { useTask } from '../../../hooks/useTask';
 import { shareLink } from '../../../services/share';
 import { serverUrl } from '../../../services/urls';

@@ -94,7 +94,7 @@ export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props)
       />
       <FormText form={form} name="phone" label={t('roster.phone')} inputMode="tel" autoComplete="off" />
       <FormText form={form} name="notes" label={t('roster.notes')} hint={t('roster.privateHint')} />
-      <SellsField value={sells} onChange={setSells} />
+      <SellsField scroll value={sells} onChange={setSells} />
       <FormNotice form={form} />
       <Stack gap="sm">
         <Button label={vendor ? t('common:save') : t('roster.saveNew')} busy={isSubmitting} onPress={save(false)} />

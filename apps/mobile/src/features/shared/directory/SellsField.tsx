@@ -5,19 +5,32 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../../components/ui';
 import { wareOption } from './wareWords';
 
-export function SellsField({
-  value = [],
-  onChange,
-}: {
+interface Props {
   value?: Ware[];
   onChange: (sells: Ware[]) => void;
-}): ReactElement {
+  /** Two lines that scroll, for a form that has other fields. */
+  scroll?: boolean;
+}
+
+export function SellsField({ value = [], onChange, scroll }: Props): ReactElement {
   const { t } = useTranslation('directory');
   const toggle = (tapped: Ware): void => onChange(wares.filter((ware) => value.includes(ware) !== (ware === tapped)));
   return (
     <>
-      <ChoiceRow label={t('categories')} options={categories.map(wareOption)} value={value} onChange={toggle} />
-      <ChoiceRow label={t('tagsLabel')} options={wareTags.map(wareOption)} value={value} onChange={toggle} />
+      <ChoiceRow
+        scroll={scroll}
+        label={t('categories')}
+        options={categories.map(wareOption)}
+        value={value}
+        onChange={toggle}
+      />
+      <ChoiceRow
+        scroll={scroll}
+        label={t('tagsLabel')}
+        options={wareTags.map(wareOption)}
+        value={value}
+        onChange={toggle}
+      />
     </>
   );
 }
