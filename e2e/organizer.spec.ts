@@ -140,3 +140,31 @@ test('an organizer finds the portal on For You, and is warned of a show that no 
   await expect(app.getByTestId('show-code')).toBeVisible();
   await expect(warning).toBeHidden();
 });
+
+test("a phone's approximate location places no fence, and its photo is shrunk before it is sent", async ({
+  server,
+  openApp,
+}) => {
+  const app = await openApp(await server.organizer(), { path: 'organizer', position: { ...VENUE, accuracyM: 2000 } });
+  await app.getByRole('button', { name: 'Create a show' }).click();
+  await app.getByRole('button', { name: /^Use (my|precise) location/ }).click();
+  await expect(app.getByText('Turn on precise location')).toBeVisible();
+  await expect(app.getByLabel('Centre')).toHaveValue('');
+
+  await choose(app, 'Upload floor plan', {
+    name: 'hall.heic',
+    mimeType: 'image/heic',
+    buffer: Buffer.from('ftypheic'),
+  });
+  await expect(app.getByText('Save it as a JPEG or PNG')).toBeVisible();
+
+  const buffer = await sharp({ create: { width: 8160, height: 6144, channels: 3, background: '#dde' } })
+    .withMetadata({ orientation: 6, exif: { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '41/1 51/1 4/1' } } })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
+  const upload = app.waitForRequest('**/images');
+  await choose(app, 'Upload floor plan', { name: 'hall.jpg', mimeType: 'image/jpeg', buffer });
+  const { format, width, height, exif } = await sharp((await upload).postDataBuffer()!).metadata();
+  expect([format, width, height, exif]).toEqual(['jpeg', 2259, 3000, undefined]);
+  await expect(app.getByRole('button', { name: 'Replace floor plan' })).toBeVisible();
+});

@@ -60,6 +60,19 @@ test('away from the venue, a listed vendor can ask for approval and still use th
   await isInside(app);
 });
 
+test('an approximate location offers the show, and the precise one lets a vendor in', async ({ server, openApp }) => {
+  const person = await server.person();
+  await list(await server.show(), person);
+  const app = await openApp(person, { position: { ...VENUE, lat: VENUE.lat + 0.01, accuracyM: 2000 } });
+  await expect(app.getByText('You may be at a show')).toBeVisible();
+  await app.menu('Vendor');
+  await expect(app.getByTestId('join-as-vendor')).toContainText('Your location is only approximate');
+
+  await app.context().setGeolocation({ latitude: VENUE.lat + 0.002, longitude: VENUE.lng, accuracy: 60 });
+  await app.getByRole('button', { name: 'Use precise location' }).click();
+  await isInside(app);
+});
+
 test('a vendor sets up before the show starts, once the window is open', async ({ server, openApp }) => {
   const show = await server.show({ startsAt: toIso(Date.now() + 2 * HOUR) });
   const person = await server.person();

@@ -7,14 +7,15 @@ const NAVY = '#172033';
 
 const WHILE_IN_USE =
   'Card Show checks which show you are at. Your position is sent only when you enter as a vendor, and is never stored.';
-const ALWAYS = 'Card Show can tell you when you arrive at a show, even while it is closed. This happens on your phone.';
+const ALWAYS =
+  'Card Show can tell you when you arrive at a show while it is in the background. This happens on your phone.';
 
 const firebasePlugins: ExpoConfig['plugins'] = [
   // CocoaPods with static frameworks: Firebase's Swift packages would need every pod to be dynamic.
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
 ];
+const firebaseLinking = { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] };
 
 const config: ExpoConfig = {
   name: 'Card Show',
@@ -79,6 +80,10 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: false,
       },
     ],
+    './config/withForegroundService',
+    // Built with Xcode 27, an app without scenes is stopped at launch. Listed before Firebase so that it runs after:
+    // it removes the line of AppDelegate by which Firebase finds its place.
+    ['expo-build-properties', { ios: { enableSceneSupport: true, ...(hasFirebase && firebaseLinking) } }],
     ...(hasFirebase ? firebasePlugins : []),
     '@bacons/apple-targets',
   ],

@@ -17,7 +17,7 @@ interface OpenOptions {
   /** Within the app, such as "vendor" or "join/ABC234". */
   path?: string;
   /** Where the device is. Location is denied when this is left out. */
-  position?: { lat: number; lng: number } | 'unasked';
+  position?: { lat: number; lng: number; accuracyM?: number } | 'unasked';
   viewport?: BrowserContextOptions['viewport'];
   /** A touch screen, for the helpers in `phone.ts`. */
   touch?: boolean;
@@ -95,7 +95,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
         storageState: { cookies: [], origins: [{ origin: network.url, localStorage }] },
         ...(viewport && { viewport }),
         ...(typeof position === 'object' && {
-          geolocation: { latitude: position.lat, longitude: position.lng },
+          geolocation: { latitude: position.lat, longitude: position.lng, accuracy: position.accuracyM },
           permissions: ['geolocation'],
         }),
       });

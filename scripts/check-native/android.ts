@@ -12,10 +12,13 @@ const PERMISSIONS = [
   'ACCESS_FINE_LOCATION',
   'ACCESS_NETWORK_STATE',
   'CAMERA',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_SPECIAL_USE',
   'INTERNET',
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
+  'WAKE_LOCK',
 ];
 
 /** What Gradle's manifest merger would keep of these manifests' permissions. */
@@ -24,6 +27,17 @@ function mergedPermissions(manifests: string[]): string[] {
   const nameOf = (tag: string): string => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(tag)?.[1] ?? tag;
   const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
   return [...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name)).sort();
+}
+
+function checkForegroundService(manifest: string, dir: string): void {
+  const service = /<service [^>]*"com\.asterinet\.react\.bgactions\.RNBackgroundActionsTask".*?<\/service>/s.exec(
+    manifest,
+  );
+  assert.ok(service, 'The foreground service is not declared');
+  assert.match(service[0], /android:foregroundServiceType="specialUse"/);
+  assert.match(service[0], /"android\.app\.PROPERTY_SPECIAL_USE_FGS_SUBTYPE" android:value="[^"]+"/);
+  const icon = join(dir, 'android/app/src/main/res/drawable-mdpi/notification_icon.png');
+  assert.ok(existsSync(icon), 'The foreground service does not start without its icon');
 }
 
 export function checkAndroid({ dir, firebase, read, linked }: Project): void {
@@ -37,6 +51,14 @@ export function checkAndroid({ dir, firebase, read, linked }: Project): void {
   assert.deepEqual(mergedPermissions([manifest, ...libraries]), PERMISSIONS);
   assert.match(manifest, /android:scheme="cardshow"/);
   assert.match(read('android/gradle.properties'), /^hermesEnabled=true$/m);
+  checkForegroundService(manifest, dir);
+  for (const name of ['react-native-background-actions', 'expo-system-ui'])
+    assert.ok(packages.includes(name), `${name} is not linked`);
+  assert.match(
+    read('android/app/src/main/res/values/strings.xml'),
+    /"expo_system_ui_user_interface_style"[^>]*>light</,
+    "The system's dialogs would follow dark mode",
+  );
 
   assert.deepEqual(
     {

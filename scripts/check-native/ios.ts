@@ -26,6 +26,16 @@ export function checkIos({ firebase, read, linked }: Project): void {
   assert.match(info, /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>location<\/string>\s*<\/array>/);
   assert.match(info, /<string>cardshow<\/string>/);
   assert.doesNotMatch(read('ios/CardShow/CardShow.entitlements'), /<key>/, 'The app needs no entitlement');
+  assert.match(info, /<key>UIUserInterfaceStyle<\/key>\s*<string>Light</);
+
+  const delegate = read('ios/CardShow/AppDelegate.swift');
+  assert.match(
+    info,
+    /<key>UIApplicationSceneManifest<.*<string>EXExpoAppSceneDelegate</s,
+    'There is no scene manifest',
+  );
+  assert.match(delegate, /ExpoReactNativeFactoryProvider/, 'The scene cannot start React Native');
+  assert.doesNotMatch(delegate, /startReactNative/, 'React Native would start twice');
 
   const xcode = read('ios/CardShow.xcodeproj/project.pbxproj').replaceAll('"', '');
   assert.deepEqual(
@@ -39,7 +49,7 @@ export function checkIos({ firebase, read, linked }: Project): void {
     {
       watch: packages.includes('react-native-watch-connectivity'),
       crashlyticsLinked: packages.includes('@react-native-firebase/crashlytics'),
-      firebaseStarted: read('ios/CardShow/AppDelegate.swift').includes('FirebaseApp.configure()'),
+      firebaseStarted: delegate.includes('FirebaseApp.configure()'),
       servicesFile: xcode.includes('GoogleService-Info.plist'),
     },
     { watch: true, crashlyticsLinked: firebase, firebaseStarted: firebase, servicesFile: firebase },

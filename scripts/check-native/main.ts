@@ -43,7 +43,12 @@ const checks: Record<string, () => unknown> = {
     checkBundles(join(scratch, 'bundles')),
 };
 
-for (const [name, check] of Object.entries(checks)) {
+/** `npm run check:native -- projects` runs only the checks with that word in their name. */
+const [word = ''] = process.argv.slice(2);
+const chosen = Object.entries(checks).filter(([name]) => name.includes(word));
+assert.ok(chosen.length > 0, `No check has "${word}" in its name`);
+
+for (const [name, check] of chosen) {
   try {
     await check();
     console.log(`ok      ${name}`);

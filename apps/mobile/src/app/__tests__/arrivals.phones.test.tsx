@@ -26,7 +26,7 @@ async function watching(shows: Show[], options: TestStoreOptions = {}) {
 }
 
 const cross = (eventType: GeofencingEventType, identifier = sampleShow.id) =>
-  phone.runTask({ data: { eventType, region: { identifier } }, error: null });
+  phone.tasks.get(phone.fenceTask)!({ data: { eventType, region: { identifier } }, error: null });
 const { Enter, Exit } = GeofencingEventType;
 
 test('the switch explains first, and then the fences are watched', async () => {
@@ -90,7 +90,7 @@ test('someone who is early is told when the doors open, unless they walk away', 
 test('nothing is raised for a show already joined, or when the task fails', async () => {
   await watching([sampleShow], { me: sampleMe({ attendance: asCollector }) });
   await cross(Enter);
-  await phone.runTask({ data: null, error: { message: 'Location is off' } });
+  await phone.tasks.get(phone.fenceTask)!({ data: null, error: { message: 'Location is off' } });
   expect(phone.tray.size).toBe(0);
 });
 

@@ -55,3 +55,21 @@ test('a build without Firebase reports nothing', async () => {
   await reportCrash(new Error('Broken'));
   expect(mockSdk.recordError).not.toHaveBeenCalled();
 });
+
+// Crashlytics watches the `promise` package, which polyfillPromise.js leaves unused on Hermes.
+test("a release build reports Hermes's unhandled rejections, without what they held", async () => {
+  const track = jest.fn();
+  Object.assign(globalThis, { __DEV__: false, HermesInternal: { enablePromiseRejectionTracker: track } });
+  await startTestStore({ start: launch });
+  Object.assign(globalThis, { __DEV__: true, HermesInternal: undefined });
+  expect(track).toHaveBeenCalledWith(expect.objectContaining({ allRejections: true }));
+
+  const fault = new Error('Broken');
+  for (const reason of [fault, { email: 'robin@example.com' }]) track.mock.calls[0][0].onUnhandled(1, reason);
+  await waitFor(() =>
+    expect(mockSdk.recordError.mock.calls).toEqual([
+      ['sdk', fault],
+      ['sdk', new Error('Unhandled rejection: unexpected')],
+    ]),
+  );
+});

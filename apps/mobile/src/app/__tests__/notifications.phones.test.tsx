@@ -1,17 +1,20 @@
-import { phone, tapOn } from '../../testing/phone';
+import { moveAppTo, phone, pressInBackground, tapOn } from '../../testing/phone';
 
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { problemOfKind, refusedProblem } from '../../lib/problem';
 import { backgrounded } from '../../store/actions';
-import { alertKindToggled, notify, selectAlerts } from '../../store/alerts';
+import { alertKindToggled, alertsRead, notify, selectAlerts } from '../../store/alerts';
 import { forgetSession } from '../../store/session/thunks';
 import { Root } from '../Root';
 import { IN_STOCK, launchVendorPhone, pingFor } from './vendorPhone';
 
 const charizard = pingFor('Charizard', { match: IN_STOCK });
-const have = { name: 'ping:answer', payload: { pingId: charizard.id, answer: 'have', price: 350 } };
+const have = { name: 'ping:answer', payload: { pingId: charizard.id, answer: 'have', price: 350, itemId: 'row' } };
+
+/** Android's launchers count the notifications themselves. */
+const onIcon = (count: number) => (Platform.OS === 'ios' ? count : 0);
 
 async function notifiedVendor() {
   const app = await launchVendorPhone([charizard]);
@@ -19,14 +22,63 @@ async function notifiedVendor() {
   return { ...app, notification: [...phone.tray.values()][0]! };
 }
 
-test("a ping's notification has both buttons, a channel and a badge", async () => {
+test("a ping's notification has both buttons and a badge", async () => {
   const { notification } = await notifiedVendor();
   expect(notification.content.body).toContain('In your inventory (qty 2)');
-  expect(phone.buttons[notification.content.categoryIdentifier!]).toEqual(['Have', "Don't have"]);
-  expect(notification.trigger).toEqual({ channelId: 'pings' });
-  expect(phone.channels.includes('pings')).toBe(Platform.OS === 'android');
-  expect(phone).toMatchObject({ badge: 1, buzzes: 1 });
+  expect(phone.buttons[notification.content.categoryIdentifier!]).toMatchObject([
+    { buttonTitle: 'Have' },
+    { buttonTitle: "Don't have" },
+  ]);
+  expect(phone).toMatchObject({ badge: onIcon(1), buzzes: 1 });
 });
+
+test('no banner covers the open app', async () => {
+  await notifiedVendor();
+  expect(phone.banners).toEqual([]);
+});
+
+test('a ping in the background has a banner and vibrates, also where 0.1.0 made the channels', async () => {
+  if (Platform.OS === 'android') phone.channels.set('pings', { name: 'Incoming pings', importance: 6 });
+  moveAppTo('background');
+  const { notification } = await notifiedVendor();
+  expect(phone).toMatchObject({ banners: [notification.identifier], vibrated: [notification.identifier] });
+  expect(phone.channels.has('pings')).toBe(false);
+});
+
+test("an unanswered ping's notification outlasts an emptied inbox", async () => {
+  const { store } = await notifiedVendor();
+  store.dispatch(alertsRead({}));
+  expect([phone.badge, phone.tray.size]).toEqual([0, 1]);
+});
+
+test("a day's notifications leave room for the next", async () => {
+  const { store } = await launchVendorPhone();
+  for (let deal = 1; deal <= 60; deal++) {
+    store.dispatch(notify({ id: `deal ${deal}`, kind: 'deals', title: 'A deal' }));
+    await new Promise(setImmediate);
+  }
+  expect(phone.tray.has('deal 60')).toBe(true);
+});
+
+test('Have gets through before the system stops the app', async () => {
+  const { server, notification } = await notifiedVendor();
+  moveAppTo('background');
+  server.setOnline(false);
+  server.connection.hurry = () => void setTimeout(() => server.setOnline(true), 20);
+  const answered = waitFor(() => expect(server.commands).toEqual([have]));
+  await Promise.race([pressInBackground(notification, 'have'), answered]);
+  expect(server.commands).toEqual([have]);
+  await answered;
+});
+
+if (Platform.OS === 'android')
+  test('Have is answered by the task alone, when it has started the app', async () => {
+    moveAppTo('background');
+    const { server, notification } = await notifiedVendor();
+    phone.respond = () => undefined;
+    await pressInBackground(notification, 'have');
+    expect(server.commands).toEqual([have]);
+  });
 
 test.each([
   ['have', have.payload],
@@ -92,7 +144,7 @@ test('in the background a ping alerts without waiting for a timer', async () => 
 test('with permission denied, the inbox and the badge still work', async () => {
   phone.notificationsAllowed = false;
   const { store } = await launchVendorPhone([charizard]);
-  await waitFor(() => expect(phone).toMatchObject({ badge: 1, buzzes: 1 }));
+  await waitFor(() => expect(phone).toMatchObject({ badge: onIcon(1), buzzes: 1 }));
   expect(selectAlerts(store.getState())).toHaveLength(1);
   expect(phone.tray.size).toBe(0);
 });
@@ -104,7 +156,7 @@ test('a silenced kind and a quiet alert reach the inbox only', async () => {
   store.dispatch(notify({ id: 'quiet', kind: 'searches', title: 'A search', quiet: true }));
   store.dispatch(notify({ id: 'loud', kind: 'deals', title: 'A deal' }));
   await waitFor(() => expect([...phone.tray.keys()]).toEqual(['loud']));
-  expect(phone.badge).toBe(3);
+  expect(phone.badge).toBe(onIcon(3));
 });
 
 test('the tap that starts the app opens its screen', async () => {

@@ -1,9 +1,11 @@
-import { phone } from '../../testing/phone';
+import { moveAppTo, phone } from '../../testing/phone';
 
 import { waitFor } from '@testing-library/react-native';
 
 import { refusedProblem } from '../../lib/problem';
 import { watchMessages } from '../../services/watch/messages';
+import { alertKindToggled } from '../../store/alerts';
+import { scopeChosen } from '../../store/pings/preferences';
 import { forgetSession } from '../../store/session/thunks';
 import { IN_STOCK, launchVendorPhone, pingFor } from './vendorPhone';
 
@@ -19,6 +21,7 @@ async function askFromWatch(json: string) {
 const charizard = pingFor('Charizard', { match: IN_STOCK, createdAt: '2027-01-01T00:00:00.000Z' });
 
 async function vendorWithPings() {
+  moveAppTo('background');
   const app = await launchVendorPhone([pingFor('Pikachu'), charizard]);
   await waitFor(() => expect(onWatch().pings).toHaveLength(2));
   return app;
@@ -36,6 +39,16 @@ test('the watch lists matches first, and follows the connection', async () => {
   });
   server.setOnline(false);
   expect(onWatch()).toMatchObject({ headline: 'Reconnecting…', canAnswer: false });
+});
+
+test("the watch taps the wrist only for pings that pass the vendor's filters", async () => {
+  const { store } = await vendorWithPings();
+  const alerts = () => onWatch().pings.map((ping) => ping.alerts);
+  expect(alerts()).toEqual([true, true]);
+  store.dispatch(scopeChosen('matches'));
+  expect(alerts()).toEqual([true, false]);
+  store.dispatch(alertKindToggled({ kind: 'pings', on: false }));
+  expect(alerts()).toEqual([false, false]);
 });
 
 test('Have on the watch goes to the server with the price in stock, and comes back as arrived', async () => {

@@ -6,7 +6,7 @@ import { selectOnline } from '../../store/connection';
 import { answerPing } from '../../store/pings/thunks';
 import type { AppThunk } from '../../store/types';
 
-/** About as long as iOS lets an app run after a button has woken it. */
+/** About as long as the system lets an app run after a button or the watch has woken it. */
 const WAKE_UP_MS = 8 * SECOND;
 
 const hurry =

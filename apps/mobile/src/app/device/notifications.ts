@@ -5,7 +5,7 @@ import { goTo } from '../../lib/navigate';
 import { tray } from '../../services/push/notifier';
 import type { NoticeResponse } from '../../services/push/types';
 import { signedOut } from '../../store/actions';
-import { alertReceived, alertsRead, selectInterrupts } from '../../store/alerts';
+import { alertReceived, alertsRead, notify, selectInterrupts } from '../../store/alerts';
 import { selectBadgeCount } from '../../store/badges';
 import type { StartedStore } from '../../store/createStore';
 import { askForNotifications, selectDevice } from '../../store/device';
@@ -17,18 +17,21 @@ import { follow } from './follow';
 async function respond(app: StartedStore, { id, action, destination, pingId }: NoticeResponse): Promise<void> {
   await app.restored;
   app.store.dispatch(alertsRead({ id }));
-  if (action === 'open' || !pingId) return destination && goTo(destination);
+  if (destination) goTo(destination);
+  if (action === 'open' || !pingId) return;
   // Android leaves a notification up after one of its buttons is pressed.
   await tray.withdraw(id);
   const failure = await answerFromOutside(app, pingId, action);
   if (!failure) return;
-  await tray.show({
-    id: `unsent:${pingId}`,
-    kind: 'pings',
-    title: i18n.t('device:answerFailed'),
-    body: failure,
-    destination,
-  });
+  app.store.dispatch(
+    notify({
+      id: `unsent:${pingId}`,
+      kind: 'pings',
+      title: i18n.t('device:answerFailed'),
+      body: failure,
+      destination,
+    }),
+  );
 }
 
 /** Takes down notifications whose buttons would answer a ping that is over or already answered. */
@@ -47,7 +50,7 @@ function withdrawWhenAnswered(app: StartedStore): void {
 /** Turns the PushService's alerts into the system's notifications, and their taps back into actions. */
 export function connectNotifications(app: StartedStore): void {
   const { listen } = app;
-  tray.start((response) => void respond(app, response));
+  tray.start((response) => respond(app, response));
   follow(app, selectBadgeCount, tray.setBadge);
   withdrawWhenAnswered(app);
 

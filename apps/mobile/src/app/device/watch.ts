@@ -8,7 +8,8 @@ import type { Watch, WatchMessage } from '../../services/watch/messages';
 import type { StartedStore } from '../../store/createStore';
 import { selectOnline } from '../../store/connection';
 import { selectClockAhead } from '../../store/pings/clock';
-import { selectRankedPings, usualPrice } from '../../store/pings/incomingSelectors';
+import { selectRankedPings, selectWaitingPings, usualPrice } from '../../store/pings/incomingSelectors';
+import { selectAlertsPaused } from '../../store/pings/preferences';
 import { selectAttendance } from '../../store/session/slice';
 import { answerFromOutside, wakeUp } from './answerFromOutside';
 import { follow } from './follow';
@@ -17,8 +18,8 @@ import { follow } from './follow';
 const MAX_PINGS = 25;
 
 const selectSnapshot = createSelector(
-  [selectRankedPings, selectAttendance, selectOnline, selectClockAhead],
-  (pings, attendance, online, clockAhead): WatchMessage<'WatchSnapshot'> => {
+  [selectRankedPings, selectWaitingPings, selectAlertsPaused, selectAttendance, selectOnline, selectClockAhead],
+  (pings, waiting, paused, attendance, online, clockAhead): WatchMessage<'WatchSnapshot'> => {
     if (!attendance?.booth) return { headline: i18n.t('device:watchAway'), canAnswer: false, pings: [] };
     const { tables } = attendance.booth;
     return {
@@ -33,6 +34,7 @@ const selectSnapshot = createSelector(
           badge: ping.match && badgeLabel(ping.match),
           price: price === null ? null : priceLabel(price, attendance.show.currency, ping.qty),
           answer: ping.myAnswer?.answer === 'withdrawn' ? null : ping.myAnswer?.answer,
+          alerts: !paused && waiting.includes(ping),
           expiresAt: Date.parse(ping.expiresAt) - clockAhead,
         };
       }),

@@ -2,43 +2,21 @@ import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 
-import { i18n } from '../../lib/i18n';
 import { toPermission } from '../permission';
-import { alertKinds } from './pushService';
-import type { NoticeResponse, Notifier, SystemNotice, Tray } from './types';
-
-const PING_CATEGORY = 'ping';
-const BUTTONS = ['have', 'not'] as const;
-
-async function declareChannelsAndButtons(): Promise<void> {
-  const { HIGH, LOW } = Notifications.AndroidImportance;
-  const channels = Platform.OS === 'android' ? [...alertKinds, 'arrivals' as const] : [];
-  await Promise.all([
-    ...channels.map((kind) =>
-      Notifications.setNotificationChannelAsync(kind, {
-        name: i18n.t(`device:channels.${kind}`),
-        importance: kind === 'searches' ? LOW : HIGH,
-      }),
-    ),
-    Notifications.setNotificationCategoryAsync(
-      PING_CATEGORY,
-      BUTTONS.map((identifier) => ({
-        identifier,
-        buttonTitle: i18n.t(`device:buttons.${identifier}`),
-        options: { opensAppToForeground: false },
-      })),
-    ),
-  ]);
-}
+import { channelFor, declareChannels } from './channels';
+import { declareButtons, listenForResponses, PING_CATEGORY } from './responses';
+import type { Notifier, Tray } from './types';
 
 /** Android asks for permission only once a channel exists, and drops a notification whose channel doesn't. */
-let declared: Promise<void> | undefined;
+let declared: Promise<unknown> | undefined;
 
-function readResponse({ actionIdentifier, notification }: Notifications.NotificationResponse): NoticeResponse {
-  const { identifier, content } = notification.request;
-  const { destination, pingId } = (content.data ?? {}) as Partial<SystemNotice>;
-  const action = BUTTONS.find((button) => button === actionIdentifier) ?? 'open';
-  return { id: identifier, destination, pingId, action };
+/** Android drops an app's new notifications once a few dozen are showing, so the oldest make room. */
+const MOST_SHOWN = 20;
+let shownIds: string[] = [];
+
+async function makeRoomFor(id: string): Promise<void> {
+  shownIds = [id, ...shownIds.filter((other) => other !== id)];
+  await Promise.all(shownIds.splice(MOST_SHOWN).map(Notifications.dismissNotificationAsync));
 }
 
 export const notifier: Notifier = {
@@ -51,7 +29,7 @@ export const notifier: Notifier = {
 
 export const tray: Tray = {
   start(onResponse) {
-    declared = declareChannelsAndButtons();
+    declared = Promise.all([Platform.OS === 'android' && declareChannels(), declareButtons()]);
     Notifications.setNotificationHandler({
       // The open app shows a toast in place of the banner. The notification still sounds, and reaches a watch.
       handleNotification: async () => ({
@@ -61,24 +39,14 @@ export const tray: Tray = {
         shouldSetBadge: false,
       }),
     });
-
-    let handled: string | undefined;
-    function handle(response: Notifications.NotificationResponse | null): void {
-      if (!response) return;
-      // The tap that starts the app can arrive both as the last response and as an event.
-      const { date, request } = response.notification;
-      const key = `${request.identifier} ${date} ${response.actionIdentifier}`;
-      Notifications.clearLastNotificationResponse();
-      if (key !== handled) onResponse(readResponse(response));
-      handled = key;
-    }
-    Notifications.addNotificationResponseReceivedListener(handle);
-    handle(Notifications.getLastNotificationResponse());
+    listenForResponses(onResponse);
   },
 
-  async show({ id, kind, title, body, destination, pingId, notBefore }) {
+  async show(notice) {
+    const { id, title, body, destination, pingId, notBefore } = notice;
     await declared;
     if (!(await Notifications.getPermissionsAsync()).granted) return;
+    await makeRoomFor(id);
     const date = notBefore && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(notBefore) };
     await Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -89,7 +57,7 @@ export const tray: Tray = {
         data: { destination, pingId },
         ...(pingId && { categoryIdentifier: PING_CATEGORY }),
       },
-      trigger: { channelId: kind, ...date },
+      trigger: { channelId: channelFor(notice), ...date },
     });
   },
 
@@ -105,7 +73,8 @@ export const tray: Tray = {
   },
 
   async setBadge(count) {
-    await Notifications.setBadgeCountAsync(count);
+    // Android's launchers count the notifications themselves, and there a count of 0 would clear them all.
+    if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
   },
 
   buzz: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),

@@ -19,8 +19,8 @@ export interface NoticeResponse extends Pick<SystemNotice, 'id' | 'destination' 
 
 /** The system's notifications. With permission denied, these calls succeed and nothing shows. */
 export interface Tray {
-  /** Call once, at launch. The listener also hears the tap that started the app. */
-  start(onResponse: (response: NoticeResponse) => void): void;
+  /** Call once, at launch. The listener also hears the tap that started the app, which runs until it settles. */
+  start(onResponse: (response: NoticeResponse) => Promise<void>): void;
   show(notice: SystemNotice): Promise<void>;
   /** Removes one that is showing or waiting. */
   withdraw(id: string): Promise<void>;

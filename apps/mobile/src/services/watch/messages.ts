@@ -16,6 +16,8 @@ const WatchPing = z.object({
   price: z.string().nullish(),
   /** The answer that the server holds. */
   answer: watchAnswerSchema.nullish(),
+  /** Whether it taps the wrist when it first appears. */
+  alerts: z.boolean(),
   /** Epoch milliseconds on the phone's clock. */
   expiresAt: z.number(),
 });

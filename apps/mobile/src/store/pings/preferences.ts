@@ -14,13 +14,15 @@ export interface PingPreferences {
   scope: AlertScope;
   categories: Category[];
   muted: Collector[];
+  /** Whether an Android phone keeps the app running for pings. */
+  whileLocked: boolean;
 }
 
 const MAX_MUTED = 200;
 
 export const pingPreferencesSlice = createSlice({
   name: 'pingPreferences',
-  initialState: { scope: 'all', categories: [], muted: [] } as PingPreferences,
+  initialState: { scope: 'all', categories: [], muted: [], whileLocked: true } as PingPreferences,
   reducers: {
     scopeChosen(state, { payload }: PayloadAction<AlertScope>) {
       state.scope = payload;
@@ -28,6 +30,9 @@ export const pingPreferencesSlice = createSlice({
     categoryToggled(state, { payload }: PayloadAction<Category>) {
       const others = state.categories.filter((category) => category !== payload);
       state.categories = others.length < state.categories.length ? others : [...others, payload];
+    },
+    whileLockedChosen(state, { payload }: PayloadAction<boolean>) {
+      state.whileLocked = payload;
     },
     collectorMuted(state, { payload: { id, displayName } }: PayloadAction<Collector>) {
       state.muted = [{ id, displayName }, ...state.muted.filter((other) => other.id !== id)].slice(0, MAX_MUTED);
@@ -39,7 +44,8 @@ export const pingPreferencesSlice = createSlice({
   selectors: { selectPingPreferences: (preferences) => preferences },
 });
 
-export const { scopeChosen, categoryToggled, collectorMuted, collectorUnmuted } = pingPreferencesSlice.actions;
+export const { scopeChosen, categoryToggled, whileLockedChosen, collectorMuted, collectorUnmuted } =
+  pingPreferencesSlice.actions;
 export const { selectPingPreferences } = pingPreferencesSlice.selectors;
 
 export const isMuted = ({ collector }: IncomingPing, { muted }: PingPreferences): boolean =>

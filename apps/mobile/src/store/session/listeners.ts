@@ -1,13 +1,15 @@
 import { foregrounded, showLeft, synced } from '../actions';
 import { selectOnline } from '../connection';
 import type { Listen } from '../types';
-import { selectMe, selectShowId } from './slice';
+import { selectMe, selectSessionStatus, selectShowId } from './slice';
+import { restoreSession } from './thunks';
 
 export function listenForSession(listen: Listen): void {
   listen({
     actionCreator: foregrounded,
     effect(_action, { dispatch, getState, extra }) {
-      if (selectOnline(getState())) dispatch(synced());
+      if (selectSessionStatus(getState()) === 'unreadable') void dispatch(restoreSession());
+      else if (selectOnline(getState())) dispatch(synced());
       else extra.connection.hurry();
     },
   });

@@ -5,7 +5,8 @@ import { serverEvent, signedIn, signedOut } from '../actions';
 import { accountsApi } from '../endpoints/accounts';
 
 interface Session {
-  status: 'restoring' | 'signedOut' | 'signedIn';
+  /** `unreadable`: the keychain failed, so whether there is a session is unknown. */
+  status: 'restoring' | 'unreadable' | 'signedOut' | 'signedIn';
   /** The last that the server said, kept so that the app opens offline. */
   me: Me | null;
 }
@@ -19,7 +20,12 @@ const { me, updateProfile, changeAlertWords } = accountsApi.endpoints;
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: { status: 'restoring', me: null } as Session,
-  reducers: { leaveAcknowledged: endAttendance },
+  reducers: {
+    leaveAcknowledged: endAttendance,
+    tokenUnreadable(state) {
+      state.status = 'unreadable';
+    },
+  },
   extraReducers: (builder) =>
     builder
       .addCase(signedIn, (state) => {

@@ -8,7 +8,7 @@ import { connectionChanged } from '../connection';
 import { callRoute, sendCommand } from '../server';
 import type { AppThunk } from '../types';
 import { rememberSignOut } from './signOuts';
-import { sessionSlice } from './slice';
+import { selectSessionStatus, sessionSlice } from './slice';
 
 /** Forgets the account on this device, without telling the server. */
 export const forgetSession =
@@ -42,10 +42,12 @@ const startSession =
 
 export const restoreSession =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { storage }) => {
-    // A keychain entry restored from another device's backup cannot be read.
-    const token = await storage.secret.getItem(TOKEN_KEY).catch(() => null);
-    dispatch(token ? startSession(token) : signedOut());
+  async (dispatch, getState, { storage }) => {
+    const token = await storage.secret.getItem(TOKEN_KEY).catch(() => undefined);
+    // Another try has worked meanwhile, or the person has signed out.
+    if (['signedIn', 'signedOut'].includes(selectSessionStatus(getState()))) return;
+    if (token === undefined) dispatch(sessionSlice.actions.tokenUnreadable());
+    else dispatch(token ? startSession(token) : signedOut());
   };
 
 export const signIn =

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { AskSheet, showToast, SwitchRow } from '../../../components/ui';
 import { useNotificationPermission } from '../../../hooks/device';
@@ -28,7 +28,8 @@ export function ArrivalAlertsRow(): ReactElement | null {
     <>
       <SwitchRow
         title={t('arrivals.switch')}
-        detail={t('arrivals.detail')}
+        // On iOS, Expo starts React Native only when a scene connects, so a fence cannot start a closed app.
+        detail={t(Platform.OS === 'ios' ? 'arrivals.detailOnIos' : 'arrivals.detail')}
         value={wanted}
         onChange={(on) => (on ? setExplaining(true) : dispatch(arrivalsWanted(false)))}
       />

@@ -11,12 +11,14 @@ import { signOut } from '../../../store/session/thunks';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { NameStep } from './NameStep';
+import { UnreadableSignIn } from './UnreadableSignIn';
 
 /** Shows sign-in in a screen's place until the person is in, so a link that was opened signed out is still followed. */
 export function RequireSignIn({ children }: { children: ReactNode }): ReactNode {
   const status = useAppSelector(selectSessionStatus);
   const me = useAppSelector(selectMe);
   const focused = useIsFocused();
+  if (status === 'unreadable') return focused && <UnreadableSignIn />;
   if (me && !me.needsName) return <SignedInAs value={me}>{children}</SignedInAs>;
   if (!focused) return null;
   if (status !== 'signedIn') return <SignInSteps />;

@@ -32,28 +32,24 @@ export function PasscodeOrApproval({ join, entry, why }: Props): ReactElement {
     const fix = await locate({ ask: true, precise });
     if (fix.status === 'found') await join.enterFrom(fix.position);
   });
+  const otherWays = t(hasPasscode ? 'withPasscode' : 'withoutPasscode');
   return (
     <>
-      <Text tone="soft">{`${t(why)} ${t(hasPasscode ? 'withPasscode' : 'withoutPasscode')}`}</Text>
+      <Text tone="soft">{precise ? t(why) : `${t(why)} ${otherWays}`}</Text>
+      {precise && <Button icon="locate" label={t('usePrecise')} busy={recheck.busy} onPress={recheck.run} />}
       {hasPasscode && <PasscodeForm join={join} />}
       {waiting ? (
         <WaitingRequest entry={entry} message={t('waiting')} />
       ) : (
         <Button
-          kind={hasPasscode ? 'secondary' : 'primary'}
+          kind={hasPasscode || precise ? 'secondary' : 'primary'}
           label={t('request')}
           busy={request.busy}
           onPress={request.run}
         />
       )}
-      {why !== 'outsideWindow' && permission !== 'denied' && (
-        <Button
-          kind="quiet"
-          size="small"
-          label={t(precise ? 'usePrecise' : 'recheck')}
-          busy={recheck.busy}
-          onPress={recheck.run}
-        />
+      {why !== 'outsideWindow' && !precise && permission !== 'denied' && (
+        <Button kind="quiet" size="small" label={t('recheck')} busy={recheck.busy} onPress={recheck.run} />
       )}
     </>
   );

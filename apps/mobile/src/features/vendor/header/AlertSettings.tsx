@@ -1,8 +1,9 @@
 import { categories } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
-import { Button, ChoiceRow, FieldFrame, ItemRow, SwitchRow } from '../../../components/ui';
+import { Button, ChoiceRow, FieldFrame, ItemRow, SwitchRow, Text } from '../../../components/ui';
 import { useNotificationPermission } from '../../../hooks/device';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { categoryLabel } from '../../../lib/cardLabel';
@@ -14,13 +15,14 @@ import {
   scopeChosen,
   selectAlertsPaused,
   selectPingPreferences,
+  whileLockedChosen,
 } from '../../../store/pings/preferences';
 import { AlertWords } from './AlertWords';
 
 export function AlertSettings(): ReactElement {
-  const { t } = useTranslation('vendor');
+  const { t } = useTranslation(['vendor', 'device']);
   const dispatch = useAppDispatch();
-  const { scope, categories: chosen, muted } = useAppSelector(selectPingPreferences);
+  const { scope, categories: chosen, whileLocked, muted } = useAppSelector(selectPingPreferences);
   const notifications = useNotificationPermission();
   return (
     <>
@@ -30,6 +32,19 @@ export function AlertSettings(): ReactElement {
         value={useAppSelector(selectAlertsPaused)}
         onChange={(paused) => dispatch(alertKindToggled({ kind: 'pings', on: !paused }))}
       />
+      {Platform.OS === 'android' && notifications.permission === 'granted' && (
+        <SwitchRow
+          title={t('device:whileLocked.switch')}
+          detail={t('device:whileLocked.detail')}
+          value={whileLocked}
+          onChange={(on) => dispatch(whileLockedChosen(on))}
+        />
+      )}
+      {Platform.OS === 'ios' && (
+        <Text size="detail" tone="soft">
+          {t('device:whileLocked.onIos')}
+        </Text>
+      )}
       <ChoiceRow
         label={t('settings.scope')}
         options={alertScopes.map((value) => ({ value, label: t(`settings.scopes.${value}`) }))}

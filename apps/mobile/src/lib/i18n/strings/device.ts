@@ -8,9 +8,10 @@ export const device = {
   arrivals: {
     switch: 'Tell me when I reach a show',
     detail: 'Works while the app is closed',
+    detailOnIos: 'Works while the app is in the background, until you or iOS close it',
     askTitle: 'Use your location in the background?',
     askBody:
-      'Your phone watches for nearby shows by itself, even while Card Show is closed, and sends your position nowhere. Choose "Always" or "Allow all the time" when it asks.',
+      'Your phone watches for nearby shows by itself, and sends your position nowhere. Choose "Always" or "Allow all the time" when it asks.',
     refused: 'Set location to "Always" in your phone\'s settings, then try again',
     title: "You're at {{show}}",
     body: 'Tap to join',
@@ -27,6 +28,18 @@ export const device = {
     messages: 'Messages',
     raffles: 'Raffles',
     arrivals: 'Arriving at a show',
+    whileOpen: 'While the app is open',
+  },
+  whileLocked: {
+    switch: 'Get pings while the phone is locked',
+    detail: 'Uses more battery until you leave the show',
+    title: 'Listening for pings',
+    body: 'To stop, open Ping alerts or leave the show',
+    onIos: 'An iPhone gets pings only while Card Show is on screen. Keep Incoming open: it stays awake.',
+  },
+  keychain: {
+    title: "Can't open your account",
+    body: 'Nothing is lost. Try again, or restart your phone',
   },
   buttons: { have: 'Have', not: "Don't have" },
   answerFailed: "Your answer didn't get through",

@@ -83,7 +83,7 @@ export const shows = {
     outsideFence: "You aren't at the venue.",
     noPosition: "We couldn't confirm that you're at the venue.",
     roughPosition:
-      "Your location is only approximate. Precise location, in your phone's settings, lets you in at the venue.",
+      "Your location is only approximate. To walk straight in at the venue, allow precise location in your phone's settings.",
     withPasscode: 'Enter the vendor passcode, or request approval.',
     withoutPasscode: 'Request approval from the organizer.',
     businessName: 'Business name',
