@@ -17,7 +17,8 @@ import { follow } from './follow';
 async function respond(app: StartedStore, { id, action, destination, pingId }: NoticeResponse): Promise<void> {
   await app.restored;
   app.store.dispatch(alertsRead({ id }));
-  if (destination) goTo(destination);
+  // On iOS the buttons open the app too.
+  if (destination && (action === 'open' || Platform.OS === 'ios')) goTo(destination);
   if (action === 'open' || !pingId) return;
   // Android leaves a notification up after one of its buttons is pressed.
   await tray.withdraw(id);
