@@ -139,9 +139,9 @@ const newWants = (more?: object) => (s: Scene) => ({ body: { ids: [s.replies['PO
 const wants = [
   unseen('collector', 'POST /wants/previews', () => ({ body: { text: '2 Charizard' } })),
   unseen('collector', 'POST /wants/file-previews', () => ({ query: {}, file: '2 Charizard' })),
-  unseen('collector', 'POST /wants', ({ cardId }) => ({ body: { wants: [{ cardId }] } })),
-  unseen('collector', 'PATCH /wants', newWants({ got: 1 })),
-  unseen('collector', 'POST /wants/remove', newWants()),
+  step('collector', 'POST /wants', ({ cardId }) => ({ body: { wants: [{ cardId }] } })),
+  step('collector', 'PATCH /wants', newWants({ got: 1 })),
+  step('collector', 'POST /wants/remove', newWants()),
 ];
 
 const floor = [

@@ -13,6 +13,7 @@ export const anyPrintingLabel = ({ category }: AskedCard['card']): string =>
 export const askDetails = ({ card, anyPrinting }: AskedCard): string =>
   anyPrinting
     ? joinFacts(
+        card.category === 'comics' && cardDetails({ number: card.number }),
         anyPrintingLabel(card),
         categoryLabel(card.category),
         card.language !== 'en' && cardDetails({ language: card.language }),

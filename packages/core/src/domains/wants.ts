@@ -59,9 +59,14 @@ export function editedWant<W extends AskTerms & Pick<Want, 'maxPrice' | 'got'>>(
 }
 
 /** One wanted card of a pasted list. `card` is null where `text` could not be read, and `words` would search for it. */
-const wantLineSchema = askSchema
-  .required()
-  .extend({ text: z.string(), words: z.string(), card: foundCardSchema.nullable(), maxPrice: z.number().nullable() });
+const wantLineSchema = askSchema.required().extend({
+  text: z.string(),
+  words: z.string(),
+  /** Why it could not be read, where it is not that no card fits. */
+  problem: z.string().optional(),
+  card: foundCardSchema.nullable(),
+  maxPrice: z.number().nullable(),
+});
 export type WantLine = z.infer<typeof wantLineSchema>;
 
 const wantPreviewSchema = z.object({

@@ -71,6 +71,7 @@ function candidatesIn(index: SearchIndex, { q, sets, number }: CardLookup, withS
   const { table, prior } = index;
   const query = readQuery(q, table.category);
   for (const token of query.tokens) token.spelledOut = !withSlips || token.text.length < SLIPS_FROM_LENGTH;
+  if (withSlips && query.tokens.every(({ spelledOut }) => spelledOut)) return [];
   const required = requiredTokens(query);
   const hits = required !== 0 && findHits(index, query, required);
   if (!hits) return [];

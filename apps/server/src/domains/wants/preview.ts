@@ -11,8 +11,9 @@ import {
   type WantPreview,
 } from '@card-show/core';
 
-import type { Context } from '../../context/context';
+import type { Actor, Context } from '../../context/context';
 import { oncePer } from '../../lib/oncePer';
+import { Quota } from '../../lib/quota';
 import { Refusal } from '../../lib/refusal';
 import { problemAsValue } from '../../lib/sheets/problem';
 import { startThread } from '../../lib/threads';
@@ -24,12 +25,17 @@ import { MAX_LINE_LENGTH, readLines } from './reading/lines';
 import { readTable } from './reading/table';
 
 const SKIPPED_SHOWN = 100;
+/** A list is hundreds of searches, on the thread that everyone's searches share. */
+const LISTS_AT_ONCE = 8;
+
+const readings = oncePer<Context, Quota>(() => new Quota(LISTS_AT_ONCE));
 
 const shown = (text: string): string => toOneLine(text.slice(0, MAX_LINE_LENGTH));
 
 function asLine(entry: Entry, found: IdentifiedCard | null): WantLine {
   const { words = '', asSearch = words, finish = '', qty = 1, maxPrice = null } = entry;
-  const card = found && qty <= MAX_ASKED_QTY ? found.card : null;
+  const problem = qty > MAX_ASKED_QTY ? `You can ask for up to ${MAX_ASKED_QTY} copies` : entry.problem;
+  const card = found && !problem ? found.card : null;
   const typed = card && askedTerms(`${asSearch} ${finish}`, card);
   // A finish that all of this printing's variants have may still tell other printings apart.
   const isImplied = !found?.byNameAlone && card?.variants.length === 1;
@@ -40,13 +46,19 @@ function asLine(entry: Entry, found: IdentifiedCard | null): WantLine {
     text: shown(entry.text),
     words: shown(words || entry.text).slice(0, MAX_QUERY_LENGTH),
     qty: Math.min(qty, MAX_ASKED_QTY),
+    problem,
     card,
     maxPrice,
   };
 }
 
 /** What a pasted list would add. A line that names no card for certain is kept, with none. */
-export async function previewWants(ctx: Context, pasted: string, category?: Category | null): Promise<WantPreview> {
+export async function previewWants(
+  ctx: Context,
+  actor: Actor,
+  pasted: string,
+  category?: Category | null,
+): Promise<WantPreview> {
   const text = pasted.replace(/^\uFEFF/, '').replace(/\r\n?|[\u2028\u2029]/g, '\n');
   const list = problemAsValue(() => readTable(text) ?? readLines(text));
   if ('problem' in list) throw new Refusal('BAD_WANT_FILE', list.problem);
@@ -56,7 +68,9 @@ export async function previewWants(ctx: Context, pasted: string, category?: Cate
       `This has more than ${WANT_RULES.maxCards} cards, which is all that a want list holds. Leave some out`,
     );
   }
-  const found = await findCards(ctx, list.entries, category);
+  const release = readings(ctx).take(actor.id);
+  if (!release) throw new Refusal('RATE_LIMITED', 'Your other lists are still being read. Try again in a moment');
+  const found = await findCards(ctx, list.entries, category).finally(release);
   return {
     lines: list.entries.map((entry, at) => asLine(entry, found[at] ?? null)),
     skipped: list.skipped.slice(0, SKIPPED_SHOWN).map(shown),
@@ -69,8 +83,13 @@ const decoder = oncePer((ctx: Context) => {
   return thread.api;
 });
 
-export async function previewWantFile(ctx: Context, file: Buffer, category?: Category | null): Promise<WantPreview> {
+export async function previewWantFile(
+  ctx: Context,
+  actor: Actor,
+  file: Buffer,
+  category?: Category | null,
+): Promise<WantPreview> {
   const decoded = await decoder(ctx).decodeList(file);
   if ('problem' in decoded) throw new Refusal('BAD_WANT_FILE', decoded.problem);
-  return previewWants(ctx, decoded.text, category);
+  return previewWants(ctx, actor, decoded.text, category);
 }

@@ -8,6 +8,6 @@ export const wantEndpoints = [
   on(routes.add, async ({ ctx, actor, body }) => ({ wants: await addWants(ctx, actor, body.wants) })),
   on(routes.edit, ({ ctx, actor, body }) => editWants(ctx, actor, body)),
   on(routes.remove, ({ ctx, actor, body }) => removeWants(ctx, actor, body.ids)),
-  on(routes.preview, ({ ctx, body }) => previewWants(ctx, body.text, body.category)),
-  on(routes.previewFile, ({ ctx, query, body }) => previewWantFile(ctx, body, query.category)),
+  on(routes.preview, ({ ctx, actor, body }) => previewWants(ctx, actor, body.text, body.category)),
+  on(routes.previewFile, ({ ctx, actor, query, body }) => previewWantFile(ctx, actor, body, query.category)),
 ];

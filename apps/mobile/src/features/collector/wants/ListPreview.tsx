@@ -49,7 +49,7 @@ function PreviewLine({ line, onPress }: { line: Line; onPress: () => void }): Re
               {text}
             </Text>
             <Text size="detail" tone="caution">
-              {t('unread')}
+              {line.problem ?? t('unread')}
             </Text>
           </Stack>
         </Inline>

@@ -2,7 +2,7 @@ import type { AskTerms, Want } from '@card-show/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AskLine, CardLine } from '../../../components/cards';
+import { askedCard, AskLine, CardLine } from '../../../components/cards';
 import { Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { cardTitle } from '../../../lib/cardLabel';
@@ -24,7 +24,7 @@ export function WantedCard({ want, tickedOff, children }: Props): ReactElement {
   const currency = useAppSelector(selectCurrency);
   const { card, qty, variant, maxPrice } = want;
   return (
-    <CardLine card={want.anyPrinting ? { category: card.category } : card} variant={variant}>
+    <CardLine card={askedCard(want)} variant={variant}>
       <Text medium tone={tickedOff ? 'soft' : 'plain'} style={tickedOff && { textDecorationLine: 'line-through' }}>
         {qty > 1 ? `${qty} × ${cardTitle(card)}` : cardTitle(card)}
       </Text>

@@ -40,7 +40,7 @@ export function PrintingRow({
       {first && leadsName && onPickAny && (
         <Tappable
           role="button"
-          aria-label={`${anyPrintingLabel(card)}: ${cardTitle(card)}`}
+          aria-label={`${anyPrintingLabel(card)}: ${cardTitle(card)}, ${categoryLabel(card.category)}`}
           onPress={() => onPickAny(card)}
           style={({ pressed }) => [styles.printing, pressed && styles.pressed]}
         >

@@ -108,6 +108,7 @@ test.each([
     '1 ピカチュウ|pokemon',
     expect.stringMatching(/^\? many.Sol Ring/),
   ]);
+  expect(lines[2].problem).toContain('Quantity "many"');
 });
 
 test('refuses more than 500 cards, and a file that is no list', async () => {

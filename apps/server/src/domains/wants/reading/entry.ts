@@ -4,6 +4,8 @@ import type { AskTerms, Category } from '@card-show/core';
 export interface Entry {
   /** What the collector is shown of it. */
   text: string;
+  /** What is wrong with one of its cells. */
+  problem?: string;
   /** Left out where the list gives no count. */
   qty?: number;
   /** Its name, and whatever else a search for it would say. */

@@ -44,7 +44,7 @@ function* lookupsFor({ catalog }: Reader, entry: Entry, game: Category | null | 
 
 async function findCard(reader: Reader, entry: Entry, game?: Category | null): Promise<IdentifiedCard | null> {
   const { words = '', set = '', number = '' } = entry;
-  if (!(words || number) || (words + set + number).length > MAX_LINE_LENGTH) return null;
+  if (entry.problem || !(words || number) || (words + set + number).length > MAX_LINE_LENGTH) return null;
   for (const lookup of lookupsFor(reader, entry, entry.category ?? game)) {
     const found = await reader.searcher.identify(lookup);
     if (found) return found;

@@ -43,12 +43,16 @@ function gradingOf(cells: Cells): Entry['terms'] {
 }
 
 function entryOf(cells: Cells, text: string, mark: DecimalMark): Entry {
+  if (/^(?:grand )?totals?:?$/i.test(cells.name ?? '')) return { text, qty: 0 };
   const qty = cells.qty ? readQty(cells.qty) : 1;
   const maxPrice = readPrice(stated(cells.maxPrice), mark);
   const grading = gradingOf(cells);
   const condition = stated(cells.condition);
-  if (qty instanceof RowFault || maxPrice instanceof RowFault || !grading || (condition && !conditionRank(condition)))
-    return { text };
+  if (qty instanceof RowFault) return { text, words: cells.name, problem: qty.message };
+  const faulty = (problem: string): Entry => ({ text, qty, words: cells.name, problem });
+  if (maxPrice instanceof RowFault) return faulty(maxPrice.message);
+  if (!grading) return faulty('Its grade is not clear. Write one like PSA 9');
+  if (condition && !conditionRank(condition)) return faulty('Its condition is not clear. Write one like Near Mint');
 
   const game = gameOf(cells.game ?? '');
   const language = languageOf(stated(cells.language));
@@ -87,7 +91,7 @@ export function readTable(text: string): ListEntries | undefined {
     .sort((a, b) => a.line - b.line)
     .map((row) => {
       const written = lines[row.line - 1] ?? '';
-      return 'cells' in row ? entryOf(row.cells, written, mark) : { text: written };
+      return 'cells' in row ? entryOf(row.cells, written, mark) : { text: written, problem: row.message };
     });
   return {
     entries: entries.filter(({ qty }) => qty !== 0),
