@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { categoryTints, colors, foilBands, fonts, space } from '../../theme';
-import { Icon, type IconName } from '../ui';
+import { Icon, useTextScale, type IconName } from '../ui';
 import { tileFace, type TileCard } from './tileFace';
 
 const MARKS: Record<Category | 'unknown', IconName> = {
@@ -44,9 +44,7 @@ export function CardTile({ card, variant, size = 'small', photo }: Props): React
 
   const { number, foil, alternateArt, firstEdition } = tileFace(card, variant);
   const color = alternateArt ? colors.white : ink;
-  const paint = alternateArt
-    ? { backgroundColor: ink, borderColor: ink }
-    : { backgroundColor: ground, borderColor: edge };
+  const paint = { backgroundColor: alternateArt ? ink : ground, borderColor: edge };
   return (
     <View aria-hidden testID="card-tile" style={[styles.tile, frame, paint]}>
       {foil && <View style={[styles.sheen, foilBands[foil], alternateArt && styles.faint]} />}
@@ -68,12 +66,16 @@ export function CardTile({ card, variant, size = 'small', photo }: Props): React
   );
 }
 
+/** From this text size on, the words need the whole width, and go under the tile. */
+const STACKED_FROM = 1.5;
+
 /** A card's tile, with words about it at its right. */
 export function CardLine({ children, ...tile }: Props & { children: ReactNode }): ReactElement {
+  const isStacked = useTextScale() >= STACKED_FROM;
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, !isStacked && styles.across]}>
       <CardTile {...tile} />
-      <View style={styles.words}>{children}</View>
+      <View style={[styles.words, !isStacked && styles.beside]}>{children}</View>
     </View>
   );
 }
@@ -103,6 +105,8 @@ const styles = StyleSheet.create({
     color: colors.white,
     backgroundColor: colors.navy,
   },
-  line: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1, minWidth: 0, justifyContent: 'center', gap: 2 },
+  line: { columnGap: space.md, rowGap: space.xs },
+  across: { flexDirection: 'row' },
+  beside: { flex: 1, minWidth: 0 },
+  words: { justifyContent: 'center', gap: 2 },
 });

@@ -7,6 +7,7 @@ import { colors, HEADER_TEXT_SCALE, radii, sizes, space, tones, type Tone } from
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 
 export interface Figure {
   label: string;
@@ -39,6 +40,7 @@ const LONG_HEADLINE = 44;
 export function NavyHeader(props: Props): ReactElement {
   const { headline, kicker, subline, tone, figures = [], action, picture, back, compact, children } = props;
   const { t } = useTranslation();
+  const textScale = useTextScale();
   const growth = { maxFontSizeMultiplier: compact ? HEADER_TEXT_SCALE : undefined };
   const heading = (
     <Text
@@ -71,7 +73,7 @@ export function NavyHeader(props: Props): ReactElement {
         {!!action && <View style={styles.action}>{action}</View>}
       </View>
       {!compact && (
-        <Inline gap="lg">
+        <Inline gap="lg" wrap={textScale > 1}>
           {picture}
           {heading}
         </Inline>

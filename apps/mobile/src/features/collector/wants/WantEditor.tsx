@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { askedCard, CardTile } from '../../../components/cards';
 import { Button, FormNotice, FormText, ItemRow, Stepper, submitWith, useSchemaForm } from '../../../components/ui';
 import { useAttendance } from '../../../hooks/session';
 import { useTypedPrice } from '../../../hooks/useTypedPrice';
@@ -67,6 +68,7 @@ export function WantEditor({ want, words, saveLabel, onSave, children }: Props):
   return (
     <>
       <ItemRow
+        leading={<CardTile card={askedCard({ ...chosen, card })} variant={chosen.variant} />}
         title={cardTitle(card)}
         detail={askDetails({ ...chosen, card })}
         trailing={
