@@ -42,7 +42,7 @@ export function sendAnnouncement(
 }
 
 export async function listAnnouncements({ db }: Context, actor: Actor, showId: string): Promise<SentMessage[]> {
-  const show = await requireOwnShow(db, actor, showId);
+  await requireOwnShow(db, actor, showId);
   return findAnnouncements(db, showId);
 }
 
