@@ -26,7 +26,7 @@ test('acceptance 5: of three rows, two are imported and the one without a name i
 
   await chooseFile(
     app,
-    'Choose a CSV file',
+    'Choose a file',
     template('Charizard,Base Set,4/102,Unlimited Holo,PSA,10,1,9000', ',Jungle,60,,,,1,', 'Pikachu,Jungle,60,,,,3,4.5'),
   );
   await expect(app.getByTestId('preview-inStock')).toHaveText('2In stock');
@@ -51,7 +51,7 @@ test('acceptance 4: a PSA 10 in stock gives the badge to a ping for the PSA 10, 
   const [vendor, collector] = [await server.vendor(show), await server.collector(show)];
   const app = await openApp(vendor, { path: 'vendor' });
   await app.getByRole('tab', { name: 'Inventory' }).click();
-  await chooseFile(app, 'Choose a CSV file', template('Charizard,Base Set,4/102,,PSA,10,1,9000'));
+  await chooseFile(app, 'Choose a file', template('Charizard,Base Set,4/102,,PSA,10,1,9000'));
   await app.getByRole('button', { name: 'Import 1 item' }).click();
   await expect(app.getByText('1 item · 1 copy')).toBeVisible();
   await app.getByRole('tab', { name: 'Incoming' }).click();
@@ -74,8 +74,8 @@ test('a refused file changes nothing, and a replacement says what it replaces', 
   await vendor.call(inventoryRoutes.confirm, { params });
   const app = await openApp(vendor, { path: 'inventory' });
 
-  await chooseFile(app, 'Import a new CSV file', 'PK\x03\x04', 'stock.xlsx');
-  await expect(app.getByRole('alert')).toContainText('This is a workbook');
+  await chooseFile(app, 'Import a new file', 'PK\x03\x04', 'stock.xlsx');
+  await expect(app.getByRole('alert')).toContainText('This is a damaged workbook');
   await expectAccessible(app);
   const [download] = await Promise.all([
     app.waitForEvent('download'),
@@ -113,7 +113,7 @@ test('20,000 rows can be searched offline, after a restart', async ({ server, op
   }).toPass();
   await app.getByRole('textbox', { name: 'Search your inventory' }).fill('card 19999');
   await expect(app.getByTestId('stock-row').filter({ visible: true })).toContainText(['Card 19999']);
-  await expect(app.getByRole('button', { name: 'Import a new CSV file' })).toBeDisabled();
+  await expect(app.getByRole('button', { name: 'Import a new file' })).toBeDisabled();
 });
 
 const SINGLES = [
@@ -149,7 +149,7 @@ test('a walk-up sale made offline is sent once, reaches a second device, and sur
   await expect(second.getByText('2 items · 15 copies')).toBeVisible();
   expect((await current(vendor)).recentSales).toMatchObject([{ price: 412.37 }]);
 
-  await chooseFile(app, 'Import a new CSV file', SINGLES);
+  await chooseFile(app, 'Import a new file', SINGLES);
   await expect(app.getByText('Columns that are not used: cost.')).toBeVisible();
   await expect(app.getByText('The file still has 1 copy that you have sold: Charizard.')).toBeVisible();
   await press(app, 'Import 3 items');
@@ -178,7 +178,7 @@ test('at home, a vendor adds a card and a list, edits an item, sets a price rule
   await press(app, 'Add to stock');
   await expect(rowOf(app, 'PSA 9')).toContainText('1250.00');
 
-  await chooseFile(app, 'Import a new CSV file', SINGLES, 'Singles.csv');
+  await chooseFile(app, 'Import a new file', SINGLES, 'Singles.csv');
   await app.getByRole('radio', { name: 'Add as another list' }).click();
   await press(app, 'Import 3 items');
   await rowOf(app, 'Pikachu').click();

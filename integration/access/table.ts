@@ -68,6 +68,7 @@ export const TABLE: Record<string, Rule> = {
   'GET /catalog/credits': rule(SIGNED_IN),
   'GET /inventory': rule(SIGNED_IN),
   'POST /inventory/imports': rule(SIGNED_IN, () => ({ file: STOCK_FILE.replace(/[\d.]+\n/, '1\n') })),
+  'PUT /inventory/picks/:id': rule(SIGNED_IN, () => ({ params: { id: '0'.repeat(32) }, body: { cardId: null } })),
   'POST /inventory/imports/:id/confirm': rule(only('NO_SUCH_IMPORT', 'vendor'), about('importId')),
   'GET /cards?at=home': rule(SIGNED_IN, () => ({ query: { q: 'token' } })),
   'GET /inventory/changes': rule(only('NO_SUCH_LIST', 'vendor'), ({ listKey }) => ({ query: { list: listKey } })),

@@ -16,6 +16,7 @@ export interface Problem {
   message: string;
   code?: RefusalCode;
   fields?: Record<string, string>;
+  details?: object;
 }
 
 export const problemOfKind = (kind: Exclude<Problem['kind'], 'refused'>): Problem => ({
@@ -23,11 +24,17 @@ export const problemOfKind = (kind: Exclude<Problem['kind'], 'refused'>): Proble
   message: i18n.t(`problem.${kind}`),
 });
 
-export const refusedProblem = ({ code, message, fields }: Partial<RefusalBody> & { code: RefusalCode }): Problem => ({
+export const refusedProblem = ({
+  code,
+  message,
+  fields,
+  details,
+}: Partial<RefusalBody> & { code: RefusalCode }): Problem => ({
   kind: 'refused',
   code,
   message: message ?? refusals[code][1],
   ...(fields && { fields }),
+  ...(details && { details }),
 });
 
 const isProblem = (thrown: unknown): thrown is Problem =>

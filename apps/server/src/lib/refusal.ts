@@ -8,6 +8,7 @@ export class Refusal extends Error {
     readonly code: RefusalCode,
     message: string = refusals[code][1],
     readonly fields?: Record<string, string>,
+    readonly details?: object,
   ) {
     super(message);
     this.status = refusals[code][0];
@@ -26,7 +27,7 @@ export class Refusal extends Error {
   }
 
   get body(): RefusalBody {
-    return { code: this.code, message: this.message, fields: this.fields };
+    return { code: this.code, message: this.message, fields: this.fields, details: this.details };
   }
 }
 

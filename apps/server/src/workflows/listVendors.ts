@@ -35,9 +35,15 @@ export async function readRoster({ db }: Context, actor: Actor, showId: string):
 export const findWholeLabels = async (db: Db, showId: string): Promise<string[]> =>
   (await findTables(db, showId)).map(({ label }) => label).filter(holdsSeparator);
 
-export async function previewRoster(ctx: Context, actor: Actor, showId: string, file: Buffer): Promise<RosterPreview> {
+export async function previewRoster(
+  ctx: Context,
+  actor: Actor,
+  showId: string,
+  file: Buffer,
+  sheet?: string,
+): Promise<RosterPreview> {
   const { vendors: roster } = await readRoster(ctx, actor, showId);
-  return readRosterFile(ctx, file, { roster, wholeLabels: await findWholeLabels(ctx.db, showId) });
+  return readRosterFile(ctx, file, { roster, wholeLabels: await findWholeLabels(ctx.db, showId) }, sheet);
 }
 
 /** Gives each vendor in these rows one listed or approved entry. Of several rows with one email, the last has the name. */

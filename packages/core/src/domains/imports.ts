@@ -2,7 +2,11 @@ import * as z from 'zod';
 
 import { idField } from '../protocol/fields';
 import { MINUTE } from '../rules/time';
+import { cardSchema } from './cards';
+import { fileLayoutSchema } from './fileLayout';
 import { listNameField, STOCK_RULES, stockItemSchema } from './stock';
+
+export * from './fileLayout';
 
 export const IMPORT_RULES = {
   maxBytes: 10 * 1024 * 1024,
@@ -12,6 +16,8 @@ export const IMPORT_RULES = {
   maxQty: STOCK_RULES.maxQty,
   listedErrors: 1_000,
   listedSold: 20,
+  listedUnrecognised: 200,
+  maxPicks: 10_000,
   sampleRows: 5,
   /** How long a preview can be confirmed. */
   previewMs: 60 * MINUTE,
@@ -38,6 +44,18 @@ const replacedListSchema = z.object({
 });
 export type ReplacedList = z.infer<typeof replacedListSchema>;
 
+/** The rows that write one card in a way that the catalogue does not know. Its `id` stands for that wording. */
+const unrecognisedSchema = stockItemSchema.extend({
+  /** The file's estimate or cost, by which a row with no price takes its place in the list. */
+  worth: z.number().optional(),
+  rowCount: z.number(),
+  /** False for a proxy, which never matches the real card. */
+  canPick: z.boolean(),
+  /** The card that the vendor has said it is. */
+  picked: cardSchema.nullable(),
+});
+export type UnrecognisedRow = z.infer<typeof unrecognisedSchema>;
+
 export const importPreviewSchema = z.object({
   id: idField,
   format: z.string(),
@@ -53,6 +71,9 @@ export const importPreviewSchema = z.object({
   errors: z.array(z.object({ line: z.number(), message: z.string() })),
   unusedColumns: z.array(z.string()),
   sample: z.array(stockItemSchema),
+  layout: fileLayoutSchema,
+  /** The dearest, in that order, and then those whose card was picked earlier. */
+  unrecognised: z.array(unrecognisedSchema),
   replaces: z.array(replacedListSchema),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;

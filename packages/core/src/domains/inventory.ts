@@ -1,8 +1,10 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { idParams, textField } from '../protocol/fields';
+import { emptyReply, idParams, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
+import { cardIdField } from './cards';
+import { uploadQuery } from './fileLayout';
 import { IMPORT_RULES, importChoiceSchema, importPreviewSchema } from './imports';
 import {
   changedItemSchema,
@@ -32,9 +34,19 @@ export const inventoryRoutes = {
   upload: route({
     method: 'POST',
     path: '/inventory/imports',
-    summary: 'Read a CSV and preview it. Nothing is replaced yet',
+    summary: 'Read a CSV or XLSX file and preview it. Nothing is replaced yet',
+    query: uploadQuery.default({}),
     upload: { maxBytes: IMPORT_RULES.maxBytes },
     reply: importPreviewSchema,
+  }),
+  pickCard: route({
+    method: 'PUT',
+    path: '/inventory/picks/:id',
+    summary:
+      "Say which catalogue card one of a preview's unrecognised rows is, for every import from now on. Null undoes it",
+    params: z.object({ id: z.hex().length(32) }),
+    body: z.object({ cardId: cardIdField.nullable() }),
+    reply: emptyReply,
   }),
   confirm: route({
     method: 'POST',
@@ -120,6 +132,8 @@ export const inventoryRoutes = {
 export interface InventoryEvents {
   /** To the vendor's own devices. Only a card whose `nameKey` has `nameStem` in it can match the item. */
   'stock:changed': StockChange & { nameStem?: string };
+  /** To a vendor whose file waits for others to be read. None is `ahead` once its turn has come. */
+  'import:waiting': { uploadId?: string; ahead: number };
 }
 
 export const inventoryRefusals = {
@@ -130,6 +144,7 @@ export const inventoryRefusals = {
   STOCK_CHANGED: [409, 'Your stock kept changing during the import, so nothing was replaced. Try again'],
   TOO_MANY_ITEMS: [409, 'An account holds up to 100,000 items, and a list 20,000. Remove or replace a list first'],
   TOO_MANY_LISTS: [409, `An account holds up to ${STOCK_RULES.maxLists} lists. Remove or replace one first`],
+  TOO_MANY_PICKS: [409, 'An account remembers up to 10,000 picked cards. Correct this row in your file instead'],
   NO_SUCH_LIST: [404, 'That list has been removed or replaced'],
   NO_SUCH_ITEM: [404, 'That item is no longer in your stock'],
   NO_SUCH_SALE: [404, "We couldn't find that sale"],

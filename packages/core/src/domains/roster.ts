@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { RefusalTable } from '../protocol/command';
 import { emailField, emptyReply, idField, idParams, requiredText, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
+import { sheetChoiceSchema, sheetQuery } from './fileLayout';
 import { splitTables } from '../rules/tableLabels';
 import { TABLE_LIMITS, tableRefSchema } from './floor';
 import { sellsField, sellsSchema, sellsValue } from './wares';
@@ -91,7 +92,7 @@ export type OwnEntry = z.infer<typeof ownEntrySchema>;
 
 const lineNotesSchema = z.array(z.object({ line: z.number(), message: z.string() }));
 
-export const rosterPreviewSchema = z.object({
+export const rosterPreviewSchema = sheetChoiceSchema.extend({
   vendors: z.array(rosterRowSchema.extend({ email: z.string().nullish() })),
   /** Lines that are skipped. */
   errors: lineNotesSchema,
@@ -128,8 +129,9 @@ export const rosterRoutes = {
   preview: route({
     method: 'POST',
     path: '/shows/:id/roster-previews',
-    summary: 'Read a roster CSV into rows to list, changing nothing',
+    summary: 'Read a CSV or XLSX roster into rows to list, changing nothing',
     params: idParams,
+    query: sheetQuery.default({}),
     upload: { maxBytes: ROSTER_LIMITS.fileBytes },
     reply: rosterPreviewSchema,
   }),

@@ -54,4 +54,6 @@ export interface RefusalBody {
   message: string;
   /** Messages by field name, for forms. */
   fields?: Record<string, string>;
+  /** What a client needs to offer a way out, such as a workbook's other sheets. */
+  details?: object;
 }

@@ -1,10 +1,12 @@
 import {
   STOCK_RULES,
+  type Card,
   type ImportPreview,
   type Inventory,
   type StockItem,
   type StockList,
   type StockSale,
+  type UploadQuery,
 } from '@card-show/core';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
@@ -30,10 +32,19 @@ export const stockFetched = createAction<FetchedStock>('inventory/fetched');
 /** The reply to a change says the same as its event, and either may come first. */
 export const stockChanged = serverEvent('stock:changed');
 
-export type ImportStep =
-  | { step: 'sending'; fileName: string; sent: number }
-  | { step: 'preview'; fileName: string; preview: ImportPreview }
-  | { step: 'failed'; fileName: string; problem: Problem };
+export interface Upload {
+  id: string;
+  fileName: string;
+  choices: UploadQuery;
+}
+
+export type ImportStep = { upload: Upload } &
+  /** `ahead` counts the files that the server will read first. */
+  (
+    | { step: 'sending'; sent: number; ahead: number }
+    | { step: 'preview'; preview: ImportPreview }
+    | { step: 'failed'; problem: Problem }
+  );
 
 export type ListFacts = Omit<StockList, 'rev'>;
 
@@ -92,6 +103,16 @@ export const inventorySlice = createSlice({
     importMoved(state, { payload }: PayloadAction<ImportStep | undefined>) {
       state.importing = payload;
     },
+    uploadProgressed({ importing }, { payload }: PayloadAction<number>) {
+      if (importing?.step === 'sending') importing.sent = payload;
+    },
+    cardPicked({ importing }, { payload: { id, card } }: PayloadAction<{ id: string; card: Card | null }>) {
+      if (importing?.step !== 'preview') return;
+      const row = importing.preview.unrecognised.find((each) => each.id === id);
+      if (!row) return;
+      importing.preview.recognised += row.rowCount * (Number(!!card) - Number(!!row.picked));
+      row.picked = card;
+    },
     /** Until a new import has been downloaded the old stock stays, to sell from if the signal goes. */
     listsSaved(state, { payload: { lists } }: PayloadAction<Inventory>) {
       if (!state.lists?.length || lists.every(({ key }) => state.changes[key])) state.lists = factsOf(lists);
@@ -108,6 +129,9 @@ export const inventorySlice = createSlice({
         state.soldBeforeUpgrade = undefined;
         state.problem = undefined;
       })
+      .addCase(serverEvent('import:waiting'), ({ importing }, { payload: { uploadId, ahead } }) => {
+        if (importing?.step === 'sending' && importing.upload.id === uploadId) importing.ahead = ahead;
+      })
       .addCase(stockChanged, (state, { payload: { item, sale } }) => {
         if (sale) state.recentSales = withSales(state.recentSales, [sale]);
         if (!item) return;
@@ -118,7 +142,8 @@ export const inventorySlice = createSlice({
         if (rev === held.rev + 1) held.rev = rev;
       }),
 });
-export const { inventoryWanted, inventoryFailed, importMoved, listsSaved } = inventorySlice.actions;
+export const { inventoryWanted, inventoryFailed, importMoved, uploadProgressed, cardPicked, listsSaved } =
+  inventorySlice.actions;
 
 /** Each list as it was downloaded. Stored apart from its changes, so that a sale does not write 20,000 rows again. */
 export const stockRowsSlice = createSlice({

@@ -4,6 +4,7 @@ export { editItem } from './editItem';
 export { exportStock } from './exportStock';
 export { identifyStockAnew } from './identifyAnew';
 export { confirmImport } from './importing/confirm';
+export { pickCard } from './importing/pickCard';
 export { previewImport } from './importing/preview';
 export { warmUpImports } from './importing/thread';
 export type { UnlistedCard } from './listing';

@@ -4,6 +4,7 @@ import type { Transaction } from '../../context/context';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
+import { deleteChoicesOf } from './queries/choices';
 import { deleteImportsOf } from './queries/imports';
 import { findLists, retireLists, retireListsOf, updateList } from './queries/lists';
 import { deleteWalkUpSalesOf } from './queries/sales';
@@ -42,5 +43,6 @@ export async function removeList(transaction: Transaction, vendorId: string, nam
 export async function forgetStockOf(tx: Db, userId: string): Promise<void> {
   await retireListsOf(tx, [userId]);
   await deleteImportsOf(tx, userId);
+  await deleteChoicesOf(tx, userId);
   await deleteWalkUpSalesOf(tx, userId);
 }

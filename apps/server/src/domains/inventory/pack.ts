@@ -11,6 +11,7 @@ import type { Listing } from './listing';
 import { RowFault } from './reading/amounts';
 import { readListing } from './reading/readListing';
 import { readStockSheet } from './reading/readStockFile';
+import { openStockTable } from './reading/stockTable';
 import { bareName, readName } from './rules/names';
 import { setsOf } from './rules/sets';
 import { marksOfCopy } from './rules/treatments';
@@ -60,7 +61,7 @@ function asPrinting(listing: Listing, category: Category, set: Pick<PackLine, 's
  */
 export async function packExport(file: string, folder: string): Promise<PackReport> {
   const bytes = await readFile(file).catch(failAt(file));
-  const sheet = problemAsValue(() => readStockSheet(bytes));
+  const sheet = problemAsValue(() => readStockSheet(openStockTable(bytes)));
   if ('problem' in sheet) throw new SetupError(`${file}: ${sheet.problem}.`);
 
   const label = foldText(parse(file).name).replaceAll(' ', '-') || 'export';

@@ -1,4 +1,4 @@
-import type { CopyWords, PriceRule } from '@card-show/core';
+import type { ColumnUse, CopyWords, PriceRule } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
@@ -31,6 +31,25 @@ export const stockImports = pgTable(
   (table) => [index().on(table.vendorId, table.place)],
 );
 export type ImportRow = typeof stockImports.$inferSelect;
+
+/** What a vendor has said that the columns under one header hold. */
+export const columnChoices = pgTable(
+  'stock_column_choices',
+  {
+    vendorId: person(),
+    headerId: text().notNull(),
+    uses: json().$type<ColumnUse[]>().notNull(),
+    chosenAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.vendorId, table.headerId] })],
+);
+
+/** The card that a vendor has said one wording means. A pick that was undone stays, so that it clears stored items too. */
+export const cardPicks = pgTable(
+  'stock_card_picks',
+  { vendorId: person(), wordingId: text().notNull(), cardId: uuid() },
+  (table) => [primaryKey({ columns: [table.vendorId, table.wordingId] })],
+);
 
 /**
  * An import stages its items under a new row, in many short statements, and then only statuses change.

@@ -3,6 +3,7 @@ import type { RosterPreview } from '@card-show/core';
 import type { Context } from '../../context/context';
 import { oncePer } from '../../lib/oncePer';
 import { Refusal } from '../../lib/refusal';
+import { openSheetFile } from '../../lib/sheets/workbook';
 import { startThread } from '../../lib/threads';
 import type { readRosterSheet, ShowSoFar } from './sheet';
 
@@ -12,8 +13,14 @@ const reader = oncePer((ctx: Context) => {
   return thread;
 });
 
-export async function readRosterFile(ctx: Context, file: Buffer, show: ShowSoFar): Promise<RosterPreview> {
-  const read = await reader(ctx).api.readRosterSheet(file, show);
-  if ('problem' in read) throw new Refusal('BAD_ROSTER_FILE', read.problem);
+export async function readRosterFile(
+  ctx: Context,
+  bytes: Buffer,
+  show: ShowSoFar,
+  sheet?: string,
+): Promise<RosterPreview> {
+  const opened = await openSheetFile(bytes);
+  const read = 'file' in opened ? await reader(ctx).api.readRosterSheet(opened.file, show, sheet) : opened;
+  if ('problem' in read) throw new Refusal('BAD_ROSTER_FILE', read.problem, undefined, read.details);
   return read;
 }

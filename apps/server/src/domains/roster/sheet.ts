@@ -8,11 +8,13 @@ import {
   type RosterEntry,
   type RosterPreview,
   type RosterRow,
+  type SheetChoice,
 } from '@card-show/core';
 
-import { problemAsValue, SheetProblem } from '../../lib/sheets/problem';
-import { readSheet } from '../../lib/sheets/readSheet';
+import { problemAsValue, SheetProblem, withDetails, type RefusedSheet } from '../../lib/sheets/problem';
+import { fitsLayout, readSheet } from '../../lib/sheets/readSheet';
 import type { SheetRow } from '../../lib/sheets/rows';
+import { chooseSheet, type SheetFile } from '../../lib/sheets/sheetFile';
 import { businessKey, vendorKeyAmong } from './identity';
 import { readWares } from './readWares';
 import { tableWarnings, type VendorLine } from './tableWarnings';
@@ -140,8 +142,8 @@ function readLine({ line, cells }: Row, wholeLabels: string[]): VendorLine | str
 
 const byLine = (a: { line: number }, b: { line: number }): number => a.line - b.line;
 
-function readVendors(bytes: Uint8Array, { roster, wholeLabels }: ShowSoFar): RosterPreview {
-  const { rows, errors } = readSheet(bytes, LAYOUT);
+function readVendors(text: string, { roster, wholeLabels }: ShowSoFar): Omit<RosterPreview, keyof SheetChoice> {
+  const { rows, errors } = readSheet(text, LAYOUT);
   const read: VendorLine[] = [];
   for (const row of rows) {
     const result = readLine(row, wholeLabels);
@@ -194,6 +196,9 @@ function readVendors(bytes: Uint8Array, { roster, wholeLabels }: ShowSoFar): Ros
   };
 }
 
-export function readRosterSheet(bytes: Uint8Array, show: ShowSoFar): RosterPreview | { problem: string } {
-  return problemAsValue(() => readVendors(bytes, show));
+export function readRosterSheet(file: SheetFile, show: ShowSoFar, sheet?: string): RosterPreview | RefusedSheet {
+  return problemAsValue(() => {
+    const { text, ...choice } = chooseSheet(file, sheet, (each) => fitsLayout(each, LAYOUT));
+    return { ...choice, ...withDetails(choice, () => readVendors(text, show)) };
+  });
 }

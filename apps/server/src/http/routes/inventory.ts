@@ -1,6 +1,6 @@
 import { inventoryRoutes as routes } from '@card-show/core';
 
-import { exportStock, previewImport, readChanges, readInventory, searchStock } from '../../domains/inventory';
+import { exportStock, pickCard, previewImport, readChanges, readInventory, searchStock } from '../../domains/inventory';
 import {
   addItem,
   editItem,
@@ -14,7 +14,8 @@ import { on } from '../api';
 import { csvReply } from '../csvReply';
 
 export const inventoryEndpoints = [
-  on(routes.upload, ({ ctx, actor, body }) => previewImport(ctx, actor.id, body)),
+  on(routes.upload, ({ ctx, actor, body, query }) => previewImport(ctx, actor.id, body, query)),
+  on(routes.pickCard, ({ ctx, actor, params, body }) => pickCard(ctx, actor.id, params.id, body.cardId)),
   on(routes.confirm, ({ ctx, actor, params, body }) => importStock(ctx, actor, params.id, body)),
   on(routes.current, ({ ctx, actor }) => readInventory(ctx.db, actor.id)),
   on(routes.changes, ({ ctx, actor, query }) => readChanges(ctx.db, actor.id, query.list, query.since)),

@@ -13,7 +13,7 @@ export const rosterEndpoints = [
   on(routes.add, ({ ctx, actor, params, body }) =>
     listVendors(ctx, actor, params.id, body.vendors, body.replaceTables),
   ),
-  on(routes.preview, ({ ctx, actor, params, body }) => previewRoster(ctx, actor, params.id, body)),
+  on(routes.preview, ({ ctx, actor, params, body, query }) => previewRoster(ctx, actor, params.id, body, query.sheet)),
   on(routes.export, async ({ ctx, actor, params, reply }) =>
     csvReply(reply, 'roster.csv', rosterAsCsv(await readRoster(ctx, actor, params.id))),
   ),

@@ -1,5 +1,4 @@
-import { decodeSheet } from './decode';
-import { findHeader, locateColumns, type Columns } from './header';
+import { findHeader, headingKey, locateColumns, type Columns, type Header } from './header';
 import { SheetProblem } from './problem';
 import { readRows, type SheetRows } from './rows';
 
@@ -18,10 +17,21 @@ export function missingColumn(headings: readonly string[]): SheetProblem {
   );
 }
 
-/** Reads a CSV as people save it. This blocks for as long as the file is large, so a server calls it in a thread. */
-export function readSheet<F extends string>(bytes: Uint8Array, layout: SheetLayout<F>): SheetRows<F> {
-  const text = decodeSheet(bytes);
-  const header = findHeader(text, Object.values<readonly string[]>(layout.columns).flat());
+const headerOf = (text: string, { columns }: SheetLayout<string>): Header =>
+  findHeader(text, Object.values(columns).flat());
+
+/** Whether a text has the required columns and at least one more, as a sheet of notes would not. */
+export function fitsLayout(text: string, layout: SheetLayout<string>): boolean {
+  const { keys } = headerOf(text, layout);
+  const found = Object.keys(layout.columns).filter((field) =>
+    layout.columns[field]?.some((heading) => keys.includes(headingKey(heading))),
+  );
+  return found.length > layout.required.length && layout.required.every((field) => found.includes(field));
+}
+
+/** Reads a sheet as people save it. This blocks for as long as the file is large, so a server calls it in a thread. */
+export function readSheet<F extends string>(text: string, layout: SheetLayout<F>): SheetRows<F> {
+  const header = headerOf(text, layout);
   const columns = locateColumns<F>(header, layout.columns);
   const missing = layout.required.find((field) => !columns.has(field));
   if (missing) throw missingColumn(layout.columns[missing]);

@@ -2,6 +2,7 @@ import { SECOND } from '@card-show/core';
 
 import { runCapped } from '../cappedProcess';
 import { SmallestFirst, type Turn } from '../smallestFirst';
+import type { RefusedSheet } from './problem';
 import type { SheetFile } from './sheetFile';
 import type { WorkbookReading } from './workbook.worker';
 
@@ -22,7 +23,7 @@ const workbooks = new SmallestFirst();
 export async function openSheetFile(
   bytes: Buffer,
   onPlace?: Turn['onPlace'],
-): Promise<{ file: SheetFile } | { problem: string }> {
+): Promise<{ file: SheetFile } | RefusedSheet> {
   const signature = bytes.toString('latin1', 0, 4);
   if (signature === '\xD0\xCF\x11\xE0') return { problem: PROBLEMS.older };
   if (signature !== 'PK\x03\x04') return { file: bytes };

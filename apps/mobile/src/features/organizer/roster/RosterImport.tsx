@@ -1,4 +1,4 @@
-import { ROSTER_LIMITS, type RosterPreview } from '@card-show/core';
+import { ROSTER_LIMITS, sheetChoiceSchema, type RosterPreview } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,26 +6,31 @@ import { AskSheet, Button, Notice, Sheet, showToast, Stack, Text, type TextTone 
 import { useTask } from '../../../hooks/useTask';
 import { joinFacts } from '../../../lib/cardLabel';
 import { toProblem } from '../../../lib/problem';
-import { pickCsv } from '../../../services/files';
+import { pickCsv, type PickedFile } from '../../../services/files';
 import { useListVendorsMutation, usePreviewRosterMutation } from '../../../store/endpoints/roster';
+import { SheetChooser } from '../../shared/files/SheetChooser';
 
 const SHOWN = { vendors: 5, errors: 50 };
 
-type Read = RosterPreview & { fileName: string; problem?: string };
+type Read = RosterPreview & { file: PickedFile; problem?: string };
 
-/** The button that picks a roster CSV, and the preview that asks before anyone is listed. */
+const NOBODY: RosterPreview = { vendors: [], errors: [], warnings: [], sheets: [], sheet: null };
+
+/** The button that picks a roster's file, and the preview that asks before anyone is listed. */
 export function RosterImport({ showId }: { showId: string }): ReactElement {
   const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
-  const [previewRoster] = usePreviewRosterMutation();
+  const [previewRoster, { isLoading }] = usePreviewRosterMutation();
   const [read, setRead] = useState<Read | null>(null);
+  async function preview(file: PickedFile, sheet?: string): Promise<void> {
+    // Another sheet's vendors must not be confirmed meanwhile.
+    setRead(null);
+    const { data, error } = await previewRoster({ params: { id: showId }, query: { sheet }, file });
+    const { message, details } = toProblem(error);
+    setRead({ file, ...(data ?? { ...NOBODY, ...sheetChoiceSchema.safeParse(details).data, problem: message }) });
+  }
   const { run, busy } = useTask(async () => {
     const file = await pickCsv(ROSTER_LIMITS.fileBytes);
-    if (!file) return;
-    const { data, error } = await previewRoster({ params: { id: showId }, file });
-    setRead({
-      fileName: file.name,
-      ...(data ?? { vendors: [], errors: [], warnings: [], problem: toProblem(error).message }),
-    });
+    if (file) await preview(file);
   });
   return (
     <>
@@ -34,20 +39,34 @@ export function RosterImport({ showId }: { showId: string }): ReactElement {
         kind="secondary"
         icon="document-outline"
         label={t('import')}
-        busy={busy}
+        busy={busy || isLoading}
         onPress={run}
       />
-      {read && <Preview showId={showId} read={read} onClose={() => setRead(null)} />}
+      {read && (
+        <Preview
+          showId={showId}
+          read={read}
+          onSheet={(sheet) => preview(read.file, sheet)}
+          onClose={() => setRead(null)}
+        />
+      )}
     </>
   );
 }
 
-function Preview({ showId, read, onClose }: { showId: string; read: Read; onClose: () => void }): ReactElement {
+function Preview(props: {
+  showId: string;
+  read: Read;
+  onSheet(sheet: string): unknown;
+  onClose(): void;
+}): ReactElement {
+  const { showId, read, onSheet, onClose } = props;
   const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
   const [listVendors] = useListVendorsMutation();
-  const { fileName, vendors, errors, warnings, problem } = read;
+  const { file, vendors, errors, warnings, problem } = read;
   const count = new Set(vendors.map(({ email, businessName }) => email ?? businessName)).size;
-  const title = t('previewTitle', { file: fileName });
+  const title = t('previewTitle', { file: file.name });
+  const sheets = <SheetChooser choice={read} onChoose={onSheet} />;
   const skipped = errors.length > 0 && (
     <Notice tone="caution" icon="alert-circle-outline" message={t('skipped', { count: errors.length })}>
       <Lines tone="caution" lines={errors.map((error) => t('line', error))} most={SHOWN.errors} />
@@ -57,6 +76,7 @@ function Preview({ showId, read, onClose }: { showId: string; read: Read; onClos
     return (
       <Sheet visible title={title} onClose={onClose}>
         <Notice message={problem} />
+        {sheets}
         {skipped}
       </Sheet>
     );
@@ -80,6 +100,7 @@ function Preview({ showId, read, onClose }: { showId: string; read: Read; onClos
       onConfirm={confirm}
       onClose={onClose}
     >
+      {sheets}
       <Text medium>{t('previewCount', { count })}</Text>
       <Lines tone="plain" lines={lines} most={SHOWN.vendors} />
       {warnings.length > 0 && (

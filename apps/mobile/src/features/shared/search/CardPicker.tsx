@@ -14,6 +14,8 @@ import { useDescription } from './useDescription';
 interface ChooserProps {
   /** Without one, only the catalogue is searched. */
   showId: string | undefined;
+  /** The words that are searched for at first. */
+  words?: string;
   /** The caller closes the sheet. */
   onPick: (card: FoundCard, asked: AskedCopy) => unknown;
 }
@@ -42,7 +44,7 @@ interface AskChooserProps extends Pick<ChooserProps, 'showId'> {
 export function CardChooser({ showId, ...props }: ChooserProps | AskChooserProps): ReactElement {
   const { t } = useTranslation('search');
   const asking = 'onAsk' in props;
-  const search = useCardSearch(showId, asking ? props.words : '');
+  const search = useCardSearch(showId, props.words);
   const pick = (card: FoundCard, words = search.text): unknown =>
     asking ? props.onAsk(card, askedTerms(words, card)) : props.onPick(card, askedCopy(words, card));
   const pickAny = asking ? (card: FoundCard) => props.onAsk(card, askedTerms(search.text, card, true)) : undefined;

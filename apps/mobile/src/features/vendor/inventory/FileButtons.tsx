@@ -8,7 +8,8 @@ import { useAppDispatch } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { pickCsv } from '../../../services/files';
 import { saveFile } from '../../../services/files/saveFile';
-import { exportStock, previewFile } from '../../../store/inventory/thunks';
+import { previewFile } from '../../../store/inventory/importing';
+import { exportStock } from '../../../store/inventory/thunks';
 
 type Look = Omit<ComponentProps<typeof Button>, 'onPress'>;
 

@@ -1,12 +1,17 @@
+import { fileLayoutSchema } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Button, Inline, Notice, Panel, Scroll, Text } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/store';
+import { isWorthRetrying } from '../../../lib/problem';
+import { previewAgain } from '../../../store/inventory/importing';
 import { importMoved, type ImportStep } from '../../../store/inventory/slices';
 import { colors } from '../../../theme';
+import { SheetChooser } from '../../shared/files/SheetChooser';
 import { Meter } from '../../shared/reputation/Meter';
+import { ChooseColumnsButton } from './ColumnChooser';
 import { ChooseFileButton, TemplateButton } from './FileButtons';
 
 /** A file on its way to the server, or why it was not read. */
@@ -18,14 +23,20 @@ export function ImportProgress({ state }: { state: Exclude<ImportStep, { step: '
   );
 
   if (state.step === 'failed') {
+    const { data: layout } = fileLayoutSchema.safeParse(state.problem.details);
+    const lacksName = layout?.columns.every(({ use }) => use !== 'name');
+    const mayRetry = isWorthRetrying(state.problem);
     return (
       <Scroll>
-        <Panel title={t('failed', { file: state.fileName })}>
+        <Panel title={t('failed', { file: state.upload.fileName })}>
           <Notice message={state.problem.message} />
           <Text size="detail" tone="soft">
             {t('unchanged')}
           </Text>
-          <ChooseFileButton label={t('chooseAnother')} />
+          <SheetChooser choice={layout} onChoose={(sheet) => dispatch(previewAgain({ sheet }))} />
+          {layout && <ChooseColumnsButton kind={lacksName ? 'primary' : 'secondary'} layout={layout} />}
+          {mayRetry && <Button label={t('sendAgain')} onPress={() => dispatch(previewAgain())} />}
+          <ChooseFileButton kind={lacksName || mayRetry ? 'secondary' : 'primary'} label={t('chooseAnother')} />
           {cancel}
         </Panel>
         <TemplateButton />
@@ -34,10 +45,11 @@ export function ImportProgress({ state }: { state: Exclude<ImportStep, { step: '
   }
 
   const percent = Math.floor(state.sent * 100);
-  const words = percent < 100 ? t('sending', { percent }) : t('reading');
+  const working = percent < 100 ? t('sending', { percent }) : t('reading');
+  const words = state.ahead > 0 ? t('waiting', { count: state.ahead }) : working;
   return (
     <Scroll>
-      <Panel title={state.fileName}>
+      <Panel title={state.upload.fileName}>
         <Meter
           share={state.sent}
           role="progressbar"

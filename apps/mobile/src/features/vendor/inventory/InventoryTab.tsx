@@ -6,7 +6,7 @@ import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { inventoryWanted } from '../../../store/inventory/slices';
 import { selectStock } from '../../../store/inventory/selectors';
-import { selectImportStep } from '../../../store/inventory/thunks';
+import { selectImportStep } from '../../../store/inventory/importing';
 import { AddCardButton } from './AddCard';
 import { ChooseFileButton, TemplateButton } from './FileButtons';
 import { ImportProgress } from './ImportProgress';
@@ -20,7 +20,8 @@ export function InventoryTab(): ReactElement {
   const problem = useAppSelector((state) => state.inventory.problem);
   useEffect(() => void dispatch(inventoryWanted()), [dispatch]);
 
-  if (importing?.step === 'preview') return <Preview fileName={importing.fileName} preview={importing.preview} />;
+  if (importing?.step === 'preview')
+    return <Preview fileName={importing.upload.fileName} preview={importing.preview} />;
   if (importing) return <ImportProgress state={importing} />;
   return (
     <QueryView padded query={{ currentData: stock, error: problem, refetch: () => dispatch(inventoryWanted()) }}>

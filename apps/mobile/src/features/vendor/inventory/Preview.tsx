@@ -6,6 +6,7 @@ import { Divider, List, Panel, Stack, Text } from '../../../components/ui';
 import { PreviewActions } from './PreviewActions';
 import { PreviewSummary } from './PreviewSummary';
 import { StockRow } from './StockRow';
+import { Unrecognised } from './Unrecognised';
 import { counted } from './words';
 
 /** What a file holds, before anything is replaced. Errors can run to a thousand, so they are the list, and come last. */
@@ -28,6 +29,9 @@ export function Preview({ fileName, preview }: { fileName: string; preview: Impo
         <Stack gap="md">
           <PreviewSummary fileName={fileName} preview={preview} />
           <PreviewActions fileName={fileName} preview={preview} />
+          {preview.unrecognised.length > 0 && (
+            <Unrecognised rows={preview.unrecognised} count={preview.rowCount - preview.recognised} />
+          )}
           {sample.length > 0 && (
             <Panel title={t('preview.sample')}>
               {sample.map((row) => (

@@ -26,7 +26,7 @@ import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { importMoved } from '../../../store/inventory/slices';
-import { confirmImport } from '../../../store/inventory/thunks';
+import { confirmImport } from '../../../store/inventory/importing';
 import { ChooseFileButton } from './FileButtons';
 import { counted } from './words';
 

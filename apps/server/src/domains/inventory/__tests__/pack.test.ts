@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 
 import { openCatalog } from '../../catalog/catalog';
-import { prepareImport } from '../importing/prepare';
+import { identifyRows, prepareImport } from '../importing/prepare';
+import { openStockTable } from '../reading/stockTable';
 import { recogniser } from '../recognition/recogniser';
 import { packExport } from '../pack';
 import { tcgplayerFile, tcgplayerRow } from './files';
@@ -46,7 +47,9 @@ it("adds an export's cards, in stock or not, that the folder lacks, and does the
 
   const catalog = await openCatalog({ packDir: folder, cacheDir: scratch });
   const inStock = Buffer.from(tcgplayerFile(...CARDS.map((row) => tcgplayerRow(row))));
-  const { recognised } = prepareImport(inStock, recogniser(catalog.data)).summary;
+  const { recognised } = prepareImport(openStockTable(inStock), (rows) =>
+    identifyRows(rows, recogniser(catalog.data)),
+  ).summary;
   expect(recognised).toBe(CARDS.length);
 });
 

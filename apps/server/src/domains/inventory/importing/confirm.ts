@@ -1,9 +1,12 @@
 import { addMs, IMPORT_RULES, MAIN_LIST, STOCK_RULES, type ImportChoice } from '@card-show/core';
+import pLimit from 'p-limit';
 
 import type { Context, Transaction } from '../../../context/context';
+import { oncePer } from '../../../lib/oncePer';
 import { Refusal } from '../../../lib/refusal';
 import { lockPeople } from '../../auth';
 import { countItems } from '../editItem';
+import { findPicks } from '../queries/choices';
 import { deleteImport, findImport } from '../queries/imports';
 import { findLists, findSpareLists, insertLists, retireLists, updateList } from '../queries/lists';
 import { markRestocked } from '../queries/sales';
@@ -16,6 +19,10 @@ import { importThread } from './thread';
 const TRIES = 3;
 /** How many of one account's replaced items may wait to be cleared away. */
 const MAX_SPARE_ITEMS = 2 * STOCK_RULES.maxItems;
+
+/** Large files take turns at being written, so that the first is not done as late as the last. Small ones pass them. */
+const SMALL_FILE_ITEMS = 1_000;
+const largeFiles = oncePer(() => pLimit(2));
 
 interface Confirmation extends ImportChoice {
   vendorId: string;
@@ -62,7 +69,8 @@ async function stageImport(
 ): Promise<ImportPlan> {
   const stored: PagedList[] = [];
   for (const list of replaced) stored.push(await loadList(ctx.db, list));
-  const plan = await importThread(ctx).api.plan(file.items, lists, stored, keepSold);
+  const picks = await findPicks(ctx.db, file.vendorId);
+  const plan = await importThread(ctx).api.plan(file.items, lists, stored, keepSold, picks);
   for (const list of plan.lists) await stageList(ctx.db, list);
   return plan;
 }
@@ -80,7 +88,8 @@ async function tryImport(
   const replaced = current.filter(({ name }) => name === (listName ?? name));
   const staged = await openLists(ctx, file, listName, current, replaced);
   try {
-    const { restocked } = await stageImport(ctx, file, staged, replaced, keepSold);
+    const stage = (): Promise<ImportPlan> => stageImport(ctx, file, staged, replaced, keepSold);
+    const { restocked } = await (file.itemCount > SMALL_FILE_ITEMS ? largeFiles(ctx)(stage) : stage());
     return await ctx.transact(async (transaction) => {
       const { tx } = transaction;
       await lockPeople(tx, vendorId);

@@ -1,12 +1,23 @@
 import type { ReplacedList } from '@card-show/core';
 
-import { problemAsValue } from '../../../lib/sheets/problem';
+import { problemAsValue, type RefusedSheet } from '../../../lib/sheets/problem';
+import type { SheetFile } from '../../../lib/sheets/sheetFile';
 import { serveThread } from '../../../lib/threads';
 import { catalogLookups, type CatalogData, type CatalogLookups } from '../../catalog';
+import type { Picks } from '../queries/choices';
+import { openStockTable, type TableChoices } from '../reading/stockTable';
 import type { ListRow } from '../schema';
 import { compareWithList, type StoredList } from './pairing';
+import { withPicks } from './picks';
 import { planImport, type ImportPlan } from './plan';
-import { identifyAnew, prepareImport, unpackItems, type PreparedImport, type Reidentified } from './prepare';
+import {
+  identifyAnew,
+  identifyRows,
+  prepareImport,
+  unpackItems,
+  type PreparedImport,
+  type Reidentified,
+} from './prepare';
 import { recogniser, type Recogniser } from '../recognition/recogniser';
 
 /** A list with its items as `itemPages` gave them. */
@@ -26,14 +37,21 @@ const api = {
     lookups = catalogLookups(data);
   },
   warmUp: (): void => catalog.prepare(),
-  prepare: (bytes: Uint8Array): PreparedImport | { problem: string } =>
-    problemAsValue(() => prepareImport(bytes, catalog)),
+  prepare: (file: SheetFile, choices: TableChoices, picks: Picks): PreparedImport | RefusedSheet =>
+    problemAsValue(() =>
+      prepareImport(openStockTable(file, choices), (rows) => withPicks(identifyRows(rows, catalog), picks, lookups)),
+    ),
   compare(packed: Uint8Array, stored: PagedList[]): ReplacedList[] {
     const items = stored.some(({ pages }) => pages.length > 0) ? unpackItems(packed) : [];
     return stored.map((list) => compareWithList(items, parsed(list)));
   },
-  plan: (packed: Uint8Array, lists: [ListRow, ...ListRow[]], replaced: PagedList[], keepSold: boolean): ImportPlan =>
-    planImport(unpackItems(packed), lists, replaced.map(parsed), keepSold),
+  plan: (
+    packed: Uint8Array,
+    lists: [ListRow, ...ListRow[]],
+    replaced: PagedList[],
+    keepSold: boolean,
+    picks: Picks,
+  ): ImportPlan => planImport(withPicks(unpackItems(packed), picks, lookups), lists, replaced.map(parsed), keepSold),
   identifyAnew: (page: string): Reidentified => identifyAnew(JSON.parse(page), catalog, lookups),
 };
 export type ImportApi = typeof api;

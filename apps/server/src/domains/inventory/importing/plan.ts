@@ -81,6 +81,7 @@ export function planImport(
     const sold = stored ? soldYetListed(row, stored) : 0;
     const keptSold = keepSold ? sold : 0;
     if (stored && sold > keptSold) restocked.push({ itemId: stored.id, qty: sold });
+    const keepsPrinting = !!stored?.picked && row.picked === undefined;
     return {
       listKey: list.key,
       id: stored?.id ?? newId(position),
@@ -89,13 +90,13 @@ export function planImport(
       cert: row.cert,
       location: row.location,
       sku: row.sku,
-      picked: stored?.picked,
+      picked: keepsPrinting || !!row.picked || undefined,
       qty: row.qty - keptSold,
       sold: keptSold,
       filePrice: filePriceOf(row),
       typedPrice: typedPriceOf(row, stored, list),
       shown: false,
-      ...identityColumns(stored?.picked ? storedIdentity(stored) : row.identity),
+      ...identityColumns(keepsPrinting ? storedIdentity(stored) : row.identity),
     };
   });
 

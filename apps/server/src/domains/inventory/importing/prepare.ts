@@ -1,22 +1,28 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { IMPORT_RULES, type ImportPreview, type StockItem } from '@card-show/core';
+import { IMPORT_RULES, type Card, type ImportPreview, type StockItem, type UnrecognisedRow } from '@card-show/core';
 
+import { withDetails } from '../../../lib/sheets/problem';
 import type { CatalogLookups } from '../../catalog';
 import { asStockItem, identityColumns, storedIdentity, type IdentityColumns } from '../items';
 import type { FileRow, Listing, UnlistedCard } from '../listing';
 import { readStockFile } from '../reading/readStockFile';
+import type { StockTable } from '../reading/stockTable';
 import { identityOf } from '../rules/identity';
 import type { ImportRow, ItemRow } from '../schema';
 import type { Identification, Recogniser } from '../recognition/recogniser';
+import { canPickFor, wordingIdOf } from './picks';
 
 /** A file's equal rows, merged and identified. */
 export interface FileItem extends Omit<FileRow, keyof Listing>, Identification {
   listing: Listing;
   rowCount: number;
+  /** The card that the vendor picked for its wording, or null if they undid that. */
+  picked?: Card | null;
 }
 
 export interface PreparedImport extends Pick<ImportRow, 'itemCount' | 'lists'> {
+  headerId: string;
   summary: Omit<ImportPreview, 'id' | 'replaces'>;
   /** For `unpackItems`. The main thread stores it unread. */
   packed: Uint8Array;
@@ -31,12 +37,23 @@ export function distinctCards(cards: UnlistedCard[]): UnlistedCard[] {
 export function identifyRows(rows: readonly FileRow[], catalog: Recogniser): FileItem[] {
   const identified = new Map<string, Identification>();
   const items = new Map<string, FileItem>();
-  for (const { qty, price, cert, location, sku, exported, ...listing } of rows) {
+  for (const { qty, price, worth, cert, location, sku, exported, ...listing } of rows) {
     const words = JSON.stringify(listing);
     const found = identified.get(words) ?? catalog.identify(listing);
     identified.set(words, found);
     const key = words + JSON.stringify([price, cert, location, sku, exported]);
-    const item = items.get(key) ?? { listing, qty: 0, rowCount: 0, price, cert, location, sku, exported, ...found };
+    const item = items.get(key) ?? {
+      listing,
+      qty: 0,
+      rowCount: 0,
+      price,
+      worth,
+      cert,
+      location,
+      sku,
+      exported,
+      ...found,
+    };
     item.qty += qty;
     item.rowCount += 1;
     items.set(key, item);
@@ -50,10 +67,26 @@ function asSample({ listing, qty, price, cert, location, sku, identity }: FileIt
   return asStockItem({ ...item, ...labels, ...identityColumns(identity) }, null);
 }
 
+/** One row for each wording, with all its copies, as its dearest copy has it. */
+function dearestOf(items: FileItem[]): UnrecognisedRow[] {
+  const valueOf = ({ price, worth }: FileItem): number => price ?? worth ?? 0;
+  const listed = new Map<string, UnrecognisedRow>();
+  for (const item of items.sort((a, b) => valueOf(b) - valueOf(a))) {
+    const { listing, qty, rowCount, worth, picked = null } = item;
+    const id = wordingIdOf(listing);
+    const alike = listed.get(id);
+    if (alike) listed.set(id, { ...alike, qty: alike.qty + qty, rowCount: alike.rowCount + rowCount });
+    else if (listed.size < IMPORT_RULES.listedUnrecognised)
+      listed.set(id, { ...asSample(item, 0), id, rowCount, worth, picked, canPick: canPickFor(listing) });
+  }
+  return [...listed.values()];
+}
+
 /** Throws `SheetProblem` where the file is refused. */
-export function prepareImport(bytes: Uint8Array, catalog: Recogniser): PreparedImport {
-  const { format, items: rows, outOfStock, errors, unusedColumns } = readStockFile(bytes);
-  const items = identifyRows(rows, catalog);
+export function prepareImport(table: StockTable, identify: (rows: FileRow[]) => FileItem[]): PreparedImport {
+  const { layout, headerId } = table;
+  const { format, items: rows, outOfStock, errors, unusedColumns } = withDetails(layout, () => readStockFile(table));
+  const items = identify(rows);
   const lists = new Map(items.flatMap(({ exported }) => (exported ? [[exported.list, exported.atShow]] : [])));
   return {
     summary: {
@@ -67,7 +100,12 @@ export function prepareImport(bytes: Uint8Array, catalog: Recogniser): PreparedI
       errors: errors.slice(0, IMPORT_RULES.listedErrors),
       unusedColumns,
       sample: items.slice(0, IMPORT_RULES.sampleRows).map(asSample),
+      layout,
+      unrecognised: [items.filter(({ recognised }) => !recognised), items.filter(({ picked }) => picked)].flatMap(
+        dearestOf,
+      ),
     },
+    headerId,
     itemCount: items.length,
     lists: Array.from(lists, ([name, atShow]) => ({ name, atShow })),
     packed: gzipSync(JSON.stringify(items), { level: 1 }),
@@ -85,7 +123,7 @@ export function identifyAnew(items: ItemRow[], catalog: Recogniser, lookups: Cat
   for (const item of items) {
     const picked = item.picked && item.cardId ? lookups.card(item.cardId) : undefined;
     const { identity, unlisted } = picked
-      ? { identity: identityOf(picked, true), unlisted: undefined }
+      ? { identity: { ...identityOf(picked, true), reading: item.reading ?? undefined }, unlisted: undefined }
       : catalog.identify(item.listing);
     const columns = identityColumns(identity);
     if (JSON.stringify(storedIdentity(columns)) !== JSON.stringify(storedIdentity(item)))

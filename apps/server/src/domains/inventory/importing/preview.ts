@@ -1,14 +1,21 @@
-import type { ImportPreview } from '@card-show/core';
+import type { ImportPreview, UploadChoices } from '@card-show/core';
 
 import type { Context } from '../../../context/context';
+import { PendingEvents } from '../../../context/events';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
 import { Quota } from '../../../lib/quota';
 import { Refusal } from '../../../lib/refusal';
+import type { RefusedSheet } from '../../../lib/sheets/problem';
+import { sizeOf } from '../../../lib/sheets/sheetFile';
+import { openSheetFile } from '../../../lib/sheets/workbook';
+import { SmallestFirst } from '../../../lib/smallestFirst';
 import { identifiedWith } from '../items';
+import { findColumnChoices, findPicks, saveColumnChoice } from '../queries/choices';
 import { deleteImportsOf, insertImport } from '../queries/imports';
 import { findLists } from '../queries/lists';
 import type { PagedList } from './import.worker';
+import type { PreparedImport } from './prepare';
 import { loadList } from './stage';
 import { importThread } from './thread';
 
@@ -32,14 +39,46 @@ async function loadChangedLists(db: Db, vendorId: string): Promise<PagedList[]> 
   return loaded;
 }
 
-/** Reads a file, keeps what it holds for an hour, and says how it differs from the stock. */
-export function previewImport(ctx: Context, vendorId: string, bytes: Uint8Array): Promise<ImportPreview> {
-  return countedAsReading(ctx, vendorId, async () => {
-    const { api } = importThread(ctx);
-    const [read, stored] = await Promise.all([api.prepare(bytes), loadChangedLists(ctx.db, vendorId)]);
-    if ('problem' in read) throw new Refusal('UNREADABLE_FILE', read.problem);
+const readingLine = oncePer(() => new SmallestFirst());
 
-    const { summary, packed, itemCount, lists } = read;
+const refusalOf = ({ problem, details }: RefusedSheet): Refusal =>
+  new Refusal('UNREADABLE_FILE', problem, undefined, details);
+
+async function readInTurn(
+  ctx: Context,
+  vendorId: string,
+  bytes: Buffer,
+  { uploadId, ...choices }: UploadChoices,
+): Promise<PreparedImport & Pick<ImportPreview, 'replaces'>> {
+  function onPlace(ahead: number): void {
+    const events = new PendingEvents();
+    events.emit({ user: vendorId }, 'import:waiting', { uploadId, ahead });
+    ctx.publish(events.deliveries);
+  }
+  const opened = await openSheetFile(bytes, onPlace);
+  if ('problem' in opened) throw refusalOf(opened);
+  const [remembered, picks] = [await findColumnChoices(ctx.db, vendorId), await findPicks(ctx.db, vendorId)];
+  const stored = await loadChangedLists(ctx.db, vendorId);
+
+  return readingLine(ctx).run({ bytes: sizeOf(opened.file), onPlace }, async () => {
+    const { api } = importThread(ctx);
+    const read = await api.prepare(opened.file, { ...choices, remembered }, picks);
+    if ('problem' in read) throw refusalOf(read);
+    return { ...read, replaces: await api.compare(read.packed, stored) };
+  });
+}
+
+/** Reads a file, keeps what it holds for an hour, and says how it differs from the stock. */
+export function previewImport(
+  ctx: Context,
+  vendorId: string,
+  bytes: Buffer,
+  choices: UploadChoices = {},
+): Promise<ImportPreview> {
+  return countedAsReading(ctx, vendorId, async () => {
+    const { summary, replaces, headerId, packed, itemCount, lists } = await readInTurn(ctx, vendorId, bytes, choices);
+    if (choices.columns && summary.layout.hasHeader)
+      await saveColumnChoice(ctx.db, { vendorId, headerId, uses: choices.columns, chosenAt: ctx.now() });
     const id = await insertImport(ctx.db, {
       vendorId,
       itemCount,
@@ -49,6 +88,6 @@ export function previewImport(ctx: Context, vendorId: string, bytes: Uint8Array)
       createdAt: ctx.now(),
     });
     await deleteImportsOf(ctx.db, vendorId, { keepNewest: LIMITS.previews });
-    return { id, ...summary, replaces: await api.compare(packed, stored) };
+    return { id, ...summary, replaces };
   });
 }

@@ -1,5 +1,7 @@
 import { headingKey, type Columns, type Header } from '../../../lib/sheets/header';
 import { SheetProblem } from '../../../lib/sheets/problem';
+import type { SheetRow } from '../../../lib/sheets/rows';
+import { tidyEbayRows } from './ebay';
 
 /** Headings of home-made sheets and collection apps. None under `price` is a cost or a market figure. */
 const SYNONYMS = {
@@ -16,9 +18,11 @@ const SYNONYMS = {
     'console name',
     'platform',
     'console',
-    'brand',
     'series',
+    'product',
   ],
+  brand: ['brand', 'manufacturer'],
+  insert: ['insert', 'insert set'],
   setCode: ['set code', 'edition code', 'set id', 'exp'],
   number: [
     ...['number', 'card number', 'collector number', 'card no', 'collector no', 'no', 'num', 'nr'],
@@ -44,7 +48,12 @@ const SYNONYMS = {
     'company',
   ],
   grade: ['grade', 'card grade', 'grading'],
+  slabbed: ['slabbed', 'is slabbed', 'slab', 'graded', 'is graded'],
+  signed: ['signed', 'is signed', 'autographed', 'autograph', 'auto'],
+  /** A seller's remark beside the name. */
   title: [],
+  /** The whole card as one line, for rows whose other cells leave something out. */
+  label: [],
   qty: [
     'qty',
     'quantity',
@@ -74,7 +83,16 @@ const SYNONYMS = {
     ],
     ...['list price', 'listing price', 'price', 'price each', 'unit price'],
   ],
-  cert: ['cert', 'cert number', 'cert no', 'certification number', 'certificate number', 'certification'],
+  cert: [
+    'cert',
+    'cert number',
+    'cert no',
+    'certification number',
+    'certificate number',
+    'certification',
+    'graded cert number',
+    'slab serial number',
+  ],
   location: ['location', 'storage location', 'storage', 'bin', 'binder', 'binder name', 'folder name', 'box', 'case'],
   sku: ['sku', 'custom label sku', 'custom label', 'stock number'],
   list: [],
@@ -87,6 +105,14 @@ const SYNONYMS = {
   soldOn: ['sold date', 'date sold', 'sale date', 'sold on', 'sold at', 'sold to'],
   soldFor: ['sold for price', 'sold price', 'sold for', 'price sold'],
   notes: ['notes', 'note', 'my notes', 'comments', 'comment', 'remarks'],
+  // These four are eBay's.
+  listingNumber: [],
+  listingVariation: [],
+  listingFormat: [],
+  buyNowPrice: [],
+  // These two only order the preview.
+  estimate: [],
+  cost: [],
 } satisfies Columns<string>;
 
 export type Field = keyof typeof SYNONYMS;
@@ -99,8 +125,11 @@ export interface Format {
   columns?: Partial<Columns<Field>>;
   /** It names every foil, special version and foreign language, so a row with none is an ordinary English card. */
   explicit?: true;
+  figuresInCents?: true;
   game?: string;
   languages?: Record<string, string>;
+  /** Rewrites what is peculiar to its rows as any sheet would have it. */
+  tidy?(rows: SheetRow<Field>[]): SheetRow<Field>[];
   /** It is not a stock list that can be matched. */
   refusal?: string;
 }
@@ -113,6 +142,45 @@ const magicApp = (name: string, marks: string[], columns?: Format['columns']): F
   game: 'Magic',
 });
 
+const eachRow =
+  (change: (cells: SheetRow<Field>['cells']) => SheetRow<Field>['cells']): Format['tidy'] =>
+  (rows) =>
+    rows.map(({ line, cells }) => ({ line, cells: Object.assign(cells, change(cells)) }));
+
+/** eBay's Category, Location and Description are not a card's game, place and name. */
+const ebayFile = (name: string, marks: string[]): Format => ({
+  name,
+  marks,
+  columns: {
+    name: ['C:Player/Athlete', 'C:Card Name'],
+    label: ['title'],
+    set: ['C:Set'],
+    insert: ['C:Insert Set'],
+    number: ['C:Card Number'],
+    year: ['C:Season', 'C:Year Manufactured'],
+    variant: ['C:Parallel/Variety', 'C:Finish'],
+    rarity: ['C:Rarity'],
+    language: ['C:Language'],
+    game: ['C:Sport', 'C:Game'],
+    signed: ['C:Autographed'],
+    notes: ['C:Features'],
+    edition: ['C:Original/Licensed Reprint'],
+    slabbed: ['condition', 'condition id', 'C:Graded'],
+    condition: ['CD:Card Condition - (ID: 40001)', 'CD:40001', 'C:Card Condition'],
+    gradeCompany: ['CD:Professional Grader - (ID: 27501)', 'CD:27501', 'C:Professional Grader'],
+    grade: ['CD:Grade - (ID: 27502)', 'CD:27502', 'C:Grade'],
+    cert: ['CDA:Certification Number - (ID: 27503)', 'CDA:27503', 'C:Certification Number'],
+    qty: ['available quantity', 'quantity'],
+    price: ['current price', 'start price', 'price'],
+    location: [],
+    listingNumber: ['item number'],
+    listingVariation: ['variation details', 'relationship details'],
+    listingFormat: ['format'],
+    buyNowPrice: ['auction buy it now price', 'buy it now price'],
+  },
+  tidy: tidyEbayRows,
+});
+
 /** The first format whose marks are all in the header is the file's. */
 const FORMATS: Format[] = [
   {
@@ -121,11 +189,32 @@ const FORMATS: Format[] = [
     refusal:
       'This is a TCGplayer pull sheet, which lists cards that you have already sold. Export your inventory from the Pricing tab instead',
   },
+  ebayFile('eBay listing report', ['item number', 'title', 'available quantity']),
+  ebayFile('eBay upload file', ['title', 'start price']),
+  ebayFile('eBay upload file', ['title', 'condition id', 'format']),
   {
-    name: 'eBay listing report',
-    marks: ['item number', 'title', 'available quantity'],
-    refusal:
-      'This is an eBay listing report, where name, set and number are mixed into one title and cannot be matched safely. Copy them into the template instead',
+    name: 'PSA collection',
+    marks: ['cert number', 'grade issuer', 'subject'],
+    columns: { label: ['item'], signed: ['autograph grade'] },
+    tidy: eachRow(({ signed }) => ({ signed: signed && 'Auto' })),
+  },
+  {
+    name: 'PSA order',
+    marks: ['cert number', 'description', 'after service'],
+    tidy: eachRow(() => ({ gradeCompany: 'PSA' })),
+  },
+  {
+    name: 'CollX',
+    marks: ['collx id'],
+    columns: { rarity: ['flags'] },
+    tidy: eachRow(({ rarity = '', set = '' }) => ({
+      signed: /\bAU\b/.test(rarity) && !/auto|sign/i.test(set) ? 'Auto' : '',
+    })),
+  },
+  {
+    name: 'Card Ladder',
+    marks: ['card', 'investment', 'current value'],
+    columns: { name: ['player', 'subject'], label: ['card'] },
   },
   {
     name: 'TCGplayer export',
@@ -155,6 +244,7 @@ const FORMATS: Format[] = [
     name: 'PriceCharting',
     marks: ['product-name', 'console-name', 'include-string'],
     columns: { grade: ['include-string'], condition: ['condition-string'], price: [] },
+    figuresInCents: true,
     explicit: true,
   },
   {
@@ -168,6 +258,8 @@ const FORMATS: Format[] = [
     columns: { list: ['list'], atShow: ['at_show'], filePrice: ['file_price'], plain: ['variant_complete'] },
   },
   { name: 'Card Show template', marks: ['name', 'set', 'number', 'variant', 'grade_company', 'grade', 'qty', 'price'] },
+  // Beside a year and a brand, a card's type is its product: Chrome, or Paper.
+  { name: 'Spreadsheet', marks: ['year', 'brand'], columns: { set: [...SYNONYMS.set, 'base type', 'card type'] } },
 ];
 
 const HOME_MADE: Format = { name: 'Spreadsheet', marks: [] };

@@ -1,12 +1,12 @@
 import { gameOf, foldText, type Grade } from '@card-show/core';
 
 import type { Listing } from '../listing';
-import { gradeIn, gradeInNotes, labelNoteIn, mentionsSlab, readGrade, withoutGrade } from '../rules/grades';
+import { companyOf, gradeIn, gradeInNotes, labelNoteIn, mentionsSlab, readGrade, withoutGrade } from '../rules/grades';
 import { imitationWords } from '../rules/imitations';
 import { hasAsianScript, languageIn, languageOf } from '../rules/languages';
 import { memo } from '../rules/memo';
-import { readName } from '../rules/names';
-import { sportIn } from '../rules/sports/words';
+import { tagsIn } from '../rules/names';
+import { BRAND_WORDS, sportIn, tellingWords } from '../rules/sports/words';
 import { quoted, RowFault } from './amounts';
 import type { Field, Format } from './formats';
 
@@ -61,9 +61,36 @@ function variantOf(cells: Cells, printing: string): string {
     cells.variant,
     printing,
     special || flag(cells.foil?.replace('etchedFoil', 'etched foil'), 'Foil', cells.variant ? '' : 'Normal'),
+    flag(cells.signed, 'Signed'),
     ...variantInNotes(cells.notes),
   ];
   return [...new Set(parts)].filter(Boolean).join(' ');
+}
+
+const namesBrand = (text: string): boolean => tellingWords(text).some((word) => BRAND_WORDS.has(word));
+
+/** Sports sheets spread a product over columns: "Bowman", "Chrome", "Top 100". "Paper" is the plain one. */
+function setOf({ set = '', brand = '', insert = '', variant = '' }: Cells): string {
+  const needsBrand = brand && (!set || (namesBrand(brand) && !namesBrand(set)));
+  const product = needsBrand ? `${brand} ${set.replace(/^paper$/i, '')}`.trim() : set;
+  const addsInsert = product && insert && !isNo(insert) && !`${product} ${variant}`.includes(insert);
+  return addsInsert ? `${product} - ${flag(insert, 'Insert')}` : product;
+}
+
+const FORMULA_ERROR = /^#(?:DIV\/0!|REF!|VALUE!|NAME\?|NUM!|NULL!|SPILL!|ERROR!)$/;
+/** They are not kept, so whatever they hold is no fault. */
+const UNCHECKED: string[] = ['notes', 'label', 'estimate', 'cost'] satisfies Field[];
+
+function cellFault(cells: Cells): RowFault | undefined {
+  for (const field in cells) {
+    const cell = cells[field as Field];
+    if (!cell || UNCHECKED.includes(field)) continue;
+    const max = field === 'name' || field === 'number' ? MAX_LENGTH[field] : MAX_LENGTH.other;
+    if (cell.length > max) return new RowFault(`${quoted(cell)} is longer than ${max} characters`);
+    if (FORMULA_ERROR.test(cell))
+      return new RowFault(`${quoted(cell)} is a formula's error. Correct or clear that cell`);
+  }
+  return undefined;
 }
 
 function spreadsheetFault(label: string, cell: string | undefined): RowFault | undefined {
@@ -74,6 +101,18 @@ function spreadsheetFault(label: string, cell: string | undefined): RowFault | u
   );
 }
 
+/** It stands as the copy's condition, so both sides see it, and an export imports again as it was. */
+const NO_GRADE_NOTE = 'slab, grade not stated';
+
+/** Whether a row says outright that it is a slab, which it may without a grade. */
+const saysSlab = ({ slabbed, grade = '', condition = '' }: Cells): boolean =>
+  isYes(slabbed) || /\bauth(?:entic)?\b/i.test(grade) || condition.endsWith(NO_GRADE_NOTE);
+
+function noGradeNote({ gradeCompany, condition = '' }: Cells): string {
+  if (gradeCompany) return `${companyOf(gradeCompany).slice(0, 12)} ${NO_GRADE_NOTE}`;
+  return condition.endsWith(NO_GRADE_NOTE) ? condition : `A ${NO_GRADE_NOTE}`;
+}
+
 /** A slab must never pass for a raw card, wherever its grade is written. */
 function gradeOf(cells: Cells, inCondition: Grade | undefined): Grade | undefined | RowFault {
   const { gradeCompany = '', title = '', variant = '', notes = '' } = cells;
@@ -82,8 +121,11 @@ function gradeOf(cells: Cells, inCondition: Grade | undefined): Grade | undefine
     gradeCompany,
     grade || (gradeCompany && /^\d/.test(cells.condition ?? '') ? (cells.condition ?? '') : ''),
   );
-  if (typeof read === 'string') return new RowFault(read);
-  const found = read ?? inCondition ?? gradeIn(title)?.grade ?? gradeIn(variant)?.grade ?? gradeInNotes(notes);
+  if (typeof read === 'string' && (/\d/.test(grade) || !saysSlab(cells))) return new RowFault(read);
+  const inWords = [title, variant, cells.slabbed, cells.label]
+    .map((text) => text && gradeIn(text)?.grade)
+    .find(Boolean);
+  const found = (typeof read === 'object' && read) || inCondition || inWords || gradeInNotes(notes);
   if (found || !title || !mentionsSlab(title.replace(cells.name ?? '', ''))) return found;
   return new RowFault(`Title ${quoted(title)} describes a graded card but not its grade. Write it like PSA 9`);
 }
@@ -111,7 +153,7 @@ function languageFor(cells: Cells, format: Format, inCondition: string | undefin
   const { language = '', title, name = '', set = '', game = '', variant } = cells;
   const ownWords = foldText(title ? name : '').split(' ');
   const asides = [
-    ...readName(name).tags,
+    ...tagsIn(name),
     variant ?? '',
     ...partsOf(cells.notes).filter((part) => !part.includes(' ')),
     ...foldText(title ?? '')
@@ -131,17 +173,13 @@ function languageFor(cells: Cells, format: Format, inCondition: string | undefin
 
 /** Everything in a row but its quantity and price. */
 export function readListing(row: Cells, format: Format): Listing | RowFault {
-  // Notes are not kept, so a long one is no fault.
   const cells = row.notes ? { ...row, notes: row.notes.slice(0, MAX_LENGTH.other) } : row;
   if (!cells.name) return new RowFault('The name is missing');
-  for (const [field, cell] of Object.entries(cells)) {
-    const max = field === 'name' || field === 'number' ? MAX_LENGTH[field] : MAX_LENGTH.other;
-    if (cell.length > max) return new RowFault(`${quoted(cell)} is longer than ${max} characters`);
-  }
-  if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.name) && !cells.set) {
+  if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.name) && !cells.set && !cells.brand) {
     return new RowFault('This row is a total, not a card');
   }
-  const damaged = spreadsheetFault('Number', cells.number) ?? spreadsheetFault('Grade', cells.grade);
+  const damaged =
+    cellFault(cells) ?? spreadsheetFault('Number', cells.number) ?? spreadsheetFault('Grade', cells.grade);
   if (damaged) return damaged;
 
   const condition = splitCondition(cells.condition ?? '');
@@ -154,20 +192,23 @@ export function readListing(row: Cells, format: Format): Listing | RowFault {
   const game = cells.game ?? format.game ?? '';
   const number = cells.number?.replace(/^#\s*/, '').replace(/^(\d+)\.0$/, '$1');
   const slabbed = grade ?? inName?.grade;
+  const gradeUnknown = !slabbed && saysSlab(cells);
+  const wear = gradeUnknown ? noGradeNote(cells) : condition.wear;
   return {
     name,
-    set: cells.set || undefined,
+    set: setOf(cells) || undefined,
     setCode: cells.setCode || undefined,
     // A script that saves an export again writes 0 in its empty cells.
     number: !number || (number === '0' && format.explicit) ? undefined : number,
     year: cells.year || undefined,
     variant: variantOf(cells, condition.printing) || undefined,
     rarity: cells.rarity || undefined,
-    condition: (slabbed ? labelNoteOf(cells, !!inName) : condition.wear) || undefined,
+    condition: (slabbed ? labelNoteOf(cells, !!inName) : wear) || undefined,
     language: languageFor(cells, format, condition.language),
     category: readGame(game).category ?? (game && format.explicit ? 'other' : undefined),
     sport: readGame(game).sport,
     grade: slabbed,
+    gradeUnknown: gradeUnknown || undefined,
     plain: format.explicit || cells.foil === '' || undefined,
   };
 }

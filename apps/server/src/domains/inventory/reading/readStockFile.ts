@@ -1,14 +1,14 @@
 import { IMPORT_RULES, listNameField, MAIN_LIST } from '@card-show/core';
 
-import { decodeSheet } from '../../../lib/sheets/decode';
-import { findHeader, locateColumns } from '../../../lib/sheets/header';
+import { locateColumns } from '../../../lib/sheets/header';
 import { SheetProblem, type LineError } from '../../../lib/sheets/problem';
 import { readRows, type SheetRow } from '../../../lib/sheets/rows';
 import type { FileRow } from '../listing';
 import { decimalMarkOf, quoted, readPrice, RowFault, type DecimalMark } from './amounts';
-import { formatOf, KNOWN_HEADINGS, type Field, type Format } from './formats';
+import type { Field, Format } from './formats';
 import { isYes, readListing, type Cells } from './readListing';
 import { stockOf } from './stockCount';
+import type { StockTable } from './stockTable';
 
 export interface StockSheet {
   format: Format;
@@ -29,23 +29,19 @@ export interface StockFile {
 const LISTED_COLUMNS = 60;
 const NO_VALUE = /^(?:[-–—]|#?n\/a|null|nan)$/i;
 
-/** Finds the format, and the cells of every row. */
-export function readStockSheet(bytes: Uint8Array): StockSheet {
-  const text = decodeSheet(bytes);
-  const header = findHeader(text, KNOWN_HEADINGS);
-  const format = formatOf(header);
-  const columns = locateColumns(header, format.columns);
+/** The cells of every row. */
+export function readStockSheet({ text, header, format, columns, layout }: StockTable): StockSheet {
+  // This refuses two columns with one heading, between which only the vendor can choose.
+  if (!layout.chosen) locateColumns(header, format.columns);
   if (!columns.has('name')) {
     throw new SheetProblem(
-      'This file has no name column. Give it a header row with "name", or start from the template',
+      'This file has no name column. Choose its columns, give it a header row with "name", or start from the template',
     );
   }
-  if (columns.get('set') === columns.get('name')) columns.delete('set');
-
   const { rows, errors } = readRows(text, header, columns, IMPORT_RULES.maxRows);
   if (rows.length + errors.length === 0)
     throw new SheetProblem('This file is empty below its header. Add a row for each card');
-  const editionIsSet = !columns.has('set') && !columns.has('setCode');
+  const editionIsSet = !columns.has('set') && !columns.has('brand') && !columns.has('setCode');
   for (const { cells } of rows) {
     for (const field of columns.keys()) if (NO_VALUE.test(cells[field] ?? '')) cells[field] = '';
     // Magic players call a set an edition.
@@ -53,10 +49,9 @@ export function readStockSheet(bytes: Uint8Array): StockSheet {
       [cells.set, cells.edition] = [cells.edition, ''];
     }
   }
-  const used = new Set(columns.values());
-  const unused = header.headings.filter((heading, at) => heading.trim() && !used.has(at));
-  const unusedColumns = unused.slice(0, LISTED_COLUMNS).map((heading) => heading.trim().slice(0, 60));
-  return { format, separator: header.separator, rows, errors, unusedColumns };
+  const unused = layout.columns.filter(({ heading, use }) => layout.hasHeader && heading && use === 'unused');
+  const unusedColumns = unused.slice(0, LISTED_COLUMNS).map(({ heading }) => heading);
+  return { format, separator: header.separator, rows: format.tidy?.(rows) ?? rows, errors, unusedColumns };
 }
 
 /** The app's own export says what other files leave to be guessed, and there a price of 0 is a price. */
@@ -75,9 +70,14 @@ function readExported(row: FileRow, cells: Cells, mark: DecimalMark): FileRow | 
   };
 }
 
+function worthOf({ estimate, cost }: Cells, { figuresInCents }: Format, mark: DecimalMark = 'dot'): number | undefined {
+  const figure = readPrice(estimate ?? '', mark) ?? readPrice(cost ?? '', mark);
+  return typeof figure === 'number' ? figure / (figuresInCents ? 100 : 1) : undefined;
+}
+
 /** A vendor's file as stock. Throws `SheetProblem` where the whole file must be refused. */
-export function readStockFile(bytes: Uint8Array): StockFile {
-  const { format, separator, rows, errors, unusedColumns } = readStockSheet(bytes);
+export function readStockFile(table: StockTable): StockFile {
+  const { format, separator, rows, errors, unusedColumns } = readStockSheet(table);
   const counted = rows.some(({ cells }) => cells.qty || cells.addedQty);
   const stocks = rows.map(({ cells }) => stockOf(cells, counted));
   const inStock = stocks.filter((qty, at) => typeof qty === 'number' && qty > 0 && rows[at]?.cells.name).length;
@@ -99,7 +99,14 @@ export function readStockFile(bytes: Uint8Array): StockFile {
     const price = readPrice(cells.price ?? '', mark);
     if (price instanceof RowFault) return price;
     const [cert, location, sku] = [cells.cert, cells.location, cells.sku].map((cell) => cell || undefined);
-    const row = Object.assign(listing, { price, qty, cert, location, sku });
+    const row = Object.assign(listing, {
+      price,
+      worth: price ? undefined : worthOf(cells, format, mark),
+      qty,
+      cert,
+      location,
+      sku,
+    });
     return cells.list === undefined ? row : readExported(row, cells, mark);
   };
 

@@ -15,7 +15,8 @@ const KINDS = {
   edition: /^(?:1st|first|edition|ed|unlimited|limited|shadowless)$/,
   variant:
     /^(?:(?:non ?)?(?:holo|foil|holofoil)|reverse|rev|etched|alt|alternate|full|art|fa|manga|parallel|showcase|borderless|extended|stamp|stamped|staff|rare|common|uncommon|mythic|ultra|super|secret|ultimate|special|illustration|sir|sar|enchanted)$/,
-  talk: /^(?:the|cards?|tcg|pokemon|mtg|yu ?gi ?oh|lorcana|wotc|vintage|nm|lp|mp|near|mint|gem|nm m|lightly|moderately|heavily|played|raw|(?:19|20)\d\d)$/,
+  talk: /^(?:the|cards?|tcg|pokemon|mtg|yu ?gi ?oh|lorcana|wotc|vintage|nm|lp|mp|near|mint|gem|nm m|lightly|moderately|heavily|played|raw)$/,
+  year: /^(?:19|20)\d\d$/,
 };
 type Kind = keyof typeof KINDS | 'language' | 'other';
 
@@ -41,7 +42,8 @@ function* around(name: string, words: CardWord[], shelves: ShelfIndex[]): Genera
     const variant = wordsOf(rest, 'edition', 'variant');
     // A set's name may hold words that are otherwise idle: "Magic 2010", "Unlimited Edition", "Ultra Prism".
     const sets = [
-      wordsOf(rest, 'other', 'talk', 'language'),
+      wordsOf(rest, 'other', 'talk', 'year', 'language'),
+      wordsOf(rest, 'other', 'year'),
       wordsOf(rest, 'other'),
       wordsOf(rest, 'other', 'edition'),
       wordsOf(rest, 'other', 'variant'),
@@ -55,19 +57,24 @@ function* around(name: string, words: CardWord[], shelves: ShelfIndex[]): Genera
  * The ways to read "Charizard Base Set 4/102 Holo", longest name first.
  * Each accounts for every word, so a title with a word that could mean anything gives none.
  */
-export function* readGameTitle(title: string, shelves: ShelfIndex[]): Generator<Reading> {
-  const words = readCardWords(title.replace(/\b(?:magic:? the gathering|one piece(?! card the))\b/i, ' '));
-  if (words.length > MAX_WORDS.title || isLot(title)) return;
+export function* readGameTitle(
+  text: string,
+  shelves: ShelfIndex[],
+): Generator<{ title: Reading; holding: ShelfIndex[] }> {
+  const words = readCardWords(text.replace(/\b(?:magic:? the gathering|one piece(?! card the))\b/i, ' '));
+  if (words.length > MAX_WORDS.title || isLot(text)) return;
   const texts = words.map(({ text }) => text);
-  const keys = texts.map(keyOf);
+  let allKeys = '';
+  const offsets = [0, ...texts.map((word) => (allKeys += keyOf(word)).length)];
   const names: Span[] = [];
   for (const { start, end } of spansOf(words, MAX_WORDS.name)) {
     // "Ultimate Spider-Man" is never a variant of Spider-Man.
     if (names.some((longer) => longer.start <= start && end <= longer.end)) continue;
-    const stem = keys.slice(start, end).join('');
+    const stem = allKeys.slice(offsets[start], offsets[end]);
     const holding = shelves.filter((shelf) => shelf.hasName(stem));
     if (holding.length === 0) continue;
     names.push({ start, end });
-    yield* around(texts.slice(start, end).join(' '), [...words.slice(0, start), ...words.slice(end)], holding);
+    const rest = [...words.slice(0, start), ...words.slice(end)];
+    for (const title of around(texts.slice(start, end).join(' '), rest, holding)) yield { title, holding };
   }
 }

@@ -3,9 +3,9 @@ import { oncePer } from '../../../lib/oncePer';
 import type { Listing, UnlistedCard } from '../listing';
 import { nameHashIn, type Identity, type Reading } from '../rules/identity';
 import { languagesAgree } from '../rules/languages';
-import { readName } from '../rules/names';
+import { readName, tagsIn } from '../rules/names';
 import { indexSets } from '../rules/sets';
-import { readPlayer } from '../rules/sports/players';
+import { plainStem } from '../rules/sports/players';
 import { isSportsRow } from '../rules/sports/sportsCard';
 import { readSportsTitle } from '../rules/sports/titles';
 import { isLot } from '../rules/titleWords';
@@ -43,6 +43,7 @@ interface Found {
 function findOnShelves(row: Listing, shelves: ShelfIndex[]): Printing[] {
   const findOn = (shelf: ShelfIndex): Printing[] =>
     (shelf.category === 'sports' ? findSportsCards : findGameCards)(row, shelf);
+  if (shelves.length === 1 && row.set) return shelves.flatMap(findOn);
   const { stem } = readName(row.name);
   const likely = shelves.filter((shelf) => shelf.category === 'sports' || shelf.hasName(stem));
   const found = likely.flatMap(findOn);
@@ -62,7 +63,8 @@ function findPrintings(row: Listing, shelves: ShelfIndex[]): Printing[] {
 /** What the row's own cells say stands, and the title adds to it. */
 function besideCells({ number, variant, language }: Listing, title: Reading): Reading {
   return {
-    ...title,
+    name: title.name,
+    set: title.set,
     number: number ?? title.number,
     variant: [variant, title.variant].filter(Boolean).join(' ') || undefined,
     language: title.language ?? language,
@@ -70,27 +72,31 @@ function besideCells({ number, variant, language }: Listing, title: Reading): Re
 }
 
 function findByTitle(listing: Listing, shelves: ShelfIndex[]): Found | undefined {
-  const findAs = (title: Reading): Found => {
+  const findAs = (title: Reading, among: ShelfIndex[]): Found => {
     const reading = besideCells(listing, title);
-    return { reading, printings: findPrintings({ ...listing, ...reading }, shelves) };
+    return { reading, printings: findPrintings({ ...listing, ...reading }, among) };
   };
   const sports = shelves.find(({ category }) => category === 'sports');
-  const sportsTitle = sports && readSportsTitle(listing.name, (name) => sports.hasName(readPlayer(name).stem));
-  const asSports = sportsTitle && findAs(sportsTitle);
-  if (asSports && (asSports.printings.length > 0 || isSportsRow({ ...listing, ...sportsTitle }))) return asSports;
+  let likeliest: Found | undefined;
+  for (const title of sports ? readSportsTitle(listing.name, (name) => sports.hasName(plainStem(name))) : []) {
+    const found = findAs(title, [sports as ShelfIndex]);
+    if (found.printings.length > 0) return found;
+    likeliest ??= found;
+  }
+  if (likeliest && isSportsRow({ ...listing, ...likeliest.reading })) return likeliest;
 
-  for (const title of readGameTitle(
+  for (const { title, holding } of readGameTitle(
     listing.name,
     shelves.filter((shelf) => shelf !== sports),
   )) {
-    const found = findAs(title);
+    const found = findAs(title, holding);
     if (found.printings.length > 0) return found;
   }
   return undefined;
 }
 
 function find(listing: Listing, shelves: ShelfIndex[]): Found {
-  if (!listing.set && readName(listing.name).tags.some(isLot)) return { printings: [] };
+  if (!listing.set && tagsIn(listing.name).some(isLot)) return { printings: [] };
   const reading = readLabel(listing);
   const row = reading ? { ...listing, ...reading } : listing;
   const printings = findPrintings(row, shelves);

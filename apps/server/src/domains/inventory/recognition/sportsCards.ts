@@ -86,7 +86,7 @@ export function findSportsCards(row: Listing, shelf: ShelfIndex): Printing[] {
         goesBy(imitation, card, card.variants) &&
         leftOver(has, card).every((word) => namesParallel(word, has, card)),
     );
-  const named = shelf.named(has.player.stem, isProduct);
+  const named = shelf.namedInYear(has.player.stem, has.year, isProduct);
 
   let found = fitting(
     named.filter((card) => (has.number ? plainNumber(card.numberKey) === has.number : unsaid(has, card).length === 0)),

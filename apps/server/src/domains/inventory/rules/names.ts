@@ -65,7 +65,7 @@ export function bareName(name: string): string {
   return readName(bare).key === readName(name).key ? bare : name;
 }
 
-export const tagsIn = (text: string): string[] => Array.from(text.matchAll(TAG), ([, tag = '']) => tag);
+export const tagsIn = (text: string): string[] => text.match(TAG)?.map((tag) => tag.slice(1, -1)) ?? [];
 
 export const dropTags = (text: string, unwanted: (tag: string) => boolean): string =>
   text.replace(TAG, (whole, tag: string) => (unwanted(tag) ? ' ' : whole));

@@ -26,7 +26,7 @@ export interface Target {
 export function targetOf(catalog: CatalogLookups, card: Card): Target {
   const { name, nameEn, category } = card;
   const printing = catalog.card(card.id);
-  const title = category === 'sports' && !card.set ? readSportsTitle(name) : undefined;
+  const [title] = category === 'sports' && !card.set ? readSportsTitle(name) : [];
   const written = { name, set: card.set ?? undefined, ...title, number: card.number ?? title?.number, category };
   // An item whose file names no game is filed under its name as it stands, and not as a player's.
   const hashes = [name, nameEn ?? name, written.name].flatMap((text) => [

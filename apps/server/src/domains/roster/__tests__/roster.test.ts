@@ -180,6 +180,8 @@ describe('a roster CSV', () => {
       `B6,Mint Corner,Vic,${denied.email}`,
     ].join('\r\n');
     expect(await preview(show, csv)).toEqual({
+      sheet: null,
+      sheets: [],
       vendors: [
         { ...ana, table: 'B1' },
         { ...ana, table: 'B2' },

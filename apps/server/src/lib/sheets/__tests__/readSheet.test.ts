@@ -1,6 +1,7 @@
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
 
+import { decodeSheet } from '../decode';
 import { readSheet } from '../readSheet';
 
 const layout = {
@@ -8,7 +9,7 @@ const layout = {
   required: ['name' as const],
   maxRows: 5,
 };
-const read = (file: string | Buffer) => readSheet(Buffer.from(file), layout);
+const read = (file: string | Buffer) => readSheet(decodeSheet(Buffer.from(file)), layout);
 const cellsOf = (file: string | Buffer) => read(file).rows.map(({ cells }) => cells);
 
 const CLEAN = 'Name,Town,Table #\n"Café Cards, Inc",Leeds,004\nZoë’s,York,B2\n';

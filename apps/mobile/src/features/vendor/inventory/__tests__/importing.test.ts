@@ -4,7 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import { startStore } from '../../../../store/createStore';
 import { importMoved, inventoryWanted } from '../../../../store/inventory/slices';
 import { selectStock } from '../../../../store/inventory/selectors';
-import { previewFile, selectImportStep } from '../../../../store/inventory/thunks';
+import { previewFile, selectImportStep } from '../../../../store/inventory/importing';
 import { MemoryServer } from '../../../../testing/memoryServer';
 import { asVendor, sampleMe } from '../../../../testing/samples';
 import { startTestStore } from '../../../../testing/testStore';
@@ -45,6 +45,8 @@ it('shows no preview of a file that was cancelled while it was sent', async () =
     sample: [],
     unusedColumns: [],
     replaces: [],
+    unrecognised: [],
+    layout: { sheet: null, sheets: [], hasHeader: true, chosen: false, columns: [] },
   };
   const server = new MemoryServer().onRoute(inventoryRoutes.upload, () => preview);
   const { store } = await startTestStore({ me: sampleMe(), server });

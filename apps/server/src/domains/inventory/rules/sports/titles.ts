@@ -1,25 +1,71 @@
 import { readCardWords, type CardWord } from '../../../catalog';
 import type { Reading } from '../identity';
 import { imitationWords } from '../imitations';
+import { memo } from '../memo';
 import { isLot, spansOf, type Span } from '../titleWords';
 import { withoutTeams } from './teams';
 import { COLOUR_WORDS, PARALLEL_WORDS, PRODUCT_WORDS, sportIn, SUBSET_WORDS, tellingWords } from './words';
 
 const PARTICLE = /^(?:jr|sr|ii|iii|iv|de|del|la|van|von|st|[a-z])\.?$/i;
 const SALES_TALK =
-  /\b(?:rc|(?:rated )?rookie(?: card)?(?! auto)|hof|goat|mvp|roy|gem|near|mint|nm|mt|ex|vg|raw|sharp|centered|rare|hot|invest|1 of 1|sn\d+|series (?:\d|one|two))\b/gi;
+  /\b(?:rc|(?:rated )?rookie(?: card)?(?! auto| (?:&|and) traded)|hof|goat|mvp|roy|gem|near|mint|nm|mt|ex|vg|raw|sharp|centered|rare|hot|invest|1 of 1|sn\d+|series (?:\d|one|two))\b/gi;
 
 const isAmong = (word: string, ...vocabularies: ReadonlySet<string>[]): boolean =>
   tellingWords(word).every((telling) => vocabularies.some((known) => known.has(telling)));
 
-/** A player whom the catalogue lacks is the one pair of words that mean nothing else. A colour may complete a name. */
-function unknownRun(words: string[]): Span | undefined {
-  const unknown = words.flatMap((word, at) => (isAmong(word, PRODUCT_WORDS, PARALLEL_WORDS, SUBSET_WORDS) ? [] : at));
-  const [start] = unknown;
-  const names = unknown.filter((at) => !PARTICLE.test(words[at] ?? ''));
-  if (start === undefined || names.length > 2 || unknown.at(-1) !== start + unknown.length - 1) return undefined;
-  if (unknown.length > 1) return { start, end: start + unknown.length };
-  return COLOUR_WORDS.has(words[start + 1]?.toLowerCase() ?? '') ? { start, end: start + 2 } : undefined;
+const kindOf = memo((word): 'product' | 'parallel' | 'subset' | 'unknown' => {
+  if (isAmong(word, PRODUCT_WORDS)) return 'product';
+  if (isAmong(word, PARALLEL_WORDS)) return 'parallel';
+  return isAmong(word, PRODUCT_WORDS, PARALLEL_WORDS, SUBSET_WORDS) ? 'subset' : 'unknown';
+});
+
+/** A title without its year and number, which stood before the words at `seasonAt` and `numberAt`. */
+interface Title {
+  season: string;
+  number: string | undefined;
+  words: string[];
+  seasonAt: number;
+  numberAt: number;
+  /** As marketplaces write them: "2025 Panini Select - Premier Level Jonathan Taylor #132". */
+  isDashed: boolean;
+}
+
+/** The runs of words that mean nothing in a title, parted at `breaks` too. */
+function unknownRuns(words: string[], breaks: number[]): Span[] {
+  const runs: Span[] = [];
+  words.forEach((word, at) => {
+    if (kindOf(word) !== 'unknown') return;
+    const last = runs.at(-1);
+    if (last?.end === at && !breaks.includes(at)) last.end += 1;
+    else runs.push({ start: at, end: at + 1 });
+  });
+  return runs;
+}
+
+/**
+ * A player whom the catalogue lacks is the one pair of words that mean nothing else. A colour may complete a name.
+ * Among other such words, only its place tells: it opens the title, or stands beside the number.
+ */
+function unknownPlayer({ words, seasonAt, numberAt, isDashed }: Title): Span | undefined {
+  const isName = ({ start, end }: Span): boolean => {
+    const run = words.slice(start, end);
+    return run.length > 1 && run.filter((word) => !PARTICLE.test(word)).length <= 2 && !/\d/.test(run.join());
+  };
+  const runs = unknownRuns(words, [seasonAt, numberAt]);
+  const [first] = runs;
+  if (!first) return undefined;
+  if (isName(first) && (runs.length === 1 || (first.start === 0 && first.end === seasonAt))) return first;
+  if (runs.length === 1 && first.end - first.start === 1 && COLOUR_WORDS.has(words[first.end]?.toLowerCase() ?? ''))
+    return { ...first, end: first.end + 1 };
+
+  const before = runs.find(({ end }) => end === numberAt);
+  if (isDashed && before) {
+    let { start } = before;
+    while (start < numberAt && !isName({ start, end: numberAt })) start += 1;
+    return start < numberAt ? { start, end: numberAt } : undefined;
+  }
+  const [beside, rival] = runs.filter((run) => (run === before || run.start === numberAt) && run.end - run.start > 1);
+  return beside && !rival && isName(beside) ? beside : undefined;
 }
 
 /** A title may open with a clipped year: "89 Upper Deck". */
@@ -32,32 +78,61 @@ function numbersAmong(words: CardWord[]): CardWord[] {
   return marked.length > 0 ? marked : words.filter(({ shape }) => shape === 'numeric' || shape === 'coded');
 }
 
-/** Reads "1989 Upper Deck Ken Griffey Jr. #1 RC", in any order. A lot or a doubtful title gives nothing. */
-export function readSportsTitle(title: string, isPlayer?: (name: string) => boolean): Reading | undefined {
+function partTitle(title: string): Title | undefined {
   if (!/\d{4}|(?:^|['’])\d\d/.test(title)) return undefined;
   const all = readCardWords(
     withoutTeams(title)
       .replace(SALES_TALK, ' ')
       .replace(/\bno\.\s?(?=\w)/i, '#'),
   );
-  const season = all.find(isSeason)?.text;
+  const season = all.find(isSeason);
   if (!season || isLot(title) || imitationWords(title).length > 0) return undefined;
-  const others = all.filter(({ text, shape }) => text !== season && shape !== 'outOf');
+  const others = all.filter(({ text, shape }) => text !== season.text && shape !== 'outOf');
   const [numbered, another] = numbersAmong(others);
-  const words = others.filter((word) => word !== numbered).map(({ text }) => text);
+  if (another) return undefined;
+  const rest = others.filter((word) => word !== numbered);
+  const placeOf = (word: CardWord): number => rest.filter((other) => all.indexOf(other) < all.indexOf(word)).length;
+  return {
+    season: season.text,
+    number: numbered?.number,
+    words: rest.map(({ text }) => text),
+    seasonAt: placeOf(season),
+    numberAt: numbered ? placeOf(numbered) : -1,
+    isDashed: /^\d[^#]* - [^#]*[^#\s-] #/.test(title),
+  };
+}
 
-  const nameAt = ({ start, end }: Span): string => words.slice(start, end).join(' ');
-  const mayBeName = ({ start, end }: Span): boolean => end - start > 1 && !isAmong(words[start] ?? '', PRODUCT_WORDS);
-  const player = spansOf(words, 4).find((span) => mayBeName(span) && isPlayer?.(nameAt(span))) ?? unknownRun(words);
-  if (!player || another) return undefined;
-
-  const rest = [...words.slice(0, player.start), ...words.slice(player.end)];
-  const partAt = rest.findIndex((word) => !isAmong(word, PRODUCT_WORDS));
+/** The card, if these words are its player. */
+function readAround({ season, number, words }: Title, { start, end }: Span, name: string): Reading[] {
+  const rest = [...words.slice(0, start), ...words.slice(end)];
+  const partAt = rest.findIndex((word) => kindOf(word) !== 'product');
   const line = rest.slice(0, partAt < 0 ? undefined : partAt).join(' ');
-  if (tellingWords(line).length === 0) return undefined;
-  const part = partAt < 0 ? [] : rest.slice(partAt);
-  const isParallel = part.every((word) => !sportIn(word) && (isAmong(word, PARALLEL_WORDS) || /^prizms?$/i.test(word)));
-  const card = { name: nameAt(player), set: `${season} ${line}`, number: numbered?.number };
-  if (part.length === 0) return card;
-  return isParallel ? { ...card, variant: part.join(' ') } : { ...card, set: `${card.set} - ${part.join(' ')}` };
+  if (tellingWords(line).length === 0) return [];
+  const card = { name, set: `${season} ${line}`, number };
+  if (partAt < 0) return [card];
+  const part = rest.slice(partAt);
+  const isParallel = part.every((word) => (isAmong(word, PARALLEL_WORDS) && !sportIn(word)) || /^prizms?$/i.test(word));
+  if (isParallel) return [{ ...card, variant: part.join(' ') }];
+  // No product is called just Panini, so the words after it begin with the product's name.
+  return [{ ...card, set: [card.set, part.join(' ')].join(/^panini$/i.test(line) ? ' ' : ' - ') }];
+}
+
+/**
+ * The ways to read "1989 Upper Deck Ken Griffey Jr. #1 RC", in any order, likeliest first: an insert may go by a name
+ * that a card has too. A lot or a doubtful title gives none.
+ */
+export function* readSportsTitle(text: string, isPlayer?: (name: string) => boolean): Generator<Reading> {
+  const title = partTitle(text);
+  if (!title) return;
+  const { words } = title;
+  const nameAt = (start: number, end: number): string => words.slice(start, end).join(' ');
+  for (const span of isPlayer ? spansOf(words, 4) : []) {
+    const { start, end } = span;
+    if (end - start < 2 || kindOf(words[start] ?? '') === 'product') continue;
+    const twoPlayers = end - start === 4 ? [`${nameAt(start, start + 2)} / ${nameAt(start + 2, end)}`] : [];
+    const name = [nameAt(start, end), ...twoPlayers].find((each) => isPlayer?.(each));
+    if (name) yield* readAround(title, span, name);
+  }
+  const unknown = unknownPlayer(title);
+  if (unknown) yield* readAround(title, unknown, nameAt(unknown.start, unknown.end));
 }
