@@ -51,6 +51,7 @@ export const TABLE: Record<string, Rule> = {
   'POST /auth/verify': rule(ANYONE, () => ({ body: login })),
   'GET /me': rule(SIGNED_IN),
   'PATCH /me': rule(SIGNED_IN, () => ({ body: { displayName: 'Renamed' } })),
+  'PATCH /me/alert-words': rule(SIGNED_IN, () => ({ body: { add: ['Umbreon'] } })),
   'GET /me/shows': rule(SIGNED_IN),
   'GET /me/vendor-entries': rule(SIGNED_IN),
   'GET /me/xp': rule(SIGNED_IN),

@@ -73,7 +73,7 @@ export function NavyHeader(props: Props): ReactElement {
         {!!action && <View style={styles.action}>{action}</View>}
       </View>
       {!compact && (
-        <Inline gap="lg" wrap={textScale > 1}>
+        <Inline gap="lg" wrap={textScale > 1} style={!!picture && styles.pictured}>
           {picture}
           {heading}
         </Inline>
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
   back: { marginLeft: -space.lg },
   lead: { flex: 1, minWidth: 0 },
   action: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  pictured: { marginTop: -space.md, marginBottom: -space.xs },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
   figure: {
