@@ -32,6 +32,7 @@ const DOMAINS = [
   'pings',
   'deals',
   'wants',
+  'walks',
   'buylists',
 ];
 const publicFiles = (domain) => [`${domain}/index.ts`, `${domain}/schema.ts`];

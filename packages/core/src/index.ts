@@ -48,6 +48,8 @@ export * from './rules/tableRows';
 export * from './rules/time';
 export * from './rules/vendorEntry';
 export * from './rules/visibleText';
+export * from './rules/walk/chooseOffers';
+export * from './rules/walk/planWalk';
 export * from './rules/wantText';
 export * from './rules/wishFit';
 export * from './rules/xp';

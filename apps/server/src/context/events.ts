@@ -35,7 +35,8 @@ export interface Written {
 export interface ChangeNotice {
   to: Audience[];
   change: Change;
-  paced?: true;
+  /** `slowly` where each hearer's fetch is costly, and shares nothing with the others'. */
+  paced?: true | 'slowly';
 }
 
 const KINDS_OF_TOPIC = {

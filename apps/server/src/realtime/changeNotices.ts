@@ -3,7 +3,7 @@ import type { Change } from '@card-show/core';
 import type { Audience, ChangeNotice } from '../context/events';
 
 /** The pause before a paced change is told again: half a second for a few hearers, and half a minute for 6,000. */
-const PAUSE_MS = { least: 500, perHearer: 5 };
+const PAUSE_MS = { least: 500, perHearer: 5, perHearerSlowly: 30 };
 
 /** Gives each hearer one event for all the changes that come together, and holds back repeats of those that are paced. */
 export class ChangeNotices<Hearer> {
@@ -39,7 +39,7 @@ export class ChangeNotices<Hearer> {
   /** Returns the change as it is to be told. A crowd spreads its fetching over the pause. */
   private startPause(notice: ChangeNotice, hearers: number): Change {
     const key = JSON.stringify(notice);
-    const spreadMs = hearers * PAUSE_MS.perHearer;
+    const spreadMs = hearers * PAUSE_MS[notice.paced === 'slowly' ? 'perHearerSlowly' : 'perHearer'];
     this.pauses.set(key, { timer: setTimeout(() => this.endPause(key), Math.max(spreadMs, PAUSE_MS.least)).unref() });
     return spreadMs > PAUSE_MS.least ? { ...notice.change, spreadMs } : notice.change;
   }

@@ -1,25 +1,32 @@
 import { randomUUID } from 'node:crypto';
 
-import { sharePrice, totalPrice, type Deal, type DealSale } from '@card-show/core';
+import { MAX_DEAL_LINES, sharePrice, totalPrice, type Deal, type DealSale } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../context/context';
 import { only } from '../db/columns';
 import type { Db } from '../db/database';
 import type { Catalog } from '../domains/catalog';
-import { linkSale, lockDeal, readDeal, type DealRef, type FullDeal, type FullLine } from '../domains/deals';
-import { matchVendor, recordSale, undoSale, updateSalePrice } from '../domains/inventory';
+import { addLines, linkSale, lockDeal, readDeal, type DealRef, type FullDeal, type FullLine } from '../domains/deals';
+import { findItemsAtTable, matchVendor, recordSale, undoSale, updateSalePrice } from '../domains/inventory';
 import {
+  acceptOffer,
   answerOpenPings,
   applyToOffers,
   copyOf,
   correctOffers,
   findOffers,
   freeCopy,
+  makeOffer,
   saveOffers,
+  stopComing,
 } from '../domains/pings';
 import type { OfferRow } from '../domains/pings/schema';
 import { tickOffBought } from '../domains/wants';
 import { Refusal } from '../lib/refusal';
+
+type Sale = DealSale & { soldById: string };
+
+const UNKNOWN_FACTS = { nameEn: null, setCode: null, setSize: null, rarity: null, language: null, year: null };
 
 const offerOf = async (tx: Db, line: FullLine): Promise<OfferRow> => only(await findOffers(tx, [line.offer.id]));
 
@@ -31,21 +38,70 @@ function pricesPaid(lines: FullLine[], paid: DealSale['price']): (number | null)
 
 /** An offer made before the stock was imported names no copy. It takes one only where no other could be meant. */
 async function offerToSell(tx: Db, catalog: Catalog, line: FullLine): Promise<OfferRow> {
-  const offer = await offerOf(tx, line);
+  const offer = { ...(await offerOf(tx, line)), qty: line.offer.qty };
   if (offer.itemId) return offer;
   const [match] = await matchVendor({ db: tx, catalog }, offer.vendorId, [line]);
   const [row, another] = match?.rows ?? [];
   return row && !row.uncertain && !another ? { ...offer, ...copyOf(row, offer.qty) } : offer;
 }
 
-/** Lowers the stock by the copies on offer, and refuses if one has sold out. */
-async function sell(
+/** The lines that the vendor ticked, or else those that the collector is still after. */
+function linesToSell(lines: FullLine[], ticked: DealSale['lines']): FullLine[] {
+  if (!ticked) {
+    const expected = lines.filter(({ offer }) => offer.accepted && !offer.ended);
+    return expected.length > 0 ? expected : lines;
+  }
+  const copies = new Map(ticked.map(({ offerId, qty }) => [offerId, qty]));
+  const sold = lines.flatMap((line) => {
+    const qty = copies.get(line.offer.id);
+    return qty ? { ...line, offer: { ...line.offer, qty } } : [];
+  });
+  if (sold.length < ticked.length) throw Refusal.field('lines', 'The deal has changed. Look at its cards again');
+  return sold;
+}
+
+/** Makes other stock part of a deal, at its table price. Returns the new lines. */
+async function addExtras(
   transaction: Transaction,
   catalog: Catalog,
   { deal, lines }: FullDeal,
-  { soldById, price }: Pick<DealSale, 'price'> & { soldById: string },
-): Promise<void> {
+  { soldById, extras = [] }: Sale,
+): Promise<FullLine[]> {
+  if (extras.length === 0) return [];
+  if (lines.length + extras.length > MAX_DEAL_LINES)
+    throw Refusal.field('extras', `A deal has up to ${MAX_DEAL_LINES} cards`);
+  const { showId, vendorId, collectorId } = deal;
+  const items = await findItemsAtTable(
+    transaction.tx,
+    extras.map(({ itemId }) => ({ vendorId, itemId })),
+  );
+  const added = extras.map(({ itemId, qty }) => {
+    const item = items.find(({ id }) => id === itemId);
+    if (!item) throw new Refusal('OUT_OF_STOCK');
+    const { cardId, name, set, number, variant, grade, price } = item;
+    const unlisted = { ...UNKNOWN_FACTS, id: itemId, category: only(lines).card.category, name, set, number };
+    const terms = { ...copyOf(item, qty), qty, price, offeredById: soldById };
+    const offer = makeOffer({ showId, vendorId, collectorId, pingId: null }, terms, transaction.now);
+    return { offer: acceptOffer(offer), asked: { card: catalog.card(cardId ?? '') ?? unlisted, qty, variant, grade } };
+  });
+  await addLines(transaction, deal.id, added, lines.length);
+  return added.map(({ offer, asked }) => ({
+    ...asked,
+    offer,
+    price: offer.price,
+    wantId: null,
+    location: null,
+    sale: null,
+  }));
+}
+
+/** Lowers the stock by the copies on offer, and refuses if one has sold out. Returns the lines that sold. */
+async function sell(transaction: Transaction, catalog: Catalog, full: FullDeal, given: Sale): Promise<FullLine[]> {
+  const { deal } = full;
   const { vendorId, showId } = deal;
+  const { soldById, price } = given;
+  const lines = [...linesToSell(full.lines, given.lines), ...(await addExtras(transaction, catalog, full, given))];
+  if (lines.length === 0) throw Refusal.field('lines', 'Tick what sold');
   const prices = pricesPaid(lines, price);
   for (const [at, line] of lines.entries()) {
     const offer = await offerToSell(transaction.tx, catalog, line);
@@ -54,6 +110,12 @@ async function sell(
     await linkSale(transaction.tx, deal.id, offer.id, sale.id);
     await saveOffers(transaction, [{ ...freeCopy(offer), sold: true }]);
   }
+  const offers = await findOffers(
+    transaction.tx,
+    full.lines.map(({ offer }) => offer.id),
+  );
+  await applyToOffers(transaction, offers, (offer) => (offer.sold ? offer : freeCopy(stopComing(offer))));
+  return lines;
 }
 
 async function correctPrice(tx: Db, soldLines: FullLine[], paid: number): Promise<void> {
@@ -83,26 +145,30 @@ export function setSold(
   ctx: Context,
   actor: Actor,
   of: { dealId: string } | { pingId: string },
-  { sold, price }: DealSale,
+  given: DealSale,
 ): Promise<Deal> {
+  const { sold, price } = given;
   const vendorId = actor.id;
   const ref: DealRef = { ...of, vendorId };
   return ctx.transact(async (transaction) => {
     const { tx, now, events } = transaction;
     const full = await lockDeal(tx, ref, vendorId, 'vendor');
     if (sold && full.deal.takenBack) throw new Refusal('DEAL_TAKEN_BACK');
-    const soldLines = full.lines.filter(({ sale }) => sale);
+    if (full.deal.takenBack) return readDeal(tx, full.deal.id, vendorId, now);
+    let soldLines = full.lines.filter(({ sale }) => sale);
 
     if (!sold) await undo(transaction, full);
-    else if (soldLines.length === 0) await sell(transaction, ctx.catalog, full, { soldById: actor.id, price });
+    else if (soldLines.length === 0)
+      soldLines = await sell(transaction, ctx.catalog, full, { ...given, soldById: actor.id });
     else if (price != null) await correctPrice(tx, soldLines, price);
 
-    const purchases = full.lines.map((line) => ({
+    const purchases = soldLines.map((line) => ({
       offerId: line.offer.id,
+      wantId: line.wantId,
       asked: line,
       qty: sold ? line.offer.qty : 0,
     }));
-    if (sold || soldLines.length > 0) await tickOffBought(transaction, full.deal.collectorId, purchases);
+    if (purchases.length > 0) await tickOffBought(transaction, full.deal.collectorId, purchases);
     events.changed('deal', full.deal.id);
     return readDeal(tx, full.deal.id, vendorId, now);
   });

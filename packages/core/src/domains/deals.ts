@@ -4,7 +4,7 @@ import type { CommandTable, RefusalTable } from '../protocol/command';
 import { emptyReply, idField, idParams, priceField, timeValue } from '../protocol/fields';
 import { pageOf, pageQuery } from '../protocol/paging';
 import { route } from '../protocol/route';
-import { askSchema } from './asks';
+import { askSchema, MAX_ASKED_QTY } from './asks';
 import { showRoleSchema } from './attendance';
 import { tableRefSchema } from './floor';
 import { offerSchema } from './offers';
@@ -13,8 +13,26 @@ import { reputationSchema } from './xp';
 const STAR_RANGE = 'Choose 1 to 5 stars';
 export const ratingSchema = z.object({ stars: z.int(STAR_RANGE).min(1, STAR_RANGE).max(5, STAR_RANGE) });
 
-/** `price` is what was paid for the whole deal. Left out, it is the price that the collector accepted. */
-const dealSaleSchema = z.object({ sold: z.boolean(), price: priceField.nullish() });
+/** A whole want list, and some other stock. */
+export const MAX_DEAL_LINES = 600;
+
+const soldQty = z.int().min(1).max(MAX_ASKED_QTY);
+
+const dealSaleSchema = z.object({
+  sold: z.boolean(),
+  /** What was paid for the whole deal. Left out, it is the price that the collector accepted. */
+  price: priceField.nullish(),
+  /** The lines that sold. Left out, they are those that the collector came for or says they got. */
+  lines: z
+    .array(z.object({ offerId: idField, qty: soldQty }))
+    .max(MAX_DEAL_LINES)
+    .optional(),
+  /** Other stock that sold with them. It joins the deal's lines. */
+  extras: z
+    .array(z.object({ itemId: idField, qty: soldQty }))
+    .max(MAX_DEAL_LINES)
+    .optional(),
+});
 export type DealSale = z.infer<typeof dealSaleSchema>;
 
 /** What the collector asked for. `price` is what they accepted for each copy, and `offer` is as it is now. */
@@ -23,6 +41,8 @@ const dealLineSchema = askSchema.extend({
   offer: offerSchema,
   /** Where the copy is, for the vendor alone. */
   location: z.string().optional(),
+  /** The want that it is for, at a stop. */
+  wantId: idField.nullish(),
 });
 export type DealLine = z.infer<typeof dealLineSchema>;
 
@@ -101,6 +121,13 @@ export const dealRoutes = {
     summary: "The calling vendor's deals whose collector is on the way, has a hold, or says that they got the card",
     params: idParams,
     reply: z.object({ deals: z.array(dealSchema) }),
+  }),
+  read: route({
+    method: 'GET',
+    path: '/deals/:id',
+    summary: "One of the caller's deals",
+    params: idParams,
+    reply: dealSchema,
   }),
   ofPing: route({
     method: 'GET',

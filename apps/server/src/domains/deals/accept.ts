@@ -1,6 +1,6 @@
 import type { CommandPayload } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Actor, Context, Transaction } from '../../context/context';
 import { only } from '../../db/columns';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
@@ -8,7 +8,7 @@ import { acceptOffer, applyToOffers, findOfferOnPing, findOffers, findPing, take
 import { holdShow } from '../shows';
 import { lockDeal } from './lock';
 import { openDeal } from './open';
-import { markTakenBack, type DealRef } from './queries/deals';
+import { markTakenBack, type DealRef, type FullDeal } from './queries/deals';
 import { deleteWaitingRatings } from './queries/ratings';
 import { readDeal } from './views';
 
@@ -35,18 +35,20 @@ export function acceptAnswer(
 }
 
 /** The collector is not coming after all. The deal can no longer be rated, and a rating that the vendor gave stands. */
-export function takeBackDeal(ctx: Context, actor: Actor, ref: DealRef): Promise<void> {
-  return ctx.transact(async (transaction) => {
-    const { tx, now, events } = transaction;
-    const { deal, lines, ratingBy } = await lockDeal(tx, ref, actor.id, 'collector');
-    if (deal.takenBack) return;
-    if (ratingBy.collector?.stars) throw new Refusal('ALREADY_RATED');
+export async function takeBack(transaction: Transaction, { deal, lines, ratingBy }: FullDeal): Promise<void> {
+  const { tx, now, events } = transaction;
+  if (deal.takenBack) return;
+  if (ratingBy.collector?.stars) throw new Refusal('ALREADY_RATED');
 
-    const offerIds = lines.map(({ offer }) => offer.id);
-    await applyToOffers(transaction, await findOffers(tx, offerIds), takeBackAcceptance);
-    await markTakenBack(tx, deal.id);
-    await deleteWaitingRatings(tx, deal.id);
-    events.changed('deal', deal.id);
-    events.emit({ user: deal.vendorId }, 'deal:taken-back', await readDeal(tx, deal.id, deal.vendorId, now));
-  });
+  const offerIds = lines.map(({ offer }) => offer.id);
+  await applyToOffers(transaction, await findOffers(tx, offerIds), takeBackAcceptance);
+  await markTakenBack(tx, deal.id);
+  await deleteWaitingRatings(tx, deal.id);
+  events.changed('deal', deal.id);
+  events.emit({ user: deal.vendorId }, 'deal:taken-back', await readDeal(tx, deal.id, deal.vendorId, now));
 }
+
+export const takeBackDeal = (ctx: Context, actor: Actor, ref: DealRef): Promise<void> =>
+  ctx.transact(async (transaction) =>
+    takeBack(transaction, await lockDeal(transaction.tx, ref, actor.id, 'collector')),
+  );

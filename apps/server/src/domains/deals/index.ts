@@ -1,8 +1,16 @@
-export { acceptAnswer, takeBackDeal } from './accept';
-export { listDeals, listDealsOfPing, listVisits } from './lists';
+export { acceptAnswer, takeBack, takeBackDeal } from './accept';
+export { listDeals, listDealsOfPing, listVisits, readOwnDeal } from './lists';
 export { lockDeal } from './lock';
-export { openDeal } from './open';
-export { linkSale, type DealRef, type FullDeal, type FullLine } from './queries/deals';
+export { addLines, openDeal, type AcceptedOffer } from './open';
+export {
+  countDealsSince,
+  findDealCreatedEarlier,
+  findDealRow,
+  linkSale,
+  type DealRef,
+  type FullDeal,
+  type FullLine,
+} from './queries/deals';
 export { rateDeal, rateDealOfPing } from './rate';
 export { readStanding } from './standing';
 export { readDeal } from './views';

@@ -3,10 +3,11 @@ import type { Deal, DealListName, PageOf, ShowRole } from '@card-show/core';
 import type { Actor, Context } from '../../context/context';
 import { asPage, pageStart } from '../../db/paging';
 import { requireAttendance } from '../shows';
+import { requireOwnDeal } from './lock';
 import { findAllListed, findClaimedDealIds, findOwnDealIds, type Listed, type PageAsked } from './queries/deals';
 import { findRatedListed, findUnratedListed } from './queries/ratings';
 import { readRater } from './standing';
-import { otherSide, readDeals } from './views';
+import { otherSide, readDeal, readDeals } from './views';
 
 /** Each list reads one page of ids, in order, from an index of its own. */
 const LISTS: Record<DealListName, (ctx: Context, page: PageAsked) => Promise<Listed[]>> = {
@@ -25,6 +26,11 @@ export async function listDeals(
   const { items, next } = asPage(listed, ({ place }) => place);
   const ids = items.map(({ id }) => id);
   return { items: await readDeals(ctx.db, ids, userId, ctx.now()), next };
+}
+
+export async function readOwnDeal(ctx: Context, { id: userId }: Actor, dealId: string): Promise<Deal> {
+  await requireOwnDeal(ctx.db, { dealId }, userId);
+  return readDeal(ctx.db, dealId, userId, ctx.now());
 }
 
 /** A vendor's own deal on a ping, or the latest of its collector's. */

@@ -68,6 +68,8 @@ export const dealLines = pgTable(
     ...askColumns,
     /** What they accepted, for each copy. */
     price: money(),
+    /** The want that it is for, at a stop. That may have left its list since. */
+    wantId: uuid(),
     saleId: uuid().references(() => sales.id),
   },
   (table) => [

@@ -43,7 +43,7 @@ function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
   const role = sideOf(full, partyId);
   const partner = role === 'vendor' ? full.collector : { ...full.vendor, name: booth?.name ?? FORMER_VENDOR };
   const lines = full.lines.map((line) => asLine(line, role));
-  const { price, offer, location, ...asked } = only(lines);
+  const { price, offer, location, wantId, ...asked } = only(lines);
   const offers = lines.map(({ offer }) => offer);
   return {
     id: deal.id,

@@ -7,7 +7,7 @@ import type { Catalog } from '../catalog';
 import { matchStock } from '../inventory';
 import { LockedAnswers, type LockedAnswer } from './lockedAnswers';
 import { readCopyFacts } from './offers/copyFacts';
-import { changeOffer, chooseCopy, endOffer, isClaimed, makeOffer, stateCondition } from './offers/rules';
+import { changeOffer, endOffer, isClaimed, makeOffer, termsAnswered } from './offers/rules';
 import { followClaims, type OfferChange } from './offers/save';
 import { lockBothSides } from './queries/answers';
 import type { OfferRow } from './schema';
@@ -40,17 +40,9 @@ function offerAfter(
   matching: MatchedRow[],
   now: IsoTime,
 ): OfferRow | null {
-  const { pingId, vendorId, offeredById, price = null } = given;
+  const { pingId, vendorId, offeredById } = given;
   if (given.answer !== 'have') return offer && { ...endOffer(offer, 'withdrawn'), offeredById, listedAt: null };
-  const chosen = chooseCopy(offer, matching, ping.qty, given.itemId);
-  const { note = chosen.note } = given;
-  const terms = {
-    ...chosen,
-    copy: stateCondition(chosen, ping, given.condition),
-    note: note || null,
-    price,
-    offeredById,
-  };
+  const terms = termsAnswered(offer, ping, matching, given);
   const parties = { pingId, vendorId, showId: ping.showId, collectorId: ping.collectorId };
   return offer ? changeOffer(offer, terms) : makeOffer(parties, terms, now);
 }
@@ -72,6 +64,7 @@ async function giveAnswers(
   const pings = answers.pings.filter(({ id }) => haves.some(({ pingId }) => pingId === id));
   const matches = await matchStock({ db: tx, catalog }, { vendorIds }, pings, Infinity);
 
+  const collectorsOffered = new Set<string>();
   const claimChanges: OfferChange[] = [];
   function give(given: Answer): AnswerState {
     const locked = answers.get(given);
@@ -81,11 +74,13 @@ async function giveAnswers(
     let after = offerAfter(locked, given, matching, now);
     if (after && !after.ended) after = addCopyFacts(after, matching.find(({ id }) => id === after?.itemId)?.qty);
     if (before && after && isClaimed(before)) claimChanges.push({ before, after });
+    if (after) collectorsOffered.add(after.collectorId);
     return answers.revise(locked, given.answer, after);
   }
   const outcomes = await Promise.all(group.map((given) => orRefusal(() => give(given))));
   await answers.save();
   await followClaims(transaction, claimChanges);
+  transaction.events.changed('wantAnswers', [...collectorsOffered]);
   return outcomes;
 }
 

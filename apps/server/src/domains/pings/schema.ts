@@ -141,6 +141,7 @@ export const offers = pgTable(
   },
   (table) => [
     uniqueIndex().on(table.pingId, table.vendorId),
+    index('offers_by_collector').on(table.collectorId, table.showId),
     index('offers_open').on(table.vendorId, table.showId).where(isOpenOffer),
     index('offers_claims_by_vendor').on(table.vendorId).where(isClaim),
     index('offers_claims_by_collector').on(table.collectorId).where(isClaim),

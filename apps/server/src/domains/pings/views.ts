@@ -71,9 +71,13 @@ export function asOwnAnswer(stored: StoredAnswer): AnswerState {
 }
 
 export function asResponse(pingId: string, stored: StoredAnswer<ShownOffer>, vendor: Vendor): PingResponse {
+  return { ...answerFields(stored), pingId, ...describeVendor(vendor) };
+}
+
+export function describeVendor(
+  vendor: Vendor,
+): Pick<PingResponse, 'vendorId' | 'businessName' | 'table' | 'reputation'> {
   return {
-    ...answerFields(stored),
-    pingId,
     vendorId: vendor.vendorId,
     businessName: vendor.businessName ?? FORMER_VENDOR,
     table: vendor.tables[0] ?? null,

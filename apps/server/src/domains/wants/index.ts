@@ -4,4 +4,4 @@ export { isWithinLimits } from './limits';
 export { readWants } from './list';
 export { previewWantFile, previewWants } from './preview';
 export { findWants, forgetWantsOf } from './queries';
-export { tickOffBought } from './tickOff';
+export { satisfies, tickOffBought } from './tickOff';

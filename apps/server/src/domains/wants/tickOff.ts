@@ -8,13 +8,13 @@ export interface Purchase {
   offerId: string;
   /** The want that the offer was for. Left out, it is one that `asked` would satisfy. */
   wantId?: string | null;
-  asked: Ask;
+  asked?: Ask;
   /** Zero takes the purchase back. */
   qty: number;
 }
 
 /** Whether a copy that was bought for `asked` is what the want is after. */
-function satisfies(asked: Ask, want: WantRow): boolean {
+export function satisfies(asked: Ask, want: WantRow): boolean {
   const isCard = want.anyPrinting
     ? anyPrintingKey(want.card) === anyPrintingKey(asked.card)
     : want.card.id === asked.card.id && !asked.anyPrinting;
@@ -27,7 +27,7 @@ function satisfies(asked: Ask, want: WantRow): boolean {
 }
 
 function wantFor({ offerId, wantId, asked }: Purchase, list: WantRow[]): WantRow | undefined {
-  if (wantId) return list.find(({ id }) => id === wantId);
+  if (wantId || !asked) return list.find(({ id }) => id === wantId);
   const open = list.filter((want) => copiesStillWanted(want) > 0 && satisfies(asked, want));
   return list.find(({ bought }) => offerId in bought) ?? open.find((want) => askKey(want) === askKey(asked)) ?? open[0];
 }

@@ -1,6 +1,14 @@
 import { dealRoutes as routes } from '@card-show/core';
 
-import { listDeals, listDealsOfPing, listVisits, rateDeal, rateDealOfPing, readStanding } from '../../domains/deals';
+import {
+  listDeals,
+  listDealsOfPing,
+  listVisits,
+  rateDeal,
+  rateDealOfPing,
+  readOwnDeal,
+  readStanding,
+} from '../../domains/deals';
 import { setSold } from '../../workflows/sell';
 import { on } from '../api';
 
@@ -8,6 +16,7 @@ export const dealEndpoints = [
   on(routes.list, ({ ctx, actor, query }) => listDeals(ctx, actor, query)),
   on(routes.standing, ({ ctx, actor }) => readStanding(ctx, actor)),
   on(routes.visits, async ({ ctx, actor, params }) => ({ deals: await listVisits(ctx, actor, params.id) })),
+  on(routes.read, ({ ctx, actor, params }) => readOwnDeal(ctx, actor, params.id)),
   on(routes.ofPing, async ({ ctx, actor, params }) => ({ deals: await listDealsOfPing(ctx, actor, params.id) })),
   on(routes.rate, ({ ctx, actor, params: { id, vendorId }, body }) =>
     rateDealOfPing(ctx, actor, { pingId: id, vendorId }, body.stars),

@@ -1,4 +1,4 @@
-import { addMs, DAY, RATING_RULES, type IncomingPing, type IsoTime } from '@card-show/core';
+import { addMs, DAY, isOpenNow, RATING_RULES, type IncomingPing, type IsoTime } from '@card-show/core';
 import { tz } from '@date-fns/tz';
 import { isSameDay } from 'date-fns/isSameDay';
 import { and, arrayContains, eq, gt, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
@@ -136,6 +136,14 @@ export async function ratersOutOfTime(db: Db, from: IsoTime, to: IsoTime): Ids {
     ...neverRated,
     ...(await distinct(db, ratings.raterId, cameBetween(ratings.ratedAt, from, to, RATING_RULES.editMs))),
   ];
+}
+
+export async function showsOpeningOrClosing(db: Db, from: IsoTime, to: IsoTime): Ids {
+  const begun = await db
+    .select()
+    .from(shows)
+    .where(and(eq(shows.status, 'live'), lte(shows.startsAt, to)));
+  return begun.filter((show) => isOpenNow(show, from) !== isOpenNow(show, to)).map(({ id }) => id);
 }
 
 export async function showsPastMidnight(db: Db, from: IsoTime, to: IsoTime): Ids {

@@ -1,6 +1,6 @@
 import type { IsoTime } from '@card-show/core';
 
-import type { Audience, ChangeKind, PendingEvents } from '../../context/events';
+import type { Audience, ChangeKind, ChangeNotice, PendingEvents } from '../../context/events';
 import type { Db } from '../../db/database';
 import { findUserIdsByEmail } from '../../domains/auth';
 import { findAdminIds } from '../../domains/content';
@@ -17,7 +17,7 @@ interface Row {
   /** The kinds that hold a copy of it. */
   alsoChanges?: { [Kind in ChangeKind]?: Follow };
   /** It changes all day, so its hearers are told only so often: the more of them, the less often. */
-  paced?: true;
+  paced?: ChangeNotice['paced'];
   /** Sends the new value itself, where a crowd would otherwise fetch a long list for it. */
   send?(db: Db, ids: string[], events: PendingEvents): Promise<void>;
   /** The ids that changed with no writer, after `from` and up to `to`. */
@@ -75,13 +75,16 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   booth: { heardBy: [thePerson], alsoChanges: { sentPings: find.collectorsAnswered, deals: find.dealPartners } },
   inventory: { heardBy: [thePerson], alsoChanges: { showStock: find.showsSellingAt } },
   /** Their settings for automatic answers, or being away. */
-  autoAnswer: { heardBy: [thePerson] },
+  autoAnswer: { heardBy: [thePerson], alsoChanges: { wantOffers: find.showsSellingAt } },
   /** The collectors whom they have muted. */
   muted: { heardBy: [thePerson] },
   buylist: { heardBy: [thePerson], alsoChanges: { map: find.showsSellingAt } },
   /** The on-my-way notices that they have sent or received. */
   onMyWay: { heardBy: [thePerson] },
-  wants: { heardBy: [thePerson] },
+  wants: { heardBy: [thePerson], alsoChanges: { wantedHere: find.showsVisited } },
+  wantsShown: { heardBy: [thePerson], alsoChanges: { wantedHere: find.showsVisited } },
+  /** The offers to them that a person made, or that are accepted or held. */
+  wantAnswers: { heardBy: [thePerson], alsoChanges: { wantedHere: find.showsVisited } },
   sentPings: { heardBy: [thePerson] },
   /** The titles and averages of those who have answered them. */
   answeringVendors: { heardBy: [thePerson] },
@@ -97,7 +100,10 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
 
   // By a show's id.
   /** What people at the show see of it: its name, dates, status and so on. */
-  show: { heardBy: [people(find.visitorsAndVendors)], alsoChanges: { showSettings: same, sharedTables: same } },
+  show: {
+    heardBy: [people(find.visitorsAndVendors)],
+    alsoChanges: { showSettings: same, sharedTables: same, wantOffers: same },
+  },
   showSettings: { heardBy: [itsOrganizers], alsoChanges: { showList: find.published, reviewQueue: find.organizers } },
   /** The date at its venue. */
   showDay: { alsoChanges: { xp: find.earnersFromPings }, withTime: find.showsPastMidnight },
@@ -108,10 +114,18 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   roster: { heardBy: [itsOrganizers], paced: true },
   /** Its tables, who holds them, its binders and its table link. */
   floor: { heardBy: [itsOrganizers], alsoChanges: { roster: same, map: same, sharedTables: same }, paced: true },
-  map: { heardBy: [itsAttendees], paced: true },
+  map: { heardBy: [itsAttendees], alsoChanges: { wantOffers: same }, paced: true },
   sharedTables: { heardBy: [itsTableLinkViewers], paced: true },
   presence: { heardBy: [itsAttendees], paced: true },
-  showStock: { heardBy: [itsAttendees, itsOrganizers], paced: true },
+  showStock: { heardBy: [itsAttendees, itsOrganizers], alsoChanges: { wantOffers: same }, paced: true },
+  /** What its stock offers to want lists. */
+  wantOffers: {
+    heardBy: [itsAttendees],
+    alsoChanges: { wantedHere: same },
+    paced: 'slowly',
+    withTime: find.showsOpeningOrClosing,
+  },
+  wantedHere: { heardBy: [itsVendors], paced: 'slowly' },
   incomingPings: { heardBy: [itsVendors] },
   announcements: { heardBy: [itsOrganizers] },
   /** Messages to the whole show that have been sent already. */

@@ -1,7 +1,8 @@
-import { PAGE_LENGTH, type Deal, type ShowRole, type TableRef, type Ask } from '@card-show/core';
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { PAGE_LENGTH, type Deal, type IsoTime, type ShowRole, type TableRef, type Ask } from '@card-show/core';
+import { and, desc, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
+import { createdEarlier } from '../../../db/createdEarlier';
 import type { Db } from '../../../db/database';
 import { PAGE_FETCH } from '../../../db/paging';
 import { oncePer } from '../../../lib/oncePer';
@@ -23,6 +24,7 @@ type Person = { name: string; xp: number; stars: number[] };
 
 export interface FullLine extends Ask {
   price: number | null;
+  wantId: string | null;
   offer: ShownOffer;
   location: string | null;
   sale: { id: string; itemId: string | null; price: number | null } | null;
@@ -30,7 +32,7 @@ export interface FullLine extends Ask {
 
 const lines = sql`
   select card, any_printing as "anyPrinting", qty, variant, grade, min_grade as "minGrade",
-    raw_or_graded as "rawOrGraded", price,
+    raw_or_graded as "rawOrGraded", price, want_id as "wantId",
     (select location from offers where offers.id = offer_id),
     (select ${shownOffer} from offers where offers.id = offer_id) as offer,
     ${related(sql`select id, item_id as "itemId", price from sales where id = sale_id`)} as sale
@@ -68,10 +70,41 @@ export type FullDeal = Awaited<ReturnType<ReturnType<typeof selectByIds>['execut
 
 export type DealRef = { dealId: string } | { pingId: string; vendorId: string };
 
+/** A ping's offer may be a line of a stop's deal. */
+export const hasOfferOn = (pingIds: string[] | SQL): SQL => sql`${deals.id} = any(array(
+  select deal_id from offers join deal_lines on offer_id = offers.id where ${isAnyOf(offers.pingId, pingIds)}))`;
+
 export async function findDealRow(db: Db, ref: DealRef): Promise<DealRow | undefined> {
   const isIt =
-    'dealId' in ref ? eq(deals.id, ref.dealId) : and(eq(deals.pingId, ref.pingId), eq(deals.vendorId, ref.vendorId));
-  return (await db.select().from(deals).where(isIt))[0];
+    'dealId' in ref ? eq(deals.id, ref.dealId) : and(hasOfferOn([ref.pingId]), eq(deals.vendorId, ref.vendorId));
+  return (await db.select().from(deals).where(isIt).orderBy(desc(deals.place)))[0];
+}
+
+export const findDealCreatedEarlier = (tx: Db, id: string, collectorId: string): Promise<DealRow | undefined> =>
+  createdEarlier(tx, deals, id, { collectorId });
+
+export const countDealsSince = async (
+  db: Db,
+  sides: Pick<DealRow, 'collectorId' | 'vendorId'>,
+  since: IsoTime,
+): Promise<number> =>
+  db.$count(
+    deals,
+    and(eq(deals.collectorId, sides.collectorId), eq(deals.vendorId, sides.vendorId), gt(deals.createdAt, since)),
+  );
+
+export function findOtherDealsWith(
+  db: Db,
+  dealId: string,
+  offerIds: string[],
+): Promise<{ id: string; hasOtherLines: boolean }[]> {
+  const isOneOfThem = isAnyOf(dealLines.offerId, offerIds);
+  const hasOtherLines = sql<boolean>`exists (select from deal_lines where deal_id = deals.id and not ${isOneOfThem})`;
+  return db
+    .selectDistinct({ id: deals.id, hasOtherLines })
+    .from(dealLines)
+    .innerJoin(deals, eq(deals.id, dealLines.dealId))
+    .where(and(isOneOfThem, ne(deals.id, dealId), eq(deals.takenBack, false)));
 }
 
 /** In the order of `ids`. */
@@ -108,7 +141,7 @@ const selectOwnOfPing = oncePer((db: Db) =>
     .from(deals)
     .where(
       and(
-        eq(deals.pingId, sql.placeholder('pingId')),
+        hasOfferOn(sql`array[${sql.placeholder('pingId')}]`),
         sql`${sql.placeholder('userId')} in (${deals.vendorId}, ${deals.collectorId})`,
       ),
     )
@@ -148,6 +181,10 @@ export async function writeLines(tx: Db, rows: (typeof dealLines.$inferInsert)[]
     .insert(dealLines)
     .values(rows)
     .onConflictDoUpdate({ target, set: { price: sql`excluded.price` } });
+}
+
+export async function deleteLines(tx: Db, dealId: string, offerIds: string[]): Promise<void> {
+  await tx.delete(dealLines).where(and(eq(dealLines.dealId, dealId), isAnyOf(dealLines.offerId, offerIds)));
 }
 
 export async function markTakenBack(tx: Db, dealId: string): Promise<void> {

@@ -45,7 +45,7 @@ export function copyOf(row: MatchedRow, askedQty: number): ChosenCopy {
 }
 
 /** The item that the vendor picked, or else the one on offer already, or else the first that matches. */
-export function chooseCopy(
+function chooseCopy(
   before: OfferRow | null,
   matching: MatchedRow[],
   askedQty: number,
@@ -61,12 +61,29 @@ export function chooseCopy(
 }
 
 /** The vendor has the card in hand, so their word stands. One that is in no list is taken to be the card asked for. */
-export function stateCondition({ itemId, copy }: ChosenCopy, asked: Ask, condition?: string | null): OfferRow['copy'] {
+function stateCondition({ itemId, copy }: ChosenCopy, asked: Ask, condition?: string | null): OfferRow['copy'] {
   if (!condition) return itemId || condition === undefined ? copy : null;
   if (copy) return { ...copy, condition };
   const { card, anyPrinting, variant = null, grade = null } = asked;
   const printing = anyPrinting ? { set: null, number: null } : { set: card.set, number: card.number };
   return { name: card.name, ...printing, variant, grade, condition };
+}
+
+interface Have extends Partial<Pick<OfferRow, 'price' | 'itemId' | 'note'>> {
+  offeredById: string;
+  condition?: string | null;
+}
+
+/** What a person's "Have" offers, on a ping or under Wanted here. */
+export function termsAnswered(
+  before: OfferRow | null,
+  asked: Ask & { qty: number },
+  matching: MatchedRow[],
+  have: Have,
+): Terms {
+  const chosen = chooseCopy(before, matching, asked.qty, have.itemId);
+  const { note = chosen.note, price = null, offeredById } = have;
+  return { ...chosen, copy: stateCondition(chosen, asked, have.condition), note: note || null, price, offeredById };
 }
 
 export function makeOffer(parties: Parties, terms: Terms, now: IsoTime): OfferRow {
@@ -93,12 +110,15 @@ export const endOffer = (offer: OfferRow, ending: OfferEnding): OfferRow => ({
   ended: offer.ended ?? ending,
 });
 
+export const canAcceptAt = (offer: OfferRow, seenPrice: number | null): boolean =>
+  seenPrice === offer.price || offer.formerPrices.includes(seenPrice);
+
 /** At the price that the collector saw, provided that the vendor did offer it. Accepting again changes nothing. */
 export function acceptOffer(offer: OfferRow, seenPrice = offer.price): OfferRow {
   if (offer.ended === 'vendorLeft') throw new Refusal('NO_HAVE_ANSWER', 'That vendor has left the show');
   if (offer.ended) throw new Refusal('NO_HAVE_ANSWER');
   if (offer.accepted || offer.sold) return offer;
-  if (seenPrice !== offer.price && !offer.formerPrices.includes(seenPrice)) throw new Refusal('PRICE_NOT_OFFERED');
+  if (!canAcceptAt(offer, seenPrice)) throw new Refusal('PRICE_NOT_OFFERED');
   return { ...offer, accepted: true, acceptedPrice: seenPrice };
 }
 

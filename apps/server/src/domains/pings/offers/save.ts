@@ -12,6 +12,7 @@ const vendorsOf = (offers: OfferRow[]): string[] => [...new Set(offers.map(({ ve
 /** The other offers of the same copies say who else is coming, and whether they are set aside. */
 function correctOffersOfSameCopies(transaction: Transaction, offers: OfferRow[]): Promise<void> {
   const itemIds = offers.flatMap(({ itemId }) => itemId ?? []);
+  transaction.events.changed('wantOffers', [...new Set(offers.map(({ showId }) => showId))]);
   return correctOffers(transaction, vendorsOf(offers), itemIds);
 }
 

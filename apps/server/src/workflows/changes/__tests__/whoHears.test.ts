@@ -46,13 +46,13 @@ test('a rename makes nobody else in the hall fetch anything, and vendors are sen
   expect(await bystander.events('ping:collector')).toEqual([]);
 });
 
-test("the hall hears of a vendor's rating only as a change to the map", async () => {
+test("the hall hears of a vendor's rating only as a change to the map and to offers", async () => {
   const pair = await Pair.meet(server);
   const id = await pair.accept(await pair.answered(40));
   const bystander = await server.collector(pair.show);
   await bystander.newChanges();
   await pair.collector.call(dealRoutes.rate, { params: { id, vendorId: pair.vendor.id }, body: { stars: 5 } });
-  expect(await bystander.newChanges()).toEqual(['map']);
+  expect(await bystander.newChanges()).toEqual(['map', 'wantOffers']);
 });
 
 test("a draft's changes reach nobody but its organizer", async () => {

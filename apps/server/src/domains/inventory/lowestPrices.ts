@@ -1,0 +1,41 @@
+import type { Ask } from '@card-show/core';
+
+import type { Context } from '../../context/context';
+import { inBatches } from '../../lib/lists';
+import { priceOf } from './items';
+import { findPrices, type ListAtTable } from './queries/prices';
+import { targetFor } from './rules/fit';
+
+/** Keeps each query short, since on the embedded database a ping waits for it. */
+const ASKS_PER_QUERY = 100;
+
+/**
+ * For each ask, the owners of these lists who may have a match, each with a price that no match of theirs is below:
+ * Infinity where none has a price. It is far quicker than matching, and says whose stock is worth matching first.
+ */
+export async function findLowestPrices(
+  { db, catalog }: Pick<Context, 'db' | 'catalog'>,
+  lists: ListAtTable[],
+  asks: Ask[],
+): Promise<Map<string, number>[]> {
+  const listsByKey = new Map(lists.map(([key, vendorId, , rule]) => [key, { vendorId, rule }]));
+  const found: Map<string, number>[] = [];
+  for (const some of inBatches(asks, ASKS_PER_QUERY)) {
+    const targets = some.map((ask) => targetFor(catalog, ask));
+    const prices = await findPrices(db, {
+      cardIds: targets.flatMap(({ listed, card }) => (listed ? card.id : [])),
+      names: targets.flatMap(({ listed, nameHashes }) => (listed ? [] : nameHashes)),
+    });
+    for (const { listed, card, nameHashes } of targets) {
+      const lowest = new Map<string, number>();
+      for (const [key, filePrice, typedPrice] of (listed ? [card.id] : nameHashes).flatMap((id) => prices[id] ?? [])) {
+        const list = listsByKey.get(key);
+        if (!list) continue;
+        const price = priceOf({ filePrice, typedPrice }, list.rule) ?? Infinity;
+        lowest.set(list.vendorId, Math.min(price, lowest.get(list.vendorId) ?? Infinity));
+      }
+      found.push(lowest);
+    }
+  }
+  return found;
+}
