@@ -1,4 +1,12 @@
-import { inventoryRoutes, messageRoutes, pingRoutes, type ShowRole, type StockItem } from '@card-show/core';
+import {
+  autoAnswerRoutes,
+  inventoryRoutes,
+  messageRoutes,
+  offerRoutes,
+  pingRoutes,
+  type ShowRole,
+  type StockItem,
+} from '@card-show/core';
 
 import { selectInbox } from '../../apps/mobile/src/store/inbox/slice';
 import { priced, selectStock } from '../../apps/mobile/src/store/inventory/selectors';
@@ -46,6 +54,7 @@ export const QUERIES: Record<string, ReturnType<typeof keptBy>> = {
   presence: keptBy(['collector'], ofShow),
   searchCards: keptBy(['collector'], ({ showId }) => [{ showId, q: 'charizard base set 4', category: 'pokemon' }]),
   raffles: keptBy(VISITORS, ofShow),
+  visits: keptBy(['vendor'], ofShow),
   earlierOffers: keptBy(['vendor'], ofShow),
   buylist: keptBy(VENDORS, ofShow),
   bringing: keptBy(COLLECTORS, ofShow),
@@ -125,6 +134,16 @@ export const SLICES: Record<string, Slice> = {
     kept: (state) => selectInbox(state).messages,
     fresh: async (client) => (await client.call(messageRoutes.inbox, { query: {} })).messages,
   },
+  autoAnswer: {
+    roles: ['vendor'],
+    kept: (state) => state.autoAnswer.settings,
+    fresh: (client) => client.call(autoAnswerRoutes.read),
+  },
+  muted: {
+    roles: ['vendor'],
+    kept: (state) => state.pingPreferences.muted,
+    fresh: async (client) => (await client.call(offerRoutes.muted)).muted,
+  },
   stock: { roles: VENDORS, kept: keptStock, fresh: freshStock },
 };
 
@@ -133,10 +152,7 @@ export const NOT_KEPT: Record<string, string> = {
   'GET /health': 'for operators',
   'GET /images/:id': 'an image never changes',
   'GET /photos/:id': 'a photo never changes',
-  'GET /me/auto-answer': 'no screen shows it',
-  'GET /me/muted': 'no screen shows it',
-  'GET /pings/:id/copies': 'no screen shows it',
-  'GET /shows/:id/visits': 'no screen shows it',
+  'GET /pings/:id/copies': 'fetched for one choice',
   'GET /inventory/export': 'a file to save',
   'GET /inventory/items': 'for other clients',
   'GET /shows/:id/poster': 'a page to print',

@@ -83,7 +83,7 @@ const trading = [
   step('collector', 'ping:close', newPing()),
   step('otherCollector', 'ping:send', aPing),
   step('vendor', 'PUT /me/auto-answer', () => ({ body: { on: true, unpriced: true } })),
-  unseen('vendor', 'PUT /shows/:id/away', atShow({ away: true })),
+  step('vendor', 'PUT /shows/:id/away', atShow({ away: true })),
   step('otherCollector', 'ping:accept', newPing()),
   step('vendor', 'PUT /pings/:id/hold', onNew('ping:send', { held: true })),
   step('otherCollector', 'ping:close', newPing({ gotIt: true })),

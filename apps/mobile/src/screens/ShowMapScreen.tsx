@@ -82,6 +82,7 @@ function AtShow({ show, vendorId, tableId, pingId, sells }: { show: Show } & Sta
     <GotItButton
       icon="checkmark"
       pingId={ping.id}
+      vendorId={vendorId}
       onClosed={() => goBackTo({ screen: 'PingStatus', params: { pingId: ping.id } })}
     />
   );

@@ -23,6 +23,7 @@ interface Persistence {
 export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
   alerts: { in: 'small' },
   arrivals: { in: 'small', migrations: { 2: renameArrivalTimes } },
+  autoAnswer: { in: 'small', except: ['offered'] },
   inbox: { in: 'large', except: ['problem'] },
   inventory: { in: 'small', except: ['wanted', 'problem', 'importing'], migrations: { 2: inventoryAsOneList } },
   incoming: {

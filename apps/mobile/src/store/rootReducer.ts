@@ -5,6 +5,7 @@ import { signedOut } from './actions';
 import { alertsSlice } from './alerts';
 import { api } from './api';
 import { arrivalsSlice } from './arrivals';
+import { autoAnswerSlice } from './autoAnswer/slice';
 import { commandQueueSlice } from './commandQueue';
 import { connectionSlice } from './connection';
 import { deviceSlice } from './device';
@@ -28,6 +29,7 @@ const reducers = {
   alerts: alertsSlice.reducer,
   api: api.reducer,
   arrivals: arrivalsSlice.reducer,
+  autoAnswer: autoAnswerSlice.reducer,
   connection: connectionSlice.reducer,
   device: deviceSlice.reducer,
   inbox: inboxSlice.reducer,

@@ -2,12 +2,12 @@ import type { AskTerms } from '../domains/asks';
 import type { OfferedCopy } from '../domains/offers';
 import { conditionRank } from './conditions';
 
-export type Shortfall = 'lowerCondition' | 'conditionUnknown' | 'variantUnknown' | 'fewer';
+export type Shortfall = 'lowerCondition' | 'conditionUnknown' | 'variantUnknown';
 
 /** The ways in which an offer misses what was asked for, or may miss it. A slab's grade stands for its condition. */
 export function shortfallsOf(
-  { copy, qty }: { copy: OfferedCopy | null; qty?: number },
-  asked: Partial<Pick<AskTerms, 'condition' | 'variant' | 'qty'>>,
+  { copy }: { copy: OfferedCopy | null },
+  asked: Partial<Pick<AskTerms, 'condition' | 'variant'>>,
 ): Shortfall[] {
   const found: Shortfall[] = [];
   if (asked.condition && copy && !copy.grade && copy.condition !== asked.condition) {
@@ -16,6 +16,5 @@ export function shortfallsOf(
     else if (has < least) found.push('lowerCondition');
   }
   if (asked.variant && copy && !copy.variant) found.push('variantUnknown');
-  if (qty && asked.qty && qty < asked.qty) found.push('fewer');
   return found;
 }

@@ -22,6 +22,8 @@ export interface Call extends Partial<Upload> {
   params?: Record<string, string | number>;
   query?: unknown;
   body?: unknown;
+  /** The reply is a file, and comes as a Blob. */
+  binary?: true;
   /** In place of the current session's. */
   token?: string;
 }
@@ -50,7 +52,7 @@ export function createTransport(baseURL: string): Transport {
       current = session;
     },
 
-    async request({ route, params, query, body, file, onProgress, token }, signal) {
+    async request({ route, params, query, body, file, onProgress, binary, token }, signal) {
       const session = token ? { token, onRejected: () => undefined } : current;
       try {
         const { data } = await http.request<unknown>({
@@ -64,6 +66,7 @@ export function createTransport(baseURL: string): Transport {
           },
           timeout: file ? uploadTimeoutMs(file.bytes) : REQUEST_TIMEOUT_MS,
           onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
+          responseType: binary && 'blob',
           signal,
         });
         // A Wi-Fi login page answers anything with a 200.

@@ -24,7 +24,11 @@ export const alertUnsent = ({ id, card }: Unconfirmed): AppThunk =>
     evident: true,
   });
 
-type News = { about: OfferEnding | 'repriced' | 'otherCopy' | 'have'; response: PingResponse; isGone?: boolean };
+type News = {
+  about: OfferEnding | 'repriced' | 'otherCopy' | 'held' | 'spokenFor' | 'have';
+  response: PingResponse;
+  isGone?: boolean;
+};
 
 const copyFacts = ({ copy, qty = 1 }: PingResponse, ping: SentPing): string =>
   joinFacts(copy && (ping.anyPrinting ? copyLabel(copy, ping) : wishLabel(copy)), shareLabel(qty, ping.qty));
@@ -36,6 +40,8 @@ function changeTo(old: PingResponse, ping: SentPing): News | undefined {
   if ((response ?? old).sold) return undefined;
   if (!response) return { about: endedOffers.find(isSame)?.ended ?? 'withdrawn', response: old, isGone: true };
   if (copyFacts(response, ping) !== copyFacts(old, ping)) return { about: 'otherCopy', response };
+  if (response.heldUntil && !old.heldUntil) return { about: 'held', response };
+  if (response.onTheWay && response.spokenFor && !old.spokenFor) return { about: 'spokenFor', response };
   return response.price === old.price ? undefined : { about: 'repriced', response };
 }
 
@@ -63,7 +69,14 @@ const alertToChanges =
       !isGone && joinFacts(price, copyFacts(response, ping), tableLabel(response.table)),
       count > (isGone ? 0 : 1) && i18n.t('pings:status.have', { count }),
     );
-    dispatch(alertAbout(ping.id, { title, body, evident: !isWalking, quiet: about !== 'have' && !isWalking }));
+    dispatch(
+      alertAbout(ping.id, {
+        title,
+        body,
+        evident: !isWalking,
+        quiet: about !== 'have' && about !== 'held' && !isWalking,
+      }),
+    );
   };
 
 /** Compares states rather than reading events, so that an answer missed offline alerts too, and a repeat does not. */

@@ -1,4 +1,4 @@
-import type { AnswerState, IncomingPing, IsoTime } from '@card-show/core';
+import type { AnswerState, IncomingPing, IsoTime, MatchedRow } from '@card-show/core';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Problem } from '../../lib/problem';
@@ -58,6 +58,11 @@ export const incomingSlice = createSlice({
     incomingFetchFailed(state, { payload }: PayloadAction<Problem>) {
       state.failure = payload;
     },
+    /** The vendor has picked a copy beyond the few that came with the ping. */
+    copyListed(state, { payload: { pingId, row } }: PayloadAction<{ pingId: string; row: MatchedRow }>) {
+      const rows = state.pings[pingId]?.match?.rows;
+      if (!rows?.some(({ id }) => id === row.id)) rows?.push(row);
+    },
     vendorLeft: (state) => (state.showId ? initialState : state),
     listWatched(state, { payload }: PayloadAction<boolean>) {
       const times = Object.values(before(state).pings).map(({ createdAt }) => createdAt);
@@ -105,4 +110,4 @@ export const incomingSlice = createSlice({
       }),
 });
 
-export const { incomingFetchStarted, incomingFetchFailed, vendorLeft, listWatched } = incomingSlice.actions;
+export const { copyListed, incomingFetchStarted, incomingFetchFailed, vendorLeft, listWatched } = incomingSlice.actions;

@@ -19,6 +19,13 @@ export const isUnanswered = ({ myAnswer }: IncomingPing): boolean => !myAnswer |
 export const isOnTheWay = (ping: IncomingPing | undefined): boolean =>
   ping?.myAnswer?.answer === 'have' && ping.myAnswer.accepted;
 
+/** The ping's match, with the copy on offer even where that is not among the first few. */
+export function matchWithOffer({ match, myAnswer }: IncomingPing): IncomingPing['match'] {
+  const { answer, itemId: id, copy, qty = 1, location, sold } = myAnswer ?? {};
+  if (!match || answer !== 'have' || sold || !id || !copy || match.rows.some((row) => row.id === id)) return match;
+  return { ...match, rows: [...match.rows, { ...copy, id, qty, location, price: null }] };
+}
+
 /** The copy that Have offers: the one that the vendor picked, or else the one on offer already, or else the first. */
 export function chosenRow({ myAnswer, match }: IncomingPing, pickedId?: string): MatchedRow | undefined {
   const rows = match?.rows ?? [];

@@ -1,4 +1,4 @@
-import type { IsoTime, PingResponse } from '@card-show/core';
+import { shortfallsOf, type IsoTime, type PingResponse, type SentPing } from '@card-show/core';
 
 // Times and ids are plain ASCII, and `localeCompare` is slow on Hermes.
 const ascending = <T extends string | number>(a: T, b: T): number => Number(a > b) - Number(a < b);
@@ -15,3 +15,7 @@ export const byVendor = (a: { vendorId: string }, b: { vendorId: string }): numb
 /** Answers with no price come last. */
 export const cheapestFirst = (a: PingResponse, b: PingResponse): number =>
   ascending(a.price ?? Infinity, b.price ?? Infinity) || byVendor(a, b);
+
+/** A ping's offers that meet the wish and are not set aside for someone else, cheapest first. */
+export const fittingOffers = (ping: SentPing): PingResponse[] =>
+  ping.responses.filter((offer) => !offer.spokenFor && shortfallsOf(offer, ping).length === 0);

@@ -1,4 +1,4 @@
-import type { Category, IncomingPing } from '@card-show/core';
+import { OFFER_RULES, type Category, type IncomingPing } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { selectSilencedKinds } from '../alerts';
@@ -14,11 +14,21 @@ export interface PingPreferences {
   scope: AlertScope;
   categories: Category[];
   muted: Collector[];
+  /** The ids that the server had when it was last asked. */
+  mutedOnServer?: string[];
   /** Whether an Android phone keeps the app running for pings. */
   whileLocked: boolean;
 }
 
-const MAX_MUTED = 200;
+/** The mutes and unmutes of which the server has yet to hear. */
+export function untoldMutes({
+  muted,
+  mutedOnServer = [],
+}: Pick<PingPreferences, 'muted' | 'mutedOnServer'>): { id: string; muted: boolean }[] {
+  const here = muted.map(({ id }) => id).reverse();
+  const differing = [...here, ...mutedOnServer].filter((id) => here.includes(id) !== mutedOnServer.includes(id));
+  return differing.map((id) => ({ id, muted: here.includes(id) }));
+}
 
 export const pingPreferencesSlice = createSlice({
   name: 'pingPreferences',
@@ -35,7 +45,17 @@ export const pingPreferencesSlice = createSlice({
       state.whileLocked = payload;
     },
     collectorMuted(state, { payload: { id, displayName } }: PayloadAction<Collector>) {
-      state.muted = [{ id, displayName }, ...state.muted.filter((other) => other.id !== id)].slice(0, MAX_MUTED);
+      state.muted = [{ id, displayName }, ...state.muted.filter((other) => other.id !== id)].slice(
+        0,
+        OFFER_RULES.maxMuted,
+      );
+    },
+    /** `told` is the list that the server had been told of. What has changed here since then stands. */
+    mutesFetched(state, { payload }: PayloadAction<{ muted: Collector[]; told: string[] }>) {
+      const since = untoldMutes({ muted: state.muted, mutedOnServer: payload.told });
+      const hasChanged = ({ id }: Collector): boolean => since.some((change) => change.id === id);
+      state.muted = [...state.muted.filter(hasChanged), ...payload.muted.filter((other) => !hasChanged(other))];
+      state.mutedOnServer = payload.muted.map(({ id }) => id);
     },
     collectorUnmuted(state, { payload }: PayloadAction<string>) {
       state.muted = state.muted.filter(({ id }) => id !== payload);
@@ -44,7 +64,7 @@ export const pingPreferencesSlice = createSlice({
   selectors: { selectPingPreferences: (preferences) => preferences },
 });
 
-export const { scopeChosen, categoryToggled, whileLockedChosen, collectorMuted, collectorUnmuted } =
+export const { scopeChosen, categoryToggled, whileLockedChosen, collectorMuted, collectorUnmuted, mutesFetched } =
   pingPreferencesSlice.actions;
 export const { selectPingPreferences } = pingPreferencesSlice.selectors;
 

@@ -1,4 +1,4 @@
-import { termsOf, type AnswerState } from '@card-show/core';
+import { termsOf, type AnswerState, type CommandInput } from '@card-show/core';
 
 import { isFinal, toProblem } from '../../lib/problem';
 import { priceText } from '../../lib/typedPrice';
@@ -52,9 +52,12 @@ export const sendPing =
   };
 
 export const closePing =
-  (pingId: string, { gotIt }: { gotIt?: true } = {}): AppThunk<Promise<void>> =>
+  (
+    pingId: string,
+    { gotIt = false, vendorId }: Omit<CommandInput<'ping:close'>, 'pingId'> = {},
+  ): AppThunk<Promise<void>> =>
   async (dispatch) => {
-    const { status } = await dispatch(sendCommand('ping:close', { pingId, gotIt }));
+    const { status } = await dispatch(sendCommand('ping:close', { pingId, gotIt, vendorId }));
     dispatch(endAcknowledged({ pingId, expired: status === 'expired' }));
   };
 
@@ -64,14 +67,17 @@ interface Answer {
   /** Left out, it is the price already given, or else the one in stock. */
   price?: number | null;
   pickedId?: string;
+  /** Left out, these stay as they were. */
+  words?: Pick<CommandInput<'ping:answer'>, 'note' | 'condition'>;
 }
 
 /** Gives, changes or withdraws an answer, from the list, a notification or the watch. Rejects with a Problem. */
 export const answerPing =
-  ({ pingId, answer, price, pickedId }: Answer): AppThunk<Promise<void>> =>
+  ({ pingId, answer, price, pickedId, words }: Answer): AppThunk<Promise<AnswerState>> =>
   async (dispatch, getState) => {
     const ping = getState().incoming.pings[pingId];
     const offer = {
+      ...words,
       price: price === undefined ? ping && usualPrice(ping, pickedId) : price,
       itemId: ping && chosenRow(ping, pickedId)?.id,
     };
@@ -84,6 +90,7 @@ export const answerPing =
         ? dispatch(sendCommand('ping:withdraw', { pingId }))
         : dispatch(sendCommand('ping:answer', { pingId, answer, ...(answer === 'have' && offer) })));
       dispatch(answerAcknowledged({ pingId, myAnswer }));
+      return myAnswer;
     } catch (thrown) {
       // The list was out of date.
       if (toProblem(thrown).kind === 'refused') dispatch(refetchAsked());

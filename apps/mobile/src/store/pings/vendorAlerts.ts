@@ -1,18 +1,20 @@
-import { SECOND, type IncomingPing } from '@card-show/core';
+import { automaticPrice, SECOND, type AnswerState, type IncomingPing } from '@card-show/core';
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { cardTitle, joinFacts } from '../../lib/cardLabel';
 import { i18n } from '../../lib/i18n';
-import { askDetails, badgeLabel, wishLabel } from '../../lib/pingLabel';
+import { askDetails, badgeLabel, copyLabel, priceLabel, wishLabel } from '../../lib/pingLabel';
 import type { Destination } from '../../lib/routes';
 import type { PushPayload } from '../../services/push/pushService';
 import { serverEvent } from '../actions';
 import { notify } from '../alerts';
+import { selectAutoAnswer } from '../autoAnswer/slice';
 import { selectDevice } from '../device';
-import type { Listen } from '../types';
+import type { Listen, RootState } from '../types';
 import { incomingFetched, isPingAnswered } from './actions';
 import { selectWordFinder } from './alertWords';
 import { isOnTheWay, selectWaitingPings } from './incomingSelectors';
+import { selectCurrency } from './sentSelectors';
 
 const INCOMING_LIST: Destination = { screen: 'Vendor', params: { tab: 'incoming' } };
 
@@ -48,10 +50,20 @@ function burstAlert(first: IncomingPing, pings: IncomingPing[], word: string | u
 
 const isArrival = isAnyOf(serverEvent('ping:new'), incomingFetched);
 
+/** An automatic answer follows its ping. One that has not come by then will not, as when the copy is held. */
+export const AUTOMATIC_ANSWER_WAIT_MS = 3 * SECOND;
+
+function expectsAutomaticAnswer(state: RootState, { match, dealer }: IncomingPing): boolean {
+  const settings = selectAutoAnswer(state);
+  return (
+    !!settings && !settings.away && !!match?.rows.some((row) => automaticPrice(settings, row, dealer) !== undefined)
+  );
+}
+
 function listenForBursts(listen: Listen): void {
   listen({
     matcher: isArrival,
-    async effect(_action, { dispatch, getState, getOriginalState, take, unsubscribe, subscribe }) {
+    async effect(_action, { dispatch, getState, getOriginalState, take, delay, unsubscribe, subscribe }) {
       const known = getOriginalState().incoming.pings;
       if (Object.keys(getState().incoming.pings).every((id) => known[id])) return;
       unsubscribe();
@@ -59,21 +71,32 @@ function listenForBursts(listen: Listen): void {
       // Android runs no timers in the background, so there the alert cannot wait for the burst to end.
       while (selectDevice(getState()).inFront && (await take(isArrival, BURST.gapMs)) && Date.now() < deadline);
       subscribe();
+
+      function alertTo(ids: string[]): void {
+        const pings = selectWaitingPings(getState()).filter(({ id }) => ids.includes(id));
+        if (pings[0]) dispatch(notify(burstAlert(pings[0], pings, selectWordFinder(getState())(pings[0]))));
+      }
       const fresh = selectWaitingPings(getState()).filter(({ id }) => !known[id]);
-      if (fresh[0]) dispatch(notify(burstAlert(fresh[0], fresh, selectWordFinder(getState())(fresh[0]))));
+      const leftToStock = fresh.filter((ping) => expectsAutomaticAnswer(getState(), ping)).map(({ id }) => id);
+      alertTo(fresh.map(({ id }) => id).filter((id) => !leftToStock.includes(id)));
+      if (leftToStock.length === 0) return;
+      await delay(AUTOMATIC_ANSWER_WAIT_MS);
+      alertTo(leftToStock);
     },
   });
 }
 
-/** A visit has one place in the inbox, so "not coming" replaces "on the way". */
-function visitAlert(
-  ping: Pick<IncomingPing, 'id' | 'card' | 'variant' | 'grade' | 'condition'>,
-  name: string,
-  isComing: boolean,
-): PushPayload {
+interface Visit extends Pick<IncomingPing, 'id' | 'card' | 'anyPrinting' | 'variant' | 'grade'> {
+  myAnswer?: Pick<AnswerState, 'copy' | 'qty' | 'acceptedPrice' | 'location'>;
+}
+
+/** Who, for which copy, at what price, and where it is. A visit has one place in the inbox, so "not coming" replaces "on the way". */
+function visitAlert(state: RootState, visit: Visit, name: string, isComing: boolean): PushPayload {
+  const { copy, qty, acceptedPrice, location } = visit.myAnswer ?? {};
   const title = i18n.t(isComing ? 'vendor:onTheWay' : 'vendor:notComing', { name });
-  const body = joinFacts(cardTitle(ping.card), wishLabel(ping));
-  return { id: `on-the-way:${ping.id}`, kind: 'deals', title, body, destination: INCOMING_LIST };
+  const price = acceptedPrice != null && priceLabel(acceptedPrice, selectCurrency(state), qty);
+  const body = joinFacts(cardTitle(visit.card), copy ? copyLabel(copy, visit) : wishLabel(visit), price, location);
+  return { id: `on-the-way:${visit.id}`, kind: 'deals', title, body, destination: INCOMING_LIST };
 }
 
 function listenForVisits(listen: Listen): void {
@@ -83,7 +106,7 @@ function listenForVisits(listen: Listen): void {
       const before = getOriginalState().incoming.pings;
       for (const ping of Object.values(getState().incoming.pings)) {
         if (isOnTheWay(ping) === isOnTheWay(before[ping.id]) || ping.myAnswer?.sold) continue;
-        const alert = visitAlert(ping, ping.collector.displayName, isOnTheWay(ping));
+        const alert = visitAlert(getState(), ping, ping.collector.displayName, isOnTheWay(ping));
         // Where the offer has ended, that was the vendor's own doing.
         dispatch(notify({ ...alert, quiet: ping.myAnswer?.answer !== 'have' }));
       }
@@ -96,8 +119,9 @@ function listenForVisits(listen: Listen): void {
       effect({ payload: deal }, { dispatch, getState }) {
         const id = deal.pingId ?? deal.id;
         if (getState().incoming.pings[id]) return;
-        const alert = visitAlert({ ...deal, id, condition: null }, deal.partner.name, !deal.takenBack);
-        dispatch(notify({ ...alert, destination: { screen: 'Vendor', params: { tab: 'ratings' } } }));
+        const [line] = deal.lines;
+        const visit = { ...deal, id, myAnswer: line && { ...line.offer, location: line.location } };
+        dispatch(notify(visitAlert(getState(), visit, deal.partner.name, !deal.takenBack)));
       },
     });
 }

@@ -7,7 +7,9 @@ import { useAppSelector } from '../../../hooks/store';
 import { joinFacts } from '../../../lib/cardLabel';
 import { formatClock, formatMoney } from '../../../lib/format';
 import { goTo } from '../../../lib/navigate';
+import { tableLabel } from '../../../lib/pingLabel';
 import { selectHasNews } from '../../../store/pings/collectorAlerts';
+import { fittingOffers } from '../../../store/pings/order';
 import { isConfirmed, selectCurrency, type MyPing } from '../../../store/pings/sentSelectors';
 import { Countdown } from '../../shared/pings/Countdown';
 import { describeStatus } from '../../shared/pings/describeStatus';
@@ -19,8 +21,11 @@ export function MyPingRow({ ping }: { ping: MyPing }): ReactElement {
   const { headline, tone } = describeStatus(ping);
   const hasNews = useAppSelector((state) => selectHasNews(state, ping.id));
   const sent = isConfirmed(ping) ? ping : undefined;
-  const best = sent?.responses[0]?.price;
-  const from = best != null && t('mine.from', { price: formatMoney(best, currency) });
+  const chosen = sent?.responses.find(({ accepted }) => accepted);
+  const offer = chosen ?? (sent && fittingOffers(sent)[0]);
+  const price = offer?.price != null && formatMoney(offer.price, currency);
+  const table = (offer ?? sent?.responses[0])?.table;
+  const from = joinFacts(price && (chosen ? price : t('mine.from', { price })), table && tableLabel(table));
   return (
     <Panel testID="my-ping" onPress={() => goTo({ screen: 'PingStatus', params: { pingId: ping.id } })}>
       <Inline>

@@ -1,21 +1,27 @@
-import { isLiveStatus, type SentPing } from '@card-show/core';
-import { type ReactElement } from 'react';
+import { isLiveStatus, termsOf, type SentPing } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView, Button, Gradually, Stack } from '../../../components/ui';
 import { useAttendance } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
 import { ROWS_PER_UNFOLD, useUnfolding } from '../../../lib/useUnfolding';
+import { fittingOffers } from '../../../store/pings/order';
 import { selectHasSetOut, selectUntold } from '../../../store/pings/sentSelectors';
 import { AnswerCard } from './AnswerCard';
 import { EndedOffers } from './EndedOffers';
 
 const AT_FIRST = 10;
 
-/** The "have" answers, cheapest first. */
+/** The "have" answers, cheapest first, and those that miss the wish after the rest. */
 export function Answers({ ping }: { ping: SentPing }): ReactElement {
   const { t } = useTranslation('pings');
-  const { responses, endedOffers } = ping;
+  const { endedOffers } = ping;
+  const responses = [...new Set([...fittingOffers(ping), ...ping.responses])];
+  // Kept, so that one new answer does not draw the others again.
+  const asked = { id: ping.id, card: ping.card, ...termsOf(ping) };
+  const [ask, setAsk] = useState(asked);
+  if (ask.id !== ping.id) setAsk(asked);
   const { limit, isLast, unfold } = useUnfolding(responses.length, AT_FIRST);
   const reachable = useAttendance()?.show.id === ping.showId;
   const untold = useAppSelector((state) => selectUntold(state, ping.id));
@@ -37,9 +43,7 @@ export function Answers({ ping }: { ping: SentPing }): ReactElement {
           <AnswerCard
             key={response.vendorId}
             response={response}
-            card={ping.card}
-            anyPrinting={ping.anyPrinting}
-            qty={ping.qty}
+            ask={ask}
             untold={untold.get(response.vendorId)}
             leading={at === 0 && !setOut}
             closed={ping.status === 'closed'}

@@ -11,6 +11,7 @@ import { cardTitle } from '../../../lib/cardLabel';
 import { formatCount, formatMoney } from '../../../lib/format';
 import { goTo } from '../../../lib/navigate';
 import { usePresenceQuery } from '../../../store/endpoints/pings';
+import { fittingOffers } from '../../../store/pings/order';
 import { isConfirmed, selectCurrency, type MyPing } from '../../../store/pings/sentSelectors';
 import { Countdown } from '../../shared/pings/Countdown';
 import { describeStatus } from '../../shared/pings/describeStatus';
@@ -31,9 +32,10 @@ export function StatusHeader({ ping }: { ping: MyPing }): ReactElement {
   const currency = useAppSelector(selectCurrency);
   const words = describeStatus(ping, useOtherVendors(ping));
 
-  function figuresOf({ status, expiresAt, responses, notCount }: SentPing): Figure[] {
+  function figuresOf(sent: SentPing): Figure[] {
+    const { status, expiresAt, responses, notCount } = sent;
     if (!isLiveStatus(status) && responses.length + notCount === 0) return [];
-    const best = responses[0]?.price;
+    const best = fittingOffers(sent)[0]?.price;
     return [
       ...(isLiveStatus(status) ? [{ label: t('status.timeLeft'), value: <Countdown until={expiresAt} /> }] : []),
       { label: t('status.bestPrice'), value: best == null ? t('status.none') : formatMoney(best, currency) },

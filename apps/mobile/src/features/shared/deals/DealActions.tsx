@@ -31,7 +31,8 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
   const selling = useTask((sold: boolean) => setSold({ params: { id }, body: { sold } }).unwrap());
 
   const names = { card: cardTitle(deal.card) };
-  const canSell = role === 'vendor' && !sale && !deal.takenBack;
+  const isSoldOut = deal.lines.every(({ offer }) => offer.ended === 'soldOut');
+  const canSell = role === 'vendor' && !sale && !deal.takenBack && !isSoldOut;
   const paid = sale?.price ?? null;
   const quick = { kind: 'secondary', size: 'small', style: styles.button } as const;
   return (
@@ -79,7 +80,7 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
               onPress={() => setEditingPrice(true)}
             />
           )}
-          {pingLives && pingId && <GotItButton {...quick} pingId={pingId} />}
+          {pingLives && pingId && <GotItButton {...quick} pingId={pingId} vendorId={deal.vendorId} />}
           {open && (
             <RateButton
               kind={deal.given.stars ? 'secondary' : 'primary'}

@@ -1,11 +1,10 @@
-import { addMs, MINUTE, PING_RULES, type Deal } from '@card-show/core';
+import { type Deal } from '@card-show/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { askedCard, AskLine, CardLine } from '../../../components/cards';
 import { Beside, Inline, Notice, Panel, Stack, Tag, Text } from '../../../components/ui';
-import { useTimeLeft } from '../../../hooks/useTimeLeft';
 import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatDayAndTime, formatMoney } from '../../../lib/format';
 import { askDetails, tableLabel } from '../../../lib/pingLabel';
@@ -72,13 +71,11 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
   );
 });
 
-/** Shown to the vendor for as long as a ping lives, unless the deal has moved on. */
+/** Shown to the vendor until either side has rated. */
 function OnTheWay({ deal }: { deal: Deal }): ReactElement | null {
   const { t } = useTranslation('deals');
-  const recent = useTimeLeft(addMs(deal.createdAt, PING_RULES.lifetimeMs), MINUTE) > 0;
-  const isAccepted = deal.lines.some(({ offer }) => offer.accepted && !offer.ended);
-  const movedOn = deal.pingClosed || !isAccepted || deal.sale || deal.given.stars || deal.receivedStars;
-  return deal.role === 'vendor' && recent && !movedOn ? <Tag tone="accent" icon="walk" label={t('onTheWay')} /> : null;
+  const isComing = deal.lines.some(({ offer }) => offer.onTheWay) && !deal.given.stars && !deal.receivedStars;
+  return deal.role === 'vendor' && isComing ? <Tag tone="accent" icon="walk" label={t('onTheWay')} /> : null;
 }
 
 function Verdict({ label, stars }: { label: string; stars: number | null }): ReactElement | null {

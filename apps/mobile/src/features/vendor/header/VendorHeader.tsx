@@ -9,6 +9,7 @@ import { useOnline } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
 import { isUnanswered, selectRankedPings } from '../../../store/pings/incomingSelectors';
 import { selectAlertsPaused } from '../../../store/pings/preferences';
+import { HeaderSwitches } from '../autoAnswer/HeaderSwitches';
 import { AlertSettings } from './AlertSettings';
 import { describeBooth } from './describeBooth';
 
@@ -46,7 +47,9 @@ const BoothHeader = memo(function BoothHeader({ attendance, ...figures }: Props)
             onPress={() => setSettingsOpen(true)}
           />
         }
-      />
+      >
+        <HeaderSwitches show={attendance.show} />
+      </NavyHeader>
       <Sheet visible={settingsOpen} title={t('settings.title')} onClose={() => setSettingsOpen(false)}>
         <AlertSettings />
       </Sheet>

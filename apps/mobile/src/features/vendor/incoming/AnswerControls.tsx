@@ -8,10 +8,11 @@ import { useAppDispatch } from '../../../hooks/store';
 import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { MAX_PRICE_LENGTH } from '../../../lib/typedPrice';
 import { copyPicked, priceTyped } from '../../../store/pings/drafts';
-import { chosenRow, hasPickedAnother, isOnTheWay } from '../../../store/pings/incomingSelectors';
+import { chosenRow, hasPickedAnother, isOnTheWay, matchWithOffer } from '../../../store/pings/incomingSelectors';
 import { radii, sizes, space, tones, type Tone } from '../../../theme';
 import { RateWhenSold } from '../../shared/deals/RateWhenSold';
 import { SoldTile } from '../../shared/deals/SoldTile';
+import { MoreCopies } from './MoreCopies';
 import { StockLines } from './StockLines';
 import { useAnswer } from './useAnswer';
 
@@ -20,6 +21,8 @@ interface Props {
   /** The rest of its group, who get the same answer. */
   others: IncomingPing[];
   over: boolean;
+  /** Its collector is coming, so only the copy that they are coming for is shown. */
+  isVisit: boolean;
   /** Who is asking, shown beside the price. */
   asker: ReactNode;
   /** With this ping's id while its price is being typed, and with null afterwards. */
@@ -30,8 +33,8 @@ interface Props {
 const PRICE_WIDTH = 104;
 
 /** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
-export function AnswerControls({ ping, others, over, asker, onTyping, onRate }: Props): ReactElement {
-  const { t } = useTranslation(['vendor', 'deals', 'pings']);
+export function AnswerControls({ ping, others, over, isVisit, asker, onTyping, onRate }: Props): ReactElement {
+  const { t } = useTranslation(['vendor', 'deals', 'offers', 'pings']);
   const dispatch = useAppDispatch();
   const { id: pingId, myAnswer } = ping;
   const { online, draft, pickedId, sending, text, price, error, amount, qty, send } = useAnswer(ping, others);
@@ -80,7 +83,7 @@ export function AnswerControls({ ping, others, over, asker, onTyping, onRate }: 
         whenSold={(paid) => <Outcome tone="good" title={t('deals:sale.sold')} detail={paid} />}
       />
     ) : (
-      <Outcome tone="good" title={t('row.saidHave')} detail={amount} />
+      <Outcome tone="good" title={t(myAnswer?.auto ? 'offers:facts.automatic' : 'row.saidHave')} detail={amount} />
     );
   }
 
@@ -108,18 +111,24 @@ export function AnswerControls({ ping, others, over, asker, onTyping, onRate }: 
     </View>
   );
 
+  const whole = matchWithOffer(ping);
+  const chosen = chosenRow({ ...ping, match: whole }, pickedId);
+  const match = whole && chosen && isVisit ? { ...whole, rows: [chosen] } : whole;
+  const choice = {
+    itemId: chosen?.id,
+    locked: over || !!myAnswer?.sold,
+    onPick: (itemId: string) => dispatch(copyPicked({ pingId, itemId })),
+  };
+
   return (
     <>
-      {ping.match && (
+      {match && (
         <StockLines
           card={ping.card}
           asked={ping}
-          match={ping.match}
-          choice={{
-            itemId: chosenRow(ping, pickedId)?.id,
-            locked: over || !!myAnswer?.sold,
-            onPick: (itemId) => dispatch(copyPicked({ pingId, itemId })),
-          }}
+          match={match}
+          choice={choice}
+          renderMore={(count) => <MoreCopies key={pingId} ping={ping} count={count} choice={choice} />}
         />
       )}
       <Beside aside={!myAnswer?.sold && priceField}>

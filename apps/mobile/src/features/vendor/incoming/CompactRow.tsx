@@ -22,7 +22,7 @@ const ANSWER_WIDTH = 72;
 
 /** A ping that is only scanned. It is answered in one tap, and a tap on its words opens it. */
 export const CompactRow = memo(function CompactRow({ onOpen, ...row }: Props): ReactElement {
-  const { t } = useTranslation(['vendor', 'pings']);
+  const { t } = useTranslation(['vendor', 'offers', 'pings']);
   const { ping, others, word, rank } = row;
   const ask = sharedAsk(row);
   const textScale = useTextScale();
@@ -30,6 +30,7 @@ export const CompactRow = memo(function CompactRow({ onOpen, ...row }: Props): R
   const asking = others.length > 0 && t('row.asking', { count: others.length + 1 });
   const terms = joinFacts(
     rank === 'muted' && t('row.muted'),
+    [ping, ...others].some(({ dealer }) => dealer) && t('offers:facts.dealer'),
     wishLabel({ ...ask, grade: null }),
     word && t('row.word', { word }),
     ask.note && t('pings:quote', { note: ask.note }),
@@ -78,13 +79,14 @@ export const CompactRow = memo(function CompactRow({ onOpen, ...row }: Props): R
 });
 
 function QuickAnswer({ ping, others, over, rank, onOpen }: Props): ReactElement {
-  const { t } = useTranslation('vendor');
+  const { t } = useTranslation(['vendor', 'offers']);
   const { online, sending, amount, offered, error, send } = useAnswer(ping, others);
   const card = cardTitle(ping.card);
 
   if (over || !isUnanswered(ping)) {
     const has = !over && ping.myAnswer?.answer === 'have';
-    const said = has ? (isOnTheWay(ping) ? 'row.coming' : 'row.saidHave') : 'row.saidNot';
+    const saidHave = ping.myAnswer?.auto ? 'offers:facts.automatic' : 'row.saidHave';
+    const said = has ? (isOnTheWay(ping) ? 'row.coming' : saidHave) : 'row.saidNot';
     const tone = has ? 'good' : 'neutral';
     return (
       <Text

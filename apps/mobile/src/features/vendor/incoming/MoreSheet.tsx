@@ -1,5 +1,5 @@
 import type { AnswerState, IncomingPing } from '@card-show/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,16 +10,20 @@ import { cardTitle } from '../../../lib/cardLabel';
 import { isUnanswered } from '../../../store/pings/incomingSelectors';
 import { collectorMuted, collectorUnmuted, isMuted, selectPingPreferences } from '../../../store/pings/preferences';
 import { answerPing } from '../../../store/pings/thunks';
+import { useHold } from './HoldButton';
+import { OfferDetails } from './OfferDetails';
 
 /** The rarer things to do about a ping. It closes by itself when the ping does. */
-export function MoreSheet({ ping, onClose }: { ping?: IncomingPing; onClose: () => void }): ReactElement | null {
-  const { t } = useTranslation('vendor');
+export function MoreSheet({ ping, onClose }: { ping: IncomingPing; onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['vendor', 'offers']);
   const dispatch = useAppDispatch();
   const online = useOnline();
   const preferences = useAppSelector(selectPingPreferences);
-  if (!ping) return null;
+  const [detailing, setDetailing] = useState(false);
+  const { collector, myAnswer } = ping;
+  const hold = useHold({ offers: myAnswer ? [myAnswer] : [], name: collector.displayName });
+  const canOffer = online && !myAnswer?.sold;
 
-  const { collector } = ping;
   const muted = isMuted(ping, preferences);
   const change = (answer: AnswerState['answer']) => (): void => {
     onClose();
@@ -32,20 +36,38 @@ export function MoreSheet({ ping, onClose }: { ping?: IncomingPing; onClose: () 
 
   return (
     <Sheet visible title={cardTitle(ping.card)} onClose={onClose}>
-      <View>
-        {online && ping.myAnswer?.answer === 'have' && (
-          <ItemRow icon="close-circle-outline" title={t('more.not')} onPress={change('not')} />
-        )}
-        {online && !isUnanswered(ping) && (
-          <ItemRow icon="arrow-undo-outline" title={t('more.withdraw')} onPress={change('withdrawn')} />
-        )}
-        <ItemRow
-          icon={muted ? 'volume-high-outline' : 'volume-mute-outline'}
-          title={t(muted ? 'more.unmute' : 'more.mute', { name: collector.displayName })}
-          detail={muted ? undefined : t('more.muteDetail')}
-          onPress={toggleMute}
-        />
-      </View>
+      {detailing ? (
+        <OfferDetails ping={ping} onSent={onClose} />
+      ) : (
+        <View>
+          {canOffer && (
+            <ItemRow
+              icon="camera-outline"
+              title={t(ping.match ? 'offers:details.open' : 'offers:details.openUnlisted')}
+              onPress={() => setDetailing(true)}
+            />
+          )}
+          {canOffer && myAnswer?.answer === 'have' && (
+            <ItemRow
+              icon={hold.isHeld ? 'lock-open-outline' : 'lock-closed-outline'}
+              title={hold.words}
+              onPress={() => hold.toggle().then(onClose)}
+            />
+          )}
+          {online && ping.myAnswer?.answer === 'have' && (
+            <ItemRow icon="close-circle-outline" title={t('more.not')} onPress={change('not')} />
+          )}
+          {online && !isUnanswered(ping) && (
+            <ItemRow icon="arrow-undo-outline" title={t('more.withdraw')} onPress={change('withdrawn')} />
+          )}
+          <ItemRow
+            icon={muted ? 'volume-high-outline' : 'volume-mute-outline'}
+            title={t(muted ? 'more.unmute' : 'more.mute', { name: collector.displayName })}
+            detail={muted ? undefined : t('more.muteDetail')}
+            onPress={toggleMute}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { shallowEqual } from 'react-redux';
 import { List, Stack } from '../../../components/ui';
 import type { RankedPing } from '../../../store/pings/incomingSelectors';
 import { StarSheet } from '../../shared/deals/StarSheet';
+import { ListsAtShow } from '../autoAnswer/ListsAtShow';
 import { arrange, leftOut, pingsOf, type Row } from './arrange';
 import { CompactRow } from './CompactRow';
 import { Fold } from './Fold';
@@ -14,6 +15,7 @@ import { MoreSheet } from './MoreSheet';
 import { PingRow } from './PingRow';
 import { HOLD_MS, useGrip } from './useGrip';
 import { useOneByOne } from './useOneByOne';
+import { Visits } from './Visits';
 
 /** The pings that wait while the list holds still. */
 export interface Waiting {
@@ -33,6 +35,13 @@ interface Props {
 /** About a row beyond the edge of the screen. */
 const DRAW_DISTANCE = 250;
 
+const LEAD = (
+  <>
+    <Visits />
+    <ListsAtShow />
+  </>
+);
+
 const rowId = ({ ping }: Row): string => ping.id;
 const isFolded = ({ rank }: RankedPing): boolean => rank === 'unsold';
 
@@ -41,6 +50,7 @@ export function PingList({ ranked, live, empty, onWaiting }: Props): ReactElemen
   const list = useRef<FlashListRef<Row>>(null);
   const { grip, typingIn, hands } = useGrip();
   const [moreFor, setMoreFor] = useState<string>();
+  const more = live.find(({ id }) => id === moreFor);
   // Kept here because a row leaves the list when its collector closes the ping.
   const [rating, setRating] = useState<Deal>();
 
@@ -138,6 +148,7 @@ export function PingList({ ranked, live, empty, onWaiting }: Props): ReactElemen
           getItemType={rowType}
           renderItem={renderRow}
           flush
+          ListHeaderComponent={LEAD}
           ListEmptyComponent={last.rows.length + folded.length === 0 ? empty : null}
           ListFooterComponent={
             folded.length > 0 ? <Fold folded={folded} open={unfolded} onToggle={() => setUnfolded(!unfolded)} /> : null
@@ -146,7 +157,7 @@ export function PingList({ ranked, live, empty, onWaiting }: Props): ReactElemen
           onScroll={hands.onScroll}
         />
       </Stack>
-      <MoreSheet ping={live.find(({ id }) => id === moreFor)} onClose={() => setMoreFor(undefined)} />
+      {more && <MoreSheet ping={more} onClose={() => setMoreFor(undefined)} />}
       {rating && <StarSheet deal={rating} onClose={() => setRating(undefined)} />}
     </Stack>
   );

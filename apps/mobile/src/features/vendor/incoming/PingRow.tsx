@@ -6,17 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Inline, Panel, Stack, Tag, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { useTimeLeft } from '../../../hooks/useTimeLeft';
-import { cardTitle } from '../../../lib/cardLabel';
+import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatMoney } from '../../../lib/format';
 import { isOnTheWay } from '../../../store/pings/incomingSelectors';
 import { isMuted, selectPingPreferences } from '../../../store/pings/preferences';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { colors, radii, space } from '../../../theme';
+import { OfferTags } from '../../shared/offers/OfferCard';
+import { claimTags } from '../../shared/offers/offerTags';
 import { WishLines } from '../../shared/pings/WishLines';
 import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
 import { AnswerControls } from './AnswerControls';
 import { pingsOf, sharedAsk, type Row } from './arrange';
 import { Askers, OwnWishes } from './Askers';
+import { HoldButton } from './HoldButton';
 
 interface Props extends Row {
   onTyping: (pingId: string | null) => void;
@@ -37,6 +40,8 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
   const shared = sharedAsk(props);
   const isGroup = others.length > 0;
   const isVisit = props.rank === 'coming';
+  const { myAnswer } = ping;
+  const isComing = isVisit && !over && isOnTheWay(ping) && !!myAnswer && !myAnswer.sold;
   const card = cardTitle(ping.card);
   const asker = isGroup ? (
     <Askers count={pings.length} onSplit={() => onSplit(pings.map(({ id }) => id))} />
@@ -51,6 +56,7 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
           <WishLines wish={shared} />
           {!!props.word && <Tag tone="accent" icon="notifications" label={t('row.word', { word: props.word })} />}
         </Stack>
+        {isComing && <HoldButton offers={[myAnswer]} name={ping.collector.displayName} />}
         <View style={styles.corner}>
           {onShrink && (
             <IconButton
@@ -71,8 +77,17 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
           )}
         </View>
       </Inline>
+      {isComing && <OfferTags tags={claimTags(myAnswer, 'vendor')} />}
       {isGroup && <OwnWishes pings={pings} shared={shared} />}
-      <AnswerControls ping={ping} others={others} over={over} onTyping={onTyping} onRate={onRate} asker={asker} />
+      <AnswerControls
+        ping={ping}
+        others={others}
+        over={over}
+        isVisit={isVisit}
+        onTyping={onTyping}
+        onRate={onRate}
+        asker={asker}
+      />
     </Panel>
   );
 });
@@ -103,7 +118,7 @@ function VisitBanner({ ping }: { ping: IncomingPing }): ReactElement {
 
 /** `saysVisit` stands in for the banner while the list holds still. */
 function Asker({ ping, saysVisit }: { ping: IncomingPing; saysVisit: boolean }): ReactElement {
-  const { t } = useTranslation('vendor');
+  const { t } = useTranslation(['vendor', 'offers']);
   const muted = useAppSelector((state) => isMuted(ping, selectPingPreferences(state)));
   const left = Math.min(useTimeLeft(ping.expiresAt, 20 * SECOND), PING_RULES.lifetimeMs);
   const minutes = t('row.minutesLeft', { count: Math.max(1, Math.ceil(left / MINUTE)) });
@@ -111,7 +126,7 @@ function Asker({ ping, saysVisit }: { ping: IncomingPing; saysVisit: boolean }):
   return (
     <>
       <Text size="detail" medium>
-        {`${ping.collector.displayName} `}
+        {`${joinFacts(ping.collector.displayName, ping.dealer && t('offers:facts.dealer'))} `}
       </Text>
       <Text size="detail" tone={saysVisit ? 'accent' : 'soft'} medium={saysVisit}>
         {saysVisit ? visit : muted ? t('row.muted') : minutes}

@@ -1,5 +1,5 @@
 import type { IncomingPing, Match, MatchedRow } from '@card-show/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,16 +11,24 @@ import { copyLabel } from '../../../lib/pingLabel';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { PRESSED_OPACITY, radii, sizes, space, tones } from '../../../theme';
 
+export interface CopyChoice {
+  itemId: string | undefined;
+  locked: boolean;
+  onPick(itemId: string): void;
+}
+
 interface Props {
   card: IncomingPing['card'];
   match: Match;
   asked?: Pick<IncomingPing, 'anyPrinting' | 'qty'>;
   /** Lets the vendor pick which copy to offer, where there are several. */
-  choice?: { itemId: string | undefined; locked: boolean; onPick(itemId: string): void };
+  choice?: CopyChoice;
+  /** In place of the line that counts the copies that are not shown. */
+  renderMore?(count: number): ReactNode;
 }
 
 /** The badge, and under it the vendor's own rows, so that they can see why it matched. */
-export function StockLines({ card, match, asked, choice }: Props): ReactElement {
+export function StockLines({ card, match, asked, choice, renderMore }: Props): ReactElement {
   const { t } = useTranslation('vendor');
   const currency = useAppSelector(selectCurrency);
   const { rows } = match;
@@ -75,7 +83,8 @@ export function StockLines({ card, match, asked, choice }: Props): ReactElement 
         </Text>
       </Inline>
       <View {...(choosing && { role: 'radiogroup', 'aria-label': t('row.copy') })}>{rows.map(line)}</View>
-      {unlisted > 0 && (
+      {unlisted > 0 && renderMore?.(unlisted)}
+      {unlisted > 0 && !renderMore && (
         <Text size="fine" tone={tone}>
           {t('row.moreCopies', { count: unlisted })}
         </Text>

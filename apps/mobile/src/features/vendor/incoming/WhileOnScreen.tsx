@@ -1,7 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
-import { keepToastsLow } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/store';
 import { listWatched } from '../../../store/pings/incoming';
 import { useAlertsSeen } from '../../shared/pings/useAlertsSeen';
@@ -11,7 +10,6 @@ export function WhileOnScreen(): null {
   const dispatch = useAppDispatch();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAlertsSeen('pings');
-  useEffect(() => keepToastsLow(), []);
   useEffect(() => {
     dispatch(listWatched(true));
     return () => void dispatch(listWatched(false));

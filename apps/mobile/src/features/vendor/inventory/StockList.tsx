@@ -6,6 +6,7 @@ import { Beside, Button, EmptyView, Inline, List, Panel, SearchField, Stack, Tap
 import { joinFacts } from '../../../lib/cardLabel';
 import { priced, type HeldList } from '../../../store/inventory/selectors';
 import { PRESSED_OPACITY, sizes, space } from '../../../theme';
+import { AfterImport } from '../autoAnswer/AfterImport';
 import { AddCardButton } from './AddCard';
 import { ChooseFileButton } from './FileButtons';
 import { ItemSheet, type OpenItem } from './ItemSheet';
@@ -39,6 +40,7 @@ export function StockList({ lists }: { lists: HeldList[] }): ReactElement {
         renderItem={renderRow}
         ListHeaderComponent={
           <Stack gap="sm">
+            <AfterImport />
             <Inline wrap>
               <AddCardButton {...tool} />
               <ChooseFileButton {...tool} icon={undefined} label={t('importNew')} spoken={t('importNewSpoken')} />

@@ -7,6 +7,7 @@ import { directory } from './directory';
 import { floor } from './floor';
 import { inbox } from './inbox';
 import { inventory } from './inventory';
+import { offers } from './offers';
 import { organizer } from './organizer';
 import { pings } from './pings';
 import { raffles } from './raffles';
@@ -29,6 +30,7 @@ export const strings = {
   floor,
   inbox,
   inventory,
+  offers,
   organizer,
   pings,
   raffles,

@@ -133,6 +133,8 @@ export const pings = {
     soldOut: '{{vendor}} has sold out of {{card}}',
     vendorLeft: '{{vendor}}, who had {{card}}, has left the show',
     otherCopy: '{{vendor}} now offers another copy of {{card}}',
+    held: '{{vendor}} is holding {{card}} for you',
+    spokenFor: '{{vendor}} has set {{card}} aside for someone else',
     repriced: '{{vendor}} changed the price of {{card}}',
     unsent: "Your ping for {{card}} wasn't sent",
     unsentBody: 'Send it again if you still want the card.',

@@ -1,3 +1,4 @@
+import { AUTO_ANSWER_OFF, autoAnswerRoutes, offerRoutes } from '@card-show/core';
 import { addListener } from '@reduxjs/toolkit';
 
 import type { PushPayload } from '../../../services/push/pushService';
@@ -182,6 +183,46 @@ describe('alerts', () => {
     server.setOnline(true);
     await pass(BURST.longestMs);
     expect(alerts.map(({ title }) => title)).toEqual(['Ana is on the way', 'Ana wants Eevee']);
+  });
+
+  test('a ping that the stock answers raises none until someone is coming, unless its answer never comes', async () => {
+    const settings = { ...AUTO_ANSWER_OFF, on: true, maxPrice: 50, away: false };
+    const { server, alerts } = await start(new PingServer().onRoute(autoAnswerRoutes.read, () => settings));
+    const priced = (id: string, price: number) => incomingPing(id, { match: stocked(price) });
+    server.emit('ping:new', [priced('Mew', 5), priced('Dear', 500), priced('Held', 5)]);
+    await pass(2 * BURST.gapMs);
+    server.emit('ping:answered', { pingId: 'Mew', myAnswer: answered('have') });
+    await pass(BURST.longestMs);
+    expect(alerts.splice(0).map(({ pingId }) => pingId)).toEqual(['Dear', 'Held']);
+
+    const copy = { ...stocked(5).rows[0]!, name: 'Mew' };
+    server.emit('ping:answered', {
+      pingId: 'Mew',
+      myAnswer: { ...answered('have', 3, true), copy, acceptedPrice: 5, location: 'Binder 3' },
+    });
+    await pass();
+    expect(alerts).toMatchObject([{ title: 'Ana is on the way', body: 'Mew · Near Mint · $5 · Binder 3' }]);
+  });
+
+  test("mutes made offline reach the server, and join another device's", async () => {
+    const stored = new Set(['kim', 'rex']);
+    const { server, store } = await start(
+      new PingServer()
+        .onRoute(offerRoutes.muted, () => ({ muted: [...stored].map((id) => ({ id, displayName: id })) }))
+        .onRoute(
+          offerRoutes.setMuted,
+          ({ params: { id }, body }) => (body.muted ? stored.add(id) : stored.delete(id), {}),
+        ),
+    );
+    server.setOnline(false);
+    store.dispatch(collectorMuted({ id: 'ana', displayName: 'Ana' }));
+    store.dispatch(collectorUnmuted('kim'));
+    stored.add('lee').delete('rex');
+    await pass();
+    server.setOnline(true);
+    await pass(BURST.longestMs);
+    expect([...stored]).toEqual(['lee', 'ana']);
+    expect(store.getState().pingPreferences.muted.map(({ id }) => id)).toEqual([...stored]);
   });
 
   test('a search notice is quiet', async () => {

@@ -7,7 +7,7 @@ import { MemoryServer } from '../../../../testing/memoryServer';
 import { renderPart } from '../../../../testing/render';
 import { asVendor, sampleMe } from '../../../../testing/samples';
 import { RatingsTab } from '../RatingsTab';
-import { sampleDeal } from './sampleDeal';
+import { sampleDeal, sampleLine } from './sampleDeal';
 
 /** Lists the deal once, and then never answers again, as on a weak signal. */
 async function openWith(deal: Deal) {
@@ -23,7 +23,7 @@ async function press(name: string) {
 }
 
 test('a sale shows from its own reply, though the list cannot be fetched again', async () => {
-  const server = await openWith(sampleDeal());
+  const server = await openWith(sampleDeal({ lines: [sampleLine({ onTheWay: true })] }));
   expect(screen.getByText('On the way')).toBeOnTheScreen();
   expect(screen.getByLabelText('Regular, 4.8 stars from 12 ratings')).toBeOnTheScreen();
   server.onRoute(dealRoutes.setSoldById, () => sampleDeal({ sale: { stockLowered: false, price: 40 } }));

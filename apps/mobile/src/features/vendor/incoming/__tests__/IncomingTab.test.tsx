@@ -68,7 +68,7 @@ test('of two copies at one price, the one that was tapped is offered, and the un
   const [first] = stocked(35).rows;
   const match = { qty: 8, rows: [first!, { ...first!, id: 'played', condition: 'Played', qty: 1 }] };
   const server = await open(new PingServer({ vendor: [incomingPing('Mew', { match })] }));
-  expect(screen.getByText('And 5 more in Inventory')).toBeVisible();
+  expect(screen.getByText('Choose from 5 more')).toBeVisible();
   fireEvent.press(screen.getByRole('radio', { name: /Played/ }));
   fireEvent.changeText(price('Mew'), '30');
   await press('Have · $30: Mew');

@@ -1,0 +1,83 @@
+import { isOpenNow, MINUTE, toIso, type Show } from '@card-show/core';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, keepToastsLow, Tappable, Text, type IconName } from '../../../components/ui';
+import { useOnline } from '../../../hooks/session';
+import { useAppDispatch, useAppSelector } from '../../../hooks/store';
+import { useTask } from '../../../hooks/useTask';
+import { useInView } from '../../../lib/useInView';
+import { useNow } from '../../../lib/useNow';
+import { selectAutoAnswer } from '../../../store/autoAnswer/slice';
+import { setAway } from '../../../store/autoAnswer/sync';
+import { colors, HEADER_TEXT_SCALE, PRESSED_OPACITY, radii, sizes, space, tones, type Tone } from '../../../theme';
+import { AutoAnswerSheet } from './AutoAnswerForm';
+
+/** Whether the stock is answering, and Away. Turning it on goes through the sheet, which says what that shows. */
+export function HeaderSwitches({ show }: { show: Show }): ReactElement {
+  const { t } = useTranslation('offers');
+  const dispatch = useAppDispatch();
+  const online = useOnline();
+  const { on = false, away = false } = useAppSelector(selectAutoAnswer) ?? {};
+  const isPaused = !isOpenNow(show, toIso(useNow(MINUTE))) || away;
+  const [open, setOpen] = useState(false);
+  const toggleAway = useTask(() => dispatch(setAway(show.id, !away)));
+  const inView = useInView();
+  useEffect(() => (inView ? keepToastsLow() : undefined), [inView]);
+  return (
+    <View style={styles.row}>
+      <HeaderPill
+        role="button"
+        icon={on ? 'flash' : 'flash-off-outline'}
+        label={on ? t(isPaused ? 'auto.isPaused' : 'auto.isOn') : t('auto.isOff')}
+        tone={on && !isPaused ? 'good' : undefined}
+        onPress={() => setOpen(true)}
+      />
+      <HeaderPill
+        role="switch"
+        aria-checked={away}
+        icon={away ? 'pause-circle' : 'pause-circle-outline'}
+        label={t('auto.away')}
+        tone={away ? 'caution' : undefined}
+        disabled={!online || !(on || away)}
+        onPress={() => toggleAway.run()}
+      />
+      <AutoAnswerSheet visible={open} onClose={() => setOpen(false)} />
+    </View>
+  );
+}
+
+type PillProps = ComponentProps<typeof Tappable> & { icon: IconName; label: string; tone?: Tone };
+
+function HeaderPill({ icon, label, tone, ...control }: PillProps): ReactElement {
+  return (
+    <Tappable
+      {...control}
+      aria-label={label}
+      style={({ pressed }) => [styles.target, (pressed || control.disabled) && { opacity: PRESSED_OPACITY }]}
+    >
+      <View style={[styles.pill, tone && { backgroundColor: tones[tone].ground }]}>
+        <Icon name={icon} size={16} tone={tone ?? 'white'} />
+        <Text size="detail" medium tone={tone ?? 'white'} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
+          {label}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch targets reach into the header's padding, which leaves the room to the list.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: -space.md, marginBottom: -space.md },
+  target: { minHeight: sizes.touch, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 30,
+    paddingHorizontal: space.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.navyRaised,
+  },
+});

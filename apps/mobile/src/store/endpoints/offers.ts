@@ -1,0 +1,14 @@
+import { dealRoutes, offerRoutes } from '@card-show/core';
+
+import { api, read, write } from '../api';
+
+export const offersApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    visits: read(build, dealRoutes.visits, ['deals', 'dealPartners', 'show'], { offline: true }),
+    setHeld: write(build, offerRoutes.hold, ['deals']),
+    setPhoto: write(build, offerRoutes.setPhoto),
+    removePhoto: write(build, offerRoutes.removePhoto),
+  }),
+});
+
+export const { useVisitsQuery, useSetHeldMutation, useSetPhotoMutation, useRemovePhotoMutation } = offersApi;
