@@ -82,10 +82,10 @@ test('an organizer types, imports, edits and removes vendors', async ({ server, 
   await expectAccessible(app);
   await app.getByRole('button', { name: 'List 2 vendors' }).click();
 
-  await app.getByRole('button', { name: 'Bo Breaks' }).click();
+  await app.getByRole('button', { name: /^Bo Breaks/ }).click();
   await app.getByRole('textbox', { name: 'Tables' }).fill('C7');
   await app.getByRole('button', { name: 'Save' }).click();
-  await app.getByRole('button', { name: 'Cy Comics' }).click();
+  await app.getByRole('button', { name: /^Cy Comics/ }).click();
   await app.getByRole('button', { name: 'Remove vendor' }).click();
   await app.getByRole('dialog', { name: 'Remove Cy Comics?' }).getByRole('button', { name: 'Remove vendor' }).click();
   await expect(app.getByTestId('roster-vendor')).toHaveCount(2);

@@ -161,10 +161,10 @@ test('a collector finds a vendor, and tells them once that they are bringing a w
   await expect(app.getByText('2 vendors are here')).toBeVisible();
 
   await app.getByRole('tab', { name: 'Vendors' }).click();
-  await expect(app.getByRole('button', { name: /^Mint Corner/ })).toBeVisible();
+  await expect(app.getByRole('button', { name: /^Mint Corner Table/ })).toBeVisible();
   await expectAccessible(app);
   await app.getByLabel('Find a vendor or table').fill('cafe');
-  await expect(app.getByRole('button', { name: /^Mint Corner/ })).toBeHidden();
+  await expect(app.getByRole('button', { name: /^Mint Corner Table/ })).toBeHidden();
   await app.getByRole('button', { name: /^Slab Café/ }).click();
   await expectCentred(app, marker(app, 'C10, selected'));
 

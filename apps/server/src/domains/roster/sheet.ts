@@ -1,4 +1,5 @@
 import {
+  foldText,
   isExpectedVendor,
   MAX_ROSTER_ROWS,
   namesTable,
@@ -113,11 +114,15 @@ const filled = (cell = ''): string | undefined => (namesTable(cell) ? cell : und
 
 const TOTALS = /^(?:grand |sub ?)?totals?(?: (?:vendors|tables))?[\s:\d]*$/i;
 
+/** A total, or a line of dashes. */
+const isFooter = (cells: Row['cells']): boolean =>
+  TOTALS.test(cells.businessName ?? '') || !foldText(Object.values(cells).join());
+
 /** The vendor on a line, or why it is skipped. */
 function readLine({ line, cells }: Row, wholeLabels: string[]): VendorLine | string {
   const { businessName = '', tables = '', phone, notes } = cells;
   const email = plainAddress(filled(cells.email) ?? '');
-  if (!email && TOTALS.test(businessName)) return 'This looks like a total, not a vendor';
+  if (!email && isFooter(cells)) return 'This line names no vendor';
   const { data, error } = vendorDetailsSchema.safeParse({
     email,
     businessName,
