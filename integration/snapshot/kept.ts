@@ -23,7 +23,8 @@ const VENDORS: Who[] = ['vendor', 'otherVendor'];
 const TRADERS: Who[] = ['collector', 'vendor'];
 /** The stranger comes and goes. */
 const VISITORS: Who[] = [...TRADERS, 'stranger'];
-const SIGNED_IN: Who[] = [...COLLECTORS, ...VENDORS, 'stranger', 'organizer', 'admin'];
+const ORGANIZERS: Who[] = ['organizer', 'coOrganizer'];
+const SIGNED_IN: Who[] = [...COLLECTORS, ...VENDORS, 'stranger', ...ORGANIZERS, 'admin'];
 export const WATCHERS: Who[] = [...SIGNED_IN, 'signedOut'];
 
 const keptBy = (roles: Who[], inputs: (w: World) => unknown[] = () => [undefined]) => ({ roles, inputs });
@@ -64,17 +65,17 @@ export const QUERIES: Record<string, ReturnType<typeof keptBy>> = {
     ['collector', 'vendor'].flatMap((role) => ['all', 'toRate'].map((list) => ({ role, list }))),
   ),
 
-  ownShows: keptBy(['organizer', 'stranger']),
-  ownShow: keptBy(['organizer'], ofShow),
-  attendees: keptBy(['organizer'], ofShowWith({ group: 'everyone' }, { group: 'removed' })),
-  headcount: keptBy(['organizer'], ofShow),
-  roster: keptBy(['organizer'], ofShow),
-  layout: keptBy(['organizer'], ofShow),
-  tableLink: keptBy(['organizer'], ofShow),
-  binders: keptBy(['organizer'], ofShow),
-  sentMessages: keptBy(['organizer'], ofShow),
-  recipients: keptBy(['organizer'], ofShowWith({ q: '' })),
-  managedRaffles: keptBy(['organizer'], ofShow),
+  ownShows: keptBy([...ORGANIZERS, 'stranger']),
+  ownShow: keptBy(ORGANIZERS, ofShow),
+  attendees: keptBy(ORGANIZERS, ofShowWith({ group: 'everyone' }, { group: 'removed' })),
+  headcount: keptBy(ORGANIZERS, ofShow),
+  roster: keptBy(ORGANIZERS, ofShow),
+  layout: keptBy(ORGANIZERS, ofShow),
+  tableLink: keptBy(ORGANIZERS, ofShow),
+  binders: keptBy(ORGANIZERS, ofShow),
+  sentMessages: keptBy(ORGANIZERS, ofShow),
+  recipients: keptBy(ORGANIZERS, ofShowWith({ q: '' })),
+  managedRaffles: keptBy(ORGANIZERS, ofShow),
 
   reviewQueue: keptBy(['admin']),
   allSponsors: keptBy(['admin']),
@@ -155,5 +156,7 @@ export const NOT_KEPT: Record<string, string> = {
   'GET /pings/:id/copies': 'fetched for one choice',
   'GET /inventory/export': 'a file to save',
   'GET /inventory/items': 'for other clients',
+  'GET /shows/:id/roster.csv': 'a file to save',
+  'GET /shows/:id/vendors': 'for other clients',
   'GET /shows/:id/poster': 'a page to print',
 };

@@ -196,6 +196,27 @@ const comingAndGoing = [
   step('otherVendor', 'show:join', joining('vendor')),
 ];
 
+const desk = [
+  step('vendor', 'PUT /shows/:id/sells', atShow({ sells: ['pokemon', 'slabs'] })),
+  step(
+    'coOrganizer',
+    'POST /shows/:id/roster',
+    atShow({ vendors: [{ businessName: 'Attic Finds', table: 'E1', sells: ['vintage'] }] }),
+  ),
+  step('coOrganizer', 'PUT /shows/:id/roster/:entryId/arrived', atShow({ arrived: false })),
+  step('organizer', 'PUT /shows/:id/organizers', atShow({ emails: [] })),
+  step(
+    'organizer',
+    'PUT /shows/:id/organizers',
+    atShow(({ people }) => ({ emails: [people.coOrganizer.email, people.otherVendor.email] })),
+  ),
+  step(
+    'coOrganizer',
+    'POST /shows/:id/copies',
+    atShow(({ show }) => show),
+  ),
+];
+
 const raffles = [
   step('organizer', 'POST /shows/:id/raffles', atShow({ prize: 'A pin' })),
   step('organizer', 'DELETE /raffles/:id', onNew('POST /shows/:id/raffles')),
@@ -257,6 +278,9 @@ const endings = [
   step('otherCollector', 'ping:accept', newPing()),
   theirLast(step('otherVendor', 'DELETE /me')),
   theirLast(step('collector', 'DELETE /me')),
+  step('organizer', 'POST /shows/:id/end', atShow()),
+  step('coOrganizer', 'POST /shows/:id/reopen', atShow()),
+  step('vendor', 'show:join', joining('vendor')),
   // Midnight, the show's end and the ratings' locking, and then the last chance to rate.
   wait(10 * HOUR),
   wait(14.25 * HOUR),
@@ -274,6 +298,7 @@ export const STORY: Step[] = [
   ...wants,
   ...floor,
   ...comingAndGoing,
+  ...desk,
   ...raffles,
   ...platform,
   ...endings,
