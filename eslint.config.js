@@ -34,6 +34,7 @@ const DOMAINS = [
   'wants',
   'walks',
   'buylists',
+  'reports',
 ];
 const publicFiles = (domain) => [`${domain}/index.ts`, `${domain}/schema.ts`];
 

@@ -23,13 +23,15 @@ export interface Release {
   devices: Record<string, Record<string, string>>;
 }
 
+export const readMigration = (file: string) =>
+  readFileSync(join(assetPath('migrations'), file), 'utf8').replaceAll('\r\n', '\n');
+
 export function currentMigrations() {
-  const read = (file: string) => readFileSync(join(assetPath('migrations'), file), 'utf8').replaceAll('\r\n', '\n');
-  const entries: { tag: string; when: number }[] = JSON.parse(read('meta/_journal.json')).entries;
+  const entries: { tag: string; when: number }[] = JSON.parse(readMigration('meta/_journal.json')).entries;
   return entries.map((entry) => ({
     ...entry,
     sha256: createHash('sha256')
-      .update(read(`${entry.tag}.sql`))
+      .update(readMigration(`${entry.tag}.sql`))
       .digest('hex'),
   }));
 }

@@ -44,6 +44,11 @@ const withAnyItemIds = (reply: object) =>
   JSON.parse(JSON.stringify(reply), (key, value) =>
     key === 'id' && /^\d+:-?\d+:\d+$/.test(value) ? expect.any(String) : value,
   );
+/** 0.1.0 showed the other side's stars before the reader had rated. */
+const withStarsHidden = (reply: object) =>
+  JSON.parse(JSON.stringify(reply), (_key, value) =>
+    value?.receivedStars && !value.given.stars ? { ...value, receivedStars: null, receivedHidden: true } : value,
+  );
 /** 0.1.0's map had only those who attend. */
 const withoutAbsentVendors = (reply: any) => ({
   ...reply,
@@ -70,7 +75,9 @@ describe.each(readdirSync(RELEASES))('what %s recorded', (file) => {
     test.each(release.replies.filter((read) => !isRetired(read)))(
       'tells the $who the same at $path',
       async ({ token, path, reply }) => {
-        expect(withoutAbsentVendors(await readAs(server.url, token, path))).toMatchObject(withAnyItemIds(reply));
+        expect(withoutAbsentVendors(await readAs(server.url, token, path))).toMatchObject(
+          withAnyItemIds(withStarsHidden(reply)),
+        );
       },
     );
 

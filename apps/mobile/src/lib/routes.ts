@@ -1,4 +1,4 @@
-import type { FoundCard, Ware } from '@card-show/core';
+import type { DealListName, FoundCard, Ware } from '@card-show/core';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 export type TabParams = {
@@ -16,7 +16,7 @@ export type StackParams = {
   PasteWants: undefined;
   ShowMap: { vendorId?: string; tableId?: string; pingId?: string; sells?: Ware } | undefined;
   Inventory: undefined;
-  Deals: undefined;
+  Deals: { list?: DealListName } | undefined;
   Xp: undefined;
   Inbox: undefined;
   About: undefined;

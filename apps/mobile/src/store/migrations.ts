@@ -57,3 +57,9 @@ export const addEndedOffers = ({ entries = {}, ...rest }: { entries?: Record<str
     ]),
   ),
 });
+
+/** Until the server is asked again, an average stays that of its ratings, each of which was a voice. */
+export const addPeopleToReputations = (stored: object): object =>
+  JSON.parse(JSON.stringify(stored), (key, value) =>
+    key === 'reputation' && value ? { people: value.count, ...value } : value,
+  );

@@ -29,7 +29,7 @@ export const charizard: FoundCard = {
   variants: ['Unlimited Holo', 'Shadowless Holo'],
 };
 
-const reputation = { title: 'Rookie', average: null, count: 0 } as const;
+const reputation = { title: 'Rookie', average: null, count: 0, people: 0 } as const;
 
 let made = 0;
 

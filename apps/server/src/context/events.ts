@@ -18,6 +18,7 @@ export type ChangeKind =
   | CachedKind
   | 'name'
   | 'reputation'
+  | 'rightToRate'
   | 'showDay'
   | 'attendingVendors'
   | 'vendorEntries'

@@ -83,6 +83,14 @@ export function editItem(ctx: Context, { id: vendorId }: Actor, itemId: string, 
   });
 }
 
+/** Returns the items that are still missing. */
+export async function confirmCopies(ctx: Context, { id: vendorId }: Actor, itemIds: string[]): Promise<string[]> {
+  await changeStock(ctx, vendorId, (transaction) => inventory.confirmCopies(transaction, vendorId, itemIds), {
+    itemIds,
+  });
+  return inventory.findLatestMissingIds(ctx.db, vendorId);
+}
+
 export function sellToWalkUp(
   ctx: Context,
   { id: vendorId }: Actor,

@@ -3,12 +3,15 @@ import type { CommandPayload, Deal, PingStatus } from '@card-show/core';
 import type { Actor, Context } from '../context/context';
 import { listDealsOfPing } from '../domains/deals';
 import { closePing } from '../domains/pings';
-import { tickOffBought } from '../domains/wants';
+import { sayOutcome } from './sayOutcome';
 
-/** The one that the collector names, or else one that is marked as sold, or else the last that they set out for. */
+/** The one that the collector names, or else one that is marked as sold, or else the last that has not fallen through. */
 function dealMeant(newestFirst: Deal[], vendorId?: string): Deal | undefined {
   const deals = newestFirst.filter((deal) => !deal.takenBack && deal.vendorId === (vendorId ?? deal.vendorId));
-  return deals.find(({ lines }) => lines.some(({ offer }) => offer.sold)) ?? deals[0];
+  return (
+    deals.find(({ lines }) => lines.some(({ offer }) => offer.sold)) ??
+    deals.find(({ outcome }) => vendorId ?? (outcome?.kind ?? 'sold') === 'sold')
+  );
 }
 
 /** Closes a ping. "I got it" also asks the vendor whether the copy was sold, and ticks off what was on offer. */
@@ -19,10 +22,6 @@ export async function finishPing(
 ): Promise<{ status: PingStatus }> {
   const deal = gotIt === false ? undefined : dealMeant(await listDealsOfPing(ctx, actor, pingId), vendorId);
   const closed = await closePing(ctx, actor, { pingId, gotFrom: deal?.vendorId });
-  const line = deal?.lines[0];
-  if (gotIt && line) {
-    const { offerId, qty } = line.offer;
-    await ctx.transact((transaction) => tickOffBought(transaction, actor.id, [{ offerId, qty, asked: line }]));
-  }
+  if (gotIt && deal) await sayOutcome(ctx, actor, deal.id, { outcome: 'sold' });
   return closed;
 }

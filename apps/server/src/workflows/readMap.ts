@@ -1,12 +1,15 @@
-import type { Directory, ShowMap } from '@card-show/core';
+import type { Directory, ShowMap, VendorPage } from '@card-show/core';
 
 import type { Actor, Context } from '../context/context';
 import type { Db } from '../db/database';
 import { findBinders } from '../domains/binders';
+import { readRater } from '../domains/deals';
 import { findDirectory, readFloor } from '../domains/floor';
 import { requireAttendance } from '../domains/shows';
+import { trackRecordOf } from '../domains/xp';
 import { batchedRead } from '../lib/batched';
-import { findMapVendors } from './queries';
+import { Refusal } from '../lib/refusal';
+import { findListedVendor, findMapVendors } from './queries';
 
 // Separate statements rather than a transaction, so that pings get their turn on the embedded database in between.
 const buildMap = batchedRead(async (db: Db, showId): Promise<ShowMap> => ({
@@ -15,9 +18,31 @@ const buildMap = batchedRead(async (db: Db, showId): Promise<ShowMap> => ({
   binders: await findBinders(db, showId),
 }));
 
-export async function readShowMap({ db }: Context, actor: Actor, showId: string): Promise<ShowMap> {
-  await requireAttendance(db, actor.id, showId);
-  return buildMap(db, showId);
+/** Everyone gets the same map, but for a vendor whose own average would give away stars that are hidden from them. */
+export async function readShowMap(ctx: Context, actor: Actor, showId: string): Promise<ShowMap> {
+  await requireAttendance(ctx.db, actor.id, showId);
+  const map = await buildMap(ctx.db, showId);
+  if (!map.vendors.some(({ id }) => id === actor.id)) return map;
+  const own = (await readRater(ctx, actor.id)).vendor;
+  if (own.hidden.length === 0) return map;
+  const { reputation } = trackRecordOf(own);
+  return {
+    ...map,
+    vendors: map.vendors.map((vendor) => (vendor.id === actor.id ? { ...vendor, reputation } : vendor)),
+  };
+}
+
+export async function readVendorPage(
+  ctx: Context,
+  actor: Actor,
+  showId: string,
+  vendorId: string,
+): Promise<VendorPage> {
+  await requireAttendance(ctx.db, actor.id, showId);
+  const vendor = await findListedVendor(ctx.db, showId, vendorId);
+  if (!vendor) throw new Refusal('NOT_FOUND', 'That vendor is not at this show');
+  const person = vendor.booth.id === actor.id ? (await readRater(ctx, actor.id)).vendor : vendor.person;
+  return { ...vendor.booth, ...trackRecordOf(person), xp: person.xp };
 }
 
 const buildDirectory = batchedRead(async (db: Db, showId) => ({ vendors: await findDirectory(db, showId) }));

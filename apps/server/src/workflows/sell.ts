@@ -6,7 +6,16 @@ import type { Actor, Context, Transaction } from '../context/context';
 import { only } from '../db/columns';
 import type { Db } from '../db/database';
 import type { Catalog } from '../domains/catalog';
-import { addLines, linkSale, lockDeal, readDeal, type DealRef, type FullDeal, type FullLine } from '../domains/deals';
+import {
+  addLines,
+  linkSale,
+  lockDeal,
+  readDeal,
+  recordOutcome,
+  type DealRef,
+  type FullDeal,
+  type FullLine,
+} from '../domains/deals';
 import { findItemsAtTable, matchVendor, recordSale, undoSale, updateSalePrice } from '../domains/inventory';
 import {
   acceptOffer,
@@ -157,6 +166,8 @@ export function setSold(
     if (full.deal.takenBack) return readDeal(tx, full.deal.id, vendorId, now);
     let soldLines = full.lines.filter(({ sale }) => sale);
 
+    const deniesPurchase = !sold && full.deal.collectorSays === 'sold' && !full.deal.vendorSays && !full.deal.takenBack;
+    if (deniesPurchase) await recordOutcome(transaction, full, 'vendor', { outcome: 'passed' });
     if (!sold) await undo(transaction, full);
     else if (soldLines.length === 0)
       soldLines = await sell(transaction, ctx.catalog, full, { ...given, soldById: actor.id });
@@ -170,6 +181,7 @@ export function setSold(
     }));
     if (purchases.length > 0) await tickOffBought(transaction, full.deal.collectorId, purchases);
     events.changed('deal', full.deal.id);
+    events.changed('vendorDay', vendorId);
     return readDeal(tx, full.deal.id, vendorId, now);
   });
 }

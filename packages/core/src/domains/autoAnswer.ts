@@ -30,10 +30,10 @@ export type AutoAnswerState = z.infer<typeof autoAnswerStateSchema>;
 /** What these settings offer a copy at: its price, null for "ask at the table", or undefined where they do not offer it. */
 export function automaticPrice(
   { on, maxPrice, dealers, unpriced }: AutoAnswer,
-  { price, uncertain }: { price: number | null; uncertain?: true },
+  { price, uncertain, missing }: { price: number | null; uncertain?: true; missing?: true },
   toDealer = false,
 ): number | null | undefined {
-  if (!on || uncertain || (toDealer && !dealers)) return undefined;
+  if (!on || uncertain || missing || (toDealer && !dealers)) return undefined;
   if (price !== null && price <= (maxPrice ?? Infinity)) return price;
   return unpriced ? null : undefined;
 }

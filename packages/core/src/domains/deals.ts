@@ -4,14 +4,32 @@ import type { CommandTable, RefusalTable } from '../protocol/command';
 import { emptyReply, idField, idParams, priceField, timeValue } from '../protocol/fields';
 import { pageOf, pageQuery } from '../protocol/paging';
 import { route } from '../protocol/route';
+import { RATING_REASONS } from '../rules/ratings';
 import { askSchema, MAX_ASKED_QTY } from './asks';
 import { showRoleSchema } from './attendance';
 import { tableRefSchema } from './floor';
 import { offerSchema } from './offers';
-import { reputationSchema } from './xp';
+import { ratingReasonSchema, trackRecordSchema } from './xp';
 
 const STAR_RANGE = 'Choose 1 to 5 stars';
-export const ratingSchema = z.object({ stars: z.int(STAR_RANGE).min(1, STAR_RANGE).max(5, STAR_RANGE) });
+export const ratingSchema = z.object({
+  stars: z.int(STAR_RANGE).min(1, STAR_RANGE).max(5, STAR_RANGE),
+  /** Left out, those given before stay, as far as they go with these stars. */
+  reasons: z.array(ratingReasonSchema).max(RATING_REASONS.length).optional(),
+});
+export type Rating = z.infer<typeof ratingSchema>;
+
+export const dealOutcomeSchema = z.enum(['sold', 'passed', 'notThere', 'neverCame'], 'Say how the deal went');
+export type DealOutcome = z.infer<typeof dealOutcomeSchema>;
+
+/** One side's word on how a deal went. `price` is what was paid for all of it. */
+const outcomeWordSchema = z
+  .object({ outcome: dealOutcomeSchema, price: priceField.nullish() })
+  .refine(({ outcome, price }) => outcome === 'sold' || price == null, {
+    path: ['price'],
+    error: 'Only a sale has a price',
+  });
+export type OutcomeWord = z.infer<typeof outcomeWordSchema>;
 
 /** A whole want list, and some other stock. */
 export const MAX_DEAL_LINES = 600;
@@ -55,7 +73,7 @@ export const dealSchema = askSchema.extend({
   /** The reader's side. */
   role: showRoleSchema,
   /** The other side: a collector's display name, or a vendor's business name. */
-  partner: z.object({ name: z.string(), reputation: reputationSchema }),
+  partner: trackRecordSchema.extend({ name: z.string() }),
   show: z.object({ id: idField, name: z.string(), currency: z.string(), timeZone: z.string() }),
   lines: z.array(dealLineSchema),
   table: tableRefSchema.nullable(),
@@ -70,20 +88,29 @@ export const dealSchema = askSchema.extend({
   pingClosed: z.boolean(),
   /** For the vendor alone. `price` is what was paid, and `stockLowered` is false for a card that was in no list. */
   sale: z.object({ stockLowered: z.boolean(), price: z.number().nullable() }).nullable(),
+  /** A sale that the vendor recorded, or else the reader's own word, or else the other side's. */
+  outcome: z.object({ kind: dealOutcomeSchema, by: showRoleSchema, price: z.number().nullable() }).nullable(),
+  /** It has an outcome, or its ping or its walk has ended. Only then does the app ask for stars. */
+  over: z.boolean(),
   /** The reader's rating. It can be given or changed before `until`; `open` says so by the server's clock. */
   given: z.object({ stars: z.number().nullable(), until: timeValue, open: z.boolean() }),
+  givenReasons: z.array(ratingReasonSchema),
   receivedStars: z.number().nullable(),
+  receivedReasons: z.array(ratingReasonSchema),
+  /** The other side has rated. Their stars and reasons are left out until the reader has too, or no longer can. */
+  receivedHidden: z.boolean(),
 });
 export type Deal = z.infer<typeof dealSchema>;
 
 export const dealListSchema = z.enum(['toRate', 'given', 'received', 'all']);
 export type DealListName = z.infer<typeof dealListSchema>;
 
-const standingSchema = z.object({
+/** A person's own track record, without the ratings that are hidden from them. */
+const standingSchema = trackRecordSchema.extend({
   toRate: z.number(),
-  reputation: reputationSchema,
-  /** How many ratings of 1 to 5 stars they have received. */
-  spread: z.array(z.number()),
+  /** Those of them that are over. */
+  due: z.number(),
+  hidden: z.number(),
 });
 export type Standing = z.infer<typeof standingSchema>;
 
@@ -158,6 +185,14 @@ export const dealRoutes = {
     summary: "Give or change the caller's rating of the other side, by the deal's id",
     params: idParams,
     body: ratingSchema,
+    reply: dealSchema,
+  }),
+  setOutcome: route({
+    method: 'PUT',
+    path: '/deals/:id/outcome',
+    summary: "Say how a deal went, from either side. Only the vendor's word lowers the stock",
+    params: idParams,
+    body: outcomeWordSchema,
     reply: dealSchema,
   }),
   setSoldById: route({

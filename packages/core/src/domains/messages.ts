@@ -7,7 +7,16 @@ import { route } from '../protocol/route';
 export const MESSAGE_LIMITS = { characters: 500, perShow: 1000, page: 30, recipientsFound: 20 } as const;
 
 /** `review` asks an admin or an organizer for a decision, and `platform` tells a person what was decided. */
-export const messageKindSchema = z.enum(['organizer', 'raffle', 'on-my-way', 'entry', 'platform', 'review']);
+export const messageKindSchema = z.enum([
+  'organizer',
+  'raffle',
+  'on-my-way',
+  'rating',
+  'missing-copy',
+  'entry',
+  'platform',
+  'review',
+]);
 export type MessageKind = z.infer<typeof messageKindSchema>;
 
 export const messageSchema = z.object({

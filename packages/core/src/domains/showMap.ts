@@ -6,7 +6,7 @@ import { binderSchema } from './binders';
 import { wantedCardSchema } from './buylists';
 import { boothSchema, floorSchema } from './floor';
 import { sellsValue } from './wares';
-import { reputationSchema } from './xp';
+import { reputationSchema, trackRecordSchema } from './xp';
 
 const mapVendorSchema = boothSchema.extend({
   /** Their user id, or their roster entry's while they are absent. */
@@ -28,6 +28,9 @@ const directorySchema = z.object({
 });
 export type Directory = z.infer<typeof directorySchema>;
 
+const vendorPageSchema = mapVendorSchema.extend({ ...trackRecordSchema.shape, xp: z.number() });
+export type VendorPage = z.infer<typeof vendorPageSchema>;
+
 export const showMapRoutes = {
   read: route({
     method: 'GET',
@@ -42,5 +45,12 @@ export const showMapRoutes = {
     summary: 'Every listed and approved vendor, and whether they answer pings, for anyone at the show',
     params: idParams,
     reply: directorySchema,
+  }),
+  vendor: route({
+    method: 'GET',
+    path: '/shows/:id/vendors/:vendorId',
+    summary: "A vendor's title, ratings, tables and most-wanted cards, for anyone at the show",
+    params: idParams.extend({ vendorId: idField }),
+    reply: vendorPageSchema,
   }),
 };

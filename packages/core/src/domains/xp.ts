@@ -3,13 +3,35 @@ import * as z from 'zod';
 import { emptyReply, timeValue } from '../protocol/fields';
 import { pageOf, pageQuery } from '../protocol/paging';
 import { route } from '../protocol/route';
+import { RATING_REASONS } from '../rules/ratings';
 import { XP_RULES, type Title, type XpReason } from '../rules/xp';
 
 export const titleSchema = z.enum(XP_RULES.titles.map(({ name }) => name));
 
-/** What others see of a person in one role. `average` is null before the first rating. */
-export const reputationSchema = z.object({ title: titleSchema, average: z.number().nullable(), count: z.number() });
+/** What others see of a person in one role. */
+export const reputationSchema = z.object({
+  title: titleSchema,
+  /** Of each rater's own mean. Null before the first rating. */
+  average: z.number().nullable(),
+  /** How many ratings they have had, and from how many people. */
+  count: z.number(),
+  people: z.number(),
+});
 export type Reputation = z.infer<typeof reputationSchema>;
+
+export const ratingReasonSchema = z.enum(RATING_REASONS, 'Choose one of the listed reasons');
+
+/** A reputation and what is behind it. It names no rater. */
+export const trackRecordSchema = z.object({
+  reputation: reputationSchema,
+  /** How many people's own means round to 1 to 5 stars. */
+  spread: z.array(z.number()),
+  /** The commonest, first. */
+  reasons: z.array(z.object({ reason: ratingReasonSchema, people: z.number() })),
+  /** How many shows they have attended in that role. */
+  shows: z.number(),
+});
+export type TrackRecord = z.infer<typeof trackRecordSchema>;
 
 export const xpEntrySchema = z.object({
   id: z.number(),
@@ -32,7 +54,7 @@ export const xpStatusSchema = z.object({
 export type XpStatus = z.infer<typeof xpStatusSchema>;
 
 export interface XpEvents {
-  /** `amount` is negative when an edited rating takes its award back. */
+  /** `amount` is negative when an edited rating takes its award back. XP from hidden stars is told once they are answered. */
   'xp:changed': { amount: number; reason: XpReason; xp: number; title: Title };
 }
 

@@ -9,6 +9,8 @@ export const personalKinds = [
   'inventory',
   'autoAnswer',
   'muted',
+  'missingCopies',
+  'vendorDay',
   'buylist',
   'onMyWay',
   'sentPings',

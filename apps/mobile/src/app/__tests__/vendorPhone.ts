@@ -31,7 +31,7 @@ export const pingFor = (name: string, more: Partial<IncomingPing> = {}): Incomin
   note: null,
   createdAt: toIso(Date.now()),
   expiresAt: toIso(Date.now() + 15 * MINUTE),
-  collector: { id: 'robin', displayName: 'Robin', reputation: { title: 'Rookie', average: null, count: 0 } },
+  collector: { id: 'robin', displayName: 'Robin', reputation: { title: 'Rookie', average: null, count: 0, people: 0 } },
   match: null,
   ...more,
 });

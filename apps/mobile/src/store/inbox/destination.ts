@@ -8,6 +8,10 @@ export function destinationOf({ kind, showId }: Message, me: Me): Destination | 
   switch (kind) {
     case 'raffle':
       return isThere ? { screen: 'ForYou', params: { sheet: 'raffle' } } : undefined;
+    case 'rating':
+      return { screen: 'Deals', params: { list: 'received' } };
+    case 'missing-copy':
+      return { screen: 'Inventory' };
     case 'entry':
       return { screen: 'Vendor' };
     case 'review':

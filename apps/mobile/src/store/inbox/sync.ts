@@ -1,6 +1,7 @@
-import { messageRoutes, type Message } from '@card-show/core';
+import { messageRoutes, type Message, type MessageKind } from '@card-show/core';
 
 import { toProblem } from '../../lib/problem';
+import type { AlertKind } from '../../services/push/pushService';
 import { serverEvent, synced } from '../actions';
 import { alertsRead, notify } from '../alerts';
 import { saysChanged } from '../changes';
@@ -16,13 +17,20 @@ const { fetchFailed, newestFetched, olderFetched, markSent } = inboxSlice.action
 /** Of the messages that came while the connection was down, this many interrupt. The badge counts the rest. */
 const MAX_LATE_ALERTS = 2;
 
+/** The switch in Settings that each goes by, where that is not the one for messages. */
+const ALERT_KINDS: { [Kind in MessageKind]?: AlertKind } = {
+  raffle: 'raffles',
+  rating: 'deals',
+  'missing-copy': 'deals',
+};
+
 const alertAbout =
   (message: Message): AppThunk =>
   (dispatch, getState) => {
     const me = selectMe(getState());
     const { id, kind, title, body } = message;
     const destination = (me && destinationOf(message, me)) ?? { screen: 'Inbox' };
-    dispatch(notify({ id, kind: kind === 'raffle' ? 'raffles' : 'messages', title, body, destination, inbox: false }));
+    dispatch(notify({ id, kind: ALERT_KINDS[kind] ?? 'messages', title, body, destination, inbox: false }));
   };
 
 /** A mark that does not get through stays in the slice, for the next connection. */

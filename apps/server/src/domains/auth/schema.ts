@@ -1,11 +1,23 @@
-import type { Role } from '@card-show/core';
+import type { RatingReason, Role } from '@card-show/core';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '../../db/columns';
 
-/** How many ratings of 1 to 5 stars a person has had in one role. */
-const starCounts = () => integer().array().notNull().default([0, 0, 0, 0, 0]);
+/** The ratings that a person has had in one role, added up. `xp/tally.ts` has its rules. */
+export interface StarTally {
+  count: number;
+  /** How many raters' own means round to 1 to 5 stars. */
+  spread: number[];
+  /** The sum of those means, in parts of a star. */
+  parts: number;
+  /** How many raters have given each. */
+  reasons: { [Reason in RatingReason]?: number };
+}
+
+export const NO_STARS: StarTally = { count: 0, spread: [0, 0, 0, 0, 0], parts: 0, reasons: {} };
+
+const starTally = () => jsonb().$type<StarTally>().notNull().default(NO_STARS);
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -16,8 +28,8 @@ export const users = pgTable('users', {
   roles: text().array().$type<Role[]>().notNull().default(['collector']),
   /** The sum of this person's ledger, kept in the same transactions. */
   xp: integer().notNull().default(0),
-  collectorStars: starCounts(),
-  vendorStars: starCounts(),
+  collectorStars: starTally(),
+  vendorStars: starTally(),
   alertWords: text().array().notNull().default([]),
   createdAt: instant().notNull(),
 });

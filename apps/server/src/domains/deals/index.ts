@@ -2,6 +2,7 @@ export { acceptAnswer, takeBack, takeBackDeal } from './accept';
 export { listDeals, listDealsOfPing, listVisits, readOwnDeal } from './lists';
 export { lockDeal } from './lock';
 export { addLines, openDeal, type AcceptedOffer } from './open';
+export { recordOutcome } from './outcome';
 export {
   countDealsSince,
   findDealCreatedEarlier,
@@ -12,5 +13,5 @@ export {
   type FullLine,
 } from './queries/deals';
 export { rateDeal, rateDealOfPing } from './rate';
-export { readStanding } from './standing';
-export { readDeal } from './views';
+export { readRater, readStanding } from './standing';
+export { readDeal, sideOf } from './views';

@@ -1,50 +1,90 @@
-import type { Deal, ShowRole } from '@card-show/core';
+import { isDeepStrictEqual } from 'node:util';
+
+import { reasonsFor, type Deal, type Rating, type RatingReason, type ShowRole } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { findPing } from '../pings';
-import { findRemovedAmong } from '../shows';
-import { awardRating } from '../xp';
+import { awardRating, replaceVoice, tellOfQuietAward } from '../xp';
 import { lockDeal } from './lock';
+import { tellOfRating } from './notices';
 import type { DealRef, FullDeal } from './queries/deals';
-import { updateStarCounts, updateStars } from './queries/ratings';
-import { otherSide, ratingGiven, readDeal, sideOf } from './views';
+import { findVoice, markAnswered, updateStars, updateTally } from './queries/ratings';
+import { otherSide, ratingGiven, readDeal, sideOf, starsBy } from './views';
 
-/** Stores the stars, and moves the rated person's counts and the vendor's XP with them. */
-async function storeStars(transaction: Transaction, full: FullDeal, role: ShowRole, stars: number): Promise<void> {
-  const { tx, now, events } = transaction;
-  const { id, vendorId, showId } = full.deal;
-  const before = full.ratingBy[role]?.stars ?? null;
-  const rev = await updateStars(tx, { dealId: id, role, stars, now, isFirst: before === null });
-
+/** Stores the rating, and counts its rater's voice anew in the other side's tally. Returns its new `rev`. */
+async function storeRating(
+  { tx, now }: Transaction,
+  full: FullDeal,
+  role: ShowRole,
+  rating: Required<Rating>,
+): Promise<number> {
   const rated = otherSide(role);
-  const counts = full[rated].stars.map((count, at) => count + Number(at + 1 === stars) - Number(at + 1 === before));
-  await updateStarCounts(tx, full.deal[`${rated}Id`], rated, counts);
+  const [raterId, ratedId] = [full.deal[`${role}Id`], full.deal[`${rated}Id`]];
+  const firstAt = starsBy(full, role) ? undefined : now;
 
-  const cause = {
-    userId: vendorId,
-    showId,
-    source: `${id}:${role}:${rev}`,
-    cardName: full.lines[0]?.card.name ?? null,
-  };
-  await awardRating(transaction, cause, { before, after: stars });
-  events.changed('deal', id);
-  events.changed('reputation', full.deal[`${rated}Id`]);
+  const before = await findVoice(tx, raterId, role, ratedId);
+  const rev = await updateStars(tx, {
+    ...rating,
+    dealId: full.deal.id,
+    role,
+    firstAt,
+    unanswered: !starsBy(full, rated),
+  });
+  const after = await findVoice(tx, raterId, role, ratedId);
+  await updateTally(tx, ratedId, rated, replaceVoice(full[rated].rated.stars, before, after));
+  return rev;
 }
 
-/** Gives or changes one side's rating of the other. Repeating the stars that stand changes nothing, even when late. */
-export function rateDeal(ctx: Context, actor: Actor, ref: DealRef, stars: number): Promise<Deal> {
+/** A first rating is told to the other side, and shows the rater the stars that were waiting for it. */
+async function followFirstRating(transaction: Transaction, full: FullDeal, role: ShowRole): Promise<void> {
+  await tellOfRating(transaction, full, role);
+  const received = starsBy(full, otherSide(role));
+  if (!received) return;
+  await markAnswered(transaction.tx, full.deal.id);
+  if (role === 'vendor') tellOfQuietAward(transaction, full.deal.vendorId, received, full.vendor.rated.xp);
+}
+
+async function giveRating(
+  transaction: Transaction,
+  full: FullDeal,
+  role: ShowRole,
+  rating: Required<Rating>,
+): Promise<void> {
+  const { id: dealId, vendorId, collectorId, showId } = full.deal;
+  const before = starsBy(full, role);
+  const rev = await storeRating(transaction, full, role, rating);
+  if (!before) await followFirstRating(transaction, full, role);
+
+  const cause = { userId: vendorId, showId, dealId, role, rev, cardName: full.lines[0]?.card.name ?? null };
+  const quietly = role === 'collector' && !starsBy(full, 'vendor');
+  await awardRating(transaction, { ...cause, before, after: rating.stars }, { quietly });
+  transaction.events.changed('deal', dealId);
+  transaction.events.changed('reputation', [vendorId, collectorId]);
+}
+
+function chooseReasons(role: ShowRole, { stars, reasons }: Rating, before: RatingReason[]): RatingReason[] {
+  const fitting = reasonsFor(role, stars);
+  if (reasons?.some((reason) => !fitting.includes(reason)))
+    throw Refusal.field('reasons', 'That reason does not go with these stars');
+  return fitting.filter((reason) => (reasons ?? before).includes(reason));
+}
+
+/** Gives or changes one side's rating of the other. Repeating the one that stands changes nothing, even when late. */
+export function rateDeal(ctx: Context, actor: Actor, ref: DealRef, rating: Rating): Promise<Deal> {
   const partyId = actor.id;
   return ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
     const full = await lockDeal(tx, ref, partyId);
     const role = sideOf(full, partyId);
     const given = ratingGiven(full, role, now);
-    if (stars !== given.stars) {
+    const givenReasons = full.ratingBy[role]?.reasons ?? [];
+    const reasons = chooseReasons(role, rating, givenReasons);
+    if (rating.stars !== given.stars || !isDeepStrictEqual(reasons, givenReasons)) {
       if (full.deal.takenBack) throw new Refusal('DEAL_TAKEN_BACK');
+      if (full[role].removed) throw new Refusal('REMOVED_RATER');
       if (!given.open) throw new Refusal(given.stars ? 'RATING_LOCKED' : 'RATING_CLOSED');
-      if ((await findRemovedAmong(tx, full.deal.showId, [actor.id])).length > 0) throw new Refusal('REMOVED_RATER');
-      await storeStars(transaction, full, role, stars);
+      await giveRating(transaction, full, role, { stars: rating.stars, reasons });
     }
     return readDeal(tx, full.deal.id, partyId, now);
   });
@@ -55,10 +95,10 @@ export async function rateDealOfPing(
   ctx: Context,
   actor: Actor,
   ref: { pingId: string; vendorId: string },
-  stars: number,
+  rating: Rating,
 ): Promise<Deal> {
   const ping = await findPing(ctx.db, ref.pingId);
   if (ping && actor.id !== ref.vendorId && actor.id !== ping.collectorId) throw new Refusal('NOT_YOUR_DEAL');
   if (ref.vendorId === ping?.collectorId) throw new Refusal('SELF_DEAL');
-  return rateDeal(ctx, actor, ref, stars);
+  return rateDeal(ctx, actor, ref, rating);
 }

@@ -1,4 +1,4 @@
-import type { ShowRole } from '@card-show/core';
+import type { DealOutcome, RatingReason, ShowRole } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -43,11 +43,16 @@ export const deals = pgTable(
     showId: show(),
     createdAt: instant().notNull(),
     takenBack: boolean().notNull().default(false),
+    /** Each side's word on how it went. The vendor's word for "sold" is the sale on its lines. */
+    vendorSays: text().$type<DealOutcome>(),
+    collectorSays: text().$type<DealOutcome>(),
+    collectorPaid: money(),
   },
   (table) => [
     uniqueIndex().on(table.pingId, table.vendorId),
     index().on(table.vendorId, table.place),
     index().on(table.collectorId, table.place),
+    index().on(table.showId, table.id),
     check('deals_two_people', sql`${table.vendorId} <> ${table.collectorId}`),
   ],
 );
@@ -97,6 +102,9 @@ export const ratings = pgTable(
     ratedId: person(),
     showId: show(),
     stars: integer(),
+    reasons: text().array().$type<RatingReason[]>().notNull().default([]),
+    /** It has stars, and the other side's has none. */
+    unanswered: boolean().notNull().default(false),
     /** When stars were first given. Edits leave it alone. */
     ratedAt: instant(),
     /** Counts the changes, so that each has its own source in the XP ledger. */
@@ -107,6 +115,10 @@ export const ratings = pgTable(
     index('ratings_waiting').on(table.raterId, table.role, table.showId, table.place).where(isWaiting),
     index('ratings_given').on(table.raterId, table.role, table.place).where(isGiven),
     index('ratings_received').on(table.ratedId, table.role, table.place).where(isGiven),
+    index('ratings_voice').on(table.ratedId, table.raterId, table.role).where(isGiven),
+    index('ratings_unanswered')
+      .on(table.ratedId, table.showId)
+      .where(sql`${table.unanswered}`),
     index('ratings_by_time').on(table.ratedAt),
     check('ratings_stars', sql`${table.stars} between 1 and 5`),
   ],

@@ -1,30 +1,51 @@
-import { RATING_RULES, ratingDeadline, type ShowRole, type Standing } from '@card-show/core';
+import { addMs, RATING_RULES, type ShowRole, type Standing } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import { only } from '../../db/columns';
-import { reputationOf } from '../xp';
-import { countUnrated, findRater } from './queries/ratings';
+import { groupBy } from '../../lib/lists';
+import { replaceVoice, trackRecordOf, type RatedPerson } from '../xp';
+import { countUnrated, findRater, type ReceivedRating } from './queries/ratings';
 
-interface Rater {
-  xp: number;
-  stars: Record<ShowRole, number[]>;
+/** A person in one role as they may see themselves: `stars` leaves out the `hidden` ratings. */
+type OwnView = RatedPerson & { hidden: ReceivedRating[] };
+
+interface Rater extends Record<ShowRole, OwnView> {
   /** The shows whose deals they can still rate. */
   ratableShowIds: string[];
 }
 
+function withoutHidden(person: RatedPerson, received: ReceivedRating[]): OwnView {
+  let { stars } = person;
+  for (const voice of groupBy(received, ({ raterId }) => raterId).values()) {
+    const shown = voice.filter(({ hidden }) => !hidden);
+    stars = replaceVoice(stars, voice, shown);
+  }
+  return { ...person, stars, hidden: received.filter(({ hidden }) => hidden) };
+}
+
 export async function readRater(ctx: Context, userId: string): Promise<Rater> {
-  const { xp, stars, shows } = only(await findRater(ctx.db, userId));
-  const now = ctx.now();
-  return { xp, stars, ratableShowIds: shows.filter((show) => now < ratingDeadline(show, null)).map(({ id }) => id) };
+  const found = only(await findRater(ctx.db, userId, { overSince: addMs(ctx.now(), -RATING_RULES.afterShowMs) }));
+  const ownView = (role: ShowRole): OwnView =>
+    withoutHidden(found[role], found.received?.filter((rating) => rating.role !== role) ?? []);
+  return { ratableShowIds: found.ratableShowIds, collector: ownView('collector'), vendor: ownView('vendor') };
 }
 
 export async function readStanding(ctx: Context, { id: userId }: Actor): Promise<Record<ShowRole, Standing>> {
-  const { xp, stars, ratableShowIds } = await readRater(ctx, userId);
-  const unrated = (await Promise.all(ratableShowIds.map((showId) => countUnrated(ctx.db, { userId, showId })))).flat();
+  const rater = await readRater(ctx, userId);
+  const unrated = (
+    await Promise.all(rater.ratableShowIds.map((showId) => countUnrated(ctx.db, { userId, showId })))
+  ).flat();
   function standingAs(role: ShowRole): Standing {
-    const toRate = unrated.reduce((sum, atShow) => sum + atShow[role], 0);
-    const spread = stars[role];
-    return { spread, reputation: reputationOf(xp, spread), toRate: Math.min(toRate, RATING_RULES.maxCounted) };
+    function count(which: 'toRate' | 'due'): number {
+      const atAllShows = unrated.reduce((sum, atShow) => sum + atShow[role][which], 0);
+      return Math.min(atAllShows, RATING_RULES.maxCounted);
+    }
+    return {
+      ...trackRecordOf(rater[role]),
+      toRate: count('toRate'),
+      due: count('due'),
+      hidden: rater[role].hidden.length,
+    };
   }
   return { collector: standingAs('collector'), vendor: standingAs('vendor') };
 }

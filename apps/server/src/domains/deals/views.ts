@@ -11,7 +11,7 @@ import {
 import { only } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { asOffer, FORMER_VENDOR } from '../pings';
-import { reputationOf } from '../xp';
+import { trackRecordOf } from '../xp';
 import { findDeals, type FullDeal, type FullLine } from './queries/deals';
 
 export const otherSide = (role: ShowRole): ShowRole => (role === 'vendor' ? 'collector' : 'vendor');
@@ -19,10 +19,30 @@ export const otherSide = (role: ShowRole): ShowRole => (role === 'vendor' ? 'col
 export const sideOf = ({ deal }: FullDeal, partyId: string): ShowRole =>
   partyId === deal.vendorId ? 'vendor' : 'collector';
 
+export const nameOf = ({ collector, booth }: FullDeal, role: ShowRole): string =>
+  role === 'collector' ? collector.name : (booth?.name ?? FORMER_VENDOR);
+
+export const starsBy = ({ ratingBy }: FullDeal, role: ShowRole): number | null => ratingBy[role]?.stars ?? null;
+
 /** One side's rating, and whether they can still give or change it. */
-export function ratingGiven({ deal, show, ratingBy }: FullDeal, role: ShowRole, now: IsoTime): Deal['given'] {
-  const until = ratingDeadline(show, ratingBy[role]?.ratedAt ?? null);
-  return { stars: ratingBy[role]?.stars ?? null, until, open: now < until && !deal.takenBack };
+export function ratingGiven(full: FullDeal, role: ShowRole, now: IsoTime): Deal['given'] {
+  const until = ratingDeadline(full.show, full.ratingBy[role]?.ratedAt ?? null);
+  return { stars: starsBy(full, role), until, open: now < until && !full.deal.takenBack && !full[role].removed };
+}
+
+/** That side has not rated, and still can. Taking the deal back changes nothing here, since Navigate opens it again. */
+export const hidesStarsFrom = (full: FullDeal, role: ShowRole, now: IsoTime): boolean =>
+  !starsBy(full, role) && !full[role].removed && now < ratingDeadline(full.show, null);
+
+function ratingReceived(
+  full: FullDeal,
+  role: ShowRole,
+  now: IsoTime,
+): Pick<Deal, 'receivedStars' | 'receivedReasons' | 'receivedHidden'> {
+  const { stars = null, reasons = [] } = full.ratingBy[otherSide(role)] ?? {};
+  return stars && hidesStarsFrom(full, role, now)
+    ? { receivedStars: null, receivedReasons: [], receivedHidden: true }
+    : { receivedStars: stars, receivedReasons: reasons, receivedHidden: false };
 }
 
 const asLine = ({ sale, offer, location, ...line }: FullLine, role: ShowRole): DealLine => ({
@@ -37,11 +57,19 @@ function asSale(lines: FullLine[]): Deal['sale'] {
   return { stockLowered: sales.some(({ itemId }) => itemId), price: sumOfPrices(sales.map(({ price }) => price)) };
 }
 
+function outcomeFor({ deal, lines }: FullDeal, role: ShowRole): Deal['outcome'] {
+  const sale = asSale(lines);
+  if (sale) return { kind: 'sold', by: 'vendor', price: sale.price };
+  const by = deal[`${role}Says`] ? role : otherSide(role);
+  const kind = deal[`${by}Says`];
+  return kind && !deal.takenBack ? { kind, by, price: by === 'collector' ? deal.collectorPaid : null } : null;
+}
+
 function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
   const { deal, booth } = full;
   const { endsAt, endedAt, ...show } = full.show;
   const role = sideOf(full, partyId);
-  const partner = role === 'vendor' ? full.collector : { ...full.vendor, name: booth?.name ?? FORMER_VENDOR };
+  const partner = otherSide(role);
   const lines = full.lines.map((line) => asLine(line, role));
   const { price, offer, location, wantId, ...asked } = only(lines);
   const offers = lines.map(({ offer }) => offer);
@@ -51,7 +79,7 @@ function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
     vendorId: deal.vendorId,
     collectorId: deal.collectorId,
     role,
-    partner: { name: partner.name, reputation: reputationOf(partner.xp, partner.stars) },
+    partner: { name: nameOf(full, partner), ...trackRecordOf(full[partner].rated) },
     show,
     table: booth?.tables[0] ?? null,
     createdAt: deal.createdAt,
@@ -65,8 +93,11 @@ function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
     takenBack: deal.takenBack,
     pingClosed: full.pingClosed,
     sale: role === 'vendor' ? asSale(full.lines) : null,
+    outcome: outcomeFor(full, role),
+    over: full.over,
     given: ratingGiven(full, role, now),
-    receivedStars: full.ratingBy[otherSide(role)]?.stars ?? null,
+    givenReasons: full.ratingBy[role]?.reasons ?? [],
+    ...ratingReceived(full, role, now),
   };
 }
 

@@ -5,6 +5,7 @@ import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
 import { asChangedItem, type ItemInList } from './items';
+import { confirmCopies } from './missing';
 import { chooseShown, findItems, updateItem } from './queries/items';
 import { findLists, nextRev } from './queries/lists';
 import { readName } from './rules/names';
@@ -50,6 +51,7 @@ export function tellDevices(
   const change = { item: saved && asChangedItem(saved), sale };
   const nameStem = saved && readName(saved.item.reading?.name ?? saved.item.listing.name).stem;
   if (saved || sale) events.emit({ user: vendorId }, 'stock:changed', { ...change, nameStem });
+  if (sale) events.changed('vendorDay', vendorId);
   return change;
 }
 
@@ -65,6 +67,7 @@ export async function editItem(
   const found = await requireItem(tx, vendorId, itemId);
   if (qty && found.item.qty === 0) await requireRoomForOne(tx, found.list);
   const saved = await saveItem(tx, found, { qty, typedPrice: price, ...(price === null && { filePrice: null }) });
+  if (qty !== undefined) await confirmCopies(transaction, vendorId, [itemId]);
   tellDevices(transaction, vendorId, saved);
   return asChangedItem(saved);
 }

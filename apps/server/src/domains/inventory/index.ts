@@ -18,7 +18,9 @@ export {
   matchVendor,
   type ListedRow,
 } from './matching';
+export { confirmCopies, markMissing } from './missing';
 export { packExport } from './pack';
+export { findLatestMissingIds } from './queries/missing';
 export { updateSalePrice } from './queries/sales';
 export { unlistedCards, unlistedPartsAt } from './queries/unlisted';
 export { readChanges, readInventory, searchStock } from './read';

@@ -7,6 +7,7 @@ import { lockPeople } from '../auth';
 import { deleteChoicesOf } from './queries/choices';
 import { deleteImportsOf } from './queries/imports';
 import { findLists, retireLists, retireListsOf, updateList } from './queries/lists';
+import { deleteMissing } from './queries/missing';
 import { deleteWalkUpSalesOf } from './queries/sales';
 import type { ListRow } from './schema';
 
@@ -45,4 +46,5 @@ export async function forgetStockOf(tx: Db, userId: string): Promise<void> {
   await deleteImportsOf(tx, userId);
   await deleteChoicesOf(tx, userId);
   await deleteWalkUpSalesOf(tx, userId);
+  await deleteMissing(tx, userId);
 }

@@ -6,6 +6,7 @@ import { groupBy, inBatches } from '../../lib/lists';
 import { asMatchedRow, storedIdentity } from './items';
 import { findCandidates, type Candidate, type CandidateSearch, type Vendors } from './queries/candidates';
 import { findItems, type ItemKey } from './queries/items';
+import { findMissing } from './queries/missing';
 import { judgeCondition } from './rules/conditions';
 import { judge, targetFor } from './rules/fit';
 import type { Target } from './rules/target';
@@ -22,8 +23,8 @@ interface Search {
   target: Target;
 }
 
-/** A row, and when its list was imported or begun. */
-export type ListedRow = MatchedRow & { listedAt: IsoTime };
+/** A row, when its list was imported or begun, and whether somebody came for it and did not find it. */
+export type ListedRow = MatchedRow & { listedAt: IsoTime; missing?: true };
 
 interface Fit {
   item: Candidate;
@@ -105,11 +106,29 @@ export const matchStock = (
     rows: fits.slice(0, maxRows).map(({ row }) => row),
   }));
 
+async function flagMissing(db: Db, rowsByVendor: [vendorId: string, rows: ListedRow[]][]): Promise<void> {
+  const vendorIds = [...new Set(rowsByVendor.map(([vendorId]) => vendorId))];
+  const missing = groupBy(await findMissing(db, vendorIds), ({ vendorId }) => vendorId);
+  for (const [vendorId, rows] of rowsByVendor) {
+    for (const row of rows) if (missing.get(vendorId)?.some(({ itemId }) => itemId === row.id)) row.missing = true;
+  }
+}
+
 /** For each ask, all the matching rows of these vendors, by vendor. */
-export const matchListedRows = (reader: Reader, vendors: Vendors, asks: Ask[]): Promise<Map<string, ListedRow[]>[]> =>
-  findFits(reader, vendors, asks, (fits) =>
-    fits.map(({ item, row }) => Object.assign(row, { listedAt: toIso(Date.parse(item.listedAt)) })),
+export async function matchListedRows(
+  reader: Reader,
+  vendors: Vendors,
+  asks: Ask[],
+): Promise<Map<string, ListedRow[]>[]> {
+  const matches = await findFits(reader, vendors, asks, (fits) =>
+    fits.map(({ item, row }): ListedRow => Object.assign(row, { listedAt: toIso(Date.parse(item.listedAt)) })),
   );
+  await flagMissing(
+    reader.db,
+    matches.flatMap((byVendor) => [...byVendor]),
+  );
+  return matches;
+}
 
 /** For each ask, the matches of the vendors attending the show, or of `among`, who must be attending it. */
 export function matchShow(
@@ -130,9 +149,11 @@ export async function matchVendor(reader: Reader, vendorId: string, asks: Ask[])
 export async function findItemsAtTable(db: Db, keys: ItemKey[]): Promise<(ListedRow & { vendorId: string })[]> {
   const wellFormed = keys.filter(({ itemId }) => idField.safeParse(itemId).success);
   if (wellFormed.length === 0) return [];
-  return (await findItems(db, wellFormed))
+  const rows = (await findItems(db, wellFormed))
     .filter(({ item, list }) => item.qty > 0 && list.atShow)
     .map(({ item, list }) => ({ ...asMatchedRow(item, list), vendorId: item.vendorId, listedAt: list.createdAt }));
+  await flagMissing(db, [...groupBy(rows, ({ vendorId }) => vendorId)]);
+  return rows;
 }
 
 /** Those of these items that have a copy left, at the show or at home. */

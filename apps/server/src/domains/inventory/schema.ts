@@ -149,6 +149,13 @@ export const unlistedParts = pgTable(
   (table) => [index().on(table.listKey)],
 );
 
+/** Stock items that somebody came for and did not find. An item keeps its id through an import, and so stays here. */
+export const missingCopies = pgTable(
+  'missing_copies',
+  { vendorId: person(), itemId: uuid().notNull(), reportedAt: instant().notNull() },
+  (table) => [primaryKey({ columns: [table.vendorId, table.itemId] })],
+);
+
 /** Every sale, to a walk-up buyer or through a deal. One that is undone stays, so that its id is never used again. */
 export const sales = pgTable(
   'sales',
@@ -172,6 +179,7 @@ export const sales = pgTable(
   (table) => [
     index().on(table.vendorId, table.soldAt),
     index().on(table.showId, table.vendorId),
+    index().on(table.showId, table.id),
     index().on(table.itemId),
   ],
 );

@@ -67,6 +67,7 @@ export const pings = pgTable(
   },
   (table) => [
     index().on(table.collectorId, table.createdAt),
+    index().on(table.showId, table.id),
     index('pings_live_by_show').on(table.showId).where(hasLiveStatus),
     index('pings_live_by_expiry').on(table.expiresAt).where(hasLiveStatus),
   ],

@@ -76,6 +76,7 @@ export const attendances = pgTable(
     uniqueIndex('attendances_open').on(table.userId, table.role).where(isNull(table.leftAt)),
     index('attendances_open_by_show').on(table.showId, table.role, table.userId).where(isNull(table.leftAt)),
     index().on(table.userId, table.showId),
+    index().on(table.showId, table.role, table.userId),
   ],
 );
 

@@ -1,17 +1,25 @@
-import { titleFor, XP_RULES, xpForRating, type Card } from '@card-show/core';
+import { titleFor, XP_RULES, xpForRating, type Card, type ShowRole } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
 import { lookBackFrom, pingXpToday } from './dailyCap';
 import { findRecentPingAwards, insertAward, type Award } from './queries';
 
+function tellOf(
+  { events }: Transaction,
+  { userId: user, amount, reason }: Pick<Award, 'userId' | 'amount' | 'reason'>,
+  xp: number,
+): void {
+  events.emit({ user }, 'xp:changed', { amount, reason, xp, title: titleFor(xp) });
+}
+
 /** Each source earns once. */
-async function give({ tx, now, events }: Transaction, award: Award): Promise<void> {
+async function give(transaction: Transaction, award: Award, { quietly = false } = {}): Promise<void> {
+  const { tx, now, events } = transaction;
   const xp = await insertAward(tx, award, now);
   if (xp === undefined) return;
-  const { userId: user, amount, reason } = award;
-  events.emit({ user }, 'xp:changed', { amount, reason, xp, title: titleFor(xp) });
-  events.changed('xp', user);
-  if (titleFor(xp) !== titleFor(xp - amount)) events.changed('reputation', user);
+  if (!quietly) tellOf(transaction, award, xp);
+  events.changed('xp', award.userId);
+  if (titleFor(xp) !== titleFor(xp - award.amount)) events.changed('reputation', award.userId);
 }
 
 /** For first joining a show as a collector. The caller holds the person's lock. */
@@ -46,12 +54,27 @@ export async function awardAnsweredPings(
   await Promise.all(withinCap.map((award) => give(transaction, award)));
 }
 
-/** Gives or takes the vendor's XP when a rating crosses the line. `source` names this one change of it. */
+interface RatingChange extends Pick<Award, 'userId' | 'showId' | 'cardName'> {
+  dealId: string;
+  role: ShowRole;
+  rev: number;
+  before: number | null;
+  after: number;
+}
+
+/** Gives or takes the vendor's XP when a rating crosses the line. With `quietly`, they get no alert. */
 export async function awardRating(
   transaction: Transaction,
-  cause: Pick<Award, 'userId' | 'showId' | 'source' | 'cardName'>,
-  stars: { before: number | null; after: number },
+  { dealId, role, rev, before, after, ...cause }: RatingChange,
+  telling: { quietly: boolean },
 ): Promise<void> {
-  const amount = xpForRating(stars.after) - xpForRating(stars.before);
-  if (amount !== 0) await give(transaction, { ...cause, amount, reason: 'goodRating' });
+  const amount = xpForRating(after) - xpForRating(before);
+  const source = `${dealId}:${role}:${rev}`;
+  if (amount !== 0) await give(transaction, { ...cause, source, amount, reason: 'goodRating' }, telling);
+}
+
+/** Tells a vendor, whose total is `xp`, of what stars that were hidden from them have earned. */
+export function tellOfQuietAward(transaction: Transaction, userId: string, stars: number, xp: number): void {
+  const amount = xpForRating(stars);
+  if (amount > 0) tellOf(transaction, { userId, amount, reason: 'goodRating' }, xp);
 }

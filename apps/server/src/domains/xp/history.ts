@@ -1,8 +1,12 @@
 import type { PageOf, XpEntry } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Db } from '../../db/database';
 import { asPage } from '../../db/paging';
 import { findAwards } from './queries';
 
-export const listXpHistory = async ({ db }: Context, actor: Actor, before?: number): Promise<PageOf<XpEntry>> =>
-  asPage(await findAwards(db, actor.id, before), ({ id }) => id);
+export const listAwards = async (
+  db: Db,
+  userId: string,
+  exceptDealIds: string[],
+  before?: number,
+): Promise<PageOf<XpEntry>> => asPage(await findAwards(db, userId, exceptDealIds, before), ({ id }) => id);

@@ -1,13 +1,14 @@
-import type { IsoTime, XpEntry } from '@card-show/core';
+import type { IsoTime, ShowRole, XpEntry } from '@card-show/core';
 import { and, desc, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { isAnyOf, only } from '../../db/columns';
+import { isAnyOf, listOf, only } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { batchedLookup } from '../../db/lookup';
 import { PAGE_FETCH, pageStart } from '../../db/paging';
 import { oncePer } from '../../lib/oncePer';
 import { users } from '../auth/schema';
 import { isAttending } from '../shows';
+import type { RatedPerson } from './reputation';
 import { celebrations, isPingAward, xpAwards } from './schema';
 
 const { placeholder } = sql;
@@ -95,14 +96,20 @@ export async function raiseCelebratedLevel(tx: Db, userId: string, level: number
     });
 }
 
-/** Enough for a page, newest first. */
-export function findAwards(db: Db, userId: string, before?: number): Promise<XpEntry[]> {
+/** Enough for a page, newest first, without the awards for these deals' ratings. */
+export function findAwards(db: Db, userId: string, exceptDealIds: string[], before?: number): Promise<XpEntry[]> {
   const { id, reason, amount, cardName, createdAt } = xpAwards;
+  const isListed = sql`split_part(${xpAwards.source}, ':', 1) <> all(${listOf('text', exceptDealIds)})`;
   const showName = sql<string>`(select name from shows where shows.id = xp_awards.show_id)`;
   return db
     .select({ id, reason, amount, cardName, createdAt, showName })
     .from(xpAwards)
-    .where(and(eq(xpAwards.userId, userId), lt(id, pageStart(before))))
+    .where(and(eq(xpAwards.userId, userId), lt(id, pageStart(before)), isListed))
     .orderBy(desc(id))
     .limit(PAGE_FETCH);
 }
+
+/** The `users` row in scope, in one role. */
+export const ratedPerson = (role: ShowRole): SQL<RatedPerson> => sql`json_build_object(
+  'xp', users.xp, 'stars', users.${sql.raw(role)}_stars,
+  'shows', (select count(distinct show_id) from attendances where user_id = users.id and role = ${role}))`;

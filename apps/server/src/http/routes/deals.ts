@@ -9,6 +9,7 @@ import {
   readOwnDeal,
   readStanding,
 } from '../../domains/deals';
+import { sayOutcome } from '../../workflows/sayOutcome';
 import { setSold } from '../../workflows/sell';
 import { on } from '../api';
 
@@ -19,9 +20,10 @@ export const dealEndpoints = [
   on(routes.read, ({ ctx, actor, params }) => readOwnDeal(ctx, actor, params.id)),
   on(routes.ofPing, async ({ ctx, actor, params }) => ({ deals: await listDealsOfPing(ctx, actor, params.id) })),
   on(routes.rate, ({ ctx, actor, params: { id, vendorId }, body }) =>
-    rateDealOfPing(ctx, actor, { pingId: id, vendorId }, body.stars),
+    rateDealOfPing(ctx, actor, { pingId: id, vendorId }, body),
   ),
-  on(routes.rateById, ({ ctx, actor, params, body }) => rateDeal(ctx, actor, { dealId: params.id }, body.stars)),
+  on(routes.rateById, ({ ctx, actor, params, body }) => rateDeal(ctx, actor, { dealId: params.id }, body)),
+  on(routes.setOutcome, ({ ctx, actor, params, body }) => sayOutcome(ctx, actor, params.id, body)),
   on(routes.setSold, ({ ctx, actor, params, body }) => setSold(ctx, actor, { pingId: params.id }, body)),
   on(routes.setSoldById, ({ ctx, actor, params, body }) => setSold(ctx, actor, { dealId: params.id }, body)),
 ];

@@ -12,7 +12,7 @@ import {
   replaceTableLink,
   unassignTable,
 } from '../../domains/floor';
-import { readDirectory, readShowMap } from '../../workflows/readMap';
+import { readDirectory, readShowMap, readVendorPage } from '../../workflows/readMap';
 import { on } from '../api';
 import { sharedReply } from '../sharedReply';
 
@@ -23,6 +23,7 @@ export const floorEndpoints = [
   on(showMapRoutes.directory, async ({ ctx, actor, params, reply }) =>
     sharedReply(reply, await readDirectory(ctx, actor, params.id)),
   ),
+  on(showMapRoutes.vendor, ({ ctx, actor, params }) => readVendorPage(ctx, actor, params.id, params.vendorId)),
   on(tables.layout, ({ ctx, actor, params }) => readLayout(ctx, actor, params.id)),
   on(tables.place, async ({ ctx, actor, params, body }) => ({
     tables: await placeTables(ctx, actor, params.id, body.tables),

@@ -11,9 +11,11 @@ import { healthEndpoints } from './health';
 import { imageEndpoints } from './images';
 import { inventoryEndpoints } from './inventory';
 import { messageEndpoints } from './messages';
+import { missingCopyEndpoints } from './missingCopies';
 import { offerEndpoints } from './offers';
 import { pingEndpoints } from './pings';
 import { raffleEndpoints } from './raffles';
+import { reportEndpoints } from './reports';
 import { rosterEndpoints } from './roster';
 import { showEndpoints } from './shows';
 import { wantEndpoints } from './wants';
@@ -32,9 +34,11 @@ export const endpoints: Endpoint[] = [
   ...imageEndpoints,
   ...inventoryEndpoints,
   ...messageEndpoints,
+  ...missingCopyEndpoints,
   ...pingEndpoints,
   ...offerEndpoints,
   ...raffleEndpoints,
+  ...reportEndpoints,
   ...rosterEndpoints,
   ...showEndpoints,
   ...wantEndpoints,

@@ -9,7 +9,7 @@ import type { Db } from '../../db/database';
 import { findUserIdsByEmail } from '../../domains/auth';
 import { users } from '../../domains/auth/schema';
 import { accessRequests, sponsors, submissions } from '../../domains/content/schema';
-import { dealLines, deals, isWaiting, ratings } from '../../domains/deals/schema';
+import { dealLines, deals, ratings } from '../../domains/deals/schema';
 import { hasLiveStatus, isOpenOffer, offers, pingResponses, pings } from '../../domains/pings/schema';
 import { raffles } from '../../domains/raffles/schema';
 import { vendorEntries } from '../../domains/roster/schema';
@@ -59,6 +59,9 @@ export async function visitorsAndVendors(db: Db, showIds: string[]): Ids {
   const emails = await distinct(db, vendorEntries.email, isAnyOf(vendorEntries.showId, ids));
   return together(findUserIdsByEmail(db, emails), distinct(db, attendances.userId, isAnyOf(attendances.showId, ids)));
 }
+
+export const attendingVendors = (db: Db, showIds: string[]): Ids =>
+  distinct(db, attendances.userId, isAnyOf(attendances.showId, showIds), isVendorAttendance);
 
 const showsWhere =
   (condition?: SQL) =>
@@ -117,8 +120,10 @@ export const dealsOfOffers = (db: Db, offerIds: string[]): Ids =>
 export const vendorsWithOffers = (db: Db, pingIds: string[]): Ids =>
   distinct(db, offers.vendorId, isAnyOf(offers.pingId, pingIds), isOpenOffer);
 
-export const sidesOfDeals = (db: Db, dealIds: string[]): Ids =>
-  together(...[deals.vendorId, deals.collectorId].map((side) => distinct(db, side, isAnyOf(deals.id, dealIds))));
+const sidesWhere = (db: Db, condition: SQL): Ids =>
+  together(...[deals.vendorId, deals.collectorId].map((side) => distinct(db, side, condition)));
+
+export const sidesOfDeals = (db: Db, dealIds: string[]): Ids => sidesWhere(db, isAnyOf(deals.id, dealIds));
 
 /** Whether the moment `afterMs` past the column's time came after `from`, and by `to`. */
 const cameBetween = (column: PgColumn, from: IsoTime, to: IsoTime, afterMs = 0): SQL | undefined =>
@@ -130,10 +135,9 @@ export const sponsorsStartingOrEnding = (db: Db, from: IsoTime, to: IsoTime): Id
 /** Those who can no longer give or change some rating. */
 export async function ratersOutOfTime(db: Db, from: IsoTime, to: IsoTime): Ids {
   const closed = await distinct(db, shows.id, cameBetween(shows.endedAt, from, to, RATING_RULES.afterShowMs));
-  const neverRated =
-    closed.length > 0 ? await distinct(db, ratings.raterId, isAnyOf(ratings.showId, closed), isWaiting) : [];
+  const tooLate = closed.length > 0 ? await sidesWhere(db, isAnyOf(deals.showId, closed)) : [];
   return [
-    ...neverRated,
+    ...tooLate,
     ...(await distinct(db, ratings.raterId, cameBetween(ratings.ratedAt, from, to, RATING_RULES.editMs))),
   ];
 }

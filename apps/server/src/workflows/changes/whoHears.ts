@@ -78,6 +78,9 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   autoAnswer: { heardBy: [thePerson], alsoChanges: { wantOffers: find.showsSellingAt } },
   /** The collectors whom they have muted. */
   muted: { heardBy: [thePerson] },
+  missingCopies: { heardBy: [thePerson], alsoChanges: { showStock: find.showsSellingAt } },
+  /** Their sales. */
+  vendorDay: { heardBy: [thePerson] },
   buylist: { heardBy: [thePerson], alsoChanges: { map: find.showsSellingAt } },
   /** The on-my-way notices that they have sent or received. */
   onMyWay: { heardBy: [thePerson] },
@@ -90,7 +93,9 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   answeringVendors: { heardBy: [thePerson] },
   /** A vendor's open offers on pings that are over. */
   earlierOffers: { heardBy: [thePerson] },
-  deals: { heardBy: [thePerson], withTime: find.ratersOutOfTime },
+  deals: { heardBy: [thePerson] },
+  /** Whether they can still rate, and so which stars, and which XP, are hidden from them. */
+  rightToRate: { alsoChanges: { deals: same, xp: same }, withTime: find.ratersOutOfTime },
   /** The names, titles and averages of those they have dealt with. */
   dealPartners: { heardBy: [thePerson] },
   inbox: { heardBy: [thePerson] },
@@ -106,7 +111,10 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   },
   showSettings: { heardBy: [itsOrganizers], alsoChanges: { showList: find.published, reviewQueue: find.organizers } },
   /** The date at its venue. */
-  showDay: { alsoChanges: { xp: find.earnersFromPings }, withTime: find.showsPastMidnight },
+  showDay: {
+    alsoChanges: { xp: find.earnersFromPings, vendorDay: find.attendingVendors },
+    withTime: find.showsPastMidnight,
+  },
   attendees: { heardBy: [itsOrganizers], alsoChanges: { managedRaffles: same }, paced: true },
   attendingVendors: { alsoChanges: { attendees: same, roster: same, map: same, presence: same, showStock: same } },
   /** Its roster entries. Their writer names each `vendorEntry` too. */

@@ -21,6 +21,8 @@ const ICONS: Record<MessageKind | AlertKind, IconName> = {
   organizer: 'megaphone-outline',
   raffle: 'ticket-outline',
   'on-my-way': 'walk-outline',
+  rating: 'star-outline',
+  'missing-copy': 'help-circle-outline',
   entry: 'storefront-outline',
   platform: 'information-circle-outline',
   review: 'clipboard-outline',

@@ -168,7 +168,7 @@ describe('Sold', () => {
     expect(sold.lines).toMatchObject([10, 30].map((price) => ({ price, offer: { sold: true, auto: true } })));
     await collector.call(dealRoutes.rateById, { params: { id }, body: { stars: 5 } });
     const { items } = await vendor.call(dealRoutes.list, { query: { role: 'vendor', list: 'received' } });
-    expect(items).toMatchObject([{ id, receivedStars: 5 }]);
+    expect(items).toMatchObject([{ id, receivedHidden: true }]);
   });
 
   test('undo leaves alone an inventory imported since the sale', async () => {

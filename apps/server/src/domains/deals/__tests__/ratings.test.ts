@@ -33,7 +33,7 @@ describe('a rating', () => {
     ]);
     expect(await xpOf(pair.collector)).toBe(collectorXp);
     expect(await pair.vendor.call(dealRoutes.standing)).toMatchObject({
-      vendor: { spread: [1, 0, 0, 0, 1], reputation: { average: 3, count: 2 } },
+      vendor: { spread: [0, 0, 1, 0, 0], reputation: { average: 3, count: 2, people: 1 } },
       collector: { reputation: { average: null, count: 0 } },
     });
   });
@@ -41,6 +41,7 @@ describe('a rating', () => {
   test('gives or takes the XP only when an edit crosses the line, and the ledger shows each step', async () => {
     const pair = await Pair.meet(server);
     const pingId = await pair.deal();
+    await pair.rate(pair.vendor, pingId, 3);
     for (const stars of [5, 5, 4, 3, 1, 4]) await pair.rate(pair.collector, pingId, stars);
 
     const { items } = await pair.vendor.call(xpRoutes.history, { query: {} });
@@ -67,9 +68,9 @@ describe('a rating', () => {
     await pair.answered();
 
     const ping = (await pair.vendor.events('ping:new')).flat().at(-1);
-    expect(ping?.collector.reputation).toEqual({ title: 'Rookie', average: 4, count: 1 });
+    expect(ping?.collector.reputation).toEqual({ title: 'Rookie', average: 4, count: 1, people: 1 });
     const answer = (await pair.collector.events('ping:response')).at(-1);
-    expect(answer?.reputation).toEqual({ title: 'Rookie', average: 2, count: 1 });
+    expect(answer?.reputation).toEqual({ title: 'Rookie', average: 2, count: 1, people: 1 });
   });
 
   test('is refused clearly, and changes nothing', async () => {
@@ -148,8 +149,8 @@ describe('the lists', () => {
     expect(await listed(vendor, 'collector', 'all')).toEqual([]);
     expect(await listed(collector, 'collector', 'toRate')).toEqual([third, second, first]);
     expect((await page(collector, 'collector', 'received')).items).toMatchObject([
-      { receivedStars: 4 },
-      { receivedStars: 3 },
+      { pingId: first, receivedHidden: true },
+      { pingId: second, receivedHidden: true },
     ]);
     expect(await vendor.call(dealRoutes.standing)).toMatchObject({ vendor: { toRate: 1 }, collector: { toRate: 0 } });
   });

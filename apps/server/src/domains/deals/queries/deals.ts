@@ -1,4 +1,13 @@
-import { PAGE_LENGTH, type Deal, type IsoTime, type ShowRole, type TableRef, type Ask } from '@card-show/core';
+import {
+  PAGE_LENGTH,
+  type Ask,
+  type Deal,
+  type IsoTime,
+  type OutcomeWord,
+  type RatingReason,
+  type ShowRole,
+  type TableRef,
+} from '@card-show/core';
 import { and, desc, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
@@ -8,7 +17,9 @@ import { PAGE_FETCH } from '../../../db/paging';
 import { oncePer } from '../../../lib/oncePer';
 import { heldTables } from '../../floor';
 import { shownOffer, type ShownOffer } from '../../pings';
-import { isClaim, offers } from '../../pings/schema';
+import { hasLiveStatus, isClaim, isOpenOffer, offers } from '../../pings/schema';
+import { isRemoved } from '../../shows';
+import { ratedPerson, type RatedPerson } from '../../xp';
 import { dealLines, deals, type DealRow } from '../schema';
 
 const MAX_VISITS = 200;
@@ -17,10 +28,28 @@ const MAX_VISITS = 200;
 const related = <Row>(select: SQL): SQL<Row> => sql<Row>`(select to_json(related) from (${select}) related)`;
 
 /** Null on a deal that was taken back before that side rated. */
-const ratingBy = (role: ShowRole): SQL<{ stars: number | null; ratedAt: string | null } | null> =>
-  related(sql`select stars, rated_at as "ratedAt" from ratings where deal_id = deals.id and role = ${role}`);
+const ratingBy = (
+  role: ShowRole,
+): SQL<{ stars: number | null; reasons: RatingReason[]; ratedAt: string | null } | null> =>
+  related(sql`select stars, reasons, rated_at as "ratedAt" from ratings where deal_id = deals.id and role = ${role}`);
 
-type Person = { name: string; xp: number; stars: number[] };
+const side = (role: ShowRole): SQL<{ name: string; rated: RatedPerson; removed: boolean }> =>
+  related(sql`
+    select display_name as name, ${ratedPerson(role)} as rated, ${isRemoved(sql`users.email`, sql`deals.show_id`)} as removed
+    from users where id = deals.${sql.raw(role)}_id`);
+
+const someLine = (condition: SQL): SQL => sql`exists (
+  select from deal_lines where deal_id = deals.id and (select ${condition} from offers where offers.id = offer_id) offset 0)`;
+
+/**
+ * Whether the `deals` row in scope is over: it has an outcome, or its ping has ended since Navigate. With no such ping,
+ * it is over once the collector no longer counts as being on the way.
+ */
+export const isDealOver = sql<boolean>`(
+  coalesce(deals.vendor_says, deals.collector_says) is not null or ${someLine(sql`offers.sold`)} or coalesce(
+    (select case when ${hasLiveStatus} then false when status = 'expired' and expires_at > deals.created_at then true end
+      from pings where pings.id = deals.ping_id),
+    not ${someLine(sql`${isOpenOffer} and coming_until is not null`)}))`;
 
 export interface FullLine extends Ask {
   price: number | null;
@@ -50,10 +79,9 @@ const dealColumns = {
     sql`select business_name as name, ${heldTables} as tables
       from vendor_entries where show_id = deals.show_id and user_id = deals.vendor_id`,
   ),
-  collector: related<Person>(
-    sql`select display_name as name, xp, collector_stars as stars from users where id = deals.collector_id`,
-  ),
-  vendor: related<Omit<Person, 'name'>>(sql`select xp, vendor_stars as stars from users where id = deals.vendor_id`),
+  over: isDealOver,
+  collector: side('collector'),
+  vendor: side('vendor'),
   ratingBy: { vendor: ratingBy('vendor'), collector: ratingBy('collector') },
 };
 
@@ -170,7 +198,14 @@ export const findClaimedDealIds = async (db: Db, vendorId: string, showId: strin
 
 /** Inserts a deal, or opens again the one that this vendor has on this ping, at the head of the lists. */
 export async function writeDeal(tx: Db, deal: typeof deals.$inferInsert): Promise<DealRow> {
-  const reopened = { takenBack: false, createdAt: deal.createdAt, place: sql`default` };
+  const reopened = {
+    takenBack: false,
+    vendorSays: null,
+    collectorSays: null,
+    collectorPaid: null,
+    createdAt: deal.createdAt,
+    place: sql`default`,
+  };
   const target = [deals.pingId, deals.vendorId];
   return only(await tx.insert(deals).values(deal).onConflictDoUpdate({ target, set: reopened }).returning());
 }
@@ -189,6 +224,19 @@ export async function deleteLines(tx: Db, dealId: string, offerIds: string[]): P
 
 export async function markTakenBack(tx: Db, dealId: string): Promise<void> {
   await tx.update(deals).set({ takenBack: true }).where(eq(deals.id, dealId));
+}
+
+export async function writeWord(
+  tx: Db,
+  dealId: string,
+  role: ShowRole,
+  { outcome, price }: OutcomeWord,
+): Promise<void> {
+  const word =
+    role === 'vendor'
+      ? { vendorSays: outcome }
+      : { collectorSays: outcome, collectorPaid: outcome === 'sold' ? price : null };
+  await tx.update(deals).set(word).where(eq(deals.id, dealId));
 }
 
 export async function linkSale(tx: Db, dealId: string, offerId: string, saleId: string | null): Promise<void> {

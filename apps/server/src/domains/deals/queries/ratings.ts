@@ -1,4 +1,4 @@
-import { RATING_RULES, type IsoTime, type ShowRole } from '@card-show/core';
+import { RATING_RULES, type IsoTime, type RatingReason, type ShowRole } from '@card-show/core';
 import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, listOf, only } from '../../../db/columns';
@@ -6,9 +6,11 @@ import type { Db } from '../../../db/database';
 import { askedKeys, batchedLookup } from '../../../db/lookup';
 import { PAGE_FETCH } from '../../../db/paging';
 import { oncePer } from '../../../lib/oncePer';
-import { users } from '../../auth/schema';
+import { users, type StarTally } from '../../auth/schema';
+import { isRemoved, showOverAt } from '../../shows';
+import { ratedPerson, type Voice } from '../../xp';
 import { isGiven, isWaiting, ratings, type DealRow } from '../schema';
-import type { Listed, PageAsked } from './deals';
+import { isDealOver, type Listed, type PageAsked } from './deals';
 
 const { placeholder } = sql;
 
@@ -28,30 +30,40 @@ export async function deleteWaitingRatings(tx: Db, dealId: string): Promise<void
   await tx.delete(ratings).where(and(eq(ratings.dealId, dealId), isWaiting));
 }
 
-const setStars = oncePer((db: Db) => {
-  const prepare = (name: string, more = {}) =>
-    db
-      .update(ratings)
-      .set({ stars: sql`${placeholder('stars')}`, rev: sql`${ratings.rev} + 1`, ...more })
-      .where(and(eq(ratings.dealId, placeholder('dealId')), eq(ratings.role, placeholder('role'))))
-      .returning({ rev: ratings.rev })
-      .prepare(name);
-  return {
-    first: prepare('give_rating', { ratedAt: sql`${placeholder('now')}`, place: sql`default` }),
-    again: prepare('change_rating'),
-  };
-});
+export interface NewStars {
+  dealId: string;
+  role: ShowRole;
+  stars: number;
+  reasons: RatingReason[];
+  unanswered: boolean;
+  /** Now, if it had no stars before. */
+  firstAt?: IsoTime;
+}
 
 /** Returns the rating's new `rev`. */
-export const updateStars = async (
-  tx: Db,
-  rating: { dealId: string; role: ShowRole; stars: number; now: IsoTime; isFirst: boolean },
-): Promise<number> => only(await setStars(tx)[rating.isFirst ? 'first' : 'again'].execute(rating)).rev;
+export async function updateStars(tx: Db, { dealId, role, firstAt, ...rating }: NewStars): Promise<number> {
+  const updated = await tx
+    .update(ratings)
+    .set({ ...rating, rev: sql`${ratings.rev} + 1`, ...(firstAt && { ratedAt: firstAt, place: sql`default` }) })
+    .where(and(eq(ratings.dealId, dealId), eq(ratings.role, role)))
+    .returning({ rev: ratings.rev });
+  return only(updated).rev;
+}
 
-export async function updateStarCounts(tx: Db, userId: string, role: ShowRole, counts: number[]): Promise<void> {
+export async function markAnswered(tx: Db, dealId: string): Promise<void> {
+  await tx.update(ratings).set({ unanswered: false }).where(eq(ratings.dealId, dealId));
+}
+
+export const findVoice = (db: Db, raterId: string, role: ShowRole, ratedId: string): Promise<Voice> =>
+  db
+    .select({ stars: sql<number>`${ratings.stars}`, reasons: ratings.reasons })
+    .from(ratings)
+    .where(and(eq(ratings.ratedId, ratedId), eq(ratings.raterId, raterId), eq(ratings.role, role), isGiven));
+
+export async function updateTally(tx: Db, userId: string, role: ShowRole, tally: StarTally): Promise<void> {
   await tx
     .update(users)
-    .set({ [`${role}Stars`]: counts })
+    .set({ [`${role}Stars`]: tally })
     .where(eq(users.id, userId));
 }
 
@@ -84,8 +96,9 @@ export const findUnratedListed = (db: Db, showIds: string[], { userId, role, bef
 
 const asked = askedKeys({ userId: 'uuid', showId: 'uuid' });
 
-const unratedAs = (role: ShowRole): SQL<number> => sql`(select count(*)::int from (
-  select from ratings
+const unratedAs = (role: ShowRole): SQL<{ toRate: number; due: number }> => sql`(
+  select json_build_object('toRate', count(*), 'due', count(*) filter (where due)) from (
+  select (select ${isDealOver} from deals where deals.id = ratings.deal_id) as due from ratings
   where rater_id = ${asked.key.userId} and role = ${role} and show_id = ${asked.key.showId} and ${isWaiting}
   limit ${sql.raw(String(RATING_RULES.maxCounted))}) counted)`;
 
@@ -99,19 +112,37 @@ export const countUnrated = batchedLookup(
   (row) => row.key,
 );
 
-/** A person's XP and stars received, and the shows that they have been to. */
+export type ReceivedRating = Voice[number] & { dealId: string; raterId: string; role: ShowRole; hidden: boolean };
+
+const ratableShowIds = sql`array(
+  select shows.id from shows
+  where shows.id = any(array(select show_id from attendances where user_id = users.id))
+    and ${showOverAt} > ${placeholder('overSince')} and not ${isRemoved(sql`users.email`, sql`shows.id`)})`;
+
+const isHidden = sql`unanswered and show_id = any(ratable.ids)`;
+
+const voicesWithHiddenStars = sql<ReceivedRating[] | null>`(
+  select json_agg(voice)
+  from (select distinct rater_id, role from ratings where rated_id = users.id and ${isHidden}) rater, lateral (
+    select deal_id as "dealId", rater_id as "raterId", role, stars, reasons, ${isHidden} as hidden from ratings
+    where rated_id = users.id and rater_id = rater.rater_id and role = rater.role and ${isGiven} offset 0
+  ) voice)`;
+
+/**
+ * A person in each role, the shows whose deals they can still rate, and all ratings by those whose stars they may not
+ * see yet. Takes the value `overSince`: a show that was over by then can no longer be rated.
+ */
 export const findRater = batchedLookup(
   (db) =>
     db
       .select({
-        id: users.id,
-        xp: users.xp,
-        stars: { collector: users.collectorStars, vendor: users.vendorStars },
-        shows: sql<{ id: string; endsAt: string; endedAt: string | null }[]>`(
-          select coalesce(json_agg(json_build_object('id', shows.id, 'endsAt', ends_at, 'endedAt', ended_at)), '[]')
-          from shows where shows.id = any(array(select show_id from attendances where user_id = users.id)))`,
+        id: sql<string>`users.id`,
+        collector: ratedPerson('collector'),
+        vendor: ratedPerson('vendor'),
+        ratableShowIds: sql<string[]>`to_json(ratable.ids)`,
+        received: voicesWithHiddenStars,
       })
-      .from(users)
+      .from(sql`users, lateral (select ${ratableShowIds} as ids offset 0) ratable`)
       .where(isAnyOf(users.id, placeholder('keys')))
       .prepare('rater'),
   (row) => row.id,

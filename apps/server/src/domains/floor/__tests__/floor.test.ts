@@ -68,7 +68,7 @@ describe('the map', () => {
           businessName: 'Mint Corner',
           tables: ['B12'],
           wanted: [],
-          reputation: { title: 'Rookie', average: null, count: 0 },
+          reputation: { title: 'Rookie', average: null, count: 0, people: 0 },
         },
       ],
     });

@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
-import { users } from '../../auth/schema';
+import { users, type StarTally } from '../../auth/schema';
 import { heldTables } from '../../floor';
 import { vendorEntries } from '../../roster/schema';
 import { isVendorAttendance } from '../../shows';
@@ -20,7 +20,7 @@ export interface Collector {
   id: string;
   displayName: string;
   xp: number;
-  stars: number[];
+  stars: StarTally;
 }
 
 /** From `users` joined to `vendor_entries`. */
@@ -34,7 +34,7 @@ export const vendorColumns = {
 export interface Vendor {
   vendorId: string;
   xp: number;
-  stars: number[];
+  stars: StarTally;
   /** Null once the organizer has taken the vendor off the roster. */
   businessName: string | null;
   tables: TableRef[];

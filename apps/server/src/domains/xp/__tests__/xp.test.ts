@@ -73,6 +73,7 @@ test('a title earned offline waits on the server, and is celebrated once even if
   const pingIds = await pair.deals(5);
   vendor.socket?.close();
   expect((await statusOf(vendor)).uncelebrated).toBeNull();
+  for (const pingId of pingIds) await pair.rate(vendor, pingId, 3);
   for (const pingId of pingIds) await pair.rate(collector, pingId, 5);
   expect(await statusOf(vendor)).toMatchObject({ xp: 100, uncelebrated: 'Regular' });
 

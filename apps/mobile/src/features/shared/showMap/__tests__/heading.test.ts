@@ -2,7 +2,7 @@ import type { MapVendor, PingResponse, ShowMap } from '@card-show/core';
 
 import { headingFor } from '../heading';
 
-const reputation = { title: 'Rookie', average: null, count: 0 } as const;
+const reputation = { title: 'Rookie', average: null, count: 0, people: 0 } as const;
 const [b12, c4] = [
   { id: 'b12', label: 'B12', x: 0.5, y: 0.5 },
   { id: 'c4', label: 'C4', x: null, y: null },
