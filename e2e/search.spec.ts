@@ -86,7 +86,7 @@ test('what a search asks for reaches the composer, and does not stick to the nex
   for (const [search, choices] of Object.entries(searches)) {
     await app.getByLabel('Search cards').fill(search);
     await app.getByRole('button', { name: /^Charizard.*Base Set · 4\/102/ }).click();
-    await expect(chosen).toHaveText(choices);
+    await expect(chosen).toHaveText(['This printing', ...choices]);
     await app.getByRole('button', { name: 'Back' }).click();
   }
 

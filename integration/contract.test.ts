@@ -258,6 +258,19 @@ test('a raffle takes one entry each, and everyone hears of its one winner', asyn
   }
 });
 
+test('a want list is previewed and kept before any show', async () => {
+  const collector = await person();
+  const { lines } = await collector.ok('POST /wants/previews', { text: '4 Sol Ring\nqwzx', category: 'mtg' });
+  expect(lines).toMatchObject([
+    { text: '4 Sol Ring', qty: 4, anyPrinting: true, card: { name: 'Sol Ring', variants: expect.any(Array) } },
+    { text: 'qwzx', card: null },
+  ]);
+  const want = { cardId: lines[0].card.id, qty: 4, anyPrinting: true, condition: 'LP', maxPrice: 2.5 };
+  const added = await collector.ok('POST /wants', { wants: [want] });
+  expect(added).toMatchObject({ wants: [{ ...want, id: expect.any(String) }] });
+  expect(await collector.ok('GET /wants')).toEqual(added);
+});
+
 test('bad input is refused in the published shape, and the connection stays up', async () => {
   const { show, collector, vendor, draft, ping } = await trading();
   const faults = [{ name: 'a\0' }, { radiusM: 1e21 }, { startsAt: '2027-02-30T10:00:00Z' }, { status: 'ended' }];

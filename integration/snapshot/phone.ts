@@ -90,8 +90,11 @@ export class WatchingPhone {
 
   private async subscribe(name: string, input: unknown) {
     const endpoint = (api.endpoints as any)[name];
+    // A paced change can make another query refetch while this one is on its way.
+    await this.caughtUp();
+    const earlierCalls = this.calls.length;
     await this.store.dispatch(endpoint.initiate(input, { forceRefetch: true }));
-    const call = this.calls.at(-1)!;
+    const call = this.calls[earlierCalls]!;
     const select = endpoint.select(input);
     this.copies.push({
       name: `${this.who}'s ${name} ${JSON.stringify(call.query ?? '')}`,

@@ -51,6 +51,13 @@ test("the watch taps the wrist only for pings that pass the vendor's filters", a
   expect(alerts()).toEqual([false, false]);
 });
 
+test('the watch says all that is asked, and that the price is for each copy', async () => {
+  moveAppTo('background');
+  await launchVendorPhone([{ ...charizard, anyPrinting: true, qty: 4, minGrade: 9 }]);
+  const shown = { detail: '4 copies · Graded 9 or better · Any printing · Pokémon', price: '$350 each' };
+  await waitFor(() => expect(onWatch().pings).toMatchObject([shown]));
+});
+
 test('Have on the watch goes to the server with the price in stock, and comes back as arrived', async () => {
   const { server } = await vendorWithPings();
   const { failure, snapshot } = await askFromWatch(JSON.stringify({ pingId: charizard.id, answer: 'have' }));
