@@ -101,9 +101,9 @@ describe('a vendor with no email', () => {
 test('a file says what tables sell in its own words, and a blank cell loses nothing', async () => {
   const { preview, importFile } = await openDesk();
   const header = 'Dealer,Email,Categories,Tags,Comments,Status\n';
-  const file = `${header}Attic,,"Vintage Pokémon, Magic & baseball",$1 boxes / graded / fudge,"Paid, cash\nNeeds power",approved\nTotal,,,,,\n`;
+  const file = `${header}Attic,,"Vintage Pokémon, Magic & baseball",$1 boxes / graded / fudge,"Paid, cash\nNeeds power",approved\nTotal,,,,,\n-----\n`;
   expect(await preview(file)).toMatchObject({
-    errors: [{ line: 4 }],
+    errors: [{ line: 4 }, { line: 5 }],
     warnings: [{ line: 2, message: 'No category or tag fits "fudge"' }],
   });
   const listed = await importFile(file);

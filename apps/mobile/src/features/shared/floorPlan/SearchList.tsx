@@ -27,9 +27,11 @@ interface Props<T> {
   children: (item: T) => ReactElement;
   /** In place of everything, when there is nothing to search. */
   empty: ReactNode;
+  /** Under the search box. It scrolls away with the list. */
+  header?: ReactElement;
 }
 
-export function SearchList<T>({ label, items, textOf, keyOf, children, empty }: Props<T>): ReactNode {
+export function SearchList<T>({ label, items, textOf, keyOf, children, empty, header }: Props<T>): ReactNode {
   const { t } = useTranslation('floor');
   const { found, field } = useSearch(items, textOf, label);
   if (items.length === 0) return empty;
@@ -40,6 +42,7 @@ export function SearchList<T>({ label, items, textOf, keyOf, children, empty }: 
         data={found}
         keyExtractor={keyOf}
         renderItem={({ item }) => children(item)}
+        ListHeaderComponent={header}
         ListEmptyComponent={<EmptyView icon="search" title={t('noMatch')} hint={t('noMatchHint')} />}
       />
     </Stack>

@@ -49,23 +49,18 @@ export function MapViews({ heading, sells, ...mapProps }: Props): ReactElement {
   const revealVendor = ({ id, tables }: MapVendor): void =>
     reveal({ vendorId: id, label: placedTables(map, tables)[0]?.label ?? tables[0] });
 
+  function toggleWare(tapped: Ware): void {
+    resume();
+    setWanted(tapped === ware ? undefined : tapped);
+  }
+  const filter = canFilter ? (
+    <ChoiceRow scroll label={t('directory:filter')} options={options} value={ware} onChange={toggleWare} />
+  ) : undefined;
+
   return (
     <>
       <TabStrip tabs={VIEWS.map((key) => ({ key, label: t(`map.tabs.${key}`) }))} value={view} onChange={setView} />
-      {canFilter && (
-        <View style={styles.filter}>
-          <ChoiceRow
-            scroll
-            label={t('directory:filter')}
-            options={options}
-            value={ware}
-            onChange={(tapped) => {
-              resume();
-              setWanted(tapped === ware ? undefined : tapped);
-            }}
-          />
-        </View>
-      )}
+      {view === 'plan' && filter && <View style={styles.filter}>{filter}</View>}
       {view === 'plan' && (
         <PlanView
           {...mapProps}
@@ -82,7 +77,7 @@ export function MapViews({ heading, sells, ...mapProps }: Props): ReactElement {
           }}
         />
       )}
-      {view === 'vendors' && <VendorList vendors={vendors} onChoose={revealVendor} />}
+      {view === 'vendors' && <VendorList vendors={vendors} filter={filter} onChoose={revealVendor} />}
       {view === 'wanted' && <MostWanted showId={showId} vendors={map.vendors} onChoose={revealVendor} />}
       {view === 'binders' && <BinderBrowser map={map} onChoose={(label) => reveal({ label })} />}
     </>

@@ -18,11 +18,11 @@ const idOf = ({ id }: MapVendor): string => id;
 
 const vendorText = (vendor: MapVendor): string => `${boothText(vendor)} ${sellsLine(vendor.sells)}`;
 
-export function VendorList({ vendors, onChoose }: Props): ReactElement {
+export function VendorList({ vendors, onChoose, filter }: Props & { filter?: ReactElement }): ReactElement {
   const { t } = useTranslation('floor');
   const empty = <EmptyView icon="storefront-outline" title={t('map.noVendors')} hint={t('map.noVendorsHint')} />;
   return (
-    <SearchList label={t('findVendor')} items={vendors} textOf={vendorText} keyOf={idOf} empty={empty}>
+    <SearchList label={t('findVendor')} items={vendors} textOf={vendorText} header={filter} keyOf={idOf} empty={empty}>
       {(vendor) => (
         <Panel onPress={() => onChoose(vendor)}>
           <VendorLine vendor={vendor} trailing={<Icon name="chevron-forward" tone="soft" />} />
