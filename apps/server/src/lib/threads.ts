@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import { Worker, parentPort } from 'node:worker_threads';
+import { Worker, parentPort, type ResourceLimits } from 'node:worker_threads';
 
 import { expose, wrap, type Remote } from 'comlink';
 import asEndpoint from 'comlink/dist/esm/node-adapter.mjs';
@@ -46,9 +46,12 @@ export function workerScript(name: string, from: string): { source: string } | {
 }
 
 /** Starts a `workerScript` that calls `serveThread`. Errors cross as plain `Error`s: return a refusal as a value. */
-export function startThread<Api>(name: string, from: string): Thread<Api> {
+export function startThread<Api>(name: string, from: string, resourceLimits?: ResourceLimits): Thread<Api> {
   const script = workerScript(name, from);
-  const worker = 'source' in script ? new Worker(script.source, { eval: true, execArgv: [] }) : new Worker(script.file);
+  const worker =
+    'source' in script
+      ? new Worker(script.source, { eval: true, execArgv: [], resourceLimits })
+      : new Worker(script.file, { resourceLimits });
   return {
     api: wrap<Api>(asEndpoint(worker)),
     stop: async () => void (await worker.terminate()),

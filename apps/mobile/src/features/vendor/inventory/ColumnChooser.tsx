@@ -16,7 +16,9 @@ const USUAL_USES = 10;
 export function PriceWarning({ column }: { column: Column | undefined }): ReactElement {
   const { t } = useTranslation('inventory');
   const figure = column?.use === 'price' && column.figure;
-  return <Notice tone="caution" message={figure ? t(`columns.${figure}`, column) : undefined} />;
+  return (
+    <Notice tone="caution" icon="alert-circle-outline" message={figure ? t(`columns.${figure}`, column) : undefined} />
+  );
 }
 
 /** Lets the vendor say what each column holds, and reads the file again. Closing the sheet keeps what was chosen so far. */
@@ -89,7 +91,7 @@ export function ChooseColumnsButton({ layout, ...look }: ButtonLook & { layout: 
             );
           })}
         </Stack>
-        <Notice tone="caution" message={hasName ? undefined : t('columns.needsName')} />
+        <Notice tone="caution" icon="alert-circle-outline" message={hasName ? undefined : t('columns.needsName')} />
         <Button label={t('columns.read')} disabled={!hasName || !online} onPress={readAgain} />
       </Sheet>
     </>

@@ -60,7 +60,7 @@ export const inventory = {
     hintNoHeader: 'Tap a column to say what it holds.',
     hasHeader: 'The first row has headings',
     unnamed: 'Column {{number}}',
-    holds: '{{title}} holds',
+    holds: 'What is in "{{title}}"?',
     more: 'More choices',
     needsName: "Choose the column that has each card's name or title.",
     read: 'Use these columns',

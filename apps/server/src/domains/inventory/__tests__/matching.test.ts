@@ -259,6 +259,7 @@ badges('other ways to write a number', [
   ["a reprint under its original's number", row('Charizard,Celebrations: Classic Collection,4/102'), [listed('Charizard', 'CC002')], [charizard()]],
   ['a promo without its prefix', row('Charizard V,SWSH Promos,50'), [listed('Charizard V')], []],
   ['but not half of its digits', row('Charizard V,SWSH Promos,0'), [], [listed('Charizard V')]],
+  ["a bundle's promo", tcgplayer('Magic|Unique and Miscellaneous Promos|Opt (XLN Bundle)|65'), [listed('Opt', '65')], [listed('Opt', '65p')]],
   ['a stamped promo', tcgplayer('Magic|Prerelease Cards|Opt|65'), [listed('Opt', '65s')], [listed('Opt', '65'), listed('Opt', '65p')]],
   ['a set that printed no numbers', tcgplayer('Magic|Fourth Edition|Balance|256', 'Magic|Ixalan|Opt|256'), [listed('Balance')], [listed('Opt', '65')]],
   ['the manga art', tcgplayer('One Piece Card Game|Awakening of the New Era|Monkey.D.Luffy (119) (Alternate Art) (Manga)|OP05-119|SEC|Near Mint Foil'), [luffy('Manga Art')], [luffy('Alternate Art'), luffy('Normal')]],

@@ -126,6 +126,13 @@ describe('eBay', () => {
   });
 });
 
+it('reads a year and a cert that were saved as amounts', () => {
+  expect(read('name,year,cert', 'Mew,1999.0,"12,345,678"', 'Mew,2023-24,0012-345').items).toMatchObject([
+    { year: '1999', cert: '12345678' },
+    { year: '2023-24', cert: '0012-345' },
+  ]);
+});
+
 it("joins a dealer's brand and product", () => {
   const rows = ['Bowman,Chrome', 'Topps,Paper', 'Fleer,SkyBox Impact', 'Press Pass,'].map(
     (cells) => `Al Kaline,2020,${cells}`,

@@ -13,7 +13,11 @@ export async function pickCard(
   cardId: string | null,
 ): Promise<void> {
   const card = cardId ? ctx.catalog.card(cardId) : undefined;
-  if (cardId && !card) throw new Refusal('UNKNOWN_CARD');
+  if (cardId && !card)
+    throw new Refusal(
+      'UNKNOWN_CARD',
+      'Only a card in the catalogue can be picked. Your row still matches on its own words',
+    );
   await ctx.transact(async ({ tx }) => {
     await lockPeople(tx, vendorId);
     await savePick(tx, { vendorId, wordingId, cardId: card?.id ?? null });

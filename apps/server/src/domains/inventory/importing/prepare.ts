@@ -34,13 +34,29 @@ export function distinctCards(cards: UnlistedCard[]): UnlistedCard[] {
   return [...new Map(cards.map((card) => [JSON.stringify(card), card])).values()];
 }
 
+/** A set at a time, since the time goes on fetching the catalogue from memory. */
+function identifyEach(listings: Map<string, Listing>, catalog: Recogniser): Map<string, Identification> {
+  const inOrder = Array.from(listings, ([words, listing]) => ({ words, listing, set: listing.set ?? listing.name }));
+  inOrder.sort((a, b) => (a.set < b.set ? -1 : Number(a.set > b.set)));
+  return new Map(inOrder.map(({ words, listing }) => [words, catalog.identify(listing)]));
+}
+
 export function identifyRows(rows: readonly FileRow[], catalog: Recogniser): FileItem[] {
-  const identified = new Map<string, Identification>();
+  const parted = rows.map(({ qty, price, worth, cert, location, sku, exported, ...listing }) => ({
+    qty,
+    price,
+    worth,
+    cert,
+    location,
+    sku,
+    exported,
+    listing,
+    words: JSON.stringify(listing),
+  }));
+  const identified = identifyEach(new Map(parted.map(({ words, listing }) => [words, listing])), catalog);
   const items = new Map<string, FileItem>();
-  for (const { qty, price, worth, cert, location, sku, exported, ...listing } of rows) {
-    const words = JSON.stringify(listing);
-    const found = identified.get(words) ?? catalog.identify(listing);
-    identified.set(words, found);
+  for (const { qty, price, worth, cert, location, sku, exported, listing, words } of parted) {
+    const found = identified.get(words) as Identification;
     const key = words + JSON.stringify([price, cert, location, sku, exported]);
     const item = items.get(key) ?? {
       listing,

@@ -6,7 +6,8 @@ import type { ImportApi } from './import.worker';
 
 /** Files are read on a thread of their own, so that no import delays a ping. */
 export const importThread = oncePer((ctx: Context) => {
-  const thread = startThread<ImportApi>('import', import.meta.url);
+  // With the default room for new objects, a large file takes about a sixth longer.
+  const thread = startThread<ImportApi>('import', import.meta.url, { maxYoungGenerationSizeMb: 192 });
   ctx.onClose(thread.stop);
   // Messages arrive in order, so later calls find the catalogue open.
   void thread.api.open(ctx.catalog.data);

@@ -7,6 +7,12 @@ export class RowFault {
 
 export const quoted = (cell: string): string => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`;
 
+/** A year or a cert that a spreadsheet or a script has dressed as an amount: "1994.0", "12,345,678". */
+export function plainDigits(cell = ''): string | undefined {
+  const digits = /^(\d+|\d{1,3}([,. ])\d{3}(?:\2\d{3})*)(?:[.,]00?)?$/.exec(cell.normalize('NFKC'))?.[1];
+  return digits?.replace(/\D/g, '') ?? (cell || undefined);
+}
+
 export function readQty(cell: string): number | RowFault {
   const [, whole, thousands] =
     /^[x×+]?\s*(?:(\d+)(?:[.,]0{1,2}|[.,]0{4,})?|([1-9]\d?[, '’]\d{3}))\s*[x×]?$/i.exec(cell.normalize('NFKC')) ?? [];

@@ -13,7 +13,7 @@ type Cells = Row['cells'];
 const GRADED_CONDITION = '2750';
 
 /** "Near mint or better - (ID: 400010)", or only that code. */
-const withoutCode = (cell = ''): string => cell.replace(/ - \(ID: \d+\)$|^\d{4,}$/, '');
+const withoutCode = (cell = ''): string => cell.replace(/ [-–] \(ID: \d+\)$|^\d{4,}$/, '');
 
 const titleOf = ({ label, name }: Cells): string => label ?? name ?? '';
 

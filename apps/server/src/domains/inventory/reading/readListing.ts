@@ -7,7 +7,7 @@ import { hasAsianScript, languageIn, languageOf } from '../rules/languages';
 import { memo } from '../rules/memo';
 import { tagsIn } from '../rules/names';
 import { BRAND_WORDS, sportIn, tellingWords } from '../rules/sports/words';
-import { quoted, RowFault } from './amounts';
+import { plainDigits, quoted, RowFault } from './amounts';
 import type { Field, Format } from './formats';
 
 export type Cells = Partial<Record<Field, string>>;
@@ -71,8 +71,9 @@ const namesBrand = (text: string): boolean => tellingWords(text).some((word) => 
 
 /** Sports sheets spread a product over columns: "Bowman", "Chrome", "Top 100". "Paper" is the plain one. */
 function setOf({ set = '', brand = '', insert = '', variant = '' }: Cells): string {
-  const needsBrand = brand && (!set || (namesBrand(brand) && !namesBrand(set)));
-  const product = needsBrand ? `${brand} ${set.replace(/^paper$/i, '')}`.trim() : set;
+  const line = brand && /^paper$/i.test(set) ? '' : set;
+  const needsBrand = brand && (!line || (namesBrand(brand) && !namesBrand(line)));
+  const product = needsBrand ? `${brand} ${line}`.trim() : line;
   const addsInsert = product && insert && !isNo(insert) && !`${product} ${variant}`.includes(insert);
   return addsInsert ? `${product} - ${flag(insert, 'Insert')}` : product;
 }
@@ -200,7 +201,7 @@ export function readListing(row: Cells, format: Format): Listing | RowFault {
     setCode: cells.setCode || undefined,
     // A script that saves an export again writes 0 in its empty cells.
     number: !number || (number === '0' && format.explicit) ? undefined : number,
-    year: cells.year || undefined,
+    year: plainDigits(cells.year),
     variant: variantOf(cells, condition.printing) || undefined,
     rarity: cells.rarity || undefined,
     condition: (slabbed ? labelNoteOf(cells, !!inName) : wear) || undefined,

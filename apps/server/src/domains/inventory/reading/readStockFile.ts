@@ -4,7 +4,7 @@ import { locateColumns } from '../../../lib/sheets/header';
 import { SheetProblem, type LineError } from '../../../lib/sheets/problem';
 import { readRows, type SheetRow } from '../../../lib/sheets/rows';
 import type { FileRow } from '../listing';
-import { decimalMarkOf, quoted, readPrice, RowFault, type DecimalMark } from './amounts';
+import { decimalMarkOf, plainDigits, quoted, readPrice, RowFault, type DecimalMark } from './amounts';
 import type { Field, Format } from './formats';
 import { isYes, readListing, type Cells } from './readListing';
 import { stockOf } from './stockCount';
@@ -98,7 +98,7 @@ export function readStockFile(table: StockTable): StockFile {
     if (qty instanceof RowFault) return qty;
     const price = readPrice(cells.price ?? '', mark);
     if (price instanceof RowFault) return price;
-    const [cert, location, sku] = [cells.cert, cells.location, cells.sku].map((cell) => cell || undefined);
+    const [cert, location, sku] = [plainDigits(cells.cert), cells.location, cells.sku].map((cell) => cell || undefined);
     const row = Object.assign(listing, {
       price,
       worth: price ? undefined : worthOf(cells, format, mark),

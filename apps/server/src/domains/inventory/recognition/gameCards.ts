@@ -17,6 +17,8 @@ const REISSUE =
   /promo|pre ?release|release event|anniversary|tournament|winner|reprint|revision|prize|collection|pack/g;
 /** Its cards bear their originals' numbers, and the catalogue counts them afresh. */
 const RENUMBERED = /classic collection$/i;
+/** TCGplayer files "Herd Migration (DMU Bundle)" under promos, and it is numbered within that set. */
+const BUNDLE_PROMO = /\((\w{3}) Bundle\)/;
 /** Most Magic cards bore no number before this year, so each source counts the older sets in its own way. */
 const MAGIC_NUMBERED_FROM = 1999;
 /** Versions that bear the regular card's number, and what catalogues put after it. */
@@ -142,7 +144,8 @@ function inUnknownSet(row: Listing, named: () => Printing[], shelf: ShelfIndex):
 /** The printings of one game that a row can be, by name, set and number, in any language. */
 export function findGameCards(row: Listing, shelf: ShelfIndex): Printing[] {
   const named = (): Printing[] => shelf.named(readName(row.name).stem);
-  const sets = setsOf(row, shelf.category, shelf.sets);
+  const bundled = shelf.category === 'mtg' && row.number && BUNDLE_PROMO.exec(row.name)?.[1];
+  const sets = setsOf(bundled ? { name: row.name, setCode: bundled } : row, shelf.category, shelf.sets);
   let found = sets ? inKnownSet(row, named(), shelf, sets) : [];
   // A Yu-Gi-Oh number names its set better than a seller does.
   const numberDecides = shelf.category === 'yugioh' && found.length === 0 && hasCodedNumber(row);

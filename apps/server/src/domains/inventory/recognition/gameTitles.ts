@@ -27,8 +27,11 @@ const kindOf = memo((word): Kind => {
 });
 const keyOf = memo(nameKey);
 
-const wordsOf = (words: string[], ...kinds: Kind[]): string | undefined =>
-  words.filter((word) => kinds.includes(kindOf(word))).join(' ') || undefined;
+function wordsOf(words: { text: string; kind: Kind }[], ...kinds: Kind[]): string | undefined {
+  const fitting: string[] = [];
+  for (const { text, kind } of words) if (kinds.includes(kind)) fitting.push(text);
+  return fitting.join(' ') || undefined;
+}
 
 /** The ways to part the words around a name into a number, a variant and a set that the game has. */
 function* around(name: string, words: CardWord[], shelves: ShelfIndex[]): Generator<Reading> {
@@ -37,8 +40,9 @@ function* around(name: string, words: CardWord[], shelves: ShelfIndex[]): Genera
   const isSet = (set: string | undefined): boolean =>
     shelves.some(({ category, sets }) => setsOf({ name, set }, category, sets));
   for (const number of numbers) {
-    const rest = words.filter((word) => word !== number).map(({ text }) => text);
-    const card = { name, number: number?.text.replace('#', ''), language: languageIn(wordsOf(rest, 'language') ?? '') };
+    const rest = words.filter((word) => word !== number).map(({ text }) => ({ text, kind: kindOf(text) }));
+    const written = number?.text.replace('#', '');
+    const language = languageIn(wordsOf(rest, 'language') ?? '');
     const variant = wordsOf(rest, 'edition', 'variant');
     // A set's name may hold words that are otherwise idle: "Magic 2010", "Unlimited Edition", "Ultra Prism".
     const sets = [
@@ -48,8 +52,8 @@ function* around(name: string, words: CardWord[], shelves: ShelfIndex[]): Genera
       wordsOf(rest, 'other', 'edition'),
       wordsOf(rest, 'other', 'variant'),
     ];
-    for (const set of new Set(sets)) if (set && isSet(set)) yield { ...card, set, variant };
-    if (number && !wordsOf(rest, 'other')) yield { ...card, variant };
+    for (const set of new Set(sets)) if (set && isSet(set)) yield { name, set, number: written, variant, language };
+    if (number && !wordsOf(rest, 'other')) yield { name, number: written, variant, language };
   }
 }
 
@@ -71,6 +75,7 @@ export function* readGameTitle(
     // "Ultimate Spider-Man" is never a variant of Spider-Man.
     if (names.some((longer) => longer.start <= start && end <= longer.end)) continue;
     const stem = allKeys.slice(offsets[start], offsets[end]);
+    if (!shelves[0]?.mayBeName(stem)) continue;
     const holding = shelves.filter((shelf) => shelf.hasName(stem));
     if (holding.length === 0) continue;
     names.push({ start, end });

@@ -13,7 +13,7 @@ import { findGameCards } from './gameCards';
 import { readGameTitle } from './gameTitles';
 import { readLabel } from './labels';
 import { inLikeliestLanguage, narrowWithinSet } from './narrowing';
-import { indexShelf, type Printing, type ShelfIndex } from './shelfIndex';
+import { indexShelf, NameFilter, type Printing, type ShelfIndex } from './shelfIndex';
 import { findSportsCards } from './sportsCards';
 import { asUnlisted } from './unlisted';
 
@@ -71,25 +71,28 @@ function besideCells({ number, variant, language }: Listing, title: Reading): Re
   };
 }
 
-function findByTitle(listing: Listing, shelves: ShelfIndex[]): Found | undefined {
-  const findAs = (title: Reading, among: ShelfIndex[]): Found => {
-    const reading = besideCells(listing, title);
-    return { reading, printings: findPrintings({ ...listing, ...reading }, among) };
-  };
+function findAs(listing: Listing, title: Reading, shelves: ShelfIndex[]): Found {
+  const reading = besideCells(listing, title);
+  return { reading, printings: findPrintings({ ...listing, ...reading }, shelves) };
+}
+
+/** Where the catalogue has none of the title's readings, this is the likeliest, with no printing. */
+function findBySportsTitle(listing: Listing, shelves: ShelfIndex[]): Found | undefined {
   const sports = shelves.find(({ category }) => category === 'sports');
+  if (!sports) return undefined;
   let likeliest: Found | undefined;
-  for (const title of sports ? readSportsTitle(listing.name, (name) => sports.hasName(plainStem(name))) : []) {
-    const found = findAs(title, [sports as ShelfIndex]);
+  for (const title of readSportsTitle(listing.name, (name) => sports.hasName(plainStem(name)))) {
+    const found = findAs(listing, title, [sports]);
     if (found.printings.length > 0) return found;
     likeliest ??= found;
   }
-  if (likeliest && isSportsRow({ ...listing, ...likeliest.reading })) return likeliest;
+  return likeliest && isSportsRow({ ...listing, ...likeliest.reading }) ? likeliest : undefined;
+}
 
-  for (const { title, holding } of readGameTitle(
-    listing.name,
-    shelves.filter((shelf) => shelf !== sports),
-  )) {
-    const found = findAs(title, holding);
+function findByGameTitle(listing: Listing, shelves: ShelfIndex[]): Found | undefined {
+  const games = shelves.filter(({ category }) => category !== 'sports');
+  for (const { title, holding } of readGameTitle(listing.name, games)) {
+    const found = findAs(listing, title, holding);
     if (found.printings.length > 0) return found;
   }
   return undefined;
@@ -99,9 +102,12 @@ function find(listing: Listing, shelves: ShelfIndex[]): Found {
   if (!listing.set && tagsIn(listing.name).some(isLot)) return { printings: [] };
   const reading = readLabel(listing);
   const row = reading ? { ...listing, ...reading } : listing;
-  const printings = findPrintings(row, shelves);
-  const mayBeTitle = printings.length === 0 && !row.set && !row.setCode;
-  return (mayBeTitle ? findByTitle(row, shelves) : undefined) ?? { printings, reading };
+  const mayBeTitle = !row.set && !row.setCode;
+  const asSports = mayBeTitle ? findBySportsTitle(row, shelves) : undefined;
+  if (asSports?.printings.length) return asSports;
+  const asCells = { printings: findPrintings(row, shelves), reading };
+  if (asCells.printings.length > 0 || !mayBeTitle) return asCells;
+  return asSports ?? findByGameTitle(row, shelves) ?? asCells;
 }
 
 /** An item is filed under its own name where that is one of the catalogue's, so that a described card finds it too. */
@@ -115,7 +121,10 @@ function nameHashOf(row: Listing, card: Printing | undefined): number {
 export function recogniser(data: CatalogData): Recogniser {
   const catalog = catalogLookups(data);
   const tables = data.shelves.map(({ table }) => table);
-  const indexOf = oncePer((table: (typeof tables)[number]) => indexShelf(table, () => catalog.sets(table.category)));
+  const names = new NameFilter();
+  const indexOf = oncePer((table: (typeof tables)[number]) =>
+    indexShelf(table, () => catalog.sets(table.category), names),
+  );
 
   return {
     identify(listing) {

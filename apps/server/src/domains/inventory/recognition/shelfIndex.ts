@@ -13,7 +13,7 @@ import {
 import { memo } from '../rules/memo';
 import { parseName } from '../rules/names';
 import { parsePlayer } from '../rules/sports/players';
-import { readProduct } from '../rules/sports/products';
+import { seasonYearOf } from '../rules/sports/products';
 
 /** A catalogue printing. Few of those that are looked at need their id, which is slow to spell out. */
 export interface Printing extends Omit<FoundCard, 'id'> {
@@ -25,6 +25,8 @@ export interface Printing extends Omit<FoundCard, 'id'> {
 export interface ShelfIndex {
   category: Category;
   sets(): readonly CatalogSet[];
+  /** False only if no shelf has the name, this one or another. */
+  mayBeName(stem: string): boolean;
   hasName(stem: string): boolean;
   /** `stem` is a name's, or in sports a player's. */
   named(stem: string): Printing[];
@@ -33,9 +35,8 @@ export interface ShelfIndex {
   numbered(set: string, number: string): Printing[];
 }
 
-type Finder = (text: string) => readonly number[];
+type Finder = (hash: number) => readonly number[];
 
-const NO_ROWS: readonly number[] = [];
 const last = { text: '', hash: 0 };
 
 /** FNV-1a. A title asks every shelf in turn for the same words, so the last result is kept. */
@@ -47,41 +48,44 @@ function hashText(text: string): number {
   return (last.hash = hash >>> 0);
 }
 
-/** Finds entries by a text that each has, keeping only the texts' hashes. */
+/** Finds entries by the hash of a text that each has. */
 function finder(hashes: number[], rows: number[]): Finder {
   const [hashOf, rowOf] = [Uint32Array.from(hashes), Uint32Array.from(rows)];
   const buckets = hashRows(
     hashOf,
     hashOf.map((_, entry) => entry),
   );
-  // Most runs of a title's words name nothing, which one bit for each hash's top 20 says at once.
-  const bits = new Uint8Array(2 ** 17);
-  const bitOf = (hash: number): number => 1 << ((hash >>> 12) & 7);
-  for (const hash of hashOf) bits[hash >>> 15] = (bits[hash >>> 15] as number) | bitOf(hash);
-  return (text) => {
-    const hash = hashText(text);
-    if (!((bits[hash >>> 15] as number) & bitOf(hash))) return NO_ROWS;
+  return (hash) => {
     const found: number[] = [];
     for (const entry of rowsHashed(buckets, hash)) if (hashOf[entry] === hash) found.push(rowOf[entry] as number);
     return found;
   };
 }
 
-function highest(codes: Iterable<number>): number {
-  let most = 0;
-  for (const code of codes) most = Math.max(most, code);
-  return most;
+/** One bit for each name on any shelf. Most runs of a title's words name nothing, which this says with one read. */
+export class NameFilter {
+  private readonly bits = new Uint8Array(2 ** 19);
+
+  add(hash: number): void {
+    this.bits[hash >>> 13] = (this.bits[hash >>> 13] as number) | (1 << (hash & 7));
+  }
+
+  mayHave(hash: number): boolean {
+    return ((this.bits[hash >>> 13] as number) & (1 << (hash & 7))) !== 0;
+  }
 }
 
-export function indexShelf(table: CardTable, sets: ShelfIndex['sets']): ShelfIndex {
+const withYear = (hash: number, year: number): number => (hash ^ Math.imul(year, 0x9e3779b1)) >>> 0;
+
+export function indexShelf(table: CardTable, sets: ShelfIndex['sets'], filter: NameFilter): ShelfIndex {
   const { category, columns } = table;
   const stemOf = (name: string | null): string =>
     name ? (category === 'sports' ? parsePlayer : parseName)(name).stem : '';
 
   /** Reads a column, decoding each distinct value once. */
   function reader<N extends ColumnName, T>(column: N, read: (value: FoundCard[N]) => T): (row: number) => T {
-    const { codes } = columns[column];
-    const values = new Array<T | undefined>(highest(codes) + 1);
+    const { codes, offsets } = columns[column];
+    const values = new Array<T | undefined>(offsets.length);
     return (row) => {
       const code = codes[row] as number;
       let value = values[code];
@@ -110,7 +114,16 @@ export function indexShelf(table: CardTable, sets: ShelfIndex['sets']): ShelfInd
     id: () => idAt(table, row),
   });
 
-  const byName = nameFinder(table, stemOf);
+  const names = hashNames(table, stemOf);
+  for (const hash of names.hashes) filter.add(hash);
+  const byName = finder(names.hashes, names.rows);
+  const yearOf = reader('set', (text) => seasonYearOf(text ?? '') ?? 0);
+  const players = category === 'sports' ? names.rows : [];
+  const byNameAndYear = finder(
+    players.map((row, at) => withYear(names.hashes[at] as number, yearOf(row))),
+    players,
+  );
+  const distinctNames = new Set(names.hashes.map((hash) => hash | 0));
   const everyRow = Array.from({ length: table.size }, (_, row) => row);
   const setHashes = columnValues(table, 'set').map((text) => hashText(text ?? ''));
   const bySet = finder(
@@ -119,29 +132,30 @@ export function indexShelf(table: CardTable, sets: ShelfIndex['sets']): ShelfInd
   );
   const numbersIn = memo((text) => {
     const rows = new Map<string, number[]>();
-    for (const row of bySet(text)) if (set(row) === text) rows.set(keyAt(row), [...(rows.get(keyAt(row)) ?? []), row]);
+    for (const row of bySet(hashText(text)))
+      if (set(row) === text) rows.set(keyAt(row), [...(rows.get(keyAt(row)) ?? []), row]);
     return rows;
   }, 2_000);
   const printingsNamed = (stem: string, rows: readonly number[]): Printing[] =>
     [...new Set(rows)].filter((row) => stems.some((stemAt) => stemAt(row) === stem)).map(printingAt);
-  const allNamed = memo((stem) => printingsNamed(stem, byName(stem)), 5_000);
-  const yearOf = reader('set', (text) => readProduct(text ?? '').year ?? 0);
+  const allNamed = memo((stem) => printingsNamed(stem, byName(hashText(stem))), 5_000);
 
   return {
     category,
     sets,
-    hasName: (stem) => byName(stem).length > 0,
+    mayBeName: (stem) => filter.mayHave(hashText(stem)),
+    hasName: (stem) => distinctNames.has(hashText(stem) | 0),
     named: allNamed,
     namedInYear: (stem, wanted, inSet) =>
       printingsNamed(
         stem,
-        byName(stem).filter((row) => yearOf(row) === wanted && inSet(set(row) ?? '')),
+        byNameAndYear(withYear(hashText(stem), wanted)).filter((row) => inSet(set(row) ?? '')),
       ),
     numbered: (text, key) => numbersIn(text).get(key)?.map(printingAt) ?? [],
   };
 }
 
-function nameFinder(table: CardTable, stemOf: (name: string) => string): Finder {
+function hashNames(table: CardTable, stemOf: (name: string) => string): { hashes: number[]; rows: number[] } {
   const hashes: number[] = [];
   const rows: number[] = [];
   for (const column of ['name', 'nameEn'] as const) {
@@ -153,5 +167,5 @@ function nameFinder(table: CardTable, stemOf: (name: string) => string): Finder 
       rows.push(row);
     });
   }
-  return finder(hashes, rows);
+  return { hashes, rows };
 }

@@ -4,7 +4,7 @@ import { waitFor } from '@testing-library/react-native';
 import { startStore } from '../../../../store/createStore';
 import { importMoved, inventoryWanted } from '../../../../store/inventory/slices';
 import { selectStock } from '../../../../store/inventory/selectors';
-import { previewFile, selectImportStep } from '../../../../store/inventory/importing';
+import { previewAgain, previewFile, selectImportStep } from '../../../../store/inventory/importing';
 import { MemoryServer } from '../../../../testing/memoryServer';
 import { asVendor, sampleMe } from '../../../../testing/samples';
 import { startTestStore } from '../../../../testing/testStore';
@@ -59,4 +59,26 @@ it('shows no preview of a file that was cancelled while it was sent', async () =
 
   await store.dispatch(previewFile(file));
   expect(selectImportStep(store.getState())).toMatchObject({ step: 'preview', preview });
+});
+
+it("shows an upload's progress and its own place in the line, and can send it again", async () => {
+  const server = new MemoryServer();
+  const { store } = await startTestStore({ me: sampleMe(), server });
+  const calls = [];
+  server.transport.request = (call) => new Promise((_, fail) => call.file && calls.push({ ...call, fail }));
+  const file = { name: 'stock.xlsx', mimeType: 'text/csv', bytes: new ArrayBuffer(9) };
+  const step = () => selectImportStep(store.getState());
+
+  const sending = store.dispatch(previewFile(file, { sheet: 'Case' }));
+  calls[0].onProgress(0.4);
+  expect(step()).toMatchObject({ step: 'sending', sent: 0.4, ahead: 0 });
+  server.emit('import:waiting', { uploadId: calls[0].query.uploadId, ahead: 3 });
+  server.emit('import:waiting', { uploadId: 'from another device', ahead: 9 });
+  calls[0].onProgress(1);
+  expect(step()).toMatchObject({ sent: 1, ahead: 3 });
+
+  calls[0].fail({ kind: 'offline', message: 'No signal' });
+  await sending;
+  void store.dispatch(previewAgain());
+  expect(calls[1]).toMatchObject({ file, query: { sheet: 'Case' } });
 });

@@ -38,12 +38,10 @@ export const readPlayer = memo(parsePlayer);
 const wordStem = memo((word) => nameKey(` ${word}`.replace(GENERATION, '')));
 
 /** The `stem` of names that are written plainly, which is quick enough to try on every few words of a title. */
-export const plainStem = (names: string): string =>
-  names
-    .split('/')
-    .map((name) => name.split(' ').map(wordStem).join(''))
-    .sort()
-    .join('');
+export function plainStem(names: string): string {
+  if (names.includes('/')) return names.split('/').map(plainStem).sort().join('');
+  return names.split(' ').map(wordStem).join('');
+}
 
 /** Only a card's number makes up for a "Jr." that one side leaves out. */
 export const sameGeneration = (

@@ -32,18 +32,18 @@ export function partWords(text: string): string[] {
   return namesake ? [namesake] : telling;
 }
 
-function yearOf(season: string): number {
+export function seasonYearOf(text: string): number | undefined {
+  const season = SEASON.exec(text)?.[0];
+  if (!season) return undefined;
   const year = Number(/\d+/.exec(season)?.[0]);
   return year > 99 ? year : year + (year < 45 ? 2000 : 1900);
 }
 
 export const readProduct = memo((text): Product => {
-  const season = SEASON.exec(text)?.[0];
-  const year = season ? yearOf(season) : undefined;
-  const sameSeason = new RegExp(`\\b${year}(?:[-–/]\\d+)?\\b`, 'g');
+  const year = seasonYearOf(text);
   const [head = '', ...rest] = text
     .replace(SEASON, '')
-    .replace(sameSeason, '')
+    .replace(/\b(\d{4})(?:[-–/]\d+)?\b/g, (season, first) => (Number(first) === year ? '' : season))
     .split(/\s[-–—]\s|:\s/);
   const line = tellingWords(head).join(' ').replace(NEEDLESS_MAKER, '').split(' ');
   return {

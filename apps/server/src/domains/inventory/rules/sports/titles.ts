@@ -126,9 +126,10 @@ export function* readSportsTitle(text: string, isPlayer?: (name: string) => bool
   if (!title) return;
   const { words } = title;
   const nameAt = (start: number, end: number): string => words.slice(start, end).join(' ');
+  const kinds = words.map(kindOf);
   for (const span of isPlayer ? spansOf(words, 4) : []) {
     const { start, end } = span;
-    if (end - start < 2 || kindOf(words[start] ?? '') === 'product') continue;
+    if (end - start < 2 || kinds[start] === 'product') continue;
     const twoPlayers = end - start === 4 ? [`${nameAt(start, start + 2)} / ${nameAt(start + 2, end)}`] : [];
     const name = [nameAt(start, end), ...twoPlayers].find((each) => isPlayer?.(each));
     if (name) yield* readAround(title, span, name);
