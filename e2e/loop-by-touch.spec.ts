@@ -61,6 +61,7 @@ test('the whole loop by touch, with safe areas, while three pings a second arriv
     await tap(vendor, 'Mark sold');
     await tap(vendor, 'Rate Sam');
     await tap(vendor, /^5 stars/);
+    await tap(vendor, 'Done');
     await tap(collector, 'I got it');
     await tap(collector, /^Rate Mint Corner/);
     await tap(collector, /^4 stars/);

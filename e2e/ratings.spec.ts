@@ -7,6 +7,11 @@ const button = (app: AppPage, name: string | RegExp) => app.getByRole('button', 
 const shown = (app: AppPage, testId: string) => app.getByTestId(testId).filter({ visible: true });
 const tapStars = (app: AppPage, name: string) => app.getByRole('dialog').getByRole('button', { name }).click();
 
+async function rate(app: AppPage, stars: string) {
+  await tapStars(app, stars);
+  await button(app, 'Done').click();
+}
+
 test('acceptance 9: a collector with 95 XP attends a new show, has 105 XP and becomes a Regular', async ({
   server,
   openApp,
@@ -54,7 +59,7 @@ test('from a ping to a sale, two ratings and a new title', async ({ server, open
   await button(collector, /^Charizard.*Base Set · 4\/102/).click();
   await button(collector, 'Send ping').click();
   const incoming = shown(vendor, 'incoming-ping');
-  await expect(incoming.getByRole('img', { name: 'Rookie, 5.0 stars from 3 ratings' })).toBeVisible();
+  await expect(incoming.getByRole('img', { name: 'Rookie, 5.0 stars from 1 person' })).toBeVisible();
   await Promise.all([expect(collector.getByTestId('xp-pill')).toContainText('+5 XP'), button(vendor, /^Have/).click()]);
   await expect(shown(collector, 'answer')).toContainText('Rookie · New');
   await button(collector, 'Navigate to Mint Corner').click();
@@ -71,16 +76,16 @@ test('from a ping to a sale, two ratings and a new title', async ({ server, open
 
   await button(vendor, 'Rate Sam').click();
   await expectAccessible(vendor);
-  await Promise.all([expect(vendor.getByTestId('xp-pill')).toContainText('+20 XP'), tapStars(vendor, '5 stars')]);
+  await Promise.all([expect(vendor.getByTestId('xp-pill')).toContainText('+20 XP'), rate(vendor, '5 stars')]);
   await expect(vendor.getByText('Nothing to rate')).toBeVisible();
 
   await button(collector, 'Back').click();
   await button(collector, 'Rate Mint Corner').click();
-  await tapStars(collector, '4 stars');
+  await rate(collector, '4 stars');
   await expect(vendor.getByTestId('celebration')).toContainText("You're now a Regular");
-  await expect(shown(vendor, 'standing')).toContainText(/4\.0.*1 rating/);
+  await expect(shown(vendor, 'standing')).toContainText(/4\.0.*1 person/);
   await expect(shown(collector, 'rating-prompt')).toContainText('You rated Mint Corner');
-  await expect(shown(collector, 'answer').getByRole('img', { name: /4\.0 stars from 1 rating/ })).toBeVisible();
+  await expect(shown(collector, 'answer').getByRole('img', { name: /4\.0 stars from 1 person/ })).toBeVisible();
   await button(collector, 'I got it').click();
   await expect(button(collector, 'I got it')).toBeHidden();
   await vendor.getByRole('tab', { name: 'Incoming' }).click();
@@ -116,6 +121,7 @@ test('an unrated deal is announced on For You, and at the edge of the tabs', asy
 test('a title earned offline is celebrated on return, and only once', async ({ server, openApp }) => {
   const pair = await Pair.meet(server);
   const pingIds = await pair.deals(5);
+  for (const pingId of pingIds) await pair.rate(pair.vendor, pingId, 3);
   const app = await openApp(pair.vendor, { path: 'settings' });
   await app.emulateMedia({ reducedMotion: 'no-preference' });
   await expect(shown(app, 'xp-summary')).toContainText('Level 1 · 0 XP');
@@ -137,6 +143,7 @@ test('a deal can be rated after the show ends, changed for 24 hours, and then lo
   const pair = await Pair.meet(server);
   const pingId = await pair.accept(await pair.answered(40));
   await pair.vendor.send('ping:answer', { pingId, answer: 'have', price: 55 });
+  await pair.collector.send('ping:close', { pingId, gotIt: false });
   await pair.rate(pair.vendor, pingId, 3);
   await pair.show.organizer.call(showRoutes.end, { params: { id: pair.show.id } });
 
@@ -147,14 +154,15 @@ test('a deal can be rated after the show ends, changed for 24 hours, and then lo
   await expectAccessible(app);
 
   await button(app, 'Rate Mint Corner').click();
+  await button(app, 'Skip to the stars').click();
   app.network.cut();
   await expect(app.getByText('You can rate as soon as the connection is back.')).toBeVisible();
   app.network.restore();
-  await tapStars(app, '4 stars');
+  await rate(app, '4 stars');
   await app.getByRole('radio', { name: 'Given' }).click();
   await expect(deal).toContainText(/2[34] h left to change your rating/);
   await button(app, 'Change rating of Mint Corner').click();
-  await tapStars(app, '2 stars');
+  await rate(app, '2 stars');
   await expect(deal.getByRole('img', { name: '2 stars' })).toBeVisible();
   expect(await xpOf(pair.vendor)).toBe(0);
 

@@ -165,7 +165,7 @@ test('a collector finds a vendor, and tells them once that they are bringing a w
   await expectAccessible(app);
   await app.getByLabel('Find a vendor or table').fill('cafe');
   await expect(app.getByRole('button', { name: /^Mint Corner Table/ })).toBeHidden();
-  await app.getByRole('button', { name: /^Slab Café/ }).click();
+  await app.getByRole('button', { name: 'Show Slab Café on the map' }).click();
   await expectCentred(app, marker(app, 'C10, selected'));
 
   await app.getByRole('tab', { name: 'Most wanted' }).click();

@@ -50,6 +50,7 @@ const collector: Tour = {
         Binders: { main: at.button(/Japanese promos/) },
       });
     },
+    VendorPage: (at, { vendor: { id } }) => at.open(`vendors/${id}`, at.button('Show on the map')),
     async Deals(at) {
       await at.open('deals', at.button(/^Rate /));
       await at.sheets(/^Rate /);
@@ -77,12 +78,15 @@ const vendor: Tour = {
       await at.see('in stock', at.button(/^Have/));
       await at.tabs({
         Inventory: { main: at.button('Lists') },
+        Today: { main: at.button(/sales as CSV/) },
         Buylist: { main: at.button(/^Remove/), sheets: ['Choose a card for slot'] },
         'My table': { main: at.text(/^Table C3/) },
         Messages: { main: at.text(/Load-out/) },
         Ratings: { main: at.button(/^Rate /) },
       });
     },
+    RateBuyers: (at) => at.open('deals/buyers', at.button(/^5 stars/)),
+    Results: (at) => at.open('results', at.button(/sales as CSV/)),
     async Inventory(at) {
       await at.open('inventory', at.button('Lists'));
       await at.sheets(/^Sold: /, /Qty \d/, 'Lists', 'Sales', 'Add a card');
@@ -112,6 +116,7 @@ const organizer: Tour = {
         Raffles: { main: at.button(/^Draw winner/) },
         Binders: { main: at.button(/Japanese promos/), sheets: ['Add a binder'] },
         Attendees: { main: at.button(/^Remove/) },
+        Report: { main: at.button('Refresh') },
       });
       await at.app.getByRole('tab', { name: 'Tables' }).click();
       await at.button('Add row').click();

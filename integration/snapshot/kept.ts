@@ -59,6 +59,12 @@ export const QUERIES: Record<string, ReturnType<typeof keptBy>> = {
   earlierOffers: keptBy(['vendor'], ofShow),
   buylist: keptBy(VENDORS, ofShow),
   bringing: keptBy(COLLECTORS, ofShow),
+  vendorPage: keptBy(VISITORS, ({ showId: id, vendorId }) => [{ params: { id, vendorId } }]),
+  missingCopies: keptBy(['vendor']),
+  vendorShows: keptBy(['vendor', 'stranger']),
+  vendorDay: keptBy(VENDORS, ofShowWith({})),
+  lacked: keptBy([]),
+  showReport: keptBy([]),
   dealStanding: keptBy(TRADERS),
   dealsOfPing: keptBy(TRADERS, (w) => [{ params: { id: w.pingId } }]),
   dealList: keptBy(TRADERS, () =>
@@ -158,5 +164,8 @@ export const NOT_KEPT: Record<string, string> = {
   'GET /inventory/items': 'for other clients',
   'GET /shows/:id/roster.csv': 'a file to save',
   'GET /shows/:id/vendors': 'for other clients',
+  'GET /shows/:id/lacked': 'it says when it was read, and has Refresh',
+  'GET /shows/:id/report': 'it says when it was read, and has Refresh',
+  'GET /shows/:id/sales.csv': 'a file to save',
   'GET /shows/:id/poster': 'a page to print',
 };

@@ -59,6 +59,8 @@ const trading = [
   step('vendor', 'PUT /deals/:id/sale', on('dealId', { sold: true, price: 11 })),
   step('vendor', 'PUT /deals/:id/sale', on('dealId', { sold: false })),
   step('collector', 'PUT /deals/:id/rating', on('dealId', { stars: 4 })),
+  step('collector', 'PUT /deals/:id/outcome', on('dealId', { outcome: 'notThere' })),
+  step('vendor', 'POST /inventory/missing/confirm', ({ itemId }) => ({ body: { itemIds: [itemId] } })),
   step('vendor', 'ping:answer', ({ pingId }) => ({ pingId, answer: 'have', price: 12 })),
   step('otherCollector', 'ping:send', aPing),
   step('vendor', 'ping:answer', newPing({ answer: 'have', price: 30 })),

@@ -17,6 +17,9 @@ export type StackParams = {
   ShowMap: { vendorId?: string; tableId?: string; pingId?: string; sells?: Ware } | undefined;
   Inventory: undefined;
   Deals: { list?: DealListName } | undefined;
+  VendorPage: { vendorId: string };
+  RateBuyers: undefined;
+  Results: undefined;
   Xp: undefined;
   Inbox: undefined;
   About: undefined;

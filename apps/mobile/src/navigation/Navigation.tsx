@@ -47,6 +47,9 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="ShowMap" component={inner.ShowMapScreen} />
         <Stack.Screen name="Inventory" component={inner.InventoryScreen} />
         <Stack.Screen name="Deals" component={inner.DealsScreen} />
+        <Stack.Screen name="VendorPage" component={inner.VendorPageScreen} />
+        <Stack.Screen name="RateBuyers" component={inner.RateBuyersScreen} />
+        <Stack.Screen name="Results" component={inner.ResultsScreen} />
         <Stack.Screen name="Xp" component={inner.XpScreen} />
         <Stack.Screen name="Inbox" component={inner.InboxScreen} />
         <Stack.Screen name="About" component={inner.AboutScreen} />

@@ -8,6 +8,7 @@ import { BindersTab } from '../features/organizer/binders/BindersTab';
 import { AttendeesTab } from '../features/organizer/overview/AttendeesTab';
 import { OverviewTab } from '../features/organizer/overview/OverviewTab';
 import { RafflesTab } from '../features/organizer/raffles/RafflesTab';
+import { ReportTab } from '../features/organizer/report/ReportTab';
 import { VendorsTab } from '../features/organizer/roster/VendorsTab';
 import { PHASE_TONES } from '../features/shared/shows/ShowCard';
 import { showDates } from '../features/shared/shows/showWords';
@@ -27,6 +28,7 @@ const TABS = {
   raffles: RafflesTab,
   binders: BindersTab,
   attendees: AttendeesTab,
+  report: ReportTab,
 } satisfies Record<string, ComponentType<{ showId: string }>>;
 const TAB_KEYS = Object.keys(TABS) as (keyof typeof TABS)[];
 

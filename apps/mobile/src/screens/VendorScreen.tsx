@@ -6,6 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { Page, Stack, TabStrip } from '../components/ui';
 import { BuylistTab } from '../features/vendor/buylist/BuylistTab';
 import { RatingsTab } from '../features/shared/deals/RatingsTab';
+import { TodayTab } from '../features/vendor/day/TodayTab';
 import { MessagesTab } from '../features/vendor/messages/MessagesTab';
 import { IncomingTab } from '../features/vendor/incoming/IncomingTab';
 import { InventoryTab } from '../features/vendor/inventory/InventoryTab';
@@ -23,7 +24,7 @@ import type { RootState } from '../store/types';
 
 interface VendorTab {
   /** The screen's `tab` parameter. */
-  key: 'incoming' | 'inventory' | 'buylist' | 'table' | 'messages' | 'ratings';
+  key: 'incoming' | 'inventory' | 'today' | 'buylist' | 'table' | 'messages' | 'ratings';
   Content: ComponentType;
   badge?: (state: RootState) => number;
 }
@@ -33,6 +34,7 @@ const INCOMING: VendorTab = { key: 'incoming', Content: IncomingTab, badge: sele
 const TABS: VendorTab[] = [
   INCOMING,
   { key: 'inventory', Content: InventoryTab },
+  { key: 'today', Content: TodayTab },
   { key: 'buylist', Content: BuylistTab },
   { key: 'table', Content: MyTableTab },
   { key: 'messages', Content: MessagesTab, badge: selectMessagesBadge },

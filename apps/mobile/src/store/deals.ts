@@ -1,5 +1,6 @@
 import type { Deal } from '@card-show/core';
 
+import { serverEvent } from './actions';
 import { dealsApi } from './endpoints/deals';
 import type { AppThunk, Listen, RootState } from './types';
 
@@ -8,7 +9,7 @@ const { endpoints, util } = dealsApi;
 const selectStanding = endpoints.dealStanding.select();
 
 /** Zero unless something on screen subscribes to the standing. */
-export const selectDealsToRateAsVendor = (state: RootState): number => selectStanding(state).data?.vendor.toRate ?? 0;
+export const selectDealsToRateAsVendor = (state: RootState): number => selectStanding(state).data?.vendor.due ?? 0;
 
 const showSavedDeal =
   (saved: Deal): AppThunk =>
@@ -24,6 +25,21 @@ const showSavedDeal =
 
 /** A save shows at once, from its reply. On a weak signal the refetch that follows can take seconds. */
 export function listenForSavedDeals(listen: Listen): void {
-  for (const { matchFulfilled } of [endpoints.rateDeal, endpoints.setSold, endpoints.setSoldOnPing])
+  for (const { matchFulfilled } of [
+    endpoints.rateDeal,
+    endpoints.setOutcome,
+    endpoints.setSold,
+    endpoints.setSoldOnPing,
+  ])
     listen({ matcher: matchFulfilled, effect: ({ payload }, { dispatch }) => dispatch(showSavedDeal(payload)) });
+}
+
+/** The vendor's day counts their answers, which travel in their own event. */
+export function listenForDaysAnswers(listen: Listen): void {
+  listen({
+    actionCreator: serverEvent('ping:answered'),
+    effect(_action, { dispatch, getState }) {
+      if (util.selectInvalidatedBy(getState(), ['vendorDay']).length > 0) dispatch(util.invalidateTags(['vendorDay']));
+    },
+  });
 }

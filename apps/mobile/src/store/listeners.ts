@@ -1,7 +1,7 @@
 import { listenForAutoAnswer } from './autoAnswer/sync';
 import { listenForChanges } from './changes';
 import { listenForQueuedCommands } from './commandQueue';
-import { listenForSavedDeals } from './deals';
+import { listenForDaysAnswers, listenForSavedDeals } from './deals';
 import { listenForPermissions } from './device';
 import { listenForMessages } from './inbox/sync';
 import { sellToWalkUp, undoWalkUpSale } from './inventory/sales';
@@ -28,6 +28,7 @@ export const listeners: ((listen: Listen) => void)[] = [
   listenForQueuedCommands([sellToWalkUp, undoWalkUpSale, acceptOffer, sayWhetherSold, changeWants]),
   listenForVendorAlerts,
   listenForSavedDeals,
+  listenForDaysAnswers,
   listenForPermissions,
   listenForSession,
 ];

@@ -2,7 +2,14 @@ import type { Reducer } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer, type MigrationManifest } from 'redux-persist';
 
 import type { Services } from '../services/types';
-import { addEndedOffers, queueAcceptances, renameArrivalTimes, inventoryAsOneList, rowsAsOneList } from './migrations';
+import {
+  addEndedOffers,
+  addPeopleToReputations,
+  inventoryAsOneList,
+  queueAcceptances,
+  renameArrivalTimes,
+  rowsAsOneList,
+} from './migrations';
 import type { RootState } from './types';
 
 interface Persistence {
@@ -29,13 +36,14 @@ export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
   incoming: {
     in: 'large',
     except: ['fetch', 'arrivedIn', 'earlyAnswers', 'changedCollectors', 'ended', 'watched', 'failure'],
+    migrations: { 2: addPeopleToReputations },
   },
   keptPlan: { in: 'large' },
-  offlineCopies: { in: 'large' },
+  offlineCopies: { in: 'large', migrations: { 2: addPeopleToReputations } },
   pingPreferences: { in: 'small' },
   searchHistory: { in: 'small' },
   searchNotices: { in: 'small' },
-  sent: { in: 'large', except: ['overtaken', 'failure'], migrations: { 2: addEndedOffers } },
+  sent: { in: 'large', except: ['overtaken', 'failure'], migrations: { 2: addEndedOffers, 3: addPeopleToReputations } },
   serverClock: { in: 'small' },
   session: { in: 'small', except: ['status'] },
   stockRows: { in: 'large', migrations: { 2: rowsAsOneList } },

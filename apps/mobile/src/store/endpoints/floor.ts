@@ -9,6 +9,7 @@ const followTableLink: WhileCached<typeof tableLinkRoutes.open> = ({ params }, {
 const floorApi = api.injectEndpoints({
   endpoints: (build) => ({
     showMap: read(build, showMapRoutes.read, ['map', 'show'], { offline: true }),
+    vendorPage: read(build, showMapRoutes.vendor, ['map', 'show']),
 
     layout: read(build, tableRoutes.layout, ['floor', 'showSettings']),
     placeTables: write(build, tableRoutes.place, ['floor']),
@@ -37,6 +38,7 @@ const floorApi = api.injectEndpoints({
 
 export const {
   useShowMapQuery,
+  useVendorPageQuery,
   useLayoutQuery,
   usePlaceTablesMutation,
   useRenameTableMutation,

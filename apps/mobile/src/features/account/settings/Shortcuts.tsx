@@ -8,6 +8,7 @@ import { useAppSelector } from '../../../hooks/store';
 import { goTo } from '../../../lib/navigate';
 import { selectBadgeCount } from '../../../store/badges';
 import { DealsRow } from '../../shared/deals/DealsRow';
+import { ResultsRow } from '../../shared/reports/ResultsRow';
 import { AccessRequestRow } from './AccessRequestRow';
 import { OrganizerRow } from './OrganizerRow';
 
@@ -26,6 +27,7 @@ export function Shortcuts(): ReactElement {
       />
       <DealsRow />
       <ItemRow icon="albums-outline" title={t('inventory')} onPress={() => goTo({ screen: 'Inventory' })} />
+      <ResultsRow />
       {hasOrganizerPortal(me) && <OrganizerRow />}
       {!me.roles.includes('organizer') && <AccessRequestRow />}
       {me.roles.includes('admin') && (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NavyHeader } from '../../../components/ui';
 import { formatCount } from '../../../lib/format';
 import { useXpStatusQuery } from '../../../store/endpoints/xp';
-import { TitleProgress } from './TitleProgress';
+import { OwnProgress } from './OwnProgress';
 
 const { dailyPingCap: cap } = XP_RULES;
 
@@ -27,7 +27,7 @@ export function XpHeader({ xp }: { xp: number }): ReactElement {
         { label: t('figures.today'), value: `${today ?? '–'} / ${cap}` },
       ]}
     >
-      <TitleProgress onNavy rank={rank} />
+      <OwnProgress onNavy rank={rank} />
     </NavyHeader>
   );
 }

@@ -2,9 +2,10 @@ import { XP_RULES, type XpEntry } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView, ItemRow, PagedList, Panel, Text } from '../../../components/ui';
+import { EmptyView, ItemRow, Notice, PagedList, Panel, Text } from '../../../components/ui';
 import { joinFacts } from '../../../lib/cardLabel';
 import { formatDayAndTime } from '../../../lib/format';
+import { useDealStandingQuery } from '../../../store/endpoints/deals';
 import { useXpHistoryInfiniteQuery } from '../../../store/endpoints/xp';
 import { REASON_ICONS, reasonFor, signedXp } from './words';
 
@@ -14,11 +15,15 @@ const EVERYTHING = {};
 export function XpHistory(): ReactElement {
   const { t } = useTranslation('xp');
   const query = useXpHistoryInfiniteQuery(EVERYTHING);
+  const hidesSome = !!useDealStandingQuery().data?.vendor.hidden;
   const hint = t('history.emptyHint', { xp: XP_RULES.awards.attendance });
   return (
     <PagedList
       testID="xp-history"
       query={query}
+      ListHeaderComponent={
+        hidesSome ? <Notice tone="accent" icon="eye-off-outline" message={t('history.hidden')} /> : null
+      }
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <Entry entry={item} />}
       empty={<EmptyView icon="sparkles-outline" title={t('history.empty')} hint={hint} />}

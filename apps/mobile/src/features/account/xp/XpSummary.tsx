@@ -7,7 +7,7 @@ import { useMe } from '../../../hooks/session';
 import { formatCount } from '../../../lib/format';
 import { goTo } from '../../../lib/navigate';
 import { Medal } from './Medal';
-import { TitleProgress } from './TitleProgress';
+import { OwnProgress } from './OwnProgress';
 
 /** Level, title and progress, leading to the XP screen. */
 export function XpSummary(): ReactElement {
@@ -25,7 +25,7 @@ export function XpSummary(): ReactElement {
         </Stack>
         <Icon name="chevron-forward" tone="soft" />
       </Inline>
-      <TitleProgress rank={rank} />
+      <OwnProgress rank={rank} />
     </Panel>
   );
 }

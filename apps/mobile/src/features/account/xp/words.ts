@@ -1,4 +1,4 @@
-import type { Rank, XpReason } from '@card-show/core';
+import type { XpReason } from '@card-show/core';
 
 import type { IconName } from '../../../components/ui';
 import { formatCount } from '../../../lib/format';
@@ -17,8 +17,3 @@ export const signedXp = (amount: number): string =>
 /** Only a lowered rating takes XP away. */
 export const reasonFor = ({ reason, amount }: { reason: XpReason; amount: number }): string =>
   i18n.t(`xp:reasons.${amount < 0 ? 'ratingLowered' : reason}`);
-
-export const wayToNext = ({ next }: Rank): string =>
-  next
-    ? i18n.t('xp:toNext', { xp: formatCount(next.missing), title: i18n.t(`xp:titles.${next.title}`) })
-    : i18n.t('xp:atTop');

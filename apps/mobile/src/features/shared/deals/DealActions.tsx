@@ -14,6 +14,7 @@ import { selectSentPing } from '../../../store/pings/sentSelectors';
 import { space } from '../../../theme';
 import { GotItButton } from '../pings/GotItButton';
 import { describeStock } from './describeDeal';
+import { OutcomeLine } from './OutcomeLine';
 import { PricePaidSheet } from './PricePaidSheet';
 import { RateButton } from './RateButton';
 import { useRatingWindow } from './useRatingWindow';
@@ -37,6 +38,7 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
   const quick = { kind: 'secondary', size: 'small', style: styles.button } as const;
   return (
     <Stack gap="sm">
+      {!sale && <OutcomeLine deal={deal} />}
       {sale && (
         <Inline spread>
           <Stack grow gap="xs">
@@ -80,7 +82,9 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
               onPress={() => setEditingPrice(true)}
             />
           )}
-          {pingLives && pingId && <GotItButton {...quick} pingId={pingId} vendorId={deal.vendorId} />}
+          {pingLives && pingId && (deal.outcome?.kind ?? 'sold') === 'sold' && (
+            <GotItButton {...quick} pingId={pingId} vendorId={deal.vendorId} />
+          )}
           {open && (
             <RateButton
               kind={deal.given.stars ? 'secondary' : 'primary'}

@@ -1,23 +1,21 @@
 import { type Deal } from '@card-show/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { askedCard, AskLine, CardLine } from '../../../components/cards';
 import { Beside, Inline, Notice, Panel, Stack, Tag, Text } from '../../../components/ui';
 import { cardDetails, cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatDayAndTime, formatMoney } from '../../../lib/format';
 import { askDetails, tableLabel } from '../../../lib/pingLabel';
-import { space } from '../../../theme';
-import { ReputationLabel } from '../reputation/ReputationLabel';
+import { RecordLine } from '../reputation/RecordLine';
 import { DealActions } from './DealActions';
 import { describeOffer } from './describeDeal';
-import { Stars } from './Stars';
+import { Verdicts } from './Verdicts';
 
 export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (deal: Deal) => void }): ReactElement {
   const { t } = useTranslation('deals');
   const { deal } = props;
-  const { partner, lines, price, show, table, given, receivedStars } = deal;
+  const { partner, lines, price, show, table } = deal;
   return (
     <Panel testID="deal">
       <Beside
@@ -33,7 +31,7 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
             <Text size="heading">{partner.name}</Text>
             <OnTheWay deal={deal} />
           </Inline>
-          <ReputationLabel reputation={partner.reputation} />
+          <RecordLine record={partner} />
         </Stack>
       </Beside>
       <Stack gap="sm">
@@ -59,37 +57,16 @@ export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (dea
         </Text>
       </Stack>
       <Notice tone="caution" icon="swap-horizontal" message={describeOffer(deal)} />
-      {!!(given.stars ?? receivedStars) && (
-        <Inline wrap gap="xl" style={styles.verdicts}>
-          <Verdict label={t('youGave')} stars={given.stars} />
-          <Verdict label={t('theyGave')} stars={receivedStars} />
-        </Inline>
-      )}
+      <Verdicts deal={deal} />
       {/* The key keeps a spinner from following a recycled row to another deal. */}
       <DealActions key={deal.id} {...props} />
     </Panel>
   );
 });
 
-/** Shown to the vendor until either side has rated. */
+/** Shown to the vendor until the deal is over. */
 function OnTheWay({ deal }: { deal: Deal }): ReactElement | null {
   const { t } = useTranslation('deals');
-  const isComing = deal.lines.some(({ offer }) => offer.onTheWay) && !deal.given.stars && !deal.receivedStars;
+  const isComing = deal.lines.some(({ offer }) => offer.onTheWay) && !deal.over;
   return deal.role === 'vendor' && isComing ? <Tag tone="accent" icon="walk" label={t('onTheWay')} /> : null;
 }
-
-function Verdict({ label, stars }: { label: string; stars: number | null }): ReactElement | null {
-  if (stars === null) return null;
-  return (
-    <Stack gap="xs">
-      <Text size="fine" tone="soft">
-        {label}
-      </Text>
-      <Stars stars={stars} />
-    </Stack>
-  );
-}
-
-const styles = StyleSheet.create({
-  verdicts: { rowGap: space.sm },
-});

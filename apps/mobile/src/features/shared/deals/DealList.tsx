@@ -2,24 +2,25 @@ import { dealListSchema, RATING_RULES, type Deal, type DealListName, type ShowRo
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView, ChoiceRow, PagedList, Stack } from '../../../components/ui';
+import { ChoiceRow, EmptyView, Notice, PagedList, Stack } from '../../../components/ui';
 import { useInView } from '../../../hooks/inView';
 import { useDealListInfiniteQuery, useDealStandingQuery } from '../../../store/endpoints/deals';
+import { RatingsPanel } from '../reputation/RatingsPanel';
 import { DealCard } from './DealCard';
-import { StandingPanel } from './StandingPanel';
+import { RateBuyersButton } from './RateBuyersButton';
 import { StarSheet } from './StarSheet';
 
 /** A person's standing and deals in one role. It scrolls by itself. */
-export function DealList({ role }: { role: ShowRole }): ReactElement {
+export function DealList({ role, first = 'toRate' }: { role: ShowRole; first?: DealListName }): ReactElement {
   const { t } = useTranslation('deals');
-  const [list, setList] = useState<DealListName>('toRate');
+  const [list, setList] = useState(first);
   // The sheet lives here because a deal leaves "To rate" the moment that it is rated.
   const [rating, setRating] = useState<Deal>();
   useInView('dealPartners');
   const standing = useDealStandingQuery().data?.[role];
   const query = useDealListInfiniteQuery({ role, list });
 
-  const waiting = standing?.toRate ?? 0;
+  const waiting = standing?.due ?? 0;
   const number = waiting < RATING_RULES.maxCounted ? waiting : `${RATING_RULES.maxCounted - 1}+`;
   const options = dealListSchema.options.map((value) => {
     const label = t(`lists.${value}`);
@@ -36,7 +37,13 @@ export function DealList({ role }: { role: ShowRole }): ReactElement {
         empty={<EmptyView icon="star-outline" title={t(`empty.${list}`)} hint={t(`empty.${role}`)} />}
         ListHeaderComponent={
           <Stack gap="sm">
-            {standing && <StandingPanel role={role} standing={standing} />}
+            {standing && (standing.hidden === 0 || standing.reputation.count > 0) && (
+              <RatingsPanel record={standing} label={t('standing.yours')} unrated={t(`standing.unrated.${role}`)} />
+            )}
+            {!!standing?.hidden && (
+              <Notice tone="accent" icon="eye-off-outline" message={t('standing.hidden', { count: standing.hidden })} />
+            )}
+            {role === 'vendor' && <RateBuyersButton from={2} />}
             <ChoiceRow scroll hideLabel label={t('lists.label')} options={options} value={list} onChange={setList} />
           </Stack>
         }

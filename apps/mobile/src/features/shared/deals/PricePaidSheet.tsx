@@ -12,20 +12,18 @@ interface Props {
   currency: string;
   hint?: string;
   onSave: (price: number) => Promise<unknown>;
-  onClose: () => void;
 }
 
-/** Asks the vendor what they were paid. */
-export function PricePaidSheet({ suggested, currency, hint, onSave, onClose }: Props): ReactElement {
+export function PricePaidForm({ suggested, currency, hint, onSave }: Props): ReactElement {
   const { t } = useTranslation('deals');
   const online = useOnline();
   const [text, setText] = useState(priceText(suggested));
   const { price, error } = readTypedPrice(text, currency);
-  const save = useTask((paid: number) => onSave(paid).then(onClose), { inline: true });
+  const save = useTask(onSave, { inline: true });
   const submit = (): unknown => price != null && save.run(price);
 
   return (
-    <Sheet visible title={t('sale.askPrice')} onClose={onClose}>
+    <>
       <TextField
         selectTextOnFocus
         label={t('sale.pricePaid')}
@@ -45,6 +43,16 @@ export function PricePaidSheet({ suggested, currency, hint, onSave, onClose }: P
         disabled={!online || price == null}
         onPress={submit}
       />
+    </>
+  );
+}
+
+/** Asks the vendor what they were paid. */
+export function PricePaidSheet({ onSave, onClose, ...form }: Props & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('deals');
+  return (
+    <Sheet visible title={t('sale.askPrice')} onClose={onClose}>
+      <PricePaidForm {...form} onSave={(price) => onSave(price).then(onClose)} />
     </Sheet>
   );
 }

@@ -9,8 +9,22 @@ interface Props extends Pick<ComponentProps<typeof Button>, 'kind' | 'size' | 'g
   onRate: (deal: Deal) => void;
 }
 
+/** Until a deal is over, it asks for no stars. */
 export function RateButton({ deal, onRate, ...look }: Props): ReactElement {
   const { t } = useTranslation('deals');
+  if (!deal.over && !deal.given.stars) {
+    const spoken = t('outcome.saySpoken', { name: deal.partner.name });
+    return (
+      <Button
+        size="small"
+        {...look}
+        kind="quiet"
+        label={t('outcome.say')}
+        spoken={spoken}
+        onPress={() => onRate(deal)}
+      />
+    );
+  }
   const verb = deal.given.stars ? 'change' : 'rate';
   return (
     <Button

@@ -2,14 +2,14 @@ import type { Deal } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Inline, Notice, Panel, Stack, Text } from '../../../components/ui';
+import { Button, Inline, Notice, Panel, Stack, Text } from '../../../components/ui';
 import { useInView } from '../../../hooks/inView';
 import { useDealsOfPingQuery } from '../../../store/endpoints/deals';
-import { describeOffer } from './describeDeal';
+import { describeOffer, describeOutcome } from './describeDeal';
 import { RateButton } from './RateButton';
 import { StarSheet } from './StarSheet';
-import { Stars } from './Stars';
 import { useRatingWindow } from './useRatingWindow';
+import { Verdicts } from './Verdicts';
 
 interface Props {
   pingId: string;
@@ -17,7 +17,7 @@ interface Props {
   leading: boolean;
 }
 
-/** A line for each vendor whom the collector has set out for. It draws nothing before Navigate. */
+/** A line for each vendor whom the collector has set out for. It asks for stars only once that deal is over. */
 export function RatingPrompts({ pingId, leading }: Props): ReactElement {
   useInView('dealPartners');
   const { currentData } = useDealsOfPingQuery({ params: { id: pingId } });
@@ -41,12 +41,27 @@ function Prompt({
   const { open } = useRatingWindow(deal);
   const { stars } = deal.given;
   if (!open && !stars) return null;
+  const { name } = deal.partner;
+  const outcome = describeOutcome(deal);
+  const offerNews = !outcome && <Notice tone="caution" icon="swap-horizontal" message={describeOffer(deal)} />;
+  if (!deal.over && !stars) {
+    return (
+      <>
+        {offerNews}
+        <Button kind="quiet" size="small" label={t('outcome.notBought', { name })} onPress={() => onRate(deal)} />
+      </>
+    );
+  }
   return (
     <Panel testID="rating-prompt" gap="sm">
       <Inline>
         <Stack gap="xs" grow>
-          <Text>{t(stars ? 'prompt.rated' : 'prompt.ask', { name: deal.partner.name })}</Text>
-          {!!stars && <Stars stars={stars} />}
+          <Text>{t(stars ? 'prompt.rated' : 'prompt.ask', { name })}</Text>
+          {!!outcome && (
+            <Text size="detail" tone="soft">
+              {outcome}
+            </Text>
+          )}
         </Stack>
         {open && (
           <RateButton
@@ -57,7 +72,8 @@ function Prompt({
           />
         )}
       </Inline>
-      <Notice tone="caution" icon="swap-horizontal" message={describeOffer(deal)} />
+      {offerNews}
+      <Verdicts deal={deal} />
     </Panel>
   );
 }

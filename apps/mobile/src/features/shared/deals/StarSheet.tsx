@@ -1,87 +1,87 @@
-import { RATING_RULES, type Deal } from '@card-show/core';
+import { reasonsFor, type Deal } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Notice, Sheet, showToast, Tappable, Text } from '../../../components/ui';
+import { Button, ChoiceRow, Notice, Sheet, Text } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
-import { useTask } from '../../../hooks/useTask';
-import { cardTitle, joinFacts } from '../../../lib/cardLabel';
-import { formatMoney } from '../../../lib/format';
-import { useRateDealMutation } from '../../../store/endpoints/deals';
-import { colors, PRESSED_OPACITY, radii, sizes, space } from '../../../theme';
-import { Star } from './Stars';
+import { joinFacts } from '../../../lib/cardLabel';
+import { describeCards, describeOutcome } from './describeDeal';
+import { OutcomeChoices } from './OutcomeChoices';
+import { StarPicker } from './StarPicker';
+import { useRating } from './useRating';
 import { useRatingWindow } from './useRatingWindow';
+import { Verdict } from './Verdicts';
 
 interface Props {
   deal: Deal;
+  onSaved?: (deal: Deal) => void;
   onClose: () => void;
 }
 
-/** A tap on a star saves the rating and closes the sheet. */
-export function StarSheet({ deal, onClose }: Props): ReactElement {
+/** Asks how a deal went, unless that is known, then for stars, and then for reasons. Each tap saves. */
+export function StarSheet({ deal: opened, onSaved, onClose }: Props): ReactElement {
   const { t } = useTranslation('deals');
-  const { id, partner, price, given } = deal;
-  const { name } = partner;
+  const [deal, setDeal] = useState(opened);
+  const [skipped, setSkipped] = useState(false);
   const online = useOnline();
-  const { open, words } = useRatingWindow(deal);
-  const [rate] = useRateDealMutation();
-  const [tapped, setTapped] = useState(0);
-
-  const save = useTask(
-    async (stars: number) => {
-      setTapped(stars);
-      await rate({ params: { id }, body: { stars } }).unwrap();
-      onClose();
-      showToast(t('sheet.saved', { name, stars: t('stars', { count: stars }) }), { tone: 'good' });
-    },
-    { inline: true },
-  );
-  const lit = save.busy ? tapped : (given.stars ?? 0);
-  const disabled = !open || !online;
-
+  const asksOutcome = !deal.outcome && !deal.given.stars && !skipped;
+  function show(saved: Deal): void {
+    setDeal(saved);
+    onSaved?.(saved);
+  }
   return (
-    <Sheet visible title={t('rateName', { name })} onClose={onClose}>
-      <Text tone="soft">
-        {joinFacts(cardTitle(deal.card), price !== null && formatMoney(price, deal.show.currency))}
+    <Sheet visible title={t(asksOutcome ? 'outcome.ask' : 'rateName', { name: deal.partner.name })} onClose={onClose}>
+      <Text tone="soft" numberOfLines={3}>
+        {joinFacts(describeOutcome(deal), describeCards(deal))}
       </Text>
-      <View style={styles.stars}>
-        {RATING_RULES.stars.map((stars) => (
-          <Tappable
-            key={stars}
-            role="button"
-            aria-label={t('stars', { count: stars })}
-            aria-busy={save.busy}
-            disabled={disabled}
-            onPress={() => save.run(stars)}
-            style={({ pressed }) => [styles.star, pressed && styles.pressed, disabled && styles.disabled]}
-          >
-            <Star filled={stars <= lit} size={40} />
-            <Text size="fine" tone="soft" maxFontSizeMultiplier={1.3}>
-              {t(`meanings.of${stars}`)}
-            </Text>
-          </Tappable>
-        ))}
-      </View>
-      <Notice message={save.problem?.message} />
       {!online && <Notice tone="caution" message={t('sheet.offline')} />}
-      <Text size="detail" tone="soft" centered>
-        {given.stars || !open ? words : t('sheet.hint')}
-      </Text>
+      {asksOutcome ? (
+        <OutcomeChoices deal={deal} onSaved={show} />
+      ) : (
+        <StarsAndReasons deal={deal} onSaved={show} onDone={onClose} />
+      )}
+      {asksOutcome && deal.over && <Button kind="quiet" label={t('outcome.skip')} onPress={() => setSkipped(true)} />}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  stars: { flexDirection: 'row' },
-  star: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    minHeight: sizes.answerButton,
-    borderRadius: radii.control,
-  },
-  pressed: { backgroundColor: colors.tint },
-  disabled: { opacity: PRESSED_OPACITY },
-});
+function StarsAndReasons({
+  deal,
+  onSaved,
+  onDone,
+}: {
+  deal: Deal;
+  onSaved: (deal: Deal) => void;
+  onDone: () => void;
+}): ReactElement {
+  const { t } = useTranslation('deals');
+  const { stars, reasons, disabled, problem, rate } = useRating(deal, onSaved);
+  const { open, words } = useRatingWindow(deal);
+  return (
+    <>
+      <StarPicker name={deal.partner.name} stars={stars} disabled={disabled} onPick={rate} />
+      <Notice message={problem?.message} />
+      {!!stars && !disabled && (
+        <ChoiceRow
+          label={t('reasons.label')}
+          options={reasonsFor(deal.role, stars).map((value) => ({ value, label: t(`reasons.${value}`) }))}
+          value={reasons}
+          onChange={(tapped) =>
+            rate(stars, reasons.includes(tapped) ? reasons.filter((reason) => reason !== tapped) : [...reasons, tapped])
+          }
+        />
+      )}
+      <Verdict label={t('theyGave')} stars={deal.receivedStars} reasons={deal.receivedReasons} />
+      <Text size="detail" tone="soft" centered>
+        {deal.given.stars || !open ? words : t('sheet.hint')}
+      </Text>
+      {!!stars && (
+        <Button
+          label={t('sheet.done')}
+          busy={stars !== deal.given.stars || reasons !== deal.givenReasons}
+          onPress={onDone}
+        />
+      )}
+    </>
+  );
+}

@@ -18,6 +18,20 @@ export function describeOffer({ role, price, offer, lines, takenBack, pingClosed
   return i18n.t(`deals:offer.repriced.${role}`, { price: formatMoney(offer.price, show.currency) });
 }
 
+export const describeCards = ({ lines }: Deal): string => lines.map(({ card }) => cardTitle(card)).join(', ');
+
+/** How it went. The other side's word is marked as theirs, unless it is a recorded sale. */
+export function describeOutcome({ outcome, role, show }: Deal): string | undefined {
+  if (!outcome) return undefined;
+  const { kind, by, price } = outcome;
+  const speaker = kind === 'sold' && by === 'vendor' ? role : by;
+  const word =
+    price === null
+      ? i18n.t(`deals:outcome.${speaker}.${kind}`)
+      : i18n.t(`deals:outcome.${speaker}.soldFor`, { price: formatMoney(price, show.currency) });
+  return speaker === role ? word : i18n.t('deals:outcome.theirs', { word });
+}
+
 /** Rounded down, so that it never promises time that isn't there. */
 const roughly = (ms: number): string =>
   ms >= HOUR

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { askedCard, AskLine } from '../../../components/cards';
-import { Beside, Icon, Inline, Panel, Stack, Tag, Text } from '../../../components/ui';
+import { Beside, Icon, Inline, Panel, Tag, Text } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { cardDetails, joinFacts } from '../../../lib/cardLabel';
 import { priceLabel, shareLabel, tableLabel } from '../../../lib/pingLabel';
 import { useNow } from '../../../lib/useNow';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { ReputationLabel } from '../reputation/ReputationLabel';
+import { VendorLink } from '../reputation/VendorLink';
 import { claimTags, listAgeLabel, wishTags, type OfferTag } from './offerTags';
 import { OfferTile } from './OfferTile';
 
@@ -44,10 +45,9 @@ export function OfferCard({ offer, ask, action, children }: Props): ReactElement
   return (
     <Panel testID="answer" gap="sm">
       <Beside top aside={asking}>
-        <Stack gap="xs">
-          <Text size="heading">{offer.businessName}</Text>
+        <VendorLink vendorId={offer.vendorId} name={offer.businessName}>
           <ReputationLabel reputation={offer.reputation} />
-        </Stack>
+        </VendorLink>
       </Beside>
       <OfferedCopy offer={offer} ask={ask}>
         {!!listedAt && <ListAge listedAt={listedAt} />}

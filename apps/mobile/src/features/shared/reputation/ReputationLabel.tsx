@@ -3,17 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, Inline, Text } from '../../../components/ui';
-import { formatCount } from '../../../lib/format';
 import { tones } from '../../../theme';
-import { formatAverage } from './average';
+import { counted, formatAverage } from './average';
 
-/** "Regular · ★ 4.8 (12)", or "Rookie · New" before the first rating. */
+/** "Regular · ★ 4.8 (12 people)", or "Rookie · New" before the first rating. */
 export function ReputationLabel({ reputation }: { reputation: Reputation }): ReactElement {
   const { t } = useTranslation('xp');
-  const { count } = reputation;
+  const people = counted('people', reputation.people);
   const title = t(`titles.${reputation.title}`);
   const average = reputation.average === null ? null : formatAverage(reputation.average);
-  const spoken = average ? t('reputation.spoken', { title, average, count }) : t('reputation.spokenUnrated', { title });
+  const spoken = average
+    ? t('reputation.spoken', { title, average, people })
+    : t('reputation.spokenUnrated', { title });
   return (
     <Inline accessible role="img" aria-label={spoken} gap="xs" wrap style={{ flexShrink: 1 }}>
       <Text size="detail" tone="soft">
@@ -22,7 +23,7 @@ export function ReputationLabel({ reputation }: { reputation: Reputation }): Rea
       {!!average && (
         <>
           <Icon name="star" size={14} color={tones.caution.mark} />
-          <Text size="detail" tone="soft">{`${average} (${formatCount(count)})`}</Text>
+          <Text size="detail" tone="soft">{`${average} (${people})`}</Text>
         </>
       )}
     </Inline>

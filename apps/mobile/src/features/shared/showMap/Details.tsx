@@ -59,7 +59,7 @@ export function HeadingDetails({
   const { t } = useTranslation('floor');
   const currency = useAppSelector(selectCurrency);
   const { vendor, offer, label, caution } = heading;
-  const known = vendor ?? (offer && { ...offer, tables: label ? [label] : [] });
+  const known = vendor ?? (offer && { ...offer, id: offer.vendorId, tables: label ? [label] : [] });
   return (
     <>
       <Notice tone="caution" icon="information-circle-outline" message={caution} />

@@ -2,7 +2,7 @@ import type { MapVendor } from '@card-show/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView, Divider, Icon, IconButton, Panel } from '../../../components/ui';
+import { Divider, EmptyView, IconButton, Panel } from '../../../components/ui';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
 import { sellsLine } from '../directory/wareWords';
 import { SearchList } from '../floorPlan/SearchList';
@@ -18,14 +18,21 @@ const idOf = ({ id }: MapVendor): string => id;
 
 const vendorText = (vendor: MapVendor): string => `${boothText(vendor)} ${sellsLine(vendor.sells)}`;
 
+function ListedVendor({ vendor, onChoose }: Pick<Props, 'onChoose'> & { vendor: MapVendor }): ReactElement {
+  const { t } = useTranslation('floor');
+  const label = t('wanted.showTable', { name: vendor.businessName });
+  const locate = <IconButton icon="map-outline" tone="accent" label={label} onPress={() => onChoose(vendor)} />;
+  return <VendorLine vendor={vendor} trailing={locate} />;
+}
+
 export function VendorList({ vendors, onChoose, filter }: Props & { filter?: ReactElement }): ReactElement {
   const { t } = useTranslation('floor');
   const empty = <EmptyView icon="storefront-outline" title={t('map.noVendors')} hint={t('map.noVendorsHint')} />;
   return (
     <SearchList label={t('findVendor')} items={vendors} textOf={vendorText} header={filter} keyOf={idOf} empty={empty}>
       {(vendor) => (
-        <Panel onPress={() => onChoose(vendor)}>
-          <VendorLine vendor={vendor} trailing={<Icon name="chevron-forward" tone="soft" />} />
+        <Panel>
+          <ListedVendor vendor={vendor} onChoose={onChoose} />
         </Panel>
       )}
     </SearchList>
@@ -41,17 +48,13 @@ export function MostWanted({ showId, vendors, onChoose }: Props & { showId: stri
   const empty = <EmptyView icon="flame-outline" title={t('wanted.none')} hint={t('wanted.noneHint')} />;
   return (
     <SearchList label={t('wanted.find')} items={buyers} textOf={wantsText} keyOf={idOf} empty={empty}>
-      {(vendor) => {
-        const label = t('wanted.showTable', { name: vendor.businessName });
-        const locate = <IconButton icon="map-outline" tone="accent" label={label} onPress={() => onChoose(vendor)} />;
-        return (
-          <Panel>
-            <VendorLine vendor={vendor} trailing={locate} />
-            <Divider />
-            <WantedList showId={showId} vendor={vendor} />
-          </Panel>
-        );
-      }}
+      {(vendor) => (
+        <Panel>
+          <ListedVendor vendor={vendor} onChoose={onChoose} />
+          <Divider />
+          <WantedList showId={showId} vendor={vendor} />
+        </Panel>
+      )}
     </SearchList>
   );
 }

@@ -7,9 +7,10 @@ import { space } from '../../../theme';
 import { sellsLine } from '../directory/wareWords';
 import { tablesLine } from '../floorPlan/words';
 import { ReputationLabel } from '../reputation/ReputationLabel';
+import { VendorLink } from '../reputation/VendorLink';
 import { WantedRow } from './WantedRow';
 
-type Named = Pick<MapVendor, 'businessName' | 'tables' | 'reputation' | 'absent' | 'sells'>;
+type Named = Pick<MapVendor, 'id' | 'businessName' | 'tables' | 'reputation' | 'absent' | 'sells'>;
 
 const FACTS = { columnGap: space.md, rowGap: 0 };
 
@@ -17,20 +18,21 @@ export function VendorLine({ vendor, trailing }: { vendor: Named; trailing?: Rea
   const { t } = useTranslation('directory');
   return (
     <Inline>
-      <Stack gap="xs" grow>
-        <Text size="heading">{vendor.businessName}</Text>
-        <Inline wrap style={FACTS}>
-          <Text size="detail" medium tone={vendor.tables.length > 0 ? 'accent' : 'soft'}>
-            {tablesLine(vendor.tables)}
-          </Text>
-          {vendor.reputation && <ReputationLabel reputation={vendor.reputation} />}
-          {vendor.absent && (
-            <Text size="detail" tone="soft">
-              {t('absent')}
+      <Stack grow>
+        <VendorLink vendorId={vendor.id} name={vendor.businessName}>
+          <Inline wrap style={FACTS}>
+            <Text size="detail" medium tone={vendor.tables.length > 0 ? 'accent' : 'soft'}>
+              {tablesLine(vendor.tables)}
             </Text>
-          )}
-        </Inline>
-        {!!vendor.sells?.length && <Text size="detail">{sellsLine(vendor.sells)}</Text>}
+            {vendor.reputation && <ReputationLabel reputation={vendor.reputation} />}
+            {vendor.absent && (
+              <Text size="detail" tone="soft">
+                {t('absent')}
+              </Text>
+            )}
+          </Inline>
+          {!!vendor.sells?.length && <Text size="detail">{sellsLine(vendor.sells)}</Text>}
+        </VendorLink>
       </Stack>
       {trailing}
     </Inline>

@@ -21,6 +21,7 @@ import { describeOffer } from '../../shared/deals/describeDeal';
 import { PricePaidSheet } from '../../shared/deals/PricePaidSheet';
 import { OfferTags } from '../../shared/offers/OfferCard';
 import { claimTags } from '../../shared/offers/offerTags';
+import { RecordLine } from '../../shared/reputation/RecordLine';
 import { HoldButton } from './HoldButton';
 
 const AT_FIRST = 4;
@@ -75,6 +76,7 @@ function Visit({ deal }: { deal: Deal }): ReactElement {
       <Beside aside={aside}>
         <Text size="heading">{t(gotIt ? 'visit.soldTo' : waiting, { name })}</Text>
       </Beside>
+      <RecordLine record={deal.partner} />
       {deal.lines.map((line) => (
         <VisitLine key={line.offer.offerId} line={line} currency={deal.show.currency} />
       ))}

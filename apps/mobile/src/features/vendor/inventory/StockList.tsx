@@ -11,6 +11,7 @@ import { AddCardButton } from './AddCard';
 import { ChooseFileButton } from './FileButtons';
 import { ItemSheet, type OpenItem } from './ItemSheet';
 import { ListsButton } from './Lists';
+import { MissingCopies } from './MissingCopies';
 import { SalesButton, StockSummary } from './Sales';
 import { StockRow } from './StockRow';
 import { findInStock, prepareSearch, type ItemInList } from './stockSearch';
@@ -49,6 +50,7 @@ export function StockList({ lists }: { lists: HeldList[] }): ReactElement {
             </Inline>
             <SearchField label={t('search')} value={text} onChangeText={setText} />
             <StockSummary lists={lists} lastSaleId={sold.lastSaleId} />
+            {!text && <MissingCopies lists={lists} />}
           </Stack>
         }
         ListHeaderComponentStyle={styles.header}

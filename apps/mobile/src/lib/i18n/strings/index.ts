@@ -11,6 +11,7 @@ import { offers } from './offers';
 import { organizer } from './organizer';
 import { pings } from './pings';
 import { raffles } from './raffles';
+import { reports } from './reports';
 import { search } from './search';
 import { settings } from './settings';
 import { shows } from './shows';
@@ -34,6 +35,7 @@ export const strings = {
   organizer,
   pings,
   raffles,
+  reports,
   search,
   settings,
   shows,

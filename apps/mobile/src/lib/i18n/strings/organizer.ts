@@ -14,6 +14,7 @@ export const organizer = {
     binders: 'Binders',
     messages: 'Messages',
     raffles: 'Raffles',
+    report: 'Report',
   },
   overview: {
     draft: 'Only you can see this draft',

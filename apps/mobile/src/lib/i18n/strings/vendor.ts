@@ -2,6 +2,7 @@ export const vendor = {
   tabs: {
     incoming: 'Incoming',
     inventory: 'Inventory',
+    today: 'Today',
     buylist: 'Buylist',
     table: 'My table',
     messages: 'Messages',

@@ -1,4 +1,4 @@
-import { RATING_RULES, type ShowRole, type Standing } from '@card-show/core';
+import { RATING_RULES, type TrackRecord } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,17 +6,24 @@ import { StyleSheet, View } from 'react-native';
 import { Inline, Panel, Stack, Text } from '../../../components/ui';
 import { formatCount } from '../../../lib/format';
 import { space, tones } from '../../../theme';
-import { formatAverage } from '../reputation/average';
-import { Meter } from '../reputation/Meter';
+import { counted, formatAverage } from './average';
+import { Meter } from './Meter';
+import { ReasonTags } from './ReasonTags';
 import { Star } from './Stars';
 
 const BEST_FIRST = [...RATING_RULES.stars].reverse();
 
-/** The average of the ratings received in one role, with their count and spread. */
-export function StandingPanel({ role, standing }: { role: ShowRole; standing: Standing }): ReactElement {
+interface Props {
+  record: TrackRecord;
+  /** Above the average. */
+  label: string;
+  /** In its place, before the first rating. */
+  unrated: string;
+}
+
+/** An average, how many people are behind it, its spread, and the commonest reasons. */
+export function RatingsPanel({ record: { reputation, spread, reasons }, label, unrated }: Props): ReactElement {
   const { t } = useTranslation(['deals', 'xp']);
-  const { reputation, spread } = standing;
-  const ratings = (count: number): string => t('standing.count', { count, number: formatCount(count) });
 
   if (reputation.average === null) {
     return (
@@ -26,7 +33,7 @@ export function StandingPanel({ role, standing }: { role: ShowRole; standing: St
           <Stack gap="xs" grow>
             <Text size="heading">{t('xp:reputation.unrated')}</Text>
             <Text size="detail" tone="soft">
-              {t(`standing.unrated.${role}`)}
+              {unrated}
             </Text>
           </Stack>
         </Inline>
@@ -38,26 +45,34 @@ export function StandingPanel({ role, standing }: { role: ShowRole; standing: St
       <Inline gap="xl" wrap style={styles.both}>
         <View accessible>
           <Text size="fine" tone="soft">
-            {t('standing.yours')}
+            {label}
           </Text>
           <Inline gap="xs">
             <Text size="headline">{formatAverage(reputation.average)}</Text>
             <Star filled size={22} />
           </Inline>
           <Text size="detail" tone="soft">
-            {ratings(reputation.count)}
+            {counted('people', reputation.people)}
           </Text>
+          {reputation.count > reputation.people && (
+            <Text size="fine" tone="soft">
+              {counted('ratings', reputation.count)}
+            </Text>
+          )}
         </View>
         <View style={styles.spread}>
           {BEST_FIRST.map((stars) => {
             const count = spread[stars - 1] ?? 0;
-            const spoken = t('standing.bar', { stars: t('stars', { count: stars }), ratings: ratings(count) });
+            const spoken = t('xp:reputation.bar', {
+              stars: t('stars', { count: stars }),
+              people: counted('people', count),
+            });
             return (
               <Inline key={stars} accessible role="img" aria-label={spoken}>
                 <Text size="fine" tone="soft" style={styles.digits}>
                   {stars}
                 </Text>
-                <Meter share={count / reputation.count} color={tones.caution.mark} style={styles.bar} />
+                <Meter share={count / reputation.people} color={tones.caution.mark} style={styles.bar} />
                 <Text size="fine" tone="soft" style={[styles.digits, styles.count]}>
                   {formatCount(count)}
                 </Text>
@@ -66,6 +81,7 @@ export function StandingPanel({ role, standing }: { role: ShowRole; standing: St
           })}
         </View>
       </Inline>
+      <ReasonTags reasons={reasons} />
     </Panel>
   );
 }

@@ -3,12 +3,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Stack, Text } from '../../../components/ui';
+import { joinFacts } from '../../../lib/cardLabel';
+import { formatCount } from '../../../lib/format';
 import { colors } from '../../../theme';
-import { Meter } from '../../shared/reputation/Meter';
-import { wayToNext } from './words';
+import { counted } from './average';
+import { Meter } from './Meter';
 
-export function TitleProgress({ rank, onNavy }: { rank: Rank; onNavy?: boolean }): ReactElement {
+/** `people` is how many have rated the title's holder. */
+export function TitleProgress({
+  rank,
+  people,
+  onNavy,
+}: {
+  rank: Rank;
+  people?: number;
+  onNavy?: boolean;
+}): ReactElement {
   const { t } = useTranslation('xp');
+  const { next } = rank;
+  const wayToNext = next
+    ? t('toNext', { xp: formatCount(next.missing), title: t(`titles.${next.title}`) })
+    : t('atTop');
   return (
     <Stack gap="sm">
       <Meter
@@ -21,7 +36,7 @@ export function TitleProgress({ rank, onNavy }: { rank: Rank; onNavy?: boolean }
         {...(onNavy && { color: colors.navySoft, track: colors.navyRaised })}
       />
       <Text size="detail" tone={onNavy ? 'navySoft' : 'soft'}>
-        {wayToNext(rank)}
+        {joinFacts(wayToNext, !!people && t('reputation.ratedBy', { people: counted('people', people) }))}
       </Text>
     </Stack>
   );
