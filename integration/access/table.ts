@@ -48,6 +48,7 @@ const onOpenOffer = (id: keyof World, body?: object) => async (w: World) => {
 export const TABLE: Record<string, Rule> = {
   'GET /health': rule(ANYONE),
   'POST /auth/request-code': rule(ANYONE, () => ({ body: login })),
+  'GET /auth/code-requests/:id': rule(ANYONE, () => ({ params: { id: randomUUID() } })),
   'POST /auth/verify': rule(ANYONE, () => ({ body: login })),
   'GET /me': rule(SIGNED_IN),
   'PATCH /me': rule(SIGNED_IN, () => ({ body: { displayName: 'Renamed' } })),

@@ -157,6 +157,7 @@ export const SLICES: Record<string, Slice> = {
 /** The GET routes of which no phone here keeps a copy, and why. */
 export const NOT_KEPT: Record<string, string> = {
   'GET /health': 'for operators',
+  'GET /auth/code-requests/:id': 'asked again and again, before there is a socket',
   'GET /images/:id': 'an image never changes',
   'GET /photos/:id': 'a photo never changes',
   'GET /pings/:id/copies': 'fetched for one choice',

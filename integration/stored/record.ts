@@ -80,7 +80,7 @@ async function record(server: TestServer): Promise<Release> {
   const door = { email: 'late@example.com', code: world.code, passcode: 'tables-open' };
   const vendors = [{ email: door.email, businessName: 'Late Arrivals' }];
   await organizer.call(rosterRoutes.add, { params: { id: world.showId }, body: { vendors } });
-  await emailedCodes(async () => {}).issue(server.ctx, door.email);
+  await emailedCodes(async () => {}).issue(server.ctx, door.email, []);
   const devices = {
     collector: await recordDevice(collector, world.card, (state) => selectSentPings(state).length > 0),
     vendor: await recordDevice(

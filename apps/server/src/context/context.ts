@@ -1,4 +1,4 @@
-import type { IsoTime, Role } from '@card-show/core';
+import type { CodeRequest, IsoTime, Role } from '@card-show/core';
 import type { Logger } from 'pino';
 
 import type { Db } from '../db/database';
@@ -23,7 +23,8 @@ export interface Transaction {
 
 /** How one-time codes are given out and checked. */
 export interface SignInCodes {
-  issue(ctx: Context, email: string): Promise<void>;
+  /** `asker` tells those who ask apart, from the widest sign to the narrowest, so that they can take turns. */
+  issue(ctx: Context, email: string, asker: readonly string[]): Promise<CodeRequest>;
   redeem(ctx: Context, email: string, code: string): Promise<boolean>;
 }
 

@@ -66,6 +66,10 @@ export async function findSpentKeys({ db, now }: DbAndClock, keys: string[], { l
   return spent.map(({ key }) => key);
 }
 
+export async function forgetAttempts(db: Db, keys: string[]): Promise<void> {
+  await db.delete(throttles).where(isAnyOf(throttles.key, keys));
+}
+
 export async function forgetOldAttempts({ db, now }: DbAndClock): Promise<void> {
   await db.delete(throttles).where(lte(throttles.resetsAt, now()));
 }

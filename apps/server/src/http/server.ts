@@ -4,7 +4,7 @@ import helmet from 'helmet';
 
 import { authenticate } from '../domains/auth';
 import type { Context } from '../context/context';
-import { countRequest, LIMITS } from '../lib/limits';
+import { countAnonymousRequest, countRequest, LIMITS } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
 import { addEndpoint } from './api';
 import { dropStalledBodies, limitBodiesInMemory } from './bodies';
@@ -14,6 +14,9 @@ import { serveOpenApi } from './openapi';
 import { endpoints } from './routes';
 import { closePromptly } from './shutdown';
 import { serveWebApp } from './web';
+
+/** Not limited by address, or one device could shut its whole venue out. Sign-in has limits for each email. */
+const NEEDED_TO_SIGN_IN = /^\/($|app|auth\/)/;
 
 export interface HttpOptions {
   /** The exported web app. Without it, only the API is served. */
@@ -65,10 +68,13 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
   app.decorateRequest('actor', null);
   app.addHook('onRequest', async (request) => {
     // Here, since Fastify would read the body before it calls the handler.
-    if (request.is404) return countRequest(ctx, 'address', request.ip).then(noSuchRoute);
-    if (request.routeOptions.config.public) return countRequest(ctx, 'address', request.ip);
+    if (request.is404) return countAnonymousRequest(ctx, request.ip, request.socket.remotePort).then(noSuchRoute);
+    if (request.routeOptions.config.public) {
+      if (NEEDED_TO_SIGN_IN.test(request.routeOptions.url ?? '')) return;
+      return countAnonymousRequest(ctx, request.ip, request.socket.remotePort);
+    }
     request.actor = await authenticate(ctx, /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1]);
-    return countRequest(ctx, 'account', request.actor.id);
+    return countRequest(ctx, request.actor.id);
   });
   limitBodiesInMemory(app);
 

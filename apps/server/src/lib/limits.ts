@@ -1,4 +1,4 @@
-import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { oncePer } from './oncePer';
 import { Refusal } from './refusal';
@@ -18,18 +18,29 @@ export const LIMITS = {
   socketFrameBytes: 1_000_000,
   /** Requests and commands together, in each server process. */
   perAccountPerMinute: 3000,
-  /** Routes without a login only. A hall of 5,000 signs in from one Wi-Fi address. */
+  /** Without a login. A hall of 5,000 shares one Wi-Fi address, so past this only its busy connections are refused. */
   perAddressPerMinute: 60_000,
+  perConnectionPerMinute: 120,
+  /** A further sign-in ends the one that has gone unused for longest. */
+  sessionsPerAccount: 50,
+  /** Sends that were settled as not sent. Each id is kept for a day. */
+  abandonedPingsPerAccount: 200,
 } as const;
 
 const limiters = oncePer(() => ({
   account: new RateLimiterMemory({ points: LIMITS.perAccountPerMinute, duration: 60 }),
   address: new RateLimiterMemory({ points: LIMITS.perAddressPerMinute, duration: 60 }),
+  connection: new RateLimiterMemory({ points: LIMITS.perConnectionPerMinute, duration: 60 }),
 }));
 
-export async function countRequest(server: object, by: 'account' | 'address', key: string): Promise<void> {
-  const limiter = limiters(server)[by];
-  await limiter.consume(key).catch((error: unknown) => {
-    throw error instanceof RateLimiterRes ? new Refusal('RATE_LIMITED') : error;
-  });
+const isWithin = async (limiter: RateLimiterMemory, key: string): Promise<boolean> =>
+  (await limiter.penalty(key)).consumedPoints <= limiter.points;
+
+export async function countRequest(server: object, userId: string): Promise<void> {
+  if (!(await isWithin(limiters(server).account, userId))) throw new Refusal('RATE_LIMITED');
+}
+
+export async function countAnonymousRequest(server: object, address: string, port: number | undefined): Promise<void> {
+  if (await isWithin(limiters(server).address, address)) return;
+  if (!(await isWithin(limiters(server).connection, `${address} ${port}`))) throw new Refusal('RATE_LIMITED');
 }

@@ -49,7 +49,7 @@ export async function runCommand(
   payload: unknown,
 ): Promise<Acknowledgement<CommandName>> {
   try {
-    await countRequest(ctx, 'account', actor.id);
+    await countRequest(ctx, actor.id);
     if (!isCommand(name)) throw new Refusal('UNKNOWN_COMMAND');
     const parsed = commands[name].payload.safeParse(payload);
     if (!parsed.success) throw Refusal.invalid(parsed.error.issues);

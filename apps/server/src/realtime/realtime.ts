@@ -55,7 +55,7 @@ export async function startRealtime(
 
   async function identify(socket: ClientSocket): Promise<SocketData> {
     const actor = await authenticate(ctx, socket.handshake.auth.token);
-    await countRequest(ctx, 'account', actor.id);
+    await countRequest(ctx, actor.id);
     const membershipReadAt = performance.now();
     return { actor, membershipReadAt, membership: await readRoomMembership(ctx.db, actor.id) };
   }

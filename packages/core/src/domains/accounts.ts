@@ -11,7 +11,31 @@ export const roleSchema = z.enum(['collector', 'vendor', 'organizer', 'admin']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const requestCodeSchema = z.object({ email: emailField });
-export const verifyCodeSchema = z.object({ email: emailField, code: codeField('Enter the code') });
+
+/** The email's whole link may be pasted in place of its code. */
+const signInCodeField = z
+  .string()
+  .overwrite((typed) => /[?&]code=(\w+)/.exec(typed)?.[1] ?? typed)
+  .pipe(codeField('Enter the code'));
+export const verifyCodeSchema = z.object({ email: emailField, code: signInCodeField });
+export type SignInCode = z.infer<typeof verifyCodeSchema>;
+
+/** Within the app. Opening it spends nothing, so a mail scanner's visit does no harm. */
+export const signInLinkPath = ({ email, code }: SignInCode): string =>
+  `sign-in?email=${encodeURIComponent(email)}&code=${code}`;
+
+const codeRequestSchema = z.object({
+  /** Present while the email still waits for the mail server. */
+  waitingId: idField.optional(),
+});
+export type CodeRequest = z.infer<typeof codeRequestSchema>;
+
+const codeRequestStatusSchema = z.object({
+  status: z.enum(['waiting', 'sent', 'failed']),
+  reason: z.string().nullish(),
+});
+export type CodeRequestStatus = z.infer<typeof codeRequestStatusSchema>;
+
 export const profileSchema = z.object({ displayName: requiredText(40, 'Enter a name') });
 
 export const NAME_TAG_LENGTH = 4;
@@ -59,7 +83,15 @@ export const accountRoutes = {
     summary: 'Send a one-time code',
     public: true,
     body: requestCodeSchema,
-    reply: emptyReply,
+    reply: codeRequestSchema,
+  }),
+  codeRequest: route({
+    method: 'GET',
+    path: '/auth/code-requests/:id',
+    summary: 'Whether an email that had to wait has been sent',
+    public: true,
+    params: z.object({ id: idField }),
+    reply: codeRequestStatusSchema,
   }),
   verifyCode: route({
     method: 'POST',
@@ -95,7 +127,8 @@ export const accountRoutes = {
 };
 
 export const accountRefusals = {
-  MAIL_FAILED: [503, "We couldn't send the email. Check the address and try again"],
+  MAIL_BUSY: [503, 'Many people are signing in just now. Ask again in a minute'],
+  MAIL_FAILED: [503, "Our mail isn't going out just now. Try again in a minute"],
   TOO_MANY_ALERT_WORDS: [409, TOO_MANY_WORDS],
   WRONG_CODE: [401, 'That code is wrong or has expired'],
 } as const satisfies RefusalTable;

@@ -1,34 +1,25 @@
 import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 
 import { accountRoutes, showRoutes } from '@card-show/core';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { version } from '../../../../../package.json';
 import { ApiClient, CARD_SHOW, freshStorage, LISTENING, Program, type Storage } from '../../testing';
+import { startMailServer, type MailServer } from '../../testing/mailServer';
 
-const mailbox: string[] = [];
-const smtp = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  disableReverseLookup: true,
-  onRcptTo: ({ address }: any, _session: any, done: any) =>
-    done(address.startsWith('nobody') ? new Error(`No mailbox ${address}`) : undefined),
-  onData: (stream: any, _session: any, done: any) => void text(stream).then((mail) => (mailbox.push(mail), done())),
-});
+let smtp: MailServer;
 let storage: Storage;
 let settings: Record<string, string | undefined>;
 
 beforeAll(async () => {
-  await new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve));
+  smtp = await startMailServer();
   storage = await freshStorage();
   settings = {
     HOST: '127.0.0.1',
     PORT: '0',
     DATA_DIR: storage.dataDir,
     DATABASE_URL: storage.databaseUrl,
-    SMTP_URL: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    SMTP_URL: `smtp://${smtp.address}`,
     MAIL_FROM: 'Card Show <codes@example.com>',
     ADMIN_EMAIL: 'Boss@Example.com',
     PUBLIC_URL: 'https://cards.example.com/',
@@ -71,8 +62,8 @@ test('serve signs the admin in by email, logs no secrets, and leaves a database 
   const stranger = new ApiClient(await server.printed(LISTENING));
   const email = 'boss@example.com';
   await stranger.call(accountRoutes.requestCode, { body: { email } });
-  expect(mailbox).toEqual([expect.stringMatching(/From: Card Show <codes@example.com>.*To: boss@example.com/s)]);
-  const code = /code is (\d{6})/.exec(mailbox[0]!)![1]!;
+  expect(smtp.emails).toEqual([expect.stringMatching(/From: Card Show <codes@example.com>.*To: boss@example.com/s)]);
+  const code = /code is (\d{6})/.exec(smtp.emails[0]!)![1]!;
 
   for (const address of [email, 'organizer@example.com']) {
     await expect(

@@ -1,66 +1,50 @@
-import { createHash, createHmac, randomInt, randomUUID } from 'node:crypto';
+import type { Context, SignInCodes } from '../../context/context';
+import { requireAllowance } from './codeAllowance';
+import { followRequest } from './codeRequests';
+import { redeemCode } from './codes';
+import { MAIL_RULES, MailQueue, type MailRules } from './mailQueue';
+import { findUserIdsByEmail } from './queries/users';
+import { SignInEmail, type SendMail } from './signInEmail';
 
-import { addMs, DAY, MINUTE } from '@card-show/core';
+/** Real mode's codes. No reply tells who has an account. */
+export function emailedCodes(
+  sendMail: SendMail,
+  rules: Partial<MailRules> = {},
+): SignInCodes & { close(): Promise<void> } {
+  const queue = new MailQueue({ ...MAIL_RULES, ...rules });
+  /** By address. Requests that wait together share one email, which goes at the first of their turns. */
+  const unsent = new Map<string, { email?: SignInEmail }>();
 
-import type { Job, SignInCodes } from '../../context/context';
-import { spendAttempt } from '../../db/throttle';
-import { Refusal } from '../../lib/refusal';
-import { countTry, deleteCodesOf, deleteExpiredCodes, insertCode } from './queries/codes';
+  function enqueue(ctx: Context, to: string, asker: readonly string[], hasAccount: boolean): Promise<void> {
+    const shared = unsent.get(to) ?? {};
+    unsent.set(to, shared);
+    const forget = (): unknown => unsent.get(to) === shared && unsent.delete(to);
 
-export const CODE_RULES = {
-  lifetimeMs: 10 * MINUTE,
-  tries: 5,
-  requests: [
-    { limit: 5, windowMs: 10 * MINUTE },
-    { limit: 20, windowMs: DAY },
-  ],
-} as const;
+    const sendInTurn = (place: readonly string[]): Promise<void> =>
+      new Promise((resolve, reject) => {
+        const takeTurn = async (): Promise<unknown> => {
+          const isFirst = !shared.email;
+          shared.email ??= new SignInEmail(ctx, to, sendMail, queue);
+          resolve(shared.email.sent.finally(forget));
+          return isFirst && shared.email.tried;
+        };
+        queue.inTurn(place, takeTurn).catch(reject);
+      });
 
-export type SendMail = (mail: { to: string; subject: string; text: string }) => Promise<unknown>;
+    // A second place, which a flood of made-up addresses cannot crowd. The reply follows only the asker's own.
+    if (hasAccount) sendInTurn(['accounts']).catch(() => undefined);
+    return sendInTurn(asker).finally(forget);
+  }
 
-const hashOf = (id: string, code: string): string => createHmac('sha256', id).update(code).digest('base64url');
-
-/** Real mode's codes. Nothing here looks at accounts, so no reply can tell who has one. */
-export function emailedCodes(sendMail: SendMail): SignInCodes {
   return {
-    async issue(ctx, email) {
-      const key = createHash('sha256').update(email).digest('base64url');
-      for (const allowance of CODE_RULES.requests) {
-        if (await spendAttempt(ctx, `code:${allowance.windowMs}:${key}`, allowance)) continue;
-        throw new Refusal('RATE_LIMITED', 'Too many codes were sent to that address. Use the latest one, or try later');
-      }
-      const id = randomUUID();
-      // From 1, since 000000 is local mode's code.
-      const code = String(randomInt(1, 1_000_000)).padStart(6, '0');
-      const expiresAt = addMs(ctx.now(), CODE_RULES.lifetimeMs);
-      await insertCode(ctx.db, { id, email, hash: hashOf(id, code), expiresAt });
-
-      const text = `Your Card Show Trading sign-in code is ${code}.\n\nIt works once, for ten minutes. If you did not ask for it, ignore this email.\n`;
-      await sendMail({ to: email, subject: `${code} is your sign-in code`, text }).catch(
-        (error: Record<string, unknown>) => {
-          // The mail server's own words may quote the address.
-          ctx.log.error(
-            { kind: error.code, status: error.responseCode },
-            'the mail server did not take a sign-in email',
-          );
-          throw new Refusal('MAIL_FAILED');
-        },
-      );
+    async issue(ctx, email, asker) {
+      const [accounts] = await Promise.all([
+        queue.waiting > 0 ? findUserIdsByEmail(ctx.db, [email]) : [],
+        requireAllowance(ctx, email),
+      ]);
+      return followRequest(ctx, enqueue(ctx, email, asker, accounts.length > 0));
     },
-
-    // Mail can be slow, so an earlier code still works after another is asked for. A try counts against all of them.
-    async redeem(ctx, email, code) {
-      const live = await countTry(ctx.db, { email, now: ctx.now(), maxTries: CODE_RULES.tries });
-      const right = live.find(({ id, hash }) => hash === hashOf(id, code));
-      if (!right) return false;
-      const used = await deleteCodesOf(ctx.db, email);
-      return used.some(({ id }) => id === right.id);
-    },
+    redeem: redeemCode,
+    close: () => queue.close(),
   };
 }
-
-export const forgetOldCodes: Job = {
-  name: 'forget old sign-in codes',
-  everyMs: MINUTE,
-  run: (ctx) => deleteExpiredCodes(ctx.db, ctx.now()),
-};

@@ -1,5 +1,8 @@
 export { changeAlertWords } from './alertWords';
-export { emailedCodes, forgetOldCodes } from './emailedCodes';
+export { readCodeRequest } from './codeRequests';
+export { forgetOldCodes } from './codes';
+export { emailedCodes } from './emailedCodes';
+export { MAIL_RULES } from './mailQueue';
 export {
   findEmailOf,
   findEmailsOf,
@@ -20,4 +23,5 @@ export {
   signOut,
   signOutEverywhere,
 } from './sessions';
+export type { SendMail } from './signInEmail';
 export { DELETED_NAME, ensureUser, ensureUsers, forgetIdentityOf, rename } from './users';

@@ -1,4 +1,4 @@
-import type { RatingReason, Role } from '@card-show/core';
+import type { RatingReason, Role, CodeRequestStatus } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
@@ -59,8 +59,18 @@ export const signInCodes = pgTable(
     email: text().notNull(),
     /** An HMAC of the code, keyed by `id`. */
     hash: text().notNull(),
+    /** The long code of an email's link, which wrong tries do not spend. */
+    isLink: boolean().notNull().default(false),
     tries: integer().notNull().default(0),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.email)],
 );
+
+/** Requests for a code that were answered while their email still waited for the mail server. */
+export const codeRequests = pgTable('code_requests', {
+  id: uuid().primaryKey(),
+  status: text().$type<CodeRequestStatus['status']>().notNull().default('waiting'),
+  reason: text(),
+  expiresAt: instant().notNull(),
+});

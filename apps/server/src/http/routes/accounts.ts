@@ -2,11 +2,14 @@ import { accountRoutes as routes } from '@card-show/core';
 
 import { deleteAccount } from '../../workflows/deleteAccount';
 import { readMe } from '../../workflows/readMe';
-import { changeAlertWords, rename, signIn, signOut, signOutEverywhere } from '../../domains/auth';
+import { changeAlertWords, readCodeRequest, rename, signIn, signOut, signOutEverywhere } from '../../domains/auth';
 import { on } from '../api';
 
 export const accountEndpoints = [
-  on(routes.requestCode, ({ ctx, body }) => ctx.codes.issue(ctx, body.email)),
+  on(routes.requestCode, ({ ctx, body, reply: { request } }) =>
+    ctx.codes.issue(ctx, body.email, [request.ip, request.headers['user-agent'] ?? '', `${request.socket.remotePort}`]),
+  ),
+  on(routes.codeRequest, ({ ctx, params }) => readCodeRequest(ctx, params.id)),
   on(routes.verifyCode, ({ ctx, body }) => signIn(ctx, body.email, body.code)),
   on(routes.signOut, ({ ctx, actor }) => signOut(ctx, actor)),
   on(routes.signOutEverywhere, ({ ctx, actor }) => signOutEverywhere(ctx, actor)),

@@ -1,5 +1,5 @@
 import type { IsoTime } from '@card-show/core';
-import { and, arrayContains, eq, lte, or, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, gt, inArray, lte, or, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
@@ -64,6 +64,26 @@ export const findSessionsUnusedSince = (
 
 export async function deleteSessions(tx: Db, sessionIds: string[]): Promise<void> {
   await tx.delete(sessions).where(isAnyOf(sessions.id, sessionIds));
+}
+
+/** Leaves the owners of `opened` their `keep` most lately used sessions, and returns the ids of the rest. */
+export async function deleteSurplusSessions(
+  tx: Db,
+  opened: { id: string; userId: string }[],
+  keep: number,
+): Promise<string[]> {
+  const openedIds = opened.map(({ id }) => id);
+  const ownerIds = opened.map(({ userId }) => userId);
+  const isNew = isAnyOf(sessions.id, openedIds);
+  const recency = sql`row_number() over (partition by ${sessions.userId} order by ${desc(isNew)}, ${desc(sessions.lastUsedAt)})`;
+  const ranked = tx
+    .select({ id: sessions.id, recency: recency.as('recency') })
+    .from(sessions)
+    .where(isAnyOf(sessions.userId, ownerIds))
+    .as('ranked');
+  const surplus = tx.select({ id: ranked.id }).from(ranked).where(gt(ranked.recency, keep));
+  const deleted = await tx.delete(sessions).where(inArray(sessions.id, surplus)).returning({ id: sessions.id });
+  return deleted.map(({ id }) => id);
 }
 
 /** Returns their ids. */

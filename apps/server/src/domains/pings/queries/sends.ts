@@ -1,5 +1,5 @@
 import { addMs, PING_RULES, type IsoTime } from '@card-show/core';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, ne, sql } from 'drizzle-orm';
 
 import { isAnyOf, listOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
@@ -77,6 +77,9 @@ export const findSendHistories = (
     windowStart: addMs(now, -PING_RULES.windowMs),
     oldestLive: addMs(now, -PING_RULES.lifetimeMs),
   });
+
+export const countOtherAbandonedPings = (tx: Db, collectorId: string, pingId: string): Promise<number> =>
+  tx.$count(abandonedPings, and(eq(abandonedPings.collectorId, collectorId), ne(abandonedPings.pingId, pingId)));
 
 export async function insertAbandonedPing(tx: Db, row: typeof abandonedPings.$inferInsert): Promise<void> {
   await tx.insert(abandonedPings).values(row).onConflictDoNothing();
