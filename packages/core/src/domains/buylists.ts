@@ -15,7 +15,6 @@ export const ON_MY_WAY_RULES = { maxPerWindow: 20, windowMs: 10 * MINUTE, listed
 export const wantedCardSchema = cardSchema
   .pick({
     id: true,
-    category: true,
     name: true,
     nameEn: true,
     set: true,
@@ -23,7 +22,12 @@ export const wantedCardSchema = cardSchema
     rarity: true,
     language: true,
   })
-  .extend({ variant: z.string().optional(), grade: gradeSchema.optional() });
+  // A stored card may have no category.
+  .extend({
+    category: cardSchema.shape.category.optional(),
+    variant: z.string().optional(),
+    grade: gradeSchema.optional(),
+  });
 export type WantedCard = z.infer<typeof wantedCardSchema>;
 
 const buylistWishSchema = z.object({

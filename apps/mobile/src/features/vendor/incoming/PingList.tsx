@@ -32,8 +32,8 @@ interface Props {
   onWaiting: (waiting: Waiting | undefined) => void;
 }
 
-/** About a row beyond the edge of the screen. */
-const DRAW_DISTANCE = 250;
+/** Two compact rows beyond the edge of the screen. */
+const DRAW_DISTANCE = 140;
 
 const LEAD = (
   <>

@@ -1,5 +1,5 @@
 import { MINUTE, PING_RULES, SECOND, type Deal, type IncomingPing } from '@card-show/core';
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,6 +36,8 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
   const { ping, others, over, onTyping, onGone, onMore, onRate, onSplit, onShrink } = props;
   const { t } = useTranslation('vendor');
   useEffect(() => () => onGone(ping.id), [ping.id, onGone]);
+  // The list draws a new row without yielding, so the larger half follows in a render that does.
+  const isDrawn = useDeferredValue(true, false);
   const pings = pingsOf(props);
   const shared = sharedAsk(props);
   const isGroup = others.length > 0;
@@ -79,15 +81,17 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
       </Inline>
       {isComing && <OfferTags tags={claimTags(myAnswer, 'vendor')} />}
       {isGroup && <OwnWishes pings={pings} shared={shared} />}
-      <AnswerControls
-        ping={ping}
-        others={others}
-        over={over}
-        isVisit={isVisit}
-        onTyping={onTyping}
-        onRate={onRate}
-        asker={asker}
-      />
+      {isDrawn && (
+        <AnswerControls
+          ping={ping}
+          others={others}
+          over={over}
+          isVisit={isVisit}
+          onTyping={onTyping}
+          onRate={onRate}
+          asker={asker}
+        />
+      )}
     </Panel>
   );
 });
