@@ -6,7 +6,7 @@ import { buildWeb } from '../scripts/web-build';
 import { findChromium } from './support/chromium';
 
 if (findChromium()) {
-  buildWeb();
+  await buildWeb();
   const cli = createRequire(import.meta.url).resolve('@playwright/test/cli');
   const config = join(import.meta.dirname, 'playwright.config.ts');
   const args = [cli, 'test', '--config', config, ...process.argv.slice(2)];

@@ -50,6 +50,17 @@ test('sign-in spins on a silent server, times out, and can be retried', async ({
   await expect(app.getByLabel('One-time code')).toBeVisible();
 });
 
+test('a tab that was discarded while its owner read the email returns to the code', async ({ openApp }) => {
+  const app = await openApp(null);
+  await requestCode(app, 'robin@example.com');
+  await app.getByLabel('One-time code').waitFor();
+  await app.restart();
+  await enterCode(app, '000000');
+  await app.getByLabel('Display name').waitFor();
+  await app.getByRole('button', { name: 'Use another email' }).click();
+  await expect(app.getByLabel('Email', { exact: true })).toHaveValue('');
+});
+
 test('a link opened signed out is followed after sign-in', async ({ server, openApp }) => {
   const { email } = await server.person();
   const app = await openApp(null, { path: 'about' });

@@ -28,11 +28,14 @@ const pictures = [
   { name: 'mark', shape: FAN, scale: 0.8, size: 1024 },
   { name: 'mark-flat', shape: FLAT, scale: 0.85, size: 1024 },
   { name: 'notification', shape: FLAT, scale: 1.8, size: 96 },
+  { folder: 'public', name: 'icon-192', shape: FAN, scale: 1.2, size: 192, ground: NAVY },
+  // A launcher may crop this to a circle of four fifths.
+  { folder: 'public', name: 'icon-512', shape: FAN, scale: 1, size: 512, ground: NAVY },
 ];
 
-for (const { name, shape, scale, size, ground } of pictures) {
+for (const { folder = 'assets', name, shape, scale, size, ground } of pictures) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="-512 -512 1024 1024">
     <g transform="scale(${scale})">${shape}</g></svg>`;
   const picture = sharp(Buffer.from(svg));
-  await (ground ? picture.flatten({ background: ground }) : picture).toFile(join(APP_DIR, `assets/${name}.png`));
+  await (ground ? picture.flatten({ background: ground }) : picture).toFile(join(APP_DIR, `${folder}/${name}.png`));
 }

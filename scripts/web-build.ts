@@ -3,6 +3,8 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 
 import { APP_DIR, REPO_DIR, runExpo } from './expo';
+import { addFonts } from './web-fonts';
+import { finishRelease } from './web-release';
 
 export const WEB_DIR = join(APP_DIR, 'dist');
 const STAMP = join(WEB_DIR, '.sources');
@@ -10,8 +12,8 @@ const STAMP = join(WEB_DIR, '.sources');
 const SOURCES = [
   'package-lock.json',
   'packages/core/src',
-  'scripts/web-build.ts',
-  ...['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js'].map(
+  ...['build', 'fonts', 'release'].map((name) => `scripts/web-${name}.ts`),
+  ...['src', 'assets', 'public', 'web', 'index.ts', 'app.config.ts', 'metro.config.js', 'babel.config.js'].map(
     (name) => `apps/mobile/${name}`,
   ),
 ];
@@ -33,10 +35,17 @@ function fingerprint(): string {
 }
 
 /** Exports the web app to WEB_DIR, unless what is there was built from the same sources. */
-export function buildWeb(): void {
+export async function buildWeb(): Promise<void> {
   const sources = fingerprint();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   console.log('Building the web app. The first build takes about a minute.');
   runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR], { env: { WEB_BASE_URL: '/app' } });
+  await addFonts(
+    WEB_DIR,
+    filesIn(join(APP_DIR, 'src'))
+      .map((file) => readFileSync(file, 'utf8'))
+      .join(''),
+  );
+  finishRelease(WEB_DIR);
   writeFileSync(STAMP, sources);
 }

@@ -21,6 +21,10 @@ interface OpenOptions {
   viewport?: BrowserContextOptions['viewport'];
   /** A touch screen, for the helpers in `phone.ts`. */
   touch?: boolean;
+  /** Lets the service worker keep the app. Otherwise there is none, and the app's files pass a broken network. */
+  installs?: boolean;
+  /** Runs before the page loads. */
+  prepare?(app: AppPage): Promise<unknown>;
 }
 
 /** One person's browser, with a network of its own. */
@@ -33,6 +37,8 @@ export type AppPage = Page & {
 };
 
 interface WorkerFixtures {
+  /** The web app that the server serves. */
+  webDir: string;
   workerServer: { server: TestServer; empty(): Promise<void> };
 }
 
@@ -65,10 +71,11 @@ async function denyLocation(session: CDPSession, origin: string): Promise<void> 
 }
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
+  webDir: [WEB_DIR, { scope: 'worker' }],
+
   workerServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-    async ({}, use) => {
-      const server = await startTestServer({ webDir: WEB_DIR });
+    async ({ webDir }, use) => {
+      const server = await startTestServer({ webDir });
       await use({ server, empty: await server.saveState() });
       await server.close();
     },
@@ -84,9 +91,9 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     const opened: AppPage[] = [];
     const faults: string[] = [];
 
-    await use(async (person, { path = '', position, viewport, touch } = {}) => {
+    await use(async (person, { path = '', position, viewport, touch, installs = false, prepare } = {}) => {
       const network = await new Wire(server.url).open();
-      network.appInstalled = true;
+      network.appInstalled = !installs;
       const localStorage = person ? [{ name: TOKEN_KEY, value: person.token }] : [];
       const context = await browser.newContext({
         baseURL: `${network.url}/app/`,
@@ -99,6 +106,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
           permissions: ['geolocation'],
         }),
       });
+      if (!installs) await context.addInitScript('delete Navigator.prototype.serviceWorker');
       const page = await context.newPage();
       // One session for both: a second one would clear the safe areas at each navigation.
       const session = await context.newCDPSession(page);
@@ -112,6 +120,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
         menu: (item: string) => page.getByRole('navigation').getByRole('button', { name: item }).click(),
       });
       opened.push(app);
+      await prepare?.(app);
       await page.goto(path);
       return app;
     });

@@ -11,7 +11,7 @@ const OUT_DIR = join(REPO_DIR, 'dist');
 
 // `npm pack` prints the package's name on standard output, and scripts read it from there.
 console.log = console.error;
-buildWeb();
+await buildWeb();
 
 rmSync(OUT_DIR, { recursive: true, force: true });
 await bundleServer(OUT_DIR);

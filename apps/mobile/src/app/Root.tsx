@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { Navigation } from '../navigation/Navigation';
@@ -11,7 +11,7 @@ import { Providers } from './Providers';
 import { SignOutSender } from './SignOutSender';
 
 /** The whole app, over a store whose session has been restored. */
-export function Root({ store }: { store: AppStore }): ReactElement {
+export function Root({ store, footer }: { store: AppStore; footer?: ReactNode }): ReactElement {
   return (
     <Providers store={store}>
       <CrashGuard>
@@ -21,6 +21,7 @@ export function Root({ store }: { store: AppStore }): ReactElement {
             <Navigation />
           </ConnectionBanner>
         </KeyboardAvoidingView>
+        {footer}
         <Overlays />
         <SignOutSender />
       </CrashGuard>

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { showFailure } from '../components/ui';
-import { toProblem, type Problem } from '../lib/problem';
+import { showFailure } from '../components/ui/basics';
+import { toProblem, type Problem } from '../lib/problem/basics';
 
 interface Task<Args extends unknown[]> {
   /** Never rejects. Resolves with whether it worked, and ignores a second tap while busy. */

@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+import { fonts } from './fonts';
+
 export const colors = {
   page: '#F5F7FB',
   panel: '#FFFFFF',
@@ -62,7 +64,7 @@ export const slabLabels = new Map<string, TextStyle>([
   ['SGC', { borderColor: colors.navy }],
 ]);
 
-export const fonts = { regular: 'Inter_400Regular', medium: 'Inter_500Medium' } as const;
+export { fonts };
 
 export const textSizes = {
   headline: { fontSize: 34, lineHeight: 41, fontFamily: fonts.medium, letterSpacing: -0.5 },

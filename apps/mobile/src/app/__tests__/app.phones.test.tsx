@@ -1,4 +1,5 @@
 import { accountRoutes, contentRoutes, raffleRoutes, showRoutes } from '@card-show/core';
+import { signInRoutes } from '@card-show/core/basics';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { refusedProblem } from '../../lib/problem';
@@ -10,9 +11,9 @@ const button = (name: string) => screen.findByRole('button', { name });
 
 test('signs in after a wrong code, and keeps the token', async () => {
   const server = new MemoryServer()
-    .onRoute(accountRoutes.requestCode, () => ({}))
+    .onRoute(signInRoutes.requestCode, () => ({}))
     .onRoute(accountRoutes.me, () => sampleMe())
-    .onRoute(accountRoutes.verifyCode, ({ body }) => {
+    .onRoute(signInRoutes.verifyCode, ({ body }) => {
       if (body.code !== '000000') throw refusedProblem({ code: 'WRONG_CODE' });
       return { token: 'fresh' };
     });

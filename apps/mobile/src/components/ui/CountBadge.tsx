@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { i18n } from '../../lib/i18n';
+import { i18n } from '../../lib/i18n/basics';
 import { colors, radii, space } from '../../theme';
 import { Text } from './Text';
 

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
+import { Glyph } from './Glyph';
 import { textColors, type TextTone } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Glyph.glyphMap;
 
 interface Props {
   name: IconName;
@@ -15,5 +15,5 @@ interface Props {
 
 /** Decoration only: the control around it carries the label. */
 export function Icon({ name, size = 20, tone = 'plain', color = textColors[tone] }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={color} />;
+  return <Glyph aria-hidden name={name} size={size} color={color} />;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toProblem } from '../../lib/problem';
+import { toProblem } from '../../lib/problem/basics';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Stack } from './Stack';

@@ -12,7 +12,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { toProblem } from '../../lib/problem';
+import { toProblem } from '../../lib/problem/basics';
 import { Notice } from './Notice';
 import { TellUnsaved } from './Sheet';
 import { TextField, type TextFieldProps } from './TextField';

@@ -1,4 +1,4 @@
-import { TAP_GUARD_MS } from '@card-show/core';
+import { TAP_GUARD_MS } from '@card-show/core/basics';
 import type { HostInstance } from 'react-native';
 
 interface Point {

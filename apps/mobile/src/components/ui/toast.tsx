@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 // The toast alone: the library's container lays two empty SafeAreaViews over the screen, which take taps.
 import Toast from 'react-native-toast-notifications/lib/module/toast';
 
-import { toProblem } from '../../lib/problem';
+import { toProblem } from '../../lib/problem/basics';
 import { useKeyboardOpen } from '../../lib/useKeyboardOpen';
 import { useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, HEADER_TEXT_SCALE, radii, shadows, sizes, space, tones, type Tone } from '../../theme';

@@ -1,7 +1,8 @@
-import { routePath, SECOND, type RefusalBody, type Route } from '@card-show/core';
+import { routePath, SECOND, type RefusalBody, type Route } from '@card-show/core/basics';
 import { create, isAxiosError } from 'axios';
 
-import { problemOfKind, refusedProblem, type Problem } from '../../lib/problem';
+import { i18n } from '../../lib/i18n/basics';
+import { problemOfKind, problemOfReply, type Problem } from '../../lib/problem/basics';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND;
 /** 100 kbit/s: half of what a phone may get in a full hall. */
@@ -39,8 +40,9 @@ function problemFrom(error: unknown): Problem {
   if (!isAxiosError<Partial<RefusalBody> | undefined>(error)) return problemOfKind('offline');
   if (!error.response) return problemOfKind(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   const body = error.response.data;
+  if (body?.code && body.message) return problemOfReply({ ...body, code: body.code, message: body.message });
   // A reply without a code comes from something in between, such as a proxy.
-  return refusedProblem(body?.code && body.message ? { ...body, code: body.code } : { code: 'UNAVAILABLE' });
+  return problemOfReply({ code: 'UNAVAILABLE', message: i18n.t('problem.unavailable') });
 }
 
 export function createTransport(baseURL: string): Transport {

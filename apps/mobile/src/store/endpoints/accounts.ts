@@ -5,11 +5,9 @@ import { api, read, write } from '../api';
 export const accountsApi = api.injectEndpoints({
   endpoints: (build) => ({
     me: read(build, accountRoutes.me, ['account', 'attendance', 'xp', 'booth', 'show']),
-    requestCode: write(build, accountRoutes.requestCode),
     changeAlertWords: write(build, accountRoutes.changeAlertWords, ['account']),
     updateProfile: write(build, accountRoutes.updateProfile, ['account']),
   }),
 });
 
-export const { useChangeAlertWordsMutation, useMeQuery, useRequestCodeMutation, useUpdateProfileMutation } =
-  accountsApi;
+export const { useChangeAlertWordsMutation, useMeQuery, useUpdateProfileMutation } = accountsApi;

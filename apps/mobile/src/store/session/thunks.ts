@@ -1,5 +1,6 @@
-import { accountRoutes, type RouteInput } from '@card-show/core';
+import { accountRoutes } from '@card-show/core';
 
+import { createSignIn, type SignIn } from '../../services/signIn';
 import { TOKEN_KEY } from '../../services/storage/keys';
 import { serverEvent, signedIn, signedOut, synced } from '../actions';
 import { api } from '../api';
@@ -50,13 +51,8 @@ export const restoreSession =
     else dispatch(token ? startSession(token) : signedOut());
   };
 
-export const signIn =
-  (body: RouteInput<typeof accountRoutes.verifyCode>['body']): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { storage }) => {
-    const { token } = await dispatch(callRoute(accountRoutes.verifyCode, { body }));
-    await storage.secret.setItem(TOKEN_KEY, token);
-    dispatch(startSession(token));
-  };
+export const beginSignIn = (): AppThunk<SignIn> => (dispatch, _getState, device) =>
+  createSignIn(device, (token) => dispatch(startSession(token)));
 
 /** Works offline too: the device forgets at once, and `SignOutSender` tells the server when it can. */
 export const signOut =

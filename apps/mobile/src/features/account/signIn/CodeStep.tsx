@@ -1,4 +1,4 @@
-import { verifyCodeSchema } from '@card-show/core';
+import { verifyCodeSchema } from '@card-show/core/basics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,21 +11,23 @@ import {
   Stack,
   submitWith,
   useSchemaForm,
-} from '../../../components/ui';
-import { useAppDispatch } from '../../../hooks/store';
+} from '../../../components/ui/basics';
 import { useTask } from '../../../hooks/useTask';
-import { useRequestCodeMutation } from '../../../store/endpoints/accounts';
-import { signIn } from '../../../store/session/thunks';
+import type { SignIn } from '../../../services/signIn';
 import { SubmitStep } from './SubmitStep';
 
-export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }): ReactElement {
+interface Props {
+  signIn: SignIn;
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function CodeStep({ signIn, email, onChangeEmail }: Props): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
-  const dispatch = useAppDispatch();
-  const [requestCode] = useRequestCodeMutation();
   const form = useSchemaForm(verifyCodeSchema, { email, code: '' });
-  const submit = submitWith(form, (body) => dispatch(signIn(body)));
+  const submit = submitWith(form, signIn.verifyCode);
   const resend = useTask(async () => {
-    await requestCode({ body: { email } }).unwrap();
+    await signIn.requestCode(email);
     form.reset();
     showToast(t('resent'), { tone: 'good' });
   });

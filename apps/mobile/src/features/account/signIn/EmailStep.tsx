@@ -1,18 +1,23 @@
-import { requestCodeSchema } from '@card-show/core';
+import { requestCodeSchema } from '@card-show/core/basics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormText, NavyHeader, Page, submitWith, useSchemaForm } from '../../../components/ui';
-import { useRequestCodeMutation } from '../../../store/endpoints/accounts';
+import { FormText, NavyHeader, Page, submitWith, useSchemaForm } from '../../../components/ui/basics';
+import type { SignIn } from '../../../services/signIn';
 import { HowItWorks } from './HowItWorks';
 import { SubmitStep } from './SubmitStep';
 
-export function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactElement {
+interface Props {
+  signIn: SignIn;
+  email: string;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ signIn, email, onSent }: Props): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
-  const [requestCode] = useRequestCodeMutation();
   const form = useSchemaForm(requestCodeSchema, { email });
   const submit = submitWith(form, async (body) => {
-    await requestCode({ body }).unwrap();
+    await signIn.requestCode(body.email);
     onSent(body.email);
   });
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ItemRow, Panel } from '../../../components/ui';
+import { ItemRow, Panel } from '../../../components/ui/basics';
 
 const STEPS = [
   { key: 'ping', icon: 'radio-outline' },

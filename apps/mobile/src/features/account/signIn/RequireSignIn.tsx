@@ -7,10 +7,9 @@ import { SignedInAs } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useMeQuery } from '../../../store/endpoints/accounts';
 import { selectMe, selectSessionStatus } from '../../../store/session/slice';
-import { signOut } from '../../../store/session/thunks';
-import { CodeStep } from './CodeStep';
-import { EmailStep } from './EmailStep';
+import { beginSignIn, signOut } from '../../../store/session/thunks';
 import { NameStep } from './NameStep';
+import { SignInSteps } from './SignInSteps';
 import { UnreadableSignIn } from './UnreadableSignIn';
 
 /** Shows sign-in in a screen's place until the person is in, so a link that was opened signed out is still followed. */
@@ -21,17 +20,14 @@ export function RequireSignIn({ children }: { children: ReactNode }): ReactNode 
   if (status === 'unreadable') return focused && <UnreadableSignIn />;
   if (me && !me.needsName) return <SignedInAs value={me}>{children}</SignedInAs>;
   if (!focused) return null;
-  if (status !== 'signedIn') return <SignInSteps />;
+  if (status !== 'signedIn') return <SignedOut />;
   return me ? <NameStep /> : <FetchingAccount />;
 }
 
-function SignInSteps(): ReactElement {
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
-  return sent ? (
-    <CodeStep email={email} onChangeEmail={() => setStep({ email, sent: false })} />
-  ) : (
-    <EmailStep email={email} onSent={(sentTo) => setStep({ email: sentTo, sent: true })} />
-  );
+function SignedOut(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [signIn] = useState(() => dispatch(beginSignIn()));
+  return <SignInSteps signIn={signIn} />;
 }
 
 function FetchingAccount(): ReactElement {

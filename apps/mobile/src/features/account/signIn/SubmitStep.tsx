@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormNotice, type Form } from '../../../components/ui';
+import { Button, FormNotice, type Form } from '../../../components/ui/basics';
 
 interface Props<In extends FieldValues, Out> {
   form: Form<In, Out>;

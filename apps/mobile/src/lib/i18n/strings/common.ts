@@ -27,9 +27,11 @@ export const common = {
     confirm: 'Discard',
     keep: 'Keep editing',
   },
+  update: { ready: 'A new version is ready', take: 'Update' },
   problem: {
     offline: "Can't reach the server. Check your connection and try again",
     timeout: 'The server took too long to answer. Try again',
+    unavailable: 'The server is restarting. Try again in a moment',
     unexpected: 'Something went wrong. Try again',
     fileTooLarge: 'That file is over {{megabytes}} MB. Choose a smaller one',
   },

@@ -1,6 +1,6 @@
-import { refusals, type RefusalBody, type RefusalCode } from '@card-show/core';
+import type { RefusalBody, RefusalCode } from '@card-show/core/basics';
 
-import { i18n } from './i18n';
+import { i18n } from '../i18n/basics';
 
 /**
  * Why something failed, as plain data that the store can hold.
@@ -24,15 +24,12 @@ export const problemOfKind = (kind: Exclude<Problem['kind'], 'refused'>): Proble
   message: i18n.t(`problem.${kind}`),
 });
 
-export const refusedProblem = ({
-  code,
-  message,
-  fields,
-  details,
-}: Partial<RefusalBody> & { code: RefusalCode }): Problem => ({
+export type Refusal = Partial<RefusalBody> & { code: RefusalCode };
+
+export const problemOfReply = ({ code, message, fields, details }: Refusal & { message: string }): Problem => ({
   kind: 'refused',
   code,
-  message: message ?? refusals[code][1],
+  message,
   ...(fields && { fields }),
   ...(details && { details }),
 });

@@ -1,0 +1,1 @@
+export const fonts = { regular: 'Inter_400Regular', medium: 'Inter_500Medium' } as const;
