@@ -21,6 +21,7 @@ export * from './domains/reports';
 export * from './domains/roster';
 export * from './domains/showMap';
 export * from './domains/shows';
+export * from './domains/signIn';
 export * from './domains/stock';
 export * from './domains/wants';
 export * from './domains/wares';

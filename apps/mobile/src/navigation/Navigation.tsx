@@ -6,11 +6,30 @@ import { useTranslation } from 'react-i18next';
 import { RequireSignIn } from '../features/account/signIn/RequireSignIn';
 import { followEarlyDestination, navigationRef } from '../lib/navigate';
 import type { RootParams } from '../lib/routes';
+import { AboutScreen } from '../screens/AboutScreen';
+import { AdminScreen } from '../screens/AdminScreen';
+import { ComposerScreen } from '../screens/ComposerScreen';
+import { DealsScreen } from '../screens/DealsScreen';
+import { InboxScreen } from '../screens/InboxScreen';
+import { InventoryScreen } from '../screens/InventoryScreen';
 import { JoinScreen } from '../screens/JoinScreen';
+import { MyPingsScreen } from '../screens/MyPingsScreen';
+import { OrganizerScreen } from '../screens/OrganizerScreen';
+import { OrganizerShowScreen } from '../screens/OrganizerShowScreen';
+import { PasteWantsScreen } from '../screens/PasteWantsScreen';
+import { PingStatusScreen } from '../screens/PingStatusScreen';
+import { RateBuyersScreen } from '../screens/RateBuyersScreen';
+import { ResultsScreen } from '../screens/ResultsScreen';
+import { ShowMapScreen } from '../screens/ShowMapScreen';
+import { ShowSettingsScreen } from '../screens/ShowSettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { SubmitShowScreen } from '../screens/SubmitShowScreen';
+import { TableLinkScreen } from '../screens/TableLinkScreen';
+import { VendorPageScreen } from '../screens/VendorPageScreen';
+import { WantListScreen } from '../screens/WantListScreen';
+import { XpScreen } from '../screens/XpScreen';
 import { colors } from '../theme';
 import { HiddenWhenAway, STACK_PRESENTATION } from './HiddenWhenAway';
-import { inner, useInnerScreensReady } from './inner';
 import { linking } from './linking';
 import { Tabs } from './Tabs';
 import { useReturnToForYou } from './useReturnToForYou';
@@ -28,7 +47,6 @@ function frame({ route, children }: { route: { name: string }; children: ReactEl
 export function Navigation(): ReactElement {
   const { t } = useTranslation();
   useReturnToForYou();
-  useInnerScreensReady();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -39,27 +57,27 @@ export function Navigation(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }} screenLayout={frame}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Composer" component={inner.ComposerScreen} />
-        <Stack.Screen name="PingStatus" component={inner.PingStatusScreen} />
-        <Stack.Screen name="MyPings" component={inner.MyPingsScreen} />
-        <Stack.Screen name="WantList" component={inner.WantListScreen} />
-        <Stack.Screen name="PasteWants" component={inner.PasteWantsScreen} />
-        <Stack.Screen name="ShowMap" component={inner.ShowMapScreen} />
-        <Stack.Screen name="Inventory" component={inner.InventoryScreen} />
-        <Stack.Screen name="Deals" component={inner.DealsScreen} />
-        <Stack.Screen name="VendorPage" component={inner.VendorPageScreen} />
-        <Stack.Screen name="RateBuyers" component={inner.RateBuyersScreen} />
-        <Stack.Screen name="Results" component={inner.ResultsScreen} />
-        <Stack.Screen name="Xp" component={inner.XpScreen} />
-        <Stack.Screen name="Inbox" component={inner.InboxScreen} />
-        <Stack.Screen name="About" component={inner.AboutScreen} />
-        <Stack.Screen name="SubmitShow" component={inner.SubmitShowScreen} />
-        <Stack.Screen name="Organizer" component={inner.OrganizerScreen} />
-        <Stack.Screen name="OrganizerShow" component={inner.OrganizerShowScreen} />
-        <Stack.Screen name="ShowSettings" component={inner.ShowSettingsScreen} />
-        <Stack.Screen name="Admin" component={inner.AdminScreen} />
+        <Stack.Screen name="Composer" component={ComposerScreen} />
+        <Stack.Screen name="PingStatus" component={PingStatusScreen} />
+        <Stack.Screen name="MyPings" component={MyPingsScreen} />
+        <Stack.Screen name="WantList" component={WantListScreen} />
+        <Stack.Screen name="PasteWants" component={PasteWantsScreen} />
+        <Stack.Screen name="ShowMap" component={ShowMapScreen} />
+        <Stack.Screen name="Inventory" component={InventoryScreen} />
+        <Stack.Screen name="Deals" component={DealsScreen} />
+        <Stack.Screen name="VendorPage" component={VendorPageScreen} />
+        <Stack.Screen name="RateBuyers" component={RateBuyersScreen} />
+        <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen name="Xp" component={XpScreen} />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="SubmitShow" component={SubmitShowScreen} />
+        <Stack.Screen name="Organizer" component={OrganizerScreen} />
+        <Stack.Screen name="OrganizerShow" component={OrganizerShowScreen} />
+        <Stack.Screen name="ShowSettings" component={ShowSettingsScreen} />
+        <Stack.Screen name="Admin" component={AdminScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
-        <Stack.Screen name="TableLink" component={inner.TableLinkScreen} />
+        <Stack.Screen name="TableLink" component={TableLinkScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,9 +6,11 @@ import { selectHasPingsHere } from '../features/collector/myPings/MyPingsShortcu
 import { useAppSelector } from '../hooks/store';
 import type { TabParams } from '../lib/routes';
 import { ForYouScreen } from '../screens/ForYouScreen';
+import { SearchScreen } from '../screens/SearchScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { VendorScreen } from '../screens/VendorScreen';
 import { FloatingMenu } from './FloatingMenu';
 import { HiddenWhenAway } from './HiddenWhenAway';
-import { inner } from './inner';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -22,9 +24,9 @@ export function Tabs(): ReactElement {
           screenLayout={({ children }) => <HiddenWhenAway>{children}</HiddenWhenAway>}
         >
           <Tab.Screen name="ForYou" component={ForYouScreen} />
-          <Tab.Screen name="Search" component={inner.SearchScreen} />
-          <Tab.Screen name="Vendor" component={inner.VendorScreen} initialParams={{ tab: 'incoming' }} />
-          <Tab.Screen name="Settings" component={inner.SettingsScreen} />
+          <Tab.Screen name="Search" component={SearchScreen} />
+          <Tab.Screen name="Vendor" component={VendorScreen} initialParams={{ tab: 'incoming' }} />
+          <Tab.Screen name="Settings" component={SettingsScreen} />
         </Tab.Navigator>
       </UnderPill>
     </UnderMenu>

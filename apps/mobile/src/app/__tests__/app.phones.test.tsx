@@ -1,5 +1,4 @@
 import { accountRoutes, contentRoutes, raffleRoutes, showRoutes } from '@card-show/core';
-import { signInRoutes } from '@card-show/core/basics';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { refusedProblem } from '../../lib/problem';
@@ -11,9 +10,9 @@ const button = (name: string) => screen.findByRole('button', { name });
 
 test('signs in after a wrong code, and keeps the token', async () => {
   const server = new MemoryServer()
-    .onRoute(signInRoutes.requestCode, () => ({}))
+    .onRoute(accountRoutes.requestCode, () => ({}))
     .onRoute(accountRoutes.me, () => sampleMe())
-    .onRoute(signInRoutes.verifyCode, ({ body }) => {
+    .onRoute(accountRoutes.verifyCode, ({ body }) => {
       if (body.code !== '000000') throw refusedProblem({ code: 'WRONG_CODE' });
       return { token: 'fresh' };
     });
