@@ -7,6 +7,8 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { formatMoney } from '../../../lib/format';
 import { acceptOffer } from '../../../store/pings/acceptances';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
+import { describeOutcome } from '../../shared/deals/describeDeal';
+import { useDealOn } from '../../shared/deals/useDealOn';
 
 export interface AcceptanceProps {
   response: PingResponse;
@@ -24,8 +26,11 @@ export function Acceptance({ response, untold, closed, reachable }: AcceptancePr
   const dispatch = useAppDispatch();
   const currency = useAppSelector(selectCurrency);
   const { pingId, vendorId, businessName, accepted, acceptedPrice, price } = response;
+  const deal = useDealOn(accepted && pingId, vendorId);
+  const fellThrough = deal && deal.outcome?.kind !== 'sold' && describeOutcome(deal);
 
   if (response.sold) return <Tag tone="good" icon="checkmark" label={t('answer.bought')} />;
+  if (fellThrough) return <Tag label={fellThrough} />;
   if (!(untold ?? accepted))
     return accepted ? <Tag tone="caution" icon="time-outline" label={t('answer.untoldTakeBack')} /> : null;
   return (
@@ -43,7 +48,7 @@ export function Acceptance({ response, untold, closed, reachable }: AcceptancePr
             <Tag tone="caution" icon="time-outline" label={t('answer.untold')} />
           )}
         </Inline>
-        {reachable && (
+        {reachable && !deal?.given.stars && (
           <Button
             kind="quiet"
             size="small"

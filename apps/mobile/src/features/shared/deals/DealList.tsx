@@ -1,4 +1,11 @@
-import { dealListSchema, RATING_RULES, type Deal, type DealListName, type ShowRole } from '@card-show/core';
+import {
+  dealListSchema,
+  RATING_RULES,
+  type Deal,
+  type DealListName,
+  type ShowRole,
+  type Standing,
+} from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,12 +44,7 @@ export function DealList({ role, first = 'toRate' }: { role: ShowRole; first?: D
         empty={<EmptyView icon="star-outline" title={t(`empty.${list}`)} hint={t(`empty.${role}`)} />}
         ListHeaderComponent={
           <Stack gap="sm">
-            {standing && (standing.hidden === 0 || standing.reputation.count > 0) && (
-              <RatingsPanel record={standing} label={t('standing.yours')} unrated={t(`standing.unrated.${role}`)} />
-            )}
-            {!!standing?.hidden && (
-              <Notice tone="accent" icon="eye-off-outline" message={t('standing.hidden', { count: standing.hidden })} />
-            )}
+            {standing && <OwnRatings role={role} standing={standing} />}
             {role === 'vendor' && <RateBuyersButton from={2} />}
             <ChoiceRow scroll hideLabel label={t('lists.label')} options={options} value={list} onChange={setList} />
           </Stack>
@@ -51,4 +53,11 @@ export function DealList({ role, first = 'toRate' }: { role: ShowRole; first?: D
       {rating && <StarSheet deal={rating} onClose={() => setRating(undefined)} />}
     </>
   );
+}
+
+function OwnRatings({ role, standing }: { role: ShowRole; standing: Standing }): ReactElement {
+  const { t } = useTranslation('deals', { keyPrefix: 'standing' });
+  if (standing.hidden > 0 && standing.reputation.count === 0)
+    return <Notice tone="accent" icon="eye-off-outline" message={t('hidden', { count: standing.hidden })} />;
+  return <RatingsPanel record={standing} label={t('yours')} unrated={t(`unrated.${role}`)} />;
 }

@@ -1,9 +1,9 @@
 import type { Deal } from '@card-show/core';
 import type { ReactNode } from 'react';
 
-import { useDealsOfPingQuery } from '../../../store/endpoints/deals';
 import { space } from '../../../theme';
 import { RateButton } from './RateButton';
+import { useDealOn } from './useDealOn';
 
 interface Props {
   pingId: string;
@@ -14,7 +14,7 @@ interface Props {
 
 /** After a sale there is nothing to withdraw, and the buyer is still at the table. */
 export function RateWhenSold({ pingId, onRate, children }: Props): ReactNode {
-  const deal = useDealsOfPingQuery({ params: { id: pingId } }).currentData?.deals[0];
+  const deal = useDealOn(pingId);
   if (!deal?.sale) return children;
   return (
     <RateButton grow size="huge" kind="secondary" style={{ paddingHorizontal: space.sm }} deal={deal} onRate={onRate} />

@@ -9,6 +9,7 @@ import { goTo } from '../../../lib/navigate';
 import { useOwnEntriesQuery } from '../../../store/endpoints/roster';
 import { callRoute } from '../../../store/server';
 import { DealsRow } from '../../shared/deals/DealsRow';
+import { ResultsRow } from '../../shared/reports/ResultsRow';
 import { LeavesOtherShow } from '../../shared/shows/LeavesOtherShow';
 import { ShowIdForm } from '../../shared/shows/ShowIdForm';
 import { ShowList } from '../../shared/shows/ShowList';
@@ -74,6 +75,7 @@ export function VendorEntry(): ReactElement {
           onPress={() => goTo({ screen: 'Inventory' })}
         />
         {roles.includes('vendor') && <DealsRow />}
+        <ResultsRow />
       </Panel>
     </Page>
   );

@@ -12,9 +12,11 @@ import { isOnTheWay } from '../../../store/pings/incomingSelectors';
 import { isMuted, selectPingPreferences } from '../../../store/pings/preferences';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { colors, radii, space } from '../../../theme';
+import { useDealOn } from '../../shared/deals/useDealOn';
 import { OfferTags } from '../../shared/offers/OfferCard';
 import { claimTags } from '../../shared/offers/offerTags';
 import { WishLines } from '../../shared/pings/WishLines';
+import { showsAndReasons } from '../../shared/reputation/RecordLine';
 import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
 import { AnswerControls } from './AnswerControls';
 import { pingsOf, sharedAsk, type Row } from './arrange';
@@ -97,11 +99,13 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
 });
 
 /** What a collector who accepted is doing, in words that follow their name. */
-function useVisitWords({ myAnswer }: IncomingPing): string {
-  const { t } = useTranslation('vendor');
+function useVisitWords(ping: IncomingPing): string {
+  const { t } = useTranslation(['vendor', 'deals']);
   const currency = useAppSelector(selectCurrency);
-  const { sold, price, acceptedPrice } = myAnswer ?? {};
+  const outcome = useDealOn(isOnTheWay(ping) && ping.id)?.outcome?.kind;
+  const { sold, price, acceptedPrice } = ping.myAnswer ?? {};
   if (sold) return t('row.bought');
+  if (outcome && outcome !== 'sold') return t(`deals:outcome.afterName.${outcome}`);
   if (acceptedPrice == null || acceptedPrice === price) return t('row.onTheWay');
   return t('row.onTheWayAt', { price: formatMoney(acceptedPrice, currency) });
 }
@@ -109,13 +113,19 @@ function useVisitWords({ myAnswer }: IncomingPing): string {
 function VisitBanner({ ping }: { ping: IncomingPing }): ReactElement {
   const { t } = useTranslation('vendor');
   const name = ping.collector.displayName;
+  const record = useDealOn(ping.id)?.partner;
   const visit = useVisitWords(ping);
   return (
     <Inline style={styles.banner}>
       <Icon name={ping.myAnswer?.sold ? 'checkmark' : 'walk'} tone="white" />
-      <Text medium tone="white">
-        {isOnTheWay(ping) ? `${name} ${visit}` : t('notComing', { name })}
-      </Text>
+      <View style={{ flex: 1 }}>
+        <Text medium tone="white">
+          {isOnTheWay(ping) ? `${name} ${visit}` : t('notComing', { name })}
+        </Text>
+        <Text size="fine" tone="white" numberOfLines={1}>
+          {record ? showsAndReasons(record) : '\u00A0'}
+        </Text>
+      </View>
     </Inline>
   );
 }

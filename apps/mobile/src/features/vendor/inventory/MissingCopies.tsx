@@ -9,7 +9,7 @@ import { useTask } from '../../../hooks/useTask';
 import { useConfirmCopiesMutation, useMissingCopiesQuery } from '../../../store/endpoints/missingCopies';
 import { priced, type HeldList } from '../../../store/inventory/selectors';
 import { editItem } from '../../../store/inventory/thunks';
-import { tones } from '../../../theme';
+import { space, tones } from '../../../theme';
 import { StockRow } from './StockRow';
 
 const SHOWN_AT_ONCE = 3;
@@ -39,7 +39,7 @@ export function MissingCopies({ lists }: { lists: HeldList[] }): ReactElement | 
     <Panel
       testID="missing-copies"
       title={t('title', { count: missing.length })}
-      style={{ borderColor: tones.caution.mark }}
+      style={{ marginBottom: space.md, borderColor: tones.caution.mark }}
     >
       <Text size="detail" tone="soft">
         {t('hint')}

@@ -59,6 +59,7 @@ export const deals = {
     changeSpoken: 'Change how it went with {{name}}',
     skip: 'Skip to the stars',
     theirs: 'They say: {{word}}',
+    afterName: { passed: 'looked and passed', notThere: 'did not find the card', neverCame: 'never came' },
     collector: {
       sold: 'Bought it',
       soldFor: 'Bought it for {{price}}',
