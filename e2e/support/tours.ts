@@ -72,10 +72,10 @@ const vendor: Tour = {
   person: (hall) => hall.vendor,
   stops: {
     async Vendor(at) {
-      await at.open('vendor', at.button(/^Have/));
+      await at.open('vendor', at.button(/^More for/));
       await at.sheets('Ping alerts', /^More for/);
       await at.app.getByRole('radio', { name: 'In stock' }).click();
-      await at.see('in stock', at.button(/^Have/));
+      await at.see('in stock', at.button(/Charizard/));
       await at.tabs({
         Inventory: { main: at.button('Lists') },
         Today: { main: at.button(/sales as CSV/) },
