@@ -89,6 +89,25 @@ export const TABLE: Record<string, Rule> = {
     body: { atShow: true },
   })),
 
+  'GET /shows/:id/offers': rule(ATTENDEES, atShow()),
+  'POST /shows/:id/stops': rule(
+    {
+      rest: 'NOT_ATTENDING',
+      vendor: 'SELF_DEAL',
+      otherVendor: 'NOTHING_AT_STOP',
+      collector: 'NOTHING_AT_STOP',
+      otherCollector: 'NOTHING_AT_STOP',
+    },
+    ({ showId, vendorId }) => ({
+      params: { id: showId },
+      body: { id: randomUUID(), vendorId, lines: [{ wantId: randomUUID(), offerId: randomUUID(), qty: 1, price: 1 }] },
+    }),
+  ),
+  'PUT /stops/:id/result': spoiling(only('NO_DEAL', 'collector'), about('dealId', { got: [] })),
+  'GET /me/wants-shown': rule(SIGNED_IN),
+  'PUT /me/wants-shown': rule(SIGNED_IN, () => ({ body: { on: false } })),
+  'GET /shows/:id/wanted': rule(VENDORS, atShow()),
+  'PUT /shows/:id/wanted/answer': rule(VENDORS, atShow({ key: 'a card', answer: 'not' })),
   'GET /wants': rule(SIGNED_IN),
   'POST /wants': rule(SIGNED_IN, ({ cardId }) => ({ body: { wants: [{ cardId }] } })),
   'POST /wants/previews': rule(SIGNED_IN, () => ({ body: { text: '2 Charizard' } })),
@@ -116,6 +135,7 @@ export const TABLE: Record<string, Rule> = {
   'GET /pings/:id/deals': rule(SIGNED_IN, about('pingId')),
   'PUT /pings/:id/ratings/:vendorId': rule(only('NOT_YOUR_DEAL', 'collector', 'vendor'), about('pingId', { stars: 4 })),
   'PUT /pings/:id/sale': rule(only('NO_DEAL', 'vendor'), about('pingId', { sold: false })),
+  'GET /deals/:id': rule(only('NO_DEAL', 'collector', 'vendor'), about('dealId')),
   'PUT /deals/:id/rating': rule(only('NO_DEAL', 'collector', 'vendor'), about('dealId', { stars: 4 })),
   'PUT /deals/:id/outcome': spoiling(only('NO_DEAL', 'collector', 'vendor'), about('dealId', { outcome: 'sold' })),
   'GET /inventory/missing': rule(SIGNED_IN),

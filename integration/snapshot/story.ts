@@ -1,6 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { addMs, contentRoutes, DAY, HOUR, MINUTE, PING_RULES, rosterRoutes, XP_RULES } from '@card-show/core';
+import {
+  addMs,
+  contentRoutes,
+  DAY,
+  HOUR,
+  MINUTE,
+  PING_RULES,
+  rosterRoutes,
+  walkRoutes,
+  XP_RULES,
+} from '@card-show/core';
 
 import { VENUE } from '../../apps/server/src/testing';
 import type { Who } from '../access/rules';
@@ -142,8 +152,27 @@ const wants = [
   unseen('collector', 'POST /wants/previews', () => ({ body: { text: '2 Charizard' } })),
   unseen('collector', 'POST /wants/file-previews', () => ({ query: {}, file: '2 Charizard' })),
   step('collector', 'POST /wants', ({ cardId }) => ({ body: { wants: [{ cardId }] } })),
-  step('collector', 'PATCH /wants', newWants({ got: 1 })),
+  step('collector', 'PATCH /wants', newWants({ qty: 2, grade: { company: 'CGC', value: 3 } })),
+  step('collector', 'PUT /me/wants-shown', () => ({ body: { on: true } })),
+  step('vendor', 'PUT /shows/:id/wanted/answer', async ({ people, showId: id }) => {
+    const [{ key }] = (await people.vendor.call(walkRoutes.wanted, { params: { id }, query: {} })).items;
+    return { params: { id }, body: { key, answer: 'have', price: 30 } };
+  }),
+  step('collector', 'POST /shows/:id/stops', async ({ people, showId: id, vendorId }) => {
+    const { offers } = await people.collector.call(walkRoutes.offers, { params: { id } });
+    return { params: { id }, body: { id: randomUUID(), vendorId, lines: offers } };
+  }),
+  step('collector', 'PUT /stops/:id/result', ({ replies }) => {
+    const { id, lines } = replies['POST /shows/:id/stops'];
+    return { params: { id }, body: { got: [{ wantId: lines[0].wantId, qty: 1 }] } };
+  }),
   step('collector', 'POST /wants/remove', newWants()),
+  // This want stays, so that the rest of the day shows whether its offers follow.
+  step('collector', 'POST /wants', ({ cardId }) => ({ body: { wants: [{ cardId, qty: 9 }] } })),
+  step('otherVendor', 'POST /inventory/items', ({ cardId }) => ({
+    body: { id: randomUUID(), cardId, qty: 2, price: 5 },
+  })),
+  step('otherVendor', 'PUT /me/auto-answer', () => ({ body: { on: true } })),
 ];
 
 const floor = [

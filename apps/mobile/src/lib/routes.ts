@@ -14,6 +14,9 @@ export type StackParams = {
   MyPings: undefined;
   WantList: undefined;
   PasteWants: undefined;
+  Walk: undefined;
+  Stop: undefined;
+  PullList: { dealId: string };
   ShowMap: { vendorId?: string; tableId?: string; pingId?: string; sells?: Ware } | undefined;
   Inventory: undefined;
   Deals: { list?: DealListName } | undefined;

@@ -18,14 +18,17 @@ import { OrganizerScreen } from '../screens/OrganizerScreen';
 import { OrganizerShowScreen } from '../screens/OrganizerShowScreen';
 import { PasteWantsScreen } from '../screens/PasteWantsScreen';
 import { PingStatusScreen } from '../screens/PingStatusScreen';
+import { PullListScreen } from '../screens/PullListScreen';
 import { RateBuyersScreen } from '../screens/RateBuyersScreen';
 import { ResultsScreen } from '../screens/ResultsScreen';
 import { ShowMapScreen } from '../screens/ShowMapScreen';
 import { ShowSettingsScreen } from '../screens/ShowSettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { StopScreen } from '../screens/StopScreen';
 import { SubmitShowScreen } from '../screens/SubmitShowScreen';
 import { TableLinkScreen } from '../screens/TableLinkScreen';
 import { VendorPageScreen } from '../screens/VendorPageScreen';
+import { WalkScreen } from '../screens/WalkScreen';
 import { WantListScreen } from '../screens/WantListScreen';
 import { XpScreen } from '../screens/XpScreen';
 import { colors } from '../theme';
@@ -60,6 +63,9 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Composer" component={ComposerScreen} />
         <Stack.Screen name="PingStatus" component={PingStatusScreen} />
         <Stack.Screen name="MyPings" component={MyPingsScreen} />
+        <Stack.Screen name="Walk" component={WalkScreen} />
+        <Stack.Screen name="Stop" component={StopScreen} />
+        <Stack.Screen name="PullList" component={PullListScreen} />
         <Stack.Screen name="WantList" component={WantListScreen} />
         <Stack.Screen name="PasteWants" component={PasteWantsScreen} />
         <Stack.Screen name="ShowMap" component={ShowMapScreen} />

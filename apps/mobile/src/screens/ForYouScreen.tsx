@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Page } from '../components/ui';
+import { HerePanel } from '../features/collector/walk/HerePanel';
 import { WantListRow } from '../features/collector/wants/WantListRow';
 import { InboxButton } from '../features/shared/inbox/InboxButton';
 import { RaffleBanner } from '../features/shared/raffles/RaffleBanner';
@@ -15,6 +16,7 @@ export function ForYouScreen(): ReactElement {
   const lobby = useLobby();
   return (
     <Page header={<LobbyHeader status={lobby.status} action={<InboxButton />} />}>
+      <HerePanel />
       <RaffleBanner />
       <Errands />
       <ShowFinder lobby={lobby}>

@@ -13,6 +13,7 @@ import { InventoryTab } from '../features/vendor/inventory/InventoryTab';
 import { MyTableTab } from '../features/vendor/myTable/MyTableTab';
 import { VendorEntry } from '../features/vendor/entry/VendorEntry';
 import { VendorHeader } from '../features/vendor/header/VendorHeader';
+import { WantedHereTab } from '../features/vendor/wantedHere/WantedHereTab';
 import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
@@ -24,7 +25,7 @@ import type { RootState } from '../store/types';
 
 interface VendorTab {
   /** The screen's `tab` parameter. */
-  key: 'incoming' | 'inventory' | 'today' | 'buylist' | 'table' | 'messages' | 'ratings';
+  key: 'incoming' | 'inventory' | 'wanted' | 'today' | 'buylist' | 'table' | 'messages' | 'ratings';
   Content: ComponentType;
   badge?: (state: RootState) => number;
 }
@@ -34,6 +35,7 @@ const INCOMING: VendorTab = { key: 'incoming', Content: IncomingTab, badge: sele
 const TABS: VendorTab[] = [
   INCOMING,
   { key: 'inventory', Content: InventoryTab },
+  { key: 'wanted', Content: WantedHereTab },
   { key: 'today', Content: TodayTab },
   { key: 'buylist', Content: BuylistTab },
   { key: 'table', Content: MyTableTab },

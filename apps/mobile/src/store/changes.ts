@@ -23,6 +23,8 @@ const UNSEEN_WAIT_MS = {
   showList: Infinity,
   showStock: Infinity,
   sponsors: Infinity,
+  wantOffers: Infinity,
+  wantedHere: Infinity,
 } satisfies { [Kind in CachedKind]?: number };
 
 export type ViewedKind = keyof typeof UNSEEN_WAIT_MS;

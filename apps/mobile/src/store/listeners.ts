@@ -14,6 +14,7 @@ import { listenForVendorAlerts } from './pings/vendorAlerts';
 import { sayWhetherSold } from './pings/visits';
 import { listenForSession } from './session/listeners';
 import type { Listen } from './types';
+import { finishStop, listenForWalk, startStop } from './walk/commands';
 import { changeWants } from './wants/commands';
 
 /** What the store does in answer to actions, whichever screen is open. */
@@ -25,9 +26,18 @@ export const listeners: ((listen: Listen) => void)[] = [
   listenForAnswers,
   listenForMutes,
   listenForPingSync,
-  listenForQueuedCommands([sellToWalkUp, undoWalkUpSale, acceptOffer, sayWhetherSold, changeWants]),
+  listenForQueuedCommands([
+    sellToWalkUp,
+    undoWalkUpSale,
+    acceptOffer,
+    sayWhetherSold,
+    changeWants,
+    startStop,
+    finishStop,
+  ]),
   listenForVendorAlerts,
   listenForSavedDeals,
+  listenForWalk,
   listenForDaysAnswers,
   listenForPermissions,
   listenForSession,

@@ -48,6 +48,7 @@ export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
   session: { in: 'small', except: ['status'] },
   stockRows: { in: 'large', migrations: { 2: rowsAsOneList } },
   unconfirmed: { in: 'small', key: 'outbox', migrations: { 2: queueAcceptances } },
+  walk: { in: 'large' },
 };
 
 /** The reducer, stored on the device if the table above lists its slice. */

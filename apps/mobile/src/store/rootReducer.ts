@@ -24,6 +24,7 @@ import { sentSlice } from './pings/sent';
 import { unconfirmedPingsSlice } from './pings/unconfirmed';
 import { searchHistorySlice } from './searchHistory';
 import { sessionSlice } from './session/slice';
+import { walkSlice } from './walk/slice';
 
 const reducers = {
   alerts: alertsSlice.reducer,
@@ -48,6 +49,7 @@ const reducers = {
   stockRows: stockRowsSlice.reducer,
   /** What this device has begun and the server has yet to confirm. */
   unconfirmed: combineReducers({ pings: unconfirmedPingsSlice.reducer, commands: commandQueueSlice.reducer }),
+  walk: walkSlice.reducer,
 };
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;

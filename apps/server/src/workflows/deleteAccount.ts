@@ -9,6 +9,7 @@ import { forgetRaffleEntriesOf } from '../domains/raffles';
 import { forgetEntriesOf } from '../domains/roster';
 import { forgetDescribedCardsOf } from '../domains/search';
 import { currentAttendance, dropCoOrganizer, forgetRemovalsOf } from '../domains/shows';
+import { forgetPricedCardsOf, writeWantsShown } from '../domains/walks';
 import { forgetWantsOf } from '../domains/wants';
 import { endShowsOf } from './endShow';
 import { closeAttendance } from './leave';
@@ -41,6 +42,8 @@ export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
     events.changed('onMyWay', await forgetOnMyWaysOf(tx, id));
     await forgetPingsOf(transaction, id);
     await forgetWantsOf(tx, id);
+    await forgetPricedCardsOf(tx, id);
+    await writeWantsShown(tx, id, false);
     await forgetIdentityOf(transaction, actor);
   });
 }

@@ -14,6 +14,7 @@ import { pingRefusals } from '../domains/pings';
 import { raffleRefusals } from '../domains/raffles';
 import { rosterRefusals } from '../domains/roster';
 import { showRefusals } from '../domains/shows';
+import { walkRefusals } from '../domains/walks';
 import { wantRefusals } from '../domains/wants';
 import type { RefusalTable } from './command';
 
@@ -43,6 +44,7 @@ export const refusals = {
   ...raffleRefusals,
   ...rosterRefusals,
   ...showRefusals,
+  ...walkRefusals,
   ...wantRefusals,
 } as const satisfies RefusalTable;
 

@@ -121,7 +121,9 @@ function listenForVisits(listen: Listen): void {
         if (getState().incoming.pings[id]) return;
         const [line] = deal.lines;
         const visit = { ...deal, id, myAnswer: line && { ...line.offer, location: line.location } };
-        dispatch(notify(visitAlert(getState(), visit, deal.partner.name, !deal.takenBack)));
+        const alert = visitAlert(getState(), visit, deal.partner.name, !deal.takenBack);
+        const more = deal.lines.length > 1 && i18n.t('walk:pull.more', { count: deal.lines.length - 1 });
+        dispatch(notify({ ...alert, body: joinFacts(alert.body, more) }));
       },
     });
 }

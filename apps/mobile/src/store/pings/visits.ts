@@ -10,11 +10,9 @@ export const sayWhetherSold = offlineCommand<DealSale & { dealId: string; about:
   kind: 'sayWhetherSold',
   subjectOf: ({ dealId }) => dealId,
   send:
-    ({ dealId, sold, price }) =>
+    ({ dealId, about: _about, ...body }) =>
     async (dispatch) => {
-      const { show } = await dispatch(
-        callRoute(dealRoutes.setSoldById, { params: { id: dealId }, body: { sold, price } }),
-      );
+      const { show } = await dispatch(callRoute(dealRoutes.setSoldById, { params: { id: dealId }, body }));
       dispatch(
         offersApi.util.updateQueryData('visits', { params: { id: show.id } }, ({ deals }) => ({
           deals: deals.filter(({ id }) => id !== dealId),

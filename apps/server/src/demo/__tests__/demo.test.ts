@@ -1,4 +1,4 @@
-import { contentRoutes, DAY, raffleRoutes, showMapRoutes, showRoutes } from '@card-show/core';
+import { contentRoutes, DAY, raffleRoutes, showMapRoutes, showRoutes, walkRoutes, wantRoutes } from '@card-show/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startTestServer, type TestServer } from '../../testing';
@@ -40,6 +40,17 @@ test('simulated vendors answer the card to try from their stock, in a furnished 
   expect([map.tables.length, map.vendors.length, map.binders.length]).toEqual([60, 8, 4]);
   expect((await collector.call(raffleRoutes.list, { params })).raffles).toMatchObject([{ status: 'open' }]);
   expect((await collector.call(contentRoutes.sponsors)).sponsors).toHaveLength(4);
+});
+
+test("the demo's list has offers for all but its slab, which a vendor offers under Wanted here", async () => {
+  const { show } = await runDemo();
+  const sam = await t.person({ email: 'collector@example.com' });
+  await sam.send('show:join', { code: show.code, role: 'collector' });
+  const offered = async () =>
+    new Set((await sam.call(walkRoutes.offers, { params: { id: show.id } })).offers.map(({ wantId }) => wantId)).size;
+  expect([await offered(), (await sam.call(wantRoutes.list)).wants.length]).toEqual([9, 10]);
+  await sam.call(walkRoutes.showWants, { body: { on: true } });
+  await expect.poll(offered, { timeout: 30_000, interval: 250 }).toBe(10);
 });
 
 test('a second run keeps the show, and a run weeks later has a live one again', async () => {

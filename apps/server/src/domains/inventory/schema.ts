@@ -124,10 +124,19 @@ export const stockItems = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.listKey, table.id] }),
+    // With the prices in them, these two give a card's cheapest vendors without reading their items.
     index('stock_items_by_card')
-      .on(table.cardId, table.vendorId)
+      .on(table.cardId, table.vendorId, table.listKey, table.filePrice, table.typedPrice)
       .where(sql`${table.shown} and ${table.cardId} is not null`),
-    index('stock_items_by_name').on(table.nameHash, table.shown, printingsFitted, table.vendorId),
+    index('stock_items_by_name').on(
+      table.nameHash,
+      table.shown,
+      printingsFitted,
+      table.vendorId,
+      table.listKey,
+      table.filePrice,
+      table.typedPrice,
+    ),
     index('stock_items_changed')
       .on(table.listKey, table.id, table.rev)
       .where(sql`${table.rev} > 0`),

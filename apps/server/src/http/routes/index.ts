@@ -18,6 +18,7 @@ import { raffleEndpoints } from './raffles';
 import { reportEndpoints } from './reports';
 import { rosterEndpoints } from './roster';
 import { showEndpoints } from './shows';
+import { walkEndpoints } from './walks';
 import { wantEndpoints } from './wants';
 import { xpEndpoints } from './xp';
 
@@ -41,6 +42,7 @@ export const endpoints: Endpoint[] = [
   ...reportEndpoints,
   ...rosterEndpoints,
   ...showEndpoints,
+  ...walkEndpoints,
   ...wantEndpoints,
   ...xpEndpoints,
 ];

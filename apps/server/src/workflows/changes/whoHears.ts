@@ -5,6 +5,7 @@ import type { Db } from '../../db/database';
 import { findUserIdsByEmail } from '../../domains/auth';
 import { findAdminIds } from '../../domains/content';
 import { findVendorsMuting } from '../../domains/pings';
+import { findShowsSeeingWantsOf } from '../../domains/walks';
 import * as find from './queries';
 
 /** From the ids of what changed, to other ids. */
@@ -67,7 +68,7 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   },
   account: { heardBy: [thePerson] },
   /** They joined or left a show. */
-  attendance: { heardBy: [thePerson] },
+  attendance: { heardBy: [thePerson], alsoChanges: { wantedHere: findShowsSeeingWantsOf } },
   /** They were named a co-organizer, or dropped. */
   organizing: { heardBy: [thePerson], alsoChanges: { account: same } },
   xp: { heardBy: [thePerson] },
@@ -84,10 +85,10 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   buylist: { heardBy: [thePerson], alsoChanges: { map: find.showsSellingAt } },
   /** The on-my-way notices that they have sent or received. */
   onMyWay: { heardBy: [thePerson] },
-  wants: { heardBy: [thePerson], alsoChanges: { wantedHere: find.showsVisited } },
+  wants: { heardBy: [thePerson], alsoChanges: { wantedHere: findShowsSeeingWantsOf } },
   wantsShown: { heardBy: [thePerson], alsoChanges: { wantedHere: find.showsVisited } },
   /** The offers to them that a person made, or that are accepted or held. */
-  wantAnswers: { heardBy: [thePerson], alsoChanges: { wantedHere: find.showsVisited } },
+  wantAnswers: { heardBy: [thePerson], alsoChanges: { wantedHere: findShowsSeeingWantsOf } },
   sentPings: { heardBy: [thePerson] },
   /** The titles and averages of those who have answered them. */
   answeringVendors: { heardBy: [thePerson] },

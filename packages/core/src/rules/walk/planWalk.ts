@@ -1,5 +1,6 @@
 import type { Table, TableRef } from '../../domains/floor';
 import { sumOfPrices } from '../dealPrice';
+import { inLabelOrder } from '../labelOrder';
 import { totalPrice } from '../tablePrice';
 import { chooseOffers, type Choice, type Choosable } from './chooseOffers';
 import { shortPath, type Point } from './shortPath';
@@ -27,16 +28,6 @@ export function totalOf(lines: Pick<Choosable, 'price' | 'qty'>[]): { total: num
   return { total: sumOfPrices(prices) ?? 0, unpriced: lines.length - prices.length };
 }
 
-/** A9 comes before A10, and a vendor with no table comes last. */
-function byLabel<S extends Stop<Plannable>>(stops: S[]): S[] {
-  const keyOf = ({ table, vendorId }: S): string =>
-    `${table ? table.label.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(20, '0')) : '\uffff'} ${vendorId}`;
-  return stops
-    .map((stop) => ({ stop, key: keyOf(stop) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1))
-    .map(({ stop }) => stop);
-}
-
 /** By table, in the proportions of the plan's picture. */
 function pointsOn(floor: WalkRequest<Plannable>['floor']): Map<string | undefined, Point> {
   const { width = 1, height = 1 } = floor?.floorPlan ?? {};
@@ -54,7 +45,7 @@ function inWalkingOrder<S extends Stop<Plannable>>(
   if (stops.every(({ vendorId }) => before.includes(vendorId)))
     return stops.sort((a, b) => before.indexOf(a.vendorId) - before.indexOf(b.vendorId));
   const points = pointsOn(floor);
-  const labelled = byLabel(stops);
+  const labelled = inLabelOrder(stops, ({ table }) => table?.label);
   const placed = labelled.flatMap((stop) => {
     const point = points.get(stop.table?.id);
     return point ? { x: point.x, y: point.y, stop } : [];

@@ -20,8 +20,8 @@ export interface Sender {
   atLimit: { swap(pingId: string): Promise<boolean>; giveUp(): void } | null;
 }
 
-/** Sends a ping and puts its status in place of this screen. Render an OpenLimitSheet beside it. */
-export function useSendPing(showId: string, onSent?: () => void): Sender {
+/** Sends a ping and puts its status in place of this screen, unless told to `stay`. Render an OpenLimitSheet beside it. */
+export function useSendPing(showId: string, onSent?: () => void, { stay = false } = {}): Sender {
   const { t } = useTranslation('pings');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -36,14 +36,14 @@ export function useSendPing(showId: string, onSent?: () => void): Sender {
         const pingId = await dispatch(sendPing(id, showId, wish));
         if (pingId !== id) showToast(t('composer.alreadyOpen'));
         onSent?.();
-        if (navigation.isFocused()) goTo({ screen: 'PingStatus', params: { pingId } }, { replace: true });
+        if (!stay && navigation.isFocused()) goTo({ screen: 'PingStatus', params: { pingId } }, { replace: true });
       } catch (thrown) {
         if (toProblem(thrown).code !== 'TOO_MANY_OPEN_PINGS') throw thrown;
         dispatch(refetchAsked());
         setWaiting(wish);
       }
     },
-    { inline: true },
+    { inline: !stay },
   );
 
   const atLimit = waiting && { swap: (pingId: string) => run(waiting, pingId), giveUp: () => setWaiting(null) };

@@ -2,12 +2,13 @@ import { foldText, type Want } from '@card-show/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyView, List, SearchField, Sheet } from '../../../components/ui';
+import { Button, EmptyView, List, SearchField, Sheet, Stack } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/store';
 import { cardTitle } from '../../../lib/cardLabel';
 import { askDetails } from '../../../lib/pingLabel';
 import { changeWants, type WantChange } from '../../../store/wants/commands';
 import type { WantValues } from './WantedCard';
+import { HerePanel } from '../walk/HerePanel';
 import { WantEditor } from './WantEditor';
 import { WantRow } from './WantRow';
 
@@ -48,9 +49,12 @@ export function Wants({ wants }: { wants: Want[] }): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <WantRow want={item} onOpen={setOpened} />}
         ListHeaderComponent={
-          wants.length >= LONG_LIST || filter ? (
-            <SearchField label={t('filter')} value={filter} onChangeText={setFilter} />
-          ) : null
+          <Stack gap="md">
+            <HerePanel />
+            {(wants.length >= LONG_LIST || !!filter) && (
+              <SearchField label={t('filter')} value={filter} onChangeText={setFilter} />
+            )}
+          </Stack>
         }
         ListEmptyComponent={<EmptyView icon="search-outline" title={t('noMatch')} />}
       />

@@ -9,7 +9,8 @@ import type { PlacedTable, ScreenPoint, Size } from './geometry';
 /** A table that stands out from the rest. */
 export interface Mark {
   table: PlacedTable;
-  icon: IconName;
+  /** Or a stop's number. */
+  icon: IconName | number;
   tone: Tone;
   spoken: string;
 }
@@ -17,6 +18,16 @@ export interface Mark {
 const TAG_BOX = { width: 160, height: 48 };
 const PIN_BOX = { width: 280, height: 176 };
 const HALO = 64;
+
+function StopNumber({ number }: { number: number }): ReactElement {
+  return (
+    <View style={styles.number}>
+      <Text size="fine" medium centered tone="white" maxFontSizeMultiplier={1.3}>
+        {number}
+      </Text>
+    </View>
+  );
+}
 
 interface TagProps {
   mark: Mark;
@@ -42,7 +53,7 @@ export function MarkTag({ mark, at, marker, crowded }: TagProps): ReactElement {
           crowded && styles.bare,
         ]}
       >
-        <Icon name={icon} size={14} tone={tone} />
+        {typeof icon === 'number' ? <StopNumber number={icon} /> : <Icon name={icon} size={14} tone={tone} />}
         {!crowded && (
           <Text size="fine" medium tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {table.label}
@@ -73,7 +84,7 @@ export function Pin({ mark, rig, plan }: { mark: Mark; rig: CameraRig; plan: Siz
       </View>
       <View aria-hidden style={styles.callout}>
         <View style={[styles.flag, ground]}>
-          <Icon name={icon} tone="white" />
+          {typeof icon === 'number' ? <StopNumber number={icon} /> : <Icon name={icon} tone="white" />}
           <Text size="title" tone="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {table.label}
           </Text>
@@ -97,6 +108,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.control,
   },
+  number: { minWidth: 20, padding: 2, borderRadius: radii.control - 2, backgroundColor: colors.navy },
   bare: { paddingHorizontal: 0, paddingVertical: 0 },
   pin: { ...PIN_BOX, left: -PIN_BOX.width / 2, top: -PIN_BOX.height / 2 },
   halo: {

@@ -10,6 +10,7 @@ import { AskSheet, Beside, Button, IconButton, Inline, Panel, showToast, Text } 
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { formatMoney } from '../../../lib/format';
+import { goTo } from '../../../lib/navigate';
 import { askDetails, copyLabel, priceLabel } from '../../../lib/pingLabel';
 import { useUnfolding } from '../../../lib/useUnfolding';
 import { useVisitsQuery } from '../../../store/endpoints/offers';
@@ -21,10 +22,13 @@ import { describeOffer } from '../../shared/deals/describeDeal';
 import { PricePaidSheet } from '../../shared/deals/PricePaidSheet';
 import { OfferTags } from '../../shared/offers/OfferCard';
 import { claimTags } from '../../shared/offers/offerTags';
+import { isExpected, linesByLocation } from '../pullList/pulledCards';
 import { RecordLine } from '../../shared/reputation/RecordLine';
 import { HoldButton } from './HoldButton';
 
 const AT_FIRST = 4;
+/** A stop's other cards are in its pull list. */
+const LINES_SHOWN = 2;
 
 const saysGotIt = ({ lines }: Deal): boolean => lines.some(({ offer }) => offer.gotIt);
 
@@ -53,11 +57,12 @@ export function Visits(): ReactElement {
 }
 
 function Visit({ deal }: { deal: Deal }): ReactElement {
-  const { t } = useTranslation('offers');
+  const { t } = useTranslation(['offers', 'walk']);
   const dispatch = useAppDispatch();
   const [muting, setMuting] = useState(false);
   const { name } = deal.partner;
   const offers = deal.lines.map(({ offer }) => offer);
+  const lines = linesByLocation(deal).filter((line) => deal.lines.length === 1 || isExpected(line));
   const gotIt = saysGotIt(deal);
   const waiting = offers.some(({ onTheWay }) => onTheWay) ? 'visit.coming' : 'visit.heldFor';
   const repriced = describeOffer(deal);
@@ -77,9 +82,14 @@ function Visit({ deal }: { deal: Deal }): ReactElement {
         <Text size="heading">{t(gotIt ? 'visit.soldTo' : waiting, { name })}</Text>
       </Beside>
       <RecordLine record={deal.partner} />
-      {deal.lines.map((line) => (
+      {lines.slice(0, LINES_SHOWN).map((line) => (
         <VisitLine key={line.offer.offerId} line={line} currency={deal.show.currency} />
       ))}
+      {lines.length > LINES_SHOWN && (
+        <Text size="detail" tone="soft">
+          {t('walk:pull.more', { count: lines.length - LINES_SHOWN })}
+        </Text>
+      )}
       {!!repriced && (
         <Text size="detail" tone="caution">
           {repriced}
@@ -122,7 +132,7 @@ function VisitLine({ line, currency }: { line: DealLine; currency: string }): Re
 }
 
 function SaleButtons({ deal }: { deal: Deal }): ReactElement {
-  const { t } = useTranslation(['offers', 'deals']);
+  const { t } = useTranslation(['offers', 'deals', 'walk']);
   const dispatch = useAppDispatch();
   const [askingPrice, setAskingPrice] = useState(false);
   const { currency } = deal.show;
@@ -138,14 +148,24 @@ function SaleButtons({ deal }: { deal: Deal }): ReactElement {
   return (
     <Inline wrap>
       {saysGotIt(deal) && <Button grow kind="secondary" label={t('visit.notSold')} onPress={() => say(false)} />}
-      <Button
-        grow
-        style={styles.sold}
-        label={
-          agreed === null ? t('deals:sale.mark') : t('deals:sale.soldFor', { price: formatMoney(agreed, currency) })
-        }
-        onPress={() => (agreed === null ? setAskingPrice(true) : say(true))}
-      />
+      {deal.pingId ? (
+        <Button
+          grow
+          style={styles.sold}
+          label={
+            agreed === null ? t('deals:sale.mark') : t('deals:sale.soldFor', { price: formatMoney(agreed, currency) })
+          }
+          onPress={() => (agreed === null ? setAskingPrice(true) : say(true))}
+        />
+      ) : (
+        <Button
+          grow
+          style={styles.sold}
+          icon="list"
+          label={t('walk:pull.open')}
+          onPress={() => goTo({ screen: 'PullList', params: { dealId: deal.id } })}
+        />
+      )}
       {askingPrice && (
         <PricePaidSheet
           suggested={deal.price ?? deal.offer.price}

@@ -17,6 +17,7 @@ import { settings } from './settings';
 import { shows } from './shows';
 import { signIn } from './signIn';
 import { vendor } from './vendor';
+import { walk } from './walk';
 import { wants } from './wants';
 import { xp } from './xp';
 
@@ -41,6 +42,7 @@ export const strings = {
   shows,
   signIn,
   vendor,
+  walk,
   wants,
   xp,
 };

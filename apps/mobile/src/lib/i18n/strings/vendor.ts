@@ -2,6 +2,7 @@ export const vendor = {
   tabs: {
     incoming: 'Incoming',
     inventory: 'Inventory',
+    wanted: 'Wanted here',
     today: 'Today',
     buylist: 'Buylist',
     table: 'My table',

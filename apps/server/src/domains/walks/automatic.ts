@@ -1,0 +1,105 @@
+// A hall has too many automatic offers for its want lists to store. They are worked out from the stock when asked for.
+import { createHmac } from 'node:crypto';
+
+import { cheapestFirst, type IsoTime } from '@card-show/core';
+
+import type { Context } from '../../context/context';
+import type { Db } from '../../db/database';
+import { inBatches } from '../../lib/lists';
+import type { ListedRow } from '../inventory';
+import { findLowestPrices } from '../inventory/lowestPrices';
+import { findListsAtTable, type ListAtTable } from '../inventory/queries/prices';
+import { findAutomaticCopies, findAutomaticVendors, type AutomaticVendors } from '../pings';
+import { isWithinLimits } from '../wants';
+import type { WantRow } from '../wants/schema';
+
+/** Their vendors are matched together, so more would read many items that nobody is asked about. */
+const WANTS_AT_ONCE = 25;
+
+/** The stock that answers automatically at one show, at one moment. */
+export interface Hall {
+  vendors: AutomaticVendors;
+  lists: ListAtTable[];
+  now: IsoTime;
+}
+
+export async function readHall(db: Db, showId: string, now: IsoTime): Promise<Hall> {
+  const vendors = await findAutomaticVendors(db, { showId }, now);
+  return { vendors, lists: await findListsAtTable(db, [...vendors.keys()]), now };
+}
+
+/** A dealer is selling at the show. */
+export type WantAtShow = WantRow & { showId: string; dealer: boolean };
+
+export type VendorsCopy = ListedRow & { vendorId: string };
+
+interface Search {
+  want: WantAtShow;
+  /** Those whose stock is yet to be matched, with the least that they can be asking, lowest first. */
+  untried: [vendorId: string, lowest: number][];
+  found: VendorsCopy[];
+}
+
+interface Wishes {
+  /** How many vendors' copies to find for each want. */
+  count: number;
+  /** How many of a copy's `qty` can be offered for this want. */
+  copiesFor?(want: WantAtShow, copy: VendorsCopy): number;
+}
+
+/** Of vendors who ask the same, the one with more of the list comes first, since that may save a stop. */
+async function beginSearches(ctx: Context, hall: Hall, wants: WantAtShow[]): Promise<Search[]> {
+  const lowest = hall.lists.length > 0 ? await findLowestPrices(ctx, hall.lists, wants) : [];
+  const stocked = new Map<string, number>();
+  const stockedBy = (vendorId: string): number => stocked.get(vendorId) ?? 0;
+  for (const prices of lowest) for (const vendorId of prices.keys()) stocked.set(vendorId, stockedBy(vendorId) + 1);
+  return wants.map((want, at) => ({
+    want,
+    untried: [...(lowest[at] ?? [])].sort(
+      (a, b) => a[1] - b[1] || stockedBy(b[0]) - stockedBy(a[0]) || (a[0] < b[0] ? -1 : 1),
+    ),
+    found: [],
+  }));
+}
+
+/** For each want, the cheapest copies that meet it, one from each vendor. It matches no more vendors than it must. */
+export async function findCheapestCopies(
+  ctx: Context,
+  hall: Hall,
+  wants: WantAtShow[],
+  { count, copiesFor = (_want, { qty }) => qty }: Wishes,
+): Promise<VendorsCopy[][]> {
+  const searches = await beginSearches(ctx, hall, wants);
+
+  function mayImprove({ untried: [next], found }: Search): boolean {
+    const last = found[count - 1];
+    return !!next && (!last || next[1] < (last.price ?? Infinity));
+  }
+
+  async function tryNext(some: Search[], vendorsEach: number): Promise<void> {
+    const tried = some.map(({ untried }) => untried.splice(0, vendorsEach).map(([vendorId]) => vendorId));
+    const isTried = new Set(tried.flat());
+    const vendors = new Map([...hall.vendors].filter(([vendorId]) => isTried.has(vendorId)));
+    const asks = some.map(({ want }) => want);
+    const copies = await findAutomaticCopies(ctx, vendors, asks, hall.now);
+    some.forEach(({ want, found }, at) => {
+      for (const vendorId of tried[at] ?? []) {
+        const best = (copies[at]?.get(vendorId) ?? [])
+          .map((copy) => Object.assign(copy, { vendorId }))
+          .find((copy) => isWithinLimits(want, copy) && copiesFor(want, copy) > 0);
+        if (best) found.push(Object.assign(best, { qty: copiesFor(want, best) }));
+      }
+      found.sort(cheapestFirst);
+    });
+  }
+
+  for (let vendorsEach = count; searches.some(mayImprove); vendorsEach *= 2)
+    for (const some of inBatches(searches.filter(mayImprove), WANTS_AT_ONCE)) await tryNext(some, vendorsEach);
+  return searches.map(({ found }) => found.slice(0, count));
+}
+
+/** The id of an offer that is not stored. Only the server can make it, so it proves that the copy was offered at that price. */
+export function automaticOfferId(secret: string, wantId: string, copy: VendorsCopy, price: number | null): string {
+  const hex = createHmac('sha256', secret).update([wantId, copy.vendorId, copy.id, price].join()).digest('hex');
+  return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
