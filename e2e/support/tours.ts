@@ -1,3 +1,5 @@
+import { dealRoutes, wantRoutes } from '@card-show/core';
+
 import type { Person, TestServer } from '.';
 import type { busyShow } from './busyShow';
 import type { Visit } from './visit';
@@ -42,6 +44,17 @@ const collector: Tour = {
       await at.open('wants', at.button(/Sol Ring/));
       await at.sheets(/Sol Ring/, 'List options');
     },
+    async Walk(at, { collector, card }) {
+      await collector.call(wantRoutes.add, { body: { wants: [{ cardId: card.id, qty: 3 }] } });
+      await at.open('route', at.button(/^Start at/));
+      await at.sheets(/Charizard/);
+      await at.tabs({ 'No offer': { main: at.button(/^Ping/) } });
+    },
+    async Stop(at) {
+      await at.button(/^Start at/).click();
+      await at.see('', at.button('Got them'));
+      await at.sheets(/^Some$/);
+    },
     async ShowMap(at, { pingId, rival }) {
       await at.open(`map?pingId=${pingId}&vendorId=${rival.id}`, at.button('Zoom in'));
       await at.tabs({
@@ -79,6 +92,7 @@ const vendor: Tour = {
       await at.tabs({
         Inventory: { main: at.button('Lists') },
         Today: { main: at.button(/sales as CSV/) },
+        'Wanted here': { main: at.text('Nothing is wanted') },
         Buylist: { main: at.button(/^Remove/), sheets: ['Choose a card for slot'] },
         'My table': { main: at.text(/^Table C3/) },
         Messages: { main: at.text(/Load-out/) },
@@ -87,6 +101,11 @@ const vendor: Tour = {
     },
     RateBuyers: (at) => at.open('deals/buyers', at.button(/^5 stars/)),
     Results: (at) => at.open('results', at.button(/sales as CSV/)),
+    async PullList(at, { vendor, show }) {
+      const [{ id }] = (await vendor.call(dealRoutes.visits, { params: { id: show.id } })).deals;
+      await at.open(`deals/${id}/pull-list`, at.button(/^Sold for/));
+      await at.sheets('Add other stock');
+    },
     async Inventory(at) {
       await at.open('inventory', at.button('Lists'));
       await at.sheets(/^Sold: /, /Qty \d/, 'Lists', 'Sales', 'Add a card');

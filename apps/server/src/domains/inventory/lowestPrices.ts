@@ -28,11 +28,14 @@ export async function findLowestPrices(
     });
     for (const { listed, card, nameHashes } of targets) {
       const lowest = new Map<string, number>();
-      for (const [key, filePrice, typedPrice] of (listed ? [card.id] : nameHashes).flatMap((id) => prices[id] ?? [])) {
-        const list = listsByKey.get(key);
-        if (!list) continue;
-        const price = priceOf({ filePrice, typedPrice }, list.rule) ?? Infinity;
-        lowest.set(list.vendorId, Math.min(price, lowest.get(list.vendorId) ?? Infinity));
+      for (const id of listed ? [card.id] : nameHashes) {
+        const [listKeys = [], filePrices = [], typedPrices = []] = prices[id] ?? [];
+        listKeys.forEach((key, at) => {
+          const list = listsByKey.get(key);
+          if (!list) return;
+          const price = priceOf({ filePrice: filePrices[at] ?? null, typedPrice: typedPrices[at] ?? null }, list.rule);
+          lowest.set(list.vendorId, Math.min(price ?? Infinity, lowest.get(list.vendorId) ?? Infinity));
+        });
       }
       found.push(lowest);
     }

@@ -13,6 +13,8 @@ import { currentLines, linesToGet, type CurrentLine, type Hall } from '../../../
 import { selectWalk, type CurrentStop, type WalkLine } from '../../../store/walk/slice';
 import { OfferTags } from '../../shared/offers/OfferCard';
 import { claimTags, type OfferTag } from '../../shared/offers/offerTags';
+import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
+import { VendorLink } from '../../shared/reputation/VendorLink';
 import { LineRow } from './LineRow';
 import { StopActions } from './StopActions';
 import { SwapSheet } from './SwapSheet';
@@ -66,7 +68,9 @@ export function AtStop({ showId, stop, ahead, hall }: Props): ReactElement {
         <WalkPlan showId={showId} ahead={ahead} />
         <Panel>
           <Beside aside={<Text size="title">{totalLine(linesToGet(stop), currency)}</Text>}>
-            <Text size="heading">{stop.lines[0].businessName}</Text>
+            <VendorLink vendorId={stop.vendorId} name={stop.lines[0].businessName}>
+              <ReputationLabel reputation={stop.lines[0].reputation} />
+            </VendorLink>
           </Beside>
           <Divider />
           <Gradually>

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { cardTitle } from '../../../lib/cardLabel';
 import { formatMoney } from '../../../lib/format';
+import { goTo } from '../../../lib/navigate';
 import { useSetSoldMutation } from '../../../store/endpoints/deals';
 import { selectSentPing } from '../../../store/pings/sentSelectors';
 import { space } from '../../../theme';
@@ -71,7 +72,7 @@ export function DealActions({ deal, onRate }: { deal: Deal; onRate: (deal: Deal)
               label={t('sale.mark')}
               spoken={t('sale.markSpoken', names)}
               busy={selling.busy}
-              onPress={() => selling.run(true)}
+              onPress={() => (pingId ? selling.run(true) : goTo({ screen: 'PullList', params: { dealId: id } }))}
             />
           )}
           {sale && (

@@ -22,12 +22,14 @@ const selectLists = oncePer((db: Db) =>
 export const findListsAtTable = async (db: Db, vendorIds: string[]): Promise<ListAtTable[]> =>
   only(await selectLists(db).execute({ vendorIds })).lists ?? [];
 
-export type ItemPrices = [listKey: number, filePrice: number | null, typedPrice: number | null][];
+/** By column, which the database writes much faster than by row. */
+export type ItemPrices = [listKeys: number[], filePrices: (number | null)[], typedPrices: (number | null)[]];
 
 const selectPrices = oncePer((db: Db) => {
   const select = (keys: SQL, isItsItem: SQL): SQL => sql`
     select key::text, (
-      select json_agg(array[list_key, file_price, typed_price]) from ${stockItems} where ${isItsItem} and shown
+      select json_build_array(array_agg(list_key), array_agg(file_price), array_agg(typed_price))
+      from ${stockItems} where ${isItsItem} and shown having count(*) > 0
     ) as prices from unnest(${keys}) key`;
   const byCard = select(listOf('uuid', placeholder('cardIds')), sql`card_id = key and card_id is not null`);
   const byName = select(listOf('int', placeholder('names')), sql`name_hash = key`);
