@@ -89,6 +89,7 @@ export async function buildServer(options: ServerOptions): Promise<CardShowServe
         return result;
       },
       publish: (deliveries) => realtime.publish(deliveries),
+      broadcastWritten: () => realtime.broadcastWritten(),
       findDatabaseFault: () => database.health.findFault(),
       vendorsOnline: (showId) => realtime.vendorsOnline(showId),
       onClose: (release) => void services.push(release),

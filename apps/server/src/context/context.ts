@@ -40,6 +40,8 @@ export interface Context {
   transact<T>(transaction: (transaction: Transaction) => Promise<T>): Promise<T>;
   /** For what follows from data that is committed already. */
   publish(deliveries: Delivery[]): void;
+  /** Resolves once this process has written the broadcast that it is busy with, if any. */
+  broadcastWritten(): Promise<void>;
   /** Why the database cannot serve just now, or null. */
   findDatabaseFault(): Promise<string | null>;
   vendorsOnline(showId: string): number;

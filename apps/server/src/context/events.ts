@@ -68,13 +68,15 @@ export interface MatchedPing {
   matches: [vendorId: string, match: Match][];
 }
 
+export type SomeVendors = { only: string[] } | { allBut: string[] };
+
 /** Plain JSON, since it also travels to the other server processes. */
 export type Delivery =
   | { kind: 'event'; to: Audience[]; name: ServerEventName; payload: unknown }
   /** It stays in this process, which finds its hearers and publishes `changes`. */
   | { kind: 'written'; written: Written }
   | { kind: 'changes'; notices: ChangeNotice[] }
-  | { kind: 'pings'; showId: string; pings: MatchedPing[] }
+  | { kind: 'pings'; showId: string; pings: MatchedPing[]; to?: SomeVendors }
   | { kind: 'rooms'; userIds: string[]; membership: RoomMembership }
   | { kind: 'disconnect'; sessionIds: string[] }
   /** A commit's outcome is unknown, so its events may be missing: everyone refetches. */
@@ -101,8 +103,8 @@ export class PendingEvents {
     });
   }
 
-  fanOut(showId: string, pings: MatchedPing[]): void {
-    this.deliveries.push({ kind: 'pings', showId, pings });
+  fanOut(showId: string, pings: MatchedPing[], to?: SomeVendors): void {
+    this.deliveries.push({ kind: 'pings', showId, pings, to });
   }
 
   /** Moves these people's connections into a show's rooms, or out of them. */

@@ -33,6 +33,11 @@ export class BroadcastQueue<Recipient, Item> {
     await this.round;
   }
 
+  /** As `flush`, but what is unhurried goes on waiting. */
+  async written(): Promise<void> {
+    await this.round;
+  }
+
   private async writeRest(): Promise<void> {
     do await nextTurn();
     while (!this.writeSlice());

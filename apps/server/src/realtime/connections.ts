@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 
 import type { Actor } from '../context/context';
-import type { Audience, Delivery, MatchedPing, RoomMembership } from '../context/events';
+import type { Audience, Delivery, MatchedPing, RoomMembership, SomeVendors } from '../context/events';
 import { OwnParts, PingList } from '../domains/pings';
 import { Refusal } from '../lib/refusal';
 import { BroadcastQueue } from './broadcastQueue';
@@ -117,7 +117,7 @@ export class Connections {
       case 'changes':
         return this.changes.tell(delivery.notices);
       case 'pings':
-        return this.fanOut(delivery.showId, delivery.pings);
+        return this.fanOut(delivery.showId, delivery.pings, delivery.to);
       case 'rooms':
         for (const userId of delivery.userIds) {
           this.recentMemberships.set(userId, { membership: delivery.membership, at: performance.now() });
@@ -137,6 +137,10 @@ export class Connections {
   flush(): Promise<void> {
     this.changes.flush();
     return this.broadcasts.flush();
+  }
+
+  broadcastWritten(): Promise<void> {
+    return this.broadcasts.written();
   }
 
   vendorIds(showId: string): string[] {
@@ -172,14 +176,16 @@ export class Connections {
   }
 
   /** Vendors with no match, who are most, all get the same bytes. */
-  private fanOut(showId: string, pings: MatchedPing[]): void {
+  private fanOut(showId: string, pings: MatchedPing[], to: SomeVendors = { allBut: [] }): void {
     const own = new OwnParts();
     for (const { ping, matches } of pings)
       for (const [vendorId, match] of matches) own.add(vendorId, ping.id, { match });
     const list = new PingList(pings.map(({ ping }) => ping));
     const plain = encodeEvent('ping:new', list.jsonFor(''));
 
-    this.broadcasts.broadcast(this.socketsIn(`vendors:${showId}`), (vendorId) => {
+    const named = new Set('only' in to ? to.only : to.allBut);
+    const sockets = this.socketsIn(`vendors:${showId}`).filter(({ data }) => named.has(data.actor.id) === 'only' in to);
+    this.broadcasts.broadcast(sockets, (vendorId) => {
       const parts = own.get(vendorId);
       if (!parts && !list.hasSentOne(vendorId)) return plain;
       return list.hasSentAll(vendorId) ? undefined : encodeEvent('ping:new', list.jsonFor(vendorId, parts));

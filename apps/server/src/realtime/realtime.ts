@@ -22,6 +22,7 @@ import { countSocket } from './socketLimit';
 export interface Realtime {
   publish(deliveries: Delivery[]): void;
   vendorsOnline(showId: string): number;
+  broadcastWritten(): Promise<void>;
   /** Resolves once every broadcast so far is written. */
   flushBroadcasts(): Promise<void>;
   /** Lets running commands finish and be acknowledged, then drops every connection. */
@@ -121,6 +122,7 @@ export async function startRealtime(
       for (const delivery of deliveries) connections.deliver(delivery);
     },
     vendorsOnline: (showId) => new Set([...connections.vendorIds(showId), ...(cluster?.vendorIds(showId) ?? [])]).size,
+    broadcastWritten: () => connections.broadcastWritten(),
     flushBroadcasts: flush,
     async drain() {
       isDraining = true;

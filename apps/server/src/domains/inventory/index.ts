@@ -2,6 +2,7 @@ export { addItem } from './addItem';
 export { clearOldImports } from './clearing';
 export { editItem } from './editItem';
 export { exportStock } from './exportStock';
+export { findPossibleHolders } from './holders';
 export { identifyStockAnew } from './identifyAnew';
 export { confirmImport } from './importing/confirm';
 export { pickCard } from './importing/pickCard';

@@ -1,39 +1,32 @@
-import type { PingDraft, SentPing } from '@card-show/core';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { termsOf, type PingDraft, type SentPing } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
-import { PendingEvents } from '../../context/events';
 import { batched } from '../../lib/batched';
 import { logFailure } from '../../lib/failure';
-import { orRefusal } from '../../lib/refusal';
-import { matchShow } from '../inventory';
+import { oncePer } from '../../lib/oncePer';
+import { orRefusal, Refusal } from '../../lib/refusal';
+import { findPossibleHolders } from '../inventory';
 import { findCard } from '../search';
-import { answerFromStock, keysOf } from './automatic/answer';
+import { answerFromStock } from './automatic/answer';
+import { fanOut } from './fanOut';
 import type { AnswerKey } from './queries/answers';
-import type { PingWithCollector } from './queries/pings';
 import { storePings, type Send } from './store';
-import { asIncoming, asSent } from './views';
 
-/** Sends stored pings to every vendor at the show, each with their own matches. Returns who has one. */
-async function fanOut(ctx: Context, showId: string, fresh: PingWithCollector[]): Promise<AnswerKey[]> {
-  let stocked: AnswerKey[] = [];
-  const events = new PendingEvents();
-  const pings = fresh.map(({ ping }) => ping);
-  try {
-    const matches = await matchShow(ctx, showId, pings);
-    const matched = fresh.map(({ ping, collector }, at) => ({
-      ping: asIncoming(ping, collector),
-      matches: [...(matches[at] ?? [])],
-    }));
-    events.fanOut(showId, matched);
-    stocked = keysOf(pings, matches);
-  } catch (error) {
-    // The pings are committed, so vendors can still fetch them.
-    logFailure(ctx.log, error, 'matching');
-    events.changed('incomingPings', showId);
-  }
-  for (const ping of pings) events.emit({ user: ping.collectorId }, 'ping:sent', asSent(ping, [], ping.createdAt));
-  ctx.publish(events.deliveries);
-  return stocked;
+/** How long automatic answers give way to pings that have yet to reach every vendor. */
+const GIVE_WAY_MS = 200;
+
+/** Among several pings nearly every vendor holds some card, so it pays only for one. A failure costs only time. */
+async function holdersOfLonePing(
+  ctx: Context,
+  [{ card, draft }, another]: [Send, ...Send[]],
+): Promise<string[] | undefined> {
+  if (another || card instanceof Refusal) return undefined;
+  return findPossibleHolders(ctx, draft.showId, { card, ...termsOf(draft) }).catch((error: unknown) => {
+    logFailure(ctx.log, error, 'finding holders');
+    return undefined;
+  });
 }
 
 /**
@@ -44,23 +37,33 @@ const sendTogether = batched<Context, Send, { ping: SentPing; stocked: AnswerKey
   { maxSize: 25, groupBy: ({ draft }) => draft.showId },
   async (ctx, sends) => {
     const { showId } = sends[0].draft;
-    const { outcomes, fresh } = await ctx.transact((transaction) => storePings(transaction, showId, sends));
-    const stocked = await fanOut(ctx, showId, fresh);
+    const [holders, { outcomes, fresh }] = await Promise.all([
+      holdersOfLonePing(ctx, sends),
+      ctx.transact((transaction) => storePings(transaction, showId, sends)),
+    ]);
+    const stocked = await fanOut(ctx, showId, fresh, holders);
     return outcomes.map((ping) =>
       ping instanceof Error ? ping : { ping, stocked: stocked.filter(({ pingId }) => pingId === ping.id) },
     );
   },
 );
 
+const sendsUnderWay = oncePer<Context, Set<Promise<unknown>>>(() => new Set());
+
 const answerTogether = batched({ maxSize: Infinity }, async (ctx: Context, stocked: AnswerKey[][]) => {
+  const delivered = Promise.allSettled(sendsUnderWay(ctx)).then(() => ctx.broadcastWritten());
+  await Promise.race([delivered, sleep(GIVE_WAY_MS, undefined, { ref: false })]);
   await answerFromStock(ctx, stocked.flat()).catch((error: unknown) => logFailure(ctx.log, error, 'automatic answers'));
   return stocked.map(() => undefined);
 });
 
+/** It resolves once the ping is stored, on its way to every vendor, and answered by those whose stock answers. */
 export async function sendPing(ctx: Context, actor: Actor, draft: PingDraft): Promise<SentPing> {
   const { showId, cardId } = draft;
   const card = await orRefusal(() => findCard(ctx, { userId: actor.id, showId, cardId }));
-  const { ping, stocked } = await sendTogether(ctx, { collectorId: actor.id, draft, card });
-  await answerTogether(ctx, stocked);
+  const sending = sendTogether(ctx, { collectorId: actor.id, draft, card });
+  sendsUnderWay(ctx).add(sending);
+  const { ping, stocked } = await sending.finally(() => sendsUnderWay(ctx).delete(sending));
+  if (stocked.length > 0) await answerTogether(ctx, stocked);
   return ping;
 }

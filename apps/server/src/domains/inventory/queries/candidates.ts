@@ -31,6 +31,14 @@ export interface Candidate
   listedAt: string;
 }
 
+const IS_ASKED: Record<keyof CandidateSearch, SQL> = {
+  cardIds: sql`card_id = any(${listOf('uuid', placeholder('cardIds'))}) and card_id is not null`,
+  ambiguousNames: sql`name_hash = any(${listOf('int', placeholder('ambiguousNames'))}) and ${printingsFitted} = 2`,
+  names: sql`name_hash = any(${listOf('int', placeholder('names'))}) and ${printingsFitted} = any('{0,1,2}')`,
+};
+
+const vendorsAtShow = sql`array(select user_id from ${attendances} where show_id = ${placeholder('showId')} and ${isVendorAttendance} order by 1)`;
+
 function prepareSearch(
   db: Db,
   name: string,
@@ -49,11 +57,7 @@ function prepareSearch(
       select name, price_rule, created_at from ${stockLists} where key = ${listKey} and ${isCurrent} and at_show offset 0
     ) ${stockLists}
     where ${isAsked} and ${shown} and ${read.vendorId} = any((select ids from vendors)::uuid[])`;
-  const branches = [
-    sql`card_id = any(${listOf('uuid', placeholder('cardIds'))}) and card_id is not null`,
-    sql`name_hash = any(${listOf('int', placeholder('ambiguousNames'))}) and ${printingsFitted} = 2`,
-    sql`name_hash = any(${listOf('int', placeholder('names'))}) and ${printingsFitted} = any('{0,1,2}')`,
-  ];
+  const branches = Object.values(IS_ASKED);
   return db
     .select({ found: sql<Candidate[] | null>`json_agg(found)` })
     .from(sql`(with vendors as (select ${vendorIds} as ids) ${sql.join(branches.map(select), sql` union all `)}) found`)
@@ -61,11 +65,7 @@ function prepareSearch(
 }
 
 const statements = oncePer((db: Db) => ({
-  atShow: prepareSearch(
-    db,
-    'candidates_at_show',
-    sql`array(select user_id from ${attendances} where show_id = ${placeholder('showId')} and ${isVendorAttendance} order by 1)`,
-  ),
+  atShow: prepareSearch(db, 'candidates_at_show', vendorsAtShow),
   ofVendors: prepareSearch(db, 'candidates_of_vendors', listOf('uuid', placeholder('vendorIds'))),
 }));
 
@@ -73,4 +73,20 @@ const statements = oncePer((db: Db) => ({
 export async function findCandidates(db: Db, vendors: Vendors, search: CandidateSearch): Promise<Candidate[]> {
   const statement = statements(db)['showId' in vendors ? 'atShow' : 'ofVendors'];
   return only(await statement.execute({ ...vendors, ...search })).found ?? [];
+}
+
+const selectHolders = oncePer((db: Db) => {
+  const select = (isAsked: SQL): SQL =>
+    sql`select vendor_id from ${stockItems} where ${isAsked} and shown and vendor_id = any((select ids from vendors)::uuid[])`;
+  return db
+    .select({ ids: sql<string[] | null>`json_agg(vendor_id)` })
+    .from(
+      sql`(with vendors as (select ${vendorsAtShow} as ids) ${select(IS_ASKED.cardIds)} union ${select(IS_ASKED.ambiguousNames)}) found`,
+    )
+    .prepare('holders_at_show');
+});
+
+/** The vendors for whom `findCandidates` may find something. Items of one known printing are read from the index alone. */
+export async function findHolders(db: Db, showId: string, search: Omit<CandidateSearch, 'names'>): Promise<string[]> {
+  return only(await selectHolders(db).execute({ showId, ...search })).ids ?? [];
 }

@@ -65,6 +65,15 @@ describe('the switch', () => {
   });
 });
 
+test('a lone ping reaches each vendor once: with a match, with the card at home, or without it', async () => {
+  const table = await answering([MINT]);
+  const [atHome, without] = [await Table.open(server, [MINT], table.show), await Table.open(server, [], table.show)];
+  await atHome.vendor.call(inventoryRoutes.editList, { params: { name: 'Main' }, body: { atShow: false } });
+  await table.ask();
+  const heard = await Promise.all([table, atHome, without].map(({ vendor }) => vendor.events('ping:new')));
+  expect(heard).toMatchObject([[[{ match: { qty: 1 } }]], [[{ match: null }]], [[{ match: null }]]]);
+});
+
 describe('which copy is offered', () => {
   test('the cheapest, unless another meets the condition wish', async () => {
     const table = await answering([MINT, PLAYED]);
@@ -104,14 +113,16 @@ describe('which copy is offered', () => {
     expect(await own.offer()).toBeUndefined();
   });
 
-  test('it follows a new price until it is accepted, and passes to the next copy when one sells out', async () => {
+  test('until it is accepted, it follows a new price, and passes to the next copy when one sells out', async () => {
     const table = await answering([MINT, PLAYED]);
     const [looking, coming] = [await table.ask(), await table.ask()];
     await coming.accept();
     await edit(table, PLAYED, { price: 45 });
     expect([await looking.offer(), await coming.offer()]).toMatchObject([{ price: 45 }, { price: 40 }]);
     await edit(table, PLAYED, { qty: 0 });
-    for (const asker of [looking, coming]) expect(await asker.offer()).toMatchObject({ price: 200, accepted: false });
+    expect([await looking.offer(), await coming.offer()]).toMatchObject([{ price: 200 }, undefined]);
+    const late = { pingId: looking.pingId, vendorId: table.vendor.id, price: 45 };
+    await expect(looking.person.send('ping:accept', late)).rejects.toMatchObject({ code: 'PRICE_NOT_OFFERED' });
   });
 });
 

@@ -9,7 +9,7 @@ import { matchStock } from '../../inventory';
 import { LockedAnswers, type LockedAnswer } from '../lockedAnswers';
 import { readCopyFacts } from '../offers/copyFacts';
 import { changeOffer, followsStock, makeOffer } from '../offers/rules';
-import { lockBothSides, type AnswerKey } from '../queries/answers';
+import { findAnswersSince, lockBothSides, type AnswerKey } from '../queries/answers';
 import { findLivePings, findShowsWithLivePings } from '../queries/pings';
 import type { OfferRow } from '../schema';
 import { isLive } from '../views';
@@ -18,11 +18,12 @@ import { automaticTerms, findAutomaticCopies, findAutomaticVendors, type Automat
 /** Keeps a transaction short, since on the embedded database a new ping waits for it. */
 const ANSWERS_AT_ONCE = 100;
 
-/** What a person has answered stands, and so does an offer that was accepted or held. */
-function isLeftToStock({ ping, answer, offer }: LockedAnswer, now: IsoTime): boolean {
+/** What a person has answered stands, and so does an offer that was accepted or held. A deal never passes to another copy. */
+function isLeftToStock({ ping, answer, offer }: LockedAnswer, copy: AutomaticCopy, now: IsoTime): boolean {
   if (!isLive(ping, now)) return false;
   if (!offer) return !answer;
-  return offer.ended ? !offer.offeredById && !offer.sold : followsStock(offer);
+  if (!offer.ended) return followsStock(offer);
+  return !offer.offeredById && !offer.sold && (!offer.accepted || offer.itemId === copy.id);
 }
 
 function offerOf({ ping, vendor: { vendorId }, offer }: LockedAnswer, copy: AutomaticCopy, now: IsoTime): OfferRow {
@@ -45,7 +46,8 @@ async function giveAutomaticAnswers(transaction: Transaction, catalog: Catalog, 
   for (const key of keys) {
     const locked = answers.get(key);
     const [best] = copies[answers.pings.indexOf(locked.ping)]?.get(key.vendorId) ?? [];
-    if (best && isLeftToStock(locked, now)) answers.revise(locked, 'have', addCopyFacts(offerOf(locked, best, now)));
+    if (best && isLeftToStock(locked, best, now))
+      answers.revise(locked, 'have', addCopyFacts(offerOf(locked, best, now)));
   }
   await answers.save();
 }
@@ -69,7 +71,14 @@ async function catchUp(ctx: Context, among: { showId: string } | { vendorIds: st
   for (const [showId, atShow] of groupBy(vendors, ([, vendor]) => vendor.showId)) {
     const pings = (await findLivePings(ctx.db, showId, ctx.now())).map(({ ping }) => ping);
     const vendorIds = atShow.map(([vendorId]) => vendorId);
-    await answerFromStock(ctx, keysOf(pings, await matchStock(ctx, { vendorIds }, pings)));
+    const matched = keysOf(pings, await matchStock(ctx, { vendorIds }, pings));
+    // For a whole show no stock has changed, so the answers that it has need no second look.
+    const given = 'showId' in among && pings[0] ? await findAnswersSince(ctx.db, vendorIds, pings[0].createdAt) : [];
+    const answered = new Set(given.map(({ pingId, vendorId }) => pingId + vendorId));
+    await answerFromStock(
+      ctx,
+      matched.filter(({ pingId, vendorId }) => !answered.has(pingId + vendorId)),
+    );
   }
 }
 

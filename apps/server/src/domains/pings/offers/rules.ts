@@ -94,12 +94,15 @@ export function makeOffer(parties: Parties, terms: Terms, now: IsoTime): OfferRo
 /** An offer that had ended is made anew. Its collector was told that it was gone, so they have to accept it again. */
 export function changeOffer(offer: OfferRow, terms: Terms): OfferRow {
   requireUnsold(offer);
-  const formerPrices = [offer.price, ...offer.formerPrices].filter((price) => price !== terms.price);
+  const isAnotherCopy = terms.itemId !== offer.itemId;
+  // No person chose to put this copy in the other's place, so it cannot be had at the other's price.
+  const acceptable = isAnotherCopy && !terms.offeredById ? [] : [offer.price, ...offer.formerPrices];
+  const formerPrices = acceptable.filter((price) => price !== terms.price);
   return {
     ...offer,
     ...NO_EXTRA_TERMS,
     ...terms,
-    ...(terms.itemId !== offer.itemId && NOTHING_KNOWN_OF_COPY),
+    ...(isAnotherCopy && NOTHING_KNOWN_OF_COPY),
     ...(offer.ended && { ...NOT_ACCEPTED, ended: null }),
     formerPrices: formerPrices.slice(0, OFFER_RULES.pricesKept),
   };
