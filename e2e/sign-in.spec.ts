@@ -1,3 +1,4 @@
+import { emailedCodes, localCodes } from '../apps/server/src/domains/auth';
 import { expect, expectAccessible, test, type AppPage } from './support';
 
 async function requestCode(app: AppPage, email: string) {
@@ -69,4 +70,47 @@ test('a link opened signed out is followed after sign-in', async ({ server, open
   await expect(app.getByRole('heading', { name: 'About' })).toBeVisible();
   await app.getByRole('button', { name: 'Back' }).click();
   await expect(app.getByRole('navigation')).toBeVisible();
+});
+
+test.describe('with emailed codes', () => {
+  test.afterEach(({ server }) => void (server.ctx.codes = localCodes));
+
+  test('slow mail is explained, and the link gets in after a stranger has used up the codes', async ({
+    server,
+    openApp,
+  }) => {
+    const email = 'robin+cards@example.com';
+    let link = '';
+    let release!: () => void;
+    const held = new Promise<void>((resolve) => (release = resolve));
+    const codes = emailedCodes(({ text }) => held.then(() => (link = /\/app\/(\S+)/.exec(text)![1]!)));
+    server.ctx.codes = codes;
+
+    const app = await openApp(null);
+    await requestCode(app, email);
+    await expect(app.getByText('Your code is in line')).toBeVisible();
+    await expect(app.getByLabel('One-time code')).toBeVisible();
+    release();
+    await expect(app.getByText('Check your email')).toBeVisible();
+
+    for (let n = 0; n < 4; n += 1) await codes.issue(server.ctx, email, ['stranger']);
+    for (let n = 0; n < 5; n += 1) await codes.redeem(server.ctx, email, '000000');
+    await app.getByRole('button', { name: 'Use another email' }).click();
+    await requestCode(app, email);
+    await expect(app.getByText('Use the link or the code in the latest one')).toBeVisible();
+
+    const scanner = await openApp(null, { path: link });
+    await expect(scanner.getByText(`As ${email}`)).toBeVisible();
+    await expectAccessible(scanner);
+    await app.goto(link);
+    await app.getByRole('button', { name: 'Sign in' }).click();
+    await app.getByLabel('Display name').fill('Robin');
+    await app.getByRole('button', { name: 'Continue' }).click();
+    await expect(app.getByRole('navigation')).toBeVisible();
+
+    await scanner.getByRole('button', { name: 'Sign in' }).click();
+    await expect(scanner.getByText('This link was used already')).toBeVisible();
+    await scanner.getByRole('button', { name: 'Ask for a new code' }).click();
+    await expect(scanner.getByLabel('Email', { exact: true })).toHaveValue(email);
+  });
 });

@@ -1,6 +1,6 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
 
-import { addMs, MINUTE } from '@card-show/core';
+import { addMs, CODE_LIFETIME_MS, MINUTE } from '@card-show/core';
 
 import type { Context, Job } from '../../context/context';
 import { renewAllowance } from './codeAllowance';
@@ -8,7 +8,7 @@ import { deleteExpiredRequests } from './queries/codeRequests';
 import { countTry, deleteCodesOf, deleteExpiredCodes, findLinkCodes, upsertCodes } from './queries/codes';
 
 const CODE_RULES = {
-  lifetimeMs: 10 * MINUTE,
+  lifetimeMs: CODE_LIFETIME_MS,
   tries: 5,
   /** Longer than the wait for another email, so that a mailbox is never without a way in. */
   linkLifetimeMs: 30 * MINUTE,

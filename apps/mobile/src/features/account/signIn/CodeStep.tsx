@@ -6,6 +6,7 @@ import {
   Button,
   FormText,
   NavyHeader,
+  Notice,
   Page,
   showToast,
   Stack,
@@ -13,34 +14,47 @@ import {
   useSchemaForm,
 } from '../../../components/ui/basics';
 import { useTask } from '../../../hooks/useTask';
-import type { SignIn } from '../../../services/signIn';
+import type { AwaitedCode, SignIn } from '../../../services/signIn';
 import { SubmitStep } from './SubmitStep';
+import { useEmailStatus } from './useEmailStatus';
 
 interface Props {
   signIn: SignIn;
-  email: string;
+  awaited: AwaitedCode;
+  onAsked: (awaited: AwaitedCode) => void;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ signIn, email, onChangeEmail }: Props): ReactElement {
+export function CodeStep({ signIn, awaited, onAsked, onChangeEmail }: Props): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
+  const { email, waitingId, sentEarlier } = awaited;
+  const { status, reason } = useEmailStatus(signIn, waitingId);
   const form = useSchemaForm(verifyCodeSchema, { email, code: '' });
   const submit = submitWith(form, signIn.verifyCode);
   const resend = useTask(async () => {
-    await signIn.requestCode(email);
+    const asked = await signIn.requestCode(email);
+    onAsked(asked);
     form.reset();
-    showToast(t('resent'), { tone: 'good' });
+    if (!asked.waitingId && !asked.sentEarlier) showToast(t('resent'), { tone: 'good' });
   });
   return (
     <Page
       header={
-        <NavyHeader kicker={t('common:appName')} headline={t('codeHeadline')} subline={t('codeSentTo', { email })} />
+        <NavyHeader
+          kicker={t('common:appName')}
+          headline={t(`mail.${status}.headline`)}
+          subline={t(`mail.${status}.subline`, { email })}
+        />
       }
     >
+      {status === 'waiting' && <Notice tone="caution" message={t('mail.waiting.advice')} />}
+      {sentEarlier && <Notice tone="accent" message={t('mail.sentEarlier')} />}
+      <Notice message={reason ?? undefined} />
       <FormText
         form={form}
         name="code"
         label={t('code')}
+        hint={t('codeHint')}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -3,23 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormText, NavyHeader, Page, submitWith, useSchemaForm } from '../../../components/ui/basics';
-import type { SignIn } from '../../../services/signIn';
+import type { AwaitedCode, SignIn } from '../../../services/signIn';
 import { HowItWorks } from './HowItWorks';
 import { SubmitStep } from './SubmitStep';
 
 interface Props {
   signIn: SignIn;
   email: string;
-  onSent: (email: string) => void;
+  onAsked: (awaited: AwaitedCode) => void;
 }
 
-export function EmailStep({ signIn, email, onSent }: Props): ReactElement {
+export function EmailStep({ signIn, email, onAsked }: Props): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
   const form = useSchemaForm(requestCodeSchema, { email });
-  const submit = submitWith(form, async (body) => {
-    await signIn.requestCode(body.email);
-    onSent(body.email);
-  });
+  const submit = submitWith(form, (body) => signIn.requestCode(body.email).then(onAsked));
   return (
     <Page header={<NavyHeader kicker={t('common:appName')} headline={t('headline')} subline={t('subline')} />}>
       <FormText

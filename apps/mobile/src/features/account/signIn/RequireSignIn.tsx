@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +27,8 @@ export function RequireSignIn({ children }: { children: ReactNode }): ReactNode 
 function SignedOut(): ReactElement {
   const dispatch = useAppDispatch();
   const [signIn] = useState(() => dispatch(beginSignIn()));
-  return <SignInSteps signIn={signIn} />;
+  const { params } = useRoute();
+  return <SignInSteps signIn={signIn} query={params} />;
 }
 
 function FetchingAccount(): ReactElement {

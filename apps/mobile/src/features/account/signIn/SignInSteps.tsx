@@ -1,25 +1,36 @@
+import { verifyCodeSchema } from '@card-show/core/basics';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import type { SignIn } from '../../../services/signIn';
+import type { AwaitedCode, SignIn } from '../../../services/signIn';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { LinkStep } from './LinkStep';
+
+interface Props {
+  signIn: SignIn;
+  /** Of the address that opened the app, which may be an email's link. */
+  query: object | undefined;
+}
 
 /** From an email to a session. On the web this is the first load, so it uses no store, and imports only `basics`. */
-export function SignInSteps({ signIn }: { signIn: SignIn }): ReactElement | null {
-  const [step, setStep] = useState<{ email: string; sent: boolean }>();
+export function SignInSteps({ signIn, query }: Props): ReactElement | null {
+  const link = verifyCodeSchema.safeParse(query).data;
+  const [declinedCode, setDeclinedCode] = useState<string>();
+  const [email, setEmail] = useState('');
+  const [awaited, setAwaited] = useState<AwaitedCode | null>();
   useEffect(() => {
-    void signIn.awaitedEmail().then((email) => setStep({ email: email ?? '', sent: !!email }));
+    void signIn.awaitedCode().then(setAwaited);
   }, [signIn]);
-  if (!step) return null;
+  if (awaited === undefined) return null;
 
-  const { email, sent } = step;
-  function changeEmail(): void {
-    setStep({ email, sent: false });
+  function startOver(from: { email: string }): void {
+    setEmail(from.email);
+    setDeclinedCode(link?.code);
+    setAwaited(null);
     void signIn.stopAwaiting();
   }
-  return sent ? (
-    <CodeStep signIn={signIn} email={email} onChangeEmail={changeEmail} />
-  ) : (
-    <EmailStep signIn={signIn} email={email} onSent={(sentTo) => setStep({ email: sentTo, sent: true })} />
-  );
+  if (link && link.code !== declinedCode)
+    return <LinkStep key={link.code} signIn={signIn} link={link} onAskForCode={() => startOver(link)} />;
+  if (!awaited) return <EmailStep signIn={signIn} email={email} onAsked={setAwaited} />;
+  return <CodeStep signIn={signIn} awaited={awaited} onAsked={setAwaited} onChangeEmail={() => startOver(awaited)} />;
 }
