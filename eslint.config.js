@@ -21,6 +21,7 @@ const DOMAINS = [
   'shows',
   'xp',
   'catalog',
+  'staff',
   'roster',
   'floor',
   'messages',

@@ -35,11 +35,21 @@ async function gather(server: TestServer) {
   const plan = await organizer.call(core.imageRoutes.upload, { file: await picture() });
   const show = await server.show({ vendorPasscode: 'tables-open', floorPlanId: plan.id }, organizer);
   await server.collector(await server.show({}, otherOrganizer), { person: otherOrganizer });
+  const vendor = await server.vendor(show, { person: await person('Vic'), table: 'B12' });
+  const [staff, formerStaff] = [await person('Tess'), await person('Finn')];
+  const ownStock = await staff.call(core.inventoryRoutes.upload, {
+    file: 'name,set,number,qty\nPikachu,Base Set,58,3\n',
+  });
+  await staff.call(core.inventoryRoutes.confirm, { params: { id: ownStock.id } });
+  for (const invited of [staff, formerStaff]) await server.staff(show, vendor, { person: invited });
+  await vendor.call(core.staffRoutes.remove, { params: { id: show.id, userId: formerStaff.id } });
   const people = {
     stranger: await person('Stan'),
     collector: await server.collector(show, { person: await person('Sam') }),
     otherCollector: await server.collector(show, { person: await person('Cleo') }),
-    vendor: await server.vendor(show, { person: await person('Vic'), table: 'B12' }),
+    vendor,
+    staff,
+    formerStaff,
     otherVendor: await server.vendor(show, { person: await person('Val'), businessName: 'Top Loaders' }),
     otherOrganizer,
     organizer,

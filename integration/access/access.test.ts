@@ -1,4 +1,4 @@
-import { commands, type CommandName } from '@card-show/core';
+import { commands, PING_RULES, tableKinds, type CommandName } from '@card-show/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { ApiClient, startTestServer, type Person, type TestServer } from '../../apps/server/src/testing';
@@ -26,7 +26,7 @@ async function attempt(name: string, input: any, caller: ApiClient = new ApiClie
 }
 
 const expected = (outcomes: Outcomes, who: Who) =>
-  outcomes[who] ?? (who === 'signedOut' ? 'UNAUTHENTICATED' : outcomes.rest);
+  outcomes[who] ?? (who === 'signedOut' ? 'UNAUTHENTICATED' : (who === 'staff' && outcomes.vendor) || outcomes.rest);
 
 /** What this text tells `who` that is not theirs to know. */
 function leaks({ people }: World, who: Who, text: string, name?: string): string[] {
@@ -42,7 +42,7 @@ function leaks({ people }: World, who: Who, text: string, name?: string): string
   if (!organizes && Object.values(PRIVATE_NOTES).some((note) => text.includes(note)))
     found.push(`${who} saw the organizer's notes`);
   const seesAnswer = text.includes(String(PRICE)) || text.includes('"answer":"have"');
-  return seesAnswer && who !== 'collector' && who !== 'vendor' ? [...found, `${who} saw the answer`] : found;
+  return seesAnswer && !['collector', 'vendor', 'staff'].includes(who) ? [...found, `${who} saw the answer`] : found;
 }
 
 async function tryAsEveryone(world: World, name: string, { outcomes, input }: Rule) {
@@ -96,6 +96,39 @@ test.each([
   expect(await heard(coOrganizer)).toEqual(
     isNamed ? owners : { changes: new Set(['showList']), requests: 0, draws: 0, ends: 0 },
   );
+});
+
+test("staff get every event of their table and none that is the vendor's own, and former staff get neither", async () => {
+  const world = await buildWorld(server);
+  const { vendor, staff, formerStaff, collector, otherCollector, organizer } = world.people;
+  const run = async (name: string, who: Person) =>
+    expect((await attempt(name, await TABLE[name]!.input(world), who)).outcome, name).toBe('ok');
+  const people = [vendor, staff, formerStaff];
+  const starts = await Promise.all(people.map(async (who) => (await who.newChanges(), (await who.allEvents()).length)));
+
+  for (const name of ['ping:send', 'POST /shows/:id/card-views', 'PATCH /me']) await run(name, otherCollector);
+  await server.server.flushBroadcasts();
+  for (const name of ['ping:take-back', 'ping:accept', 'PUT /deals/:id/rating', 'ping:close'])
+    await run(name, collector);
+  for (const name of ['POST /inventory/items/:id/sales', 'PUT /me/auto-answer']) await run(name, vendor);
+  await server.advance(PING_RULES.lifetimeMs);
+  for (const name of ['POST /shows/:id/messages', 'POST /raffles/:id/draw', 'POST /shows/:id/end'])
+    await run(name, organizer);
+
+  const [vendors, staffs, formers] = await Promise.all(
+    people.map(async (who, at) =>
+      (await who.allEvents()).slice(starts[at]).filter(([name]) => name !== 'data:changed'),
+    ),
+  );
+  const isVendorsOwn = ([name, payload]: [string, any]) => name === 'xp:changed' || payload.kind === 'rating';
+  expect(vendors!.filter(isVendorsOwn)).toHaveLength(2);
+  expect(new Set(staffs)).toEqual(new Set(vendors!.filter((event) => !isVendorsOwn(event))));
+  expect([...new Set(staffs!.map(([name]) => name))].sort().join(' ')).toBe(
+    'deal:new deal:taken-back message:new ping:answered ping:closed ping:collector ping:expired ping:new raffle:drawn search:notice show:ended stock:changed',
+  );
+  expect(await staff.newChanges()).not.toContain('vendorDay');
+  expect(formers).toEqual([]);
+  expect((await formerStaff.newChanges()).filter((kind) => tableKinds.includes(kind))).toEqual([]);
 });
 
 test.each(Object.entries(TABLE))('%s', async (line, rule) => {

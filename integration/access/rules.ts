@@ -4,7 +4,10 @@ import type { World } from '../world';
 
 export type Who = keyof World['people'] | 'signedOut';
 export type Outcome = 'ok' | RefusalCode;
-/** `rest` is for everyone who is signed in and not named. Without a login it is UNAUTHENTICATED unless named. */
+/**
+ * `rest` is for everyone who is signed in and not named, former staff among them. Unless they are named, staff get what
+ * their vendor does, and someone with no login gets UNAUTHENTICATED.
+ */
 export type Outcomes = Partial<Record<Who, Outcome>> & { rest: Outcome };
 
 export interface Rule {
@@ -27,6 +30,7 @@ const AT_THE_SHOW: Who[] = ['collector', 'otherCollector', 'vendor', 'otherVendo
 
 export const ANYONE = only('ok', 'signedOut');
 export const SIGNED_IN = only('ok');
+export const notStaff = (outcomes: Outcomes): Outcomes => ({ ...outcomes, staff: 'VENDOR_ONLY' });
 export const ATTENDEES = only('NOT_ATTENDING', ...AT_THE_SHOW);
 export const ATTENDEES_AND_ORGANIZER = only('NOT_ATTENDING', ...AT_THE_SHOW, 'organizer', 'coOrganizer');
 export const COLLECTORS = only('NOT_ATTENDING', 'collector', 'otherCollector');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { dealRoutes, raffleRoutes } from '@card-show/core';
+import { accountRoutes, dealRoutes, raffleRoutes, staffRoutes } from '@card-show/core';
 
 import { STOCK_FILE, type World } from '../world';
 import {
@@ -9,6 +9,7 @@ import {
   ATTENDEES,
   ATTENDEES_AND_ORGANIZER,
   COLLECTORS,
+  notStaff,
   only,
   ORGANIZER,
   rule,
@@ -69,22 +70,29 @@ export const TABLE: Record<string, Rule> = {
   'POST /cards': rule(ATTENDEES_AND_ORGANIZER, ({ showId }) => ({ body: { showId, category: 'mtg', name: 'Proof' } })),
   'GET /catalog/credits': rule(SIGNED_IN),
   'GET /inventory': rule(SIGNED_IN),
-  'POST /inventory/imports': rule(SIGNED_IN, () => ({ file: STOCK_FILE.replace(/[\d.]+\n/, '1\n') })),
-  'PUT /inventory/picks/:id': rule(SIGNED_IN, () => ({ params: { id: '0'.repeat(32) }, body: { cardId: null } })),
-  'POST /inventory/imports/:id/confirm': rule(only('NO_SUCH_IMPORT', 'vendor'), about('importId')),
+  'POST /inventory/imports': rule(notStaff(SIGNED_IN), () => ({ file: STOCK_FILE.replace(/[\d.]+\n/, '1\n') })),
+  'PUT /inventory/picks/:id': rule(notStaff(SIGNED_IN), () => ({
+    params: { id: '0'.repeat(32) },
+    body: { cardId: null },
+  })),
+  'POST /inventory/imports/:id/confirm': rule(notStaff(only('NO_SUCH_IMPORT', 'vendor')), about('importId')),
   'GET /cards?at=home': rule(SIGNED_IN, () => ({ query: { q: 'token' } })),
   'GET /inventory/changes': rule(only('NO_SUCH_LIST', 'vendor'), ({ listKey }) => ({ query: { list: listKey } })),
   'GET /inventory/items': rule(SIGNED_IN),
-  'GET /inventory/export': rule(SIGNED_IN),
+  'GET /inventory/export': rule(notStaff(SIGNED_IN)),
   'POST /inventory/items/:id/sales': rule(only('NO_SUCH_ITEM', 'vendor'), (w) =>
     about('itemId', { id: randomUUID() })(w),
   ),
   'PATCH /inventory/items/:id': rule(only('NO_SUCH_ITEM', 'vendor'), about('itemId', { qty: 5 })),
+  'PATCH /inventory/items/:id?price': rule(notStaff(only('NO_SUCH_ITEM', 'vendor')), about('itemId', { price: null })),
+  'POST /inventory/items?price': rule(notStaff(SIGNED_IN), ({ cardId }) => ({
+    body: { id: randomUUID(), cardId, qty: 1, price: 1, grade: { company: 'PSA', value: 2 } },
+  })),
   'DELETE /inventory/sales/:id': rule(only('NO_SUCH_SALE', 'vendor'), about('saleId')),
   'POST /inventory/items': rule(SIGNED_IN, ({ cardId }) => ({
     body: { id: randomUUID(), cardId, qty: 1, grade: { company: 'PSA', value: 1 } },
   })),
-  'PATCH /inventory/lists/:name': rule(only('NO_SUCH_LIST', 'vendor'), () => ({
+  'PATCH /inventory/lists/:name': rule(notStaff(only('NO_SUCH_LIST', 'vendor')), () => ({
     params: { name: 'Main' },
     body: { atShow: true },
   })),
@@ -107,7 +115,7 @@ export const TABLE: Record<string, Rule> = {
   'GET /me/wants-shown': rule(SIGNED_IN),
   'PUT /me/wants-shown': rule(SIGNED_IN, () => ({ body: { on: false } })),
   'GET /shows/:id/wanted': rule(VENDORS, atShow()),
-  'PUT /shows/:id/wanted/answer': rule(VENDORS, atShow({ key: 'a card', answer: 'not' })),
+  'PUT /shows/:id/wanted/answer': rule(VENDORS, sending({ key: 'a card', answer: 'not' })),
   'GET /wants': rule(SIGNED_IN),
   'POST /wants': rule(SIGNED_IN, ({ cardId }) => ({ body: { wants: [{ cardId }] } })),
   'POST /wants/previews': rule(SIGNED_IN, () => ({ body: { text: '2 Charizard' } })),
@@ -141,9 +149,9 @@ export const TABLE: Record<string, Rule> = {
   'GET /inventory/missing': rule(SIGNED_IN),
   'POST /inventory/missing/confirm': rule(SIGNED_IN, ({ itemId }) => ({ body: { itemIds: [itemId] } })),
   'GET /me/vendor-shows': rule(SIGNED_IN),
-  'GET /shows/:id/day': rule(VENDORS, atShow()),
-  'GET /shows/:id/lacked': rule(VENDORS, atShow()),
-  'GET /shows/:id/sales.csv': rule(VENDORS, atShow()),
+  'GET /shows/:id/day': rule(notStaff(VENDORS), atShow()),
+  'GET /shows/:id/lacked': rule(notStaff(VENDORS), atShow()),
+  'GET /shows/:id/sales.csv': rule(notStaff(VENDORS), atShow()),
   'GET /shows/:id/report': rule(ORGANIZER, atShow()),
   'GET /shows/:id/vendors/:vendorId': rule(ATTENDEES, atShow()),
   'PUT /deals/:id/sale': rule(only('NO_DEAL', 'vendor'), about('dealId', { sold: false })),
@@ -152,7 +160,7 @@ export const TABLE: Record<string, Rule> = {
   'GET /pings/:id/copies': rule(VENDORS, about('pingId')),
   'GET /photos/:id': rule(only('NOT_FOUND', 'collector', 'vendor'), about('photoId')),
   'GET /me/auto-answer': rule(SIGNED_IN),
-  'PUT /me/auto-answer': rule(SIGNED_IN, () => ({ body: { on: false } })),
+  'PUT /me/auto-answer': rule(notStaff(SIGNED_IN), () => ({ body: { on: false } })),
   'PUT /shows/:id/away': rule(VENDORS, sending({ away: false })),
   'GET /me/muted': rule(SIGNED_IN),
   'PUT /me/muted/:id': rule(SIGNED_IN, about('removedId', { muted: true })),
@@ -182,7 +190,10 @@ export const TABLE: Record<string, Rule> = {
   'GET /shows/:id/roster': rule(ORGANIZER, atShow()),
   'GET /shows/:id/roster.csv': rule(ORGANIZER, atShow()),
   'PUT /shows/:id/roster/:entryId/arrived': rule(ORGANIZER, sending({ arrived: true })),
-  'PUT /shows/:id/sells': rule(only('FORBIDDEN', 'vendor', 'otherVendor'), sending({ sells: ['pokemon'] })),
+  'PUT /shows/:id/sells': rule(
+    { ...only('FORBIDDEN', 'vendor', 'otherVendor'), staff: 'FORBIDDEN' },
+    sending({ sells: ['pokemon'] }),
+  ),
   'POST /shows/:id/roster': rule(ORGANIZER, sending({ vendors: [listing] })),
   'POST /shows/:id/roster-previews': rule(
     ORGANIZER,
@@ -243,7 +254,7 @@ export const TABLE: Record<string, Rule> = {
   'POST /admin/sponsors': rule(ADMIN, ({ sponsor }) => ({ body: sponsor })),
   'PUT /admin/sponsors/:id': rule(ADMIN, (w) => about('sponsorId', w.sponsor)(w)),
 
-  'DELETE /inventory/lists/:name': spoiling(SIGNED_IN, () => ({ params: { name: 'Main' } })),
+  'DELETE /inventory/lists/:name': spoiling(notStaff(SIGNED_IN), () => ({ params: { name: 'Main' } })),
   'DELETE /admin/organizers/:id': spoiling(ADMIN, ({ people }) => ({ params: { id: people.otherOrganizer.id } })),
   'DELETE /admin/sponsors/:id': spoiling(ADMIN, about('sponsorId')),
   'PUT /shows/:id': spoiling(
@@ -258,6 +269,19 @@ export const TABLE: Record<string, Rule> = {
   'DELETE /shows/:id/binders/:binderId': spoiling(ORGANIZER, atShow()),
   'DELETE /shows/:id/buylist/:slot': spoiling(VENDORS, atShow()),
   'POST /raffles/:id/draw': spoiling(ORGANIZER, about('raffleId')),
+  'POST /shows/:id/staff-invites': rule(notStaff(VENDORS), atShow()),
+  'POST /staff-invites/accept': spoiling(
+    { rest: 'ok', vendor: 'OWN_INVITE', staff: 'ok', otherVendor: 'AT_ANOTHER_TABLE' },
+    async ({ people: { vendor, staff }, showId: id }) => {
+      const { attendance } = await vendor.call(accountRoutes.me);
+      for (const { id: userId } of attendance!.team!.staff)
+        if (userId !== staff.id) await vendor.call(staffRoutes.remove, { params: { id, userId } });
+      return { body: await vendor.call(staffRoutes.invite, { params: { id } }) };
+    },
+  ),
+  'DELETE /shows/:id/staff/:userId': spoiling({ ...ORGANIZER, vendor: 'ok' }, ({ showId, people }) => ({
+    params: { id: showId, userId: people.staff.id },
+  })),
   'show:join': spoiling(SIGNED_IN, ({ code }) => ({ code, role: 'collector' })),
   'show:join?role=vendor': spoiling(only('APPROVAL_PENDING', 'vendor', 'otherVendor'), ({ code }) => ({
     code,

@@ -18,13 +18,14 @@ import type { Who } from '../access/rules';
 import type { World } from '../world';
 
 const COLLECTORS: Who[] = ['collector', 'otherCollector'];
-const VENDORS: Who[] = ['vendor', 'otherVendor'];
+const VENDORS: Who[] = ['vendor', 'otherVendor', 'staff'];
+const TABLE: Who[] = ['vendor', 'staff'];
 /** The two sides of the world's deal. */
-const TRADERS: Who[] = ['collector', 'vendor'];
+const TRADERS: Who[] = ['collector', ...TABLE];
 /** The stranger comes and goes. */
 const VISITORS: Who[] = [...TRADERS, 'stranger'];
 const ORGANIZERS: Who[] = ['organizer', 'coOrganizer'];
-const SIGNED_IN: Who[] = [...COLLECTORS, ...VENDORS, 'stranger', ...ORGANIZERS, 'admin'];
+const SIGNED_IN: Who[] = [...COLLECTORS, ...VENDORS, 'formerStaff', 'stranger', ...ORGANIZERS, 'admin'];
 export const WATCHERS: Who[] = [...SIGNED_IN, 'signedOut'];
 
 const keptBy = (roles: Who[], inputs: (w: World) => unknown[] = () => [undefined]) => ({ roles, inputs });
@@ -59,12 +60,12 @@ export const QUERIES: Record<string, ReturnType<typeof keptBy>> = {
   wantedHere: keptBy(VENDORS, ofShowWith({})),
   deal: keptBy(TRADERS, (w) => [{ params: { id: w.dealId } }]),
   raffles: keptBy(VISITORS, ofShow),
-  visits: keptBy(['vendor'], ofShow),
-  earlierOffers: keptBy(['vendor'], ofShow),
+  visits: keptBy(TABLE, ofShow),
+  earlierOffers: keptBy(TABLE, ofShow),
   buylist: keptBy(VENDORS, ofShow),
   bringing: keptBy(COLLECTORS, ofShow),
   vendorPage: keptBy(VISITORS, ({ showId: id, vendorId }) => [{ params: { id, vendorId } }]),
-  missingCopies: keptBy(['vendor']),
+  missingCopies: keptBy(TABLE),
   vendorShows: keptBy(['vendor', 'stranger']),
   vendorDay: keptBy(VENDORS, ofShowWith({})),
   lacked: keptBy([]),
@@ -136,7 +137,7 @@ export const SLICES: Record<string, Slice> = {
     fresh: freshPings('collector'),
   },
   incomingPings: {
-    roles: VENDORS,
+    roles: [...VENDORS, 'formerStaff'],
     kept: (state) => comparablePings(selectIncomingPings(state)),
     fresh: freshPings('vendor'),
   },
@@ -146,12 +147,12 @@ export const SLICES: Record<string, Slice> = {
     fresh: async (client) => (await client.call(messageRoutes.inbox, { query: {} })).messages,
   },
   autoAnswer: {
-    roles: ['vendor'],
+    roles: TABLE,
     kept: (state) => state.autoAnswer.settings,
     fresh: (client) => client.call(autoAnswerRoutes.read),
   },
   muted: {
-    roles: ['vendor'],
+    roles: TABLE,
     kept: (state) => state.pingPreferences.muted,
     fresh: async (client) => (await client.call(offerRoutes.muted)).muted,
   },

@@ -227,6 +227,32 @@ const comingAndGoing = [
   step('otherVendor', 'show:join', joining('vendor')),
 ];
 
+const takingOn = (who: Who) => [
+  unseen('vendor', 'POST /shows/:id/staff-invites', atShow()),
+  step(who, 'POST /staff-invites/accept', (s) => ({ body: s.replies['POST /shows/:id/staff-invites'] })),
+  step(who, 'show:join', joining('vendor')),
+];
+
+const staff = [
+  step('staff', 'PATCH /me', named('Tessa')),
+  step('staff', 'PATCH /me/alert-words', () => ({ body: { add: ['Mahomes'] } })),
+  step('staff', 'POST /inventory/items', ({ cardId }) => ({ body: { id: randomUUID(), cardId, qty: 3 } })),
+  step('staff', 'POST /inventory/items/:id/sales', onNew('POST /inventory/items', { id: randomUUID() })),
+  step('collector', 'ping:send', aPing),
+  step('staff', 'ping:answer', newPing({ answer: 'have', price: 25 })),
+  step('collector', 'ping:accept', newPing()),
+  step('staff', 'PUT /pings/:id/sale', onNew('ping:send', { sold: true })),
+  step('staff', 'show:join', joining('collector')),
+  step('staff', 'ping:send', aPing),
+  step('organizer', 'DELETE /shows/:id/staff/:userId', atShow(undefined, person('staff'))),
+  step('vendor', 'POST /inventory/items/:id/sales', onNew('POST /inventory/items', { id: randomUUID() })),
+  ...takingOn('staff'),
+  ...takingOn('formerStaff'),
+  step('formerStaff', 'show:leave', ({ showId }) => ({ showId })),
+  step('vendor', 'DELETE /shows/:id/staff/:userId', atShow(undefined, person('formerStaff'))),
+  step('staff', 'ping:close', newPing()),
+];
+
 const desk = [
   step('vendor', 'PUT /shows/:id/sells', atShow({ sells: ['pokemon', 'slabs'] })),
   step(
@@ -329,6 +355,7 @@ export const STORY: Step[] = [
   ...wants,
   ...floor,
   ...comingAndGoing,
+  ...staff,
   ...desk,
   ...raffles,
   ...platform,

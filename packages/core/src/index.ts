@@ -22,6 +22,7 @@ export * from './domains/roster';
 export * from './domains/showMap';
 export * from './domains/shows';
 export * from './domains/signIn';
+export * from './domains/staff';
 export * from './domains/stock';
 export * from './domains/walks';
 export * from './domains/wants';

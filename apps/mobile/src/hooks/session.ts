@@ -2,7 +2,7 @@ import type { Attendance, Me } from '@card-show/core';
 import { createContext, use } from 'react';
 
 import { selectOnline } from '../store/connection';
-import { selectAttendance } from '../store/session/slice';
+import { selectAttendance, selectColleagueName, selectStaffOf } from '../store/session/slice';
 import { useAppSelector } from './store';
 
 /** Provided around everything that needs a signed-in person. */
@@ -16,6 +16,18 @@ export function useMe(): Me {
 
 /** The show that the person is at, or null. */
 export const useAttendance = (): Attendance | null => useAppSelector(selectAttendance);
+
+/** Whether the person is working another vendor's table. */
+export const useIsStaff = (): boolean => !!useAppSelector(selectStaffOf);
+
+/** The vendor whom the person acts for. */
+export function useOwnVendorId(): string {
+  const { id } = useMe();
+  return useAppSelector(selectStaffOf) ?? id;
+}
+
+export const useColleagueName = (deed: Parameters<typeof selectColleagueName>[1]): string | undefined =>
+  useAppSelector((state) => selectColleagueName(state, deed));
 
 /** Whether commands can be sent. */
 export const useOnline = (): boolean => useAppSelector(selectOnline);

@@ -32,6 +32,7 @@ export type StackParams = {
   ShowSettings: { showId?: string } | undefined;
   Admin: undefined;
   Join: { code: string };
+  StaffInvite: { token: string };
   TableLink: { token: string };
   /** Asks a signed-out visitor to sign in, then returns to the screen below. */
   SignIn: undefined;

@@ -24,6 +24,7 @@ import { ResultsScreen } from '../screens/ResultsScreen';
 import { ShowMapScreen } from '../screens/ShowMapScreen';
 import { ShowSettingsScreen } from '../screens/ShowSettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { StaffInviteScreen } from '../screens/StaffInviteScreen';
 import { StopScreen } from '../screens/StopScreen';
 import { SubmitShowScreen } from '../screens/SubmitShowScreen';
 import { TableLinkScreen } from '../screens/TableLinkScreen';
@@ -83,6 +84,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="ShowSettings" component={ShowSettingsScreen} />
         <Stack.Screen name="Admin" component={AdminScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="StaffInvite" component={StaffInviteScreen} />
         <Stack.Screen name="TableLink" component={TableLinkScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Navigator>

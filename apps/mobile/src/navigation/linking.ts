@@ -46,6 +46,7 @@ export const linking: LinkingOptions<RootParams> = {
       ShowSettings: 'show-settings',
       Admin: 'admin',
       Join: 'join/:code',
+      StaffInvite: 'staff/:token',
       TableLink: 'tables/:token',
       SignIn: 'sign-in',
     },

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Page, Stack, TabStrip } from '../components/ui';
 import { DealList } from '../features/shared/deals/DealList';
-import { useMe } from '../hooks/session';
+import { useIsStaff, useMe } from '../hooks/session';
 import type { ScreenProps } from '../lib/routes';
 import { useDealStandingQuery } from '../store/endpoints/deals';
 
 export function DealsScreen({ route }: ScreenProps<'Deals'>): ReactElement {
   const { t } = useTranslation('deals');
-  const sells = useMe().roles.includes('vendor');
+  const isStaff = useIsStaff();
+  const sells = useMe().roles.includes('vendor') || isStaff;
   const { data: standing } = useDealStandingQuery();
   const waitsOnlyAsCollector = standing?.vendor.toRate === 0 && standing.collector.toRate > 0;
   const [role, setRole] = useState<ShowRole>(sells && !waitsOnlyAsCollector ? 'vendor' : 'collector');

@@ -13,8 +13,8 @@ import { InventoryTab } from '../features/vendor/inventory/InventoryTab';
 import { MyTableTab } from '../features/vendor/myTable/MyTableTab';
 import { VendorEntry } from '../features/vendor/entry/VendorEntry';
 import { VendorHeader } from '../features/vendor/header/VendorHeader';
+import { useAttendance, useIsStaff } from '../hooks/session';
 import { WantedHereTab } from '../features/vendor/wantedHere/WantedHereTab';
-import { useAttendance } from '../hooks/session';
 import { useAppSelector } from '../hooks/store';
 import { goTo } from '../lib/navigate';
 import type { ScreenProps } from '../lib/routes';
@@ -43,10 +43,16 @@ const TABS: VendorTab[] = [
   { key: 'ratings', Content: RatingsTab, badge: selectDealsToRateAsVendor },
 ];
 
+/** Staff do not see the takings. */
+const STAFF_TABS = TABS.filter(({ key }) => key !== 'today');
+
+const useTabs = (): VendorTab[] => (useIsStaff() ? STAFF_TABS : TABS);
+
 export function VendorScreen({ route }: ScreenProps<'Vendor'>): ReactElement {
   const attendance = useAttendance();
+  const tabs = useTabs();
   if (!attendance?.roles.includes('vendor')) return <VendorEntry />;
-  return <VendorPortal attendance={attendance} tab={TABS.find(({ key }) => key === route.params?.tab) ?? INCOMING} />;
+  return <VendorPortal attendance={attendance} tab={tabs.find(({ key }) => key === route.params?.tab) ?? INCOMING} />;
 }
 
 function VendorPortal({ attendance, tab }: { attendance: Attendance; tab: VendorTab }): ReactElement {
@@ -62,11 +68,12 @@ function VendorPortal({ attendance, tab }: { attendance: Attendance; tab: Vendor
 
 function VendorTabs({ value }: { value: VendorTab['key'] }): ReactElement {
   const { t } = useTranslation('vendor');
+  const tabs = useTabs();
   useDealStandingQuery();
-  const counts = useAppSelector((state) => TABS.map(({ badge }) => badge?.(state)), shallowEqual);
+  const counts = useAppSelector((state) => tabs.map(({ badge }) => badge?.(state)), shallowEqual);
   return (
     <TabStrip
-      tabs={TABS.map(({ key }, at) => ({ key, label: t(`tabs.${key}`), count: counts[at] }))}
+      tabs={tabs.map(({ key }, at) => ({ key, label: t(`tabs.${key}`), count: counts[at] }))}
       value={value}
       onChange={(tab) => goTo({ screen: 'Vendor', params: { tab } })}
     />

@@ -23,3 +23,6 @@ export const signedOut = createAction('session/signedOut');
 
 /** The person is no longer at this show: they left, were removed or joined another, or it ended. */
 export const showLeft = createAction<{ showId: string }>('session/showLeft');
+
+/** The person has begun or stopped working another vendor's table. What the device held as a vendor's goes. */
+export const tableChanged = createAction('session/tableChanged');

@@ -2,10 +2,14 @@ import { toIso, type IsoTime } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AlertKind, PushPayload } from '../services/push/pushService';
+import { tableChanged } from './actions';
 import { selectMe } from './session/slice';
 import type { AppThunk } from './types';
 
 const MAX_ALERTS = 100;
+
+/** Alerts that lead here name the table's stock, prices and buyers. */
+const TABLE_SCREENS: (string | undefined)[] = ['Vendor', 'PullList'];
 
 export interface Alert extends PushPayload {
   at: IsoTime;
@@ -40,6 +44,10 @@ export const alertsSlice = createSlice({
       state.silenced = state.silenced.filter((other) => other !== kind).concat(on ? [] : kind);
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(tableChanged, (state) => {
+      state.items = state.items.filter(({ destination }) => !TABLE_SCREENS.includes(destination?.screen));
+    }),
   selectors: {
     selectAlerts: ({ items }) => items,
     selectUnreadAlertCount: ({ items }) => items.filter(({ read }) => !read).length,

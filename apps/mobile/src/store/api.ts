@@ -1,6 +1,7 @@
 import {
   cachedKinds,
   isShowKind,
+  tableKinds,
   type CachedKind,
   type Change,
   type PageOf,
@@ -8,6 +9,7 @@ import {
   type RouteInput,
   type RouteReply,
 } from '@card-show/core';
+import { createNextState } from '@reduxjs/toolkit';
 import {
   createApi,
   defaultSerializeQueryArgs,
@@ -15,6 +17,7 @@ import {
   type EndpointBuilder,
   type InfiniteQueryDefinition,
   type MutationDefinition,
+  type QueryCacheKey,
   type QueryDefinition,
   type TagDescription,
 } from '@reduxjs/toolkit/query/react';
@@ -22,6 +25,7 @@ import {
 import { toProblem, type Problem } from '../lib/problem';
 import type { Call, Upload } from '../services/network/transport';
 import type { Services } from '../services/types';
+import { tableChanged } from './actions';
 import { replyCopied, selectOfflineCopy } from './offlineCopies';
 
 /** Listens for changes that the session's connection does not carry. Returns a way to stop. */
@@ -56,6 +60,16 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** A query keeps its data when a refetch is refused, so a table's replies are dropped outright on leaving it. */
+export const apiReducer: typeof api.reducer = (state, action) => {
+  const cache = api.reducer(state, action);
+  if (!tableChanged.match(action)) return cache;
+  return createNextState(cache, ({ queries, provided }) => {
+    for (const [key, query] of Object.entries(queries))
+      if (provided.keys[key as QueryCacheKey]?.some(({ type }) => tableKinds.includes(type))) delete query?.data;
+  });
+};
+
 type Builder = EndpointBuilder<BaseQuery, CachedKind, 'api'>;
 type Input<R extends Route> = RouteInput<R> & (R extends { upload: object } ? Upload : unknown);
 // eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- RTK Query's way to say "no argument".
@@ -67,7 +81,7 @@ type CacheEntry = Parameters<AnyQuery['onCacheEntryAdded']>[1];
 
 /** Gives a query that starts with nothing its offline copy, to show while it fetches or if it fails, and copies each reply. */
 const withOfflineCopy =
-  (route: Route): OnQueryStarted =>
+  (route: Route, kinds: readonly CachedKind[]): OnQueryStarted =>
   async (arg, { dispatch, getState, getCacheEntry, queryFulfilled }) => {
     const { endpointName = '', data } = getCacheEntry();
     const cacheKey = defaultSerializeQueryArgs({ endpointName, queryArgs: arg, endpointDefinition: {} as never });
@@ -76,7 +90,8 @@ const withOfflineCopy =
     if (value && route.reply?.safeParse(value).success)
       dispatch(api.util.upsertQueryEntries([{ endpointName, arg, value }] as never, { keepRequestState: true }));
     const reply = await queryFulfilled.catch(() => undefined);
-    if (reply && !getCacheEntry().isUninitialized) dispatch(replyCopied({ cacheKey, data: reply.data }));
+    const ofTable = kinds.some((kind) => tableKinds.includes(kind)) || undefined;
+    if (reply && !getCacheEntry().isUninitialized) dispatch(replyCopied({ cacheKey, data: reply.data, ofTable }));
   };
 
 type Tag = TagDescription<CachedKind>;
@@ -107,7 +122,7 @@ export const read = <R extends Route>(
 ): QueryDefinition<Argument<R>, BaseQuery, CachedKind, RouteReply<R>, 'api'> =>
   build.query<RouteReply<R>, Argument<R>>({
     query: (input: unknown) => ({ ...(input as object), route }),
-    onQueryStarted: offline ? withOfflineCopy(route) : undefined,
+    onQueryStarted: offline ? withOfflineCopy(route, kinds) : undefined,
     async onCacheEntryAdded(input: RouteInput<R>, { extra, dispatch, cacheEntryRemoved }: CacheEntry) {
       const stop = whileCached?.(input, extra as Services, () => dispatch(api.util.invalidateTags([...kinds])));
       await cacheEntryRemoved;

@@ -1,4 +1,12 @@
-import { everythingChanged, MINUTE, SECOND, showKinds, type CachedKind, type Change } from '@card-show/core';
+import {
+  everythingChanged,
+  MINUTE,
+  SECOND,
+  showKinds,
+  tableKinds,
+  type CachedKind,
+  type Change,
+} from '@card-show/core';
 import { createAction, isRejectedWithValue, type UnknownAction } from '@reduxjs/toolkit';
 import type { QueryCacheKey } from '@reduxjs/toolkit/query';
 
@@ -6,6 +14,7 @@ import { isFinal, toProblem } from '../lib/problem';
 import { serverEvent, synced } from './actions';
 import { api, tagsOf } from './api';
 import { selectOnline } from './connection';
+import { hasChangedTable } from './session/slice';
 import type { AppDispatch, AppThunk, Listen } from './types';
 
 /**
@@ -97,6 +106,10 @@ export function listenForChanges(listen: Listen): void {
     actionCreator: synced,
     effect: (_action, { dispatch }) =>
       void dispatch(api.util.invalidateTags(tagsOf(putOffSome(everythingChanged, dispatch)))),
+  });
+  listen({
+    predicate: (_action, now, before) => hasChangedTable(now, before),
+    effect: (_action, { dispatch }) => void dispatch(api.util.invalidateTags([...tableKinds])),
   });
   listen({
     actionCreator: viewOpened,

@@ -1,9 +1,9 @@
 import { combineReducers, type Reducer, type StateFromReducersMapObject } from '@reduxjs/toolkit';
 
 import type { Services } from '../services/types';
-import { signedOut } from './actions';
+import { signedOut, tableChanged } from './actions';
 import { alertsSlice } from './alerts';
-import { api } from './api';
+import { api, apiReducer } from './api';
 import { arrivalsSlice } from './arrivals';
 import { autoAnswerSlice } from './autoAnswer/slice';
 import { commandQueueSlice } from './commandQueue';
@@ -23,12 +23,12 @@ import { searchNoticesSlice } from './pings/searchNotices';
 import { sentSlice } from './pings/sent';
 import { unconfirmedPingsSlice } from './pings/unconfirmed';
 import { searchHistorySlice } from './searchHistory';
-import { sessionSlice } from './session/slice';
+import { hasChangedTable, sessionSlice } from './session/slice';
 import { walkSlice } from './walk/slice';
 
 const reducers = {
   alerts: alertsSlice.reducer,
-  api: api.reducer,
+  api: apiReducer,
   arrivals: arrivalsSlice.reducer,
   autoAnswer: autoAnswerSlice.reducer,
   connection: connectionSlice.reducer,
@@ -54,16 +54,33 @@ const reducers = {
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
 
-const wipedOnSignOut =
-  (reducer: Reducer): Reducer =>
-  (state, action) =>
-    reducer(signedOut.match(action) ? undefined : state, action);
+/** The slices that hold a vendor's stock, or what was matched against it. */
+const TABLE_SLICES: string[] = [
+  'autoAnswer',
+  'drafts',
+  'incoming',
+  'inventory',
+  'searchNotices',
+  'stockRows',
+] satisfies (keyof RootState)[];
+
+const withWiping =
+  (key: string, reducer: Reducer): Reducer =>
+  (state, action) => {
+    const isWiped = signedOut.match(action) || (tableChanged.match(action) && TABLE_SLICES.includes(key));
+    return reducer(isWiped ? undefined : state, action);
+  };
 
 export function createRootReducer(storage: Services['storage']): Reducer<RootState> {
   const entries = Object.entries<Reducer>(reducers).map(([key, reducer]) => {
     // The query cache has a reset of its own, which also stops its requests.
-    const wiped = key === api.reducerPath ? reducer : wipedOnSignOut(reducer);
+    const wiped = key === api.reducerPath ? reducer : withWiping(key, reducer);
     return [key, withPersistence(key as keyof RootState, wiped, storage)];
   });
-  return combineReducers(Object.fromEntries(entries) as typeof reducers);
+  const combined = combineReducers(Object.fromEntries(entries) as typeof reducers);
+  // In the same step, so that nothing ever sees one vendor's stock under another's name.
+  return (before, action) => {
+    const now = combined(before, action);
+    return before?.session && hasChangedTable(now, before) ? combined(now, tableChanged()) : now;
+  };
 }

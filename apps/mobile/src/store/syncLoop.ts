@@ -5,7 +5,7 @@ import { isWorthRetrying, toProblem, type Problem } from '../lib/problem';
 import { signedOut, synced } from './actions';
 import { selectOnline } from './connection';
 import { callRoute } from './server';
-import { selectSessionStatus } from './session/slice';
+import { hasChangedTable, selectSessionStatus } from './session/slice';
 import type { AppDispatch, Extra, Listen, RootState } from './types';
 
 type Effect = ListenerEffectAPI<RootState, AppDispatch, Extra>;
@@ -40,6 +40,7 @@ export function startSyncLoop(listen: Listen, { isDue, selectScope, run, failed 
   const startsOver = (action: UnknownAction, now: RootState, before: RootState): boolean =>
     synced.match(action) ||
     signedOut.match(action) ||
+    hasChangedTable(now, before) ||
     (selectSessionStatus(before) === 'signedIn' && selectScope?.(now) !== selectScope?.(before));
 
   async function runUntilDone(

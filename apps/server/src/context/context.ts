@@ -12,6 +12,13 @@ export interface Actor {
   sessionId: string;
 }
 
+/** A person with the vendor whom they act for: themselves, unless they are at a show as that vendor's staff. */
+export interface Seller extends Actor {
+  vendorId: string;
+  /** For staff, the one show at which they act for the vendor. */
+  staffAt?: string;
+}
+
 /** One transaction. It runs again if PostgreSQL picks it as a deadlock's victim, so it touches nothing else. */
 export interface Transaction {
   tx: Db;

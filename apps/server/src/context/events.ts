@@ -4,9 +4,11 @@ import type { CachedKind, Change, IncomingPing, Match, ServerEventName, ServerEv
 export type Audience =
   | { user: string }
   | { users: string[] }
+  /** This vendor, and the staff who are at their table. */
+  | { table: string }
   /** Everyone who attends this show. */
   | { show: string }
-  /** Those who attend this show as vendors. */
+  /** Those who attend this show as vendors, or as their staff. */
   | { vendors: string }
   /** Those who have this show's table link open, signed in or not. */
   | { tableLink: string }
@@ -60,12 +62,14 @@ const KINDS_OF_TOPIC = {
 } satisfies Record<string, CachedKind[]>;
 
 /** Where a person's connections belong. */
-export type RoomMembership = { showId: string; vendor: boolean } | null;
+export type RoomMembership = { showId: string; vendor: boolean; staffOf?: string } | null;
 
 /** A ping as all vendors see it, and the matches of those who stock it. */
 export interface MatchedPing {
   ping: Omit<IncomingPing, 'match'>;
   matches: [vendorId: string, match: Match][];
+  /** The vendor whose table its sender works. */
+  staffOf: string | null;
 }
 
 export type SomeVendors = { only: string[] } | { allBut: string[] };

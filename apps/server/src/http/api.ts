@@ -35,7 +35,7 @@ export class WrittenJson<Value = never> {
 }
 
 /** A route whose reply is `emptyReply` may return nothing. */
-type Result<R> = R extends { reply: z.ZodType }
+export type Result<R> = R extends { reply: z.ZodType }
   ? z.output<R['reply']> extends Record<string, never>
     ? unknown
     : z.output<R['reply']> | WrittenJson<z.output<R['reply']>>

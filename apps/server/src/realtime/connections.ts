@@ -33,23 +33,32 @@ const UNHURRIED: ServerEventName[] = ['ping:collector', 'ping:closed', 'ping:exp
 function roomsOf(audience: Audience): string[] {
   if ('user' in audience) return [`user:${audience.user}`];
   if ('users' in audience) return audience.users.map((id) => `user:${id}`);
+  if ('table' in audience) return [`user:${audience.table}`, `staff:${audience.table}`];
   if ('everyone' in audience) return ['everyone'];
   if ('tableLink' in audience) return [`table-link:${audience.tableLink}`];
   return ['show' in audience ? `show:${audience.show}` : `vendors:${audience.vendors}`];
 }
 
-const showRooms = (membership: RoomMembership): string[] =>
-  membership
-    ? [...roomsOf({ show: membership.showId }), ...(membership.vendor ? roomsOf({ vendors: membership.showId }) : [])]
-    : [];
+function showRooms(membership: RoomMembership): string[] {
+  if (!membership) return [];
+  const { showId, vendor, staffOf } = membership;
+  return [
+    ...roomsOf({ show: showId }),
+    ...(vendor ? roomsOf({ vendors: showId }) : []),
+    ...(staffOf ? [`staff:${staffOf}`] : []),
+  ];
+}
 
-/** An event, or a way to make each person's own copy of one. */
-type OutgoingEvent = EncodedEvent | ((userId: string) => EncodedEvent | undefined);
+/** Staff get their vendor's copy of each ping, and count as that vendor among those online. */
+const vendorIdOf = ({ actor, membership }: SocketData): string => membership?.staffOf ?? actor.id;
+
+/** An event, or a way to make each vendor's own copy of one. */
+type OutgoingEvent = EncodedEvent | ((vendorId: string) => EncodedEvent | undefined);
 
 function writeOwnCopies(socket: ClientSocket, queued: OutgoingEvent[]): void {
   const events: EncodedEvent[] = [];
   for (const outgoing of queued) {
-    const event = typeof outgoing === 'function' ? outgoing(socket.data.actor.id) : outgoing;
+    const event = typeof outgoing === 'function' ? outgoing(vendorIdOf(socket.data)) : outgoing;
     if (event) events.push(event);
   }
   writeEvents(socket, events);
@@ -144,13 +153,13 @@ export class Connections {
   }
 
   vendorIds(showId: string): string[] {
-    return this.socketsIn(`vendors:${showId}`).map((socket) => socket.data.actor.id);
+    return this.socketsIn(`vendors:${showId}`).map(({ data }) => vendorIdOf(data));
   }
 
   presence(): Presence {
     const presence: Presence = {};
     for (const { data } of this.io.sockets.sockets.values()) {
-      if (data.membership?.vendor) (presence[data.membership.showId] ??= []).push(data.actor.id);
+      if (data.membership?.vendor) (presence[data.membership.showId] ??= []).push(vendorIdOf(data));
     }
     return presence;
   }
@@ -180,11 +189,13 @@ export class Connections {
     const own = new OwnParts();
     for (const { ping, matches } of pings)
       for (const [vendorId, match] of matches) own.add(vendorId, ping.id, { match });
-    const list = new PingList(pings.map(({ ping }) => ping));
+    const list = new PingList(pings);
     const plain = encodeEvent('ping:new', list.jsonFor(''));
 
     const named = new Set('only' in to ? to.only : to.allBut);
-    const sockets = this.socketsIn(`vendors:${showId}`).filter(({ data }) => named.has(data.actor.id) === 'only' in to);
+    const sockets = this.socketsIn(`vendors:${showId}`).filter(
+      ({ data }) => named.has(vendorIdOf(data)) === 'only' in to,
+    );
     this.broadcasts.broadcast(sockets, (vendorId) => {
       const parts = own.get(vendorId);
       if (!parts && !list.hasSentOne(vendorId)) return plain;

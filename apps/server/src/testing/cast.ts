@@ -6,6 +6,7 @@ import {
   HOUR,
   rosterRoutes,
   showRoutes,
+  staffRoutes,
   toIso,
   type Category,
   type FoundCard,
@@ -83,6 +84,15 @@ export class Cast {
     const vendors = [{ email: person.email, businessName: who.businessName ?? 'Mint Corner', table: who.table }];
     await show.organizer.call(rosterRoutes.add, { params: { id: show.id }, body: { vendors } });
     await person.send('show:join', { code: show.code, role: 'vendor', position: VENUE });
+    return person;
+  }
+
+  /** Someone whom the vendor has invited, and who has entered their table. */
+  async staff(show: TestShow, vendor: Person, who: { name?: string; person?: Person } = {}): Promise<Person> {
+    const person = who.person ?? (await this.person({ name: who.name ?? 'Tess' }));
+    const { token } = await vendor.call(staffRoutes.invite, { params: { id: show.id } });
+    await person.call(staffRoutes.accept, { body: { token } });
+    await person.send('show:join', { code: show.code, role: 'vendor' });
     return person;
   }
 

@@ -1,19 +1,21 @@
-import type {
-  ChangedItem,
-  ImportChoice,
-  Inventory,
-  ItemEdit,
-  ListSettings,
-  NewItem,
-  StockChange,
-  WalkUpSale,
+import {
+  addMs,
+  DAY,
+  type ChangedItem,
+  type ImportChoice,
+  type Inventory,
+  type ItemEdit,
+  type ListSettings,
+  type NewItem,
+  type StockChange,
+  type WalkUpSale,
 } from '@card-show/core';
 
-import type { Actor, Context, Transaction } from '../context/context';
+import type { Actor, Context, Seller, Transaction } from '../context/context';
 import * as inventory from '../domains/inventory';
 import { answerOpenPings, correctOffers } from '../domains/pings';
 import { findCard } from '../domains/search';
-import { currentAttendance } from '../domains/shows';
+import { currentAttendance, findTableLeft, requireNotStaff, vendorIdAt } from '../domains/shows';
 import { batched } from '../lib/batched';
 
 const takeTurn = batched<Context, { vendorId: string; work(): Promise<unknown> }, unknown>(
@@ -66,9 +68,13 @@ export async function importStock(
   return inventory.readInventory(ctx.db, vendorId);
 }
 
-export async function addItem(ctx: Context, { id: vendorId }: Actor, item: NewItem): Promise<ChangedItem> {
+const LISTED_PRICES = "Only the table's vendor can set a listed price";
+
+export async function addItem(ctx: Context, seller: Seller, item: NewItem): Promise<ChangedItem> {
+  const { vendorId } = seller;
+  if (item.price != null) requireNotStaff(seller, LISTED_PRICES);
   const at = await currentAttendance(ctx.db, vendorId);
-  const card = await findCard(ctx, { userId: vendorId, showId: at?.showId, cardId: item.cardId });
+  const card = await findCard(ctx, { userId: seller.id, showId: at?.showId, cardId: item.cardId });
   return changeStock(
     ctx,
     vendorId,
@@ -77,36 +83,56 @@ export async function addItem(ctx: Context, { id: vendorId }: Actor, item: NewIt
   );
 }
 
-export function editItem(ctx: Context, { id: vendorId }: Actor, itemId: string, edit: ItemEdit): Promise<ChangedItem> {
+export function editItem(ctx: Context, seller: Seller, itemId: string, edit: ItemEdit): Promise<ChangedItem> {
+  const { vendorId } = seller;
+  if (edit.price !== undefined) requireNotStaff(seller, LISTED_PRICES);
   return changeStock(ctx, vendorId, (transaction) => inventory.editItem(transaction, vendorId, itemId, edit), {
     itemIds: [itemId],
   });
 }
 
 /** Returns the items that are still missing. */
-export async function confirmCopies(ctx: Context, { id: vendorId }: Actor, itemIds: string[]): Promise<string[]> {
+export async function confirmCopies(ctx: Context, { vendorId }: Seller, itemIds: string[]): Promise<string[]> {
   await changeStock(ctx, vendorId, (transaction) => inventory.confirmCopies(transaction, vendorId, itemIds), {
     itemIds,
   });
   return inventory.findLatestMissingIds(ctx.db, vendorId);
 }
 
-export function sellToWalkUp(
+/**
+ * Records or undoes a sale for the table that the person worked at its show. One that staff made with no signal may come
+ * after they have left. It still counts for a day, unless they were removed, and its reply tells them nothing of the stock.
+ */
+async function atTableWorked(
   ctx: Context,
-  { id: vendorId }: Actor,
-  itemId: string,
-  sale: WalkUpSale,
+  seller: Seller,
+  showId: string | null | undefined,
+  change: (vendorId: string) => Promise<StockChange>,
 ): Promise<StockChange> {
-  return changeStock(
-    ctx,
-    vendorId,
-    (transaction) => inventory.sellToWalkUp(transaction, { vendorId, soldById: vendorId }, itemId, sale),
-    { itemIds: [itemId], onlyTakes: true },
-  );
+  if (showId === undefined) return change(seller.vendorId);
+  const at = await currentAttendance(ctx.db, seller.id);
+  const isSellingThere = at?.showId === showId && at.roles.includes('vendor');
+  const left = isSellingThere ? undefined : await findTableLeft(ctx.db, seller.id, addMs(ctx.now(), -DAY));
+  if (left?.showId !== showId) return change(vendorIdAt(seller, showId));
+  await change(left.vendorId);
+  return {};
 }
 
-export function undoWalkUpSale(ctx: Context, { id: vendorId }: Actor, saleId: string): Promise<StockChange> {
-  return changeStock(ctx, vendorId, (transaction) => inventory.undoWalkUpSale(transaction, vendorId, saleId));
+export const sellToWalkUp = (ctx: Context, seller: Seller, itemId: string, sale: WalkUpSale): Promise<StockChange> =>
+  atTableWorked(ctx, seller, sale.showId, (vendorId) =>
+    changeStock(
+      ctx,
+      vendorId,
+      (transaction) => inventory.sellToWalkUp(transaction, { vendorId, soldById: seller.id }, itemId, sale),
+      { itemIds: [itemId], onlyTakes: true },
+    ),
+  );
+
+export async function undoWalkUpSale(ctx: Context, seller: Seller, saleId: string): Promise<StockChange> {
+  const undo = (vendorId: string): Promise<StockChange> =>
+    changeStock(ctx, vendorId, (transaction) => inventory.undoWalkUpSale(transaction, vendorId, saleId));
+  const { showId = null, soldById } = (await inventory.findSale(ctx.db, saleId)) ?? {};
+  return soldById === seller.id ? atTableWorked(ctx, seller, showId, undo) : undo(vendorIdAt(seller, showId));
 }
 
 export async function editList(

@@ -7,6 +7,7 @@ import type { EntryRow } from '../domains/roster/schema';
 import { findRemovedAmong, hasAttended } from '../domains/shows';
 import type { ShowRow } from '../domains/shows/schema';
 import { Refusal } from '../lib/refusal';
+import { endStaffPlacesOf } from './changeStaff';
 import { closeVendorAttendance } from './leave';
 import { mergeNamesakes } from './mergeListings';
 
@@ -25,6 +26,8 @@ export async function applyDecision(
   status: Decision,
 ): Promise<void> {
   if (status === 'denied') {
+    const [userId] = entry.email ? await findUserIdsByEmail(transaction.tx, [entry.email]) : [];
+    if (userId) await endStaffPlacesOf(transaction, userId, show.id);
     if (entry.userId) await closeVendorAttendance(transaction, show.id, entry.userId);
     await freeTablesOf(transaction.tx, [entry.id]);
   }

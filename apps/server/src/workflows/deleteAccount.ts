@@ -11,6 +11,7 @@ import { forgetDescribedCardsOf } from '../domains/search';
 import { currentAttendance, dropCoOrganizer, forgetRemovalsOf } from '../domains/shows';
 import { forgetPricedCardsOf, writeWantsShown } from '../domains/walks';
 import { forgetWantsOf } from '../domains/wants';
+import { endStaffPlacesOf } from './changeStaff';
 import { endShowsOf } from './endShow';
 import { closeAttendance } from './leave';
 
@@ -27,6 +28,7 @@ export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
     events.changed('showSettings', await dropCoOrganizer(tx, id));
     await lockPeople(tx, id);
     await endSessionsOf(transaction, id);
+    await endStaffPlacesOf(transaction, id);
     const at = await currentAttendance(tx, id);
     if (at) await closeAttendance(transaction, at.showId, id);
 

@@ -3,6 +3,7 @@ import type { CommandPayload, Deal, PingStatus } from '@card-show/core';
 import type { Actor, Context } from '../context/context';
 import { listDealsOfPing } from '../domains/deals';
 import { closePing } from '../domains/pings';
+import { asThemselves } from '../domains/shows';
 import { sayOutcome } from './sayOutcome';
 
 /** The one that the collector names, or else one that is marked as sold, or else the last that has not fallen through. */
@@ -20,8 +21,9 @@ export async function finishPing(
   actor: Actor,
   { pingId, gotIt, vendorId }: CommandPayload<'ping:close'>,
 ): Promise<{ status: PingStatus }> {
-  const deal = gotIt === false ? undefined : dealMeant(await listDealsOfPing(ctx, actor, pingId), vendorId);
+  const buyer = asThemselves(actor);
+  const deal = gotIt === false ? undefined : dealMeant(await listDealsOfPing(ctx, buyer, pingId), vendorId);
   const closed = await closePing(ctx, actor, { pingId, gotFrom: deal?.vendorId });
-  if (gotIt && deal) await sayOutcome(ctx, actor, deal.id, { outcome: 'sold' });
+  if (gotIt && deal) await sayOutcome(ctx, buyer, deal.id, { outcome: 'sold' });
   return closed;
 }

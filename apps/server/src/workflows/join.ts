@@ -8,16 +8,19 @@ import {
   attendanceChanged,
   currentAttendance,
   findRemovedAmong,
+  findStaffPlaces,
   holdShow,
   insertAttendances,
   provePasscode,
 } from '../domains/shows';
-import type { ShowRow } from '../domains/shows/schema';
+import type { ShowRow, StaffPlace } from '../domains/shows/schema';
+import { findStaffAt, teamsChanged } from '../domains/staff';
 import { awardAttendance } from '../domains/xp';
 import { batched } from '../lib/batched';
 import { orRefusal, Refusal } from '../lib/refusal';
 import { requireShowWithCode } from './findShowByCode';
 import { closeAttendance, CROWD_AT_A_SHOW, type PersonAtShow } from './leave';
+import { tellStaff } from './tellStaff';
 import { requireVendorEntry, type EnteringVendor } from './vendorEntry';
 
 /** Locks these people. Until the commit, the show cannot end and its organizer cannot deny or remove anyone. */
@@ -34,6 +37,7 @@ async function openAttendances(
   userIds: string[],
   show: ShowRow,
   role: ShowRole,
+  staffOf?: string,
 ): Promise<string[]> {
   const { tx, now, events } = transaction;
   const showId = show.id;
@@ -45,14 +49,36 @@ async function openAttendances(
     const roles = at?.showId === showId ? at.roles : [];
     if (roles.includes(role)) continue;
     if (at && at.showId !== showId) await closeAttendance(transaction, at.showId, id);
-    events.setRooms([id], { showId, vendor: [...roles, role].includes('vendor') });
+    events.setRooms([id], { showId, vendor: [...roles, role].includes('vendor'), staffOf });
     arrived.push(id);
   }
   if (arrived.length === 0) return arrived;
-  const rows = arrived.map((userId) => ({ userId, showId, role, joinedAt: now }));
-  await insertAttendances(tx, rows);
-  attendanceChanged(transaction, show.id, [role]);
+  const attendance = { showId, role: staffOf ? 'staff' : role, staffOf, joinedAt: now } as const;
+  await insertAttendances(
+    tx,
+    arrived.map((userId) => ({ ...attendance, userId })),
+  );
+  attendanceChanged(transaction, show.id, [attendance.role]);
   return arrived;
+}
+
+/** Staff need no listing, passcode or position, only a vendor who is in. */
+async function admitStaff(transaction: Transaction, show: ShowRow, { userId, vendorId }: StaffPlace): Promise<void> {
+  await lockPeople(transaction.tx, vendorId);
+  const vendor = await currentAttendance(transaction.tx, vendorId);
+  if (vendor?.showId !== show.id || !vendor.roles.includes('vendor') || vendor.staffOf)
+    throw new Refusal('TABLE_CLOSED');
+  await openAttendances(transaction, [userId], show, 'vendor', vendorId);
+  teamsChanged(transaction, show.id, [vendorId]);
+}
+
+async function callBackStaff(transaction: Transaction, showId: string, vendorIds: string[]): Promise<void> {
+  for (const { vendorId, member } of await findStaffAt(transaction.tx, showId, vendorIds))
+    await tellStaff(
+      transaction,
+      { showId, vendorId, userId: member.id },
+      'The table is open again. Enter the show to get its pings.',
+    );
 }
 
 const admitCollector = batched<Context, PersonAtShow, null>(CROWD_AT_A_SHOW, (ctx, people) =>
@@ -74,12 +100,19 @@ const admitVendor = batched<Context, PersonAtShow & EnteringVendor, null>(CROWD_
     const show = await holdOpenShow(transaction, vendors[0].showId, 'vendor', ids);
     const removed = await findRemovedAmong(transaction.tx, show.id, ids);
     const refusals: (Refusal | null)[] = [];
-    for (const vendor of vendors)
-      refusals.push((await orRefusal(() => requireVendorEntry(transaction, show, vendor, removed))) ?? null);
-    const welcome = ids.filter((_, at) => !refusals[at]);
+    const places = (await findStaffPlaces(transaction.tx, ids)).filter(({ showId }) => showId === show.id);
+    const placeOf = (id: string): StaffPlace | undefined => places.find(({ userId }) => userId === id);
+    for (const vendor of vendors) {
+      const place = placeOf(vendor.actor.id);
+      const enter = (): Promise<void> =>
+        place ? admitStaff(transaction, show, place) : requireVendorEntry(transaction, show, vendor, removed);
+      refusals.push((await orRefusal(enter)) ?? null);
+    }
+    const welcome = ids.filter((id, at) => !refusals[at] && !placeOf(id));
     const arrived = await openAttendances(transaction, welcome, show, 'vendor');
     if (arrived.length === 0) return refusals;
     await Promise.all([grantRole(transaction, arrived, 'vendor'), recordArrivals(transaction.tx, show.id, arrived)]);
+    await callBackStaff(transaction, show.id, arrived);
     answerOpenPings(transaction, arrived);
     return refusals;
   }),

@@ -22,13 +22,18 @@ import {
   vendorKeyAmong,
 } from '../domains/roster';
 import { lockShowToChange, requireOwnShow } from '../domains/shows';
+import { findStaffAt } from '../domains/staff';
 import { groupBy } from '../lib/lists';
 import { Refusal } from '../lib/refusal';
 import { mergeNamesakes } from './mergeListings';
 
 export async function readRoster({ db }: Context, actor: Actor, showId: string): Promise<{ vendors: RosterEntry[] }> {
   await requireOwnShow(db, actor, showId);
-  return { vendors: await findRoster(db, showId) };
+  const staff = groupBy(await findStaffAt(db, showId), ({ vendorId }): string | null => vendorId);
+  const entries = await findRoster(db, showId);
+  return {
+    vendors: entries.map((entry) => ({ ...entry, staff: staff.get(entry.userId)?.map(({ member }) => member) })),
+  };
 }
 
 /** The labels of the show's tables that look like several, such as "D7/D8". */

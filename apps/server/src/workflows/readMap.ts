@@ -18,17 +18,17 @@ const buildMap = batchedRead(async (db: Db, showId): Promise<ShowMap> => ({
   binders: await findBinders(db, showId),
 }));
 
-/** Everyone gets the same map, but for a vendor whose own average would give away stars that are hidden from them. */
+/** Everyone gets the same map, but for a table whose own average would give away stars that are hidden from them. */
 export async function readShowMap(ctx: Context, actor: Actor, showId: string): Promise<ShowMap> {
-  await requireAttendance(ctx.db, actor.id, showId);
+  const { staffOf: ownId = actor.id } = await requireAttendance(ctx.db, actor.id, showId);
   const map = await buildMap(ctx.db, showId);
-  if (!map.vendors.some(({ id }) => id === actor.id)) return map;
-  const own = (await readRater(ctx, actor.id)).vendor;
+  if (!map.vendors.some(({ id }) => id === ownId)) return map;
+  const own = (await readRater(ctx, ownId)).vendor;
   if (own.hidden.length === 0) return map;
   const { reputation } = trackRecordOf(own);
   return {
     ...map,
-    vendors: map.vendors.map((vendor) => (vendor.id === actor.id ? { ...vendor, reputation } : vendor)),
+    vendors: map.vendors.map((vendor) => (vendor.id === ownId ? { ...vendor, reputation } : vendor)),
   };
 }
 
@@ -38,10 +38,10 @@ export async function readVendorPage(
   showId: string,
   vendorId: string,
 ): Promise<VendorPage> {
-  await requireAttendance(ctx.db, actor.id, showId);
+  const { staffOf: ownId = actor.id } = await requireAttendance(ctx.db, actor.id, showId);
   const vendor = await findListedVendor(ctx.db, showId, vendorId);
   if (!vendor) throw new Refusal('NOT_FOUND', 'That vendor is not at this show');
-  const person = vendor.booth.id === actor.id ? (await readRater(ctx, actor.id)).vendor : vendor.person;
+  const person = vendor.booth.id === ownId ? (await readRater(ctx, ownId)).vendor : vendor.person;
   return { ...vendor.booth, ...trackRecordOf(person), xp: person.xp };
 }
 

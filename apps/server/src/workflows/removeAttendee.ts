@@ -4,6 +4,7 @@ import { postMessage } from '../domains/messages';
 import { findEntryByEmail } from '../domains/roster';
 import { deleteRemoval, hasAttended, insertRemoval, lockShowToChange } from '../domains/shows';
 import { Refusal } from '../lib/refusal';
+import { endStaffPlacesOf } from './changeStaff';
 import { applyDecision } from './decideOnVendor';
 import { closeAttendance } from './leave';
 
@@ -17,6 +18,7 @@ export function removeAttendee(ctx: Context, actor: Actor, showId: string, userI
       throw new Refusal('NOT_FOUND', 'That person has not been at this show');
     const email = await findEmailOf(tx, userId);
     const isNew = await insertRemoval(tx, { showId, userId, email });
+    await endStaffPlacesOf(transaction, userId, showId);
     await closeAttendance(transaction, showId, userId);
     // By email, since a listing gets its account only when the vendor first tries to enter.
     const entry = email && (await findEntryByEmail(tx, showId, email));

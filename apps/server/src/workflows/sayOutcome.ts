@@ -1,7 +1,7 @@
 import type { Deal, OutcomeWord } from '@card-show/core';
 
-import type { Actor, Context, Transaction } from '../context/context';
-import { lockDeal, readDeal, recordOutcome, sideOf, type FullDeal } from '../domains/deals';
+import type { Context, Seller, Transaction } from '../context/context';
+import { findParty, lockDeal, readDeal, recordOutcome, sideOf, type FullDeal } from '../domains/deals';
 import { tickOffBought } from '../domains/wants';
 import { Refusal } from '../lib/refusal';
 import { setSold } from './sell';
@@ -19,8 +19,8 @@ async function followInWantList(transaction: Transaction, { deal, lines }: FullD
 }
 
 /** Either side says how a deal went, and can change their word. A sale stands until the vendor undoes it. */
-export async function sayOutcome(ctx: Context, actor: Actor, dealId: string, word: OutcomeWord): Promise<Deal> {
-  const partyId = actor.id;
+export async function sayOutcome(ctx: Context, seller: Seller, dealId: string, word: OutcomeWord): Promise<Deal> {
+  const partyId = await findParty(ctx.db, { dealId }, seller);
   const saysSold = word.outcome === 'sold';
   const deal = await ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
@@ -34,5 +34,5 @@ export async function sayOutcome(ctx: Context, actor: Actor, dealId: string, wor
     if (role === 'collector' && !hasSale) await followInWantList(transaction, full, saysSold);
     return readDeal(tx, dealId, partyId, now);
   });
-  return deal ?? setSold(ctx, actor, { dealId }, { sold: true, price: word.price });
+  return deal ?? setSold(ctx, seller, { dealId }, { sold: true, price: word.price });
 }

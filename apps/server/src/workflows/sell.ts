@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { MAX_DEAL_LINES, sharePrice, totalPrice, type Deal, type DealSale } from '@card-show/core';
 
-import type { Actor, Context, Transaction } from '../context/context';
+import type { Context, Seller, Transaction } from '../context/context';
 import { only } from '../db/columns';
 import type { Db } from '../db/database';
 import type { Catalog } from '../domains/catalog';
 import {
   addLines,
+  findParty,
   linkSale,
   lockDeal,
   readDeal,
@@ -152,15 +153,15 @@ async function undo(transaction: Transaction, { deal, lines }: FullDeal): Promis
 /** Marks the vendor's deal as sold, corrects the price paid, or undoes the sale. Stock moves once, however often it is asked. */
 export function setSold(
   ctx: Context,
-  actor: Actor,
+  seller: Seller,
   of: { dealId: string } | { pingId: string },
   given: DealSale,
 ): Promise<Deal> {
   const { sold, price } = given;
-  const vendorId = actor.id;
-  const ref: DealRef = { ...of, vendorId };
+  const ref: DealRef = { ...of, vendorId: seller.vendorId };
   return ctx.transact(async (transaction) => {
     const { tx, now, events } = transaction;
+    const vendorId = await findParty(tx, ref, seller);
     const full = await lockDeal(tx, ref, vendorId, 'vendor');
     if (sold && full.deal.takenBack) throw new Refusal('DEAL_TAKEN_BACK');
     if (full.deal.takenBack) return readDeal(tx, full.deal.id, vendorId, now);
@@ -170,7 +171,7 @@ export function setSold(
     if (deniesPurchase) await recordOutcome(transaction, full, 'vendor', { outcome: 'passed' });
     if (!sold) await undo(transaction, full);
     else if (soldLines.length === 0)
-      soldLines = await sell(transaction, ctx.catalog, full, { ...given, soldById: actor.id });
+      soldLines = await sell(transaction, ctx.catalog, full, { ...given, soldById: seller.id });
     else if (price != null) await correctPrice(tx, soldLines, price);
 
     const purchases = soldLines.map((line) => ({

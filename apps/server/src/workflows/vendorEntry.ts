@@ -3,7 +3,7 @@ import { isListed, judgeVendorEntry, MINUTE, ROSTER_LIMITS, type Fix, type OwnEn
 import type { Actor, Context, Transaction } from '../context/context';
 import { spendAttempt } from '../db/throttle';
 import { findProfile, lockPeople } from '../domains/auth';
-import { findOwnEntries } from '../domains/floor';
+import { findEntriesAsStaff, findOwnEntries } from '../domains/floor';
 import { deleteReviewRequests, postMessage } from '../domains/messages';
 import { claimEntry, countWaiting, deleteEntry, entriesChanged, updateEntry, upsertRequest } from '../domains/roster';
 import type { EntryRow } from '../domains/roster/schema';
@@ -114,14 +114,26 @@ export function requestApproval(ctx: Context, actor: Actor, showId: string, busi
   });
 }
 
-export function cancelRequest(ctx: Context, actor: Actor, showId: string): Promise<void> {
-  return changeOwnRequest(ctx, actor, showId, async (transaction, show, entry) => {
-    if (!entry?.requestedAt) return;
-    if (entry.status === 'pending') await deleteEntry(transaction.tx, entry.id);
-    else await updateEntry(transaction.tx, entry.id, { requestedAt: null });
-    await requestChanged(transaction, show, actor, null);
-  });
+export async function dropRequest(
+  transaction: Transaction,
+  show: ShowRow,
+  entry: EntryRow | undefined,
+  actor: Actor,
+): Promise<void> {
+  if (!entry?.requestedAt) return;
+  if (entry.status === 'pending') await deleteEntry(transaction.tx, entry.id);
+  else await updateEntry(transaction.tx, entry.id, { requestedAt: null });
+  await requestChanged(transaction, show, actor, null);
 }
 
-export const listOwnEntries = ({ db, now }: Context, actor: Actor): Promise<OwnEntry[]> =>
-  findOwnEntries(db, actor.email, now());
+export const cancelRequest = (ctx: Context, actor: Actor, showId: string): Promise<void> =>
+  changeOwnRequest(ctx, actor, showId, (transaction, show, entry) => dropRequest(transaction, show, entry, actor));
+
+/** Where a person is on a vendor's staff, that vendor's entry takes the place of their own. */
+export async function listOwnEntries({ db, now }: Context, actor: Actor): Promise<OwnEntry[]> {
+  const [own, asStaff] = await Promise.all([
+    findOwnEntries(db, actor.email, now()),
+    findEntriesAsStaff(db, actor.id, now()),
+  ]);
+  return [...asStaff, ...own.filter(({ showId }) => !asStaff.some((entry) => entry.showId === showId))];
+}

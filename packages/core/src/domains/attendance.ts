@@ -5,6 +5,7 @@ import { emptyReply, fixSchema, idField, idParams, textField } from '../protocol
 import { route } from '../protocol/route';
 import { tableRefSchema } from './floor';
 import { showCodeField, showSchema } from './shows';
+import { teamSchema } from './staff';
 import { sellsValue } from './wares';
 
 export const showRoleSchema = z.enum(['collector', 'vendor']);
@@ -14,10 +15,12 @@ export type ShowRole = z.infer<typeof showRoleSchema>;
 export const attendanceSchema = z.object({
   show: showSchema,
   roles: z.array(showRoleSchema),
-  /** Set while they attend as a vendor. */
+  /** Set while they attend as a vendor. Staff do so too, and the booth is their vendor's. */
   booth: z
     .object({ businessName: z.string(), tables: z.array(tableRefSchema), sells: sellsValue.optional() })
     .nullable(),
+  /** Set where their table has staff, or had. */
+  team: teamSchema.optional(),
 });
 export type Attendance = z.infer<typeof attendanceSchema>;
 
@@ -29,8 +32,8 @@ export type AttendeeGroup = z.infer<typeof attendeeGroupSchema>;
 export const attendeeSchema = z.object({
   userId: idField,
   displayName: z.string(),
-  roles: z.array(showRoleSchema),
-  /** Set for someone who attends as a vendor. */
+  roles: z.array(z.enum([...showRoleSchema.options, 'staff'])),
+  /** Set for someone who attends as a vendor, or as a vendor's staff. */
   businessName: z.string().nullable(),
 });
 export type Attendee = z.infer<typeof attendeeSchema>;

@@ -10,6 +10,7 @@ import { showRoleSchema } from './attendance';
 import { tableRefSchema } from './floor';
 import { offerSchema } from './offers';
 import { ratingReasonSchema, trackRecordSchema } from './xp';
+import { staffIdValue } from './staff';
 
 const STAR_RANGE = 'Choose 1 to 5 stars';
 export const ratingSchema = z.object({
@@ -87,7 +88,7 @@ export const dealSchema = askSchema.extend({
   /** The collector has closed the ping, so nobody is on the way any more. */
   pingClosed: z.boolean(),
   /** For the vendor alone. `price` is what was paid, and `stockLowered` is false for a card that was in no list. */
-  sale: z.object({ stockLowered: z.boolean(), price: z.number().nullable() }).nullable(),
+  sale: z.object({ stockLowered: z.boolean(), price: z.number().nullable(), staffId: staffIdValue }).nullable(),
   /** A sale that the vendor recorded, or else the reader's own word, or else the other side's. */
   outcome: z.object({ kind: dealOutcomeSchema, by: showRoleSchema, price: z.number().nullable() }).nullable(),
   /** It has an outcome, or its ping or its walk has ended. Only then does the app ask for stars. */

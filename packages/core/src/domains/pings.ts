@@ -11,6 +11,7 @@ import { tableRefSchema } from './floor';
 import { matchSchema, type Match } from './stock';
 import { OFFER_RULES, offerEndingSchema, offerSchema } from './offers';
 import { reputationSchema } from './xp';
+import { staffIdValue } from './staff';
 
 export const PING_RULES = {
   lifetimeMs: 15 * MINUTE,
@@ -51,7 +52,11 @@ const answerBase = offerSchema
   .extend({ answer: z.enum(['have', 'not', 'withdrawn']), rev });
 
 /** As its vendor sees it, with the stock item on offer and where it is. */
-const answerState = answerBase.extend({ itemId: z.string().nullish(), location: z.string().optional() });
+const answerState = answerBase.extend({
+  itemId: z.string().nullish(),
+  location: z.string().optional(),
+  staffId: staffIdValue,
+});
 export type AnswerState = z.infer<typeof answerState>;
 
 export const pingResponseSchema = answerBase.required({ copy: true, auto: true }).extend({
@@ -112,6 +117,8 @@ export const pingCommands = {
       /** Left out, these two stay as they were for the same copy. */
       condition: askFields.condition,
       note: textField(OFFER_RULES.noteLength).nullish(),
+      /** The sender saw nobody's answer yet. If someone else at the table has just made an offer, that one stands. */
+      first: z.boolean().optional(),
     }),
     reply: answered,
   },

@@ -6,6 +6,7 @@ import { route } from '../protocol/route';
 import { sheetChoiceSchema, sheetQuery } from './fileLayout';
 import { splitTables } from '../rules/tableLabels';
 import { TABLE_LIMITS, tableRefSchema } from './floor';
+import { staffMemberSchema } from './staff';
 import { sellsField, sellsSchema, sellsValue } from './wares';
 
 export const MAX_ROSTER_ROWS = 5000;
@@ -84,10 +85,12 @@ export const rosterEntrySchema = entrySchema.extend({
   present: z.boolean(),
   /** The organizer has removed them from the show, which keeps them out whatever their status. */
   removed: z.boolean(),
+  staff: z.array(staffMemberSchema).optional(),
 });
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 
-export const ownEntrySchema = entrySchema.extend({ showId: idField });
+/** With `asStaff`, it is the entry of the vendor whose table they work. */
+export const ownEntrySchema = entrySchema.extend({ showId: idField, asStaff: z.literal(true).optional() });
 export type OwnEntry = z.infer<typeof ownEntrySchema>;
 
 const lineNotesSchema = z.array(z.object({ line: z.number(), message: z.string() }));

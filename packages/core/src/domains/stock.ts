@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { idField, priceField, requiredText, textField, timeField, timeValue } from '../protocol/fields';
 import { cardIdField, categorySchema, gradeSchema, variantField } from './cards';
+import { staffIdValue } from './staff';
 
 export const STOCK_RULES = {
   maxItems: 100_000,
@@ -131,6 +132,7 @@ export const stockSaleSchema = z.object({
   price: z.number().nullable(),
   soldAt: timeValue,
   undone: z.boolean(),
+  staffId: staffIdValue,
 });
 export type StockSale = z.infer<typeof stockSaleSchema>;
 

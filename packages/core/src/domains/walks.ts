@@ -10,6 +10,7 @@ import { offerSchema } from './offers';
 import { pingCommands, pingResponseSchema } from './pings';
 import { matchSchema } from './stock';
 import { WANT_RULES } from './wants';
+import { staffIdValue } from './staff';
 
 export const WALK_RULES = {
   /** Automatic offers for one want. What a person has answered comes besides. */
@@ -74,7 +75,7 @@ const wantedItemSchema = askSchema.extend({
   /** What this vendor has answered. */
   answer: offerSchema
     .pick({ price: true, copy: true })
-    .extend({ itemId: z.string().nullable(), note: z.string().nullable() })
+    .extend({ itemId: z.string().nullable(), note: z.string().nullable(), staffId: staffIdValue })
     .nullable(),
 });
 export type WantedItem = z.infer<typeof wantedItemSchema>;

@@ -1,11 +1,13 @@
 import type { IncomingPing } from '../domains/pings';
 
-/** The hearer's own. They come with no id. */
+/** The hearer's own, or their table's. They come with no id. */
 export const personalKinds = [
   'account',
   'attendance',
   'xp',
   'booth',
+  'team',
+  'alertWords',
   'inventory',
   'autoAnswer',
   'muted',
@@ -51,6 +53,21 @@ const otherKinds = ['showList', 'sponsors', 'reviewQueue', 'sharedTables'] as co
 /** The kinds of data that clients keep, and fetch again when `data:changed` names them. */
 export const cachedKinds = [...personalKinds, ...showKinds, ...otherKinds] as const;
 export type CachedKind = (typeof cachedKinds)[number];
+
+/** For staff, these are their vendor's. */
+export const tableKinds: CachedKind[] = [
+  'team',
+  'alertWords',
+  'inventory',
+  'autoAnswer',
+  'muted',
+  'missingCopies',
+  'buylist',
+  'earlierOffers',
+  'deals',
+  'dealPartners',
+  'wantedHere',
+];
 
 export const isShowKind = (kind: CachedKind): boolean => showKinds.some((other) => other === kind);
 

@@ -14,6 +14,7 @@ import { pingRefusals } from '../domains/pings';
 import { raffleRefusals } from '../domains/raffles';
 import { rosterRefusals } from '../domains/roster';
 import { showRefusals } from '../domains/shows';
+import { staffRefusals } from '../domains/staff';
 import { walkRefusals } from '../domains/walks';
 import { wantRefusals } from '../domains/wants';
 import type { RefusalTable } from './command';
@@ -44,6 +45,7 @@ export const refusals = {
   ...raffleRefusals,
   ...rosterRefusals,
   ...showRefusals,
+  ...staffRefusals,
   ...walkRefusals,
   ...wantRefusals,
 } as const satisfies RefusalTable;

@@ -4,7 +4,7 @@ import { api, read, write } from '../api';
 
 export const accountsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    me: read(build, accountRoutes.me, ['account', 'attendance', 'xp', 'booth', 'show']),
+    me: read(build, accountRoutes.me, ['account', 'attendance', 'xp', 'booth', 'team', 'alertWords', 'show']),
     changeAlertWords: write(build, accountRoutes.changeAlertWords, ['account']),
     updateProfile: write(build, accountRoutes.updateProfile, ['account']),
   }),

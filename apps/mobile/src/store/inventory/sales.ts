@@ -1,4 +1,4 @@
-import { inventoryRoutes, toIso, type StockItem, type StockSale } from '@card-show/core';
+import { inventoryRoutes, toIso, type StockChange, type StockItem, type StockSale } from '@card-show/core';
 
 import { i18n } from '../../lib/i18n';
 import { notify } from '../alerts';
@@ -6,18 +6,24 @@ import { offlineCommand } from '../commandQueue';
 import { selectClockAhead } from '../pings/clock';
 import { selectVendorShowId } from '../pings/incomingSelectors';
 import { callRoute } from '../server';
+import { hasChangedTable, selectMe, selectStaffOf } from '../session/slice';
 import type { AppThunk } from '../types';
 import { stockChanged } from './slices';
+
+/** A reply that comes after the person has left that table is not kept. */
+const storeReply =
+  (call: AppThunk<Promise<StockChange>>): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const before = getState();
+    const change = await dispatch(call);
+    if (!hasChangedTable(getState(), before)) dispatch(stockChanged(change));
+  };
 
 export const sellToWalkUp = offlineCommand<StockSale & { itemId: string; showId: string | null }>({
   kind: 'sellToWalkUp',
   subjectOf: ({ itemId }) => itemId,
-  send:
-    ({ itemId, id, qty, price, showId, soldAt }) =>
-    async (dispatch) => {
-      const sale = { params: { id: itemId }, body: { id, qty, price, showId, soldAt } };
-      dispatch(stockChanged(await dispatch(callRoute(inventoryRoutes.sell, sale))));
-    },
+  send: ({ itemId, id, qty, price, showId, soldAt }) =>
+    storeReply(callRoute(inventoryRoutes.sell, { params: { id: itemId }, body: { id, qty, price, showId, soldAt } })),
   refused: ({ id, copy }, { message }) =>
     notify({
       id: `sale:${id}`,
@@ -30,11 +36,7 @@ export const sellToWalkUp = offlineCommand<StockSale & { itemId: string; showId:
 export const undoWalkUpSale = offlineCommand<Pick<StockSale, 'id' | 'itemId'>>({
   kind: 'undoWalkUpSale',
   subjectOf: ({ id, itemId }) => itemId ?? id,
-  send:
-    ({ id }) =>
-    async (dispatch) => {
-      dispatch(stockChanged(await dispatch(callRoute(inventoryRoutes.undoSale, { params: { id } }))));
-    },
+  send: ({ id }) => storeReply(callRoute(inventoryRoutes.undoSale, { params: { id } })),
   // Only a sale that was itself refused cannot be undone, and the vendor has been told of that.
   refused: () => () => undefined,
 });
@@ -51,6 +53,7 @@ export const sellItem =
       showId: selectVendorShowId(getState()) ?? null,
       soldAt: toIso(Date.now() + selectClockAhead(getState())),
       undone: false,
+      staffId: selectStaffOf(getState()) && selectMe(getState())?.id,
     };
     dispatch(sellToWalkUp.queue(sale));
   };

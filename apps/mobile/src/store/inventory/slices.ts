@@ -11,7 +11,7 @@ import {
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Problem } from '../../lib/problem';
-import { serverEvent } from '../actions';
+import { serverEvent, tableChanged } from '../actions';
 
 /** A list's items, or some of them, as they were at a `rev`. */
 export interface ItemsAt {
@@ -128,6 +128,10 @@ export const inventorySlice = createSlice({
         state.recentSales = withSales(state.recentSales, recentSales);
         state.soldBeforeUpgrade = undefined;
         state.problem = undefined;
+      })
+      // Former staff get their own stock back on the device without opening it.
+      .addCase(tableChanged, (state) => {
+        state.wanted = true;
       })
       .addCase(serverEvent('import:waiting'), ({ importing }, { payload: { uploadId, ahead } }) => {
         if (importing?.step === 'sending' && importing.upload.id === uploadId) importing.ahead = ahead;

@@ -1,6 +1,7 @@
 import { OFFER_RULES, type Category, type IncomingPing } from '@card-show/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { tableChanged } from '../actions';
 import { selectSilencedKinds } from '../alerts';
 import type { RootState } from '../types';
 
@@ -61,6 +62,7 @@ export const pingPreferencesSlice = createSlice({
       state.muted = state.muted.filter(({ id }) => id !== payload);
     },
   },
+  extraReducers: (builder) => builder.addCase(tableChanged, (state) => ({ ...state, muted: [], mutedOnServer: [] })),
   selectors: { selectPingPreferences: (preferences) => preferences },
 });
 

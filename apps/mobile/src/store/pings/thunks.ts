@@ -3,7 +3,7 @@ import { termsOf, type AnswerState, type CommandInput } from '@card-show/core';
 import { isFinal, toProblem } from '../../lib/problem';
 import { priceText } from '../../lib/typedPrice';
 import { sendCommand } from '../server';
-import { selectAttendance } from '../session/slice';
+import { selectAttendance, selectTeam } from '../session/slice';
 import { refreshMe } from '../session/thunks';
 import type { AppThunk } from '../types';
 import { answerAcknowledged, endAcknowledged, refetchAsked, sendAcknowledged } from './actions';
@@ -84,11 +84,12 @@ export const answerPing =
     const before = ping?.myAnswer;
     if (answer !== 'have' && before?.answer === 'have')
       dispatch(offerSetAside({ pingId, text: priceText(before.price), itemId: before.itemId }));
+    const first = selectTeam(getState()) && (before?.answer !== 'have' || before.auto);
     dispatch(answerStarted({ pingId, answer }));
     try {
       const { myAnswer } = await (answer === 'withdrawn'
         ? dispatch(sendCommand('ping:withdraw', { pingId }))
-        : dispatch(sendCommand('ping:answer', { pingId, answer, ...(answer === 'have' && offer) })));
+        : dispatch(sendCommand('ping:answer', { pingId, answer, first, ...(answer === 'have' && offer) })));
       dispatch(answerAcknowledged({ pingId, myAnswer }));
       return myAnswer;
     } catch (thrown) {

@@ -1,4 +1,4 @@
-import type { Attendance, Me } from '@card-show/core';
+import type { Attendance, Me, Team } from '@card-show/core';
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { serverEvent, signedIn, signedOut } from '../actions';
@@ -48,3 +48,24 @@ export const selectSessionStatus = ({ session }: State): Session['status'] => se
 export const selectMe = ({ session }: State): Me | null => session.me;
 export const selectAttendance = ({ session }: State): Attendance | null => session.me?.attendance ?? null;
 export const selectShowId = (state: State): string | undefined => selectAttendance(state)?.show.id;
+export const selectTeam = (state: State): Team | undefined => selectAttendance(state)?.team;
+
+/** The vendor at whose table the person is working as staff. */
+export function selectStaffOf(state: State): string | undefined {
+  const vendorId = selectTeam(state)?.vendor.id;
+  return vendorId === selectMe(state)?.id ? undefined : vendorId;
+}
+
+/** Signing in, signing out and reading the stored session are no such change. */
+export const hasChangedTable = (now: State, before: State): boolean =>
+  selectStaffOf(now) !== selectStaffOf(before) && !!selectMe(now) && !!selectMe(before);
+
+/** Who at the table gave an answer or made a sale, unless it was the reader. With no `staffId`, that is the vendor. */
+export function selectColleagueName(state: State, deed: { staffId?: string } | null | undefined): string | undefined {
+  const team = selectTeam(state);
+  if (!team || !deed) return undefined;
+  const person = deed.staffId
+    ? [...team.staff, ...team.formerStaff].find(({ id }) => id === deed.staffId)
+    : team.vendor;
+  return person?.id === selectMe(state)?.id ? undefined : person?.displayName;
+}

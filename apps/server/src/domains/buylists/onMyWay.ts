@@ -4,7 +4,8 @@ import type { Actor, Context, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
 import { postMessage } from '../messages';
-import { requireAttendance } from '../shows';
+import { isOwnTable, requireAttendance } from '../shows';
+import { findStaffOf } from '../staff';
 import { deleteOnMyWaysTo, findBringer, findBringing, findWantedCard, insertOnMyWay } from './queries';
 
 const cardLabel = ({ name, set, number, variant, grade }: WantedCard): string =>
@@ -16,7 +17,7 @@ export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId
     const { tx, now, events } = transaction;
     await lockPeople(tx, actor.id, vendorId);
     await requireAttendance(tx, actor.id, showId);
-    if (vendorId === actor.id) throw new Refusal('OWN_BUYLIST');
+    if (await isOwnTable(tx, actor.id, { vendorId, showId })) throw new Refusal('OWN_BUYLIST');
 
     const wanted = await findWantedCard(tx, { showId, vendorId, cardId });
     if (!wanted) throw new Refusal('NO_LONGER_WANTED');
@@ -28,7 +29,9 @@ export function bringCard(ctx: Context, actor: Actor, showId: string, { vendorId
     if (noticesSent > ON_MY_WAY_RULES.maxPerWindow) throw new Refusal('RATE_LIMITED');
 
     const words = { title: `${name} is on the way`, body: `Bringing ${cardLabel(wanted.card)}` };
-    await postMessage(transaction, { user: vendorId }, { showId, fromId: actor.id, kind: 'on-my-way', ...words });
+    const staff = (await findStaffOf(tx, { showId, vendorId })).flatMap(({ id, present }) => (present ? id : []));
+    for (const user of [vendorId, ...staff])
+      await postMessage(transaction, { user }, { showId, fromId: actor.id, kind: 'on-my-way', ...words });
     events.changed('onMyWay', [actor.id, vendorId]);
   });
 }

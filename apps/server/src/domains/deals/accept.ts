@@ -5,7 +5,7 @@ import { only } from '../../db/columns';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
 import { acceptOffer, applyToOffers, findOfferOnPing, findOffers, findPing, takeBackAcceptance } from '../pings';
-import { holdShow } from '../shows';
+import { holdShow, isOwnTable, tableAt } from '../shows';
 import { lockDeal } from './lock';
 import { openDeal } from './open';
 import { markTakenBack, type DealRef, type FullDeal } from './queries/deals';
@@ -23,7 +23,7 @@ export function acceptAnswer(
     const ping = await findPing(tx, pingId);
     if (!ping) throw new Refusal('NO_SUCH_PING');
     if (ping.collectorId !== actor.id) throw new Refusal('NOT_YOUR_PING');
-    if (vendorId === actor.id) throw new Refusal('SELF_DEAL');
+    if (await isOwnTable(tx, actor.id, { vendorId, showId: ping.showId })) throw new Refusal('SELF_DEAL');
 
     const show = only(await holdShow(tx, ping.showId));
     await lockPeople(tx, actor.id, vendorId);
@@ -45,7 +45,8 @@ export async function takeBack(transaction: Transaction, { deal, lines, ratingBy
   await markTakenBack(tx, deal.id);
   await deleteWaitingRatings(tx, deal.id);
   events.changed('deal', deal.id);
-  events.emit({ user: deal.vendorId }, 'deal:taken-back', await readDeal(tx, deal.id, deal.vendorId, now));
+  const table = await tableAt(tx, deal.vendorId, deal.showId);
+  events.emit(table, 'deal:taken-back', await readDeal(tx, deal.id, deal.vendorId, now));
 }
 
 export const takeBackDeal = (ctx: Context, actor: Actor, ref: DealRef): Promise<void> =>

@@ -1,6 +1,6 @@
 export { acceptAnswer, takeBack, takeBackDeal } from './accept';
 export { listDeals, listDealsOfPing, listVisits, readOwnDeal } from './lists';
-export { lockDeal } from './lock';
+export { findParty, lockDeal } from './lock';
 export { addLines, openDeal, type AcceptedOffer } from './open';
 export { recordOutcome } from './outcome';
 export {

@@ -79,6 +79,6 @@ export async function openDeal(
   );
   await insertWaitingRatings(tx, deal);
   events.changed('deal', deal.id);
-  events.emit({ user: vendorId }, 'deal:new', await readDeal(tx, deal.id, vendorId, now));
+  events.emit({ table: vendorId }, 'deal:new', await readDeal(tx, deal.id, vendorId, now));
   return deal.id;
 }

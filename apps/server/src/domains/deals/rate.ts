@@ -2,11 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { reasonsFor, type Deal, type Rating, type RatingReason, type ShowRole } from '@card-show/core';
 
-import type { Actor, Context, Transaction } from '../../context/context';
+import type { Context, Seller, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
 import { findPing } from '../pings';
+import { vendorIdAt } from '../shows';
 import { awardRating, replaceVoice, tellOfQuietAward } from '../xp';
-import { lockDeal } from './lock';
+import { findParty, lockDeal, requireTwoSides } from './lock';
 import { tellOfRating } from './notices';
 import type { DealRef, FullDeal } from './queries/deals';
 import { findVoice, markAnswered, updateStars, updateTally } from './queries/ratings';
@@ -71,10 +72,10 @@ function chooseReasons(role: ShowRole, { stars, reasons }: Rating, before: Ratin
 }
 
 /** Gives or changes one side's rating of the other. Repeating the one that stands changes nothing, even when late. */
-export function rateDeal(ctx: Context, actor: Actor, ref: DealRef, rating: Rating): Promise<Deal> {
-  const partyId = actor.id;
+export function rateDeal(ctx: Context, seller: Seller, ref: DealRef, rating: Rating): Promise<Deal> {
   return ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
+    const partyId = await findParty(tx, ref, seller);
     const full = await lockDeal(tx, ref, partyId);
     const role = sideOf(full, partyId);
     const given = ratingGiven(full, role, now);
@@ -82,6 +83,7 @@ export function rateDeal(ctx: Context, actor: Actor, ref: DealRef, rating: Ratin
     const reasons = chooseReasons(role, rating, givenReasons);
     if (rating.stars !== given.stars || !isDeepStrictEqual(reasons, givenReasons)) {
       if (full.deal.takenBack) throw new Refusal('DEAL_TAKEN_BACK');
+      await requireTwoSides(tx, full);
       if (full[role].removed) throw new Refusal('REMOVED_RATER');
       if (!given.open) throw new Refusal(given.stars ? 'RATING_LOCKED' : 'RATING_CLOSED');
       await giveRating(transaction, full, role, { stars: rating.stars, reasons });
@@ -93,12 +95,13 @@ export function rateDeal(ctx: Context, actor: Actor, ref: DealRef, rating: Ratin
 /** The same, for the deal that a ping's collector has with one vendor. */
 export async function rateDealOfPing(
   ctx: Context,
-  actor: Actor,
+  seller: Seller,
   ref: { pingId: string; vendorId: string },
   rating: Rating,
 ): Promise<Deal> {
   const ping = await findPing(ctx.db, ref.pingId);
-  if (ping && actor.id !== ref.vendorId && actor.id !== ping.collectorId) throw new Refusal('NOT_YOUR_DEAL');
+  if (ping && vendorIdAt(seller, ping.showId) !== ref.vendorId && seller.id !== ping.collectorId)
+    throw new Refusal('NOT_YOUR_DEAL');
   if (ref.vendorId === ping?.collectorId) throw new Refusal('SELF_DEAL');
-  return rateDeal(ctx, actor, ref, rating);
+  return rateDeal(ctx, seller, ref, rating);
 }

@@ -1,6 +1,6 @@
 import { addMs, RATING_RULES, type ShowRole, type Standing } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Context, Seller } from '../../context/context';
 import { only } from '../../db/columns';
 import { groupBy } from '../../lib/lists';
 import { replaceVoice, trackRecordOf, type RatedPerson } from '../xp';
@@ -30,10 +30,14 @@ export async function readRater(ctx: Context, userId: string): Promise<Rater> {
   return { ratableShowIds: found.ratableShowIds, collector: ownView('collector'), vendor: ownView('vendor') };
 }
 
-export async function readStanding(ctx: Context, { id: userId }: Actor): Promise<Record<ShowRole, Standing>> {
+/** With `showId`, that one at most. */
+export const ratableShows = ({ ratableShowIds }: Rater, showId?: string): string[] =>
+  ratableShowIds.filter((id) => !showId || id === showId);
+
+async function standingOf(ctx: Context, userId: string, onlyAt?: string): Promise<Record<ShowRole, Standing>> {
   const rater = await readRater(ctx, userId);
   const unrated = (
-    await Promise.all(rater.ratableShowIds.map((showId) => countUnrated(ctx.db, { userId, showId })))
+    await Promise.all(ratableShows(rater, onlyAt).map((showId) => countUnrated(ctx.db, { userId, showId })))
   ).flat();
   function standingAs(role: ShowRole): Standing {
     function count(which: 'toRate' | 'due'): number {
@@ -48,4 +52,13 @@ export async function readStanding(ctx: Context, { id: userId }: Actor): Promise
     };
   }
   return { collector: standingAs('collector'), vendor: standingAs('vendor') };
+}
+
+/** Staff have their own as collectors, and their table's as vendors. */
+export async function readStanding(
+  ctx: Context,
+  { id, vendorId, staffAt }: Seller,
+): Promise<Record<ShowRole, Standing>> {
+  const own = await standingOf(ctx, id);
+  return staffAt ? { ...own, vendor: (await standingOf(ctx, vendorId, staffAt)).vendor } : own;
 }

@@ -11,6 +11,7 @@ import {
 import { only } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { asOffer, FORMER_VENDOR } from '../pings';
+import { staffIdOf } from '../shows';
 import { trackRecordOf } from '../xp';
 import { findDeals, type FullDeal, type FullLine } from './queries/deals';
 
@@ -51,14 +52,19 @@ const asLine = ({ sale, offer, location, ...line }: FullLine, role: ShowRole): D
   ...(role === 'vendor' && location && { location }),
 });
 
-function asSale(lines: FullLine[]): Deal['sale'] {
+function asSale({ deal, lines }: FullDeal): Deal['sale'] {
   const sales = lines.flatMap(({ sale }) => sale ?? []);
-  if (sales.length === 0) return null;
-  return { stockLowered: sales.some(({ itemId }) => itemId), price: sumOfPrices(sales.map(({ price }) => price)) };
+  if (!sales[0]) return null;
+  return {
+    stockLowered: sales.some(({ itemId }) => itemId),
+    price: sumOfPrices(sales.map(({ price }) => price)),
+    ...staffIdOf(sales[0].soldById, deal.vendorId),
+  };
 }
 
-function outcomeFor({ deal, lines }: FullDeal, role: ShowRole): Deal['outcome'] {
-  const sale = asSale(lines);
+function outcomeFor(full: FullDeal, role: ShowRole): Deal['outcome'] {
+  const { deal } = full;
+  const sale = asSale(full);
   if (sale) return { kind: 'sold', by: 'vendor', price: sale.price };
   const by = deal[`${role}Says`] ? role : otherSide(role);
   const kind = deal[`${by}Says`];
@@ -92,7 +98,7 @@ function asDeal(full: FullDeal, partyId: string, now: IsoTime): Deal {
     },
     takenBack: deal.takenBack,
     pingClosed: full.pingClosed,
-    sale: role === 'vendor' ? asSale(full.lines) : null,
+    sale: role === 'vendor' ? asSale(full) : null,
     outcome: outcomeFor(full, role),
     over: full.over,
     given: ratingGiven(full, role, now),

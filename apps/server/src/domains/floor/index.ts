@@ -5,6 +5,7 @@ export {
   byBusinessName,
   findBooth,
   findDirectory,
+  findEntriesAsStaff,
   findOwnEntries,
   findRoster,
   heldTables,

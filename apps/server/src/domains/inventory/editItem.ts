@@ -1,6 +1,7 @@
 import { STOCK_RULES, type ChangedItem, type ItemEdit, type StockChange, type StockSale } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
+import type { Audience } from '../../context/events';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
@@ -41,16 +42,17 @@ export async function saveItem(tx: Db, { item, list }: ItemInList, change: ItemC
   return { item: saved, list };
 }
 
-/** Sends one change to all of a vendor's devices, and returns it. */
+/** Sends one change to every device at a vendor's table, and returns it. */
 export function tellDevices(
   { events }: Transaction,
   vendorId: string,
   saved?: ItemInList,
   sale?: StockSale,
+  to: Audience = { table: vendorId },
 ): StockChange {
   const change = { item: saved && asChangedItem(saved), sale };
   const nameStem = saved && readName(saved.item.reading?.name ?? saved.item.listing.name).stem;
-  if (saved || sale) events.emit({ user: vendorId }, 'stock:changed', { ...change, nameStem });
+  if (saved || sale) events.emit(to, 'stock:changed', { ...change, nameStem });
   if (sale) events.changed('vendorDay', vendorId);
   return change;
 }

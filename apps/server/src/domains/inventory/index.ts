@@ -30,3 +30,4 @@ export { judgeCondition } from './rules/conditions';
 export { languageOf } from './rules/languages';
 export { indexSets, resolveSet } from './rules/sets';
 export { recordSale, sellToWalkUp, undoSale, undoWalkUpSale } from './sales';
+export { findSale } from './queries/sales';

@@ -21,9 +21,10 @@ function asStockList({ key, name, atShow, priceRule, importId, createdAt, rev }:
   return { key, name, atShow, priceRule, importedAt: importId ? createdAt : null, rev };
 }
 
-export async function readInventory(db: Db, vendorId: string): Promise<Inventory> {
+/** With `salesAt`, it has that show's sales alone. */
+export async function readInventory(db: Db, vendorId: string, salesAt?: string): Promise<Inventory> {
   const lists = await findLists(db, vendorId);
-  const sales = await findWalkUpSales(db, vendorId, STOCK_RULES.recentSales);
+  const sales = await findWalkUpSales(db, vendorId, STOCK_RULES.recentSales, salesAt);
   return { lists: lists.map(asStockList), recentSales: sales.map(asStockSale) };
 }
 

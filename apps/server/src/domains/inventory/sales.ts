@@ -12,7 +12,7 @@ import type { Transaction } from '../../context/context';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
-import { currentAttendance } from '../shows';
+import { currentAttendance, staffIdOf, tableAt } from '../shows';
 import { findItem, requireItem, saveItem, tellDevices } from './editItem';
 import { asChangedItem, copyWordsOf, priceOf, type ItemInList } from './items';
 import { findSale, insertSale, markUndone, wasVendorAt } from './queries/sales';
@@ -24,8 +24,18 @@ export type NewSale = Pick<SaleRow, 'id' | 'vendorId' | 'soldById' | 'showId' | 
   soldAt?: IsoTime;
 } & ({ itemId: string } | { card: Card });
 
-export function asStockSale({ id, itemId, copy, qty, price, soldAt, undoneAt }: SaleRow): StockSale {
-  return { id, itemId, copy, qty, price, soldAt, undone: undoneAt !== null };
+export function asStockSale({
+  id,
+  itemId,
+  copy,
+  qty,
+  price,
+  soldAt,
+  undoneAt,
+  soldById,
+  vendorId,
+}: SaleRow): StockSale {
+  return { id, itemId, copy, qty, price, soldAt, undone: undoneAt !== null, ...staffIdOf(soldById, vendorId) };
 }
 
 /** A deal shows its own sales, so the stock lists only the others. */
@@ -38,6 +48,15 @@ const findItemOf = async (tx: Db, { vendorId, itemId }: SaleRow): Promise<ItemIn
 async function asItStands(tx: Db, sale: SaleRow): Promise<StockChange> {
   const found = await findItemOf(tx, sale);
   return { item: found && asChangedItem(found), sale: ifWalkUp(sale) };
+}
+
+/** Of a sale elsewhere, staff learn only that the stock has changed. */
+async function tellOfSale(transaction: Transaction, sale: SaleRow, item?: ItemInList): Promise<StockChange> {
+  const { vendorId } = sale;
+  if (!sale.walkUp) return tellDevices(transaction, vendorId, item);
+  const to = await tableAt(transaction.tx, vendorId, sale.showId);
+  if ('user' in to) transaction.events.changed('inventory', vendorId);
+  return tellDevices(transaction, vendorId, item, asStockSale(sale), to);
 }
 
 async function takeCopies(tx: Db, sale: NewSale): Promise<{ copy: CopyWords; lowered?: ItemInList }> {
@@ -66,7 +85,7 @@ export async function recordSale(transaction: Transaction, sale: NewSale): Promi
   const { copy, lowered } = await takeCopies(tx, sale);
   const { price = totalPrice(lowered ? priceOf(lowered.item, lowered.list.priceRule) : null, sale.qty) } = sale;
   const recorded = await insertSale(tx, { ...sale, copy, price, soldAt: soldAt < now ? soldAt : now });
-  return tellDevices(transaction, vendorId, lowered, ifWalkUp(recorded));
+  return tellOfSale(transaction, recorded, lowered);
 }
 
 /** Puts a sale's copies back, once, if their item is still in a list. */
@@ -81,7 +100,7 @@ export async function undoSale(transaction: Transaction, vendorId: string, saleI
   const copies = sale.qty - sale.restocked;
   const restored =
     found && (await saveItem(tx, found, { qty: found.item.qty + copies, sold: Math.max(0, found.item.sold - copies) }));
-  return tellDevices(transaction, vendorId, restored, ifWalkUp(await markUndone(tx, saleId, now)));
+  return tellOfSale(transaction, await markUndone(tx, saleId, now), restored);
 }
 
 /** A sale to someone who never pinged. It counts for a show only if the vendor has sold there. */

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { AnswerState, IsoTime, MatchedRow } from '@card-show/core';
 
 import type { Actor, Context, Transaction } from '../../context/context';
@@ -5,6 +7,7 @@ import { batched } from '../../lib/batched';
 import { orRefusal, Refusal } from '../../lib/refusal';
 import type { Catalog } from '../catalog';
 import { matchStock } from '../inventory';
+import { asSeller } from '../shows';
 import { LockedAnswers, type LockedAnswer } from './lockedAnswers';
 import { readCopyFacts } from './offers/copyFacts';
 import { changeOffer, endOffer, isClaimed, makeOffer, termsAnswered } from './offers/rules';
@@ -23,11 +26,18 @@ interface Answer {
   itemId?: string | null;
   condition?: string | null;
   note?: string | null;
+  first?: boolean;
 }
 
+type SentAnswer = Omit<Answer, 'vendorId' | 'offeredById'>;
+
 /** An answer can be given or changed while the ping lives, and withdrawn afterwards too. */
-function requireMayAnswer({ ping, isAttending, answer: before }: LockedAnswer, given: Answer, now: IsoTime): void {
-  if (ping.collectorId === given.vendorId || ping.collectorId === given.offeredById) throw new Refusal('OWN_PING');
+function requireMayAnswer(
+  { ping, isAttending, isOwnPing, answer: before }: LockedAnswer,
+  given: Answer,
+  now: IsoTime,
+): void {
+  if (isOwnPing) throw new Refusal('OWN_PING');
   if (!isAttending) throw new Refusal('NOT_ATTENDING', 'Join the show as a vendor first');
   if (given.answer === 'withdrawn' && !before) throw new Refusal('NO_ANSWER');
   if (given.answer !== 'withdrawn' && !isLive(ping, now)) throw new Refusal('PING_OVER');
@@ -45,6 +55,12 @@ function offerAfter(
   const terms = termsAnswered(offer, ping, matching, given);
   const parties = { pingId, vendorId, showId: ping.showId, collectorId: ping.collectorId };
   return offer ? changeOffer(offer, terms) : makeOffer(parties, terms, now);
+}
+
+/** Two people at one table who answer at once make one offer, which is the first one's. */
+function givesWay({ offer: before }: LockedAnswer, given: Answer, after: OfferRow | null): boolean {
+  if (!before?.offeredById || before.ended || before.offeredById === given.offeredById) return false;
+  return !!given.first || isDeepStrictEqual(before, { ...after, offeredById: before.offeredById });
 }
 
 /** Judges and stores a group of answers as if they had come one after another. */
@@ -73,9 +89,10 @@ async function giveAnswers(
     const { offer: before } = locked;
     let after = offerAfter(locked, given, matching, now);
     if (after && !after.ended) after = addCopyFacts(after, matching.find(({ id }) => id === after?.itemId)?.qty);
+    if (givesWay(locked, given, after)) return answers.revise(locked, 'have', before);
     if (before && after && isClaimed(before)) claimChanges.push({ before, after });
     if (after) collectorsOffered.add(after.collectorId);
-    return answers.revise(locked, given.answer, after);
+    return answers.revise(locked, given.answer, after, given.offeredById === given.vendorId ? null : given.offeredById);
   }
   const outcomes = await Promise.all(group.map((given) => orRefusal(() => give(given))));
   await answers.save();
@@ -85,12 +102,19 @@ async function giveAnswers(
 }
 
 /** Hundreds of vendors may answer one ping at once, so those who are waiting share one commit. */
-const answerTogether = batched<Context, Answer, AnswerState>({ maxSize: 200 }, (ctx, group) =>
-  ctx.transact((transaction) => giveAnswers(transaction, ctx.catalog, group)),
+const answerTogether = batched<Context, { actor: Actor; answer: SentAnswer }, AnswerState>(
+  { maxSize: 200 },
+  (ctx, sent) =>
+    ctx.transact(async (transaction) => {
+      const group = await Promise.all(
+        sent.map(async ({ actor, answer }) => {
+          const { vendorId } = await asSeller(transaction.tx, actor);
+          return { ...answer, vendorId, offeredById: actor.id };
+        }),
+      );
+      return giveAnswers(transaction, ctx.catalog, group);
+    }),
 );
 
-export const answerPing = (
-  ctx: Context,
-  actor: Actor,
-  answer: Omit<Answer, 'vendorId' | 'offeredById'>,
-): Promise<AnswerState> => answerTogether(ctx, { ...answer, vendorId: actor.id, offeredById: actor.id });
+export const answerPing = (ctx: Context, actor: Actor, answer: SentAnswer): Promise<AnswerState> =>
+  answerTogether(ctx, { actor, answer });

@@ -22,7 +22,8 @@ export async function fanOut(
   if (fresh.length === 0) return [];
   function deliver(matches: Map<string, Match>[], to?: SomeVendors): void {
     const events = new PendingEvents();
-    const matched = fresh.map(({ ping, collector }, at) => ({
+    const matched = fresh.map(({ ping, collector, staffOf }, at) => ({
+      staffOf,
       ping: asIncoming(ping, collector),
       matches: [...(matches[at] ?? [])],
     }));

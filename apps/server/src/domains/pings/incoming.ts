@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { Match, Ask } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Context, Seller } from '../../context/context';
 import { batched } from '../../lib/batched';
 import { matchShow, matchVendor } from '../inventory';
 import { requireAttendance } from '../shows';
@@ -47,7 +47,10 @@ async function readLivePings(
     for (const answer of answers) own.add(answer.vendorId, answer.pingId, { myAnswer: asOwnAnswer(answer) });
     await addMatches(ctx, showId, vendorIds, pings, own);
   }
-  return { list: new PingList(live.map(({ ping, collector }) => asIncoming(ping, collector))), own };
+  return {
+    list: new PingList(live.map(({ ping, collector, staffOf }) => ({ ping: asIncoming(ping, collector), staffOf }))),
+    own,
+  };
 }
 
 /** After an outage every vendor asks at once, and those who are waiting share one reading. */
@@ -67,10 +70,10 @@ const readTogether = batched(
 let lastTurn = Promise.resolve();
 
 /** A vendor's live pings, oldest first, as the pieces of a JSON list. */
-export async function listIncomingPings(ctx: Context, actor: Actor, showId: string): Promise<Buffer[]> {
-  await requireAttendance(ctx.db, actor.id, showId, 'vendor');
-  const { list, own } = await readTogether(ctx, { showId, vendorId: actor.id });
+export async function listIncomingPings(ctx: Context, { vendorId }: Seller, showId: string): Promise<Buffer[]> {
+  await requireAttendance(ctx.db, vendorId, showId, 'vendor');
+  const { list, own } = await readTogether(ctx, { showId, vendorId: vendorId });
   // One vendor in each turn of the event loop: a thousand long lists at once would stall everyone else.
   await (lastTurn = lastTurn.then(() => nextTurn()));
-  return list.jsonFor(actor.id, own.get(actor.id));
+  return list.jsonFor(vendorId, own.get(vendorId));
 }

@@ -23,6 +23,8 @@ export interface LockedAnswer extends AnswerSoFar {
   ping: PingRow;
   vendor: Vendor;
   isAttending: boolean;
+  /** The ping is from that vendor, or from one of their staff. */
+  isOwnPing: boolean;
 }
 
 /**
@@ -43,9 +45,11 @@ export class LockedAnswers {
     const [pings, found] = await Promise.all([lockPings(transaction.tx, keys), findAnswers(transaction.tx, keys)]);
     const pingsById = new Map(pings.map((ping) => [ping.id, ping]));
     const answers = new Map<string, LockedAnswer>();
-    for (const { pingId, answer, rev, offer, isAttending, ...vendor } of found) {
+    for (const { pingId, answer, rev, offer, staffId, isAttending, senderStaffOf, ...vendor } of found) {
       const ping = pingsById.get(pingId);
-      if (ping) answers.set(pingId + vendor.vendorId, { ping, vendor, isAttending, answer, rev, offer });
+      if (!ping) continue;
+      const isOwnPing = [ping.collectorId, senderStaffOf].includes(vendor.vendorId);
+      answers.set(pingId + vendor.vendorId, { ping, vendor, isAttending, isOwnPing, answer, rev, offer, staffId });
     }
     return new LockedAnswers(transaction, pings, answers);
   }
@@ -57,10 +61,15 @@ export class LockedAnswers {
   }
 
   /** Gives an answer its next state under the ping's next `rev`, and tells both sides. A repeat changes nothing. */
-  revise(locked: LockedAnswer, answer: AnswerState['answer'], offer: OfferRow | null): AnswerState {
+  revise(
+    locked: LockedAnswer,
+    answer: AnswerState['answer'],
+    offer: OfferRow | null,
+    staffId = locked.staffId,
+  ): AnswerState {
     const { ping, vendor, ...before } = locked;
     if (before.rev && before.answer === answer && isDeepStrictEqual(before.offer, offer))
-      return asOwnAnswer({ answer, offer, rev: before.rev });
+      return asOwnAnswer({ answer, offer, rev: before.rev, staffId: before.staffId });
 
     const { now, events } = this.transaction;
     ping.rev += 1;
@@ -68,13 +77,13 @@ export class LockedAnswers {
     if (answer === 'have' && ping.firstHaveAt === null) {
       this.newlyAnswered.push(Object.assign(ping, { status: 'answered', firstHaveAt: now }));
     }
-    const revised = Object.assign(locked, { answer, offer, rev: ping.rev });
+    const revised = Object.assign(locked, { answer, offer, staffId, rev: ping.rev });
     this.revised.add(revised);
 
     const myAnswer = asOwnAnswer(revised);
     const totals = { status: statusAt(ping, now), notCount: ping.notCount };
     events.emit({ user: ping.collectorId }, 'ping:response', { ...asResponse(ping.id, revised, vendor), ...totals });
-    events.emit({ user: vendor.vendorId }, 'ping:answered', { pingId: ping.id, myAnswer });
+    events.emit({ table: vendor.vendorId }, 'ping:answered', { pingId: ping.id, myAnswer });
     if (before.offer) events.changed('offer', before.offer.id);
     if (!isLive(ping, now)) events.changed('earlierOffers', vendor.vendorId);
     return myAnswer;
@@ -86,11 +95,12 @@ export class LockedAnswers {
     const revised = [...this.revised];
     const pings = [...new Set(revised.map(({ ping }) => ping))];
     const offers = revised.flatMap(({ offer }) => offer ?? []);
-    const answers = revised.map(({ ping, vendor: { vendorId }, answer, rev }) => ({
+    const answers = revised.map(({ ping, vendor: { vendorId }, answer, rev, staffId }) => ({
       pingId: ping.id,
       vendorId,
       answer,
       rev,
+      staffId,
       createdAt: now,
     }));
     await Promise.all([writeAnswers(tx, answers, pings), writeOffers(tx, offers)]);

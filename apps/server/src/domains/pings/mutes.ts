@@ -1,6 +1,6 @@
 import { OFFER_RULES } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Context, Seller } from '../../context/context';
 import { lockPeople } from '../auth';
 import { freeCopy } from './offers/rules';
 import { applyToOffers } from './offers/save';
@@ -8,7 +8,7 @@ import { findOffersClaimedBy } from './queries/claims';
 import { deleteMute, haveSharedAShow, insertMute } from './queries/mutes';
 
 /** Muting frees every copy that is set aside for that collector, and their "I got it" sets none aside from then on. */
-export function setMuted(ctx: Context, { id: vendorId }: Actor, collectorId: string, muted: boolean): Promise<void> {
+export function setMuted(ctx: Context, { vendorId }: Seller, collectorId: string, muted: boolean): Promise<void> {
   return ctx.transact(async (transaction) => {
     const { tx, events } = transaction;
     await lockPeople(tx, vendorId);

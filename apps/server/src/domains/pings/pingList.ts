@@ -16,30 +16,32 @@ export class PingList {
   /** Every ping with no match, each after a comma. */
   private readonly plain: Buffer;
   private readonly spans = new Map<string, Span>();
-  private readonly idsByCollector = new Map<string, string[]>();
+  private readonly idsBySender = new Map<string, string[]>();
 
-  constructor(pings: SharedPart[]) {
+  /** A ping from someone on a vendor's staff counts as that vendor's own. */
+  constructor(pings: { ping: SharedPart; staffOf?: string | null }[]) {
     let start = 0;
-    const texts = pings.map((ping) => {
+    const texts = pings.map(({ ping, staffOf }) => {
+      const senderId = staffOf ?? ping.collector.id;
       const text = `,${JSON.stringify(ping).slice(0, -1)},${NO_OWN_PART}`;
       this.spans.set(ping.id, { start, end: (start += Buffer.byteLength(text)) });
-      this.idsByCollector.set(ping.collector.id, [...(this.idsByCollector.get(ping.collector.id) ?? []), ping.id]);
+      this.idsBySender.set(senderId, [...(this.idsBySender.get(senderId) ?? []), ping.id]);
       return text;
     });
     this.plain = Buffer.from(texts.join(''));
   }
 
   hasSentOne(vendorId: string): boolean {
-    return this.idsByCollector.has(vendorId);
+    return this.idsBySender.has(vendorId);
   }
 
   hasSentAll(vendorId: string): boolean {
-    return this.idsByCollector.get(vendorId)?.length === this.spans.size;
+    return this.idsBySender.get(vendorId)?.length === this.spans.size;
   }
 
   /** The pieces of a JSON list of `IncomingPing`, without the pings that the vendor sent. `own` is keyed by ping id. */
   jsonFor(vendorId: string, own: Map<string, OwnPart> = new Map()): Buffer[] {
-    const sent = this.idsByCollector.get(vendorId) ?? [];
+    const sent = this.idsBySender.get(vendorId) ?? [];
     const cuts: { span: Span; part: OwnPart | undefined }[] = [];
     for (const id of sent.length > 0 ? new Set([...sent, ...own.keys()]) : own.keys()) {
       const span = this.spans.get(id);

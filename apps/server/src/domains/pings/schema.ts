@@ -84,6 +84,8 @@ export const pingResponses = pgTable(
       .notNull()
       .references(() => users.id),
     answer: text().$type<AnswerState['answer']>().notNull(),
+    /** Which of the vendor's staff gave it, if any did. */
+    staffId: uuid().references(() => users.id),
     rev: integer().notNull(),
     createdAt: instant().notNull(),
   },

@@ -32,6 +32,7 @@ function judge({ collectorId, draft, card }: Send, known: Circumstances): PingWi
 
   return {
     collector,
+    staffOf: known.staffOf,
     ping: {
       id: draft.id,
       showId: draft.showId,
@@ -71,7 +72,7 @@ export async function storePings(
   const collectorIds = sends.map(({ collectorId }) => collectorId);
   const [collectors, histories, vendorsAtShow] = await Promise.all([
     lockAttendingCollectors(tx, collectorIds),
-    findSendHistories(tx, sends, now),
+    findSendHistories(tx, showId, sends, now),
     countVendors(tx, showId),
   ]);
 

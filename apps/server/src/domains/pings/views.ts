@@ -67,6 +67,7 @@ export function asOwnAnswer(stored: StoredAnswer): AnswerState {
     ...answerFields(stored),
     itemId: stored.offer?.itemId ?? null,
     location: stored.offer?.location ?? undefined,
+    staffId: stored.staffId ?? undefined,
   };
 }
 

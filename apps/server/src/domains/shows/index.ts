@@ -15,11 +15,13 @@ export {
 export { provePasscode } from './passcode';
 export { readOwnShow, renderPoster } from './poster';
 export {
+  attendsAsSeller,
   attendsAsVendor,
   countAttending,
   hasAttended,
   insertAttendances,
   isAttending,
+  isSellerAttendance,
   isVendorAttendance,
   markLeft,
   type Leavers,
@@ -46,4 +48,15 @@ export {
   showOverAt,
   updateShowRow,
 } from './queries/shows';
+export { findStaffPlaces, findTableLeft, vendorWorkedFor } from './queries/staff';
+export {
+  asSeller,
+  asThemselves,
+  findVendorWorkedFor,
+  isOwnTable,
+  requireNotStaff,
+  staffIdOf,
+  tableAt,
+  vendorIdAt,
+} from './seller';
 export { createShow, publishShow, updateShow } from './settings';

@@ -1,5 +1,5 @@
 import type { Opening, Show, ShowRole } from '@card-show/core';
-import { isNull } from 'drizzle-orm';
+import { isNull, not } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -56,6 +56,9 @@ export const shows = pgTable(
 export type ShowRow = typeof shows.$inferSelect;
 export type NewShow = Omit<typeof shows.$inferInsert, 'code'>;
 
+/** Staff have a role of their own here, so that nothing takes them for vendors with a table and stock. */
+export type AttendanceRole = ShowRole | 'staff';
+
 export const attendances = pgTable(
   'attendances',
   {
@@ -66,7 +69,9 @@ export const attendances = pgTable(
     showId: uuid()
       .notNull()
       .references(() => shows.id),
-    role: text().$type<ShowRole>().notNull(),
+    role: text().$type<AttendanceRole>().notNull(),
+    /** For staff, their vendor, whose own attendance is open whenever theirs is. */
+    staffOf: uuid().references(() => users.id),
     joinedAt: instant().notNull(),
     leftAt: instant(),
     /** A vendor has stepped away from the table. */
@@ -79,6 +84,30 @@ export const attendances = pgTable(
     index().on(table.showId, table.role, table.userId),
   ],
 );
+
+/** Who is on which vendor's staff at a show, whether or not they are in it just now. */
+export const tableStaff = pgTable(
+  'table_staff',
+  {
+    showId: uuid()
+      .notNull()
+      .references(() => shows.id),
+    vendorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    removed: boolean().notNull().default(false),
+  },
+  (table) => [
+    primaryKey({ columns: [table.showId, table.vendorId, table.userId] }),
+    uniqueIndex('table_staff_current').on(table.userId, table.showId).where(not(table.removed)),
+    index().on(table.vendorId),
+    index().on(table.userId),
+  ],
+);
+export type StaffPlace = Omit<typeof tableStaff.$inferSelect, 'removed'>;
 
 /** People whom the organizer took out, and who may not come back in either role. */
 export const removals = pgTable(

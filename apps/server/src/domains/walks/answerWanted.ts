@@ -1,6 +1,6 @@
 import { copiesStillWanted, isOver, type WantedAnswer } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Context, Seller } from '../../context/context';
 import { only } from '../../db/columns';
 import { groupBy } from '../../lib/lists';
 import { Refusal } from '../../lib/refusal';
@@ -13,8 +13,8 @@ import { findStoredOffers, insertWantAnswers } from './queries/answers';
 import { answersUnderWantedHere, findWantedFrom } from './wantedHere';
 
 /** "Have" makes or changes the vendor's offer to everyone who wants that card, and "not" withdraws those offers. */
-export async function answerWanted(ctx: Context, actor: Actor, showId: string, given: WantedAnswer): Promise<void> {
-  const vendorId = actor.id;
+export async function answerWanted(ctx: Context, seller: Seller, showId: string, given: WantedAnswer): Promise<void> {
+  const { vendorId } = seller;
   const wanted = (await findWantedFrom(ctx, showId, vendorId)).get(given.key)?.map(({ want }) => want) ?? [];
   if (wanted.length === 0 && given.answer === 'have') throw new Refusal('NO_LONGER_WANTED');
   const collectorIds = [...new Set(wanted.map(({ collectorId }) => collectorId))];
@@ -34,7 +34,7 @@ export async function answerWanted(ctx: Context, actor: Actor, showId: string, g
       if (given.answer === 'not') return before ? { want, before, after: endOffer(before, 'withdrawn') } : [];
       const asked = { ...want, qty: copiesStillWanted(want) };
       const matching = matches[at]?.get(vendorId)?.rows ?? [];
-      const terms = termsAnswered(before ?? null, asked, matching, { ...given, offeredById: actor.id });
+      const terms = termsAnswered(before ?? null, asked, matching, { ...given, offeredById: seller.id });
       const parties = { showId, vendorId, collectorId: want.collectorId, pingId: null };
       return { want, before, after: before ? changeOffer(before, terms) : makeOffer(parties, terms, now) };
     });

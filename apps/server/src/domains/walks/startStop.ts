@@ -15,7 +15,7 @@ import type { Catalog } from '../catalog';
 import { countDealsSince, findDealCreatedEarlier, openDeal, readDeal, type AcceptedOffer } from '../deals';
 import { acceptOffer, canAcceptAt, findAutomaticCopies, findAutomaticVendors } from '../pings';
 import type { OfferRow } from '../pings/schema';
-import { holdShow, noSuchShow, requireAttendance } from '../shows';
+import { holdShow, isOwnTable, noSuchShow, requireAttendance } from '../shows';
 import { copiesLeftToStock, latestAnswers } from './answers';
 import { automaticOfferId, type VendorsCopy, type WantAtShow } from './automatic';
 import { automaticOffer, findWantsAt } from './offers';
@@ -73,7 +73,7 @@ export function startStop(ctx: Context, { id: collectorId }: Actor, showId: stri
     await requireAttendance(tx, collectorId, showId);
     if (!show) throw noSuchShow();
     if (isOver(show, now)) throw new Refusal('SHOW_ENDED');
-    if (vendorId === collectorId) throw new Refusal('SELF_DEAL');
+    if (await isOwnTable(tx, collectorId, { vendorId, showId })) throw new Refusal('SELF_DEAL');
     const recent = await countDealsSince(tx, { collectorId, vendorId }, addMs(now, -WALK_RULES.windowMs));
     if (recent >= WALK_RULES.maxStopsPerVendor) throw new Refusal('TOO_MANY_STOPS');
 

@@ -1,11 +1,12 @@
 import { askKey, copiesStillWanted, termsOf, type Ask, type WantedHere, type WantedItem } from '@card-show/core';
 
-import type { Actor, Context } from '../../context/context';
+import type { Actor, Context, Seller } from '../../context/context';
 import { batchedRead } from '../../lib/batched';
 import { groupBy, inBatches } from '../../lib/lists';
 import { matchVendor } from '../inventory';
 import type { OfferRow } from '../pings/schema';
-import { requireAttendance } from '../shows';
+import { requireAttendance, staffIdOf } from '../shows';
+import { findStaffOf } from '../staff';
 import { findWants } from '../wants';
 import { answersTo, isOnOffer, isUnderWantedHere } from './answers';
 import type { WantAtShow } from './automatic';
@@ -65,8 +66,9 @@ export async function findWantedFrom(
   vendorId: string,
 ): Promise<Map<string, [ShownWant, ...ShownWant[]]>> {
   await requireAttendance(ctx.db, vendorId, showId, 'vendor');
+  const team = [vendorId, ...(await findStaffOf(ctx.db, { showId, vendorId })).map(({ id }) => id)];
   const seen = (await readShownWants(ctx, showId)).filter(
-    ({ want, hasOffer, answers }) => want.collectorId !== vendorId && (!hasOffer || answers.has(vendorId)),
+    ({ want, hasOffer, answers }) => !team.includes(want.collectorId) && (!hasOffer || answers.has(vendorId)),
   );
   return groupBy(seen, ({ key }) => key);
 }
@@ -85,7 +87,7 @@ export function commonAsk(same: [ShownWant, ...ShownWant[]]): Ask {
 /** What the hall is still looking for: the vendor's own stock first, then the most wanted. */
 export async function listWantedHere(
   ctx: Context,
-  { id: vendorId }: Actor,
+  { vendorId }: Seller,
   showId: string,
   limit: number,
 ): Promise<WantedHere> {
@@ -105,7 +107,15 @@ export async function listWantedHere(
       people: peopleIn(same),
       unanswered: peopleIn(same.filter(({ answers }) => !answers.has(vendorId))),
       match: matches[at] ?? null,
-      answer: offer ? { price: offer.price, copy: offer.copy, itemId: offer.itemId, note: offer.note } : null,
+      answer: offer
+        ? {
+            price: offer.price,
+            copy: offer.copy,
+            itemId: offer.itemId,
+            note: offer.note,
+            ...staffIdOf(offer.offeredById, vendorId),
+          }
+        : null,
     };
   });
   items.sort(

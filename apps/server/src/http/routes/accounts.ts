@@ -4,6 +4,7 @@ import { deleteAccount } from '../../workflows/deleteAccount';
 import { readMe } from '../../workflows/readMe';
 import { changeAlertWords, readCodeRequest, rename, signIn, signOut, signOutEverywhere } from '../../domains/auth';
 import { on } from '../api';
+import { forTable } from '../forTable';
 
 export const accountEndpoints = [
   on(routes.requestCode, ({ ctx, body, reply: { request } }) =>
@@ -18,9 +19,9 @@ export const accountEndpoints = [
     await rename(ctx, actor, body.displayName);
     return readMe(ctx, actor);
   }),
-  on(routes.changeAlertWords, async ({ ctx, actor, body }) => {
-    await changeAlertWords(ctx, actor, body);
-    return readMe(ctx, actor);
+  forTable(routes.changeAlertWords, async ({ ctx, seller, body }) => {
+    await changeAlertWords(ctx, seller, body);
+    return readMe(ctx, seller);
   }),
   on(routes.deleteAccount, ({ ctx, actor }) => deleteAccount(ctx, actor)),
 ];

@@ -11,19 +11,21 @@ import {
 } from '../../domains/deals';
 import { sayOutcome } from '../../workflows/sayOutcome';
 import { setSold } from '../../workflows/sell';
-import { on } from '../api';
+import { forTable } from '../forTable';
 
 export const dealEndpoints = [
-  on(routes.list, ({ ctx, actor, query }) => listDeals(ctx, actor, query)),
-  on(routes.standing, ({ ctx, actor }) => readStanding(ctx, actor)),
-  on(routes.visits, async ({ ctx, actor, params }) => ({ deals: await listVisits(ctx, actor, params.id) })),
-  on(routes.read, ({ ctx, actor, params }) => readOwnDeal(ctx, actor, params.id)),
-  on(routes.ofPing, async ({ ctx, actor, params }) => ({ deals: await listDealsOfPing(ctx, actor, params.id) })),
-  on(routes.rate, ({ ctx, actor, params: { id, vendorId }, body }) =>
-    rateDealOfPing(ctx, actor, { pingId: id, vendorId }, body),
+  forTable(routes.list, ({ ctx, seller, query }) => listDeals(ctx, seller, query)),
+  forTable(routes.standing, ({ ctx, seller }) => readStanding(ctx, seller)),
+  forTable(routes.visits, async ({ ctx, seller, params }) => ({ deals: await listVisits(ctx, seller, params.id) })),
+  forTable(routes.read, ({ ctx, seller, params }) => readOwnDeal(ctx, seller, params.id)),
+  forTable(routes.ofPing, async ({ ctx, seller, params }) => ({
+    deals: await listDealsOfPing(ctx, seller, params.id),
+  })),
+  forTable(routes.rate, ({ ctx, seller, params: { id, vendorId }, body }) =>
+    rateDealOfPing(ctx, seller, { pingId: id, vendorId }, body),
   ),
-  on(routes.rateById, ({ ctx, actor, params, body }) => rateDeal(ctx, actor, { dealId: params.id }, body)),
-  on(routes.setOutcome, ({ ctx, actor, params, body }) => sayOutcome(ctx, actor, params.id, body)),
-  on(routes.setSold, ({ ctx, actor, params, body }) => setSold(ctx, actor, { pingId: params.id }, body)),
-  on(routes.setSoldById, ({ ctx, actor, params, body }) => setSold(ctx, actor, { dealId: params.id }, body)),
+  forTable(routes.rateById, ({ ctx, seller, params, body }) => rateDeal(ctx, seller, { dealId: params.id }, body)),
+  forTable(routes.setOutcome, ({ ctx, seller, params, body }) => sayOutcome(ctx, seller, params.id, body)),
+  forTable(routes.setSold, ({ ctx, seller, params, body }) => setSold(ctx, seller, { pingId: params.id }, body)),
+  forTable(routes.setSoldById, ({ ctx, seller, params, body }) => setSold(ctx, seller, { dealId: params.id }, body)),
 ];

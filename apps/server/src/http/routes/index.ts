@@ -18,6 +18,7 @@ import { raffleEndpoints } from './raffles';
 import { reportEndpoints } from './reports';
 import { rosterEndpoints } from './roster';
 import { showEndpoints } from './shows';
+import { staffEndpoints } from './staff';
 import { walkEndpoints } from './walks';
 import { wantEndpoints } from './wants';
 import { xpEndpoints } from './xp';
@@ -42,6 +43,7 @@ export const endpoints: Endpoint[] = [
   ...reportEndpoints,
   ...rosterEndpoints,
   ...showEndpoints,
+  ...staffEndpoints,
   ...walkEndpoints,
   ...wantEndpoints,
   ...xpEndpoints,

@@ -2,9 +2,11 @@ import { missingCopyRoutes as routes } from '@card-show/core';
 
 import { findLatestMissingIds } from '../../domains/inventory';
 import { confirmCopies } from '../../workflows/changeStock';
-import { on } from '../api';
+import { forTable } from '../forTable';
 
 export const missingCopyEndpoints = [
-  on(routes.list, async ({ ctx, actor }) => ({ itemIds: await findLatestMissingIds(ctx.db, actor.id) })),
-  on(routes.confirm, async ({ ctx, actor, body }) => ({ itemIds: await confirmCopies(ctx, actor, body.itemIds) })),
+  forTable(routes.list, async ({ ctx, seller }) => ({ itemIds: await findLatestMissingIds(ctx.db, seller.vendorId) })),
+  forTable(routes.confirm, async ({ ctx, seller, body }) => ({
+    itemIds: await confirmCopies(ctx, seller, body.itemIds),
+  })),
 ];

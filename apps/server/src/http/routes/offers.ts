@@ -13,23 +13,27 @@ import {
   setMuted,
   setOfferPhoto,
 } from '../../domains/pings';
-import { on } from '../api';
+import { forTable, forVendorOnly } from '../forTable';
 
 export const offerEndpoints = [
-  on(autoAnswerRoutes.read, ({ ctx, actor }) => readAutoAnswer(ctx.db, actor.id)),
-  on(autoAnswerRoutes.set, ({ ctx, actor, body }) => setAutoAnswer(ctx, actor, body)),
-  on(autoAnswerRoutes.setAway, ({ ctx, actor, params, body }) => setAway(ctx, actor, params.id, body.away)),
-  on(routes.earlier, async ({ ctx, actor, params }) => ({ offers: await listEarlierOffers(ctx, actor, params.id) })),
-  on(routes.copies, async ({ ctx, actor, params }) => ({ rows: await listCopiesFor(ctx, actor, params.id) })),
-  on(routes.holdOnPing, ({ ctx, actor, params, body }) => setHeld(ctx, actor, { pingId: params.id }, body.held)),
-  on(routes.hold, ({ ctx, actor, params, body }) => setHeld(ctx, actor, { offerId: params.id }, body.held)),
-  on(routes.setPhoto, ({ ctx, actor, params, body }) => setOfferPhoto(ctx, actor, params.id, body)),
-  on(routes.removePhoto, ({ ctx, actor, params }) => removeOfferPhoto(ctx, actor, params.id)),
-  on(routes.photo, async ({ ctx, actor, params, query, reply }) => {
-    const webp = await readPhoto(ctx, actor, params.id, query.size);
+  forTable(autoAnswerRoutes.read, ({ ctx, seller }) => readAutoAnswer(ctx.db, seller.vendorId)),
+  forVendorOnly(autoAnswerRoutes.set, ({ ctx, actor, body }) => setAutoAnswer(ctx, actor, body)),
+  forTable(autoAnswerRoutes.setAway, ({ ctx, seller, params, body }) => setAway(ctx, seller, params.id, body.away)),
+  forTable(routes.earlier, async ({ ctx, seller, params }) => ({
+    offers: await listEarlierOffers(ctx, seller, params.id),
+  })),
+  forTable(routes.copies, async ({ ctx, seller, params }) => ({ rows: await listCopiesFor(ctx, seller, params.id) })),
+  forTable(routes.holdOnPing, ({ ctx, seller, params, body }) =>
+    setHeld(ctx, seller, { pingId: params.id }, body.held),
+  ),
+  forTable(routes.hold, ({ ctx, seller, params, body }) => setHeld(ctx, seller, { offerId: params.id }, body.held)),
+  forTable(routes.setPhoto, ({ ctx, seller, params, body }) => setOfferPhoto(ctx, seller, params.id, body)),
+  forTable(routes.removePhoto, ({ ctx, seller, params }) => removeOfferPhoto(ctx, seller, params.id)),
+  forTable(routes.photo, async ({ ctx, seller, params, query, reply }) => {
+    const webp = await readPhoto(ctx, seller, params.id, query.size);
     reply.type('image/webp').headers({ 'cache-control': 'private, max-age=86400', vary: 'Authorization' });
     return webp;
   }),
-  on(routes.muted, async ({ ctx, actor }) => ({ muted: await findMuted(ctx.db, actor.id) })),
-  on(routes.setMuted, ({ ctx, actor, params, body }) => setMuted(ctx, actor, params.id, body.muted)),
+  forTable(routes.muted, async ({ ctx, seller }) => ({ muted: await findMuted(ctx.db, seller.vendorId) })),
+  forTable(routes.setMuted, ({ ctx, seller, params, body }) => setMuted(ctx, seller, params.id, body.muted)),
 ];

@@ -10,6 +10,7 @@ import {
   startStop,
 } from '../../domains/walks';
 import { on } from '../api';
+import { forTable } from '../forTable';
 
 export const walkEndpoints = [
   on(routes.offers, ({ ctx, actor, params }) => listWantOffers(ctx, actor, params.id)),
@@ -17,6 +18,6 @@ export const walkEndpoints = [
   on(routes.finishStop, ({ ctx, actor, params, body }) => finishStop(ctx, actor, params.id, body)),
   on(routes.wantsShown, async ({ ctx, actor }) => ({ on: await areWantsShown(ctx.db, actor.id) })),
   on(routes.showWants, ({ ctx, actor, body }) => showWants(ctx, actor, body.on)),
-  on(routes.wanted, ({ ctx, actor, params, query }) => listWantedHere(ctx, actor, params.id, query.limit)),
-  on(routes.answerWanted, ({ ctx, actor, params, body }) => answerWanted(ctx, actor, params.id, body)),
+  forTable(routes.wanted, ({ ctx, seller, params, query }) => listWantedHere(ctx, seller, params.id, query.limit)),
+  forTable(routes.answerWanted, ({ ctx, seller, params, body }) => answerWanted(ctx, seller, params.id, body)),
 ];

@@ -14,7 +14,7 @@ import { hasLiveStatus, isOpenOffer, offers, pingResponses, pings } from '../../
 import { raffles } from '../../domains/raffles/schema';
 import { vendorEntries } from '../../domains/roster/schema';
 import { isVendorAttendance, organizersOf } from '../../domains/shows';
-import { attendances, shows } from '../../domains/shows/schema';
+import { attendances, shows, tableStaff } from '../../domains/shows/schema';
 import { reputationOf } from '../../domains/xp';
 
 type Ids = Promise<string[]>;
@@ -57,7 +57,11 @@ export const published = (db: Db, showIds: string[]): Ids =>
 export async function visitorsAndVendors(db: Db, showIds: string[]): Ids {
   const ids = await published(db, showIds);
   const emails = await distinct(db, vendorEntries.email, isAnyOf(vendorEntries.showId, ids));
-  return together(findUserIdsByEmail(db, emails), distinct(db, attendances.userId, isAnyOf(attendances.showId, ids)));
+  return together(
+    findUserIdsByEmail(db, emails),
+    distinct(db, attendances.userId, isAnyOf(attendances.showId, ids)),
+    distinct(db, tableStaff.userId, isAnyOf(tableStaff.showId, ids), isOnStaff),
+  );
 }
 
 export const attendingVendors = (db: Db, showIds: string[]): Ids =>
@@ -70,6 +74,18 @@ const showsWhere =
 
 export const showsVisited = showsWhere();
 export const showsSellingAt = showsWhere(isVendorAttendance);
+
+const isOnStaff = eq(tableStaff.removed, false);
+
+export const staffOf = (db: Db, vendorIds: string[]): Ids =>
+  distinct(db, tableStaff.userId, isAnyOf(tableStaff.vendorId, vendorIds), isOnStaff);
+
+export const showsStaffed = (db: Db, userIds: string[]): Ids =>
+  distinct(db, tableStaff.showId, isAnyOf(tableStaff.userId, userIds), isOnStaff);
+
+/** By their vendors. */
+export const teamsNaming = (db: Db, userIds: string[]): Ids =>
+  distinct(db, tableStaff.vendorId, or(isAnyOf(tableStaff.userId, userIds), isAnyOf(tableStaff.vendorId, userIds)));
 
 export const showsWhereTheyWon = (db: Db, userIds: string[]): Ids =>
   distinct(db, raffles.showId, isAnyOf(raffles.winnerId, userIds));

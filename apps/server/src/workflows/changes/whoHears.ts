@@ -31,6 +31,7 @@ const people =
   async (db, ids) => [{ users: await follow(db, ids) }];
 
 const thePerson = people(same);
+const theirTable: Hearers = (_db, ids) => ids.map((table) => ({ table }));
 const itsOrganizers = people(find.organizers);
 const itsAttendees: Hearers = (_db, ids) => ids.map((show) => ({ show }));
 const itsVendors: Hearers = (_db, ids) => ids.map((vendors) => ({ vendors }));
@@ -49,6 +50,8 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
     alsoChanges: {
       account: same,
       muted: findVendorsMuting,
+      team: find.teamsNaming,
+      roster: find.showsStaffed,
       dealPartners: find.dealPartners,
       attendees: find.showsVisited,
       raffles: find.showsWhereTheyWon,
@@ -73,18 +76,24 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   organizing: { heardBy: [thePerson], alsoChanges: { account: same } },
   xp: { heardBy: [thePerson] },
   /** A vendor's business name, tables or entry status. */
-  booth: { heardBy: [thePerson], alsoChanges: { sentPings: find.collectorsAnswered, deals: find.dealPartners } },
-  inventory: { heardBy: [thePerson], alsoChanges: { showStock: find.showsSellingAt } },
+  booth: {
+    heardBy: [thePerson, people(find.staffOf)],
+    alsoChanges: { sentPings: find.collectorsAnswered, deals: find.dealPartners },
+  },
+  /** Who is on a vendor's staff, who of them is at the table, and everyone's names. */
+  team: { heardBy: [theirTable] },
+  alertWords: { heardBy: [theirTable] },
+  inventory: { heardBy: [theirTable], alsoChanges: { showStock: find.showsSellingAt } },
   /** Their settings for automatic answers, or being away. */
-  autoAnswer: { heardBy: [thePerson], alsoChanges: { wantOffers: find.showsSellingAt } },
+  autoAnswer: { heardBy: [theirTable], alsoChanges: { wantOffers: find.showsSellingAt } },
   /** The collectors whom they have muted. */
-  muted: { heardBy: [thePerson] },
-  missingCopies: { heardBy: [thePerson], alsoChanges: { showStock: find.showsSellingAt } },
+  muted: { heardBy: [theirTable] },
+  missingCopies: { heardBy: [theirTable], alsoChanges: { showStock: find.showsSellingAt } },
   /** Their sales. */
   vendorDay: { heardBy: [thePerson] },
-  buylist: { heardBy: [thePerson], alsoChanges: { map: find.showsSellingAt } },
+  buylist: { heardBy: [theirTable], alsoChanges: { map: find.showsSellingAt } },
   /** The on-my-way notices that they have sent or received. */
-  onMyWay: { heardBy: [thePerson] },
+  onMyWay: { heardBy: [theirTable] },
   wants: { heardBy: [thePerson], alsoChanges: { wantedHere: findShowsSeeingWantsOf } },
   wantsShown: { heardBy: [thePerson], alsoChanges: { wantedHere: find.showsVisited } },
   /** The offers to them that a person made, or that are accepted or held. */
@@ -93,12 +102,12 @@ export const WHO_HEARS: Record<ChangeKind, Row> = {
   /** The titles and averages of those who have answered them. */
   answeringVendors: { heardBy: [thePerson] },
   /** A vendor's open offers on pings that are over. */
-  earlierOffers: { heardBy: [thePerson] },
-  deals: { heardBy: [thePerson] },
+  earlierOffers: { heardBy: [theirTable] },
+  deals: { heardBy: [theirTable] },
   /** Whether they can still rate, and so which stars, and which XP, are hidden from them. */
   rightToRate: { alsoChanges: { deals: same, xp: same }, withTime: find.ratersOutOfTime },
   /** The names, titles and averages of those they have dealt with. */
-  dealPartners: { heardBy: [thePerson] },
+  dealPartners: { heardBy: [theirTable] },
   inbox: { heardBy: [thePerson] },
   raffleEntries: { heardBy: [thePerson], alsoChanges: { managedRaffles: find.showsVisited } },
   /** Their submitted shows, or their request for organizer access. */

@@ -8,6 +8,7 @@ import { joinFacts } from '../../../lib/cardLabel';
 import { useMarkArrivedMutation } from '../../../store/endpoints/roster';
 import { PRESSED_OPACITY, type Tone } from '../../../theme';
 import { tablesLine } from '../../shared/floorPlan/words';
+import { StaffRow } from '../../shared/staff/StaffRow';
 import { useApprove } from './useApprove';
 
 const STATUS_TONES: Record<EntryStatus, Tone> = {
@@ -54,6 +55,9 @@ export function VendorCard({ showId, vendor, onOpen }: Props): ReactElement {
         )}
         {onOpen && isExpectedVendor(vendor) && <ArrivedMark key={vendor.id} showId={showId} vendor={vendor} />}
       </Inline>
+      {vendor.staff?.map((member) => (
+        <StaffRow key={member.id} showId={showId} member={member} removable={!!onOpen} />
+      ))}
     </Panel>
   );
 }

@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Inline, Sheet, Tag } from '../../../components/ui';
+import { useColleagueName } from '../../../hooks/session';
+import { joinFacts } from '../../../lib/cardLabel';
 import { describeOutcome } from './describeDeal';
 import { OutcomeChoices } from './OutcomeChoices';
 
@@ -11,13 +13,18 @@ export function OutcomeLine({ deal }: { deal: Deal }): ReactElement | null {
   const { t } = useTranslation('deals', { keyPrefix: 'outcome' });
   const [changing, setChanging] = useState(false);
   const close = (): void => setChanging(false);
+  const seller = useColleagueName(deal.sale);
   const label = describeOutcome(deal);
   if (!label) return null;
   const isSold = deal.outcome?.kind === 'sold';
   const { name } = deal.partner;
   return (
     <Inline spread wrap>
-      <Tag tone={isSold ? 'good' : 'neutral'} icon={isSold ? 'checkmark' : undefined} label={label} />
+      <Tag
+        tone={isSold ? 'good' : 'neutral'}
+        icon={isSold ? 'checkmark' : undefined}
+        label={joinFacts(label, seller)}
+      />
       {!(isSold && deal.outcome?.by === 'vendor') && (
         <Button
           size="small"

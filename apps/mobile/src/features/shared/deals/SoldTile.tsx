@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { HUGE_TEXT_SCALE, showToast, Tappable, Text } from '../../../components/ui';
-import { useOnline } from '../../../hooks/session';
+import { useColleagueName, useOnline } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { cardTitle } from '../../../lib/cardLabel';
@@ -22,9 +22,9 @@ export function SoldTile({
   whenSold,
 }: {
   ping: IncomingPing;
-  whenSold: (paid?: string) => ReactNode;
+  whenSold: (title: string, paid?: string) => ReactNode;
 }): ReactNode {
-  const { t } = useTranslation(['deals', 'vendor']);
+  const { t } = useTranslation(['deals', 'staff', 'vendor']);
   const params = { id: ping.id };
   const { currentData } = useDealsOfPingQuery({ params });
   const currency = useAppSelector(selectCurrency);
@@ -41,7 +41,9 @@ export function SoldTile({
   const selling = useTask(sell);
   const disabled = !useOnline() || selling.busy;
   const sale = currentData?.deals[0]?.sale;
-  if (sale) return whenSold(sale.price === null ? undefined : formatMoney(sale.price, currency));
+  const seller = useColleagueName(sale);
+  const sold = seller ? t('staff:soldBy', { name: seller }) : t('sale.sold');
+  if (sale) return whenSold(sold, sale.price === null ? undefined : formatMoney(sale.price, currency));
 
   const name = ping.collector.displayName;
   const coming = t('vendor:onTheWay', { name });

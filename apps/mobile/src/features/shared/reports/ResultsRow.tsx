@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '../../../components/ui';
-import { useMe } from '../../../hooks/session';
+import { useIsStaff, useMe } from '../../../hooks/session';
 import { goTo } from '../../../lib/navigate';
 
 /** The way to a vendor's results, which outlast the show. */
 export function ResultsRow(): ReactElement | null {
   const { t } = useTranslation('reports');
-  if (!useMe().roles.includes('vendor')) return null;
+  const isStaff = useIsStaff();
+  if (!useMe().roles.includes('vendor') || isStaff) return null;
   return <ItemRow icon="cash-outline" title={t('day.screen')} onPress={() => goTo({ screen: 'Results' })} />;
 }

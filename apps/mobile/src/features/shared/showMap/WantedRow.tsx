@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AskLine, CardLine } from '../../../components/cards';
 import { Button, Inline, showToast, Tag, Text } from '../../../components/ui';
-import { useMe, useOnline } from '../../../hooks/session';
+import { useOwnVendorId, useOnline } from '../../../hooks/session';
 import { useTask } from '../../../hooks/useTask';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
 import { useBringCardMutation, useBringingQuery } from '../../../store/endpoints/floor';
@@ -19,7 +19,7 @@ interface Props {
 /** One card of a most-wanted list. Key it by vendor and card, since a recycled row would keep its spinner. */
 export function WantedRow({ showId, vendor, card }: Props): ReactElement {
   const { t } = useTranslation('floor');
-  const isOwn = useMe().id === vendor.id;
+  const isOwn = useOwnVendorId() === vendor.id;
   const online = useOnline();
   const params = { id: showId };
   const { currentData } = useBringingQuery({ params });

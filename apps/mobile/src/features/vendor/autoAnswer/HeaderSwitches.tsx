@@ -3,8 +3,8 @@ import { useEffect, useState, type ComponentProps, type ReactElement } from 'rea
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, keepToastsLow, Tappable, Text, type IconName } from '../../../components/ui';
-import { useOnline } from '../../../hooks/session';
+import { Icon, keepToastsLow, showToast, Tappable, Text, type IconName } from '../../../components/ui';
+import { useAttendance, useIsStaff, useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
 import { useInView } from '../../../lib/useInView';
@@ -16,11 +16,13 @@ import { AutoAnswerSheet } from './AutoAnswerForm';
 
 /** Whether the stock is answering, and Away. Turning it on goes through the sheet, which says what that shows. */
 export function HeaderSwitches({ show }: { show: Show }): ReactElement {
-  const { t } = useTranslation('offers');
+  const { t } = useTranslation(['offers', 'staff']);
   const dispatch = useAppDispatch();
   const online = useOnline();
   const { on = false, away = false } = useAppSelector(selectAutoAnswer) ?? {};
   const isPaused = !isOpenNow(show, toIso(useNow(MINUTE))) || away;
+  const isStaff = useIsStaff();
+  const name = useAttendance()?.team?.vendor.displayName;
   const [open, setOpen] = useState(false);
   const toggleAway = useTask(() => dispatch(setAway(show.id, !away)));
   const inView = useInView();
@@ -32,7 +34,7 @@ export function HeaderSwitches({ show }: { show: Show }): ReactElement {
         icon={on ? 'flash' : 'flash-off-outline'}
         label={on ? t(isPaused ? 'auto.isPaused' : 'auto.isOn') : t('auto.isOff')}
         tone={on && !isPaused ? 'good' : undefined}
-        onPress={() => setOpen(true)}
+        onPress={() => (isStaff ? showToast(t('staff:autoAnswers', { name })) : setOpen(true))}
       />
       <HeaderPill
         role="switch"

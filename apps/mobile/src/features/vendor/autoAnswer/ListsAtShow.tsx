@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Beside, IconButton, Inline, Panel, Text } from '../../../components/ui';
+import { useIsStaff } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { listsChecked } from '../../../store/autoAnswer/slice';
 import { selectStock } from '../../../store/inventory/selectors';
@@ -20,7 +21,7 @@ export function ListsAtShow(): ReactElement | null {
   const isQuiet = useAppSelector((state) => selectIncomingPings(state).length === 0);
   const hasVisitor = useAppSelector((state) => selectIncomingPings(state).some(isOnTheWay));
   const matters = !hasVisitor && (settings?.on || lists.length > 1 || lists.some(({ atShow }) => !atShow));
-  if (!showId || listsCheckedAt === showId || lists.length === 0 || !(matters || isQuiet)) return null;
+  if (useIsStaff() || !showId || listsCheckedAt === showId || lists.length === 0 || !(matters || isQuiet)) return null;
 
   const named = (atShow: boolean): string =>
     lists.flatMap((list) => (list.atShow === atShow ? list.name : [])).join(', ');

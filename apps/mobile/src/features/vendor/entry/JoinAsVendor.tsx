@@ -8,6 +8,7 @@ import { useShowClock } from '../../../hooks/shows';
 import { useTask } from '../../../hooks/useTask';
 import { formatDayAndTime } from '../../../lib/format';
 import { tablesLine } from '../../shared/floorPlan/words';
+import { RemoveStaffButton } from '../../shared/staff/StaffRow';
 import { WhatYouSell } from '../myTable/WhatYouSell';
 import { ApprovalForm } from './ApprovalForm';
 import { PasscodeOrApproval } from './PasscodeOrApproval';
@@ -32,7 +33,8 @@ function useEntryOnApproval({ show, entry, state }: VendorJoin, enter: () => unk
 /** Vendor entry to one show. Key it by the show. */
 export function JoinAsVendor({ show, entries }: { show: ListedShow; entries: readonly OwnEntry[] }): ReactElement {
   const { t } = useTranslation('shows', { keyPrefix: 'entry' });
-  const { email } = useMe();
+  const { t: staffWords } = useTranslation('staff', { keyPrefix: 'entry' });
+  const me = useMe();
   const isOpen = isOpenTo('vendor', show, useShowClock());
   const join = useVendorJoin(show, entries);
   const { entry, state } = join;
@@ -45,7 +47,7 @@ export function JoinAsVendor({ show, entries }: { show: ListedShow; entries: rea
   const labels = entry?.tables.map(({ label }) => label) ?? [];
   const time = formatDayAndTime(opensAt('vendor', show), show.timeZone);
   return (
-    <Panel title={t(`headline.${state.step}`)} testID="join-as-vendor">
+    <Panel title={entry?.asStaff ? staffWords('title') : t(`headline.${state.step}`)} testID="join-as-vendor">
       {entry && state.step !== 'denied' && (
         <ItemRow
           icon="storefront-outline"
@@ -55,7 +57,7 @@ export function JoinAsVendor({ show, entries }: { show: ListedShow; entries: rea
       )}
       {state.step === 'unlisted' && (
         <>
-          <Text tone="soft">{t('unlisted', { email })}</Text>
+          <Text tone="soft">{t('unlisted', { email: me.email })}</Text>
           <ApprovalForm showId={show.id} />
         </>
       )}
@@ -64,15 +66,16 @@ export function JoinAsVendor({ show, entries }: { show: ListedShow; entries: rea
       )}
       {state.step === 'denied' && <Notice message={t('denied')} />}
       {state.step === 'early' && <Notice tone="accent" message={t('early', { time })} />}
-      {state.step === 'early' && <WhatYouSell showId={show.id} sells={entry?.sells} />}
+      {state.step === 'early' && !entry?.asStaff && <WhatYouSell showId={show.id} sells={entry?.sells} />}
       {lockedBy && entry && <PasscodeOrApproval join={join} entry={entry} why={lockedBy} />}
       {!lockedBy && (state.step === 'free' || state.step === 'approved') && (
         <>
-          <Text tone="soft">{t(state.step)}</Text>
+          <Text tone="soft">{entry?.asStaff ? staffWords('body') : t(state.step)}</Text>
           <Notice message={problem?.message} />
           <Button label={t('enter')} busy={busy} onPress={run} />
         </>
       )}
+      {entry?.asStaff && <RemoveStaffButton showId={show.id} person={me} />}
     </Panel>
   );
 }

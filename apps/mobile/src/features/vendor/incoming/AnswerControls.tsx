@@ -15,6 +15,7 @@ import { SoldTile } from '../../shared/deals/SoldTile';
 import { MoreCopies } from './MoreCopies';
 import { StockLines } from './StockLines';
 import { useAnswer } from './useAnswer';
+import { useAnswerWords } from './useAnswerWords';
 
 interface Props {
   ping: IncomingPing;
@@ -34,10 +35,11 @@ const PRICE_WIDTH = 104;
 
 /** An answer's outcome takes the place of the button that gave it, so that a double tap does nothing. */
 export function AnswerControls({ ping, others, over, isVisit, asker, onTyping, onRate }: Props): ReactElement {
-  const { t } = useTranslation(['vendor', 'deals', 'offers', 'pings']);
+  const { t } = useTranslation(['vendor', 'pings']);
   const dispatch = useAppDispatch();
   const { id: pingId, myAnswer } = ping;
   const { online, draft, pickedId, sending, text, price, error, amount, qty, send } = useAnswer(ping, others);
+  const said = useAnswerWords(myAnswer);
   const [triedFor, setTriedFor] = useState<string>();
 
   const textScale = useTextScale();
@@ -62,7 +64,7 @@ export function AnswerControls({ ping, others, over, isVisit, asker, onTyping, o
   );
 
   function leftSide(): ReactElement {
-    if (myAnswer?.answer === 'not') return <Outcome tone="neutral" title={t('row.saidNot')} />;
+    if (myAnswer?.answer === 'not') return <Outcome tone="neutral" title={said} />;
     if (!has) return button('not', t('row.not'));
     const withdraw = button('withdrawn', t('row.withdraw'));
     if (!isOnTheWay(ping)) return withdraw;
@@ -80,10 +82,10 @@ export function AnswerControls({ ping, others, over, isVisit, asker, onTyping, o
       <SoldTile
         key={pingId}
         ping={ping}
-        whenSold={(paid) => <Outcome tone="good" title={t('deals:sale.sold')} detail={paid} />}
+        whenSold={(title, paid) => <Outcome tone="good" title={title} detail={paid} />}
       />
     ) : (
-      <Outcome tone="good" title={t(myAnswer?.auto ? 'offers:facts.automatic' : 'row.saidHave')} detail={amount} />
+      <Outcome tone="good" title={said} detail={amount} />
     );
   }
 

@@ -10,6 +10,7 @@ import { isOnTheWay, isUnanswered } from '../../../store/pings/incomingSelectors
 import { colors, PRESSED_OPACITY, radii, space, tones } from '../../../theme';
 import { sharedAsk, type Row } from './arrange';
 import { useAnswer } from './useAnswer';
+import { useAnswerWords } from './useAnswerWords';
 
 interface Props extends Row {
   onOpen: (pingId: string) => void;
@@ -79,14 +80,13 @@ export const CompactRow = memo(function CompactRow({ onOpen, ...row }: Props): R
 });
 
 function QuickAnswer({ ping, others, over, rank, onOpen }: Props): ReactElement {
-  const { t } = useTranslation(['vendor', 'offers']);
+  const { t } = useTranslation('vendor');
+  const said = useAnswerWords(ping.myAnswer);
   const { online, sending, amount, offered, error, send } = useAnswer(ping, others);
   const card = cardTitle(ping.card);
 
   if (over || !isUnanswered(ping)) {
     const has = !over && ping.myAnswer?.answer === 'have';
-    const saidHave = ping.myAnswer?.auto ? 'offers:facts.automatic' : 'row.saidHave';
-    const said = has ? (isOnTheWay(ping) ? 'row.coming' : saidHave) : 'row.saidNot';
     const tone = has ? 'good' : 'neutral';
     return (
       <Text
@@ -97,7 +97,7 @@ function QuickAnswer({ ping, others, over, rank, onOpen }: Props): ReactElement 
         tone={tone}
         style={[styles.outcome, { backgroundColor: tones[tone].ground }]}
       >
-        {t(over ? 'row.over' : said)}
+        {over ? t('row.over') : has && isOnTheWay(ping) ? t('row.coming') : said}
         {has && offered && `\n${offered}`}
       </Text>
     );
@@ -146,6 +146,7 @@ const styles = StyleSheet.create({
   answers: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
   have: { minWidth: ANSWER_WIDTH, paddingHorizontal: space.sm, paddingVertical: space.xs },
   outcome: {
+    maxWidth: '45%',
     margin: space.xs,
     marginRight: 0,
     paddingHorizontal: space.sm,

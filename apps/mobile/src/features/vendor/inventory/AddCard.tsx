@@ -13,7 +13,7 @@ import {
   submitWith,
   useSchemaForm,
 } from '../../../components/ui';
-import { useAttendance, useOnline } from '../../../hooks/session';
+import { useAttendance, useIsStaff, useOnline } from '../../../hooks/session';
 import { useAppDispatch } from '../../../hooks/store';
 import { useTypedPrice } from '../../../hooks/useTypedPrice';
 import { cardDetails, cardTitle } from '../../../lib/cardLabel';
@@ -54,6 +54,7 @@ function NewItemForm({ card, asked, onBack, onAdded }: Picked & { onBack(): void
   const { t } = useTranslation('inventory');
   const dispatch = useAppDispatch();
   const [id] = useState(newId);
+  const isStaff = useIsStaff();
   const [copy, setCopy] = useState(asked);
   const schema = newItemSchema
     .pick({ cert: true, location: true })
@@ -81,7 +82,7 @@ function NewItemForm({ card, asked, onBack, onAdded }: Picked & { onBack(): void
       />
       <FieldRow>
         <FormText form={form} name="qty" label={t('edit.qty')} {...QTY_INPUT} />
-        <FormText form={form} name="price" label={t('edit.price')} {...PRICE_INPUT} />
+        {!isStaff && <FormText form={form} name="price" label={t('edit.price')} {...PRICE_INPUT} />}
       </FieldRow>
       <FieldRow>
         <FormText grow form={form} name="location" label={t('add.location')} placeholder={t('add.locationExample')} />

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView, QueryView, Scroll, Text } from '../../../components/ui';
-import { useOnline } from '../../../hooks/session';
+import { useIsStaff, useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { inventoryWanted } from '../../../store/inventory/slices';
 import { selectStock } from '../../../store/inventory/selectors';
@@ -31,8 +31,9 @@ export function InventoryTab(): ReactElement {
 }
 
 function NoInventory(): ReactElement {
-  const { t } = useTranslation('inventory');
+  const { t } = useTranslation(['inventory', 'staff']);
   const online = useOnline();
+  if (useIsStaff()) return <EmptyView icon="albums-outline" title={t('staff:noStock')} hint={t('staff:noStockHint')} />;
   return (
     <Scroll>
       <EmptyView icon="albums-outline" title={t('empty')} hint={t('emptyHint')}>

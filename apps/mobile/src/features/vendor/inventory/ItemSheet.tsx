@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { Button, FormNotice, FormText, Question, Sheet, submitWith, useSchemaForm } from '../../../components/ui';
-import { useOnline } from '../../../hooks/session';
+import { useIsStaff, useOnline } from '../../../hooks/session';
 import { useAppDispatch } from '../../../hooks/store';
 import { useTypedPrice } from '../../../hooks/useTypedPrice';
 import { newId } from '../../../lib/ids';
@@ -80,6 +80,7 @@ function EditForm({ item, onClose }: Props): ReactElement {
   const { t } = useTranslation('inventory');
   const dispatch = useAppDispatch();
   const online = useOnline();
+  const isStaff = useIsStaff();
   const [removing, setRemoving] = useState(false);
   const schema = z.object({ qty: typedNumber(itemEditSchema.shape.qty.unwrap()), price: useTypedPrice() });
   const form = useSchemaForm(schema, { qty: String(item.qty), price: priceText(item.price) });
@@ -103,7 +104,9 @@ function EditForm({ item, onClose }: Props): ReactElement {
     <>
       <FieldRow>
         <FormText form={form} name="qty" label={t('edit.qty')} {...QTY_INPUT} />
-        <FormText form={form} name="price" label={t('edit.price')} {...PRICE_INPUT} onSubmitEditing={save} />
+        {!isStaff && (
+          <FormText form={form} name="price" label={t('edit.price')} {...PRICE_INPUT} onSubmitEditing={save} />
+        )}
       </FieldRow>
       <FormNotice form={form} />
       <NeedsConnection />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { CardTile } from '../../../components/cards';
 import { Beside, Button, EmptyView, ItemRow, Sheet, Tag, Text } from '../../../components/ui';
-import { useOnline } from '../../../hooks/session';
+import { useColleagueName, useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { joinFacts } from '../../../lib/cardLabel';
 import { formatDayAndTime } from '../../../lib/format';
@@ -81,23 +81,27 @@ export function SalesButton(look: ButtonLook): ReactElement {
 function RecentSales(): ReactElement {
   const { t } = useTranslation('inventory');
   const sales = useAppSelector(selectSales);
-  const wordsOf = useSaleWords();
   if (sales.length === 0) return <EmptyView icon="cash-outline" title={t('sale.none')} hint={t('sale.noneHint')} />;
   return (
     <View>
-      {sales.map((sale) => {
-        const { title, waiting } = wordsOf(sale);
-        const detail = [copyFacts(sale.copy), waiting ?? formatDayAndTime(sale.soldAt)].filter(Boolean).join('\n');
-        return (
-          <ItemRow
-            key={sale.id}
-            leading={<CardTile card={sale.copy} variant={sale.copy.variant} />}
-            title={title}
-            detail={detail}
-            trailing={<Undo sale={sale} />}
-          />
-        );
-      })}
+      {sales.map((sale) => (
+        <SaleRow key={sale.id} sale={sale} />
+      ))}
     </View>
+  );
+}
+
+function SaleRow({ sale }: { sale: ShownSale }): ReactElement {
+  const { t } = useTranslation('staff');
+  const { title, waiting } = useSaleWords()(sale);
+  const name = useColleagueName(sale);
+  const lines = [copyFacts(sale.copy), waiting ?? formatDayAndTime(sale.soldAt), name && t('soldBy', { name })];
+  return (
+    <ItemRow
+      leading={<CardTile card={sale.copy} variant={sale.copy.variant} />}
+      title={title}
+      detail={lines.filter(Boolean).join('\n')}
+      trailing={<Undo sale={sale} />}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Beside, Button, EmptyView, Inline, List, Panel, SearchField, Stack, Tappable } from '../../../components/ui';
+import { useIsStaff } from '../../../hooks/session';
 import { joinFacts } from '../../../lib/cardLabel';
 import { priced, type HeldList } from '../../../store/inventory/selectors';
 import { PRESSED_OPACITY, sizes, space } from '../../../theme';
@@ -18,6 +19,7 @@ import { findInStock, prepareSearch, type ItemInList } from './stockSearch';
 
 export function StockList({ lists }: { lists: HeldList[] }): ReactElement {
   const { t } = useTranslation('inventory');
+  const isStaff = useIsStaff();
   const [text, setText] = useState('');
   const [open, setOpen] = useState<OpenItem>();
   const [sold, setSold] = useState<{ itemIds: ReadonlySet<string>; lastSaleId?: string }>({ itemIds: new Set() });
@@ -44,8 +46,10 @@ export function StockList({ lists }: { lists: HeldList[] }): ReactElement {
             <AfterImport />
             <Inline wrap>
               <AddCardButton {...tool} />
-              <ChooseFileButton {...tool} icon={undefined} label={t('importNew')} spoken={t('importNewSpoken')} />
-              <ListsButton {...tool} lists={lists} />
+              {!isStaff && (
+                <ChooseFileButton {...tool} icon={undefined} label={t('importNew')} spoken={t('importNewSpoken')} />
+              )}
+              {!isStaff && <ListsButton {...tool} lists={lists} />}
               <SalesButton {...tool} />
             </Inline>
             <SearchField label={t('search')} value={text} onChangeText={setText} />

@@ -3,9 +3,10 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Panel, QueryView, Scroll, Text } from '../../../components/ui';
-import { useAttendance, useMe } from '../../../hooks/session';
+import { useAttendance, useIsStaff, useOwnVendorId } from '../../../hooks/session';
 import { goTo } from '../../../lib/navigate';
 import { useShowMap } from '../../shared/showMap/useShowMap';
+import { TeamPanel } from '../staff/TeamPanel';
 import { BoothPlan } from './BoothPlan';
 import { WhatYouSell } from './WhatYouSell';
 
@@ -16,19 +17,24 @@ export function MyTableTab(): ReactElement | null {
 
 function MyTable({ showId, held }: { showId: string; held: NonNullable<Attendance['booth']> }): ReactElement {
   const { t } = useTranslation('floor');
-  const me = useMe();
+  const vendorId = useOwnVendorId();
+  const isStaff = useIsStaff();
+  const team = useAttendance()?.team;
   const query = useShowMap(showId);
   const booth = useMemo(() => ({ ...held, tables: held.tables.map(({ label }) => label) }), [held]);
   return (
     <Scroll>
       <BoothPlan booth={booth} floor={query.currentData} own />
-      <Panel rows>
-        <WhatYouSell showId={showId} sells={held.sells} />
-      </Panel>
+      <TeamPanel showId={showId} team={team} />
+      {!isStaff && (
+        <Panel rows>
+          <WhatYouSell showId={showId} sells={held.sells} />
+        </Panel>
+      )}
       <QueryView query={query}>
         {({ vendors }) => {
           const names = vendors
-            .filter(({ id, tables }) => id !== me.id && tables.some((label) => booth.tables.includes(label)))
+            .filter(({ id, tables }) => id !== vendorId && tables.some((label) => booth.tables.includes(label)))
             .map(({ businessName }) => businessName);
           return names.length > 0 && <Text tone="soft">{t('booth.sharedWith', { names: names.join(', ') })}</Text>;
         }}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { askedCard, AskLine, CardLine } from '../../../components/cards';
 import { Beside, Button, IconButton, Inline, Panel, Tag, Text } from '../../../components/ui';
-import { useOnline } from '../../../hooks/session';
+import { useColleagueName, useOnline } from '../../../hooks/session';
 import { useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
-import { cardTitle } from '../../../lib/cardLabel';
+import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { askDetails, priceLabel } from '../../../lib/pingLabel';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
 import { StockLines } from '../incoming/StockLines';
@@ -61,6 +61,7 @@ function Actions({ item, send, onOpen }: Props): ReactElement {
   const online = useOnline();
   const currency = useAppSelector(selectCurrency);
   const { key, answer, unanswered } = item;
+  const colleague = useColleagueName(answer);
   const row = item.match?.rows[0];
   const price = (answer ?? (row?.uncertain ? undefined : row))?.price ?? null;
   const priced = { price: priceLabel(price, currency, item.qty) };
@@ -87,7 +88,7 @@ function Actions({ item, send, onOpen }: Props): ReactElement {
         <Tag
           tone="good"
           icon="checkmark"
-          label={price === null ? t('wanted.offered') : t('wanted.offeredAt', priced)}
+          label={joinFacts(price === null ? t('wanted.offered') : t('wanted.offeredAt', priced), colleague)}
         />
         <Button size="small" kind="quiet" label={t('wanted.change')} onPress={onOpen} />
       </Inline>

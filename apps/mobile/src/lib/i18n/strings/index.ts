@@ -16,6 +16,7 @@ import { search } from './search';
 import { settings } from './settings';
 import { shows } from './shows';
 import { signIn } from './signIn';
+import { staff } from './staff';
 import { vendor } from './vendor';
 import { walk } from './walk';
 import { wants } from './wants';
@@ -41,6 +42,7 @@ export const strings = {
   settings,
   shows,
   signIn,
+  staff,
   vendor,
   walk,
   wants,

@@ -192,7 +192,7 @@ export const organizer = {
       removed: 'Nobody has been removed',
     },
     noMatch: 'Nobody matches that',
-    roles: { collector: 'Collector', vendor: 'Vendor' },
+    roles: { collector: 'Collector', vendor: 'Vendor', staff: 'Staff' },
     remove: 'Remove',
     removeNamed: 'Remove {{name}}',
     removeTitle: 'Remove {{name}} from the show?',

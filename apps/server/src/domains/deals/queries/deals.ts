@@ -56,7 +56,7 @@ export interface FullLine extends Ask {
   wantId: string | null;
   offer: ShownOffer;
   location: string | null;
-  sale: { id: string; itemId: string | null; price: number | null } | null;
+  sale: { id: string; itemId: string | null; price: number | null; soldById: string | null } | null;
 }
 
 const lines = sql`
@@ -64,7 +64,7 @@ const lines = sql`
     raw_or_graded as "rawOrGraded", price, want_id as "wantId",
     (select location from offers where offers.id = offer_id),
     (select ${shownOffer} from offers where offers.id = offer_id) as offer,
-    ${related(sql`select id, item_id as "itemId", price from sales where id = sale_id`)} as sale
+    ${related(sql`select id, item_id as "itemId", price, sold_by_id as "soldById" from sales where id = sale_id`)} as sale
   from deal_lines where deal_id = deals.id order by position`;
 
 const dealColumns = {
@@ -146,6 +146,8 @@ export async function findDeals(db: Db, ids: string[]): Promise<FullDeal[]> {
 export interface PageAsked {
   userId: string;
   role: ShowRole;
+  /** Staff see one show's alone. */
+  showId?: string;
   before: number;
 }
 
@@ -155,11 +157,11 @@ export interface Listed {
   place: number;
 }
 
-export const findAllListed = (db: Db, { userId, role, before }: PageAsked): Promise<Listed[]> =>
+export const findAllListed = (db: Db, { userId, role, showId, before }: PageAsked): Promise<Listed[]> =>
   db
     .select({ id: deals.id, place: deals.place })
     .from(deals)
-    .where(and(eq(deals[`${role}Id`], userId), lt(deals.place, before)))
+    .where(and(eq(deals[`${role}Id`], userId), lt(deals.place, before), showId ? eq(deals.showId, showId) : undefined))
     .orderBy(desc(deals.place))
     .limit(PAGE_FETCH);
 

@@ -71,12 +71,20 @@ export async function updateTally(tx: Db, userId: string, role: ShowRole, tally:
 export const findRatedListed = (
   db: Db,
   person: 'raterId' | 'ratedId',
-  { userId, role, before }: PageAsked,
+  { userId, role, showId, before }: PageAsked,
 ): Promise<Listed[]> =>
   db
     .select({ id: ratings.dealId, place: ratings.place })
     .from(ratings)
-    .where(and(eq(ratings[person], userId), eq(ratings.role, role), isGiven, lt(ratings.place, before)))
+    .where(
+      and(
+        eq(ratings[person], userId),
+        eq(ratings.role, role),
+        isGiven,
+        lt(ratings.place, before),
+        showId ? eq(ratings.showId, showId) : undefined,
+      ),
+    )
     .orderBy(desc(ratings.place))
     .limit(PAGE_FETCH);
 

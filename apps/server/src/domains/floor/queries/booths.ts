@@ -1,6 +1,6 @@
 // Vendors' entries, read together with the tables that they hold.
 import type { Attendance, Booth, Directory, IsoTime, Layout, OwnEntry, RosterEntry, TableRef } from '@card-show/core';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
@@ -9,7 +9,7 @@ import { oncePer } from '../../../lib/oncePer';
 import { isExpected, isExpectedAt, isPresent, isWaiting, readEntries } from '../../roster';
 import { vendorEntries } from '../../roster/schema';
 import { isListedAt, isRemoved } from '../../shows';
-import { shows } from '../../shows/schema';
+import { shows, tableStaff } from '../../shows/schema';
 import { tableOrder } from './tables';
 
 const { placeholder } = sql;
@@ -73,6 +73,30 @@ const findEntriesByEmail = batchedLookup(
 /** A vendor's entries at live and upcoming shows. */
 export const findOwnEntries = (db: Db, vendorEmail: string, now: IsoTime): Promise<OwnEntry[]> =>
   findEntriesByEmail(db, vendorEmail, { now });
+
+const findEntriesWorked = batchedLookup(
+  (db) =>
+    db
+      .select({ ...entryColumns, showId: tableStaff.showId, staffId: tableStaff.userId })
+      .from(tableStaff)
+      .innerJoin(vendorEntries, and(eq(vendorEntries.showId, tableStaff.showId), eq(userId, tableStaff.vendorId)))
+      .innerJoin(shows, eq(shows.id, tableStaff.showId))
+      .where(
+        and(isAnyOf(tableStaff.userId, placeholder('keys')), not(tableStaff.removed), isListedAt(placeholder('now'))),
+      )
+      .orderBy(shows.startsAt)
+      .prepare('entries_as_staff'),
+  (row) => row.staffId,
+);
+
+/** Staff enter as an approved vendor does, whatever their own vendor had to do. */
+export const findEntriesAsStaff = async (db: Db, staffId: string, now: IsoTime): Promise<OwnEntry[]> =>
+  (await findEntriesWorked(db, staffId, { now })).map((entry) => ({
+    ...entry,
+    status: 'approved',
+    waiting: false,
+    asStaff: true,
+  }));
 
 const asked = askedKeys({ showId: 'uuid', userId: 'uuid' });
 

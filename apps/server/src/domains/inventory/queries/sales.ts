@@ -11,11 +11,11 @@ export async function findSale(db: Db, id: string): Promise<SaleRow | undefined>
 }
 
 /** Newest first, with those that were undone. */
-export function findWalkUpSales(db: Db, vendorId: string, limit: number): Promise<SaleRow[]> {
+export function findWalkUpSales(db: Db, vendorId: string, limit: number, showId?: string): Promise<SaleRow[]> {
   return db
     .select()
     .from(sales)
-    .where(and(eq(sales.vendorId, vendorId), eq(sales.walkUp, true)))
+    .where(and(eq(sales.vendorId, vendorId), eq(sales.walkUp, true), showId ? eq(sales.showId, showId) : undefined))
     .orderBy(desc(sales.soldAt), desc(sales.id))
     .limit(limit);
 }

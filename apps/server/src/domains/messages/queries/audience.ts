@@ -33,7 +33,7 @@ export function isInInboxOf(userId: SQLWrapper): SQL {
     .innerJoin(messages, and(eq(messages.showId, attendances.showId), isNull(messages.toId)))
     .where(
       sql`${attendances.userId} = ${userId}
-        and (${messages.audience} = 'everyone' or ${attendances.role} = 'vendor')
+        and (${messages.audience} = 'everyone' or ${attendances.role} <> 'collector')
         and (${isAnnouncement} or ${attendances.joinedAt} <= ${messages.sentAt})
         and (${attendances.leftAt} is null or ${attendances.leftAt} >= ${messages.sentAt})`,
     );

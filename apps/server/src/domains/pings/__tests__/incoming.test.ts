@@ -21,7 +21,8 @@ test('vendors who ask at once each get the matches, answers and booth that they 
   await vendors[2].send('ping:answer', { pingId, answer: 'have', price: 40 });
 
   const actors = vendors.map(({ id, email }) => ({ id, email, roles: [], sessionId: '' }));
-  const list = async (actor) => JSON.parse(String(Buffer.concat(await listIncomingPings(ctx, actor, show.id))));
+  const list = async (actor) =>
+    JSON.parse(String(Buffer.concat(await listIncomingPings(ctx, { ...actor, vendorId: actor.id }, show.id))));
   const together = await Promise.all(actors.map(list));
   expect(together.map(([{ match }]) => match?.qty ?? 0)).toEqual([0, 1, 2, 0, 0, 0, 0, 0, 0, 0, 0, 11]);
   expect(together.flatMap(([{ myAnswer }], at) => (myAnswer ? at : []))).toEqual([2]);

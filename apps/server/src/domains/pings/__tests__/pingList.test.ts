@@ -18,7 +18,9 @@ test("a vendor's copy is the list without their own pings, with their matches an
       const own = new Map<string, any>([['a ping that has closed', { match: null }]]);
       for (const at of [...entries.keys()].reverse()) if (entries[at]!.own) own.set(`ping ${at}`, entries[at]!.own);
 
-      const json = Buffer.concat(new PingList(pings as any).jsonFor('vendor', own)).toString();
+      const json = Buffer.concat(
+        new PingList(pings.map((ping) => ({ ping })) as any).jsonFor('vendor', own),
+      ).toString();
       expect(JSON.parse(json)).toEqual(
         pings
           .filter(({ collector }) => collector.id !== 'vendor')

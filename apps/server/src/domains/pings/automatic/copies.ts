@@ -4,6 +4,7 @@ import { automaticPrice, isOpenNow, type Ask, type AutoAnswer, type IsoTime } fr
 import type { Context } from '../../../context/context';
 import type { Db } from '../../../db/database';
 import { matchListedRows, type ListedRow } from '../../inventory';
+import { findStaffPlaces } from '../../shows';
 import { Claims } from '../offers/copyFacts';
 import { copyOf, type Terms } from '../offers/rules';
 import { findSwitchedOn } from '../queries/autoAnswers';
@@ -45,11 +46,16 @@ export async function findAutomaticCopies(
 ): Promise<Map<string, AutomaticCopy[]>[]> {
   if (vendors.size === 0) return asks.map(() => new Map());
   const matches = await matchListedRows(reader, { vendorIds: [...vendors.keys()] }, asks);
-  const claims = await Claims.read(reader.db, [...new Set(matches.flatMap((byVendor) => [...byVendor.keys()]))], now);
+  const [claims, staff] = await Promise.all([
+    Claims.read(reader.db, [...new Set(matches.flatMap((byVendor) => [...byVendor.keys()]))], now),
+    findStaffPlaces(reader.db, [...new Set(asks.map(({ collectorId }) => collectorId))]),
+  ]);
 
   function offerable({ showId, collectorId, dealer }: AskAtShow, vendorId: string, rows: ListedRow[]): AutomaticCopy[] {
     const vendor = vendors.get(vendorId);
     if (vendor?.showId !== showId || vendorId === collectorId) return [];
+    if (staff.some((place) => place.userId === collectorId && place.vendorId === vendorId && place.showId === showId))
+      return [];
     return rows.flatMap((row) => {
       const price = automaticPrice(vendor.settings, row, dealer);
       const qty = row.qty - claims.copiesSetAsideForOthers({ vendorId, itemId: row.id, showId, collectorId });

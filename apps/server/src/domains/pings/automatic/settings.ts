@@ -1,6 +1,6 @@
 import { AUTO_ANSWER_OFF, type AutoAnswer, type AutoAnswerState } from '@card-show/core';
 
-import type { Actor, Context, Transaction } from '../../../context/context';
+import type { Actor, Context, Seller, Transaction } from '../../../context/context';
 import type { Db } from '../../../db/database';
 import { lockPeople } from '../../auth';
 import { requireAttendance } from '../../shows';
@@ -35,12 +35,7 @@ export const setAutoAnswer = (ctx: Context, { id: vendorId }: Actor, settings: A
   });
 
 /** Away makes no new automatic offers. Those already made stand. */
-export const setAway = (
-  ctx: Context,
-  { id: vendorId }: Actor,
-  showId: string,
-  away: boolean,
-): Promise<AutoAnswerState> =>
+export const setAway = (ctx: Context, { vendorId }: Seller, showId: string, away: boolean): Promise<AutoAnswerState> =>
   changeSettings(ctx, vendorId, async ({ tx }) => {
     await requireAttendance(tx, vendorId, showId, 'vendor');
     await writeAway(tx, vendorId, away);

@@ -1,6 +1,6 @@
 import { addMs, OFFER_RULES, SECOND, type Offer } from '@card-show/core';
 
-import type { Actor, Context, Job, Transaction } from '../../../context/context';
+import type { Context, Job, Seller, Transaction } from '../../../context/context';
 import { only } from '../../../db/columns';
 import { Refusal } from '../../../lib/refusal';
 import { findItemsAtTable } from '../../inventory';
@@ -23,10 +23,10 @@ async function requireFreeCopy({ tx, now }: Transaction, offer: OfferRow): Promi
 }
 
 /** Holds an offered copy for its collector, or releases it. Asking again does not lengthen a hold. */
-export function setHeld(ctx: Context, actor: Actor, ref: OfferRef, held: boolean): Promise<Offer> {
+export function setHeld(ctx: Context, { vendorId }: Seller, ref: OfferRef, held: boolean): Promise<Offer> {
   return ctx.transact(async (transaction) => {
     const { tx, now } = transaction;
-    const offer = await lockOwnOffer(tx, actor.id, ref);
+    const offer = await lockOwnOffer(tx, vendorId, ref);
     if (held) await requireFreeCopy(transaction, offer);
     const heldUntil = held ? (dropOverdueClaims(offer, now).heldUntil ?? addMs(now, OFFER_RULES.holdMs)) : null;
     return asOffer(only(await applyToOffers(transaction, [offer], () => ({ ...offer, heldUntil }))));

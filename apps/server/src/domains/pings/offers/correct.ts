@@ -12,8 +12,12 @@ import { itemKey, readCopyFacts } from './copyFacts';
 import { changeOffer, endOffer, followsStock } from './rules';
 import { storeOffers } from './store';
 
-function madeTrue({ offer, vendorAttends, settings, toDealer }: OpenOffer, item: ListedRow | undefined): OfferRow {
+function madeTrue(
+  { offer, vendorAttends, settings, toDealer, toStaffOf }: OpenOffer,
+  item: ListedRow | undefined,
+): OfferRow {
   if (!vendorAttends) return endOffer(offer, 'vendorLeft');
+  if (toStaffOf === offer.vendorId) return endOffer(offer, 'withdrawn');
   if (!offer.itemId) return offer;
   if (!item) return endOffer(offer, 'soldOut');
   if (!followsStock(offer)) return { ...offer, qty: Math.min(offer.qty, item.qty), location: item.location ?? null };

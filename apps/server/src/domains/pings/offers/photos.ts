@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addMs, DAY, HOUR, IMAGE_LIMITS, OFFER_RULES, type Offer, type PhotoSize } from '@card-show/core';
 
-import type { Actor, Context, Job } from '../../../context/context';
+import type { Context, Job, Seller } from '../../../context/context';
 import { spendAttempt } from '../../../db/throttle';
 import { inBatches } from '../../../lib/lists';
 import { Refusal } from '../../../lib/refusal';
@@ -40,19 +40,19 @@ function replacePhoto(
   });
 }
 
-export async function setOfferPhoto(ctx: Context, actor: Actor, offerId: string, file: Buffer): Promise<Offer> {
+export async function setOfferPhoto(ctx: Context, { vendorId }: Seller, offerId: string, file: Buffer): Promise<Offer> {
   const [offer] = await findOffers(ctx.db, [offerId]);
-  if (offer?.vendorId !== actor.id) throw new Refusal('NO_OFFER');
-  if (!(await spendAttempt(ctx, `photo:${actor.id}`, UPLOADS))) throw new Refusal('RATE_LIMITED');
+  if (offer?.vendorId !== vendorId) throw new Refusal('NO_OFFER');
+  if (!(await spendAttempt(ctx, `photo:${vendorId}`, UPLOADS))) throw new Refusal('RATE_LIMITED');
   const { webp } = await reencode(file, IMAGE_LIMITS.photoEdge);
-  return replacePhoto(ctx, actor.id, offerId, { webp, thumbnail: (await reencode(webp, THUMBNAIL_EDGE)).webp });
+  return replacePhoto(ctx, vendorId, offerId, { webp, thumbnail: (await reencode(webp, THUMBNAIL_EDGE)).webp });
 }
 
-export const removeOfferPhoto = (ctx: Context, actor: Actor, offerId: string): Promise<Offer> =>
-  replacePhoto(ctx, actor.id, offerId, null);
+export const removeOfferPhoto = (ctx: Context, { vendorId }: Seller, offerId: string): Promise<Offer> =>
+  replacePhoto(ctx, vendorId, offerId, null);
 
-export async function readPhoto({ db }: Context, actor: Actor, photoId: string, size: PhotoSize): Promise<Buffer> {
-  const webp = await findPhotoFor(db, photoId, actor.id, size);
+export async function readPhoto({ db }: Context, seller: Seller, photoId: string, size: PhotoSize): Promise<Buffer> {
+  const webp = await findPhotoFor(db, photoId, seller, size);
   if (!webp) throw new Refusal('NOT_FOUND');
   return webp;
 }

@@ -1,6 +1,6 @@
 import { OFFER_RULES, toIso, type EarlierOffer, type IsoTime, type MatchedRow, type Offer } from '@card-show/core';
 
-import type { Actor, Context } from '../../../context/context';
+import type { Context, Seller } from '../../../context/context';
 import { Refusal } from '../../../lib/refusal';
 import { matchStock } from '../../inventory';
 import { requireAttendance } from '../../shows';
@@ -36,7 +36,7 @@ export function asOffer(offer: ShownOffer): Offer {
 }
 
 /** A ping comes with only the first few of the copies that its vendor can pick from. */
-export async function listCopiesFor(ctx: Context, { id: vendorId }: Actor, pingId: string): Promise<MatchedRow[]> {
+export async function listCopiesFor(ctx: Context, { vendorId }: Seller, pingId: string): Promise<MatchedRow[]> {
   const ping = await findPing(ctx.db, pingId);
   if (!ping) throw new Refusal('NO_SUCH_PING');
   await requireAttendance(ctx.db, vendorId, ping.showId, 'vendor');
@@ -45,8 +45,12 @@ export async function listCopiesFor(ctx: Context, { id: vendorId }: Actor, pingI
 }
 
 /** A ping leaves the vendor's list when it ends, but its offer can be accepted, and so withdrawn, until the show does. */
-export async function listEarlierOffers({ db }: Context, actor: Actor, showId: string): Promise<EarlierOffer[]> {
-  await requireAttendance(db, actor.id, showId, 'vendor');
-  const found = await findOpenOffersOnEndedPings(db, showId, actor.id);
+export async function listEarlierOffers(
+  { db }: Context,
+  { vendorId }: Seller,
+  showId: string,
+): Promise<EarlierOffer[]> {
+  await requireAttendance(db, vendorId, showId, 'vendor');
+  const found = await findOpenOffersOnEndedPings(db, showId, vendorId);
   return found.map(({ offer, ...ping }) => ({ ...ping, ...asOffer(offer) }));
 }

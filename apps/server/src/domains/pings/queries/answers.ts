@@ -7,7 +7,7 @@ import { jsonRows } from '../../../db/jsonRows';
 import { oncePer } from '../../../lib/oncePer';
 import { users } from '../../auth/schema';
 import { vendorEntries } from '../../roster/schema';
-import { attendsAsVendor } from '../../shows';
+import { attendsAsVendor, vendorWorkedFor } from '../../shows';
 import { offers, pingResponses, pings, type OfferRow, type PingRow } from '../schema';
 import { shownOffer, type ShownOffer } from './offers';
 import { vendorColumns, type Vendor } from './people';
@@ -22,9 +22,15 @@ export interface AnswerKey {
 /** Once a vendor has said "have", the answer keeps its offer, ended or not. */
 export interface StoredAnswer<Offer = OfferRow> extends Pick<AnswerState, 'answer' | 'rev'> {
   offer: Offer | null;
+  staffId?: string | null;
 }
 
-const answerColumns = { answer: pingResponses.answer, rev: pingResponses.rev, offer: offers };
+const answerColumns = {
+  answer: pingResponses.answer,
+  rev: pingResponses.rev,
+  staffId: pingResponses.staffId,
+  offer: offers,
+};
 const isOfferOfAnswer = and(eq(offers.pingId, pingResponses.pingId), eq(offers.vendorId, pingResponses.vendorId));
 
 const asLists = (keys: AnswerKey[]): { pingIds: string[]; vendorIds: string[] } => ({
@@ -69,11 +75,12 @@ const selectAnswers = oncePer((db: Db) =>
       ...answerColumns,
       pingId: sql<string>`asked.ping_id`,
       isAttending: attendsAsVendor(sql`asked.vendor_id`, sql`asked.show_id`),
+      senderStaffOf: vendorWorkedFor(sql`asked.collector_id`, sql`asked.show_id`),
     })
     .from(users)
     .innerJoin(
       sql`(
-        select *, (select show_id from pings where id = ping_id)
+        select *, (select show_id from pings where id = ping_id), (select collector_id from pings where id = ping_id)
         from unnest(${listOf('uuid', placeholder('pingIds'))}, ${listOf('uuid', placeholder('vendorIds'))})
           as pair(ping_id, vendor_id) offset 0
       ) as asked`,
@@ -91,7 +98,7 @@ export type AnswerSoFar = { [Field in keyof StoredAnswer]: StoredAnswer[Field] |
 export const findAnswers = (
   tx: Db,
   keys: AnswerKey[],
-): Promise<(Vendor & AnswerSoFar & { pingId: string; isAttending: boolean })[]> =>
+): Promise<(Vendor & AnswerSoFar & { pingId: string; isAttending: boolean; senderStaffOf: string | null })[]> =>
   selectAnswers(tx).execute(asLists(keys));
 
 const upsertAnswers = oncePer((db: Db) => {
@@ -105,7 +112,7 @@ const upsertAnswers = oncePer((db: Db) => {
     .select(jsonRows(pingResponses, placeholder('answers')))
     .onConflictDoUpdate({
       target: [pingResponses.pingId, pingResponses.vendorId],
-      set: { answer: sql`excluded.answer`, rev: sql`excluded.rev` },
+      set: { answer: sql`excluded.answer`, rev: sql`excluded.rev`, staffId: sql`excluded.staff_id` },
     })
     .prepare('write_answers');
 });

@@ -5,7 +5,7 @@ import { isAnyOf, listOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { jsonRows } from '../../../db/jsonRows';
 import { oncePer } from '../../../lib/oncePer';
-import { attendsAsVendor } from '../../shows';
+import { attendsAsSeller, attendsAsVendor, vendorWorkedFor } from '../../shows';
 import { attendances, shows } from '../../shows/schema';
 import { autoAnswers, hasLiveStatus, isOpenOffer, offers, pings, type OfferRow } from '../schema';
 
@@ -51,6 +51,8 @@ export interface OpenOffer {
   /** Its vendor's, for automatic answers. */
   settings: AutoAnswer | null;
   toDealer: boolean;
+  /** The vendor on whose staff its collector is. */
+  toStaffOf: string | null;
 }
 
 const selectOpen = oncePer((db: Db) => {
@@ -64,7 +66,8 @@ const selectOpen = oncePer((db: Db) => {
       offer: offers,
       vendorAttends: attendsAsVendor(sql`offers.vendor_id`, sql`offers.show_id`),
       settings: autoAnswers.settings,
-      toDealer: sql<boolean>`coalesce((select dealer from pings where id = offers.ping_id), ${attendsAsVendor(sql`offers.collector_id`, sql`offers.show_id`)})`,
+      toDealer: sql<boolean>`coalesce((select dealer from pings where id = offers.ping_id), ${attendsAsSeller(sql`offers.collector_id`, sql`offers.show_id`)})`,
+      toStaffOf: vendorWorkedFor(sql`offers.collector_id`, sql`offers.show_id`),
     })
     .from(offers)
     .leftJoin(autoAnswers, eq(autoAnswers.vendorId, offers.vendorId))

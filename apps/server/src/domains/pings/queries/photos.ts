@@ -20,18 +20,18 @@ const selectOfItems = oncePer((db: Db) =>
 export const findItemPhotos = async (db: Db, vendorIds: string[]): Promise<PhotoRef[]> =>
   vendorIds.length === 0 ? [] : selectOfItems(db).execute({ vendorIds });
 
-/** Only for its vendor, and for someone who was offered that copy. */
+/** Only for its vendor's table, and for someone who was offered that copy. */
 export async function findPhotoFor(
   db: Db,
   photoId: string,
-  userId: string,
+  reader: { id: string; vendorId: string },
   size: PhotoSize,
 ): Promise<Buffer | undefined> {
   const offered = db
     .select()
     .from(offers)
-    .where(and(eq(offers.photoId, photoId), eq(offers.collectorId, userId)));
-  const maySee = or(eq(copyPhotos.vendorId, userId), exists(offered));
+    .where(and(eq(offers.photoId, photoId), eq(offers.collectorId, reader.id)));
+  const maySee = or(eq(copyPhotos.vendorId, reader.vendorId), exists(offered));
   const [photo] = await db
     .select({ webp: size === 'full' ? copyPhotos.webp : copyPhotos.thumbnail })
     .from(copyPhotos)

@@ -7,6 +7,7 @@ import { jsonRows } from '../../../db/jsonRows';
 import { askedKeys, batchedLookup } from '../../../db/lookup';
 import { oncePer } from '../../../lib/oncePer';
 import { users } from '../../auth/schema';
+import { vendorWorkedFor } from '../../shows';
 import { shows, type ShowRow } from '../../shows/schema';
 import { hasLiveStatus, pings, type PingRow } from '../schema';
 import { collectorColumns, type Collector } from './people';
@@ -39,11 +40,13 @@ export async function insertPings(tx: Db, rows: PingRow[]): Promise<string[]> {
 export interface PingWithCollector {
   ping: PingRow;
   collector: Collector;
+  /** The vendor on whose staff the collector is. */
+  staffOf: string | null;
 }
 
 const selectLive = oncePer((db: Db) =>
   db
-    .select({ ping: pings, collector: collectorColumns })
+    .select({ ping: pings, collector: collectorColumns, staffOf: vendorWorkedFor(pings.collectorId, pings.showId) })
     .from(pings)
     .innerJoin(users, eq(users.id, pings.collectorId))
     .where(and(eq(pings.showId, placeholder('showId')), isLiveAt(placeholder('now'))))

@@ -5,7 +5,7 @@ import { isAnyOf, listOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
 import { users } from '../../auth/schema';
-import { isAttending, isVendorAttendance } from '../../shows';
+import { isAttending, isSellerAttendance, vendorWorkedFor } from '../../shows';
 import { attendances } from '../../shows/schema';
 import { abandonedPings } from '../schema';
 import { collectorColumns, type Collector } from './people';
@@ -38,6 +38,7 @@ export interface SendHistory {
   openPings: number;
   pingsInWindow: number;
   isAlsoVendor: boolean;
+  staffOf: string | null;
 }
 
 const selectHistories = oncePer((db: Db) =>
@@ -49,7 +50,8 @@ const selectHistories = oncePer((db: Db) =>
       openPings: sql<number>`recent.open::int`,
       pingsInWindow: sql<number>`recent.in_window::int`,
       isAlsoVendor: sql<boolean>`exists (
-        select from attendances where user_id = send.collector_id and ${isVendorAttendance} offset 0)`,
+        select from attendances where user_id = send.collector_id and ${isSellerAttendance} offset 0)`,
+      staffOf: vendorWorkedFor(sql`send.collector_id`, placeholder('showId')),
     })
     .from(
       sql`unnest(${listOf('uuid', placeholder('ids'))}, ${listOf('uuid', placeholder('collectorIds'))})
@@ -67,12 +69,14 @@ const selectHistories = oncePer((db: Db) =>
 /** One for each send, in order. */
 export const findSendHistories = (
   tx: Db,
+  showId: string,
   sends: { collectorId: string; draft: { id: string } }[],
   now: IsoTime,
 ): Promise<SendHistory[]> =>
   selectHistories(tx).execute({
     ids: sends.map(({ draft }) => draft.id),
     collectorIds: sends.map(({ collectorId }) => collectorId),
+    showId,
     now,
     windowStart: addMs(now, -PING_RULES.windowMs),
     oldestLive: addMs(now, -PING_RULES.lifetimeMs),

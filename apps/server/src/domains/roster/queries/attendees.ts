@@ -1,11 +1,11 @@
-import { ATTENDEES_PER_PAGE, type Attendee, type AttendeeGroup, type ShowRole } from '@card-show/core';
+import { ATTENDEES_PER_PAGE, type Attendee, type AttendeeGroup } from '@card-show/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { searchedName } from '../../auth';
 import { users } from '../../auth/schema';
-import { isAttending } from '../../shows';
+import { isAttending, isSellerAttendance, vendorWorkedFor } from '../../shows';
 import { attendances, removals } from '../../shows/schema';
 import { vendorEntries } from '../schema';
 import { isPresent } from './entries';
@@ -21,13 +21,19 @@ const byName = sql`lower(${users.displayName}), ${users.id}`;
 const isHere = (showId: string): SQL | undefined => and(eq(attendances.showId, showId), isAttending);
 
 const isOwnBooth = (showId: string): SQL | undefined =>
-  and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, users.id), isPresent);
+  and(
+    eq(vendorEntries.showId, showId),
+    eq(vendorEntries.userId, sql`coalesce(${vendorWorkedFor(sql`users.id`, sql`${showId}`)}, ${users.id})`),
+    isPresent,
+  );
 
 function membersOf(showId: string, group: AttendeeGroup): SQL {
   // Someone who was removed may have made a new account since.
   const accountNow = sql`coalesce((select id from ${users} where email = ${removals.email}), ${removals.userId})`;
   if (group === 'removed') return sql`select ${accountNow} from ${removals} where ${eq(removals.showId, showId)}`;
-  const inRole = group === 'everyone' ? undefined : eq(attendances.role, group);
+  const inRole = { everyone: undefined, vendor: isSellerAttendance, collector: eq(attendances.role, 'collector') }[
+    group
+  ];
   return sql`select user_id from ${attendances} where ${and(isHere(showId), inRole)}`;
 }
 
@@ -60,7 +66,7 @@ export async function findAttendees(
       userId: users.id,
       displayName: users.displayName,
       businessName: vendorEntries.businessName,
-      roles: sql<ShowRole[]>`(
+      roles: sql<Attendee['roles']>`(
         select coalesce(json_agg(${attendances.role} order by ${attendances.role}), '[]')
         from ${attendances} where ${and(isHere(showId), eq(attendances.userId, users.id))})`,
     })

@@ -6,7 +6,7 @@ import type { Db } from '../../../db/database';
 import { jsonRows } from '../../../db/jsonRows';
 import { batchedLookup } from '../../../db/lookup';
 import { oncePer } from '../../../lib/oncePer';
-import { attendances } from '../schema';
+import { attendances, type AttendanceRole } from '../schema';
 
 /** Whether the `attendances` row in scope is open. */
 export const isAttending = isNull(attendances.leftAt);
@@ -14,20 +14,34 @@ export const isAttending = isNull(attendances.leftAt);
 /** Whether the `attendances` row in scope puts a vendor at its show. */
 export const isVendorAttendance = sql`${attendances.role} = 'vendor' and ${isAttending}`;
 
-/** Whether a vendor is at a show. The outer query must not read `attendances` under that name. */
-export function attendsAsVendor(vendorId: SQLWrapper | string, showId: SQLWrapper | string): SQL<boolean> {
-  const isTheirs = sql`${attendances.userId} = ${vendorId} and ${attendances.showId} = ${showId}`;
-  // `offset 0` keeps it to one index lookup for each row that asks.
-  return sql<boolean>`exists (select from ${attendances} where ${isTheirs} and ${isVendorAttendance} offset 0)`;
-}
+const attendsWhere =
+  (inRole: SQL) =>
+  (userId: SQLWrapper | string, showId: SQLWrapper | string): SQL<boolean> => {
+    const isTheirs = sql`${attendances.userId} = ${userId} and ${attendances.showId} = ${showId}`;
+    // `offset 0` keeps it to one index lookup for each row that asks.
+    return sql<boolean>`exists (select from ${attendances} where ${isTheirs} and ${inRole} offset 0)`;
+  };
 
-const isAt = (showId: string, role?: ShowRole): SQL | undefined =>
+/** Whether a vendor is at a show. The outer query must not read `attendances` under that name. */
+export const attendsAsVendor = attendsWhere(isVendorAttendance);
+
+/** Whether the `attendances` row in scope has someone selling at its show, as a vendor or as staff. */
+export const isSellerAttendance = sql`${attendances.role} <> 'collector' and ${isAttending}`;
+
+export const attendsAsSeller = attendsWhere(isSellerAttendance);
+
+const isAt = (showId: string, role?: AttendanceRole): SQL | undefined =>
   and(eq(attendances.showId, showId), role && eq(attendances.role, role));
 
 export const findOpenAttendances = batchedLookup(
   (db) =>
     db
-      .select({ userId: attendances.userId, showId: attendances.showId, role: attendances.role })
+      .select({
+        userId: attendances.userId,
+        showId: attendances.showId,
+        role: attendances.role,
+        staffOf: attendances.staffOf,
+      })
       .from(attendances)
       .where(and(isAnyOf(attendances.userId, sql.placeholder('keys')), isAttending))
       .orderBy(attendances.role)
@@ -53,10 +67,10 @@ export async function insertAttendances(tx: Db, rows: (typeof attendances.$infer
   await addAttendances(tx).execute({ rows: JSON.stringify(rows) });
 }
 
-/** Everyone, in both roles, unless these narrow it. */
+/** Everyone, in every role, unless these narrow it. */
 export interface Leavers {
   userIds?: string[];
-  role?: ShowRole;
+  role?: AttendanceRole;
 }
 
 /** Returns the attendances that it closed. */
@@ -65,9 +79,9 @@ export const markLeft = (
   showId: string,
   { userIds, role }: Leavers,
   leftAt: IsoTime,
-): Promise<{ userId: string; role: ShowRole }[]> =>
+): Promise<{ userId: string; role: AttendanceRole; staffOf: string | null }[]> =>
   tx
     .update(attendances)
     .set({ leftAt })
     .where(and(isAt(showId, role), isAttending, userIds && isAnyOf(attendances.userId, userIds)))
-    .returning({ userId: attendances.userId, role: attendances.role });
+    .returning({ userId: attendances.userId, role: attendances.role, staffOf: attendances.staffOf });

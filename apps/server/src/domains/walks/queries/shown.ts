@@ -3,6 +3,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
+import { isSellerAttendance } from '../../shows';
 import { attendances } from '../../shows/schema';
 import { shownWants } from '../schema';
 
@@ -19,7 +20,7 @@ export async function writeWantsShown(tx: Db, collectorId: string, on: boolean):
 /** Those at a show who show their wants. A dealer is selling there. */
 export const findCollectorsShowing = (db: Db, showId: string): Promise<{ collectorId: string; dealer: boolean }[]> =>
   db
-    .select({ collectorId: shownWants.collectorId, dealer: sql<boolean>`bool_or(${attendances.role} = 'vendor')` })
+    .select({ collectorId: shownWants.collectorId, dealer: sql<boolean>`bool_or(${isSellerAttendance})` })
     .from(shownWants)
     .innerJoin(attendances, isTheirs)
     .where(and(eq(attendances.showId, showId), isNull(attendances.leftAt)))
