@@ -25,16 +25,17 @@ test('simulated vendors answer the card to try from their stock, in a furnished 
   const { collector, show } = await runDemo();
   await collector.ping(show.id, (await t.card(collector, show)).id);
 
-  await expect.poll(() => collector.events('ping:response'), { timeout: 30_000 }).toHaveLength(4);
+  await expect.poll(() => collector.events('ping:response'), { timeout: 30_000 }).toHaveLength(5);
   expect(
     (await collector.events('ping:response')).map(({ answer, price, table }) => [answer, price, table?.label]).sort(),
   ).toEqual([
     ['have', 380, 'B7'],
     ['have', 415, 'E2'],
     ['have', 450, 'D9'],
+    ['have', 520, 'C3'],
     ['not', null, 'A4'],
   ]);
-  expect((await collector.events('ping:response')).filter(({ auto }) => auto)).toHaveLength(3);
+  expect((await collector.events('ping:response')).filter(({ auto }) => auto)).toHaveLength(4);
   const params = { id: show.id };
   const map = await collector.call(showMapRoutes.read, { params });
   expect([map.tables.length, map.vendors.length, map.binders.length]).toEqual([60, 8, 4]);

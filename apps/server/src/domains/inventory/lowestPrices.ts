@@ -1,13 +1,13 @@
 import type { Ask } from '@card-show/core';
 
 import type { Context } from '../../context/context';
-import { inBatches } from '../../lib/lists';
+import { inOverlappedBatches } from '../../lib/overlapped';
 import { priceOf } from './items';
 import { findPrices, type ListAtTable } from './queries/prices';
 import { targetFor } from './rules/fit';
 
 /** Keeps each query short, since on the embedded database a ping waits for it. */
-const ASKS_PER_QUERY = 100;
+const ASKS_PER_QUERY = 25;
 
 /**
  * For each ask, the owners of these lists who may have a match, each with a price that no match of theirs is below:
@@ -19,14 +19,13 @@ export async function findLowestPrices(
   asks: Ask[],
 ): Promise<Map<string, number>[]> {
   const listsByKey = new Map(lists.map(([key, vendorId, , rule]) => [key, { vendorId, rule }]));
-  const found: Map<string, number>[] = [];
-  for (const some of inBatches(asks, ASKS_PER_QUERY)) {
+  const found = await inOverlappedBatches(asks, ASKS_PER_QUERY, async (some) => {
     const targets = some.map((ask) => targetFor(catalog, ask));
     const prices = await findPrices(db, {
       cardIds: targets.flatMap(({ listed, card }) => (listed ? card.id : [])),
       names: targets.flatMap(({ listed, nameHashes }) => (listed ? [] : nameHashes)),
     });
-    for (const { listed, card, nameHashes } of targets) {
+    return targets.map(({ listed, card, nameHashes }) => {
       const lowest = new Map<string, number>();
       for (const id of listed ? [card.id] : nameHashes) {
         const [listKeys = [], filePrices = [], typedPrices = []] = prices[id] ?? [];
@@ -37,8 +36,8 @@ export async function findLowestPrices(
           lowest.set(list.vendorId, Math.min(price ?? Infinity, lowest.get(list.vendorId) ?? Infinity));
         });
       }
-      found.push(lowest);
-    }
-  }
-  return found;
+      return lowest;
+    });
+  });
+  return found.flat();
 }

@@ -4,7 +4,13 @@ import type { Context } from '../../context/context';
 import type { Db } from '../../db/database';
 import { groupBy, inBatches } from '../../lib/lists';
 import { asMatchedRow, storedIdentity } from './items';
-import { findCandidates, type Candidate, type CandidateSearch, type Vendors } from './queries/candidates';
+import {
+  findCandidates,
+  findCandidatesOfEach,
+  type Candidate,
+  type CandidateSearch,
+  type Vendors,
+} from './queries/candidates';
 import { findItems, type ItemKey } from './queries/items';
 import { findMissing } from './queries/missing';
 import { judgeCondition } from './rules/conditions';
@@ -18,8 +24,11 @@ const ASKS_PER_QUERY = { hall: 25, oneVendor: 500 };
 /** Inside a transaction, `db` is that transaction's. */
 type Reader = Pick<Context, 'db' | 'catalog'>;
 
+/** With `among`, only the matches of those few vendors are needed, and others' may be left out. */
+type NarrowedAsk = Ask & { among?: string[] };
+
 interface Search {
-  ask: Ask;
+  ask: NarrowedAsk;
   target: Target;
 }
 
@@ -42,6 +51,15 @@ function whereToLook(searches: Search[]): CandidateSearch {
     ambiguousNames: namesOf(exact),
     names: namesOf(searches.filter((search) => !asksOnePrinting(search))),
   };
+}
+
+function candidatesFor(db: Db, vendors: Vendors, searches: Search[]): Promise<Candidate[]> {
+  const narrowed = searches.flatMap((search) =>
+    search.ask.among ? { ...whereToLook([search]), vendorIds: search.ask.among } : [],
+  );
+  return narrowed.length === searches.length
+    ? findCandidatesOfEach(db, narrowed)
+    : findCandidates(db, vendors, whereToLook(searches));
 }
 
 /** The first row's price fills in the answer: certain rows lead, then a good enough condition, a stated number, and price. */
@@ -73,14 +91,14 @@ function fitsAmong(candidates: Candidate[], { ask, target }: Search): Fit[] {
 async function findFits<Found>(
   { db, catalog }: Reader,
   vendors: Vendors,
-  asks: Ask[],
+  asks: NarrowedAsk[],
   describe: (fits: Fit[]) => Found,
 ): Promise<Map<string, Found>[]> {
   const isOneVendor = 'vendorIds' in vendors && vendors.vendorIds.length === 1;
   const matches: Map<string, Found>[] = [];
   for (const some of inBatches(asks, ASKS_PER_QUERY[isOneVendor ? 'oneVendor' : 'hall'])) {
     const searches = some.map((ask) => ({ ask, target: targetFor(catalog, ask) }));
-    const byName = groupBy(await findCandidates(db, vendors, whereToLook(searches)), (item) => item.nameHash);
+    const byName = groupBy(await candidatesFor(db, vendors, searches), (item) => item.nameHash);
     for (const search of searches) {
       const named = search.target.nameHashes.flatMap((name) => byName.get(name) ?? []);
       const byVendor = new Map<string, Found>();
@@ -118,7 +136,7 @@ async function flagMissing(db: Db, rowsByVendor: [vendorId: string, rows: Listed
 export async function matchListedRows(
   reader: Reader,
   vendors: Vendors,
-  asks: Ask[],
+  asks: NarrowedAsk[],
 ): Promise<Map<string, ListedRow[]>[]> {
   const matches = await findFits(reader, vendors, asks, (fits) =>
     fits.map(({ item, row }): ListedRow => Object.assign(row, { listedAt: toIso(Date.parse(item.listedAt)) })),

@@ -5,7 +5,7 @@ import { cheapestFirst, type IsoTime } from '@card-show/core';
 
 import type { Context } from '../../context/context';
 import type { Db } from '../../db/database';
-import { inBatches } from '../../lib/lists';
+import { inOverlappedBatches } from '../../lib/overlapped';
 import type { ListedRow } from '../inventory';
 import { findLowestPrices } from '../inventory/lowestPrices';
 import { findListsAtTable, type ListAtTable } from '../inventory/queries/prices';
@@ -13,8 +13,8 @@ import { findAutomaticCopies, findAutomaticVendors, type AutomaticVendors } from
 import { isWithinLimits } from '../wants';
 import type { WantRow } from '../wants/schema';
 
-/** Their vendors are matched together, so more would read many items that nobody is asked about. */
-const WANTS_AT_ONCE = 25;
+/** Keeps each turn of the event loop short. */
+const WANTS_AT_ONCE = 50;
 
 /** The stock that answers automatically at one show, at one moment. */
 export interface Hall {
@@ -36,7 +36,7 @@ export type VendorsCopy = ListedRow & { vendorId: string };
 interface Search {
   want: WantAtShow;
   /** Those whose stock is yet to be matched, with the least that they can be asking, lowest first. */
-  untried: [vendorId: string, lowest: number][];
+  untried: { vendorId: string; lowest: number }[];
   found: VendorsCopy[];
 }
 
@@ -51,13 +51,17 @@ interface Wishes {
 async function beginSearches(ctx: Context, hall: Hall, wants: WantAtShow[]): Promise<Search[]> {
   const lowest = hall.lists.length > 0 ? await findLowestPrices(ctx, hall.lists, wants) : [];
   const stocked = new Map<string, number>();
-  const stockedBy = (vendorId: string): number => stocked.get(vendorId) ?? 0;
-  for (const prices of lowest) for (const vendorId of prices.keys()) stocked.set(vendorId, stockedBy(vendorId) + 1);
+  for (const prices of lowest)
+    for (const vendorId of prices.keys()) stocked.set(vendorId, (stocked.get(vendorId) ?? 0) + 1);
+  const fullestFirst = [...stocked].sort((a, b) => b[1] - a[1] || (a[0] < b[0] ? -1 : 1));
+  const ranks = new Map(fullestFirst.map(([vendorId], rank) => [vendorId, rank]));
   return wants.map((want, at) => ({
     want,
-    untried: [...(lowest[at] ?? [])].sort(
-      (a, b) => a[1] - b[1] || stockedBy(b[0]) - stockedBy(a[0]) || (a[0] < b[0] ? -1 : 1),
-    ),
+    untried: Array.from(lowest[at] ?? [], ([vendorId, price]) => ({
+      vendorId,
+      lowest: price,
+      rank: ranks.get(vendorId) ?? 0,
+    })).sort((a, b) => a.lowest - b.lowest || a.rank - b.rank),
     found: [],
   }));
 }
@@ -73,17 +77,17 @@ export async function findCheapestCopies(
 
   function mayImprove({ untried: [next], found }: Search): boolean {
     const last = found[count - 1];
-    return !!next && (!last || next[1] < (last.price ?? Infinity));
+    return !!next && (!last || next.lowest < (last.price ?? Infinity));
   }
 
   async function tryNext(some: Search[], vendorsEach: number): Promise<void> {
-    const tried = some.map(({ untried }) => untried.splice(0, vendorsEach).map(([vendorId]) => vendorId));
-    const isTried = new Set(tried.flat());
-    const vendors = new Map([...hall.vendors].filter(([vendorId]) => isTried.has(vendorId)));
-    const asks = some.map(({ want }) => want);
-    const copies = await findAutomaticCopies(ctx, vendors, asks, hall.now);
+    const asks = some.map(({ want, untried }) => ({
+      ...want,
+      among: untried.splice(0, vendorsEach).map(({ vendorId }) => vendorId),
+    }));
+    const copies = await findAutomaticCopies(ctx, hall.vendors, asks, hall.now);
     some.forEach(({ want, found }, at) => {
-      for (const vendorId of tried[at] ?? []) {
+      for (const vendorId of asks[at]?.among ?? []) {
         const best = (copies[at]?.get(vendorId) ?? [])
           .map((copy) => Object.assign(copy, { vendorId }))
           .find((copy) => isWithinLimits(want, copy) && copiesFor(want, copy) > 0);
@@ -94,7 +98,7 @@ export async function findCheapestCopies(
   }
 
   for (let vendorsEach = count; searches.some(mayImprove); vendorsEach *= 2)
-    for (const some of inBatches(searches.filter(mayImprove), WANTS_AT_ONCE)) await tryNext(some, vendorsEach);
+    await inOverlappedBatches(searches.filter(mayImprove), WANTS_AT_ONCE, (some) => tryNext(some, vendorsEach));
   return searches.map(({ found }) => found.slice(0, count));
 }
 

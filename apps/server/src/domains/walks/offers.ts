@@ -96,7 +96,7 @@ interface Asked {
   wants: WantAtShow[];
 }
 
-/** A crowd shares one reading of the hall and one commit. Their lists take turns, so a ping waits for one query at most. */
+/** A crowd shares one reading of the hall and one commit. Their lists take turns, so a ping does not queue behind them. */
 const findTogether = batched<Context, Asked, WantOffers>(
   { maxSize: 20, groupBy: ({ showId }) => showId },
   async (ctx, asked) => {

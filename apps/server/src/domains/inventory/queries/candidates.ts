@@ -42,7 +42,8 @@ const vendorsAtShow = sql`array(select user_id from ${attendances} where show_id
 function prepareSearch(
   db: Db,
   name: string,
-  vendorIds: SQL,
+  branches: SQL[],
+  prelude = sql``,
 ): { execute(values: Record<string, unknown>): Promise<{ found: Candidate[] | null }[]> } {
   const { listKey, picked: _picked, sold: _sold, rev: _rev, shown, ...read } = getTableColumns(stockItems);
   const columns = namedAsFields({
@@ -51,28 +52,64 @@ function prepareSearch(
     listedAt: stockLists.createdAt,
     priceRule: stockLists.priceRule,
   });
-  // With the vendors as a list, the index steps over everyone else's items. `offset 0` keeps the order: item, then list.
+  // `offset 0` keeps the order: item, then list.
   const select = (isAsked: SQL): SQL => sql`
     select ${columns} from ${stockItems}, lateral (
       select name, price_rule, created_at from ${stockLists} where key = ${listKey} and ${isCurrent} and at_show offset 0
     ) ${stockLists}
-    where ${isAsked} and ${shown} and ${read.vendorId} = any((select ids from vendors)::uuid[])`;
-  const branches = Object.values(IS_ASKED);
+    where ${isAsked} and ${shown}`;
   return db
     .select({ found: sql<Candidate[] | null>`json_agg(found)` })
-    .from(sql`(with vendors as (select ${vendorIds} as ids) ${sql.join(branches.map(select), sql` union all `)}) found`)
+    .from(sql`(${prelude} ${sql.join(branches.map(select), sql` union all `)}) found`)
     .prepare(name);
 }
 
+/** With the vendors as a list, the index steps over everyone else's items. */
+const prepareSearchOf = (db: Db, name: string, vendorIds: SQL): ReturnType<typeof prepareSearch> =>
+  prepareSearch(
+    db,
+    name,
+    Object.values(IS_ASKED).map(
+      (isAsked) => sql`${isAsked} and ${stockItems.vendorId} = any((select ids from vendors)::uuid[])`,
+    ),
+    sql`with vendors as (select ${vendorIds} as ids)`,
+  );
+
+const isPaired = (column: SQL, type: string, keys: keyof CandidateSearch): SQL =>
+  sql`(${column}, ${stockItems.vendorId}) in (
+    select * from unnest(${listOf(type, placeholder(keys))}, ${listOf('uuid', placeholder(`${keys}Of`))}))`;
+
 const statements = oncePer((db: Db) => ({
-  atShow: prepareSearch(db, 'candidates_at_show', vendorsAtShow),
-  ofVendors: prepareSearch(db, 'candidates_of_vendors', listOf('uuid', placeholder('vendorIds'))),
+  atShow: prepareSearchOf(db, 'candidates_at_show', vendorsAtShow),
+  paired: prepareSearch(db, 'paired_candidates', [
+    sql`${isPaired(sql`card_id`, 'uuid', 'cardIds')} and card_id is not null`,
+    sql`${isPaired(sql`name_hash`, 'int', 'ambiguousNames')} and ${printingsFitted} = 2`,
+    sql`${isPaired(sql`name_hash`, 'int', 'names')} and ${printingsFitted} = any('{0,1,2}')`,
+  ]),
+  ofVendors: prepareSearchOf(db, 'candidates_of_vendors', listOf('uuid', placeholder('vendorIds'))),
 }));
 
 /** One statement. An item comes twice if it is asked for by its printing and by its name. */
 export async function findCandidates(db: Db, vendors: Vendors, search: CandidateSearch): Promise<Candidate[]> {
   const statement = statements(db)['showId' in vendors ? 'atShow' : 'ofVendors'];
   return only(await statement.execute({ ...vendors, ...search })).found ?? [];
+}
+
+/** The same, where each search has a few vendors of its own. */
+export async function findCandidatesOfEach(
+  db: Db,
+  searches: (CandidateSearch & { vendorIds: string[] })[],
+): Promise<Candidate[]> {
+  const lists = (Object.keys(IS_ASKED) as (keyof CandidateSearch)[]).flatMap((keys) => {
+    const pairs = searches.flatMap((search) =>
+      search[keys].flatMap((key) => search.vendorIds.map((vendorId) => ({ key, vendorId }))),
+    );
+    return [
+      [keys, pairs.map(({ key }) => key)],
+      [`${keys}Of`, pairs.map(({ vendorId }) => vendorId)],
+    ];
+  });
+  return only(await statements(db).paired.execute(Object.fromEntries(lists))).found ?? [];
 }
 
 const selectHolders = oncePer((db: Db) => {
