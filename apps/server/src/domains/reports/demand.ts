@@ -26,11 +26,12 @@ export const readDemand = batchedRead(async (db: Db, showId): Promise<Demand> =>
   const firstHour = toIso(startOfHour(show.startsAt, { in: tz(show.timeZone) }).getTime());
   const hours = new Map<number, Demand['byHour'][number]>();
   const byAsk: Demand['byAsk'] = new Map();
-  for await (const slice of readPingFacts(db, showId, firstHour)) {
-    for (const [pingId, ask, collectorId, hour, answered] of slice) {
+  for await (const [ids, asks, collectorIds, sentIn, wasAnswered] of readPingFacts(db, showId, firstHour)) {
+    for (const [at, pingId] of ids.entries()) {
+      const [ask = '', collectorId = '', hour = 0] = [asks[at], collectorIds[at], sentIn[at]];
       const counts = hours.get(hour) ?? { hour: addMs(firstHour, hour * HOUR), pings: 0, answered: 0 };
       counts.pings += 1;
-      counts.answered += Number(answered);
+      counts.answered += Number(wasAnswered[at]);
       hours.set(hour, counts);
       if (!byAsk.get(ask)?.people.add(collectorId)) byAsk.set(ask, { pingId, people: new Set([collectorId]) });
     }

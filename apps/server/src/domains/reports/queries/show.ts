@@ -60,15 +60,18 @@ export async function countWalkUpSales(db: Db, showId: string): Promise<number> 
 /** Equal for the pings that ask for the same card on the same terms. It starts with the card's id and a space. */
 export const sameAsk = sql<string>`(card->>'id') || ' ' || (any_printing, variant, grade, min_grade, raw_or_graded)::text`;
 
-/** `hour` counts from the moment that was given. */
-type PingFacts = [id: string, ask: string, collectorId: string, hour: number, answered: boolean];
+/** Some pings, column by column, which the database writes much faster than rows. */
+type PingFacts = [ids: string[], asks: string[], collectorIds: string[], hours: number[], answered: boolean[]];
 
-export function readPingFacts(db: Db, showId: string, firstHour: IsoTime): AsyncGenerator<PingFacts[]> {
+/** The hours count from `firstHour`. */
+export function readPingFacts(db: Db, showId: string, firstHour: IsoTime): AsyncGenerator<PingFacts> {
   const rows = sql`
     select id, ${sameAsk} as ask, collector_id, first_have_at is not null as answered,
       floor(date_part('epoch', created_at - ${firstHour}::timestamptz) / 3600)::int as hour
     from pings where show_id = ${showId}`;
-  const summary = sql`select json_agg(json_build_array(id, ask, collector_id, hour, answered)) from slice`;
+  const summary = sql`
+    select json_build_array(array_agg(id), array_agg(ask), array_agg(collector_id), array_agg(hour), array_agg(answered))
+    from slice`;
   return inSlices(db, { rows, key: sql`id`, summary });
 }
 
