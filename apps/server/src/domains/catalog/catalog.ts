@@ -19,7 +19,7 @@ export interface Catalog extends CatalogLookups {
 }
 
 export interface CatalogOptions {
-  /** The operator's packs. The starter pack fills only the categories that this folder leaves out. */
+  /** The operator's packs. The starter pack fills the categories that this folder leaves out, and gaps in sports. */
   packDir?: string;
   cacheDir: string;
 }
@@ -32,7 +32,14 @@ export async function openCatalog(
   const own = packDir ? await readPacks(packDir) : [];
   const credits = packDir ? await readCredits(packDir, own) : NO_CREDITS;
   const starter = await readPacks(assetPath('catalog'));
-  const packs = [...own, ...starter.filter(({ category }) => !own.some((pack) => pack.category === category))];
+  const isOwn = ({ category }: Pack): boolean => own.some((pack) => pack.category === category);
+  // No source has every sports card, and a show without the 1952 Mantle would be odd.
+  const gapFillers = starter.filter((pack) => isOwn(pack) && pack.category === 'sports');
+  const packs = [
+    ...own,
+    ...starter.filter((pack) => !isOwn(pack)),
+    ...gapFillers.map((pack) => ({ ...pack, fillsGaps: true })),
+  ];
 
   const data: CatalogData = { version: fingerprint(packs), shelves: [] };
   for (const category of categories) {

@@ -6,5 +6,6 @@ export { openCatalog, type Catalog, type CatalogOptions } from './catalog';
 export { cached, digest, type CacheSlot } from './diskCache';
 export { catalogLookups, shelve, type CatalogData, type CatalogLookups, type CatalogSet } from './lookups';
 export { failAt, parsePacks, readPacks } from './packs/packFiles';
-export type { PackLine } from './packs/packLine';
+export { readPackLine, type PackLine } from './packs/packLine';
 export { readCardWords, type CardWord } from './cardWords';
+export { JAPANESE_SET_NAMES, SET_ALIASES } from './setNames';

@@ -5,6 +5,8 @@ import { indexData, openIndex, type SearchIndex } from './searchIndex';
 import { FILLER_WORDS, LANGUAGE_WORDS, NICKNAMES } from './wording';
 
 const SAMPLE_ROWS = 200;
+/** Change this with the rules in traits.ts: they compare neighbouring printings, which a sample lacks. */
+const TRAIT_RULES = '1';
 
 /** Latin letters, punctuation and symbols: where the normalizer has rules of its own. */
 const ALPHABET = Array.from({ length: 0x2800 }, (_, code) => String.fromCharCode(code)).join('');
@@ -19,6 +21,6 @@ function indexOfSample(table: CardTable): string {
 
 /** The table's index, from disk while the table (the slot's `key`) and the rules of indexing are unchanged. */
 export async function loadIndex(table: CardTable, slot: CacheSlot): Promise<SearchIndex> {
-  const key = digest(slot.key, WORD_RULES, indexOfSample(table));
+  const key = digest(slot.key, WORD_RULES, TRAIT_RULES, indexOfSample(table));
   return openIndex(table, await cached({ ...slot, key }, () => indexData(table)));
 }

@@ -1,8 +1,9 @@
 import { splitAskedGrade, type Category } from '@card-show/core';
 
 import { readCardWords } from '../catalog';
+import type { Glossary, Meaning, Saying } from './glossary';
 import { readPhrase, type Term } from './terms';
-import { CATEGORY_WORDS, DESCRIBING_WORDS, FILLER_WORDS } from './wording';
+import { CATEGORY_WORDS, DESCRIBING_WORDS, FILLER_WORDS, NOT_CARDS, ROOKIE_WORDS } from './wording';
 
 export interface Token {
   text: string;
@@ -17,7 +18,19 @@ export interface Token {
 export interface Query {
   tokens: Token[];
   joined: Term[];
+  sayings: Saying[];
+  /** Nobody will pick from the results, so nothing is inferred: no initials, ends of words or traits. */
+  literal: boolean;
 }
+
+/** What a word that only describes a copy is worth to a printing without it. */
+const UNMET = 0.55;
+
+/** "asm300" is two words. */
+const partIssues = (text: string, glossary: Glossary): string =>
+  text.replace(/(?<!\S)[a-z]{2,4}(?=\d+(?!\S))/gi, (title) =>
+    glossary.sayingsIn([title.toLowerCase()]).length > 0 ? `${title} ` : title,
+  );
 
 function readChunks(search: string): { text: string; role: Token['role'] }[] {
   return readCardWords(splitAskedGrade(search).rest).flatMap(
@@ -41,17 +54,30 @@ function categoryWords(words: string[], category: Category): number[] {
   return [];
 }
 
-export function readQuery(text: string, category: Category): Query {
-  const chunks = readChunks(text);
+export function readQuery(text: string, category: Category, glossary: Glossary, { literal = false } = {}): Query {
+  const chunks = readChunks(category === 'comics' ? partIssues(text, glossary) : text);
   const { words, chunkOf, joined } = readPhrase(chunks.map((chunk) => chunk.text));
   const naming = categoryWords(words, category);
+  // In "chari zard", the second word is only the rest of the first.
+  const isSplitWord = ({ words: [word, ...more] }: Meaning): boolean =>
+    more.length === 0 && joined.some((run) => run.text === word);
+  const sayings = glossary.sayingsIn(words).filter(({ span, meanings }) => span > 1 || !meanings.some(isSplitWord));
+  const isOptional = (word: string, at: number): boolean =>
+    FILLER_WORDS.has(word) ||
+    (DESCRIBING_WORDS.has(word) && !(ROOKIE_WORDS.has(word) && NOT_CARDS.includes(category))) ||
+    (!literal && sayings.some(({ optional, start, span }) => optional && at >= start && at < start + span));
   const tokens = words.map((word, at): Token => {
     const role = chunks[chunkOf[at] as number]?.role ?? 'any';
     if (role === 'setSize') return { text: word, role, unmet: 0 };
     if (naming.includes(at)) return { text: word, role, unmet: 0.97 };
-    return { text: word, role, unmet: FILLER_WORDS.has(word) || DESCRIBING_WORDS.has(word) ? 0.55 : undefined };
+    return { text: word, role, unmet: isOptional(word, at) ? UNMET : undefined };
   });
-  return { tokens: tokens.some(isRequired) ? tokens : tokens.map(({ unmet, ...token }) => token), joined };
+  return {
+    tokens: tokens.some(isRequired) ? tokens : tokens.map(({ unmet, ...token }) => token),
+    joined,
+    sayings,
+    literal,
+  };
 }
 
 export const isRequired = ({ unmet }: Token): boolean => unmet === undefined;

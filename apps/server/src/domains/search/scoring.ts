@@ -1,13 +1,13 @@
-import { COLUMNS, type ColumnName } from '../catalog';
-import { hitSpan, hitStarts, hitSureness, type Hits } from './hits';
+import { hitSpan, hitStarts, hitSureness, isMistyped, USUALLY_MEANT, type Hits } from './hits';
 import type { Query, Token } from './query';
-import type { SearchIndex } from './searchIndex';
+import { codesOf, FIELDS, type Field, type SearchIndex } from './searchIndex';
 import { MAX_WORDS } from './terms';
 
 /** What a token is worth when it is found in each column. */
-const WORTH: Record<ColumnName, number> = {
+const WORTH: Record<Field, number> = {
   name: 1,
   nameEn: 0.99,
+  trait: 0.99,
   number: 0.96,
   setCode: 0.94,
   set: 0.92,
@@ -21,13 +21,19 @@ const WORTH: Record<ColumnName, number> = {
 const SECOND_CHOICE = 0.6;
 /** Many packs lack set sizes, so a printing without one beats a printing with another. */
 const UNKNOWN_SET_SIZE = 0.45;
+/** A year in a sports search is the card's own, and not one that a reprint has in its name. */
+const OWN_YEAR = { inFull: 0.25, twoDigits: 0.16 };
 
-const NAME = COLUMNS.indexOf('name');
-const NAME_EN = COLUMNS.indexOf('nameEn');
-const SET = COLUMNS.indexOf('set');
-const NUMBER = COLUMNS.indexOf('number');
-const SET_SIZE = COLUMNS.indexOf('setSize');
-const VARIANTS = COLUMNS.indexOf('variants');
+const NAME = FIELDS.indexOf('name');
+const NAME_EN = FIELDS.indexOf('nameEn');
+const SET = FIELDS.indexOf('set');
+const NUMBER = FIELDS.indexOf('number');
+const SET_CODE = FIELDS.indexOf('setCode');
+const RARITY = FIELDS.indexOf('rarity');
+const YEAR = FIELDS.indexOf('year');
+const TRAIT = FIELDS.indexOf('trait');
+const SET_SIZE = FIELDS.indexOf('setSize');
+const VARIANTS = FIELDS.indexOf('variants');
 
 export function countBits(mask: number): number {
   const pairs = mask - ((mask >>> 1) & 0x55555555);
@@ -35,7 +41,7 @@ export function countBits(mask: number): number {
   return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
-function worthOf({ role }: Token, column: ColumnName): number {
+function worthOf({ role }: Token, column: Field): number {
   if (role === column) return 1;
   return role === 'any' ? WORTH[column] : WORTH[column] * SECOND_CHOICE;
 }
@@ -51,20 +57,32 @@ export interface Scorer {
   /** For the row last given to `fit`: a bonus for a name, set or number typed in full, less the words not typed. */
   closeness(): number;
   /** For the same row: where a token was found, and how surely. */
-  placeOf(token: number): { column: ColumnName; sureness: number } | undefined;
+  placeOf(token: number): { column: Field; sureness: number } | undefined;
+  /** For the same row: whether a token fits it only as a typo. */
+  hasSlip(): boolean;
   /** For the same row: the share of a column's words that were typed. */
-  shareTyped(column: ColumnName): number;
+  shareTyped(column: Field): number;
 }
 
-export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { tokens }: Query, hits: Hits): Scorer {
-  const codes = COLUMNS.map((column) => table.columns[column].codes);
-  const firsts = COLUMNS.map((column) => firstEntry[column]);
-  const worths = new Float64Array(tokens.flatMap((token) => COLUMNS.map((column) => worthOf(token, column) / 100)));
-  const width = COLUMNS.length;
+export function scorerFor(index: SearchIndex, { tokens }: Query, hits: Hits): Scorer {
+  const { firstEntry, entryWords } = index;
+  const isSports = index.table.category === 'sports';
+  const codes = FIELDS.map((column) => codesOf(index, column));
+  const firsts = FIELDS.map((column) => firstEntry[column]);
+  const worths = new Float64Array(tokens.flatMap((token) => FIELDS.map((column) => worthOf(token, column) / 100)));
+  const width = FIELDS.length;
   const entries = new Uint32Array(width);
   const found = new Uint32Array(width);
   const claimed = new Uint32Array(width);
   const places = new Int8Array(tokens.length);
+
+  /** The set's words for tokens that a trait took. They help to complete its name: Rated Rookie. */
+  let alsoInSet = 0;
+
+  const hitAt = (column: number, token: number): number =>
+    hits.best[(entries[column] as number) * MAX_WORDS + token] as number;
+  const wordsInSet = (token: number): number =>
+    (found[SET] as number) & (1 << token) ? hitStarts(hitAt(SET, token)) : 0;
 
   function fitToken(token: number): number {
     let bestWorth = 0;
@@ -72,9 +90,9 @@ export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { toke
     let bestWords = 0;
     for (let column = 0; column < width; column++) {
       if (((found[column] as number) & (1 << token)) === 0) continue;
-      const hit = hits.best[(entries[column] as number) * MAX_WORDS + token] as number;
+      const hit = hitAt(column, token);
       const free = hitStarts(hit) & ~(claimed[column] as number);
-      const taken = free === 0 && hitSpan(hit) > 0 && column !== VARIANTS;
+      const taken = free === 0 && hitSpan(hit) > 0 && column !== VARIANTS && column !== TRAIT;
       const worth = hitSureness(hit) * (worths[token * width + column] as number) * (taken ? SECOND_CHOICE : 1);
       if (worth <= bestWorth) continue;
       bestWorth = worth;
@@ -86,6 +104,7 @@ export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { toke
     places[token] = bestWorth > 0 && bestWorth >= least ? bestColumn : -1;
     if (bestWorth < least) return least;
     (claimed[bestColumn] as number) |= bestWords;
+    if (bestColumn === TRAIT) alsoInSet |= wordsInSet(token);
     return bestWorth;
   }
 
@@ -93,6 +112,22 @@ export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { toke
     if (claimed[column] === 0) return 0;
     const left = countBits((entryWords[entries[column] as number] as number) & ~(claimed[column] as number));
     return left === 0 ? whole : -perWordLeft * Math.min(left, 6);
+  }
+
+  function nameBonus(): number {
+    const name = claimed[NAME] === 0 ? NAME_EN : NAME;
+    if (claimed[name] === 0) return 0;
+    const typed = closenessOf(name, 0.12, 0.03);
+    const usual = typed < 0 && (found[name] as number) & USUALLY_MEANT ? 0.16 : 0;
+    // Players go by their surnames.
+    const onlyFirstName = isSports && typed < 0 && claimed[name] === 1 ? -0.03 : 0;
+    return 0.15 + typed + usual + onlyFirstName;
+  }
+
+  function yearBonus(): number {
+    if (found[YEAR] === 0 || !isSports) return 0;
+    if (tokens.some(({ text }, at) => text.length === 4 && (found[YEAR] as number) & (1 << at))) return OWN_YEAR.inFull;
+    return claimed[YEAR] === 0 ? 0 : OWN_YEAR.twoDigits;
   }
 
   const entryAt = (column: number, row: number): number =>
@@ -109,25 +144,25 @@ export function scorerFor({ table, firstEntry, entryWords }: SearchIndex, { toke
         claimed[column] = 0;
       }
       let fit = 0;
+      alsoInSet = 0;
       for (let token = 0; token < tokens.length; token++) fit += fitToken(token);
+      if (claimed[SET] !== 0) (claimed[SET] as number) |= alsoInSet;
       return fit;
     },
     placeOf(token) {
       const at = places[token] as number;
-      const column = COLUMNS[at];
-      return (
-        column && { column, sureness: hitSureness(hits.best[(entries[at] as number) * MAX_WORDS + token] as number) }
-      );
+      const column = FIELDS[at];
+      return column && { column, sureness: hitSureness(hitAt(at, token)) };
     },
+    hasSlip: () => places.some((column, token) => column >= 0 && isMistyped(hitSureness(hitAt(column, token)))),
     shareTyped(column) {
-      const at = COLUMNS.indexOf(column);
+      const at = FIELDS.indexOf(column);
       const words = entryWords[entries[at] as number] as number;
       return words && countBits(words & (claimed[at] as number)) / countBits(words);
     },
     closeness() {
-      const name = claimed[NAME] === 0 ? NAME_EN : NAME;
-      const named = claimed[name] === 0 ? 0 : 0.15;
-      return named + closenessOf(name, 0.12, 0.03) + closenessOf(SET, 0.1, 0.015) + closenessOf(NUMBER, 0.1, 0.01);
+      const set = closenessOf(SET, 0.1, 0.015) + closenessOf(SET_CODE, 0.08, 0) + yearBonus();
+      return nameBonus() + set + closenessOf(NUMBER, 0.1, 0.01) + closenessOf(RARITY, 0, 0.004);
     },
   };
 }

@@ -1,9 +1,15 @@
-import { foldText } from '@card-show/core';
+import { foldText, type Category } from '@card-show/core';
 
-import { COLUMNS, columnValues, fillBuckets, type Buckets, type CardTable, type ColumnName } from '../catalog';
-import { isDigit, readPhrase, type Phrase, type Term } from './terms';
+import { COLUMNS, columnValues, fillBuckets, type Buckets, type CardTable } from '../catalog';
+import { endingsOf, initialsOf } from './shortForms';
+import { isDigit, readText, type Phrase, type Term } from './terms';
+import { traitCodes, TRAITS } from './traits';
 import { Vocabulary } from './vocabulary';
 import { FILLER_WORDS, LANGUAGE_WORDS, NICKNAMES } from './wording';
+
+/** A table's columns, and the one that search adds. */
+export const FIELDS = [...COLUMNS, 'trait'] as const;
+export type Field = (typeof FIELDS)[number];
 
 /**
  * An inverted index over a table's distinct values, which are far fewer than its rows.
@@ -11,7 +17,8 @@ import { FILLER_WORDS, LANGUAGE_WORDS, NICKNAMES } from './wording';
  */
 export interface SearchIndex {
   table: CardTable;
-  firstEntry: Record<ColumnName, number>;
+  traits: Uint32Array;
+  firstEntry: Record<Field, number>;
   /** For each entry, the positions of its words, less fillers, as a bit mask. Zero for a missing value. */
   entryWords: Uint32Array;
   vocabulary: Vocabulary;
@@ -19,19 +26,32 @@ export interface SearchIndex {
   postings: Buckets;
   /** For each row, a small score that orders the printings which fit a query equally well. */
   prior: Float32Array;
-  /** Where only some rows may be shown. */
+  /** In an index of vendors' stock: whether a row may be shown. */
   isStocked?(row: number): boolean;
 }
 
+export const codesOf = ({ table, traits }: SearchIndex, field: Field): Uint32Array =>
+  field === 'trait' ? traits : table.columns[field].codes;
+
+export function entriesOf({ table, firstEntry }: SearchIndex, field: Field): [from: number, to: number] {
+  const count = field === 'trait' ? TRAITS.length : table.columns[field].offsets.length - 1;
+  return [firstEntry[field], firstEntry[field] + count];
+}
+
+export const wordMask = (words: string[]): number =>
+  words.reduce((mask, word, at) => (FILLER_WORDS.has(word) ? mask : mask | (1 << at)), 0);
+
 // A posting is 21 bits of entry, 5 of first word, 5 of word count, and 1 that marks a nickname.
-const toPosting = (entry: number, { start, span }: Term, nickname: boolean): number =>
+export const toPosting = (entry: number, { start, span }: Omit<Term, 'text'>, nickname: boolean): number =>
   ((entry << 11) | (start << 6) | (span << 1) | Number(nickname)) >>> 0;
 export const postingEntry = (posting: number): number => posting >>> 11;
 export const postingStart = (posting: number): number => (posting >>> 6) & 31;
 export const postingSpan = (posting: number): number => (posting >>> 1) & 31;
 export const isNickname = (posting: number): boolean => (posting & 1) === 1;
 
-const read = (text: string): Phrase => readPhrase(text.split(/\s+/));
+export const postingsOf = ({ postings: { starts, items } }: SearchIndex, term: number): Uint32Array =>
+  items.subarray(starts[term], starts[term + 1]);
+
 const eachWord = ({ words }: Phrase): Term[] => words.map((text, start) => ({ text, start, span: 1 }));
 const loose = (words: Iterable<string>): Term[] => [...words].map((text) => ({ text, start: 0, span: 1 }));
 
@@ -41,7 +61,7 @@ function initials({ words }: Phrase, fewestWords: number): Term[] {
 }
 
 /** The terms that find a value, and the nicknames that find it less surely. */
-function termsOf(column: ColumnName, phrase: Phrase): [terms: Term[], nicknames: Term[]] {
+function termsOf(column: Field, phrase: Phrase): [terms: Term[], nicknames: Term[]] {
   const words = eachWord(phrase);
   const terms = [...words, ...phrase.joined];
   const nicknames: Term[] = [];
@@ -50,10 +70,11 @@ function termsOf(column: ColumnName, phrase: Phrase): [terms: Term[], nicknames:
     if (text) nicknames.push({ ...term, text });
   }
   switch (column) {
+    case 'trait':
     case 'variants':
       return [loose(new Set(phrase.words)), loose(nicknames.map(({ text }) => text))];
     case 'language':
-      return [loose(phrase.words.flatMap((code) => read(LANGUAGE_WORDS.get(code) ?? code).words)), []];
+      return [loose(phrase.words.flatMap((code) => readText(LANGUAGE_WORDS.get(code) ?? code).words)), []];
     case 'year':
       return [words, loose(phrase.words.map((year) => String(Number(year.slice(-2)))))];
     case 'setCode':
@@ -74,41 +95,62 @@ function termsOf(column: ColumnName, phrase: Phrase): [terms: Term[], nicknames:
   }
 }
 
+const TITLED: Category[] = ['comics', 'video-games'];
+
+function shortFormsOf(category: Category, field: Field, text: string, phrase: Phrase): Term[] {
+  if (field === 'set') return category === 'comics' ? [] : initialsOf(text, phrase, false);
+  if (field !== 'name' && field !== 'nameEn') return [];
+  return [...initialsOf(text, phrase, TITLED.includes(category)), ...endingsOf(phrase)];
+}
+
 function phraseOf(value: string | number | string[]): Phrase {
-  if (!Array.isArray(value)) return read(String(value));
+  if (!Array.isArray(value)) return readText(String(value));
   return { words: foldText(value.join(' ')).match(/\S+/g) ?? [], chunkOf: [], joined: [] };
 }
 
-/** Much-printed names first, then English, rookie cards, and the original printing. */
+const INSERT = / - (?!.*\b(?:series(?: \w+)?|base set)$)/i;
+
+/** Much-printed names first, then English, rookie cards, base sets, the original printing and its usual rarity. */
 function priors(table: CardTable): Float32Array {
-  const { name, language, rarity, year, number, setCode } = table.columns;
-  const printings = new Uint32Array(name.offsets.length);
-  for (const code of name.codes) (printings[code] as number)++;
+  const { name, language, rarity, year, number, set, setCode } = table.columns;
+  const [printings, ofRarity] = [name, rarity].map(({ codes, offsets }) => {
+    const counts = new Uint32Array(offsets.length);
+    for (const code of codes) (counts[code] as number)++;
+    return counts;
+  }) as [Uint32Array, Uint32Array];
   const english = columnValues(table, 'language').indexOf('en');
   const rookie = columnValues(table, 'rarity').indexOf('Rookie Card');
   const years = columnValues(table, 'year');
   // A reprint keeps its first number, so OP01-120 is an original only in OP-01.
   const codes = columnValues(table, 'setCode').map((code) => code?.replace('-', ''));
   const prefixes = columnValues(table, 'number').map((text) => text?.split('-')[0] ?? null);
+  const inserts = columnValues(table, 'set').map((text) => table.category === 'sports' && INSERT.test(text ?? ''));
   return new Float32Array(table.size).map(
     (_, row) =>
       0.012 * Math.log2(printings[name.codes[row] as number] as number) +
       (language.codes[row] === english ? 0.03 : 0) +
       (rarity.codes[row] === rookie ? 0.01 : 0) +
+      (inserts[set.codes[row] as number] ? -0.008 : 0) +
+      // Figures take their names from players and characters, whose cards are wanted more often.
+      (table.category === 'funko' ? -0.05 : 0) +
       (prefixes[number.codes[row] as number] === codes[setCode.codes[row] as number] ? 0.005 : 0) +
-      0.00002 * (2100 - (years[year.codes[row] as number] ?? 2100)),
+      0.00002 * (2100 - (years[year.codes[row] as number] ?? 2100)) +
+      0.000001 * Math.log2(ofRarity[rarity.codes[row] as number] as number),
   );
 }
 
 /** An index as plain data, which can be stored. */
-export type IndexData = Pick<SearchIndex, 'firstEntry' | 'entryWords' | 'postings' | 'prior'> & { terms: string[] };
+export type IndexData = Pick<SearchIndex, 'traits' | 'firstEntry' | 'entryWords' | 'postings' | 'prior'> & {
+  terms: string[];
+};
 
-export function openIndex(table: CardTable, { terms, ...data } = indexData(table)): SearchIndex {
+export function openIndex(table: CardTable, { terms, ...data }: IndexData): SearchIndex {
   return { ...data, table, vocabulary: new Vocabulary(terms) };
 }
 
-export function indexData(table: CardTable): IndexData {
-  const firstEntry = {} as Record<ColumnName, number>;
+/** Stock is indexed as its vendors wrote it: it has no short forms, and repeating a name does not raise it. */
+export function indexData(table: CardTable, { isStock = false } = {}): IndexData {
+  const firstEntry = {} as Record<Field, number>;
   const entryWords: number[] = [];
   const termIds = new Map<string, number>();
   const homes: number[] = [];
@@ -120,14 +162,17 @@ export function indexData(table: CardTable): IndexData {
     postings.push(toPosting(entryWords.length, term, nickname));
   };
 
-  for (const column of COLUMNS) {
+  for (const column of FIELDS) {
     firstEntry[column] = entryWords.length;
-    for (const value of columnValues(table, column)) {
+    for (const value of column === 'trait' ? TRAITS : columnValues(table, column)) {
       const phrase = phraseOf(value ?? '');
       const [terms, nicknames] = termsOf(column, phrase);
       for (const term of terms) post(term, false);
       for (const term of nicknames) post(term, true);
-      entryWords.push(phrase.words.reduce((mask, word, at) => (FILLER_WORDS.has(word) ? mask : mask | (1 << at)), 0));
+      if (!isStock && typeof value === 'string') {
+        for (const term of shortFormsOf(table.category, column, value, phrase)) post(term, false);
+      }
+      entryWords.push(wordMask(phrase.words));
     }
   }
 
@@ -135,6 +180,7 @@ export function indexData(table: CardTable): IndexData {
   const places = new Uint32Array(sorted.length);
   sorted.forEach((text, place) => (places[termIds.get(text) as number] = place));
   return {
+    traits: traitCodes(table),
     firstEntry,
     entryWords: new Uint32Array(entryWords),
     terms: sorted,
@@ -143,6 +189,6 @@ export function indexData(table: CardTable): IndexData {
       homes.map((id) => places[id] as number),
       postings,
     ),
-    prior: priors(table),
+    prior: isStock ? new Float32Array(table.size) : priors(table),
   };
 }

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 import type { UnlistedCard } from '../inventory';
 import type { CacheSlot, CardTable } from '../catalog';
+import { glossariesOf, type GlossaryEntry } from './glossary';
 import { identify, type CardLookup, type IdentifiedCard } from './identify';
 import { loadIndex } from './indexCache';
 import { rank } from './rank';
@@ -18,6 +19,12 @@ export class Searcher {
     updateAgeOnGet: true,
     ttlAutopurge: true,
   });
+
+  private glossaries = glossariesOf([]);
+
+  learn(entries: GlossaryEntry[]): void {
+    this.glossaries = glossariesOf(entries);
+  }
 
   async addTable(table: CardTable, cache: CacheSlot): Promise<void> {
     this.catalogue.set(table.category, await loadIndex(table, cache));
@@ -43,13 +50,13 @@ export class Searcher {
   }
 
   identify(lookup: CardLookup): IdentifiedCard | null {
-    return identify(this.indexesOf(lookup.category), lookup);
+    return identify(this.indexesOf(lookup.category), this.glossaries, lookup);
   }
 
   search({ showId, category, q, page }: CardSearch): CardPage {
     const stock = showId ? this.shows.get(showId) : undefined;
     const indexes = [...this.indexesOf(category), ...(stock?.indexes(category) ?? [])];
-    const { cards, more, approximate } = rank(indexes, q, page);
+    const { cards, more, approximate } = rank(indexes, this.glossaries, q, page);
     // A stocked card with no category takes the one searched, or that of the catalogue's best result.
     const assumed = category ?? cards.find(({ id }) => !stock?.card(id))?.category ?? categories[0];
     const shown = cards.map((card) => stock?.card(stock.shownId(card.id), assumed) ?? card);

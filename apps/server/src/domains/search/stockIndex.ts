@@ -2,7 +2,7 @@ import { cardKey, categories, nameKey, type Category, type FoundCard } from '@ca
 
 import type { UnlistedCard } from '../inventory';
 import { derivedId, tableBuilder } from '../catalog';
-import { openIndex, type SearchIndex } from './searchIndex';
+import { indexData, openIndex, type SearchIndex } from './searchIndex';
 
 interface StockedCard extends Omit<UnlistedCard, 'shownAs'> {
   id: string;
@@ -33,7 +33,8 @@ function segmentOf(cards: StockedCard[]): Segment {
   const builder = tableBuilder(cards[0]?.category ?? categories[0]);
   for (const stocked of cards) builder.add(asCard(stocked, categories[0]));
   const isStocked = (row: number): boolean => (cards[row] as StockedCard).holders > 0;
-  return { cards, index: { ...openIndex(builder.finish()), isStocked } };
+  const table = builder.finish();
+  return { cards, index: { ...openIndex(table, indexData(table, { isStock: true })), isStocked } };
 }
 
 /** Adds a segment, taking in the last ones while they are about its size, which keeps their number logarithmic. */

@@ -55,3 +55,5 @@ export function readPhrase(chunks: string[]): Phrase {
   });
   return { words: raw.map(dropZeros), chunkOf, joined };
 }
+
+export const readText = (text: string): Phrase => readPhrase(text.split(/\s+/));

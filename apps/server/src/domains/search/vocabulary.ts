@@ -46,6 +46,11 @@ export class Vocabulary {
     return [low, this.terms[low]?.startsWith(prefix) ? this.pastPrefix(low, prefix.length) : low];
   }
 
+  idOf(text: string): number | undefined {
+    const [id] = this.startingWith(text);
+    return this.terms[id] === text ? id : undefined;
+  }
+
   /** The Chinese, Japanese and Korean terms that have `text` anywhere inside. */
   containing(text: string): number[] {
     return this.unspaced.filter((id) => (this.terms[id] as string).includes(text));

@@ -10,6 +10,10 @@ export const DESCRIBING_WORDS = new Set(
   ),
 );
 
+/** They describe a card, so a figure, a comic or a game must have them in its name. */
+export const ROOKIE_WORDS = new Set(['rookie', 'rc']);
+export const NOT_CARDS: Category[] = ['funko', 'comics', 'video-games'];
+
 export const CATEGORY_WORDS: Record<Category, string[]> = {
   pokemon: ['pokemon', 'pkmn', 'ポケモン', '宝可梦', '寶可夢'],
   'one-piece': ['one piece', 'onepiece', 'optcg'],
@@ -31,23 +35,17 @@ export const LANGUAGE_WORDS = new Map([
   ['tw', 'tw chinese traditional taiwan 中文 繁中'],
 ]);
 
-// V and X are left out: alone, they are Pokémon's letters more often than numbers.
-const NUMERALS = { ii: 2, iii: 3, iv: 4, vi: 6, vii: 7, viii: 8, ix: 9, xi: 11, xii: 12, xiii: 13, xiv: 14, xv: 15 };
+export const NUMERALS = new Map(
+  'ii iii iv v vi vii viii ix x xi xii xiii xiv xv'.split(' ').map((numeral, at) => [numeral, at + 2]),
+);
 
-/** Other ways to type one word, or two that were run together. */
+/** Other spellings of one word, or of two that were run together. */
 export const NICKNAMES = new Map<string, string>([
-  ...Object.entries(NUMERALS).map(([numeral, value]): [string, string] => [numeral, String(value)]),
+  // Alone, V and X are Pokémon's letters more often than numbers.
+  ...[...NUMERALS].flatMap(([numeral, value]): [string, string][] => (numeral[1] ? [[numeral, String(value)]] : [])),
   ['nidoranf', 'female'],
   ['nidoranm', 'male'],
   ['1st', 'first'],
   ['bros', 'brothers'],
   ['alternate', 'alt'],
-  ['upperdeck', 'ud'],
-  ['supernintendo', 'snes'],
-  ['nintendo64', 'n64'],
-  ['gamecube', 'gcn'],
-  ['playstation', 'ps1'],
-  ['playstation2', 'ps2'],
-  ['playstation3', 'ps3'],
-  ['playstationportable', 'psp'],
 ]);

@@ -17,10 +17,9 @@ import { Quota } from '../../lib/quota';
 import { Refusal } from '../../lib/refusal';
 import { problemAsValue } from '../../lib/sheets/problem';
 import { startThread } from '../../lib/threads';
-import type { IdentifiedCard } from '../search';
 import type { decodeList } from './reading/decodeList';
 import type { Entry } from './reading/entry';
-import { findCards } from './reading/findCards';
+import { findCards, type WantedCard } from './reading/findCards';
 import { MAX_LINE_LENGTH, readLines } from './reading/lines';
 import { readTable } from './reading/table';
 
@@ -32,8 +31,9 @@ const readings = oncePer<Context, Quota>(() => new Quota(LISTS_AT_ONCE));
 
 const shown = (text: string): string => toOneLine(text.slice(0, MAX_LINE_LENGTH));
 
-function asLine(entry: Entry, found: IdentifiedCard | null): WantLine {
-  const { words = '', asSearch = words, finish = '', qty = 1, maxPrice = null } = entry;
+function asLine(entry: Entry, found: WantedCard | null): WantLine {
+  const { words = '', asSearch = words, finish = '', maxPrice = null } = entry;
+  const qty = found?.uncounted ? 1 : (entry.qty ?? 1);
   const problem = qty > MAX_ASKED_QTY ? `You can ask for up to ${MAX_ASKED_QTY} copies` : entry.problem;
   const card = found && !problem ? found.card : null;
   const typed = card && askedTerms(`${asSearch} ${finish}`, card);

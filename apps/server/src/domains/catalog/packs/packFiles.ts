@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
-import { categories, categorySchema, type Category } from '@card-show/core';
+import { categories, categorySchema, foldText, numberKey, type Category, type FoundCard } from '@card-show/core';
 
 import { SetupError } from '../../../lib/refusal';
 import { tableBuilder, type CardTable } from '../cardTable';
@@ -12,6 +12,8 @@ export interface Pack {
   category: Category;
   path: string;
   bytes: Buffer;
+  /** Its sports cards are left out where an earlier pack has them, under whatever name for the set. */
+  fillsGaps?: boolean;
 }
 
 /** A fault in the operator's files. The message says where and why. */
@@ -54,12 +56,20 @@ function linesOf({ path, bytes }: Pack): string[] {
   }
 }
 
+const sportsCardKey = ({ name, set, year, number }: FoundCard): string =>
+  [/\d{4}/.exec(set ?? '')?.[0] ?? year, numberKey(number), foldText(name).split(' ', 2)].join();
+
 export function parsePacks(category: Category, packs: Pack[]): CardTable {
   const builder = tableBuilder(category);
+  const listed = packs.some(({ fillsGaps }) => fillsGaps) ? new Set<string>() : undefined;
   for (const pack of packs) {
     linesOf(pack).forEach((line, index) => {
       try {
-        if (line.trim()) builder.add(readPackLine(category, line));
+        if (!line.trim()) return;
+        const card = readPackLine(category, line);
+        if (pack.fillsGaps && listed?.has(sportsCardKey(card))) return;
+        listed?.add(sportsCardKey(card));
+        builder.add(card);
       } catch (cause) {
         throw new PackError(`${pack.path}, line ${index + 1}`, cause);
       }

@@ -1,12 +1,11 @@
 import { categories, foldText, nameKey, numberKey, type Category } from '@card-show/core';
 
-import type { CatalogLookups, CatalogSet } from '../../catalog';
+import { JAPANESE_SET_NAMES, SET_ALIASES, type CatalogLookups, type CatalogSet } from '../../catalog';
 import { oncePer } from '../../../lib/oncePer';
 import type { Listing } from '../listing';
 import { languageIn } from './languages';
 import { memo } from './memo';
 import { dropTags } from './names';
-import { JAPANESE_SET_NAMES, SET_ALIASES } from './setAliases';
 
 /** The catalogue sets that a seller's words name outright, and those that they may be short for. */
 export interface ResolvedSets {

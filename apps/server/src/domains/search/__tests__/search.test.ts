@@ -8,6 +8,8 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { assetPath } from '../../../lib/assets';
 import { parsePacks, readPacks } from '../../catalog/packs/packFiles';
+import { glossariesOf } from '../glossary';
+import { readGlossaries } from '../glossaryFiles';
 import { rank } from '../rank';
 import { Searcher } from '../searcher';
 import { StockIndex } from '../stockIndex';
@@ -27,6 +29,7 @@ beforeAll(async () => {
       await each.addTable(parsePacks(pack.category, [pack]), { folder, name: pack.category, key: '' });
     }
   }
+  searcher.learn(await readGlossaries());
   await rm(folder, { recursive: true });
 });
 
@@ -158,11 +161,39 @@ test("a show's stock stays right through many arrivals and departures", () => {
   expect(titles('agumon')).toEqual([]);
 });
 
+describe("one vendor's 20,000 made-up rows", () => {
+  const BAIT = ['Charizard', 'Charzard', 'Charizard Base Set 4 Holo Alt Art NM', 'Black Lotus'];
+  const isMadeUp = ({ set }) => set.startsWith('Visit table');
+  beforeAll(() => {
+    const rows = Array.from({ length: 20_000 }, (_, n) => ({ ...card(BAIT[n % 4]), set: `Visit table ${n}` }));
+    searcher.keepStock('flooded', ['rows']);
+    searcher.addStock('flooded', new Map([['rows', rows]]));
+  });
+
+  test.each(['charizard', 'zard', 'black lotus', 'charizard base set 4 holo alt art nm'])(
+    'come after the catalogue: %s',
+    (q) => {
+      const listed = search(q).cards;
+      const { cards } = search(q, undefined, 1, 'flooded');
+      expect(cards.slice(0, Math.min(4, listed.length))).toEqual(listed.slice(0, 4));
+      expect(cards.filter((one) => !isMadeUp(one))).toEqual(listed);
+      expect(cards.some(isMadeUp)).toBe(true);
+    },
+  );
+
+  test('hide no catalogue card behind a typo that they copy', () => {
+    expect(search('charzard', 'pokemon', 1, 'flooded').cards.filter((one) => !isMadeUp(one))).toEqual(
+      search('charzard', 'pokemon').cards,
+    );
+  });
+});
+
 test('a full shelf takes no more cards, and makes room when their vendors have gone', () => {
   const shelf = new StockIndex(3);
   const stock = (id: string, ...names: string[]) =>
     shelf.add(new Map([[id, names.map((name) => card(`${name} Egg`))]]));
-  const offered = () => rank(shelf.indexes('mtg'), 'egg', 1).cards.map(({ name }) => name.split(' ')[0]);
+  const offered = () =>
+    rank(shelf.indexes('mtg'), glossariesOf([]), 'egg', 1).cards.map(({ name }) => name.split(' ')[0]);
   stock('a', 'Red');
   stock('b', 'Red', 'Blue', 'Green', 'Gold');
   expect(offered()).toEqual(['Red', 'Blue', 'Green']);

@@ -45,6 +45,8 @@ test.each([
   ['pikachu japanese psa 10', '1 ピカチュウ|pokemon|PSA 10'],
   ['1989 upper deck griffey psa 8 or better', '1 Ken Griffey Jr.|1989 Upper Deck Baseball - Low Series 1|8+'],
   ['Ken Griffey', '1 Ken Griffey|sports'],
+  ['168 llanowar elves dom', '1 Llanowar Elves|DOM 168'],
+  ['89 upper deck griffey', '1 Ken Griffey Jr.|1989 Upper Deck Baseball - Low Series 1'],
 ])('reads %j', async (line, meant) => expect(await read(line)).toEqual([meant]));
 
 test.each([

@@ -5,6 +5,8 @@ import type { Entry } from './entry';
 const BULLET = /^(?:SB: ?|[-–*•☐□▪] ?(?:\[ ?\] )?|\[ ?\] |\d{1,3}[.)] )/;
 /** "4 Name", "4x Name" and "4xOP17-023", but not "1989 Topps" or "025 Pikachu", nor the X of "1 X-Men". */
 const COUNT_FIRST = /^(?:(0|[1-9]\d{0,2})(?: ?[x×] |X |[x×](?=[A-Z])|[,;](?!\d{3}) ?| (?:- )?)|[x×](\d{1,3}) )(?=\S)/;
+/** More than a deck holds of one card, and with no x. */
+const DOUBTFUL_COUNT = /^(?:[5-9]|\d{2,3}) $/;
 const COUNT_LAST = /(?:,? \(?[x×] ?(\d{1,3})\)?| \(?(\d{1,3})[x×]\)?|[,;](\d{1,2}))$/;
 /** Moxfield's #tags, Archidekt's ^labels^ and [categories], Deckstats' comments, and the star that marks a favourite. */
 const REMARKS =
@@ -49,6 +51,7 @@ export function readCardLine(text: string): Entry {
     text,
     qty: count ? Number(digits.find(Boolean)) : undefined,
     ...(printing ? { ...printing, asSearch: line } : { words: line }),
+    withCount: DOUBTFUL_COUNT.test(count) ? count + line : undefined,
     finish: finishes.map(([, finish]) => finish).join(' '),
     terms: Object.assign({}, ...written.map(readWrittenTerm)),
   };

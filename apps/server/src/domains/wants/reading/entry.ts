@@ -15,6 +15,8 @@ export interface Entry {
   number?: string;
   /** The whole line as a search, in case what was taken for a set is none. */
   asSearch?: string;
+  /** The whole line as a search, in case what was taken for a count is the card's number or year. */
+  withCount?: string;
   category?: Category;
   /** Words about the copy, such as "foil". */
   finish?: string;

@@ -1,4 +1,4 @@
-import { categories, type Category } from '@card-show/core';
+import { categories, MAX_ASKED_QTY, type Category } from '@card-show/core';
 
 import type { Context } from '../../../context/context';
 import { groupBy } from '../../../lib/lists';
@@ -8,6 +8,9 @@ import { MAX_LINE_LENGTH } from './lines';
 import { setsNamed } from './sets';
 
 type Reader = Pick<Context, 'catalog' | 'searcher'>;
+
+/** `uncounted`: the line's first number turned out to be the card's own. */
+export type WantedCard = IdentifiedCard & { uncounted?: boolean };
 
 const SET_CODE = /^[a-z\d]{2,6}$/i;
 const BASIC_ENERGY = /^(?:basic )?(?=(?:grass|fire|water|lightning|psychic|fighting|darkness|metal|fairy) energy$)/i;
@@ -42,14 +45,17 @@ function* lookupsFor({ catalog }: Reader, entry: Entry, game: Category | null | 
   for (const q of spellings) yield* [...(inSet ? [{ ...inSet, q }] : []), { category, q }];
 }
 
-async function findCard(reader: Reader, entry: Entry, game?: Category | null): Promise<IdentifiedCard | null> {
-  const { words = '', set = '', number = '' } = entry;
+async function findCard(reader: Reader, entry: Entry, game?: Category | null): Promise<WantedCard | null> {
+  const { words = '', set = '', number = '', qty = 1, withCount, category = game } = entry;
   if (entry.problem || !(words || number) || (words + set + number).length > MAX_LINE_LENGTH) return null;
-  for (const lookup of lookupsFor(reader, entry, entry.category ?? game)) {
-    const found = await reader.searcher.identify(lookup);
-    if (found) return found;
+  let found: IdentifiedCard | null = null;
+  for (const lookup of lookupsFor(reader, entry, category)) {
+    found = await reader.searcher.identify(lookup);
+    if (found) break;
   }
-  return null;
+  if (!withCount || (found && qty <= MAX_ASKED_QTY)) return found;
+  const numbered = await reader.searcher.identify({ q: withCount, category, inNamedSet: true });
+  return numbered ? { ...numbered, uncounted: true } : found;
 }
 
 /** The game that more than half of the cards are from, with its share of them. */
@@ -69,8 +75,8 @@ export async function findCards(
   reader: Reader,
   entries: Entry[],
   category?: Category | null,
-): Promise<(IdentifiedCard | null)[]> {
-  const found: (IdentifiedCard | null)[] = [];
+): Promise<(WantedCard | null)[]> {
+  const found: (WantedCard | null)[] = [];
   for (const entry of entries) found.push(await findCard(reader, entry, category));
 
   // Games share names, such as Forest, so the rest of the list says which is meant.
