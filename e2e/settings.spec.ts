@@ -11,7 +11,7 @@ test('Settings changes the name, explains permissions, shows the disclaimer and 
   const app = await openApp(person, { path: 'settings' });
   await expect(app.getByTestId('xp-summary')).toContainText('Rookie');
   await expect(app.getByTestId('permission-location')).toContainText(/Blocked.*To enable it/);
-  await expect(app.getByTestId('permission-notifications')).toContainText(/To enable them|Turn on notifications/);
+  await expect(app.getByTestId('permission-notifications')).toContainText('Not available');
   await expect(app.getByRole('button', { name: 'Platform admin' })).toBeHidden();
   await expectAccessible(app);
 

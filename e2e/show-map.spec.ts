@@ -1,7 +1,7 @@
 import { binderRoutes, buylistRoutes } from '@card-show/core';
 import type { Locator } from '@playwright/test';
 
-import { expect, expectAccessible, test, type AppPage, type TestServer } from './support';
+import { expect, expectAccessible, storedOn, test, type AppPage, type TestServer } from './support';
 import { hallOf, pinch, placeTables, planOf, touch, uploadPlan } from './support/floor';
 
 async function middleOf(part: Locator) {
@@ -125,13 +125,6 @@ test('the map and its picture open offline after a restart, though never opened 
   await app.getByRole('tab', { name: 'Vendors' }).click();
   await expect(app.getByRole('button', { name: /^Slab Café/ })).toBeVisible();
 });
-
-/** Everything that the app has written to the device so far. */
-const storedOn = (app: AppPage) =>
-  app
-    .context()
-    .storageState({ indexedDB: true })
-    .then((state) => JSON.stringify(state));
 
 test('with no plan, or no table, Navigate says what it knows', async ({ server, openApp }) => {
   const show = await server.show();

@@ -1,6 +1,6 @@
 import { autoAnswerRoutes, dealRoutes, inventoryRoutes, walkRoutes, wantRoutes } from '@card-show/core';
 
-import { expect, expectAccessible, test, VENUE, type AppPage, type TestServer } from './support';
+import { expect, expectAccessible, test, untilInstalled, VENUE, type AppPage, type TestServer } from './support';
 import { hallOf, placeTables, uploadPlan } from './support/floor';
 
 const LIST = 'Base Set: 2 4 10 15\n2 Pikachu Base Set 58\nAlakazam Base Set 1\nRaichu Base Set 14';
@@ -43,7 +43,7 @@ test('three taps lead from the join banner to a route of three stops, one of the
   openApp,
 }) => {
   const { sam, visits } = await furnish(server);
-  const app = await openApp(sam, { position: VENUE });
+  const app = await openApp(sam, { position: VENUE, installs: true });
   await app.evaluate('window.taps = 0; addEventListener("pointerdown", () => (window.taps += 1), true)');
 
   await app.getByTestId('join-banner').click();
@@ -63,6 +63,7 @@ test('three taps lead from the join banner to a route of three stops, one of the
   expect(await visits()).toEqual([1, 0, 0]);
   await expectAccessible(app);
 
+  await untilInstalled(app);
   app.network.cut();
   await button(app, 'Got them').click();
   await expect(heading(app, 'Next: table B5, 2 cards')).toBeVisible();

@@ -64,11 +64,19 @@ function watchForFaults(page: Page, origins: string[], faults: string[]): void {
   });
 }
 
-async function denyLocation(session: CDPSession, origin: string): Promise<void> {
+async function setPermission(session: CDPSession, origin: string, name: string, setting: 'granted' | 'denied') {
   const { browserContextId } = (await session.send('Target.getTargetInfo')).targetInfo;
-  const permission = { name: 'geolocation' };
-  await session.send('Browser.setPermission', { permission, setting: 'denied', origin, browserContextId });
+  await session.send('Browser.setPermission', { permission: { name }, setting, origin, browserContextId });
 }
+
+export const untilInstalled = (app: AppPage) => app.waitForFunction(() => !!navigator.serviceWorker.controller);
+
+/** Everything that the app has written to the device so far. */
+export const storedOn = (app: AppPage) =>
+  app
+    .context()
+    .storageState({ indexedDB: true })
+    .then((state) => JSON.stringify(state));
 
 export const test = base.extend<Fixtures, WorkerFixtures>({
   webDir: [WEB_DIR, { scope: 'worker' }],
@@ -112,7 +120,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
       const session = await context.newCDPSession(page);
       await Promise.all([applySafeAreas(page, session), aimBeforeClicks(page)]);
       watchForFaults(page, [network.url, server.url], faults);
-      if (!position) await denyLocation(session, network.url);
+      if (!position) await setPermission(session, network.url, 'geolocation', 'denied');
+      await setPermission(session, network.url, 'screen-wake-lock', 'granted');
 
       const app: AppPage = Object.assign(page, {
         network,

@@ -109,7 +109,9 @@ export const locate =
     if (permission === 'granted' && precise) await locator.askForPrecise?.();
     dispatch(permissionsChecked({ location: permission }));
     dispatch(locateStarted());
-    const result = permission === 'granted' ? await withinDeadline(locator.position({ ask })) : { status: permission };
+    const status = permission === 'unasked' ? 'unasked' : 'denied';
+    const result: LocateResult =
+      permission === 'granted' ? await withinDeadline(locator.position({ ask })) : { status };
     dispatch(locateEnded(result));
     return result;
   };

@@ -31,6 +31,7 @@ export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
   alerts: { in: 'small' },
   arrivals: { in: 'small', migrations: { 2: renameArrivalTimes } },
   autoAnswer: { in: 'small', except: ['offered'] },
+  drafts: { in: 'small', except: ['prices', 'itemIds', 'answering'] },
   inbox: { in: 'large', except: ['problem'] },
   inventory: { in: 'small', except: ['wanted', 'problem', 'importing'], migrations: { 2: inventoryAsOneList } },
   incoming: {
@@ -39,6 +40,7 @@ export const persistedSlices: { [Name in keyof RootState]?: Persistence } = {
     migrations: { 2: addPeopleToReputations },
   },
   keptPlan: { in: 'large' },
+  messageDrafts: { in: 'small' },
   offlineCopies: { in: 'large', migrations: { 2: addPeopleToReputations } },
   pingPreferences: { in: 'small' },
   searchHistory: { in: 'small' },

@@ -8,6 +8,7 @@ import { countAnonymousRequest, countRequest, LIMITS } from '../lib/limits';
 import { Refusal } from '../lib/refusal';
 import { addEndpoint } from './api';
 import { dropStalledBodies, limitBodiesInMemory } from './bodies';
+import { keepAccountsOutOfCaches } from './browserCache';
 import { refusalFor, refuseUnreadable } from './errors';
 import { gzipReplies } from './gzip';
 import { serveOpenApi } from './openapi';
@@ -57,6 +58,7 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
     contentSecurityPolicy: {
       directives: {
         'img-src': ["'self'", 'data:', 'blob:'],
+        'media-src': ['blob:'],
         'font-src': ["'self'"],
         'style-src': ["'self'", "'unsafe-inline'"],
         'upgrade-insecure-requests': null,
@@ -64,6 +66,7 @@ export async function buildHttp(ctx: Context, { webDir, trustProxy }: HttpOption
     },
   });
   app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
+  keepAccountsOutOfCaches(app);
 
   app.decorateRequest('actor', null);
   app.addHook('onRequest', async (request) => {

@@ -21,8 +21,13 @@ export function createSocketConnection(url: string): Connection {
   let socket: Socket | undefined;
   let retry: Timer | undefined;
 
-  const connect = (auth: object): Socket =>
-    io(url, { ...BACK_OFF, auth, transports: ['websocket'], timeout: CONNECT_TIMEOUT_MS, forceNew: true });
+  function connect(auth: object): Socket {
+    const made = io(url, { ...BACK_OFF, auth, transports: ['websocket'], timeout: CONNECT_TIMEOUT_MS, forceNew: true });
+    // Engine.IO leaves an unanswered handshake open, and a browser holds back every later attempt behind it.
+    const closeAttempt = (): unknown => made.io.engine.id || made.io.engine.transport.close();
+    made.io.on('error', closeAttempt).on('close', closeAttempt);
+    return made;
+  }
 
   function close(): void {
     clearTimeout(retry);

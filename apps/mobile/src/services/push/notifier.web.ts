@@ -1,5 +1,5 @@
-import chimeUrl from '../../../assets/chime.wav';
 import type { Permission } from '../permission';
+import { prepareChime } from './chime';
 import type { NoticeResponse, Notifier, Tray } from './types';
 
 const PERMISSIONS: Record<NotificationPermission, Permission> = {
@@ -8,52 +8,44 @@ const PERMISSIONS: Record<NotificationPermission, Permission> = {
   default: 'unasked',
 };
 
-/** Phones' browsers show notifications only from a service worker, which this app doesn't have. */
-const supported = 'Notification' in window && !/Android/.test(navigator.userAgent);
+/** Phones show notifications only through a service worker. An iPhone has none outside a Home Screen app. */
+const supported = 'Notification' in window && 'serviceWorker' in navigator;
 
 export const notifier: Notifier = {
-  permission: async () => (supported ? PERMISSIONS[Notification.permission] : 'denied'),
-  ask: async () => (supported ? PERMISSIONS[await Notification.requestPermission()] : 'denied'),
+  permission: async () => (supported ? PERMISSIONS[Notification.permission] : 'unavailable'),
+  ask: async () => (supported ? PERMISSIONS[await Notification.requestPermission()] : 'unavailable'),
 };
 
-const showing = new Map<string, Notification>();
-let respond: ((response: NoticeResponse) => void) | undefined;
-let chime: HTMLAudioElement | undefined;
+const allowedWorker = async (): Promise<ServiceWorkerRegistration | undefined> =>
+  (await notifier.permission()) === 'granted' ? navigator.serviceWorker.ready : undefined;
+
+async function closeNotifications(tag?: string): Promise<void> {
+  const showing = await (await allowedWorker())?.getNotifications({ tag });
+  showing?.forEach((notification) => notification.close());
+}
+
+const playChime = prepareChime();
 
 export const tray: Tray = {
   start(onResponse) {
-    respond = onResponse;
+    if (supported) navigator.serviceWorker.addEventListener('message', ({ data }) => onResponse(data));
   },
 
   async show({ id, title, body, destination }) {
-    if (!document.hidden || (await notifier.permission()) !== 'granted') return;
-    const notification = new Notification(title, { body, tag: id });
-    showing.set(id, notification);
-    notification.onclick = () => {
-      window.focus();
-      respond?.({ id, destination, action: 'open' });
-    };
+    if (!document.hidden) return;
+    const data: NoticeResponse = { id, destination, action: 'open' };
+    await (await allowedWorker())?.showNotification(title, { body, data, tag: id, icon: '/app/icon-192.png' });
   },
 
-  async withdraw(id) {
-    showing.get(id)?.close();
-    showing.delete(id);
-  },
-
-  async withdrawAll() {
-    showing.forEach((notification) => notification.close());
-    showing.clear();
-  },
+  withdraw: closeNotifications,
+  withdrawAll: () => closeNotifications(),
 
   // Only an installed web app has an icon to badge.
   setBadge: async (count) => navigator.setAppBadge?.(count).catch(() => undefined),
 
   async buzz() {
-    // Browsers allow neither sound nor vibration before the page's first tap.
-    if (!navigator.userActivation?.hasBeenActive) return;
-    navigator.vibrate?.(120);
-    // Opening an AudioContext would hold the page up just as a burst of pings is being drawn.
-    chime ??= new Audio(chimeUrl);
-    await chime.play().catch(() => (chime = undefined));
+    // Chrome complains of a vibration before the page's first tap.
+    if (navigator.userActivation?.hasBeenActive) navigator.vibrate?.(120);
+    await playChime();
   },
 };

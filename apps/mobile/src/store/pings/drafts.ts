@@ -4,6 +4,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { incomingFetched, isPingEnded } from './actions';
 import { ANY_COPY, type Wish } from './unconfirmed';
 
+const MAX_OPEN_TEXTS = 10;
+
+interface OpenText {
+  field: string;
+  text: string;
+}
+
 /** Work in progress. It lives here because rows are recycled and screens are left. */
 interface Drafts {
   /** What the vendor has typed, by ping. */
@@ -16,6 +23,8 @@ interface Drafts {
   wish: Wish | null;
   /** What the search that led to it asked for. */
   asked?: Partial<AskTerms>;
+  /** The notes in forms that are open, newest first. A form that is closed takes its own away. */
+  openTexts: OpenText[];
 }
 
 function dropAnswerDraft(state: Drafts, pingId: string): void {
@@ -24,7 +33,7 @@ function dropAnswerDraft(state: Drafts, pingId: string): void {
 
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: { prices: {}, itemIds: {}, answering: {}, wish: null } as Drafts,
+  initialState: { prices: {}, itemIds: {}, answering: {}, wish: null, openTexts: [] } as Drafts,
   reducers: {
     priceTyped(state, { payload: { pingId, text } }: PayloadAction<{ pingId: string; text: string }>) {
       state.prices[pingId] = text;
@@ -46,6 +55,10 @@ export const draftsSlice = createSlice({
       if (state.itemIds[payload.pingId]) return;
       state.prices[payload.pingId] ??= payload.text;
       if (payload.itemId) state.itemIds[payload.pingId] = payload.itemId;
+    },
+    textKept(state, { payload }: PayloadAction<OpenText>) {
+      const others = state.openTexts.filter(({ field }) => field !== payload.field);
+      state.openTexts = payload.text ? [payload, ...others].slice(0, MAX_OPEN_TEXTS) : others;
     },
     wishDrafted(state, { payload }: PayloadAction<Wish | null>) {
       state.wish = payload;
@@ -72,6 +85,7 @@ export const draftsSlice = createSlice({
     selectTypedPrice: ({ prices }, pingId: string) => prices[pingId],
     selectPickedItemId: ({ itemIds }, pingId: string) => itemIds[pingId],
     selectAnswering: ({ answering }, pingId: string) => answering[pingId],
+    selectOpenText: ({ openTexts }, name: string) => openTexts.find(({ field }) => field === name)?.text,
     selectDraftWish: ({ wish }, cardId: string) => (wish?.card.id === cardId ? wish : null),
   },
 });
@@ -85,5 +99,7 @@ export const {
   answerFinished,
   wishDrafted,
   copyAsked,
+  textKept,
 } = draftsSlice.actions;
-export const { selectTypedPrice, selectPickedItemId, selectAnswering, selectDraftWish } = draftsSlice.selectors;
+export const { selectTypedPrice, selectPickedItemId, selectAnswering, selectDraftWish, selectOpenText } =
+  draftsSlice.selectors;

@@ -1,5 +1,6 @@
 import { accessRequestSchema } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,6 +13,7 @@ import {
   submitWith,
   useSchemaForm,
 } from '../../../components/ui';
+import { useKeptText } from '../../../hooks/useKeptText';
 import { useMyAccessRequestQuery, useRequestAccessMutation } from '../../../store/endpoints/content';
 
 export function AccessRequestRow(): ReactElement {
@@ -21,6 +23,9 @@ export function AccessRequestRow(): ReactElement {
   const [asking, setAsking] = useState(false);
   // The form outlives the sheet, so closing it by accident loses nothing.
   const form = useSchemaForm(accessRequestSchema, { note: '' });
+  useKeptText('accessRequest', useWatch({ control: form.control, name: 'note' }) ?? '', (kept) =>
+    form.setValue('note', kept, { shouldDirty: true }),
+  );
   const submit = submitWith(form, async (body) => {
     await requestAccess({ body }).unwrap();
     setAsking(false);

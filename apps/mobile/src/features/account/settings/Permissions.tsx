@@ -6,7 +6,7 @@ import { Button, Divider, Inline, Panel, showFailure, Stack, Tag, Text } from '.
 import { useLocation, useNotificationPermission } from '../../../hooks/device';
 import type { Permission } from '../../../services/permission';
 
-const TONES = { granted: 'good', unasked: 'neutral', denied: 'caution' } as const;
+const TONES = { granted: 'good', unasked: 'neutral', denied: 'caution', unavailable: 'neutral' } as const;
 
 /** What the system allows, and how to change it. */
 export function Permissions(): ReactElement {

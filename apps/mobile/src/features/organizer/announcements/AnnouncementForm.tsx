@@ -15,6 +15,7 @@ import {
 } from '../../../components/ui';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useCreateOnce } from '../../../hooks/useCreateOnce';
+import { useKeptText } from '../../../hooks/useKeptText';
 import { useSendMessageMutation } from '../../../store/endpoints/messages';
 import { draftPutAside, selectMessageDraft } from '../../../store/messageDrafts';
 import { selectMe } from '../../../store/session/slice';
@@ -35,6 +36,9 @@ export function AnnouncementForm({ showId }: { showId: string }): ReactElement {
     dispatch((send, getState) => selectMe(getState()) && send(draftPutAside({ showId, audience, recipient, body })));
   });
   useEffect(() => () => putAside(), []);
+  useKeptText(`announcement:${showId}`, useWatch({ control: form.control, name: 'body' }) ?? '', (kept) =>
+    form.setValue('body', kept, { shouldDirty: true }),
+  );
 
   const createOnce = useCreateOnce();
   const submit = submitWith(form, async (message) => {

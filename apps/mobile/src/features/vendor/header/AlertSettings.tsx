@@ -40,9 +40,9 @@ export function AlertSettings(): ReactElement {
           onChange={(on) => dispatch(whileLockedChosen(on))}
         />
       )}
-      {Platform.OS === 'ios' && (
+      {Platform.OS !== 'android' && (
         <Text size="detail" tone="soft">
-          {t('device:whileLocked.onIos')}
+          {t(Platform.OS === 'ios' ? 'device:whileLocked.onIos' : 'device:whileLocked.onWeb')}
         </Text>
       )}
       <ChoiceRow

@@ -1,6 +1,6 @@
 import { askFields, choicesFor, OFFER_RULES, textField, type IncomingPing } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -18,6 +18,7 @@ import {
   useSchemaForm,
 } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/store';
+import { useKeptText } from '../../../hooks/useKeptText';
 import { useTypedPrice } from '../../../hooks/useTypedPrice';
 import { useTask } from '../../../hooks/useTask';
 import type { PickedFile } from '../../../services/files';
@@ -53,6 +54,9 @@ export function OfferDetails({ ping, onSent }: { ping: IncomingPing; onSent(): v
     condition: offer?.copy?.condition ?? null,
     photo: 'kept',
   });
+  useKeptText(`offerNote:${ping.id}`, useWatch({ control: form.control, name: 'note' }) ?? '', (kept) =>
+    form.setValue('note', kept, { shouldDirty: true }),
+  );
   const condition = useController({ control: form.control, name: 'condition' }).field;
   const photo = useController({ control: form.control, name: 'photo' }).field;
   const [file, setFile] = useState<PickedFile>();

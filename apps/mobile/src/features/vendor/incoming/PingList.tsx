@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { List, Stack } from '../../../components/ui';
+import { onKeyboard } from '../../../lib/keyboard';
 import type { RankedPing } from '../../../store/pings/incomingSelectors';
 import { StarSheet } from '../../shared/deals/StarSheet';
 import { ListsAtShow } from '../autoAnswer/ListsAtShow';
@@ -132,10 +133,7 @@ export function PingList({ ranked, live, empty, onWaiting }: Props): ReactElemen
     const index = rows.findIndex((row) => rowId(row) === typingIn);
     if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
   });
-  useEffect(() => {
-    const listener = Keyboard.addListener('keyboardDidShow', () => keepAnswerAboveKeyboard());
-    return () => listener.remove();
-  }, []);
+  useEffect(() => onKeyboard('opened', () => keepAnswerAboveKeyboard()), []);
 
   return (
     <Stack grow>

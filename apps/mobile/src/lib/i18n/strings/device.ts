@@ -36,6 +36,12 @@ export const device = {
     title: 'Listening for pings',
     body: 'To stop, open Ping alerts or leave the show',
     onIos: 'An iPhone gets pings only while Card Show is on screen. Keep Incoming open: it stays awake.',
+    onWeb:
+      "A phone's browser gets pings for sure only while Card Show is on screen, and is silent until you have tapped the page.",
+  },
+  awake: {
+    needsTap: 'Tap here to keep the screen on and hear pings',
+    refused: 'The screen may sleep, which stops pings. Turn off auto-lock for the show',
   },
   keychain: {
     title: "Can't open your account",

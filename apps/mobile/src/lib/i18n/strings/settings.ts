@@ -26,12 +26,13 @@ export const settings = {
   },
   permissions: {
     title: 'Permissions',
-    status: { granted: 'On', denied: 'Blocked', unasked: 'Off' },
+    status: { granted: 'On', denied: 'Blocked', unasked: 'Off', unavailable: 'Not available' },
     openSettings: 'Open system settings',
     location: {
       title: 'Location',
       granted: 'Finds the show that you are at.',
       unasked: 'Without it, you join a show by its show ID.',
+      unavailable: 'A browser gives it only to an https address. Show IDs still work.',
       ask: 'Turn on location',
       denied: "To enable it, open this app in your phone's settings and allow Location. Show IDs still work.",
       deniedOnWeb: 'To enable it, tap the icon beside the address bar and allow Location. Show IDs still work.',
@@ -40,6 +41,7 @@ export const settings = {
       title: 'System notifications',
       granted: 'They arrive while the app is running.',
       unasked: 'Without them, alerts appear only inside the app.',
+      unavailable: 'This browser has none for Card Show. Keep it on screen to get alerts. Your inbox still works.',
       ask: 'Turn on notifications',
       denied: "To enable them, open this app in your phone's settings and allow Notifications. Your inbox still works.",
       deniedOnWeb:
