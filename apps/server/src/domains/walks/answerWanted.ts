@@ -17,6 +17,7 @@ export async function answerWanted(ctx: Context, seller: Seller, showId: string,
   const { vendorId } = seller;
   const wanted = (await findWantedFrom(ctx, showId, vendorId)).get(given.key)?.map(({ want }) => want) ?? [];
   if (wanted.length === 0 && given.answer === 'have') throw new Refusal('NO_LONGER_WANTED');
+  if (wanted.length === 0) return;
   const collectorIds = [...new Set(wanted.map(({ collectorId }) => collectorId))];
 
   await ctx.transact(async (transaction) => {

@@ -11,7 +11,7 @@ import { findWants } from '../wants';
 import { answersTo, isOnOffer, isUnderWantedHere } from './answers';
 import type { WantAtShow } from './automatic';
 import { findStoredOffers, type StoredOffer } from './queries/answers';
-import { findCollectorsShowing, writeWantsShown } from './queries/shown';
+import { findCollectorsSeen, writeWantsShown } from './queries/shown';
 import { findUnmetByStock } from './unmet';
 
 /** Keeps each query short, since on the embedded database a ping waits for it. */
@@ -28,7 +28,8 @@ export function showWants(ctx: Context, { id }: Actor, on: boolean): Promise<{ o
 export interface ShownWant {
   want: WantAtShow;
   key: string;
-  hasOffer: boolean;
+  /** It is shown, and has no offer. */
+  isSought: boolean;
   /** By vendor. They need not meet the want, so that a vendor cannot find its highest price by trying. */
   answers: Map<string, OfferRow>;
 }
@@ -41,22 +42,22 @@ export function answersUnderWantedHere(stored: StoredOffer[], want: WantAtShow):
 /** The same for every vendor who is waiting for it. */
 const readShownWants = batchedRead(async (ctx: Context, showId): Promise<ShownWant[]> => {
   const shown: ShownWant[] = [];
-  for (const some of inBatches(await findCollectorsShowing(ctx.db, showId), LISTS_AT_ONCE)) {
+  for (const some of inBatches(await findCollectorsSeen(ctx.db, showId), LISTS_AT_ONCE)) {
     const collectorIds = some.map(({ collectorId }) => collectorId);
     const stored = groupBy(await findStoredOffers(ctx.db, { showId, collectorIds }), ({ offer }) => offer.collectorId);
     const lists = await Promise.all(collectorIds.map((id) => findWants(ctx.db, id)));
-    for (const [at, { collectorId, dealer }] of some.entries()) {
+    for (const [at, { collectorId, dealer, isShowing }] of some.entries()) {
       const own = stored.get(collectorId) ?? [];
       for (const row of lists[at]?.filter(copiesStillWanted) ?? []) {
         const want = { ...row, showId, dealer };
-        const hasOffer = answersTo(own, want).length > 0;
-        shown.push({ want, key: askKey(want), hasOffer, answers: answersUnderWantedHere(own, want) });
+        const isSought = isShowing && answersTo(own, want).length === 0;
+        shown.push({ want, key: askKey(want), isSought, answers: answersUnderWantedHere(own, want) });
       }
     }
   }
-  const unanswered = shown.flatMap(({ want, hasOffer }) => (hasOffer ? [] : want));
+  const unanswered = shown.flatMap(({ want, isSought }) => (isSought ? want : []));
   const unmet = new Set(unanswered.length > 0 ? await findUnmetByStock(ctx, showId, unanswered) : []);
-  return shown.map((one) => ({ ...one, hasOffer: !unmet.has(one.want) }));
+  return shown.map((one) => ({ ...one, isSought: unmet.has(one.want) }));
 });
 
 /** By `askKey`, the wants that one vendor sees: others' that have no offer, and those that the vendor has answered. */
@@ -68,7 +69,7 @@ export async function findWantedFrom(
   await requireAttendance(ctx.db, vendorId, showId, 'vendor');
   const team = [vendorId, ...(await findStaffOf(ctx.db, { showId, vendorId })).map(({ id }) => id)];
   const seen = (await readShownWants(ctx, showId)).filter(
-    ({ want, hasOffer, answers }) => !team.includes(want.collectorId) && (!hasOffer || answers.has(vendorId)),
+    ({ want, isSought, answers }) => !team.includes(want.collectorId) && (isSought || answers.has(vendorId)),
   );
   return groupBy(seen, ({ key }) => key);
 }

@@ -32,6 +32,8 @@ export interface AskAtShow extends Ask {
   collectorId: string;
   /** The collector is selling at the show. */
   dealer: boolean;
+  /** Only these few vendors' copies are needed. */
+  among?: string[];
 }
 
 /** `price` is the one to show, and `qty` counts the copies that are not set aside for someone else. */

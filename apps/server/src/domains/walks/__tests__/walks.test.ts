@@ -350,9 +350,12 @@ describe('Wanted here', () => {
     await sam.show();
     await mint.answerFirst({ price: 5 });
     const offers = await sam.offers();
+    await sam.show(false);
     await mint.answerFirst({ answer: 'not' });
+    expect(await mint.wanted()).toEqual([]);
     await expect(sam.setOff(offers)).rejects.toMatchObject(refused('NOTHING_AT_STOP'));
 
+    await sam.show();
     await mint.answerFirst({});
     expect(await sam.offers()).toMatchObject([{ price: null, copy: null }]);
     await sam.call(wantRoutes.edit, { body: { ids: [offers[0].wantId], cardId: card('ice').id } });

@@ -5,9 +5,13 @@ import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
 import { isSellerAttendance } from '../../shows';
 import { attendances } from '../../shows/schema';
-import { shownWants } from '../schema';
+import { shownWants, wantAnswers } from '../schema';
 
-const isTheirs = eq(attendances.userId, shownWants.collectorId);
+const showsWants = sql`exists (select from ${shownWants} where collector_id = attendances.user_id)`;
+
+/** A card stays in view of a vendor who has answered it, so that they can still withdraw their offer. */
+const isSeenByVendors = sql`(${showsWants} or exists (
+  select from wants join ${wantAnswers} on want_id = wants.id where wants.collector_id = attendances.user_id))`;
 
 export const areWantsShown = async (db: Db, collectorId: string): Promise<boolean> =>
   (await db.$count(shownWants, eq(shownWants.collectorId, collectorId))) > 0;
@@ -17,22 +21,27 @@ export async function writeWantsShown(tx: Db, collectorId: string, on: boolean):
   else await tx.delete(shownWants).where(eq(shownWants.collectorId, collectorId));
 }
 
-/** Those at a show who show their wants. A dealer is selling there. */
-export const findCollectorsShowing = (db: Db, showId: string): Promise<{ collectorId: string; dealer: boolean }[]> =>
+/** Those at a show who show their wants, or were answered while they did. A dealer is selling there. */
+export const findCollectorsSeen = (
+  db: Db,
+  showId: string,
+): Promise<{ collectorId: string; dealer: boolean; isShowing: boolean }[]> =>
   db
-    .select({ collectorId: shownWants.collectorId, dealer: sql<boolean>`bool_or(${isSellerAttendance})` })
-    .from(shownWants)
-    .innerJoin(attendances, isTheirs)
-    .where(and(eq(attendances.showId, showId), isNull(attendances.leftAt)))
-    .groupBy(shownWants.collectorId)
-    .orderBy(shownWants.collectorId);
+    .select({
+      collectorId: attendances.userId,
+      dealer: sql<boolean>`bool_or(${isSellerAttendance})`,
+      isShowing: sql<boolean>`${showsWants}`,
+    })
+    .from(attendances)
+    .where(and(eq(attendances.showId, showId), isNull(attendances.leftAt), isSeenByVendors))
+    .groupBy(attendances.userId)
+    .orderBy(attendances.userId);
 
 const selectShows = oncePer((db: Db) =>
   db
     .selectDistinct({ id: attendances.showId })
-    .from(shownWants)
-    .innerJoin(attendances, isTheirs)
-    .where(isAnyOf(shownWants.collectorId, sql.placeholder('collectorIds')))
+    .from(attendances)
+    .where(and(isAnyOf(attendances.userId, sql.placeholder('collectorIds')), isSeenByVendors))
     .prepare('shows_seeing_wants'),
 );
 
