@@ -15,6 +15,7 @@ import {
 import { noticeTimePassing } from '../workflows/changes';
 import { clearUnusedImages } from '../workflows/clearImages';
 import { endOverdueShows } from '../workflows/endShow';
+import { matchCardsAnew } from '../workflows/matchAnew';
 
 export const jobs: Job[] = [
   endOverdueShows,
@@ -28,6 +29,7 @@ export const jobs: Job[] = [
   endUnusedSessions,
   clearOldImports,
   identifyStockAnew,
+  matchCardsAnew,
   clearUnusedImages,
   clearPhotosOfGoneCopies,
 ];

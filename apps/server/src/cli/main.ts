@@ -47,9 +47,9 @@ program
   .description('run local mode alone: any email signs in with 000000')
   .action(async () => (await servers()).runLocal());
 program
-  .command('pack <export.csv> <folder>')
-  .description('turn a TCGplayer export, out-of-stock rows included, into catalogue packs')
-  .action(async (file: string, folder: string) => (await import('./pack')).pack(file, folder));
+  .command('pack <source> <folder>')
+  .description('merge a file or a folder from TCGCSV, Scryfall, a publisher or TCGplayer into catalogue packs')
+  .action(async (source: string, folder: string) => (await import('./pack')).pack(source, folder));
 program
   .command('backup <file>')
   .description('save the embedded database, pictures included; the server may be running')

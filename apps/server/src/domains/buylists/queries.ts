@@ -52,6 +52,27 @@ export async function fillSlot(tx: Db, entryId: string, slot: number, card: Want
   return (await tx.insert(buylistEntries).values(row).onConflictDoNothing().returning()).length > 0;
 }
 
+/** At every show. */
+export const findSlotsOf = (
+  db: Db,
+  vendorId: string,
+): Promise<{ entryId: string; cardId: string; card: WantedCard }[]> =>
+  db
+    .select({ entryId: buylistEntries.entryId, cardId: buylistEntries.cardId, card: buylistEntries.card })
+    .from(users)
+    .innerJoin(vendorEntries, eq(vendorEntries.email, users.email))
+    .innerJoin(buylistEntries, eq(buylistEntries.entryId, vendorEntries.id))
+    .where(eq(users.id, vendorId));
+
+export async function updateSlotCard(tx: Db, entryId: string, formerId: string, card: WantedCard): Promise<void> {
+  const isFormer = (table: typeof buylistEntries | typeof onMyWays): SQL | undefined =>
+    and(eq(table.entryId, entryId), eq(table.cardId, formerId));
+  await tx.update(buylistEntries).set({ cardId: card.id, card }).where(isFormer(buylistEntries));
+  // Notices outlive their slot, so there may be old ones for this printing.
+  await tx.delete(onMyWays).where(and(eq(onMyWays.entryId, entryId), eq(onMyWays.cardId, card.id)));
+  await tx.update(onMyWays).set({ cardId: card.id }).where(isFormer(onMyWays));
+}
+
 const selectWanted = oncePer((db: Db) =>
   db
     .select({

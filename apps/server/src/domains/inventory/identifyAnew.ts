@@ -11,6 +11,7 @@ import { requireList } from './lists';
 import { itemPages, updateIdentities } from './queries/items';
 import { findOutdatedLists, nextRev, updateList } from './queries/lists';
 import { deleteUnlisted, insertUnlisted } from './queries/unlisted';
+import type { StoredCard, Successor } from './recognition/storedCards';
 import type { ListRow } from './schema';
 
 /** Starting and stopping the server wait for a run. */
@@ -54,3 +55,7 @@ export const identifyStockAnew: Job = {
     }
   },
 };
+
+/** The printings that these cards have become, by the cards' own ids. */
+export const findSuccessors = (ctx: Context, cards: StoredCard[]): Promise<Map<string, Successor>> =>
+  importThread(ctx).api.findSuccessors(cards);

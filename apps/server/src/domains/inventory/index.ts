@@ -3,7 +3,7 @@ export { clearOldImports } from './clearing';
 export { editItem } from './editItem';
 export { exportStock } from './exportStock';
 export { findPossibleHolders } from './holders';
-export { identifyStockAnew } from './identifyAnew';
+export { findSuccessors, identifyStockAnew } from './identifyAnew';
 export { confirmImport } from './importing/confirm';
 export { pickCard } from './importing/pickCard';
 export { previewImport } from './importing/preview';
@@ -20,12 +20,14 @@ export {
   type ListedRow,
 } from './matching';
 export { confirmCopies, markMissing } from './missing';
-export { packExport } from './pack';
+export { packSources } from './packing/pack';
+export { replacePickedCard } from './queries/choices';
 export { findLatestMissingIds } from './queries/missing';
 export { updateSalePrice } from './queries/sales';
 export { unlistedCards, unlistedPartsAt } from './queries/unlisted';
 export { readChanges, readInventory, searchStock } from './read';
 export { decimalMarkOf, readPrice, readQty, RowFault, type DecimalMark } from './reading/amounts';
+export type { StoredCard, Successor } from './recognition/storedCards';
 export { judgeCondition } from './rules/conditions';
 export { languageOf } from './rules/languages';
 export { indexSets, resolveSet } from './rules/sets';

@@ -1,4 +1,4 @@
-import type { ColumnUse, CopyWords, PriceRule } from '@card-show/core';
+import type { Card, ColumnUse, CopyWords, PriceRule } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
@@ -47,7 +47,13 @@ export const columnChoices = pgTable(
 /** The card that a vendor has said one wording means. A pick that was undone stays, so that it clears stored items too. */
 export const cardPicks = pgTable(
   'stock_card_picks',
-  { vendorId: person(), wordingId: text().notNull(), cardId: uuid() },
+  {
+    vendorId: person(),
+    wordingId: text().notNull(),
+    cardId: uuid(),
+    /** Whole, so that it can be found again in other packs. */
+    card: json().$type<Card>(),
+  },
   (table) => [primaryKey({ columns: [table.vendorId, table.wordingId] })],
 );
 

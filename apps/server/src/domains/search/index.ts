@@ -1,6 +1,7 @@
 export { describeCard } from './describeCard';
 export { findCard } from './findCard';
 export type { CardLookup, IdentifiedCard } from './identify';
+export { keepCardIds } from './keepCardIds';
 export { forgetDescribedCardsOf } from './queries';
 export { searchCards } from './searchCards';
 export { openSearch, type SearchThread } from './searchThread';

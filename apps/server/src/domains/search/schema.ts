@@ -3,7 +3,7 @@ import { jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/schema';
 
-/** Cards that people described because search lacked them. Each belongs to its author alone. */
+/** Cards that one person alone can name by these ids: those they described, and those they stored under a former id. */
 export const describedCards = pgTable(
   'described_cards',
   {

@@ -1,7 +1,7 @@
 export { addWants } from './add';
 export { editWants, removeWants } from './edit';
 export { isWithinLimits } from './limits';
-export { readWants } from './list';
+export { changeWants, readWants } from './list';
 export { previewWantFile, previewWants } from './preview';
 export { findWants, forgetWantsOf } from './queries';
 export { satisfies, tickOffBought } from './tickOff';

@@ -19,6 +19,7 @@ import {
   type Reidentified,
 } from './prepare';
 import { recogniser, type Recogniser } from '../recognition/recogniser';
+import { successorOf, type StoredCard, type Successor } from '../recognition/storedCards';
 
 /** A list with its items as `itemPages` gave them. */
 export interface PagedList {
@@ -53,6 +54,14 @@ const api = {
     picks: Picks,
   ): ImportPlan => planImport(withPicks(unpackItems(packed), picks, lookups), lists, replaced.map(parsed), keepSold),
   identifyAnew: (page: string): Reidentified => identifyAnew(JSON.parse(page), catalog, lookups),
+  findSuccessors(cards: StoredCard[]): Map<string, Successor> {
+    const found = new Map<string, Successor>();
+    for (const card of cards) {
+      const next = successorOf(card, catalog, lookups);
+      if (next) found.set(card.id, next);
+    }
+    return found;
+  },
 };
 export type ImportApi = typeof api;
 

@@ -1,4 +1,4 @@
-import { IMPORT_RULES } from '@card-show/core';
+import { cardSchema, IMPORT_RULES } from '@card-show/core';
 
 import type { Context } from '../../../context/context';
 import { Refusal } from '../../../lib/refusal';
@@ -20,7 +20,7 @@ export async function pickCard(
     );
   await ctx.transact(async ({ tx }) => {
     await lockPeople(tx, vendorId);
-    await savePick(tx, { vendorId, wordingId, cardId: card?.id ?? null });
+    await savePick(tx, { vendorId, wordingId, cardId: card?.id ?? null, card: card ? cardSchema.parse(card) : null });
     if ((await countPicks(tx, vendorId)) > IMPORT_RULES.maxPicks) throw new Refusal('TOO_MANY_PICKS');
   });
 }

@@ -133,13 +133,25 @@ export interface Reidentified {
   unlisted: UnlistedCard[];
 }
 
+/** Where the packs have lost the picked printing, the item goes by that printing's words, which its reading keeps. */
+function identifyPicked(
+  item: ItemRow,
+  catalog: Recogniser,
+  lookups: CatalogLookups,
+): Omit<Identification, 'recognised'> {
+  const card = item.cardId ? lookups.card(item.cardId) : undefined;
+  const { identity, unlisted } = card
+    ? { identity: identityOf(card, true), unlisted: undefined }
+    : catalog.identify({ ...item.listing, ...item.reading });
+  return { identity: { ...identity, reading: item.reading ?? identity.reading }, unlisted };
+}
+
 /** What stored items are taken for now, where that differs. A printing that the vendor picked stands. */
 export function identifyAnew(items: ItemRow[], catalog: Recogniser, lookups: CatalogLookups): Reidentified {
   const found: Reidentified = { changed: [], unlisted: [] };
   for (const item of items) {
-    const picked = item.picked && item.cardId ? lookups.card(item.cardId) : undefined;
-    const { identity, unlisted } = picked
-      ? { identity: { ...identityOf(picked, true), reading: item.reading ?? undefined }, unlisted: undefined }
+    const { identity, unlisted } = item.picked
+      ? identifyPicked(item, catalog, lookups)
       : catalog.identify(item.listing);
     const columns = identityColumns(identity);
     if (JSON.stringify(storedIdentity(columns)) !== JSON.stringify(storedIdentity(item)))

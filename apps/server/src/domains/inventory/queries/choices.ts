@@ -1,4 +1,4 @@
-import type { ColumnUse } from '@card-show/core';
+import type { Card, ColumnUse } from '@card-show/core';
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 
 import type { Db } from '../../../db/database';
@@ -44,6 +44,13 @@ export async function savePick(db: Db, pick: typeof cardPicks.$inferSelect): Pro
     .insert(cardPicks)
     .values(pick)
     .onConflictDoUpdate({ target: [cardPicks.vendorId, cardPicks.wordingId], set: pick });
+}
+
+export async function replacePickedCard(tx: Db, vendorId: string, formerId: string, card: Card): Promise<void> {
+  await tx
+    .update(cardPicks)
+    .set({ cardId: card.id, card })
+    .where(and(eq(cardPicks.vendorId, vendorId), eq(cardPicks.cardId, formerId)));
 }
 
 export async function deleteChoicesOf(tx: Db, vendorId: string): Promise<void> {

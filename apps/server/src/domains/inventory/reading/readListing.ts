@@ -11,6 +11,7 @@ import { plainDigits, quoted, RowFault } from './amounts';
 import type { Field, Format } from './formats';
 
 export type Cells = Partial<Record<Field, string>>;
+type Conventions = Pick<Format, 'game' | 'languages' | 'explicit'>;
 
 const MAX_LENGTH = { name: 300, number: 30, other: 200 };
 const MONTH =
@@ -150,7 +151,7 @@ function labelNoteOf(
   );
 }
 
-function languageFor(cells: Cells, format: Format, inCondition: string | undefined): string | undefined {
+function languageFor(cells: Cells, format: Conventions, inCondition: string | undefined): string | undefined {
   const { language = '', title, name = '', set = '', game = '', variant } = cells;
   const ownWords = foldText(title ? name : '').split(' ');
   const asides = [
@@ -173,7 +174,7 @@ function languageFor(cells: Cells, format: Format, inCondition: string | undefin
 }
 
 /** Everything in a row but its quantity and price. */
-export function readListing(row: Cells, format: Format): Listing | RowFault {
+export function readListing(row: Cells, format: Conventions): Listing | RowFault {
   const cells = row.notes ? { ...row, notes: row.notes.slice(0, MAX_LENGTH.other) } : row;
   if (!cells.name) return new RowFault('The name is missing');
   if (/^(?:grand |sub ?)?totals?:?$/i.test(cells.name) && !cells.set && !cells.brand) {

@@ -10,7 +10,7 @@ import { numberNamesSet, setsOf, setTextOf, type ResolvedSets } from '../rules/s
 import { marksIn, saysTags, treatmentOf } from '../rules/treatments';
 import { prefer } from './narrowing';
 import { isOtherNameFor } from './otherNames';
-import type { Printing, ShelfIndex } from './shelfIndex';
+import { SEALED, type Printing, type ShelfIndex } from './shelfIndex';
 
 /** Products that reuse another set's numbers. */
 const REISSUE =
@@ -19,6 +19,7 @@ const REISSUE =
 const RENUMBERED = /classic collection$/i;
 /** TCGplayer files "Herd Migration (DMU Bundle)" under promos, and it is numbered within that set. */
 const BUNDLE_PROMO = /\((\w{3}) Bundle\)/;
+const TOKEN = /^([^/]+) Token(?: \([^)]*\))*$/;
 /** Most Magic cards bore no number before this year, so each source counts the older sets in its own way. */
 const MAGIC_NUMBERED_FROM = 1999;
 /** Versions that bear the regular card's number, and what catalogues put after it. */
@@ -141,14 +142,24 @@ function inUnknownSet(row: Listing, named: () => Printing[], shelf: ShelfIndex):
   return ofNumber(row, named()).filter(({ number }) => number || row.category || !numberOf(row));
 }
 
+/** Sellers' "Clue Token" in Modern Horizons 2 is "Clue" in Modern Horizons 2 Tokens. */
+function asToken(row: Listing, shelf: ShelfIndex, sets: ResolvedSets): Printing[] {
+  const name = TOKEN.exec(row.name)?.[1];
+  const set = sets.named[0]?.name.replace(/(?: Tokens)?$/, ' Tokens');
+  const tokenSets = name && set && setsOf({ name, set }, shelf.category, shelf.sets);
+  if (!tokenSets) return [];
+  return ofNumber({ ...row, name }, shelf.named(readName(name).stem)).filter((card) => holds(tokenSets.named, card));
+}
+
 /** The printings of one game that a row can be, by name, set and number, in any language. */
 export function findGameCards(row: Listing, shelf: ShelfIndex): Printing[] {
   const named = (): Printing[] => shelf.named(readName(row.name).stem);
   const bundled = shelf.category === 'mtg' && row.number && BUNDLE_PROMO.exec(row.name)?.[1];
   const sets = setsOf(bundled ? { name: row.name, setCode: bundled } : row, shelf.category, shelf.sets);
   let found = sets ? inKnownSet(row, named(), shelf, sets) : [];
+  if (sets && found.length === 0 && shelf.category === 'mtg') found = asToken(row, shelf, sets);
   // A Yu-Gi-Oh number names its set better than a seller does.
   const numberDecides = shelf.category === 'yugioh' && found.length === 0 && hasCodedNumber(row);
   if (!sets || numberDecides) found = inUnknownSet(row, named, shelf);
-  return found.filter((card) => goesBy(imitationWordsOf(row), card, card.variants));
+  return found.filter((card) => card.rarity !== SEALED && goesBy(imitationWordsOf(row), card, card.variants));
 }

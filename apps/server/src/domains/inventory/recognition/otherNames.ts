@@ -24,6 +24,13 @@ function shortens(written: string, full: string): boolean {
   );
 }
 
+/** Sources differ by a vowel in some long names: "Imposter Professor Oak" and "Impostor Professor Oak". */
+function differsByVowel(one: string, other: string): boolean {
+  if (one.length < 12 || one.length !== other.length) return false;
+  const differing = [...one].flatMap((letter, at) => (letter === other[at] ? [] : letter + other[at]));
+  return /^[aeiou]{2}$/.test(differing.join(''));
+}
+
 /**
  * Whether a row can mean the card at its set and number, though their names differ.
  * `namesakes` are the printings that do have the row's name, anywhere in the game.
@@ -42,6 +49,8 @@ export function isOtherNameFor(row: Listing, card: Printing, namesakes: Printing
   }
   // Konami renames cards, and marketplaces keep the name that was printed.
   if (card.category === 'yugioh' && row.plain && hasCodedNumber(row) && namesakes.length === 0) return true;
+  if (differsByVowel(readName(row.name).key, readName(name).key) && namesakes.every(({ set }) => set !== card.set))
+    return true;
   // Either face of a Magic card may be named first, and so may the name that a crossover gives it.
   const faces = card.category === 'mtg' ? row.name.split(/\/+| - /) : [];
   return faces.some((face) => readName(face.trim()).key === readName(name).key) || shortens(row.name, name);

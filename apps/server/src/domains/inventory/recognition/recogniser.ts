@@ -13,6 +13,7 @@ import { findGameCards } from './gameCards';
 import { readGameTitle } from './gameTitles';
 import { readLabel } from './labels';
 import { inLikeliestLanguage, narrowWithinSet } from './narrowing';
+import { findSealed } from './sealed';
 import { indexShelf, NameFilter, type Printing, type ShelfIndex } from './shelfIndex';
 import { findSportsCards } from './sportsCards';
 import { asUnlisted } from './unlisted';
@@ -98,7 +99,18 @@ function findByGameTitle(listing: Listing, shelves: ShelfIndex[]): Found | undef
   return undefined;
 }
 
+function findProducts(row: Listing, shelves: ShelfIndex[]): Printing[] {
+  if (row.number && row.condition !== 'Unopened') return [];
+  const found = inLikeliestLanguage(
+    row,
+    shelves.flatMap((shelf) => findSealed(row, shelf)),
+  );
+  return found.length <= MAX_PRINTINGS && found.every(({ set }) => set === found[0]?.set) ? found : [];
+}
+
 function find(listing: Listing, shelves: ShelfIndex[]): Found {
+  const products = findProducts(listing, shelves);
+  if (products.length > 0) return { printings: products };
   if (!listing.set && tagsIn(listing.name).some(isLot)) return { printings: [] };
   const reading = readLabel(listing);
   const row = reading ? { ...listing, ...reading } : listing;

@@ -15,6 +15,9 @@ import { parseName } from '../rules/names';
 import { parsePlayer } from '../rules/sports/players';
 import { seasonYearOf } from '../rules/sports/products';
 
+/** The rarity of an entry that is a sealed product. */
+export const SEALED = 'Sealed';
+
 /** A catalogue printing. Few of those that are looked at need their id, which is slow to spell out. */
 export interface Printing extends Omit<FoundCard, 'id'> {
   numberKey: string;
@@ -25,6 +28,7 @@ export interface Printing extends Omit<FoundCard, 'id'> {
 export interface ShelfIndex {
   category: Category;
   sets(): readonly CatalogSet[];
+  sealed: Printing[];
   /** False only if no shelf has the name, this one or another. */
   mayBeName(stem: string): boolean;
   hasName(stem: string): boolean;
@@ -143,6 +147,7 @@ export function indexShelf(table: CardTable, sets: ShelfIndex['sets'], filter: N
   return {
     category,
     sets,
+    sealed: everyRow.filter((row) => rarity(row) === SEALED).map(printingAt),
     mayBeName: (stem) => filter.mayHave(hashText(stem)),
     hasName: (stem) => distinctNames.has(hashText(stem) | 0),
     named: allNamed,

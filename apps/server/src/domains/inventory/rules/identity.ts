@@ -5,7 +5,7 @@ import { hashName, readName } from './names';
 import { readPlayer } from './sports/players';
 
 /** Raise this when a rule changes what an item is taken for, so that stored items are identified again. */
-export const RULES_VERSION = 3;
+export const RULES_VERSION = 4;
 
 /** A title or a slab's label, parted into the cells that a tidy file would have. */
 export type Reading = Pick<Listing, 'name' | 'set' | 'number' | 'variant' | 'language'>;

@@ -1,0 +1,1 @@
+ALTER TABLE "stock_card_picks" ADD COLUMN "card" json;
