@@ -46,10 +46,11 @@ async function openAttendances(
   );
   const arrived: string[] = [];
   for (const { id, at } of people) {
-    const roles = at?.showId === showId ? at.roles : [];
+    const here = at?.showId === showId ? at : undefined;
+    const roles = here?.roles ?? [];
     if (roles.includes(role)) continue;
     if (at && at.showId !== showId) await closeAttendance(transaction, at.showId, id);
-    events.setRooms([id], { showId, vendor: [...roles, role].includes('vendor'), staffOf });
+    events.setRooms([id], { showId, vendor: [...roles, role].includes('vendor'), staffOf: staffOf ?? here?.staffOf });
     arrived.push(id);
   }
   if (arrived.length === 0) return arrived;

@@ -58,7 +58,7 @@ export function listenForPingSync(listen: Listen): void {
     failed: sentFetchFailed,
   });
   startSyncLoop(listen, {
-    isDue: dueOn('incomingPings', 'inventory', 'attendance'),
+    isDue: dueOn('incomingPings', 'inventory', 'attendance', 'team'),
     selectScope: selectVendorShowId,
     run: refetchIncoming,
     failed: incomingFetchFailed,

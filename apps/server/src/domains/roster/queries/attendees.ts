@@ -5,10 +5,9 @@ import { isAnyOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { searchedName } from '../../auth';
 import { users } from '../../auth/schema';
-import { isAttending, isSellerAttendance, vendorWorkedFor } from '../../shows';
+import { isAttending, isSellerAttendance } from '../../shows';
 import { attendances, removals } from '../../shows/schema';
 import { vendorEntries } from '../schema';
-import { isPresent } from './entries';
 
 export interface AttendeeSearch {
   group: AttendeeGroup;
@@ -20,12 +19,13 @@ const byName = sql`lower(${users.displayName}), ${users.id}`;
 
 const isHere = (showId: string): SQL | undefined => and(eq(attendances.showId, showId), isAttending);
 
-const isOwnBooth = (showId: string): SQL | undefined =>
-  and(
-    eq(vendorEntries.showId, showId),
-    eq(vendorEntries.userId, sql`coalesce(${vendorWorkedFor(sql`users.id`, sql`${showId}`)}, ${users.id})`),
-    isPresent,
-  );
+/** Staff go by their vendor's. */
+function isOwnBooth(showId: string): SQL | undefined {
+  const vendorId = sql`(
+    select coalesce(staff_of, user_id) from ${attendances}
+    where ${and(isHere(showId), isSellerAttendance, eq(attendances.userId, users.id))})`;
+  return and(eq(vendorEntries.showId, showId), eq(vendorEntries.userId, vendorId));
+}
 
 function membersOf(showId: string, group: AttendeeGroup): SQL {
   // Someone who was removed may have made a new account since.

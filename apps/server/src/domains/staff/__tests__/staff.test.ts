@@ -219,8 +219,28 @@ describe('as a buyer', () => {
     expect((await asker.ping()).responses).toMatchObject([{ vendorId: other.vendor.id }]);
     expect(!!(await other.incoming(asker)).dealer).toBe(isAtTable);
     expect(await table.incoming(asker)).toBeUndefined();
-    expect(await vendor.events('ping:new')).toEqual([]);
+    for (const person of [vendor, tess]) expect(await person.events('ping:new')).toEqual([]);
     expect(await outcome(table.have(asker))).toBe('OWN_PING');
+  });
+
+  test("their want list gets nothing from their own table, while they answer others' under Wanted here", async () => {
+    const { table, tess, vendor, params } = await staffedTable();
+    const { walkRoutes } = core;
+    const collector = await server.collector(table.show);
+    for (const person of [tess, collector]) {
+      await person.call(core.wantRoutes.add, { body: { wants: [{ cardId: table.card.id }] } });
+      await person.call(walkRoutes.showWants, { body: { on: true } });
+    }
+    const wanted = async (person: Person) => (await person.call(walkRoutes.wanted, { params, query: {} })).items;
+    const offers = async (person: Person) => (await person.call(walkRoutes.offers, { params })).offers;
+    await tess.call(walkRoutes.answerWanted, {
+      params,
+      body: { key: (await wanted(tess))[0]!.key, answer: 'have', price: 190 },
+    });
+    expect(await wanted(vendor)).toMatchObject([{ people: 1, answer: { staffId: tess.id } }]);
+    await table.setAuto({ dealers: true });
+    expect(await offers(collector)).toMatchObject([{ vendorId: vendor.id, price: 190 }]);
+    expect(await offers(tess)).toEqual([]);
   });
 
   test('an offer from before they joined ends, and its deal is not rated', async () => {
