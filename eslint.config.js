@@ -17,6 +17,7 @@ const SERVER = 'apps/server/src';
 const SERVER_LAYERS = ['lib', 'db', 'context', 'domains', 'workflows', 'realtime', 'http', 'app', 'demo', 'cli'];
 const DOMAINS = [
   'auth',
+  'uploads',
   'images',
   'shows',
   'xp',

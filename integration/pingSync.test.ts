@@ -112,6 +112,13 @@ const slowRefetch: Move = async (hall, phone) => {
   await list(phone.person, hall.show, 'collector');
 };
 
+/** Events that were held back are lost, and only the handshake can tell of them. */
+const flicker: Move = async (_hall, phone) => {
+  phone.disconnect();
+  phone.reconnect();
+  await vi.waitUntil(() => phone.online, PATIENCE);
+};
+
 const MOVES = {
   send: [8, 'collectors', send],
   answer: [12, 'vendors', answer],
@@ -123,6 +130,8 @@ const MOVES = {
   stepOut: [1, 'vendors', stepOut],
   disconnect: [2, 'phones', (_hall, phone) => phone.disconnect()],
   reconnect: [4, 'phones', (_hall, phone) => phone.reconnect()],
+  flicker: [4, 'phones', flicker],
+  heartbeat: [5, 'phones', () => server.server.flushBroadcasts()],
   restart: [1, 'phones', (_hall, phone) => phone.stop().then(() => phone.start())],
   slowRefetch: [4, 'phones', slowRefetch],
   releaseReplies: [2, 'phones', (_hall, phone) => phone.release('replies')],

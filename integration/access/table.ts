@@ -64,6 +64,7 @@ export const TABLE: Record<string, Rule> = {
   'POST /images': rule(only('FORBIDDEN', 'organizer', 'coOrganizer', 'otherOrganizer', 'admin'), ({ file }) => ({
     file,
   })),
+  'PUT /uploads/:id/:part': rule(SIGNED_IN, ({ file }) => ({ params: { id: randomUUID(), part: 0 }, file })),
   'GET /images/:id': rule(ANYONE, about('planId')),
 
   'GET /cards': rule(ATTENDEES_AND_ORGANIZER, ({ showId }) => ({ query: { showId, q: 'token' } })),

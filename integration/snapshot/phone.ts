@@ -27,7 +27,10 @@ interface Copy {
 export class WatchingPhone {
   readonly copies: Copy[] = [];
   readonly calls: Call[] = [];
+  /** For each connection, whether its handshake could say what had changed. */
+  readonly wasTold: boolean[] = [];
 
+  private isCutOff = false;
   private readonly store;
   private readonly restored;
   private readonly connection;
@@ -46,7 +49,17 @@ export class WatchingPhone {
     };
     const disk = memoryStorage(new Map(client.token ? [[TOKEN_KEY, client.token]] : []));
     this.connection = createSocketConnection(client.url);
-    const app = startStore({ ...bareDevice(disk), connection: this.connection, transport: { ...transport, request } });
+    const open: typeof this.connection.open = (token, handlers) =>
+      this.connection.open(token, {
+        ...handlers,
+        onEvent: (name, payload) => this.isCutOff || handlers.onEvent(name, payload),
+        onUp: (missed) => (this.wasTold.push(!!missed), handlers.onUp(missed)),
+      });
+    const app = startStore({
+      ...bareDevice(disk),
+      connection: { ...this.connection, open },
+      transport: { ...transport, request },
+    });
     [this.store, this.restored] = [app.store, app.restored];
   }
 
@@ -76,6 +89,18 @@ export class WatchingPhone {
       await Promise.allSettled(this.requests);
       await nextTurn();
     } while (this.requests.size > 0);
+  }
+
+  /** As on a half-dead link: the server goes on writing, and nothing arrives. */
+  cutOff() {
+    this.isCutOff = true;
+  }
+
+  async reconnect() {
+    this.connection.renew();
+    this.isCutOff = false;
+    await vi.waitUntil(() => selectOnline(this.store.getState()), { timeout: 30_000, interval: 5 });
+    await this.caughtUp();
   }
 
   async fetchEverything() {

@@ -1,4 +1,5 @@
 // A snapshot plus the events since equals a fresh snapshot: for every command, cached query and role.
+// So does a snapshot on a phone that lost those events, once it has reconnected.
 // A new route or command needs a step in story.ts, and a new cached query or synced slice a row in kept.ts.
 import { readdirSync } from 'node:fs';
 
@@ -19,13 +20,16 @@ const ENDPOINTS = new URL('../../apps/mobile/src/store/endpoints/', import.meta.
 let server: TestServer;
 let world: World;
 let phones: WatchingPhone[] = [];
+/** Everyone's second phone, which is cut off during each step. They are among `phones`. */
+let spares: WatchingPhone[] = [];
 const replies: Scene['replies'] = {};
 
 const clientOf = (who: Who) => (who === 'signedOut' ? new ApiClient(server.url) : world.people[who]);
-const copies = () => phones.flatMap((phone) => phone.copies);
-const keptSnapshot = () => Object.fromEntries(copies().map(({ name, kept }) => [name, kept()]));
+const copiesOf = (some: WatchingPhone[]) => some.flatMap((phone) => phone.copies);
+const listeners = () => phones.filter((phone) => !spares.includes(phone));
+const keptSnapshot = (some = listeners()) => Object.fromEntries(copiesOf(some).map(({ name, kept }) => [name, kept()]));
 const freshSnapshot = async () =>
-  Object.fromEntries(await Promise.all(copies().map(async ({ name, fresh }) => [name, await fresh()])));
+  Object.fromEntries(await Promise.all(copiesOf(listeners()).map(async ({ name, fresh }) => [name, await fresh()])));
 
 async function eventsHandled() {
   await server.server.flushBroadcasts();
@@ -47,7 +51,9 @@ beforeAll(async () => {
   // In the future, so that no ping expires by the phones' own clock.
   server = await startTestServer({ frozenAt: '2100-06-05T15:00:00.000Z' });
   world = await buildWorld(server);
-  phones = await Promise.all(WATCHERS.map((who) => new WatchingPhone(who, clientOf(who)).open(world)));
+  const open = (who: Who) => new WatchingPhone(who, clientOf(who)).open(world);
+  spares = await Promise.all(WATCHERS.filter((who) => who !== 'signedOut').map(open));
+  phones = [...(await Promise.all(WATCHERS.map(open))), ...spares];
   await eventsHandled();
 });
 
@@ -67,18 +73,36 @@ test('each route and command is kept by a phone, is a step of the story, or is k
   expect(new Set(covered)).toEqual(new Set([...routesByName.keys(), ...Object.keys(commands), 'wait']));
 });
 
+test('a phone that has missed nothing fetches nothing when it reconnects', async () => {
+  const traders = spares.filter(({ who }) => who === 'collector' || who === 'vendor');
+  const before = traders.map(({ calls }) => calls.length);
+  await Promise.all(traders.map((phone) => phone.reconnect()));
+  const fetched = traders.flatMap(({ calls }, at) => calls.slice(before[at]).map(({ route }) => route.path));
+  // The vendor's own coming and going changes who is online.
+  expect(fetched.filter((path) => !path.endsWith('/presence'))).toEqual([]);
+});
+
 test.each(STORY.map((step) => [step.who, step.name, step] as const))('%#: %s, %s', async (_who, _name, step) => {
   // So that only the step at fault fails.
   onTestFailed(async () => void (await Promise.all(phones.map((phone) => phone.fetchEverything()))));
-  if (step.endsSession) await phones.find(({ who }) => who === step.who)!.close();
+  if (step.endsSession) await Promise.all(phones.filter(({ who }) => who === step.who).map((phone) => phone.close()));
+  const away = spares.filter(({ copies }) => copies.length > 0);
+  away.forEach((phone) => phone.cutOff());
   const before = keptSnapshot();
   await take(step);
   await eventsHandled();
+  await Promise.all(away.map((phone) => phone.reconnect()));
   const fresh = await freshSnapshot();
 
   // A table link's connection cannot be asked whether all has arrived.
   await expect.poll(() => differences(keptSnapshot(), fresh), { timeout: 1500 }).toEqual({});
+  expect(differences({ ...fresh, ...keptSnapshot(away) }, fresh), 'after reconnecting').toEqual({});
   expect(Object.keys(differences(before, fresh)).length > 0, 'whether a copy changed').toBe(!step.isUnseen);
+});
+
+test('nearly all of those handshakes said what had changed', () => {
+  const handshakes = spares.flatMap(({ wasTold }) => wasTold.slice(1));
+  expect(handshakes.filter(Boolean).length).toBeGreaterThan(0.9 * handshakes.length);
 });
 
 /** Each value that differs, by its path. */

@@ -309,6 +309,7 @@ const platform = [
   step('organizer', 'POST /shows', ({ show }) => ({ body: show })),
   step('organizer', 'POST /shows/:id/publish', onNew('POST /shows')),
   step('organizer', 'POST /shows/:id/end', onNew('POST /shows')),
+  unseen('organizer', 'PUT /uploads/:id/:part', ({ file }) => ({ params: { id: randomUUID(), part: 0 }, file })),
   unseen('organizer', 'POST /images', ({ file }) => ({ file })),
   step(
     'organizer',

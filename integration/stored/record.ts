@@ -19,14 +19,14 @@ import { startTestServer, type Person, type TestServer } from '../../apps/server
 import { buildWorld, type World } from '../world';
 import { currentMigrations, readAs, RELEASES, type Release } from './release';
 
-/** Holds messages between processes for a few seconds. */
-const PASSING = 'socket_io_attachments';
+/** They hold messages between processes for a few seconds, and files on their way for an hour. */
+const PASSING = ['socket_io_attachments', 'upload_parts'];
 
 async function dump({ ctx: { db } }: TestServer): Promise<Pick<Release, 'tables' | 'sequences'>> {
   const select = async (query: string) => (await db.execute<any>(sql.raw(query))).rows;
   const tables: Release['tables'] = {};
   for (const { tablename } of await select(`select tablename from pg_tables where schemaname = 'public' order by 1`)) {
-    if (tablename === PASSING) continue;
+    if (PASSING.includes(tablename)) continue;
     const rows = await select(`select to_json(stored) as row from ${tablename} stored`);
     if (rows.length === 0) throw new Error(`The table ${tablename} is empty. Give it a row in integration/world.ts.`);
     tables[tablename] = rows.map(({ row }) => row);

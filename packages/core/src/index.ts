@@ -24,6 +24,7 @@ export * from './domains/shows';
 export * from './domains/signIn';
 export * from './domains/staff';
 export * from './domains/stock';
+export * from './domains/uploads';
 export * from './domains/walks';
 export * from './domains/wants';
 export * from './domains/wares';

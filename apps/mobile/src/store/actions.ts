@@ -1,4 +1,4 @@
-import type { ServerEventName, ServerEvents } from '@card-show/core';
+import type { Change, ServerEventName, ServerEvents } from '@card-show/core';
 import { createAction, type ActionCreatorWithPayload } from '@reduxjs/toolkit';
 
 // An intersection, because TypeScript infers nothing from a call that returns a plain function inside `listen({…})`.
@@ -8,8 +8,11 @@ type EventAction<N extends ServerEventName> = ActionCreatorWithPayload<ServerEve
 export const serverEvent = <N extends ServerEventName>(name: N): EventAction<N> =>
   createAction(`server/${name}`) as never;
 
-/** Events may have been missed, so refetch. Sent on every connect, and on a return to the foreground while online. */
-export const synced = createAction('connection/synced');
+/**
+ * Events may have been missed. Sent on every connect, and on a return to the foreground while online.
+ * It has what changed meanwhile, where the server could tell. Without that, everything is fetched again.
+ */
+export const synced = createAction<Change[] | undefined>('connection/synced');
 
 /** The app came back to the foreground. */
 export const foregrounded = createAction('app/foregrounded');

@@ -94,7 +94,7 @@ const withOfflineCopy =
     if (reply && !getCacheEntry().isUninitialized) dispatch(replyCopied({ cacheKey, data: reply.data, ofTable }));
   };
 
-type Tag = TagDescription<CachedKind>;
+export type Tag = TagDescription<CachedKind>;
 
 /** The id in the tag of a query that is not about one show, such as the list of an organizer's shows. */
 const ANY_SHOW = 'any';

@@ -12,10 +12,10 @@ import type { QueryCacheKey } from '@reduxjs/toolkit/query';
 
 import { isFinal, toProblem } from '../lib/problem';
 import { serverEvent, synced } from './actions';
-import { api, tagsOf } from './api';
+import { api, tagsOf, type Tag } from './api';
 import { selectOnline } from './connection';
 import { hasChangedTable } from './session/slice';
-import type { AppDispatch, AppThunk, Listen } from './types';
+import type { AppDispatch, Listen, RootState } from './types';
 
 /**
  * Kinds that many people keep and few are looking at. A change to one is fetched once a screen that calls `useInView`
@@ -50,17 +50,31 @@ export const viewOpened = createAction<ViewedKind[]>('changes/viewOpened');
 export const viewClosed = createAction<ViewedKind[]>('changes/viewClosed');
 const fetchDue = createAction<Change[]>('changes/fetchDue');
 
+const withMissedWhileAway = (changes: Change[]): Change[] => [
+  ...changes,
+  ...changes.flatMap(({ kind }) => MISSED_WHILE_AWAY[kind] ?? []).map((kind) => ({ kind })),
+];
+
+function changesIn(action: UnknownAction): Change[] {
+  if (synced.match(action)) return withMissedWhileAway(action.payload ?? everythingChanged);
+  return fetchDue.match(action) ? action.payload : [];
+}
+
 /** For a slice with its own sync loop: whether the action says to fetch one of these kinds again. */
 export const saysChanged = (action: UnknownAction, ...kinds: CachedKind[]): boolean =>
-  fetchDue.match(action) && action.payload.some(({ kind }) => kinds.includes(kind));
+  changesIn(action).some(({ kind }) => kinds.includes(kind));
 
 const RETRY_MS = 10 * SECOND;
 
-const refetchFailedQueries: AppThunk = (dispatch, getState) => {
-  const { queries, provided } = getState().api;
-  const failed = Object.entries(queries).filter(([, query]) => query?.error && !isFinal(toProblem(query.error)));
-  dispatch(api.util.invalidateTags(failed.flatMap(([key]) => provided.keys[key as QueryCacheKey] ?? [])));
-};
+type Query = NonNullable<RootState['api']['queries'][string]>;
+
+const tagsOfQueries = ({ api: { queries, provided } }: RootState, isChosen: (query: Query) => boolean): Tag[] =>
+  Object.entries(queries).flatMap(([key, query]) =>
+    query && isChosen(query) ? (provided.keys[key as QueryCacheKey] ?? []) : [],
+  );
+
+const mayWorkNextTime = ({ error }: Query): boolean => !!error && !isFinal(toProblem(error));
+const isUnanswered = ({ status }: Query): boolean => status !== 'fulfilled';
 
 /** Decides when what the server says has changed is fetched. */
 export function listenForChanges(listen: Listen): void {
@@ -93,8 +107,7 @@ export function listenForChanges(listen: Listen): void {
   listen({
     actionCreator: serverEvent('data:changed'),
     effect({ payload: { changes } }, { dispatch }) {
-      const missed = changes.flatMap(({ kind }) => MISSED_WHILE_AWAY[kind] ?? []).map((kind) => ({ kind }));
-      const due = putOffSome([...changes, ...missed], dispatch);
+      const due = putOffSome(withMissedWhileAway(changes), dispatch);
       if (due.length > 0) dispatch(fetchDue(due));
     },
   });
@@ -104,8 +117,11 @@ export function listenForChanges(listen: Listen): void {
   });
   listen({
     actionCreator: synced,
-    effect: (_action, { dispatch }) =>
-      void dispatch(api.util.invalidateTags(tagsOf(putOffSome(everythingChanged, dispatch)))),
+    effect(action, { dispatch, getState }) {
+      const openedOffline = viewedKinds.filter((kind) => openViews.get(kind) && behind.has(kind));
+      const due = putOffSome([...changesIn(action), ...openedOffline.map((kind) => ({ kind }))], dispatch);
+      dispatch(api.util.invalidateTags([...tagsOf(due), ...tagsOfQueries(getState(), isUnanswered)]));
+    },
   });
   listen({
     predicate: (_action, now, before) => hasChangedTable(now, before),
@@ -129,7 +145,7 @@ export function listenForChanges(listen: Listen): void {
       unsubscribe();
       await condition(api.util.resetApiState.match, RETRY_MS * (1 + Math.random()));
       subscribe();
-      if (selectOnline(getState())) dispatch(refetchFailedQueries);
+      if (selectOnline(getState())) dispatch(api.util.invalidateTags(tagsOfQueries(getState(), mayWorkNextTime)));
     },
   });
   listen({ actionCreator: api.util.resetApiState, effect: () => [...behind.keys()].forEach(forget) });

@@ -18,8 +18,8 @@ export interface SyncRun extends Pick<Effect, 'dispatch' | 'getState' | 'pause'>
 }
 
 interface SyncLoop {
-  /** What calls for a run, besides a connect and a return to the foreground. */
-  isDue(action: UnknownAction): boolean;
+  /** What calls for a run, besides a `synced` after which anything may have changed. */
+  isDue(action: UnknownAction, state: RootState): boolean;
   /** What the data belongs to, such as the show. When that changes, the loop starts over. */
   selectScope?(state: RootState): unknown;
   /** Must be harmless to repeat. */
@@ -32,13 +32,15 @@ const RETRY_MS = 3 * SECOND;
 /**
  * Keeps a slice in step with the server, for as long as someone is signed in. One run goes at a time, and all that
  * calls for another meanwhile leads to one more. A failed run is repeated while the connection is up. A connect
- * abandons the run under way, whose request may be stuck on the network that was lost.
+ * starts over unless the loop is in step, since a request may be stuck on the network that was lost.
  */
 export function startSyncLoop(listen: Listen, { isDue, selectScope, run, failed }: SyncLoop): void {
   let running: { again: boolean } | undefined;
+  /** The latest run went through, and ended with the connection up. */
+  let isInStep = false;
 
   const startsOver = (action: UnknownAction, now: RootState, before: RootState): boolean =>
-    synced.match(action) ||
+    (synced.match(action) && (!action.payload || !isInStep || isDue(action, now))) ||
     signedOut.match(action) ||
     hasChangedTable(now, before) ||
     (selectSessionStatus(before) === 'signedIn' && selectScope?.(now) !== selectScope?.(before));
@@ -50,9 +52,11 @@ export function startSyncLoop(listen: Listen, { isDue, selectScope, run, failed 
     const call: SyncRun['call'] = (route, input) => pause(dispatch(callRoute(route, input, signal)));
     for (;;) {
       const turn = (running = { again: false });
+      isInStep = false;
       const problem = await run({ dispatch, getState, pause, call, cause }).then(() => undefined, toProblem);
       if (signal.aborted) return;
       running = undefined;
+      isInStep = !problem && selectOnline(getState());
       if (problem && failed) dispatch(failed(problem));
       if (turn.again) continue;
       if (!problem || !isWorthRetrying(problem) || !selectOnline(getState())) return;
@@ -62,7 +66,7 @@ export function startSyncLoop(listen: Listen, { isDue, selectScope, run, failed 
   }
 
   listen({
-    predicate: (action, now, before) => isDue(action) || startsOver(action, now, before),
+    predicate: (action, now, before) => isDue(action, now) || startsOver(action, now, before),
     async effect(action, effect) {
       const status = (): string => selectSessionStatus(effect.getState());
       if (running && !startsOver(action, effect.getState(), effect.getOriginalState())) {

@@ -1,5 +1,6 @@
 import type {
   CachedKind,
+  Change,
   CommandInput,
   CommandName,
   CommandReply,
@@ -64,9 +65,10 @@ export class MemoryServer {
     this.emit('data:changed', { changes: [{ kind, id }] });
   }
 
-  setOnline(online: boolean): void {
+  /** With `missed`, the handshake says that nothing else has changed. */
+  setOnline(online: boolean, missed?: Change[]): void {
     this.online = online;
-    if (online) this.handlers?.onUp();
+    if (online) this.handlers?.onUp(missed);
     else this.handlers?.onDown();
   }
 

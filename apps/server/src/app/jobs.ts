@@ -12,6 +12,7 @@ import {
   expirePings,
   forgetAbandonedPings,
 } from '../domains/pings';
+import { clearOldUploads } from '../domains/uploads';
 import { noticeTimePassing } from '../workflows/changes';
 import { clearUnusedImages } from '../workflows/clearImages';
 import { endOverdueShows } from '../workflows/endShow';
@@ -28,6 +29,7 @@ export const jobs: Job[] = [
   forgetOldCodes,
   endUnusedSessions,
   clearOldImports,
+  clearOldUploads,
   identifyStockAnew,
   matchCardsAnew,
   clearUnusedImages,

@@ -4,6 +4,7 @@ import type * as z from 'zod';
 
 import type { Actor, Context } from '../context/context';
 import { LIMITS } from '../lib/limits';
+import { fileOf } from './parts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -73,7 +74,7 @@ export function addEndpoint(app: FastifyInstance, ctx: Context, { route, handle 
         ...(route.reply && { response: { 200: route.reply } }),
       },
       async handler({ actor, params, query, body }, reply) {
-        const call = { ctx, actor, params, query, body: route.upload ? (body ?? Buffer.alloc(0)) : body, reply };
+        const call = { ctx, actor, params, query, body: route.upload ? await fileOf(ctx, reply.request) : body, reply };
         const result = await handle(call as never);
         if (!(result instanceof WrittenJson)) return result ?? {};
         reply.type('application/json');

@@ -31,9 +31,9 @@ export function dropStalledBodies(server: Server): void {
   server.once('close', () => clearInterval(timer));
 }
 
-/** A body of unknown length may be as large as its route allows. */
+/** A body of unknown length may be as large as its route allows. A file that was sent in parts counts as a body. */
 function expectedBytes({ headers, routeOptions: { bodyLimit } }: FastifyRequest): number {
-  const bytes = Number(headers['content-length'] ?? bodyLimit);
+  const bytes = Math.max(Number(headers['content-length'] ?? bodyLimit), Number(headers['upload-length']) || 0);
   if (bytes > bodyLimit) throw tooLarge(bodyLimit);
   return bytes;
 }
@@ -43,7 +43,7 @@ export function limitBodiesInMemory(app: FastifyInstance): void {
   const perAccount = new Quota(LIMITS.bodyBytesPerAccount);
   const perServer = new Quota(LIMITS.bodyBytesPerServer);
   app.addHook('onRequest', async (request, reply) => {
-    if (!request.actor || !hasBody(request.raw) || reply.raw.closed) return;
+    if (!request.actor || !(hasBody(request.raw) || 'upload-length' in request.headers) || reply.raw.closed) return;
     const bytes = Math.max(expectedBytes(request), SMALL_BODY_BYTES);
     const hold = (quota: Quota, holder: string, message: string): void => {
       const release = quota.take(holder, bytes);

@@ -12,6 +12,8 @@ export class ChangeNotices<Hearer> {
   constructor(
     private readonly hearersOf: (to: Audience[]) => Set<Hearer>,
     private readonly send: (hearers: Hearer[], changes: Change[]) => void,
+    /** Called as each is told, also to nobody. */
+    private readonly record?: (notice: ChangeNotice) => void,
   ) {}
 
   tell(notices: ChangeNotice[]): void {
@@ -23,6 +25,7 @@ export class ChangeNotices<Hearer> {
         pause.heldBack = notice;
         continue;
       }
+      this.record?.(notice);
       const hearers = this.hearersOf(notice.to);
       if (hearers.size === 0) continue;
       for (const hearer of hearers) heard.set(hearer, [...(heard.get(hearer) ?? []), changes.length]);

@@ -8,6 +8,8 @@ import { OwnParts, PingList } from '../domains/pings';
 import { Refusal } from '../lib/refusal';
 import { BroadcastQueue } from './broadcastQueue';
 import { ChangeNotices } from './changeNotices';
+import { Journal } from './journal';
+import { Marks } from './marks';
 import { encodeEvent, writeEvents, type EncodedEvent } from './writeEvents';
 
 export interface SocketData {
@@ -67,12 +69,17 @@ function writeOwnCopies(socket: ClientSocket, queued: OutgoingEvent[]): void {
 /** This process's connections: which rooms they are in, and what reaches them. Clients never choose a room. */
 export class Connections {
   private readonly broadcasts = new BroadcastQueue(writeOwnCopies);
+  private readonly journal = new Journal();
+  private readonly marks = new Marks<ClientSocket>(this.journal, (socket, mark) =>
+    this.broadcasts.broadcast([socket], mark, { unhurried: true }),
+  );
   private readonly changes = new ChangeNotices<ClientSocket>(
     (to) => this.socketsOf(to),
     (sockets, changes) =>
       this.broadcasts.broadcast(sockets, encodeEvent('data:changed', [Buffer.from(JSON.stringify({ changes }))]), {
         unhurried: true,
       }),
+    ({ to, change }) => this.journal.recordChange(to.flatMap(roomsOf), change),
   );
   /** Covers a membership that changes while it is being read. */
   private readonly recentMemberships = new LRUCache<string, { membership: RoomMembership; at: number }>({
@@ -85,7 +92,12 @@ export class Connections {
     private readonly identify: (socket: ClientSocket) => Promise<SocketData>,
   ) {}
 
-  joinRooms(socket: ClientSocket, { actor, membership, membershipReadAt }: SocketData): void {
+  add(socket: ClientSocket): void {
+    this.joinRooms(socket, socket.data);
+    this.marks.greet(socket);
+  }
+
+  private joinRooms(socket: ClientSocket, { actor, membership, membershipReadAt }: SocketData): void {
     const recent = this.recentMemberships.get(actor.id);
     void socket.join([...roomsOf({ user: actor.id }), ...roomsOf({ everyone: true }), `session:${actor.sessionId}`]);
     this.move(socket, recent && recent.at >= membershipReadAt ? recent.membership : membership);
@@ -106,14 +118,17 @@ export class Connections {
       socket.emit('data:changed', { changes: everythingChanged });
     };
     // A connection that cannot be checked is dropped, and its next handshake decides.
-    await Promise.all(
-      [...this.io.sockets.sockets.values()].map((socket) => check(socket).catch(() => socket.conn.close())),
+    await this.journal.startOver(() =>
+      Promise.all(
+        [...this.io.sockets.sockets.values()].map((socket) => check(socket).catch(() => socket.conn.close())),
+      ),
     );
   }
 
   deliver(delivery: Delivery): void {
     switch (delivery.kind) {
       case 'event': {
+        this.journal.recordEvent(delivery.to.flatMap(roomsOf), delivery.name);
         const sockets = this.socketsOf(delivery.to);
         if (sockets.size === 0) return;
         const event = encodeEvent(delivery.name, [Buffer.from(JSON.stringify(delivery.payload))]);
@@ -126,8 +141,10 @@ export class Connections {
       case 'changes':
         return this.changes.tell(delivery.notices);
       case 'pings':
+        this.journal.recordEvent(roomsOf({ vendors: delivery.showId }), 'ping:new');
         return this.fanOut(delivery.showId, delivery.pings, delivery.to);
       case 'rooms':
+        this.journal.recordMove(roomsOf({ users: delivery.userIds }));
         for (const userId of delivery.userIds) {
           this.recentMemberships.set(userId, { membership: delivery.membership, at: performance.now() });
           for (const socket of this.socketsIn(`user:${userId}`)) this.move(socket, delivery.membership);
@@ -145,6 +162,7 @@ export class Connections {
   /** Resolves once every broadcast so far is written. */
   flush(): Promise<void> {
     this.changes.flush();
+    this.marks.renewAll();
     return this.broadcasts.flush();
   }
 

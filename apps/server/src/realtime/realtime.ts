@@ -98,7 +98,7 @@ export async function startRealtime(
 
   io.on('connection', (socket) => {
     if (socket.handshake.auth.tableLink !== undefined) return;
-    connections.joinRooms(socket, socket.data);
+    connections.add(socket);
     cameOrWent(socket);
     socket.on('disconnect', () => cameOrWent(socket));
     socket.onAny((name: unknown, ...args: unknown[]) => {

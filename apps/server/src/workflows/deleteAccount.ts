@@ -9,6 +9,7 @@ import { forgetRaffleEntriesOf } from '../domains/raffles';
 import { forgetEntriesOf } from '../domains/roster';
 import { forgetDescribedCardsOf } from '../domains/search';
 import { currentAttendance, dropCoOrganizer, forgetRemovalsOf } from '../domains/shows';
+import { forgetUploadsOf } from '../domains/uploads';
 import { forgetPricedCardsOf, writeWantsShown } from '../domains/walks';
 import { forgetWantsOf } from '../domains/wants';
 import { endStaffPlacesOf } from './changeStaff';
@@ -35,6 +36,7 @@ export function deleteAccount(ctx: Context, actor: Actor): Promise<void> {
     await forgetEntriesOf(transaction, actor);
     await forgetRemovalsOf(tx, id);
     await forgetStockOf(tx, id);
+    await forgetUploadsOf(tx, id);
     await forgetMessagesOf(transaction, id);
     await forgetRaffleEntriesOf(tx, id);
     events.changed('raffleEntries', id);

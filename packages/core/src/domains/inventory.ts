@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { RefusalTable } from '../protocol/command';
-import { emptyReply, idParams, textField } from '../protocol/fields';
+import { emptyReply, idField, idParams, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
 import { cardIdField } from './cards';
 import { uploadQuery } from './fileLayout';
@@ -65,9 +65,11 @@ export const inventoryRoutes = {
   changes: route({
     method: 'GET',
     path: '/inventory/changes',
-    summary: 'The items of the list with this key that changed after its rev was `since`, or else all of them',
-    query: z.object({ list: countFrom(1), since: countFrom(0).optional() }),
-    reply: z.object({ rev: z.number(), items: z.array(stockItemSchema) }),
+    summary:
+      'The items of the list with this key that changed after its rev was `since`, or else all of them. ' +
+      "Pass `next` as `after` for the next page, and keep the first page's `rev`",
+    query: z.object({ list: countFrom(1), since: countFrom(0).optional(), after: idField.optional() }),
+    reply: z.object({ rev: z.number(), items: z.array(stockItemSchema), next: idField.optional() }),
   }),
   items: route({
     method: 'GET',

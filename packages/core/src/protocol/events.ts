@@ -7,6 +7,7 @@ import type { MessageEvents } from '../domains/messages';
 import { pingCommands, type PingEvents } from '../domains/pings';
 import { raffleCommands, type RaffleEvents } from '../domains/raffles';
 import type { XpEvents } from '../domains/xp';
+import type { CatchUpEvents } from './catchUp';
 import type { ChangeEvents } from './changes';
 import type { RefusalBody } from './refusals';
 
@@ -28,5 +29,6 @@ export interface ServerEvents
     XpEvents,
     RaffleEvents,
     MessageEvents,
+    CatchUpEvents,
     ChangeEvents {}
 export type ServerEventName = keyof ServerEvents;

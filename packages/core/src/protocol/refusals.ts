@@ -15,6 +15,7 @@ import { raffleRefusals } from '../domains/raffles';
 import { rosterRefusals } from '../domains/roster';
 import { showRefusals } from '../domains/shows';
 import { staffRefusals } from '../domains/staff';
+import { uploadRefusals } from '../domains/uploads';
 import { walkRefusals } from '../domains/walks';
 import { wantRefusals } from '../domains/wants';
 import type { RefusalTable } from './command';
@@ -46,6 +47,7 @@ export const refusals = {
   ...rosterRefusals,
   ...showRefusals,
   ...staffRefusals,
+  ...uploadRefusals,
   ...walkRefusals,
   ...wantRefusals,
 } as const satisfies RefusalTable;

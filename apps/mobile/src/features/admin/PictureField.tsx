@@ -24,7 +24,7 @@ export function PictureField({ image, banner, error, upload, onRemove }: Props):
           kind="secondary"
           size="small"
           icon="image-outline"
-          label={t('choosePicture')}
+          label={upload.status ?? t('choosePicture')}
           busy={upload.uploading}
           onPress={upload.choose}
         />

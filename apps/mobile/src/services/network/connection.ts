@@ -1,7 +1,10 @@
-import type { CommandInput, CommandName, CommandReply, ServerEventName, ServerEvents } from '@card-show/core';
+import type { Change, CommandInput, CommandName, CommandReply, ServerEventName, ServerEvents } from '@card-show/core';
 
 export interface ConnectionHandlers {
-  onUp(): void;
+  /** The last `sync:mark` that was handled, for the next handshake. */
+  lastMark?(): string;
+  /** With what changed after that mark, unless anything may have. */
+  onUp(missed?: Change[]): void;
   onDown(): void;
   onEvent<N extends ServerEventName>(name: N, payload: ServerEvents[N]): void;
   /** The server no longer knows the session. The connection stops trying. */

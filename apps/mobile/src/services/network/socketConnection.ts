@@ -1,4 +1,11 @@
-import { SECOND, type Acknowledgement, type CommandInput, type CommandName, type CommandReply } from '@card-show/core';
+import {
+  SECOND,
+  type Acknowledgement,
+  type CommandInput,
+  type CommandName,
+  type CommandReply,
+  type ServerEvents,
+} from '@card-show/core';
 import { io, type Socket } from 'socket.io-client';
 
 import { problemOfKind, refusedProblem } from '../../lib/problem';
@@ -63,7 +70,7 @@ export function createSocketConnection(url: string): Connection {
 
     open(token, handlers) {
       close();
-      const opened = connect({ token });
+      const opened = connect((send: (auth: object) => void) => send({ token, since: handlers.lastMark?.() ?? '' }));
       socket = opened;
 
       function wentDown(): void {
@@ -75,7 +82,7 @@ export function createSocketConnection(url: string): Connection {
       }
 
       opened.onAny(handlers.onEvent);
-      opened.on('connect', handlers.onUp);
+      opened.on('sync:missed', ({ changes }: ServerEvents['sync:missed']) => handlers.onUp(changes ?? undefined));
       opened.on('disconnect', wentDown);
       opened.on('connect_error', (error: ConnectError) => {
         if (error.data?.code !== 'UNAUTHENTICATED') return wentDown();

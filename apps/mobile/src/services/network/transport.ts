@@ -5,16 +5,12 @@ import { i18n } from '../../lib/i18n/basics';
 import { problemOfKind, problemOfReply, type Problem } from '../../lib/problem/basics';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND;
-/** 100 kbit/s: half of what a phone may get in a full hall. */
-const SLOWEST_BYTES_PER_SECOND = 12_500;
-
-/** Time to send the file, and for the server to read it behind other people's. */
-const uploadTimeoutMs = ({ byteLength }: ArrayBuffer): number =>
-  Math.ceil(byteLength / SLOWEST_BYTES_PER_SECOND + 180) * SECOND;
+/** The server may read other people's files first, and an export is slow to come over a weak signal. */
+const FILE_TIMEOUT_MS = 200 * SECOND;
 
 export interface Upload {
   file: { bytes: ArrayBuffer; mimeType: string };
-  /** From 0 to 1. */
+  /** From 0 to 1. For a `binary` call, it is the download's. */
   onProgress?: (fraction: number) => void;
 }
 
@@ -25,6 +21,9 @@ export interface Call extends Partial<Upload> {
   body?: unknown;
   /** The reply is a file, and comes as a Blob. */
   binary?: true;
+  headers?: Record<string, string>;
+  onHeaders?: (replied: Record<string, unknown>) => void;
+  timeoutMs?: number;
   /** In place of the current session's. */
   token?: string;
 }
@@ -54,25 +53,30 @@ export function createTransport(baseURL: string): Transport {
       current = session;
     },
 
-    async request({ route, params, query, body, file, onProgress, binary, token }, signal) {
+    async request(
+      { route, params, query, body, file, onProgress, binary, headers, onHeaders, timeoutMs, token },
+      signal,
+    ) {
       const session = token ? { token, onRejected: () => undefined } : current;
       try {
-        const { data } = await http.request<unknown>({
+        const { data, headers: replied } = await http.request<unknown>({
           method: route.method,
           url: routePath(route, params),
           params: query,
           data: file ? file.bytes : body,
           headers: {
+            ...headers,
             Authorization: session && `Bearer ${session.token}`,
             'Content-Type': file ? file.mimeType : body !== undefined && 'application/json',
           },
-          timeout: file ? uploadTimeoutMs(file.bytes) : REQUEST_TIMEOUT_MS,
+          timeout: timeoutMs ?? (file || !route.reply ? FILE_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
           onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
           responseType: binary && 'blob',
           signal,
         });
         // A Wi-Fi login page answers anything with a 200.
         if (route.reply && typeof data !== 'object') throw problemOfKind('offline');
+        onHeaders?.(replied);
         return data;
       } catch (error) {
         const problem = problemFrom(error);

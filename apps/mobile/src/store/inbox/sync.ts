@@ -74,7 +74,10 @@ export function listenForMessages(listen: Listen): void {
   });
 
   startSyncLoop(listen, {
-    isDue: (action) => inboxWanted.match(action) || saysChanged(action, 'inbox', 'booth'),
+    isDue: (action, state) =>
+      (synced.match(action) && selectInbox(state).unsentMarks.length > 0) ||
+      inboxWanted.match(action) ||
+      saysChanged(action, 'inbox', 'booth'),
     selectScope: selectShowAndRoles,
     run: refetchNewest,
     failed: fetchFailed,

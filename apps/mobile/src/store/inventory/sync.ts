@@ -6,12 +6,32 @@ import { selectVendorShowId } from '../pings/incomingSelectors';
 import { startSyncLoop, type SyncRun } from '../syncLoop';
 import type { Listen } from '../types';
 import { withChanges } from './selectors';
-import { inventoryFailed, inventoryWanted, listsSaved, stockChanged, stockFetched, type FetchedStock } from './slices';
+import {
+  inventoryFailed,
+  inventoryWanted,
+  listsSaved,
+  stockChanged,
+  stockFetched,
+  type FetchedStock,
+  type ItemsAt,
+} from './slices';
 
 /** Past this many, a list's changes are worked into its stored rows, so that what each sale writes stays small. */
 const MAX_CHANGES = 300;
 
-async function refetchInventory({ dispatch, getState, call }: SyncRun): Promise<void> {
+async function fetchItems({ call }: SyncRun, list: number, since?: number): Promise<ItemsAt> {
+  const { rev, items, next } = await call(inventoryRoutes.changes, { query: { list, since } });
+  const pages = [items];
+  for (let after = next; after;) {
+    const page = await call(inventoryRoutes.changes, { query: { list, since, after } });
+    pages.push(page.items);
+    after = page.next;
+  }
+  return { rev, items: pages.flat() };
+}
+
+async function refetchInventory(run: SyncRun): Promise<void> {
+  const { dispatch, getState, call } = run;
   const { inventory, stockRows } = getState();
   if (!inventory.wanted && !inventory.lists && !selectVendorShowId(getState())) return;
   const fetched: FetchedStock = { ...(await call(inventoryRoutes.current, {})), whole: {}, changed: {} };
@@ -19,13 +39,10 @@ async function refetchInventory({ dispatch, getState, call }: SyncRun): Promise<
   for (const { key, rev } of fetched.lists) {
     const [rows, held] = [stockRows.lists[key], inventory.changes[key]];
     if (!rows || held?.from !== rows.rev) {
-      fetched.whole[key] = await call(inventoryRoutes.changes, { query: { list: key } });
+      fetched.whole[key] = await fetchItems(run, key);
       continue;
     }
-    const missed =
-      rev > held.rev
-        ? await call(inventoryRoutes.changes, { query: { list: key, since: held.rev } })
-        : { rev: held.rev, items: [] };
+    const missed = rev > held.rev ? await fetchItems(run, key, held.rev) : { rev: held.rev, items: [] };
     const changes = [...Object.values(held.items), ...missed.items];
     if (changes.length > MAX_CHANGES) fetched.whole[key] = { rev: missed.rev, items: withChanges(rows.items, changes) };
     else fetched.changed[key] = missed;

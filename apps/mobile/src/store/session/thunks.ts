@@ -1,4 +1,5 @@
 import { accountRoutes } from '@card-show/core';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { createSignIn, type SignIn } from '../../services/signIn';
 import { TOKEN_KEY } from '../../services/storage/keys';
@@ -22,6 +23,8 @@ export const forgetSession =
     return storage.secret.removeItem(TOKEN_KEY);
   };
 
+const markReceived = serverEvent('sync:mark');
+
 const startSession =
   (token: string): AppThunk =>
   (dispatch, _getState, { transport, connection }) => {
@@ -30,13 +33,19 @@ const startSession =
     dispatch(signedIn());
     // This subscription lasts as long as the session, and keeps `me` fresh.
     void dispatch(accountsApi.endpoints.me.initiate());
+    let mark = '';
     connection.open(token, {
+      lastMark: () => mark,
       onRejected,
-      onEvent: (name, payload) => dispatch(serverEvent(name)(payload)),
+      onEvent(name, payload) {
+        const event: UnknownAction = serverEvent(name)(payload);
+        if (markReceived.match(event)) ({ mark } = event.payload);
+        else dispatch(event);
+      },
       onDown: () => dispatch(connectionChanged('reconnecting')),
-      onUp() {
+      onUp(missed) {
         dispatch(connectionChanged('online'));
-        dispatch(synced());
+        dispatch(synced(missed));
       },
     });
   };

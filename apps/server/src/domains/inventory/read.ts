@@ -29,24 +29,33 @@ export async function readInventory(db: Db, vendorId: string, salesAt?: string):
 }
 
 /** A list's items, page by page. It ends with a refusal if the list was replaced meanwhile, since items may be missing. */
-export async function* readList(db: Db, list: ListRow, changedAfter?: number): AsyncGenerator<ItemInList[]> {
-  for await (const page of itemPages(db, list.key, changedAfter)) {
+export async function* readList(
+  db: Db,
+  list: ListRow,
+  changedAfter?: number,
+  afterId?: string,
+): AsyncGenerator<ItemInList[]> {
+  for await (const page of itemPages(db, list.key, changedAfter, afterId)) {
     yield (JSON.parse(page) as ItemRow[]).map((item) => ({ item, list }));
   }
   await requireList(db, list.vendorId, ({ key }) => key === list.key);
 }
 
+/** Compressed, about as large as a part of a file, and for the same reason: see `PART_BYTES`. */
+const CHANGES_PER_PAGE = 800;
+
 /** `rev` is read first, so a change that comes between two pages is sent again the next time. */
 export async function readChanges(
   db: Db,
   vendorId: string,
-  listKey: number,
-  since?: number,
-): Promise<{ rev: number; items: StockItem[] }> {
+  { list: listKey, since, after }: { list: number; since?: number; after?: string },
+): Promise<{ rev: number; items: StockItem[]; next?: string }> {
   const list = await requireList(db, vendorId, ({ key }) => key === listKey);
   const items: StockItem[] = [];
-  for await (const page of readList(db, list, since))
+  for await (const page of readList(db, list, since, after)) {
     items.push(...page.map(({ item }) => asStockItem(item, list.priceRule)));
+    if (items.length >= CHANGES_PER_PAGE) return { rev: list.rev, items, next: items.at(-1)?.id };
+  }
   return { rev: list.rev, items };
 }
 

@@ -19,6 +19,7 @@ import { reportEndpoints } from './reports';
 import { rosterEndpoints } from './roster';
 import { showEndpoints } from './shows';
 import { staffEndpoints } from './staff';
+import { uploadEndpoints } from './uploads';
 import { walkEndpoints } from './walks';
 import { wantEndpoints } from './wants';
 import { xpEndpoints } from './xp';
@@ -44,6 +45,7 @@ export const endpoints: Endpoint[] = [
   ...rosterEndpoints,
   ...showEndpoints,
   ...staffEndpoints,
+  ...uploadEndpoints,
   ...walkEndpoints,
   ...wantEndpoints,
   ...xpEndpoints,

@@ -13,6 +13,7 @@ import {
   setMuted,
   setOfferPhoto,
 } from '../../domains/pings';
+import { pictureReply } from '../parts';
 import { forTable, forVendorOnly } from '../forTable';
 
 export const offerEndpoints = [
@@ -31,8 +32,8 @@ export const offerEndpoints = [
   forTable(routes.removePhoto, ({ ctx, seller, params }) => removeOfferPhoto(ctx, seller, params.id)),
   forTable(routes.photo, async ({ ctx, seller, params, query, reply }) => {
     const webp = await readPhoto(ctx, seller, params.id, query.size);
-    reply.type('image/webp').headers({ 'cache-control': 'private, max-age=86400', vary: 'Authorization' });
-    return webp;
+    reply.headers({ 'cache-control': 'private, max-age=86400', vary: 'Authorization' });
+    return pictureReply(reply, webp);
   }),
   forTable(routes.muted, async ({ ctx, seller }) => ({ muted: await findMuted(ctx.db, seller.vendorId) })),
   forTable(routes.setMuted, ({ ctx, seller, params, body }) => setMuted(ctx, seller, params.id, body.muted)),

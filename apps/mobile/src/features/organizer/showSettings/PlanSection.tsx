@@ -2,25 +2,28 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, Notice, Panel, Text } from '../../../components/ui';
 import type { PictureUpload } from '../../../hooks/usePictureUpload';
-import { serverUrl } from '../../../services/urls';
+import { usePlanPicture } from '../../../hooks/usePlanPicture';
+import { PlanProgress } from '../../shared/floorPlan/PlanProgress';
 import type { SettingsFormState } from './settingsValues';
 
 export function PlanSection({ form, upload }: { form: SettingsFormState; upload: PictureUpload }): ReactElement {
   const { t } = useTranslation('organizer', { keyPrefix: 'settings' });
   const { field, fieldState } = useController({ control: form.control, name: 'floorPlan' });
   const { value: plan, onChange } = field;
+  const { dataUrl } = usePlanPicture(plan?.id);
   return (
     <Panel title={t('plan')}>
       {plan ? (
-        <Image
-          source={serverUrl(plan.url)}
-          accessibilityLabel={t('plan')}
-          contentFit="contain"
-          style={{ height: 200 }}
-        />
+        <View style={{ height: 200 }}>
+          {dataUrl && (
+            <Image source={{ uri: dataUrl }} accessibilityLabel={t('plan')} contentFit="contain" style={{ flex: 1 }} />
+          )}
+          <PlanProgress imageId={plan.id} />
+        </View>
       ) : (
         <Text size="detail" tone="soft">
           {t('planHint')}
@@ -31,7 +34,7 @@ export function PlanSection({ form, upload }: { form: SettingsFormState; upload:
         kind="secondary"
         size="small"
         icon="image-outline"
-        label={t(plan ? 'replacePlan' : 'uploadPlan')}
+        label={upload.status ?? t(plan ? 'replacePlan' : 'uploadPlan')}
         busy={upload.uploading}
         onPress={upload.choose}
       />

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useAppSelector } from '../../../hooks/store';
+import { usePlanPicture } from '../../../hooks/usePlanPicture';
 import { useReducedMotion } from '../../../lib/useReducedMotion';
-import { serverUrl } from '../../../services/urls';
-import { selectKeptPlan } from '../../../store/keptPlan';
 import { colors, radii } from '../../../theme';
 import { CameraRig } from './CameraRig';
 import { attachDesktopInput } from './desktopInput';
@@ -28,6 +26,7 @@ import { planGestures } from './gestures';
 import { Markers } from './Markers';
 import { Pin, type Mark } from './Pins';
 import { PlanControls } from './PlanControls';
+import { PlanProgress } from './PlanProgress';
 
 export interface PlanTap {
   /** Undefined beyond the plan's edge. */
@@ -110,17 +109,19 @@ function MeasuredPlan(props: Omit<Props, 'style'> & { viewport: Size }): ReactEl
           </View>
         </GestureDetector>
       </View>
+      {floor.floorPlan && <PlanProgress imageId={floor.floorPlan.id} />}
       <PlanControls rig={rig} home={home} />
     </>
   );
 }
 
-function PlanPicture({ picture }: { picture: StoredImage }): ReactElement {
-  const kept = useAppSelector((state) => selectKeptPlan(state, picture.id));
+function PlanPicture({ picture }: { picture: StoredImage }): ReactElement | null {
+  const { dataUrl } = usePlanPicture(picture.id);
+  if (!dataUrl) return null;
   return (
     <Image
       accessibilityLabel=""
-      source={{ uri: kept ?? serverUrl(picture.url), cacheKey: picture.id }}
+      source={{ uri: dataUrl, cacheKey: picture.id }}
       contentFit="fill"
       // Laid out small and magnified, so it needs all its pixels. The server keeps them within a bitmap's limits.
       allowDownscaling={false}

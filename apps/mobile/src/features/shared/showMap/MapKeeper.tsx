@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useAttendance } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
-import { downloadPicture } from '../../../services/pictures';
+import { usePlanPicture } from '../../../hooks/usePlanPicture';
 import { useShowMapQuery } from '../../../store/endpoints/floor';
 import { planDownloaded, selectKeptPlan } from '../../../store/keptPlan';
 
@@ -11,20 +11,14 @@ import { planDownloaded, selectKeptPlan } from '../../../store/keptPlan';
 export function MapKeeper(): null {
   const dispatch = useAppDispatch();
   const id = useAttendance()?.show.id;
-  const { currentData, fulfilledTimeStamp } = useShowMapQuery(id ? { params: { id } } : skipToken);
-  const { id: imageId, url } = currentData?.floorPlan ?? {};
+  const { currentData } = useShowMapQuery(id ? { params: { id } } : skipToken);
+  const imageId = currentData?.floorPlan?.id;
+  const { dataUrl } = usePlanPicture(imageId);
   const isKept = useAppSelector((state) => selectKeptPlan(state, imageId) !== null);
 
   useEffect(() => {
-    if (!imageId || !url || isKept) return;
-    let wanted = true;
-    downloadPicture(url).then(
-      (dataUrl) => wanted && dispatch(planDownloaded({ imageId, dataUrl })),
-      // Tried again after the map's next fetch.
-      () => undefined,
-    );
-    return () => void (wanted = false);
-  }, [dispatch, imageId, url, isKept, fulfilledTimeStamp]);
+    if (imageId && dataUrl && !isKept) dispatch(planDownloaded({ imageId, dataUrl }));
+  }, [dispatch, imageId, dataUrl, isKept]);
 
   return null;
 }

@@ -20,6 +20,7 @@ export const common = {
   clearSearch: 'Clear search',
   linkCopied: 'Link copied',
   savedElsewhere: 'This was changed elsewhere after you opened the form. Save again to replace it',
+  uploaded: 'Sending… {{percent}}%',
   uploading: 'Uploading the picture…',
   discard: {
     title: 'Discard your changes?',

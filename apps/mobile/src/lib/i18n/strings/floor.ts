@@ -8,6 +8,7 @@ export const floor = {
   findVendor: 'Find a vendor or table',
   plan: {
     label: 'Floor plan',
+    loading: 'Loading the floor plan… {{percent}}%',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     whole: 'Show the whole plan',

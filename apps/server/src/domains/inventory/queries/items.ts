@@ -46,10 +46,15 @@ export function findItems(db: Db, keys: ItemKey[]): Promise<ItemInList[]> {
  * A list's items, or those changed after a `rev`, in the order of their ids.
  * Each page is `ItemRow`s as JSON, so that it can pass to the import thread unread.
  */
-export async function* itemPages(db: Db, listKey: number, changedAfter?: number): AsyncGenerator<string> {
+export async function* itemPages(
+  db: Db,
+  listKey: number,
+  changedAfter?: number,
+  afterId?: string,
+): AsyncGenerator<string> {
   const isChanged =
     changedAfter === undefined ? undefined : sql`${stockItems.rev} > 0 and ${gt(stockItems.rev, changedAfter)}`;
-  for (let after: string | null = null; ;) {
+  for (let after = afterId; ;) {
     const isWanted = and(eq(stockItems.listKey, listKey), isChanged, after ? gt(stockItems.id, after) : undefined);
     const { rows }: { rows: { items: string | null; last: string | null }[] } = await db.execute(sql`
       select json_agg(page order by id)::text as items, (array_agg(id order by id))[${PAGE_ITEMS}] as last from (

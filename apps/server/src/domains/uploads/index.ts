@@ -1,0 +1,2 @@
+export { clearOldUploads, joinParts, storePart } from './parts';
+export { forgetUploadsOf } from './queries';
