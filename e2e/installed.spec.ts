@@ -88,7 +88,7 @@ test('on dead Wi-Fi it shows the stock, and signing out leaves nothing of it', a
   const app = await openApp(vendor, { installs: true, path: 'inventory' });
   await untilInstalled(app);
   await app.getByTestId('stock-row').waitFor();
-  await expect.poll(() => storedOn(app)).toMatch(/persist:stockRows","value":"(\\.|[^"])*Charizard/);
+  await expect.poll(() => storedOn(app)).toMatch(/persist:stockRows","value":"(\\.|[^"\\])*Charizard/);
   app.network.stall();
   await app.restart();
   await expect(app.getByTestId('stock-row')).toContainText('Charizard');

@@ -42,7 +42,7 @@ export const vendor = {
     counted: '{{label}} {{count}}',
   },
   empty: {
-    all: { title: 'No pings right now', hint: 'Keep this screen open. It stays awake, and alerts you to each ping.' },
+    all: { title: 'No pings right now', hint: 'Keep this screen open. It alerts you to each ping.' },
     matches: { title: 'No pings match your stock', hint: 'A ping for a card in your inventory appears here.' },
     answered: { title: 'No answers yet', hint: 'Pings that you answer stay here until they close.' },
     searches: { title: 'No searches yet', hint: 'When a collector looks at a card that you stock, it appears here.' },
