@@ -23,6 +23,7 @@ export { confirmCopies, markMissing } from './missing';
 export { packSources } from './packing/pack';
 export { replacePickedCard } from './queries/choices';
 export { findLatestMissingIds } from './queries/missing';
+export { findListsAtTable, type ListAtTable } from './queries/prices';
 export { updateSalePrice } from './queries/sales';
 export { unlistedCards, unlistedPartsAt } from './queries/unlisted';
 export { readChanges, readInventory, searchStock } from './read';

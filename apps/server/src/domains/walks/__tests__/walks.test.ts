@@ -356,6 +356,7 @@ describe('Wanted here', () => {
     await expect(sam.setOff(offers)).rejects.toMatchObject(refused('NOTHING_AT_STOP'));
 
     await sam.show();
+    await mint.answerFirst({ answer: 'not' });
     await mint.answerFirst({});
     expect(await sam.offers()).toMatchObject([{ price: null, copy: null }]);
     await sam.call(wantRoutes.edit, { body: { ids: [offers[0].wantId], cardId: card('ice').id } });
