@@ -74,7 +74,8 @@ test('from a ping to a sale, two ratings and a new title', async ({ server, open
   await expect(deal.getByRole('button', { name: 'Mark sold' })).toBeVisible();
   await expectAccessible(vendor);
 
-  await button(vendor, 'Rate Sam').click();
+  await button(vendor, 'Say how it went with Sam').click();
+  await button(vendor, 'Sold for $40').click();
   await expectAccessible(vendor);
   await Promise.all([expect(vendor.getByTestId('xp-pill')).toContainText('+20 XP'), rate(vendor, '5 stars')]);
   await expect(vendor.getByText('Nothing to rate')).toBeVisible();

@@ -25,6 +25,7 @@ export function removeAttendee(ctx: Context, actor: Actor, showId: string, userI
     if (entry) await applyDecision(transaction, show, entry, 'denied');
     events.changed('attendees', showId);
     events.changed('roster', showId);
+    events.changed('rightToRate', userId);
     if (!isNew) return;
     const body = 'The organizer has removed you from this show.';
     await postMessage(transaction, { user: userId }, { showId, kind: 'platform', title: show.name, body });
@@ -37,5 +38,6 @@ export function readmitAttendee(ctx: Context, actor: Actor, showId: string, user
     await deleteRemoval(transaction.tx, showId, userId);
     transaction.events.changed('attendees', showId);
     transaction.events.changed('roster', showId);
+    transaction.events.changed('rightToRate', userId);
   });
 }

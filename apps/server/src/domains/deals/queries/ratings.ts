@@ -5,7 +5,6 @@ import { isAnyOf, listOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { askedKeys, batchedLookup } from '../../../db/lookup';
 import { PAGE_FETCH } from '../../../db/paging';
-import { oncePer } from '../../../lib/oncePer';
 import { users, type StarTally } from '../../auth/schema';
 import { isRemoved, showOverAt } from '../../shows';
 import { ratedPerson, type Voice } from '../../xp';

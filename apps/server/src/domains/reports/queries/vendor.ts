@@ -1,4 +1,4 @@
-import { REPORT_RULES, type IsoTime, type VendorShow } from '@card-show/core';
+import { REPORT_RULES, type IsoTime, type VendorDay, type VendorShow } from '@card-show/core';
 import { and, desc, eq, gte, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
@@ -61,7 +61,11 @@ export async function findSaleTimes(db: Db, at: VendorAtShow): Promise<IsoTime[]
   return (await db.selectDistinct({ time }).from(sales).where(isSaleOf(at))).map((row) => row.time);
 }
 
-export async function sumSales(db: Db, at: VendorAtShow, day: Span) {
+export async function sumSales(
+  db: Db,
+  at: VendorAtShow,
+  day: Span,
+): Promise<Pick<VendorDay, 'cardsSold'> & { takings: Omit<VendorDay['takings'], 'currency'> }> {
   const { price, qty, walkUp } = sales;
   const byChannel = (column: PgColumn) => ({
     app: sumOf(column, sql`not ${walkUp}`),

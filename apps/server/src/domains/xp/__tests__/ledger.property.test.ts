@@ -8,7 +8,6 @@ import {
   HOUR,
   MINUTE,
   reasonsFor,
-  showMapRoutes,
   showRoutes,
   toIso,
   xpRoutes,
