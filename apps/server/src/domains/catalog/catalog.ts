@@ -33,7 +33,7 @@ export async function openCatalog(
   const credits = packDir ? await readCredits(packDir, own) : NO_CREDITS;
   const starter = await readPacks(assetPath('catalog'));
   const isOwn = ({ category }: Pack): boolean => own.some((pack) => pack.category === category);
-  // No source has every sports card, and a show without the 1952 Mantle would be odd.
+  // Publishers' checklists do not go back to the cards that people ask for most, such as the 1952 Mantle.
   const gapFillers = starter.filter((pack) => isOwn(pack) && pack.category === 'sports');
   const packs = [
     ...own,

@@ -2,6 +2,7 @@ import { hitSpan, hitStarts, hitSureness, isMistyped, USUALLY_MEANT, type Hits }
 import type { Query, Token } from './query';
 import { codesOf, FIELDS, type Field, type SearchIndex } from './searchIndex';
 import { MAX_WORDS } from './terms';
+import { ROOKIE_WORDS } from './wording';
 
 /** What a token is worth when it is found in each column. */
 const WORTH: Record<Field, number> = {
@@ -17,7 +18,7 @@ const WORTH: Record<Field, number> = {
   setSize: 0.75,
   variants: 0.7,
 };
-/** The share that is left when the token's punctuation points to another column, or its word is already claimed. */
+/** The share that is left when the token or its punctuation points to another column, or its word is already claimed. */
 const SECOND_CHOICE = 0.6;
 /** Many packs lack set sizes, so a printing without one beats a printing with another. */
 const UNKNOWN_SET_SIZE = 0.45;
@@ -41,9 +42,10 @@ export function countBits(mask: number): number {
   return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
-function worthOf({ role }: Token, column: Field): number {
+function worthOf({ role, text }: Token, column: Field): number {
   if (role === column) return 1;
-  return role === 'any' ? WORTH[column] : WORTH[column] * SECOND_CHOICE;
+  const isElsewhere = role !== 'any' || (column === 'number' && ROOKIE_WORDS.has(text));
+  return WORTH[column] * (isElsewhere ? SECOND_CHOICE : 1);
 }
 
 export interface Scorer {

@@ -55,11 +55,12 @@ test("a folder's packs replace the starter pack in their categories only", async
   expect(catalog.printings('blacklotus')).not.toEqual([]);
 });
 
-test("the starter pack's sports cards fill the gaps in a folder's, and none is listed twice", async () => {
+test("the starter pack's old sports cards fill the gaps in a folder's, and none is listed twice", async () => {
   const griffey = { name: 'Ken Griffey, Jr.', set: '1989 Upper Deck Baseball - Low Series', number: '001' };
   const catalog = await open(await folderWith({ 'sports.jsonl': jsonLines(griffey) }));
   expect(catalog.printings(nameKey(griffey.name), 'sports').map(({ number }) => number)).toEqual(['001', '33']);
   expect(catalog.printings(nameKey('Mickey Mantle'), 'sports')).toMatchObject([{ number: '311' }]);
+  expect(catalog.printings(nameKey('Mike Trout'), 'sports')).toEqual([]);
 });
 
 test('the cache follows the packs, and survives being damaged', async () => {

@@ -12,7 +12,7 @@ export interface Pack {
   category: Category;
   path: string;
   bytes: Buffer;
-  /** Its sports cards are left out where an earlier pack has them, under whatever name for the set. */
+  /** It gives only the old sports cards that no earlier pack has, under whatever name for the set. */
   fillsGaps?: boolean;
 }
 
@@ -56,6 +56,8 @@ function linesOf({ path, bytes }: Pack): string[] {
   }
 }
 
+const LAST_OLD_YEAR = 2000;
+
 const sportsCardKey = ({ name, set, year, number }: FoundCard): string =>
   [/\d{4}/.exec(set ?? '')?.[0] ?? year, numberKey(number), foldText(name).split(' ', 2)].join();
 
@@ -67,7 +69,7 @@ export function parsePacks(category: Category, packs: Pack[]): CardTable {
       try {
         if (!line.trim()) return;
         const card = readPackLine(category, line);
-        if (pack.fillsGaps && listed?.has(sportsCardKey(card))) return;
+        if (pack.fillsGaps && ((card.year ?? 0) > LAST_OLD_YEAR || listed?.has(sportsCardKey(card)))) return;
         listed?.add(sportsCardKey(card));
         builder.add(card);
       } catch (cause) {

@@ -49,6 +49,7 @@ function packLine(line: string) {
     name,
     set,
     setCode: setCode || null,
+    year: Number(/^\d{4}/.exec(set)) || null,
     number,
     variants: variants ? variants.split(',') : [],
     language,
