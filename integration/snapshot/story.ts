@@ -6,6 +6,7 @@ import {
   DAY,
   HOUR,
   MINUTE,
+  missingCopyRoutes,
   PING_RULES,
   rosterRoutes,
   walkRoutes,
@@ -70,7 +71,9 @@ const trading = [
   step('vendor', 'PUT /deals/:id/sale', on('dealId', { sold: false })),
   step('collector', 'PUT /deals/:id/rating', on('dealId', { stars: 4 })),
   step('collector', 'PUT /deals/:id/outcome', on('dealId', { outcome: 'notThere' })),
-  step('vendor', 'POST /inventory/missing/confirm', ({ itemId }) => ({ body: { itemIds: [itemId] } })),
+  step('vendor', 'POST /inventory/missing/confirm', async (s) => ({
+    body: await s.people.vendor.call(missingCopyRoutes.list),
+  })),
   step('vendor', 'ping:answer', ({ pingId }) => ({ pingId, answer: 'have', price: 12 })),
   step('otherCollector', 'ping:send', aPing),
   step('vendor', 'ping:answer', newPing({ answer: 'have', price: 30 })),
