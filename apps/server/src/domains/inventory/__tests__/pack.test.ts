@@ -167,6 +167,15 @@ it.each([
   ]);
 });
 
+it("still finds a promo under TCGplayer's name for its set, once the packs have a set of that name", async () => {
+  const folder = folderOf({ 'mtg.jsonl': jsonLines({ name: 'Pup', set: 'Friday Night Magic 2031', number: '3' }) });
+  await pack(
+    { a: tcgplayer('Magic|FNM Promos|Pup|3|P', 'Magic|FNM Promos|Kit|4|P', 'Magic|Buy-A-Box Promos|Pup|3|P') },
+    folder,
+  );
+  expect(await linesIn(folder, 'mtg')).toEqual(['Pup|Friday Night Magic 2031|3|', 'Kit|FNM Promos|4|Normal']);
+});
+
 it('finds the same objects wherever a stream is broken', async () => {
   const bytes = Array.from(Buffer.from(JSON.stringify(BULK)), (byte) => Buffer.of(byte));
   const found = await Readable.from(jsonObjects(Readable.from(bytes))).toArray();

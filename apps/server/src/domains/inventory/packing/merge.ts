@@ -10,6 +10,7 @@ import type { CategoryPacks } from './packFolder';
 import {
   canBe,
   isRenamed,
+  mayBeFiledAs,
   placeKey,
   placeSet,
   printingKey,
@@ -28,8 +29,6 @@ export interface MergeCount {
   variants: number;
 }
 
-/** Kinds of Magic set that TCGplayer divides and numbers in its own way. */
-const MAGIC_SHELVES = [/\bpromos?\b|^prerelease\b/i, /^the list\b/i];
 const ONE_CARD_A_NUMBER: Category[] = ['pokemon', 'one-piece', 'lorcana', 'yugioh', 'dragon-ball', 'riftbound'];
 
 /** Adds what the packs lack of one source's entries, under the packs' own names for the sets. */
@@ -78,13 +77,10 @@ export function mergeEntries(
     return card.variants.length - before;
   }
 
-  function isUnplaced({ name }: Entry, set: PlacedSet): boolean {
-    const shelf = category === 'mtg' && kind !== 'Scryfall' && MAGIC_SHELVES.find((words) => words.test(set.name));
-    return (
-      !!shelf &&
-      lookups.printings(readName(name).key).some((card) => card.set !== set.name && shelf.test(card.set ?? ''))
-    );
-  }
+  const isUnplaced = (line: Printing): boolean =>
+    category === 'mtg' &&
+    kind !== 'Scryfall' &&
+    lookups.printings(readName(line.name).key).some((card) => mayBeFiledAs(line, card));
 
   for (const [key, rows] of printings) {
     const [{ entry, set, otherSets, line }] = rows;
@@ -96,7 +92,7 @@ export function mergeEntries(
         // A seller may list one finish of several, which must not pass for the only one.
         const isPartial = kind === 'export' && card.variants.length === 0;
         if (others.length === 0 && !isPartial) count.variants += addVariants(card, rows);
-      } else if (isUnplaced(entry, set)) {
+      } else if (isUnplaced(line)) {
         skip(SKIPPED.unplaced, `${entry.name}, ${entry.set}`);
       } else {
         addVariants(packs.add(line), rows);

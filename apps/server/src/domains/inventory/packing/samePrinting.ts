@@ -69,3 +69,14 @@ export function setsHolding(written: string, sets: readonly CatalogSet[]): strin
     tagsIn(name).some((half) => written.includes(half));
   return sets.map(({ name }) => name).filter((name) => name === renamed || isHalf(name));
 }
+
+const MAGIC_PROMOS = /\bpromos?\b|^prerelease\b/i;
+const THE_LIST = /^the list\b/i;
+
+/** TCGplayer divides and numbers these Magic sets in its own way. Some promos are numbered within their main set. */
+export function mayBeFiledAs(line: Printing, card: Printing): boolean {
+  const [own, other] = [line.set ?? '', card.set ?? ''];
+  if (own === other) return false;
+  if (THE_LIST.test(own)) return THE_LIST.test(other);
+  return MAGIC_PROMOS.test(own) && (MAGIC_PROMOS.test(other) || numberKey(line.number) === numberKey(card.number));
+}

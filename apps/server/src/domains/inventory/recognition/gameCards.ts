@@ -158,6 +158,8 @@ export function findGameCards(row: Listing, shelf: ShelfIndex): Printing[] {
   const sets = setsOf(bundled ? { name: row.name, setCode: bundled } : row, shelf.category, shelf.sets);
   let found = sets ? inKnownSet(row, named(), shelf, sets) : [];
   if (sets && found.length === 0 && shelf.category === 'mtg') found = asToken(row, shelf, sets);
+  // A pack made from an export may hold a few cards under the umbrella's own name.
+  if (sets && found.length === 0 && shelf.category === 'mtg') found = underUmbrella(row, shelf);
   // A Yu-Gi-Oh number names its set better than a seller does.
   const numberDecides = shelf.category === 'yugioh' && found.length === 0 && hasCodedNumber(row);
   if (!sets || numberDecides) found = inUnknownSet(row, named, shelf);

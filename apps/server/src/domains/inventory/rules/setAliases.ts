@@ -15,6 +15,7 @@ export const UMBRELLAS: Partial<Record<Category, Umbrella[]>> = {
   mtg: [
     { name: /^pre-?release\b/i, sets: SET_PROMOS, numberSuffix: 's' },
     { name: /^promo pack\b/i, sets: SET_PROMOS, numberSuffix: 'p' },
+    { name: /^secret lair series$/i, sets: /^Secret Lair/ },
     { name: /^fnm promos$/i, sets: /^Friday Night Magic/ },
     { name: /^judge promos$/i, sets: /^Judge Gift Cards/ },
     { name: /^wpn\b/i, sets: /^(?:Wizards Play Network|Gateway)/ },

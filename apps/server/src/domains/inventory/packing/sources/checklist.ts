@@ -1,4 +1,4 @@
-import { IMPORT_RULES } from '@card-show/core';
+import { IMPORT_RULES, nameKey, numberKey } from '@card-show/core';
 
 import { groupBy } from '../../../../lib/lists';
 import type { LineError } from '../../../../lib/sheets/problem';
@@ -87,7 +87,9 @@ export function readChecklist(text: string, intake: Intake): LineError[] {
     }
   }
 
-  for (const same of groupBy(joinPlayers(rows), (row) => [row.product, row.number, row.name].join('|')).values()) {
+  for (const same of groupBy(joinPlayers(rows), (row) =>
+    [row.product, numberKey(row.number), nameKey(row.name)].join('|'),
+  ).values()) {
     const siblings = same.map(({ part }) => part);
     for (const { product, part, name, number, printRun } of same) {
       const [insert, parallel] = splitPart(part, siblings).map(withoutBase);
