@@ -10,6 +10,7 @@ export { previewImport } from './importing/preview';
 export { warmUpImports } from './importing/thread';
 export type { UnlistedCard } from './listing';
 export { editList, forgetStockOf, removeList } from './lists';
+export { findLowestPrices } from './lowestPrices';
 export {
   findItemsAtTable,
   findItemsInStock,
