@@ -1,5 +1,6 @@
-import { catalogRoutes } from '@card-show/core';
+import { autoAnswerRoutes, catalogRoutes } from '@card-show/core';
 
+import { giveStock } from '../apps/server/src/testing/stock';
 import { expect, expectAccessible, test, type AppPage } from './support';
 
 const rows = (app: AppPage) => app.getByTestId('incoming-ping');
@@ -29,7 +30,10 @@ test('six pings fit a phone, an alert word leads them, Have is one tap, and no t
     const wish = { grade: { company: 'PSA', value }, note: 'Well centered, no whitening on the back, cash in hand' };
     await (await server.collector(show)).ping(show.id, cards[value % cards.length]!.id, wish);
   }
+  await giveStock(server.ctx, vendor, await server.card(sam, show, 'blastoise base set 2'), { price: 90 });
+  await vendor.call(autoAnswerRoutes.set, { body: { on: true } });
   const app = await openApp(vendor, { path: 'vendor', viewport: { width: 390, height: 844 } });
+  await expect(app.getByText('Your lists at this show')).toBeVisible();
   await expect.poll(async () => (await rowsInSight(app)).length).toBeGreaterThanOrEqual(6);
 
   await app.getByRole('button', { name: 'Ping alerts' }).click();

@@ -87,7 +87,7 @@ test('three taps lead from the join banner to a route of three stops, one of the
     .poll(async () => (await sam.call(wantRoutes.list)).wants.map(({ got }) => got))
     .toEqual([1, 1, 1, 1, 2, 0, 0]);
   await button(app, 'Done').click();
-  await expect(heading(app, 'No offers for your list yet')).toBeVisible();
+  await expect(heading(app, 'No offers for the rest yet')).toBeVisible();
 });
 
 test('swaps, sales and answers change the route, and the vendor sells a stop from its pull list', async ({
@@ -120,7 +120,9 @@ test('swaps, sales and answers change the route, and the vendor sells a stop fro
   await expect(heading(app, 'Next: table A2, 4 cards')).toBeVisible();
 
   await table.getByRole('tab', { name: 'Incoming' }).click();
-  await button(table, 'Open pull list').click();
+  const [opener, menu] = [button(table, 'Open pull list'), table.getByRole('navigation')];
+  expect((await opener.boundingBox())!.y).toBeLessThan((await menu.boundingBox())!.y - 150);
+  await opener.click();
   await expect(table.getByTestId('pulled')).toContainText(['Binder 2', 'Binder 10', 'Alakazam']);
   await table.getByRole('checkbox', { name: 'Charizard' }).click();
   await button(table, 'Add other stock').click();

@@ -21,7 +21,7 @@ const config: ExpoConfig = {
   name: 'Card Show',
   slug: 'card-show',
   scheme: 'cardshow',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',

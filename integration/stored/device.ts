@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { problemOfKind } from '../../apps/mobile/src/lib/problem';
+import { problemOfKind } from '../../apps/mobile/src/lib/problem/basics';
 import { createSocketConnection } from '../../apps/mobile/src/services/network/socketConnection';
 import { createTransport } from '../../apps/mobile/src/services/network/transport';
 import { startStore } from '../../apps/mobile/src/store/createStore';

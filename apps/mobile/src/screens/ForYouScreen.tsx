@@ -6,6 +6,7 @@ import { WantListRow } from '../features/collector/wants/WantListRow';
 import { InboxButton } from '../features/shared/inbox/InboxButton';
 import { RaffleBanner } from '../features/shared/raffles/RaffleBanner';
 import { Errands } from '../features/account/settings/Errands';
+import { JoinBanner } from '../features/shared/shows/JoinBanner';
 import { LobbyHeader } from '../features/shared/shows/LobbyHeader';
 import { ShowFinder } from '../features/shared/shows/ShowFinder';
 import { useLobby } from '../features/shared/shows/useLobby';
@@ -16,6 +17,9 @@ export function ForYouScreen(): ReactElement {
   const lobby = useLobby();
   return (
     <Page header={<LobbyHeader status={lobby.status} action={<InboxButton />} />}>
+      {lobby.status.banners.map((show) => (
+        <JoinBanner key={show.id} show={show} />
+      ))}
       <HerePanel />
       <RaffleBanner />
       <Errands />

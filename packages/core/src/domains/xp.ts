@@ -40,6 +40,8 @@ export const xpEntrySchema = z.object({
   showName: z.string(),
   /** The card of the ping or deal that earned it. */
   cardName: z.string().nullable(),
+  /** It is for a rating that the vendor gave, and not one that they got. */
+  forOwnRating: z.boolean(),
   createdAt: timeValue,
 });
 export type XpEntry = z.infer<typeof xpEntrySchema>;

@@ -55,7 +55,7 @@ export function NavyHeader(props: Props): ReactElement {
     </Text>
   );
   return (
-    <View style={[styles.marquee, compact && styles.compact]}>
+    <View style={[styles.marquee, compact && styles.compact, compact && !kicker && styles.noKicker]}>
       <View style={styles.top}>
         {back && (
           <View style={styles.back}>
@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.navy,
   },
   compact: { gap: space.xs, paddingTop: space.md, paddingBottom: space.lg },
+  noKicker: { paddingTop: 0 },
   top: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touch },
   back: { marginLeft: -space.lg },
   lead: { flex: 1, minWidth: 0 },

@@ -101,8 +101,9 @@ export function findAwards(db: Db, userId: string, exceptDealIds: string[], befo
   const { id, reason, amount, cardName, createdAt } = xpAwards;
   const isListed = sql`split_part(${xpAwards.source}, ':', 1) <> all(${listOf('text', exceptDealIds)})`;
   const showName = sql<string>`(select name from shows where shows.id = xp_awards.show_id)`;
+  const forOwnRating = sql<boolean>`split_part(${xpAwards.source}, ':', 2) = 'vendor'`;
   return db
-    .select({ id, reason, amount, cardName, createdAt, showName })
+    .select({ id, reason, amount, cardName, createdAt, showName, forOwnRating })
     .from(xpAwards)
     .where(and(eq(xpAwards.userId, userId), lt(id, pageStart(before)), isListed))
     .orderBy(desc(id))

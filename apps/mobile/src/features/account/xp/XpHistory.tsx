@@ -32,12 +32,14 @@ export function XpHistory(): ReactElement {
 }
 
 function Entry({ entry }: { entry: XpEntry }): ReactElement {
+  const { t } = useTranslation('xp');
+  const rater = entry.reason === 'goodRating' && t(entry.forOwnRating ? 'history.toBuyer' : 'history.fromBuyer');
   return (
     <Panel rows testID="xp-entry">
       <ItemRow
         icon={REASON_ICONS[entry.reason]}
         title={reasonFor(entry)}
-        detail={`${joinFacts(entry.cardName, entry.showName)}\n${formatDayAndTime(entry.createdAt)}`}
+        detail={`${joinFacts(rater, entry.cardName, entry.showName)}\n${formatDayAndTime(entry.createdAt)}`}
         trailing={
           <Text medium tone={entry.amount < 0 ? 'bad' : 'good'}>
             {signedXp(entry.amount)}

@@ -39,7 +39,10 @@ export function XpPill(): ReactElement | null {
       <Inline role="status" testID="xp-pill" style={[styles.pill, { backgroundColor: tones[tone].ground }]}>
         <Icon name={change.amount < 0 ? 'trending-down' : 'sparkles'} size={16} tone={tone} />
         <Text medium size="detail" tone={tone} maxFontSizeMultiplier={1.5}>
-          {joinFacts(signedXp(change.amount), reasonFor(change))}
+          {`${signedXp(change.amount)}\n`}
+          <Text size="fine" tone={tone} maxFontSizeMultiplier={1.5}>
+            {reasonFor(change)}
+          </Text>
         </Text>
       </Inline>
     </DropIn>
@@ -51,10 +54,9 @@ const styles = StyleSheet.create({
     // Headers start at the left, and their words should stay readable.
     alignSelf: 'flex-end',
     maxWidth: '100%',
-    marginTop: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radii.pill,
+    paddingVertical: space.xs,
+    borderRadius: radii.sheet,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },

@@ -54,6 +54,7 @@ export function AtStop({ showId, stop, ahead, hall }: Props): ReactElement {
   const header = (
     <NavyHeader
       back
+      compact
       kicker={t('stop.progress', { number, total: number + ahead.length })}
       headline={nextLine(stop)}
       {...describeTelling(stop, useOnline())}

@@ -47,14 +47,16 @@ function ShowToVendors(): ReactElement {
   const { t } = useTranslation('walk');
   const online = useOnline();
   const { currentData, isFetching } = useWantsShownQuery();
-  const [showWants] = useShowWantsMutation();
+  const [showWants, { originalArgs }] = useShowWantsMutation();
   const { run, busy } = useTask((on: boolean) => showWants({ body: { on } }).unwrap());
+  // On a slow link the switch must move before the server has answered.
+  const sent = busy || isFetching ? originalArgs?.body : undefined;
   return (
     <Panel rows>
       <SwitchRow
         title={t('missing.show')}
         detail={t('missing.showDetail')}
-        value={!!currentData?.on}
+        value={!!(sent ?? currentData)?.on}
         disabled={!online || busy || isFetching}
         onChange={(on) => void run(on)}
       />

@@ -31,7 +31,7 @@ export function WalkSummary({ wants, ahead }: { wants: Want[]; ahead: Stop<WalkL
       kicker={t('title')}
       headline={got.length > 0 ? t('done.headline', { cards: cardsLine(got) }) : t('done.nothing')}
       figures={[
-        { label: t('done.tables'), value: visited.length },
+        { label: t('done.tables', { count: visited.length }), value: visited.length },
         { label: t('done.total'), value: totalLine(got, currency) },
         { label: t('done.left'), value: wants.filter(copiesStillWanted).length },
       ]}

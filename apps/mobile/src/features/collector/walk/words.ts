@@ -12,7 +12,7 @@ type Lines = Pick<WantOffer, 'price' | 'qty'>[];
 export function hereLine(hall: Hall): string {
   const { here, missing } = sortByOffers(hall);
   const total = here.length + missing.length;
-  if (here.length === 0) return i18n.t('walk:noneHere');
+  if (here.length === 0) return i18n.t(total < hall.wants.length ? 'walk:restNotHere' : 'walk:noneHere');
   return total === 1 ? i18n.t('walk:onlyCardHere') : i18n.t('walk:here', { count: here.length, total });
 }
 

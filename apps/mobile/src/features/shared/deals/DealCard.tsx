@@ -15,7 +15,8 @@ import { Verdicts } from './Verdicts';
 export const DealCard = memo(function DealCard(props: { deal: Deal; onRate: (deal: Deal) => void }): ReactElement {
   const { t } = useTranslation('deals');
   const { deal } = props;
-  const { partner, lines, price, show, table } = deal;
+  const { partner, lines, show, table } = deal;
+  const price = deal.sale?.price ?? deal.price;
   return (
     <Panel testID="deal">
       <Beside

@@ -8,10 +8,10 @@ import { i18n } from '../../../lib/i18n';
 import { counted } from './average';
 import { ReputationLabel } from './ReputationLabel';
 
-/** "3 shows · Friendly (4)". */
+/** "Been to 3 shows · Friendly (4)". */
 export const showsAndReasons = ({ shows, reasons }: TrackRecord): string =>
   joinFacts(
-    counted('shows', shows),
+    i18n.t('xp:beenTo', { shows: counted('shows', shows) }),
     ...reasons.map(({ reason, people }) => `${i18n.t(`deals:reasons.${reason}`)} (${formatCount(people)})`),
   );
 

@@ -20,7 +20,9 @@ export function useLobby(): Lobby {
   const now = useShowClock();
   const listed = query.currentData?.shows;
   const shows = useMemo(() => nearbyShows(listed ?? [], position, now), [listed, position, now]);
-  const status = lobbyStatus({ attendance, shows, location });
+  // A position says nothing until the shows have come.
+  const isWaiting = location === 'found' && !listed && !query.error;
+  const status = lobbyStatus({ attendance, shows, location: isWaiting ? 'locating' : location });
   usePositionChecks({ repeat: !attendance && (status.isGuess ?? status.banners.length === 0) });
   return { query, shows, status };
 }

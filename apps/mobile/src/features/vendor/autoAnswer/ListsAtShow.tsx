@@ -27,7 +27,7 @@ export function ListsAtShow(): ReactElement | null {
     lists.flatMap((list) => (list.atShow === atShow ? list.name : [])).join(', ');
   const controls = (
     <Inline gap="xs">
-      <ListsButton kind="secondary" size="small" lists={lists} />
+      <ListsButton kind="quiet" size="small" lists={lists} />
       <IconButton
         icon="checkmark"
         tone="accent"
@@ -39,7 +39,9 @@ export function ListsAtShow(): ReactElement | null {
   return (
     <Panel style={styles.panel}>
       <Beside aside={controls}>
-        <Text medium>{t('lists.title')}</Text>
+        <Text size="detail" medium>
+          {t('lists.title')}
+        </Text>
         {!!named(true) && <Text size="detail">{t('lists.on', { names: named(true) })}</Text>}
         {!!named(false) && (
           <Text size="detail" tone="soft">
@@ -52,5 +54,5 @@ export function ListsAtShow(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  panel: { marginVertical: space.xs + 2, paddingVertical: space.sm, paddingRight: space.xs },
+  panel: { marginBottom: 2, paddingVertical: 0, paddingRight: 0 },
 });

@@ -27,8 +27,6 @@ import { RecordLine } from '../../shared/reputation/RecordLine';
 import { HoldButton } from './HoldButton';
 
 const AT_FIRST = 4;
-/** A stop's other cards are in its pull list. */
-const LINES_SHOWN = 2;
 
 const saysGotIt = ({ lines }: Deal): boolean => lines.some(({ offer }) => offer.gotIt);
 
@@ -57,7 +55,7 @@ export function Visits(): ReactElement {
 }
 
 function Visit({ deal }: { deal: Deal }): ReactElement {
-  const { t } = useTranslation(['offers', 'walk']);
+  const { t } = useTranslation('offers');
   const dispatch = useAppDispatch();
   const [muting, setMuting] = useState(false);
   const { name } = deal.partner;
@@ -82,13 +80,10 @@ function Visit({ deal }: { deal: Deal }): ReactElement {
         <Text size="heading">{t(gotIt ? 'visit.soldTo' : waiting, { name })}</Text>
       </Beside>
       <RecordLine record={deal.partner} />
-      {lines.slice(0, LINES_SHOWN).map((line) => (
-        <VisitLine key={line.offer.offerId} line={line} currency={deal.show.currency} />
-      ))}
-      {lines.length > LINES_SHOWN && (
-        <Text size="detail" tone="soft">
-          {t('walk:pull.more', { count: lines.length - LINES_SHOWN })}
-        </Text>
+      {lines.length > 1 ? (
+        <SeveralLines lines={lines} />
+      ) : (
+        lines[0] && <VisitLine line={lines[0]} currency={deal.show.currency} />
       )}
       {!!repriced && (
         <Text size="detail" tone="caution">
@@ -105,6 +100,22 @@ function Visit({ deal }: { deal: Deal }): ReactElement {
         onClose={() => setMuting(false)}
       />
     </Panel>
+  );
+}
+
+/** Their prices and places are in the pull list, whose button must stay in sight. */
+function SeveralLines({ lines }: { lines: DealLine[] }): ReactElement {
+  const { t } = useTranslation('walk');
+  const count = lines.reduce((sum, { offer }) => sum + offer.qty, 0);
+  const tags = new Map(lines.flatMap(({ offer }) => claimTags(offer, 'vendor')).map((tag) => [tag.label, tag]));
+  return (
+    <>
+      <Text numberOfLines={2}>
+        <Text medium>{t('cards', { count })}</Text>
+        {`: ${lines.map(({ card }) => cardTitle(card)).join(', ')}`}
+      </Text>
+      <OfferTags tags={[...tags.values()]} />
+    </>
   );
 }
 

@@ -41,7 +41,7 @@ export const device = {
   },
   awake: {
     needsTap: 'Tap here to keep the screen on and hear pings',
-    refused: 'The screen may sleep, which stops pings. Turn off auto-lock for the show',
+    refused: 'The screen may sleep, so turn off auto-lock',
   },
   keychain: {
     title: "Can't open your account",

@@ -4,6 +4,7 @@ export const walk = {
   here_other: '{{count}} of your {{total}} cards are here',
   onlyCardHere: 'Your card is here',
   noneHere: 'No offers for your list yet',
+  restNotHere: 'No offers for the rest yet',
   cards_one: '1 card',
   cards_other: '{{count}} cards',
   stops_one: '1 stop',
@@ -51,8 +52,8 @@ export const walk = {
       'You have had offers for 1,000 different cards at this show, which is the limit. You can still ping the others.',
   },
   stop: {
-    next: 'Next: {{place}},\n{{cards}}',
-    nothingLeft: 'Nothing left\nat {{place}}',
+    next: 'Next: {{place}}, {{cards}}',
+    nothingLeft: 'Nothing left at {{place}}',
     progress: 'Stop {{number}} of {{total}}',
     told: 'The vendor knows you are coming',
     telling: 'Telling the vendor…',
@@ -75,7 +76,8 @@ export const walk = {
   done: {
     headline: 'You got {{cards}}',
     nothing: 'That was the last stop',
-    tables: 'Tables',
+    tables_one: 'Table',
+    tables_other: 'Tables',
     total: 'At the offered prices',
     left: 'Still to find',
     finish: 'Done',

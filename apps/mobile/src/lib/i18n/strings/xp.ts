@@ -28,6 +28,7 @@ export const xp = {
   amount: '{{xp}} XP',
   gained: '+{{xp}} XP',
   lost: '−{{xp}} XP',
+  beenTo: 'Been to {{shows}}',
   toNext: '{{xp}} XP to {{title}}',
   atTop: 'The highest title',
   progress: 'Progress to the next title',
@@ -41,6 +42,8 @@ export const xp = {
     ratingLowered: 'Rating lowered',
   },
   history: {
+    fromBuyer: 'From a buyer',
+    toBuyer: 'You gave it',
     hidden: 'Any XP from a buyer’s rating is listed once you have rated them too.',
     empty: 'No XP yet',
     emptyHint: 'Join a show as a collector to earn your first {{xp}} XP.',

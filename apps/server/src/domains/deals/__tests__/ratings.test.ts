@@ -49,6 +49,10 @@ describe('a rating', () => {
     expect(items[1]).toMatchObject({ reason: 'goodRating', cardName: 'Charizard', showName: 'Harbor City Card Show' });
     expect(await xpOf(pair.vendor)).toBe(20);
     expect((await pair.vendor.call(dealRoutes.standing)).vendor.spread).toEqual([0, 0, 0, 1, 0]);
+
+    await pair.rate(pair.vendor, pingId, 4);
+    const later = await pair.vendor.call(xpRoutes.history, { query: {} });
+    expect(later.items.map(({ forOwnRating }) => forOwnRating)).toEqual([true, false, false, false]);
   });
 
   test('counts once when both sides repeat it at the same moment', async () => {

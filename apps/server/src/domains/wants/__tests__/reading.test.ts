@@ -76,6 +76,10 @@ test('the rest of the list says which game a shared name is from', async () => {
   expect(await read('1 Forest\n1 Sol Ring', 'yugioh')).toEqual(['1 Forest|yugioh', '? 1 Sol Ring']);
 });
 
+test('a list that is no deck keeps its one card from another game', async () => {
+  expect(await read(`${'Dark Magician\nPot of Greed\n'.repeat(4)}4 Sol Ring`)).toContain('4 Sol Ring|mtg');
+});
+
 test("a set builder's numbers are the base set's, and never another product's", async () => {
   const text = `1990 Topps:  336, 414-415\n1990 Topps Football: 414\n1990 Topps Stickers: 581\n1990 Topps HAVE list: 581
     1989 Topps: Complete\n1990 Topps: Thomas\n1989 UD\n1 2`;

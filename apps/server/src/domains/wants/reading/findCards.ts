@@ -81,10 +81,11 @@ export async function findCards(
 
   // Games share names, such as Forest, so the rest of the list says which is meant.
   const main = mainGame(found);
+  const hasCounts = entries.filter(({ qty }) => qty !== undefined).length > entries.length / 2;
   for (const [at, entry] of entries.entries()) {
     const first = found[at];
     if (!main || !first || first.card.category === main.game || entry.category) continue;
-    const otherwise = main.share >= DECK_SHARE && isStray(entry) ? null : first;
+    const otherwise = hasCounts && main.share >= DECK_SHARE && isStray(entry) ? null : first;
     const inMainGame = await findCard(reader, entry, main.game);
     found[at] = inMainGame && (inMainGame.byNameAlone || !first.byNameAlone) ? inMainGame : otherwise;
   }

@@ -14,9 +14,9 @@ test('awards in a row add up, and one that is taken back says so', async () => {
 
   await change(20, 20);
   await change(20, 40);
-  expect(screen.getByText('+40 XP · Good rating')).toBeOnTheScreen();
+  expect(screen.getByText('+40 XP Good rating')).toBeOnTheScreen();
   await change(-20, 20);
-  expect(screen.getByText('−20 XP · Rating lowered')).toBeOnTheScreen();
+  expect(screen.getByText('−20 XP Rating lowered')).toBeOnTheScreen();
 });
 
 test('a title dismissed offline stays dismissed, and the server hears of it on reconnecting', async () => {

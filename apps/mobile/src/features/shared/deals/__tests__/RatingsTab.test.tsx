@@ -26,7 +26,7 @@ test('a sale shows from its own reply, though the list cannot be fetched again',
   const server = await openWith(sampleDeal({ lines: [sampleLine({ onTheWay: true })] }));
   expect(screen.getByText('On the way')).toBeOnTheScreen();
   expect(screen.getByLabelText('Regular, 4.8 stars from 12 people')).toBeOnTheScreen();
-  expect(screen.getByText('3 shows · Friendly (4)')).toBeOnTheScreen();
+  expect(screen.getByText('Been to 3 shows · Friendly (4)')).toBeOnTheScreen();
   server.onRoute(dealRoutes.setSoldById, () => sampleDeal({ over: true, sale: { stockLowered: false, price: 40 } }));
 
   await press('Mark sold: Charizard');
