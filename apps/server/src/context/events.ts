@@ -42,25 +42,6 @@ export interface ChangeNotice {
   paced?: true | 'slowly';
 }
 
-const KINDS_OF_TOPIC = {
-  me: ['account'],
-  shows: ['showList', 'showSettings'],
-  roster: ['roster'],
-  attendees: ['attendees'],
-  entry: ['booth'],
-  floor: ['floor', 'map'],
-  buylists: ['buylist', 'onMyWay'],
-  binders: ['floor'],
-  inventory: ['inventory'],
-  pings: ['sentPings', 'incomingPings'],
-  deals: ['deals'],
-  xp: ['xp'],
-  raffles: ['raffles', 'managedRaffles'],
-  messages: ['announcements'],
-  content: ['applications', 'sponsors'],
-  admin: ['reviewQueue'],
-} satisfies Record<string, CachedKind[]>;
-
 /** Where a person's connections belong. */
 export type RoomMembership = { showId: string; vendor: boolean; staffOf?: string } | null;
 
@@ -98,13 +79,6 @@ export class PendingEvents {
   changed(kind: ChangeKind, id: string | (string | null)[]): void {
     const ids = [id].flat().filter((one) => one !== null);
     if (ids.length > 0) this.deliveries.push({ kind: 'written', written: { kind, ids } });
-  }
-
-  /** @deprecated Use `changed`. */
-  stale(to: Audience | Audience[], ...topics: (keyof typeof KINDS_OF_TOPIC)[]): void {
-    this.emit(to, 'data:changed', {
-      changes: topics.flatMap((topic) => KINDS_OF_TOPIC[topic]).map((kind) => ({ kind })),
-    });
   }
 
   fanOut(showId: string, pings: MatchedPing[], to?: SomeVendors): void {

@@ -5,7 +5,7 @@ import { spendAttempt } from '../db/throttle';
 import { findProfile, lockPeople } from '../domains/auth';
 import { findEntriesAsStaff, findOwnEntries } from '../domains/floor';
 import { deleteReviewRequests, postMessage } from '../domains/messages';
-import { claimEntry, countWaiting, deleteEntry, entriesChanged, updateEntry, upsertRequest } from '../domains/roster';
+import { bindEntry, countWaiting, deleteEntry, entriesChanged, updateEntry, upsertRequest } from '../domains/roster';
 import type { EntryRow } from '../domains/roster/schema';
 import { findRemovedAmong, holdShow, noSuchShow, organizersOf } from '../domains/shows';
 import type { ShowRow } from '../domains/shows/schema';
@@ -62,7 +62,7 @@ export async function requireVendorEntry(
 ): Promise<void> {
   const { tx, now } = transaction;
   const { actor, position, provenHash } = vendor;
-  const entry = await claimEntry(tx, show.id, actor);
+  const entry = await bindEntry(tx, show.id, actor);
   const { outcome } = judgeVendorEntry({ status: entry?.status, show, position, now });
   if (outcome === 'refused') throw new Refusal('ENTRY_DENIED');
   if (removedIds.includes(actor.id)) throw new Refusal('REMOVED_FROM_SHOW');
@@ -96,7 +96,7 @@ async function changeOwnRequest(
     const [show] = await holdShow(tx, showId);
     if (!show || !isListed(show, now)) throw noSuchShow();
     await lockPeople(tx, actor.id);
-    await change(transaction, show, await claimEntry(tx, showId, actor));
+    await change(transaction, show, await bindEntry(tx, showId, actor));
   });
 }
 

@@ -13,7 +13,6 @@ export const STOCK_COLUMNS = [
   ...(['brand', 'setCode', 'edition', 'foil', 'reverse', 'firstEdition', 'rarity', 'language', 'game'] as const),
   ...(['signed', 'slabbed', 'cert', 'location', 'sku', 'sold', 'status', 'notes'] as const),
 ] as const;
-export type StockColumn = (typeof STOCK_COLUMNS)[number];
 
 export const MAX_CHOSEN_COLUMNS = 200;
 

@@ -2,7 +2,7 @@ import { catalogRoutes, pingRoutes, type CardPage, type CardSearch } from '@card
 
 import { api, read, tagsFor, write } from '../api';
 
-export const catalogApi = api.injectEndpoints({
+const catalogApi = api.injectEndpoints({
   endpoints: (build) => ({
     searchCards: build.infiniteQuery<CardPage, Omit<CardSearch, 'page'>, number>({
       infiniteQueryOptions: { initialPageParam: 1, getNextPageParam: ({ nextPage }) => nextPage },

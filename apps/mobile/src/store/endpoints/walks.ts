@@ -2,7 +2,7 @@ import { dealRoutes, walkRoutes } from '@card-show/core';
 
 import { api, read, write } from '../api';
 
-export const walksApi = api.injectEndpoints({
+const walksApi = api.injectEndpoints({
   endpoints: (build) => ({
     wantOffers: read(build, walkRoutes.offers, ['wantOffers', 'wantAnswers', 'wants', 'attendance'], { offline: true }),
     wantsShown: read(build, walkRoutes.wantsShown, ['wantsShown'], { offline: true }),

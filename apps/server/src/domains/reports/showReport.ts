@@ -4,7 +4,7 @@ import type { Actor, Context } from '../../context/context';
 import { batchedRead } from '../../lib/batched';
 import { requireOwnShow } from '../shows';
 import { mostAsked, readDemand, withAsks } from './demand';
-import { countDeals, countVisitors, countWalkUpSales } from './queries/show';
+import { countDeals, countEverJoined, countWalkUpSales } from './queries/show';
 
 // One part after another, so that a ping never waits behind more than one statement.
 const buildReport = batchedRead(async ({ db, now }: Context, showId): Promise<ShowReport> => {
@@ -18,8 +18,8 @@ const buildReport = batchedRead(async ({ db, now }: Context, showId): Promise<Sh
   const { deals, sold } = await countDeals(db, showId);
   const walkUpSales = await countWalkUpSales(db, showId);
   return {
-    collectors: await countVisitors(db, showId, 'collector'),
-    vendors: await countVisitors(db, showId, 'vendor'),
+    collectors: await countEverJoined(db, showId, 'collector'),
+    vendors: await countEverJoined(db, showId, 'vendor'),
     pings: byHour.reduce((sum, { pings }) => sum + pings, 0),
     answered: byHour.reduce((sum, { answered }) => sum + answered, 0),
     deals,

@@ -5,7 +5,7 @@ export { businessKey, vendorKeyAmong } from './identity';
 export { readRosterFile } from './preview';
 export {
   amendEntries,
-  claimEntry,
+  bindEntry,
   clearRequestsAt,
   countExpected,
   countWaiting,

@@ -4,4 +4,4 @@ export type { CardLookup, IdentifiedCard } from './identify';
 export { keepCardIds } from './keepCardIds';
 export { forgetDescribedCardsOf } from './queries';
 export { searchCards } from './searchCards';
-export { openSearch, type SearchThread } from './searchThread';
+export { openSearch } from './searchThread';

@@ -15,13 +15,13 @@ import type { WantRow } from '../wants/schema';
 const WANTS_AT_ONCE = 50;
 
 /** The stock that answers automatically at one show, at one moment. */
-export interface Hall {
+export interface AutomaticStock {
   vendors: AutomaticVendors;
   lists: ListAtTable[];
   now: IsoTime;
 }
 
-export async function readHall(db: Db, showId: string, now: IsoTime): Promise<Hall> {
+export async function readAutomaticStock(db: Db, showId: string, now: IsoTime): Promise<AutomaticStock> {
   const vendors = await findAutomaticVendors(db, { showId }, now);
   return { vendors, lists: await findListsAtTable(db, [...vendors.keys()]), now };
 }
@@ -46,8 +46,8 @@ interface Wishes {
 }
 
 /** Of vendors who ask the same, the one with more of the list comes first, since that may save a stop. */
-async function beginSearches(ctx: Context, hall: Hall, wants: WantAtShow[]): Promise<Search[]> {
-  const lowest = hall.lists.length > 0 ? await findLowestPrices(ctx, hall.lists, wants) : [];
+async function beginSearches(ctx: Context, stock: AutomaticStock, wants: WantAtShow[]): Promise<Search[]> {
+  const lowest = stock.lists.length > 0 ? await findLowestPrices(ctx, stock.lists, wants) : [];
   const stocked = new Map<string, number>();
   for (const prices of lowest)
     for (const vendorId of prices.keys()) stocked.set(vendorId, (stocked.get(vendorId) ?? 0) + 1);
@@ -67,11 +67,11 @@ async function beginSearches(ctx: Context, hall: Hall, wants: WantAtShow[]): Pro
 /** For each want, the cheapest copies that meet it, one from each vendor. It matches no more vendors than it must. */
 export async function findCheapestCopies(
   ctx: Context,
-  hall: Hall,
+  stock: AutomaticStock,
   wants: WantAtShow[],
   { count, copiesFor = (_want, { qty }) => qty }: Wishes,
 ): Promise<VendorsCopy[][]> {
-  const searches = await beginSearches(ctx, hall, wants);
+  const searches = await beginSearches(ctx, stock, wants);
 
   function mayImprove({ untried: [next], found }: Search): boolean {
     const last = found[count - 1];
@@ -83,7 +83,7 @@ export async function findCheapestCopies(
       ...want,
       among: untried.splice(0, vendorsEach).map(({ vendorId }) => vendorId),
     }));
-    const copies = await findAutomaticCopies(ctx, hall.vendors, asks, hall.now);
+    const copies = await findAutomaticCopies(ctx, stock.vendors, asks, stock.now);
     some.forEach(({ want, found }, at) => {
       for (const vendorId of asks[at]?.among ?? []) {
         const best = (copies[at]?.get(vendorId) ?? [])

@@ -12,8 +12,8 @@ import { answersTo, copiesLeftToStock } from './answers';
 import {
   automaticOfferId,
   findCheapestCopies,
-  readHall,
-  type Hall,
+  readAutomaticStock,
+  type AutomaticStock,
   type VendorsCopy,
   type WantAtShow,
 } from './automatic';
@@ -48,19 +48,24 @@ async function allowPhotos(ctx: Context, offers: OfferRow[], stored: StoredOffer
   });
 }
 
-async function offersFor(ctx: Context, hall: Hall, priced: PricedCardsRow, wants: WantAtShow[]): Promise<WantOffers> {
+async function offersFor(
+  ctx: Context,
+  stock: AutomaticStock,
+  priced: PricedCardsRow,
+  wants: WantAtShow[],
+): Promise<WantOffers> {
   const { showId, collectorId, secret } = priced;
   const cards = new Set(priced.cards);
   const allowed = wants.filter((want) => cards.has(pricedAs(want)));
   const stored = await findStoredOffers(ctx.db, { showId, collectorIds: [collectorId] });
-  const copies = await findCheapestCopies(ctx, hall, allowed, {
+  const copies = await findCheapestCopies(ctx, stock, allowed, {
     count: WALK_RULES.offersPerWant,
     copiesFor: (want, copy) => copiesLeftToStock(stored, want, copy),
   });
 
   const vendorIds = vendorsOf([...copies.flat(), ...stored.map(({ offer }) => offer)]);
   const [addCopyFacts, vendors] = await Promise.all([
-    readCopyFacts(ctx.db, vendorIds, hall.now),
+    readCopyFacts(ctx.db, vendorIds, stock.now),
     findVendors(ctx.db, showId, vendorIds),
   ]);
   const automatic = new Map(
@@ -68,7 +73,7 @@ async function offersFor(ctx: Context, hall: Hall, priced: PricedCardsRow, wants
       want,
       (copies[at] ?? []).map((copy) =>
         addCopyFacts({
-          ...automaticOffer(want, copy, hall.now),
+          ...automaticOffer(want, copy, stock.now),
           id: automaticOfferId(secret, want.id, copy, copy.price),
         }),
       ),
@@ -102,10 +107,10 @@ const findTogether = batched<Context, Asked, WantOffers>(
   async (ctx, asked) => {
     const [{ showId }] = asked;
     const latest = new Map(asked.map((one) => [one.collectorId, one]));
-    const hall = await readHall(ctx.db, showId, ctx.now());
+    const stock = await readAutomaticStock(ctx.db, showId, ctx.now());
     const found = new Map<string, WantOffers>();
     for (const priced of await countPricedCards(ctx, showId, [...latest.values()]))
-      found.set(priced.collectorId, await offersFor(ctx, hall, priced, latest.get(priced.collectorId)?.wants ?? []));
+      found.set(priced.collectorId, await offersFor(ctx, stock, priced, latest.get(priced.collectorId)?.wants ?? []));
     return asked.map(({ collectorId }) => found.get(collectorId) as WantOffers);
   },
 );

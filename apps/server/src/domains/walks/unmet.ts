@@ -5,7 +5,7 @@ import type { Context } from '../../context/context';
 import { groupBy } from '../../lib/lists';
 import { oncePer } from '../../lib/oncePer';
 import { findClaims } from '../pings';
-import { findCheapestCopies, readHall, type Hall, type WantAtShow } from './automatic';
+import { findCheapestCopies, readAutomaticStock, type AutomaticStock, type WantAtShow } from './automatic';
 
 /** What was found at a show last time. */
 interface Findings {
@@ -21,7 +21,7 @@ const lastFindings = oncePer<Context, LRUCache<string, Findings>>(() => new LRUC
 const sameOffersKey = (want: WantAtShow): string =>
   [askKey(want), want.condition, want.maxPrice, want.dealer && want.collectorId].join('|');
 
-async function readStates(ctx: Context, { vendors, lists, now }: Hall): Promise<Findings['states']> {
+async function readStates(ctx: Context, { vendors, lists, now }: AutomaticStock): Promise<Findings['states']> {
   const setAside = (await findClaims(ctx.db, [...vendors.keys()], now)).filter(({ isSetAside }) => isSetAside);
   const [listsOf, setAsideBy] = [groupBy(lists, ([, vendorId]) => vendorId), groupBy(setAside, (one) => one.vendorId)];
   return new Map(
@@ -34,8 +34,8 @@ async function readStates(ctx: Context, { vendors, lists, now }: Hall): Promise<
  * matched: a want that is new or whose vendor has changed, and an unmet one against the vendors who have changed.
  */
 export async function findUnmetByStock(ctx: Context, showId: string, wants: WantAtShow[]): Promise<WantAtShow[]> {
-  const hall = await readHall(ctx.db, showId, ctx.now());
-  const states = await readStates(ctx, hall);
+  const stock = await readAutomaticStock(ctx.db, showId, ctx.now());
+  const states = await readStates(ctx, stock);
   const last = lastFindings(ctx).get(showId);
   const hasChanged = (vendorId: string): boolean => states.get(vendorId) !== last?.states.get(vendorId);
 
@@ -49,14 +49,14 @@ export async function findUnmetByStock(ctx: Context, showId: string, wants: Want
     else metBy.set(key, vendorId);
   }
 
-  async function match(some: WantAtShow[], lists: Hall['lists']): Promise<void> {
-    const copies = await findCheapestCopies(ctx, { ...hall, lists }, some, { count: 1 });
+  async function match(some: WantAtShow[], lists: AutomaticStock['lists']): Promise<void> {
+    const copies = await findCheapestCopies(ctx, { ...stock, lists }, some, { count: 1 });
     some.forEach((want, at) => metBy.set(sameOffersKey(want), copies[at]?.[0]?.vendorId ?? null));
   }
-  await match(unknown, hall.lists);
+  await match(unknown, stock.lists);
   await match(
     unmet,
-    hall.lists.filter(([, vendorId]) => hasChanged(vendorId)),
+    stock.lists.filter(([, vendorId]) => hasChanged(vendorId)),
   );
 
   lastFindings(ctx).set(showId, { states, metBy });

@@ -75,7 +75,7 @@ export async function findWantedFrom(
 }
 
 /** The most copies that any of them wants, and a lowest condition only if they agree on it. */
-export function commonAsk(same: [ShownWant, ...ShownWant[]]): Ask {
+function commonAsk(same: [ShownWant, ...ShownWant[]]): Ask {
   const [{ want: first }] = same;
   return {
     ...termsOf(first),

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useInView } from '../../../lib/useInView';
+import { useIsOnScreen } from '../../../lib/useIsOnScreen';
 import type { FeedItem } from './feedItems';
 
 /**
@@ -8,7 +8,7 @@ import type { FeedItem } from './feedItems';
  * during this visit, so that they can still be told apart once the badge has cleared.
  */
 export function useSeen(items: FeedItem[], markRead: () => void): ReadonlySet<string> {
-  const inView = useInView();
+  const inView = useIsOnScreen();
   const [fresh, setFresh] = useState<ReadonlySet<string>>(new Set());
   const unread = items.filter(({ read }) => !read).map(({ id }) => id);
   if (unread.some((id) => !fresh.has(id))) setFresh(new Set([...fresh, ...unread]));

@@ -7,7 +7,7 @@ import { Icon, keepToastsLow, showToast, Tappable, Text, type IconName } from '.
 import { useAttendance, useIsStaff, useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
-import { useInView } from '../../../lib/useInView';
+import { useIsOnScreen } from '../../../lib/useIsOnScreen';
 import { useNow } from '../../../lib/useNow';
 import { selectAutoAnswer } from '../../../store/autoAnswer/slice';
 import { setAway } from '../../../store/autoAnswer/sync';
@@ -25,7 +25,7 @@ export function HeaderSwitches({ show }: { show: Show }): ReactElement {
   const name = useAttendance()?.team?.vendor.displayName;
   const [open, setOpen] = useState(false);
   const toggleAway = useTask(() => dispatch(setAway(show.id, !away)));
-  const inView = useInView();
+  const inView = useIsOnScreen();
   useEffect(() => (inView ? keepToastsLow() : undefined), [inView]);
   return (
     <View style={styles.row}>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceRow, EmptyView, Pill, QueryView } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { joinFacts } from '../../../lib/cardLabel';
-import { useInView } from '../../../lib/useInView';
+import { useIsOnScreen } from '../../../lib/useIsOnScreen';
 import { isUnanswered, selectIncomingPings, selectRankedPings } from '../../../store/pings/incomingSelectors';
 import { selectSearchNotices } from '../../../store/pings/searchNotices';
 import { space } from '../../../theme';
@@ -47,7 +47,7 @@ export function IncomingTab(): ReactElement {
 
   return (
     <View style={styles.tab}>
-      {useInView() && <WhileOnScreen />}
+      {useIsOnScreen() && <WhileOnScreen />}
       <View style={styles.views}>
         <View style={styles.choices}>
           <ChoiceRow scroll hideLabel label={t('views.label')} options={options} value={view} onChange={setView} />

@@ -17,7 +17,7 @@ export interface Pack {
 }
 
 /** A fault in the operator's files. The message says where and why. */
-export class PackError extends SetupError {
+class PackError extends SetupError {
   constructor(place: string, cause: unknown) {
     super(`Card catalogue: ${place}: ${cause instanceof Error ? cause.message : String(cause)}`);
   }

@@ -99,7 +99,7 @@ export type FullDeal = Awaited<ReturnType<ReturnType<typeof selectByIds>['execut
 export type DealRef = { dealId: string } | { pingId: string; vendorId: string };
 
 /** A ping's offer may be a line of a stop's deal. */
-export const hasOfferOn = (pingIds: string[] | SQL): SQL => sql`${deals.id} = any(array(
+const hasOfferOn = (pingIds: string[] | SQL): SQL => sql`${deals.id} = any(array(
   select deal_id from offers join deal_lines on offer_id = offers.id where ${isAnyOf(offers.pingId, pingIds)}))`;
 
 export async function findDealRow(db: Db, ref: DealRef): Promise<DealRow | undefined> {

@@ -44,32 +44,17 @@ function identifyEach(listings: Map<string, Listing>, catalog: Recogniser): Map<
 export function identifyRows(rows: readonly FileRow[], catalog: Recogniser): FileItem[] {
   const parted = rows.map(({ qty, price, worth, cert, location, sku, exported, ...listing }) => ({
     qty,
-    price,
-    worth,
-    cert,
-    location,
-    sku,
-    exported,
+    details: { price, worth, cert, location, sku, exported },
     listing,
     words: JSON.stringify(listing),
   }));
   const identified = identifyEach(new Map(parted.map(({ words, listing }) => [words, listing])), catalog);
   const items = new Map<string, FileItem>();
-  for (const { qty, price, worth, cert, location, sku, exported, listing, words } of parted) {
+  for (const { qty, details, listing, words } of parted) {
+    const { price, cert, location, sku, exported } = details;
     const found = identified.get(words) as Identification;
     const key = words + JSON.stringify([price, cert, location, sku, exported]);
-    const item = items.get(key) ?? {
-      listing,
-      qty: 0,
-      rowCount: 0,
-      price,
-      worth,
-      cert,
-      location,
-      sku,
-      exported,
-      ...found,
-    };
+    const item = items.get(key) ?? { listing, qty: 0, rowCount: 0, ...details, ...found };
     item.qty += qty;
     item.rowCount += 1;
     items.set(key, item);

@@ -40,7 +40,7 @@ async function countInSlices(db: Db, of: Omit<Sliced, 'summary'>, conditions: SQ
   return totals;
 }
 
-export async function countVisitors(db: Db, showId: string, role: ShowRole): Promise<number> {
+export async function countEverJoined(db: Db, showId: string, role: ShowRole): Promise<number> {
   const rows = sql`select distinct user_id from attendances where show_id = ${showId} and role = ${role}`;
   return only(await countInSlices(db, { rows, key: sql`user_id` }, [sql`true`]));
 }

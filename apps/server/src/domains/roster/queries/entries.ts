@@ -71,7 +71,7 @@ interface Account {
 }
 
 /** The entry for this person's email, which from now on belongs to their account. */
-export const claimEntry = async (tx: Db, showId: string, { id, email }: Account): Promise<EntryRow | undefined> =>
+export const bindEntry = async (tx: Db, showId: string, { id, email }: Account): Promise<EntryRow | undefined> =>
   (await setUser(tx).execute({ userId: id, showId, email }))[0];
 
 export type EntryName = Pick<EntryRow, 'id' | 'email' | 'businessName' | 'status'>;

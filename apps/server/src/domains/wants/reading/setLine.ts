@@ -27,7 +27,7 @@ export function numbersIn(text: string): string[] | undefined {
   return numbers;
 }
 
-export const entriesOfSet = (set: string, numbers: string[]): Entry[] =>
+const entriesOfSet = (set: string, numbers: string[]): Entry[] =>
   numbers.map((number) => ({ text: `${set} #${number}`, set, number }));
 
 /** A set builder's "1979 Topps: 5 16 116", or the same with players. Undefined for any other line. */

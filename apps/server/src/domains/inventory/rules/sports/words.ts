@@ -13,7 +13,7 @@ export const sportIn = (text: string): string | undefined =>
     .map((word) => SPORTS.get(word))
     .find(Boolean);
 
-export const PRINT_RUN = /#?\d*\/\d+|\bSN\d+\b|\b1 of 1\b/gi;
+const PRINT_RUN = /#?\d*\/\d+|\bSN\d+\b|\b1 of 1\b/gi;
 
 const SPELLINGS: [RegExp, string][] = [
   [/\bud\b|\bupperdeck\b/g, 'upper deck'],

@@ -8,7 +8,7 @@ function subscribe(onChange: () => void): () => void {
 }
 
 /** Whether this screen is in front of the person. It is still the open one while the phone is in a pocket. */
-export function useInView(): boolean {
+export function useIsOnScreen(): boolean {
   const inFront = useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
   return useIsFocused() && inFront;
 }
