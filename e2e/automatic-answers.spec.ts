@@ -52,8 +52,6 @@ test('stock answers while the page is closed, and the vendor comes back to sell 
 
   const vendor = await openApp(mint, { path: 'vendor' });
   await expect(vendor.getByTestId('incoming-ping')).toContainText(/Sam is on the way.*Near Mint.*\$350/);
-  await expect(vendor.getByText('On: Main')).toBeVisible();
-  await button(vendor, 'Looks right').click();
   await button(collector, 'I got it').click();
   await expect(vendor.getByTestId('visit')).toContainText('Sold to Sam?');
   await vendor.restart();
@@ -62,6 +60,8 @@ test('stock answers while the page is closed, and the vendor comes back to sell 
   await button(vendor, 'Sold for $350').click();
   await expect(collector.getByTestId('answer')).toContainText('Sold to you');
   await expect(vendor.getByTestId('visit')).toHaveCount(0);
+  await expect(vendor.getByText('On: Main')).toBeVisible();
+  await button(vendor, 'Looks right').click();
   expect((await mint.call(inventoryRoutes.items, { query: { q: 'charizard base set' } })).items).toEqual([]);
 });
 

@@ -181,6 +181,7 @@ test('at home, a vendor adds a card and a list, edits an item, sets a price rule
   await chooseFile(app, 'Import a new file', SINGLES, 'Singles.csv');
   await app.getByRole('radio', { name: 'Add as another list' }).click();
   await press(app, 'Import 3 items');
+  await expect(app.getByText('Covers 17 of your 17 copies')).toBeVisible();
   await rowOf(app, 'Pikachu').click();
   await field(app, 'Quantity').fill('1.5');
   await field(app, 'Price').fill('6');
