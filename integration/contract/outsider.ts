@@ -32,7 +32,8 @@ export class Outsider {
       },
       body: typeof body === 'object' ? JSON.stringify(body) : body,
     });
-    return { status: response.status, body: await response.json() };
+    const isCsv = response.headers.get('content-type')?.startsWith('text/csv');
+    return { status: response.status, body: await (isCsv ? response.text() : response.json()) };
   }
 
   async ok(line: string, body?: object | string) {

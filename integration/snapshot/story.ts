@@ -122,6 +122,7 @@ const stock = [
   step('otherVendor', 'PATCH /inventory/items/:id', onNew('POST /inventory/items', { qty: 1, price: 8 })),
   step('otherVendor', 'POST /inventory/items/:id/sales', onNew('POST /inventory/items', { id: randomUUID() })),
   unseen('vendor', 'POST /inventory/imports', () => ({ file: STOCK_FILE.replace(',4,2,', ',4,7,') })),
+  unseen('vendor', 'PUT /inventory/picks/:id', () => ({ params: { id: '0'.repeat(32) }, body: { cardId: null } })),
   step('vendor', 'POST /inventory/imports/:id/confirm', onNew('POST /inventory/imports')),
   unseen('otherVendor', 'POST /inventory/imports', () => ({ file: STOCK_FILE })),
   step('otherVendor', 'POST /inventory/imports/:id/confirm', onNew('POST /inventory/imports')),

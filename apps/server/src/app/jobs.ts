@@ -15,6 +15,7 @@ import {
 import { clearOldUploads } from '../domains/uploads';
 import { noticeTimePassing } from '../workflows/changes';
 import { clearUnusedImages } from '../workflows/clearImages';
+import { clearPastShows } from '../workflows/clearPastShows';
 import { endOverdueShows } from '../workflows/endShow';
 import { matchCardsAnew } from '../workflows/matchAnew';
 
@@ -33,6 +34,7 @@ export const jobs: Job[] = [
   identifyStockAnew,
   matchCardsAnew,
   clearUnusedImages,
+  clearPastShows,
   clearPhotosOfGoneCopies,
 ];
 

@@ -14,6 +14,8 @@ export const LIMITS = {
   bodyProgress: { bytes: 4000, seconds: 20 },
   /** In each server process. */
   socketsPerAccount: 20,
+  /** In each server process. More people can open the link, and wait their turn to follow it. */
+  socketsPerTableLink: 2000,
   /** A larger message closes the connection. Smaller ones are held to each command's own limits. */
   socketFrameBytes: 1_000_000,
   /** Requests and commands together, in each server process. */

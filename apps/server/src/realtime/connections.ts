@@ -5,7 +5,6 @@ import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Actor } from '../context/context';
 import type { Audience, Delivery, MatchedPing, RoomMembership, SomeVendors } from '../context/events';
 import { OwnParts, PingList } from '../domains/pings';
-import { Refusal } from '../lib/refusal';
 import { BroadcastQueue } from './broadcastQueue';
 import { ChangeNotices } from './changeNotices';
 import { Journal } from './journal';
@@ -26,9 +25,6 @@ export type ClientSocket = Socket<Untyped, Untyped, Untyped, SocketData>;
 
 /** Connected vendors' ids, by show. */
 export type Presence = Record<string, string[]>;
-
-/** For one show, in each process. More can open the link, and wait their turn to follow it. */
-const MAX_TABLE_LINK_VIEWERS = 2000;
 
 const UNHURRIED: ServerEventName[] = ['ping:collector', 'ping:closed', 'ping:expired', 'search:notice'];
 
@@ -105,7 +101,6 @@ export class Connections {
 
   /** Such a connection has no account. It hears that the show's tables changed, and nothing else. */
   addTableLinkViewer(socket: ClientSocket, showId: string): void {
-    if (this.socketsOf([{ tableLink: showId }]).size >= MAX_TABLE_LINK_VIEWERS) throw new Refusal('RATE_LIMITED');
     void socket.join(roomsOf({ tableLink: showId }));
   }
 

@@ -17,7 +17,7 @@ import { joinCluster } from './cluster';
 import { runCommand } from './commands';
 import { Connections, type SocketServer, type ClientSocket, type SocketData } from './connections';
 import { publishChanges } from './publishChanges';
-import { countSocket } from './socketLimit';
+import { countSocket, countTableLinkViewer } from './socketLimit';
 
 export interface Realtime {
   publish(deliveries: Delivery[]): void;
@@ -88,7 +88,11 @@ export async function startRealtime(
       if (tableLink === undefined) {
         socket.data = await identify(socket);
         countSocket(socket);
-      } else connections.addTableLinkViewer(socket, await showOfTableLink(ctx, tableLink));
+      } else {
+        const showId = await showOfTableLink(ctx, tableLink);
+        countTableLinkViewer(socket, showId);
+        connections.addTableLinkViewer(socket, showId);
+      }
       next();
     } catch (error) {
       const { body } = asRefusal(ctx.log, error, 'handshake');

@@ -1,7 +1,9 @@
 import { endsByItselfAt, isOver, SECOND, showPhase, type IsoTime } from '@card-show/core';
 
 import type { Actor, Context, Job, Transaction } from '../context/context';
+import { lockPeople } from '../domains/auth';
 import { postMessage } from '../domains/messages';
+import { correctOffers } from '../domains/pings';
 import {
   clearRequestsAt,
   entriesChanged,
@@ -11,6 +13,7 @@ import {
 } from '../domains/roster';
 import {
   findOverdueShows,
+  findVendorsWhoEntered,
   forgetDeletedAccountsRemovals,
   lockOwnShow,
   lockShow,
@@ -51,6 +54,13 @@ export function endShow(ctx: Context, actor: Actor, showId: string): Promise<voi
   });
 }
 
+/** The end took every vendor out, and nothing has kept their offers true since. */
+async function endEarlierOffers(transaction: Transaction, showId: string): Promise<void> {
+  const vendorIds = await findVendorsWhoEntered(transaction.tx, showId);
+  await lockPeople(transaction.tx, ...vendorIds);
+  await correctOffers(transaction, vendorIds);
+}
+
 /** Undoes an end, but puts nobody back: people join again. A cancelled draft becomes a draft again. */
 export function reopenShow(ctx: Context, actor: Actor, showId: string): Promise<void> {
   return ctx.transact(async (transaction) => {
@@ -61,6 +71,7 @@ export function reopenShow(ctx: Context, actor: Actor, showId: string): Promise<
     await requireActiveOwner(tx, show);
     const status = show.statusBeforeEnd ?? 'draft';
     await updateShowRow(tx, showId, { status, endedAt: null, statusBeforeEnd: null });
+    await endEarlierOffers(transaction, showId);
     entriesChanged(transaction, showId, await renewRequestsAt(tx, showId, now));
     events.changed('show', showId);
     if (status === 'draft') return;

@@ -1,4 +1,4 @@
-import type { OutcomeWord, ShowRole } from '@card-show/core';
+import { ratingDeadline, type OutcomeWord, type ShowRole } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
@@ -27,10 +27,15 @@ async function reportMissing(
   if (role === 'collector') await tellOfMissingCopies(transaction, full, lines);
 }
 
+/** A collector's word does nothing to the vendor's stock once they are muted or removed, or the time to rate is over. */
+async function isCollectorHeard({ tx, now }: Transaction, { deal, collector, show }: FullDeal): Promise<boolean> {
+  if (collector.removed || now >= ratingDeadline(show, null)) return false;
+  return !(await findVendorsMuting(tx, [deal.collectorId])).includes(deal.vendorId);
+}
+
 /**
  * Stores one side's word on how a locked deal went, which ends the walk and any hold. A collector's "sold" is an
  * "I got it": it asks the vendor, whose own "sold" is a sale. With `offerIds`, the word is about those lines alone.
- * A muted collector's word does nothing to the vendor's stock.
  */
 export async function recordOutcome(
   transaction: Transaction,
@@ -44,7 +49,7 @@ export async function recordOutcome(
   await writeWord(tx, deal.id, role, word);
   events.changed('deal', deal.id);
 
-  const isHeard = role === 'vendor' || !(await findVendorsMuting(tx, [deal.collectorId])).includes(deal.vendorId);
+  const isHeard = role === 'vendor' || (await isCollectorHeard(transaction, full));
   const isMeant = ({ id, sold }: OfferRow): boolean => isHeard && !sold && (offerIds?.includes(id) ?? true);
   const before = await findOffers(
     tx,

@@ -2,6 +2,7 @@ import { SECOND, type PingStatus } from '@card-show/core';
 
 import type { Actor, Context, Job, Transaction } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
+import { findRemovedAmong } from '../shows';
 import { lockOffers } from './offers/lock';
 import { sayGotIt, stopComing } from './offers/rules';
 import { applyToOffers } from './offers/save';
@@ -27,9 +28,10 @@ interface Closing {
 async function closeClaims(transaction: Transaction, collectorId: string, { pingId, gotFrom }: Closing): Promise<void> {
   const { tx } = transaction;
   const offers = await lockOffers(tx, () => findOffersGoneFor(tx, pingId, collectorId), [collectorId]);
-  if (offers.length === 0) return;
+  if (!offers[0]) return;
+  const [removed] = await findRemovedAmong(tx, offers[0].showId, [collectorId]);
   const muting = await findVendorsMuting(tx, [collectorId]);
-  const isAsked = (vendorId: string): boolean => gotFrom === vendorId && !muting.includes(vendorId);
+  const isAsked = (vendorId: string): boolean => gotFrom === vendorId && !removed && !muting.includes(vendorId);
   await applyToOffers(transaction, offers, (offer) => (isAsked(offer.vendorId) ? sayGotIt(offer) : stopComing(offer)));
 }
 

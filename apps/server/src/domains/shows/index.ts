@@ -18,6 +18,7 @@ export {
   attendsAsSeller,
   attendsAsVendor,
   countAttending,
+  findVendorsWhoEntered,
   hasAttended,
   insertAttendances,
   isAttending,

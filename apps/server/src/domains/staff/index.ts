@@ -1,3 +1,3 @@
 export { inviteStaff, requireInvite, spendInvite } from './invites';
-export { deleteUnusedInvites, findPlacesUnder, findStaffAt } from './queries';
+export { deleteInvitesToShowsOverBy, deleteUnusedInvites, findPlacesUnder, findStaffAt } from './queries';
 export { findStaffOf, readTeam, requireRoomForStaff, setOnStaff, teamsChanged } from './team';

@@ -90,3 +90,7 @@ export async function deleteUnusedInvites(
       ),
     );
 }
+
+export async function deleteInvitesToShowsOverBy(db: Db, time: IsoTime): Promise<void> {
+  await db.delete(staffInvites).where(sql`${staffInvites.showId} in (select id from shows where ends_at <= ${time})`);
+}

@@ -7,10 +7,19 @@ import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
 import { matchStock } from '../inventory';
 import { changeOffer, endOffer, followClaims, makeOffer, saveOffers, termsAnswered } from '../pings';
+import type { OfferRow } from '../pings/schema';
 import { holdShow, requireAttendance } from '../shows';
 import { findWants } from '../wants';
-import { findStoredOffers, insertWantAnswers } from './queries/answers';
+import type { WantRow } from '../wants/schema';
+import { isUnderWantedHere } from './answers';
+import { findStoredOffers, insertWantAnswers, type StoredOffer } from './queries/answers';
 import { answersUnderWantedHere, findWantedFrom } from './wantedHere';
+
+/** One that ended with no deal. It is made anew, so that answering and withdrawing by turns stores nothing more. */
+const endedAnswer = (stored: StoredOffer[], want: WantRow, vendorId: string): OfferRow | undefined =>
+  stored
+    .flatMap((one) => (isUnderWantedHere(one, want) ? one.offer : []))
+    .findLast((offer) => offer.vendorId === vendorId && offer.ended && !offer.accepted && !offer.sold);
 
 /** "Have" makes or changes the vendor's offer to everyone who wants that card, and "not" withdraws those offers. */
 export async function answerWanted(ctx: Context, seller: Seller, showId: string, given: WantedAnswer): Promise<void> {
@@ -37,7 +46,8 @@ export async function answerWanted(ctx: Context, seller: Seller, showId: string,
       const matching = matches[at]?.get(vendorId)?.rows ?? [];
       const terms = termsAnswered(before ?? null, asked, matching, { ...given, offeredById: seller.id });
       const parties = { showId, vendorId, collectorId: want.collectorId, pingId: null };
-      return { want, before, after: before ? changeOffer(before, terms) : makeOffer(parties, terms, now) };
+      const earlier = before ?? endedAnswer(stored.get(want.id) ?? [], want, vendorId);
+      return { want, before, after: earlier ? changeOffer(earlier, terms) : makeOffer(parties, terms, now) };
     });
     await saveOffers(
       transaction,

@@ -1,4 +1,4 @@
-import { anyPrintingKey, askKey, copiesStillWanted, type Ask } from '@card-show/core';
+import { anyPrintingKey, askKey, copiesStillWanted, MAX_ASKED_QTY, type Ask } from '@card-show/core';
 
 import type { Transaction } from '../../context/context';
 import { changeWants } from './list';
@@ -41,8 +41,10 @@ export function tickOffBought(transaction: Transaction, collectorId: string, pur
       const want = wantFor(purchase, list);
       const more = purchase.qty - (want?.bought[purchase.offerId] ?? 0);
       if (!want || more === 0) continue;
-      want.got = Math.max(0, want.got + more);
-      want.bought[purchase.offerId] = purchase.qty;
+      want.got = Math.min(Math.max(0, want.got + more), MAX_ASKED_QTY);
+      // No want takes more purchases than this to tick off, and a client can report any number.
+      const earlier = Object.entries(want.bought).slice(-MAX_ASKED_QTY);
+      want.bought = { ...Object.fromEntries(earlier), [purchase.offerId]: purchase.qty };
       changed.add(want);
     }
     return [...changed];

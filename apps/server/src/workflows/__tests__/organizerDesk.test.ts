@@ -15,6 +15,7 @@ import {
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { PLAYED, Table } from '../../domains/pings/__tests__/table';
 import { grantRole } from '../../domains/auth';
 import { startTestServer, VENUE, type Person, type TestServer, type TestShow } from '../../testing';
 
@@ -118,6 +119,22 @@ test("a copy is a draft with the same hall, its own code and link, and hours on 
 });
 
 describe('reopening', () => {
+  test('brings back no offer or hold, since their vendors are out', async () => {
+    const table = await Table.open(server, [PLAYED]);
+    const [first, second] = [await table.ask(), await table.ask()];
+    await table.setAuto();
+    await table.hold(first);
+    for (const route of [showRoutes.end, showRoutes.reopen]) await table.show.organizer.call(route, at(table.show));
+
+    await server.collector(table.show, { person: first.person });
+    expect(await first.ping()).toMatchObject({ responses: [], endedOffers: [{ ended: 'vendorLeft' }] });
+    await expect(first.accept()).rejects.toMatchObject({ code: 'NO_HAVE_ANSWER' });
+
+    const again = await table.ask({}, second.person);
+    await server.vendor(table.show, { person: table.vendor });
+    expect(await again.offer()).toMatchObject({ price: PLAYED.price });
+  });
+
   test('does not publish a cancelled draft', async () => {
     const show = await server.show({ status: 'draft' });
     for (const route of [showRoutes.end, showRoutes.reopen]) await show.organizer.call(route, at(show));

@@ -1,4 +1,13 @@
-import { dealRoutes, inventoryRoutes, MINUTE, missingCopyRoutes, wantRoutes } from '@card-show/core';
+import {
+  attendeeRoutes,
+  DAY,
+  dealRoutes,
+  inventoryRoutes,
+  MINUTE,
+  missingCopyRoutes,
+  showRoutes,
+  wantRoutes,
+} from '@card-show/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { startTestServer, type Person, type TestServer } from '../../../testing';
@@ -145,6 +154,25 @@ describe('"card was not there"', () => {
   test('from a muted collector stops nothing', async () => {
     const { table, asker, collector } = await visit();
     await table.mute(asker);
+    await say(collector, asker, 'notThere');
+    expect(await missingAt(table)).toEqual([]);
+  });
+});
+
+describe("a collector's word does nothing to the stock", () => {
+  test('once the organizer has removed them', async () => {
+    const { table, asker, collector } = await visit();
+    await table.show.organizer.call(attendeeRoutes.remove, { params: { id: table.show.id, userId: collector.id } });
+    await asker.close();
+    expect(await table.visits()).toEqual([]);
+    for (const outcome of ['notThere', 'sold']) await say(collector, asker, outcome);
+    expect([await missingAt(table), await table.visits()]).toEqual([[], []]);
+  });
+
+  test('once the time to rate is over', async () => {
+    const { table, asker, collector } = await visit();
+    await table.show.organizer.call(showRoutes.end, { params: { id: table.show.id } });
+    await server.advance(DAY);
     await say(collector, asker, 'notThere');
     expect(await missingAt(table)).toEqual([]);
   });

@@ -56,6 +56,12 @@ export const countAttending = async (db: Db, showId: string, role: ShowRole): Pr
 export const hasAttended = async (db: Db, userId: string, showId: string, role?: ShowRole): Promise<boolean> =>
   (await db.$count(attendances, and(eq(attendances.userId, userId), isAt(showId, role)))) > 0;
 
+/** With those who have left. */
+export async function findVendorsWhoEntered(db: Db, showId: string): Promise<string[]> {
+  const vendors = await db.selectDistinct({ id: attendances.userId }).from(attendances).where(isAt(showId, 'vendor'));
+  return vendors.map(({ id }) => id);
+}
+
 const addAttendances = oncePer((db: Db) =>
   db
     .insert(attendances)

@@ -3,9 +3,12 @@ import { randomUUID } from 'node:crypto';
 import {
   accountRoutes,
   autoAnswerRoutes,
+  DAY,
   dealRoutes,
   inventoryRoutes,
+  MAX_ASKED_QTY,
   offerRoutes,
+  staffRoutes,
   WALK_RULES,
   walkRoutes,
   wantRoutes,
@@ -15,8 +18,11 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { stockVendors } from '../../inventory/seed';
+import { requireInvite } from '../../staff';
+import { findWants } from '../../wants';
 import { useHall } from '../../wants/__tests__/hall';
-import { writePricedCards } from '../queries/pricedCards';
+import { findStoredOffers } from '../queries/answers';
+import { findPricedCards, writePricedCards } from '../queries/pricedCards';
 
 const hall = useHall();
 const CARDS = {
@@ -361,5 +367,39 @@ describe('Wanted here', () => {
     expect(await sam.offers()).toMatchObject([{ price: null, copy: null }]);
     await sam.call(wantRoutes.edit, { body: { ids: [offers[0].wantId], cardId: card('ice').id } });
     expect(await sam.offers()).toEqual([]);
+  });
+});
+
+describe('what is stored stays bounded', () => {
+  it('when a vendor answers and withdraws by turns', async () => {
+    const { show, vendor, collector } = await openShow();
+    const [seller, buyer] = [await vendor([['ring', 5]], false), await collector(['ring'])];
+    await buyer.show();
+    for (const answer of ['have', 'not', 'have', 'not', 'have']) await seller.answerFirst({ answer, price: 4 });
+    expect(prices(await buyer.offers())).toEqual([4]);
+    expect(await findStoredOffers(hall.server.ctx.db, { showId: show.id, collectorIds: [buyer.id] })).toHaveLength(1);
+  });
+
+  it('when a collector reports stop after stop', async () => {
+    const buyer = await (await openShow()).collector(['ring']);
+    const [{ id: wantId }] = await buyer.list();
+    for (let stop = 0; stop < MAX_ASKED_QTY + 3; stop += 1)
+      await buyer.finish({ id: randomUUID() }, [{ wantId, qty: 1 }]);
+    const [{ got, bought }] = await findWants(hall.server.ctx.db, buyer.id);
+    expect([got, Object.keys(bought).length]).toEqual([MAX_ASKED_QTY, MAX_ASKED_QTY + 1]);
+  });
+
+  it('after a show', async () => {
+    const { show, params, vendor, collector } = await openShow();
+    const [seller, buyer] = [await vendor([['ring', 5]]), await collector(['ring'])];
+    const { token } = await seller.call(staffRoutes.invite, { params });
+    await buyer.offers();
+    const { db } = hall.server.ctx;
+    const priced = () => findPricedCards(db, { showId: show.id, collectorIds: [buyer.id] });
+    await hall.server.advance(1);
+    expect([await priced(), await requireInvite(db, token)]).toMatchObject([[{ showId: show.id }], { usedById: null }]);
+    await hall.server.advance(5 * DAY);
+    expect(await priced()).toEqual([]);
+    await expect(requireInvite(db, token)).rejects.toMatchObject(refused('DEAD_INVITE'));
   });
 });

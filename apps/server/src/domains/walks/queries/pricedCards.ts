@@ -1,3 +1,4 @@
+import type { IsoTime } from '@card-show/core';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { isAnyOf } from '../../../db/columns';
@@ -27,4 +28,8 @@ export async function writePricedCards(tx: Db, rows: PricedCardsRow[]): Promise<
 
 export async function forgetPricedCardsOf(tx: Db, userId: string): Promise<void> {
   await tx.delete(pricedCards).where(eq(collectorId, userId));
+}
+
+export async function deletePricedCardsAtShowsOverBy(db: Db, time: IsoTime): Promise<void> {
+  await db.delete(pricedCards).where(sql`${showId} in (select id from shows where ends_at <= ${time})`);
 }
