@@ -1,4 +1,4 @@
-import { inventoryRoutes, pingRoutes, type SentPing } from '@card-show/core';
+import { inventoryRoutes, pingRoutes, staffRoutes, type SentPing } from '@card-show/core';
 
 import { giveStock } from '../apps/server/src/testing/stock';
 import { expect, expectAccessible, test, type AppPage } from './support';
@@ -73,4 +73,26 @@ test('a vendor and one of their staff work one table through a burst of pings', 
 
   await tess.goto(path!);
   await expect(tess.getByText('This invitation has been used or has expired')).toBeVisible();
+});
+
+test('an invitation asks before it takes someone out of another show, and staff come back without one', async ({
+  server,
+  openApp,
+}) => {
+  const show = await server.show();
+  const vendor = await server.vendor(show, { table: 'B12' });
+  const { token } = await vendor.call(staffRoutes.invite, { params: { id: show.id } });
+  const partner = await server.collector(await server.show({ name: 'Comic Annex' }));
+  const app = await openApp(partner, { path: `staff/${token}` });
+  await expect(app.getByText('Joining takes you out of Comic Annex.')).toBeVisible();
+  await button(app, 'Go to the table').click();
+  await expect(tab(app, 'Incoming')).toBeVisible();
+
+  await app.menu('Leave');
+  await app.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();
+  await expect(tab(app, 'Incoming')).toBeHidden();
+  await app.menu('Vendor');
+  await expect(app.getByText("You're on this table's staff")).toBeVisible();
+  await app.getByTestId('join-as-vendor').getByRole('button', { name: 'Enter' }).click();
+  await expect(app.getByRole('heading', { name: /B12/ })).toBeVisible();
 });

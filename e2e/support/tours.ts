@@ -94,11 +94,12 @@ const vendor: Tour = {
         Today: { main: at.button(/sales as CSV/) },
         'Wanted here': { main: at.text('Nothing is wanted') },
         Buylist: { main: at.button(/^Remove/), sheets: ['Choose a card for slot'] },
-        'My table': { main: at.text(/^Table C3/) },
+        'My table': { main: at.text(/^Table C3/), sheets: ['Invite staff'] },
         Messages: { main: at.text(/Load-out/) },
         Ratings: { main: at.button(/^Rate /) },
       });
     },
+    StaffInvite: (at) => at.open('staff/expired', at.button('Go to For You')),
     RateBuyers: (at) => at.open('deals/buyers', at.button(/^5 stars/)),
     Results: (at) => at.open('results', at.button(/sales as CSV/)),
     async PullList(at, { vendor, show }) {

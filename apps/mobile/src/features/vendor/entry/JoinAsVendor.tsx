@@ -72,7 +72,7 @@ export function JoinAsVendor({ show, entries }: { show: ListedShow; entries: rea
         <>
           <Text tone="soft">{entry?.asStaff ? staffWords('body') : t(state.step)}</Text>
           <Notice message={problem?.message} />
-          <Button label={t('enter')} busy={busy} onPress={run} />
+          <Button label={entry?.asStaff ? staffWords('enter') : t('enter')} busy={busy} onPress={run} />
         </>
       )}
       {entry?.asStaff && <RemoveStaffButton showId={show.id} person={me} />}

@@ -34,7 +34,11 @@ export const staff = {
     enter: 'Go to the table',
     home: 'Go to For You',
   },
-  entry: { title: "You're on this table's staff", body: 'Enter to get its pings and sell from its stock.' },
+  entry: {
+    title: "You're on this table's staff",
+    body: 'Enter to get its pings and sell from its stock.',
+    enter: 'Enter as staff',
+  },
   leave: {
     asStaff:
       "This table's pings and stock leave your phone, and your own open pings close. You stay on its staff, and can enter again.",
