@@ -22,7 +22,7 @@ import { describeOffer } from '../../shared/deals/describeDeal';
 import { PricePaidSheet } from '../../shared/deals/PricePaidSheet';
 import { OfferTags } from '../../shared/offers/OfferCard';
 import { claimTags } from '../../shared/offers/offerTags';
-import { isExpected, linesByLocation } from '../pullList/pulledCards';
+import { isToPull, linesByLocation } from '../pullList/pulledCards';
 import { RecordLine } from '../../shared/reputation/RecordLine';
 import { HoldButton } from './HoldButton';
 
@@ -60,7 +60,7 @@ function Visit({ deal }: { deal: Deal }): ReactElement {
   const [muting, setMuting] = useState(false);
   const { name } = deal.partner;
   const offers = deal.lines.map(({ offer }) => offer);
-  const lines = linesByLocation(deal).filter((line) => deal.lines.length === 1 || isExpected(line));
+  const lines = linesByLocation(deal).filter((line) => deal.lines.length === 1 || isToPull(line));
   const gotIt = saysGotIt(deal);
   const waiting = offers.some(({ onTheWay }) => onTheWay) ? 'visit.coming' : 'visit.heldFor';
   const repriced = describeOffer(deal);

@@ -26,7 +26,7 @@ export interface PulledCard {
 export const linesByLocation = ({ lines }: Deal): DealLine[] => inLabelOrder(lines, ({ location }) => location);
 
 /** What the collector is coming for, or says that they got. */
-export const isExpected = ({ offer }: DealLine): boolean => offer.accepted && !offer.ended;
+export const isToPull = ({ offer }: DealLine): boolean => offer.accepted && !offer.ended;
 
 function fromLine(line: DealLine): PulledCard {
   const { offerId, copy, qty, ended } = line.offer;
@@ -40,7 +40,7 @@ function fromLine(line: DealLine): PulledCard {
     price: line.price ?? line.offer.price,
     expected: qty,
     max: qty,
-    qty: isExpected(line) ? qty : 0,
+    qty: isToPull(line) ? qty : 0,
     ended: !!ended,
   };
 }
