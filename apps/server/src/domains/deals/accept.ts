@@ -5,7 +5,7 @@ import { only } from '../../db/columns';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
 import { acceptOffer, applyToOffers, findOfferOnPing, findOffers, findPing, takeBackAcceptance } from '../pings';
-import { holdShow, isOwnTable, tableAt } from '../shows';
+import { holdShow, isOwnTable, tableAudience } from '../shows';
 import { lockDeal } from './lock';
 import { openDeal } from './open';
 import { markTakenBack, type DealRef, type FullDeal } from './queries/deals';
@@ -45,7 +45,7 @@ export async function takeBack(transaction: Transaction, { deal, lines, ratingBy
   await markTakenBack(tx, deal.id);
   await deleteWaitingRatings(tx, deal.id);
   events.changed('deal', deal.id);
-  const table = await tableAt(tx, deal.vendorId, deal.showId);
+  const table = await tableAudience(tx, deal.vendorId, deal.showId);
   events.emit(table, 'deal:taken-back', await readDeal(tx, deal.id, deal.vendorId, now));
 }
 

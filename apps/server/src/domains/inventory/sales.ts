@@ -12,7 +12,7 @@ import type { Transaction } from '../../context/context';
 import type { Db } from '../../db/database';
 import { Refusal } from '../../lib/refusal';
 import { lockPeople } from '../auth';
-import { currentAttendance, staffIdOf, tableAt } from '../shows';
+import { currentAttendance, staffIdOf, tableAudience } from '../shows';
 import { findItem, requireItem, saveItem, tellDevices } from './editItem';
 import { asChangedItem, copyWordsOf, priceOf, type ItemInList } from './items';
 import { findSale, insertSale, markUndone, wasVendorAt } from './queries/sales';
@@ -54,7 +54,7 @@ async function asItStands(tx: Db, sale: SaleRow): Promise<StockChange> {
 async function tellOfSale(transaction: Transaction, sale: SaleRow, item?: ItemInList): Promise<StockChange> {
   const { vendorId } = sale;
   if (!sale.walkUp) return tellDevices(transaction, vendorId, item);
-  const to = await tableAt(transaction.tx, vendorId, sale.showId);
+  const to = await tableAudience(transaction.tx, vendorId, sale.showId);
   if ('user' in to) transaction.events.changed('inventory', vendorId);
   return tellDevices(transaction, vendorId, item, asStockSale(sale), to);
 }

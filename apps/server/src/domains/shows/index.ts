@@ -57,7 +57,7 @@ export {
   isOwnTable,
   requireNotStaff,
   staffIdOf,
-  tableAt,
+  tableAudience,
   vendorIdAt,
 } from './seller';
 export { createShow, publishShow, updateShow } from './settings';

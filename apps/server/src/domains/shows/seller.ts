@@ -38,7 +38,7 @@ export const isOwnTable = async (
 ): Promise<boolean> => userId === vendorId || (await findVendorWorkedFor(db, userId, showId)) === vendorId;
 
 /** Who hears of a vendor's business at a show. Staff hear only of the show that they work. */
-export async function tableAt(db: Db, vendorId: string, showId: string | null): Promise<Audience> {
+export async function tableAudience(db: Db, vendorId: string, showId: string | null): Promise<Audience> {
   const at = await currentAttendance(db, vendorId);
   return at && at.showId !== showId ? { user: vendorId } : { table: vendorId };
 }
