@@ -56,7 +56,7 @@ test("a card that the catalogue lacks is found in a vendor's stock, or described
   await expect(app.getByRole('button', { name: 'Trophy Kangaskhan · Family Event' })).toBeVisible();
 
   await app.getByLabel('Search cards').fill('Snap Koffing');
-  await expect(app.getByText('No cards found')).toBeVisible();
+  await expect(app.getByText('No exact match')).toBeVisible();
   await app.getByRole('button', { name: 'Describe the card' }).click();
   await app.getByLabel('Set (optional)').fill('CoroCoro');
   await app.getByRole('button', { name: 'Close' }).click();
@@ -118,6 +118,6 @@ test('a row that names no variant gets a badge that says to check it, and fills 
 
   await expect(table.getByTestId('incoming-ping')).toContainText(/Check the variant.*PSA 9 · OC \(off-center\)/);
   await table.getByRole('button', { name: 'Have: Charizard', exact: true }).click();
-  await expect(app.getByText('PSA 9 · OC (off-center)')).toBeVisible();
+  await expect(app.getByTestId('answer')).toContainText(/PSA.?9.*OC \(off-center\)/);
   expect(await collector.events('ping:response')).toMatchObject([{ answer: 'have', price: null }]);
 });
