@@ -1,5 +1,6 @@
 import type { Category, FoundCard } from '@card-show/core';
 
+import { oncePer } from '../../lib/oncePer';
 import { sharedWords } from './buckets';
 
 export const COLUMNS = [
@@ -32,7 +33,7 @@ export interface CardTable {
   columns: Record<ColumnName, Column>;
 }
 
-const asBuffer = (bytes: Uint8Array): Buffer => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+const asBuffer = oncePer((bytes: Uint8Array): Buffer => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
 
 function mapColumns<T>(make: (name: ColumnName) => T): Record<ColumnName, T> {
   return Object.fromEntries(COLUMNS.map((name) => [name, make(name)])) as Record<ColumnName, T>;

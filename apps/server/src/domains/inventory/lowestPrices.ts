@@ -7,7 +7,7 @@ import { findPrices, type ListAtTable } from './queries/prices';
 import { targetFor } from './rules/fit';
 
 /** Keeps each query short, since on the embedded database a ping waits for it. */
-const ASKS_PER_QUERY = 25;
+const ASKS_PER_QUERY = 10;
 
 /**
  * For each ask, the owners of these lists who may have a match, each with a price that no match of theirs is below:

@@ -5,6 +5,7 @@ export { readAutoAnswer, setAutoAnswer, setAway } from './automatic/settings';
 export { noticeCardView } from './cardViews';
 export { closePing, closePingsAt, closePingsOf, expirePings } from './close';
 export { forgetPingsOf } from './forget';
+export { giveWayToPings } from './giveWay';
 export { listIncomingPings } from './incoming';
 export { setMuted } from './mutes';
 export { OwnParts, PingList } from './pingList';

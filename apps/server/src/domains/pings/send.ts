@@ -1,21 +1,16 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { termsOf, type PingDraft, type SentPing } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import { batched } from '../../lib/batched';
 import { logFailure } from '../../lib/failure';
-import { oncePer } from '../../lib/oncePer';
 import { orRefusal, Refusal } from '../../lib/refusal';
 import { findPossibleHolders } from '../inventory';
 import { findCard } from '../search';
 import { answerFromStock } from './automatic/answer';
 import { fanOut } from './fanOut';
+import { giveWayToPings, withRightOfWay } from './giveWay';
 import type { AnswerKey } from './queries/answers';
 import { storePings, type Send } from './store';
-
-/** How long automatic answers give way to pings that have yet to reach every vendor. */
-const GIVE_WAY_MS = 200;
 
 /** Among several pings nearly every vendor holds some card, so it pays only for one. A failure costs only time. */
 async function holdersOfLonePing(
@@ -48,11 +43,8 @@ const sendTogether = batched<Context, Send, { ping: SentPing; stocked: AnswerKey
   },
 );
 
-const sendsUnderWay = oncePer<Context, Set<Promise<unknown>>>(() => new Set());
-
 const answerTogether = batched({ maxSize: Infinity }, async (ctx: Context, stocked: AnswerKey[][]) => {
-  const delivered = Promise.allSettled(sendsUnderWay(ctx)).then(() => ctx.broadcastWritten());
-  await Promise.race([delivered, sleep(GIVE_WAY_MS, undefined, { ref: false })]);
+  await giveWayToPings(ctx);
   await answerFromStock(ctx, stocked.flat()).catch((error: unknown) => logFailure(ctx.log, error, 'automatic answers'));
   return stocked.map(() => undefined);
 });
@@ -62,8 +54,7 @@ export async function sendPing(ctx: Context, actor: Actor, draft: PingDraft): Pr
   const { showId, cardId } = draft;
   const card = await orRefusal(() => findCard(ctx, { userId: actor.id, showId, cardId }));
   const sending = sendTogether(ctx, { collectorId: actor.id, draft, card });
-  sendsUnderWay(ctx).add(sending);
-  const { ping, stocked } = await sending.finally(() => sendsUnderWay(ctx).delete(sending));
+  const { ping, stocked } = await withRightOfWay(ctx, sending);
   if (stocked.length > 0) await answerTogether(ctx, stocked);
   return ping;
 }

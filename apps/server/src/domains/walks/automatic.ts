@@ -7,7 +7,7 @@ import type { Context } from '../../context/context';
 import type { Db } from '../../db/database';
 import { inOverlappedBatches } from '../../lib/overlapped';
 import { findListsAtTable, findLowestPrices, type ListAtTable, type ListedRow } from '../inventory';
-import { findAutomaticCopies, findAutomaticVendors, type AutomaticVendors } from '../pings';
+import { findAutomaticCopies, findAutomaticVendors, giveWayToPings, type AutomaticVendors } from '../pings';
 import { isWithinLimits } from '../wants';
 import type { WantRow } from '../wants/schema';
 
@@ -22,8 +22,8 @@ export interface AutomaticStock {
 }
 
 export async function readAutomaticStock(db: Db, showId: string, now: IsoTime): Promise<AutomaticStock> {
-  const vendors = await findAutomaticVendors(db, { showId }, now);
-  return { vendors, lists: await findListsAtTable(db, [...vendors.keys()]), now };
+  const [vendors, lists] = await Promise.all([findAutomaticVendors(db, { showId }, now), findListsAtTable(db, showId)]);
+  return { vendors, lists: lists.filter(([, vendorId]) => vendors.has(vendorId)), now };
 }
 
 /** A dealer is selling at the show. */
@@ -47,6 +47,7 @@ interface Wishes {
 
 /** Of vendors who ask the same, the one with more of the list comes first, since that may save a stop. */
 async function beginSearches(ctx: Context, stock: AutomaticStock, wants: WantAtShow[]): Promise<Search[]> {
+  await giveWayToPings(ctx);
   const lowest = stock.lists.length > 0 ? await findLowestPrices(ctx, stock.lists, wants) : [];
   const stocked = new Map<string, number>();
   for (const prices of lowest)
@@ -80,9 +81,10 @@ export async function findCheapestCopies(
 
   async function tryNext(some: Search[], vendorsEach: number): Promise<void> {
     const asks = some.map(({ want, untried }) => ({
-      ...want,
       among: untried.splice(0, vendorsEach).map(({ vendorId }) => vendorId),
+      ...want,
     }));
+    await giveWayToPings(ctx);
     const copies = await findAutomaticCopies(ctx, stock.vendors, asks, stock.now);
     some.forEach(({ want, found }, at) => {
       for (const vendorId of asks[at]?.among ?? []) {

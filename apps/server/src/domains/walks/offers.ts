@@ -30,7 +30,7 @@ const isVendorsFirst = ({ vendorId }: OfferRow, at: number, all: OfferRow[]): bo
 export async function findWantsAt(db: Db, showId: string, collectorId: string): Promise<WantAtShow[]> {
   const [at, wants] = await Promise.all([currentAttendance(db, collectorId), findWants(db, collectorId)]);
   const dealer = !!at?.roles.includes('vendor');
-  return wants.filter(copiesStillWanted).map((want) => ({ ...want, showId, dealer }));
+  return wants.filter(copiesStillWanted).map((want) => ({ showId, dealer, ...want }));
 }
 
 export function automaticOffer(want: WantAtShow, copy: VendorsCopy, now: string): OfferRow {
@@ -107,9 +107,12 @@ const findTogether = batched<Context, Asked, WantOffers>(
   async (ctx, asked) => {
     const [{ showId }] = asked;
     const latest = new Map(asked.map((one) => [one.collectorId, one]));
-    const stock = await readAutomaticStock(ctx.db, showId, ctx.now());
+    const [stock, counted] = await Promise.all([
+      readAutomaticStock(ctx.db, showId, ctx.now()),
+      countPricedCards(ctx, showId, [...latest.values()]),
+    ]);
     const found = new Map<string, WantOffers>();
-    for (const priced of await countPricedCards(ctx, showId, [...latest.values()]))
+    for (const priced of counted)
       found.set(priced.collectorId, await offersFor(ctx, stock, priced, latest.get(priced.collectorId)?.wants ?? []));
     return asked.map(({ collectorId }) => found.get(collectorId) as WantOffers);
   },

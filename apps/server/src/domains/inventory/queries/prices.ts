@@ -1,9 +1,12 @@
+// These return thousands of numbers. They write JSON as text, since the JSON functions look up each value's type anew.
 import type { PriceRule } from '@card-show/core';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { isAnyOf, listOf, only } from '../../../db/columns';
+import { listOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
+import { isVendorAttendance } from '../../shows';
+import { attendances } from '../../shows/schema';
 import { stockItems, stockLists } from '../schema';
 import { isCurrent } from './lists';
 
@@ -11,30 +14,34 @@ const { placeholder } = sql;
 
 export type ListAtTable = [key: number, vendorId: string, rev: number, priceRule: PriceRule | null];
 
-const selectLists = oncePer((db: Db) =>
-  db
-    .select({ lists: sql<ListAtTable[] | null>`json_agg(json_build_array(key, vendor_id, rev, price_rule))` })
-    .from(stockLists)
-    .where(and(isAnyOf(stockLists.vendorId, placeholder('vendorIds')), isCurrent, stockLists.atShow))
-    .prepare('lists_at_table'),
-);
+const selectLists = oncePer((db: Db) => {
+  const list = sql`concat('[', key, ',"', vendor_id, '",', rev, ',', coalesce(price_rule, 'null'), ']')`;
+  return db
+    .select({ lists: sql<string>`concat('[', string_agg(${list}, ','), ']')` })
+    .from(attendances)
+    .innerJoin(stockLists, and(eq(stockLists.vendorId, attendances.userId), isCurrent, stockLists.atShow))
+    .where(and(eq(attendances.showId, placeholder('showId')), isVendorAttendance))
+    .prepare('lists_at_table');
+});
 
-export const findListsAtTable = async (db: Db, vendorIds: string[]): Promise<ListAtTable[]> =>
-  only(await selectLists(db).execute({ vendorIds })).lists ?? [];
+/** The lists that a show's attending vendors have with them. */
+export const findListsAtTable = async (db: Db, showId: string): Promise<ListAtTable[]> =>
+  JSON.parse(only(await selectLists(db).execute({ showId })).lists);
 
 /** By column, which the database writes much faster than by row. */
 export type ItemPrices = [listKeys: number[], filePrices: (number | null)[], typedPrices: (number | null)[]];
 
 const selectPrices = oncePer((db: Db) => {
+  const all = (column: SQL): SQL => sql`array_to_string(array_agg(${column}), ',', 'null')`;
   const select = (keys: SQL, isItsItem: SQL): SQL => sql`
-    select key::text, (
-      select json_build_array(array_agg(list_key), array_agg(file_price), array_agg(typed_price))
-      from ${stockItems} where ${isItsItem} and shown having count(*) > 0
+    select (
+      select format('"%s":[[%s],[%s],[%s]]', key, ${all(sql`list_key`)}, ${all(sql`file_price`)}, ${all(sql`typed_price`)})
+      from ${stockItems} where ${isItsItem} and shown
     ) as prices from unnest(${keys}) key`;
   const byCard = select(listOf('uuid', placeholder('cardIds')), sql`card_id = key and card_id is not null`);
   const byName = select(listOf('int', placeholder('names')), sql`name_hash = key`);
   return db
-    .select({ found: sql<Record<string, ItemPrices | null> | null>`json_object_agg(key, prices)` })
+    .select({ found: sql<string>`concat('{', string_agg(prices, ','), '}')` })
     .from(sql`(${byCard} union all ${byName}) found`)
     .prepare('item_prices');
 });
@@ -43,4 +50,4 @@ const selectPrices = oncePer((db: Db) => {
 export const findPrices = async (
   db: Db,
   keys: { cardIds: string[]; names: number[] },
-): Promise<Record<string, ItemPrices | null>> => only(await selectPrices(db).execute(keys)).found ?? {};
+): Promise<Record<string, ItemPrices>> => JSON.parse(only(await selectPrices(db).execute(keys)).found);

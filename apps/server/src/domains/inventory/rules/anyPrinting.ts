@@ -17,13 +17,16 @@ import { certainIf, weakest, type Verdict } from './verdict';
 export function widenTarget(catalog: CatalogLookups, target: Target): Target {
   const { card, written } = target;
   const number = card.category === 'comics' ? card.number : null;
+  let isShared: boolean | undefined;
   return {
     ...target,
     card: { ...card, set: null, setCode: null, number, rarity: null },
     listed: false,
     variants: [],
     written: { name: written.name, number: number ?? undefined, category: card.category },
-    nameIsShared: catalog.printings(nameKey(card.name)).some(({ category }) => category !== card.category),
+    // It reads every printing of the name, and few rows need it.
+    nameIsShared: () =>
+      (isShared ??= catalog.printings(nameKey(card.name)).some(({ category }) => category !== card.category)),
   };
 }
 
@@ -50,7 +53,7 @@ function judgeGame(row: Listing, identity: Identity, { card, sets, nameIsShared 
   if (identity.category || setsOf(row, card.category, sets)) return 'certain';
   const game = isSportsRow(row) ? 'sports' : gameOf(row.set ?? '');
   if (game) return game === card.category ? 'certain' : null;
-  return certainIf(!nameIsShared);
+  return certainIf(!nameIsShared?.());
 }
 
 /** For a row that was resolved to no printing: it names no set, or one that the catalogue lacks. */

@@ -16,7 +16,7 @@ export interface Target {
   /** Every item that can match has one of these as its identity's `nameHash`. */
   nameHashes: number[];
   /** For any printing: another game has a card of this name. */
-  nameIsShared?: boolean;
+  nameIsShared?: () => boolean;
   /** For any printing: the target of one of the catalogue's, if it will do. */
   printing?(cardId: string): Target | null;
   /** Its category's sets. */

@@ -7,7 +7,7 @@ import { matchListedRows, type ListedRow } from '../../inventory';
 import { findStaffPlaces } from '../../shows';
 import { Claims } from '../offers/copyFacts';
 import { copyOf, type Terms } from '../offers/rules';
-import { findSwitchedOn } from '../queries/autoAnswers';
+import { findVendorsBySettings } from '../queries/autoAnswers';
 
 /** By vendor. */
 export type AutomaticVendors = Map<string, { showId: string; settings: AutoAnswer }>;
@@ -19,10 +19,9 @@ export async function findAutomaticVendors(
   now: IsoTime,
 ): Promise<AutomaticVendors> {
   const vendors: AutomaticVendors = new Map();
-  for (const show of await findSwitchedOn(db, among)) {
-    if (!isOpenNow(show, now)) continue;
-    for (const [vendorId, settings] of Object.entries(show.settings))
-      vendors.set(vendorId, { showId: show.id, settings });
+  for (const { showId, settings, vendorIds, ...show } of await findVendorsBySettings(db, among)) {
+    if (!settings.on || !isOpenNow(show, now)) continue;
+    for (const vendorId of vendorIds) vendors.set(vendorId, { showId, settings });
   }
   return vendors;
 }

@@ -87,7 +87,7 @@ export function termsAnswered(
 }
 
 export function makeOffer(parties: Parties, terms: Terms, now: IsoTime): OfferRow {
-  const untouched = { ...NOT_ACCEPTED, ...NOTHING_KNOWN_OF_COPY, formerPrices: [], sold: false, ended: null };
+  const untouched = { formerPrices: [], sold: false, ended: null, ...NOT_ACCEPTED, ...NOTHING_KNOWN_OF_COPY };
   return { id: randomUUID(), ...parties, ...NO_EXTRA_TERMS, ...terms, ...untouched, createdAt: now };
 }
 

@@ -42,32 +42,38 @@ export async function writeAway(tx: Db, vendorId: string, away: boolean): Promis
     .where(and(eq(attendances.userId, vendorId), isVendorAttendance));
 }
 
-/** A show, and the settings of those at it who have the switch on and are not away, by vendor. */
-export interface SwitchedOn extends Pick<ShowRow, 'id' | 'status' | 'startsAt' | 'endsAt' | 'hours'> {
-  settings: Record<string, AutoAnswer>;
+/** Vendors who attend one show, are not away, and have the same settings. */
+export interface AlikeVendors extends Pick<ShowRow, 'status' | 'startsAt' | 'endsAt' | 'hours'> {
+  showId: string;
+  settings: AutoAnswer;
+  vendorIds: string[];
 }
 
-const selectSwitchedOn = oncePer((db: Db) => {
-  const { id, status, startsAt, endsAt, hours } = shows;
-  const select = (isAsked: SQL, name: string): { execute(values: Record<string, unknown>): Promise<SwitchedOn[]> } =>
+const selectAlike = oncePer((db: Db) => {
+  const { id: showId, status, startsAt, endsAt, hours } = shows;
+  const [settings, vendorIds] = [sql<AutoAnswer>`alike.settings::json`, sql<string[]>`alike.vendor_ids`];
+  const select = (isAsked: SQL, name: string): { execute(values: Record<string, unknown>): Promise<AlikeVendors[]> } =>
     db
-      .select({ id, status, startsAt, endsAt, hours, settings: sql<SwitchedOn['settings']>`switched_on.settings` })
+      .select({ showId, status, startsAt, endsAt, hours, settings, vendorIds })
       .from(shows)
       .innerJoin(
         sql`(
-          select show_id, json_object_agg(user_id, settings) as settings
-          from attendances, lateral (select settings from auto_answers where vendor_id = user_id offset 0) own
-          where ${and(isAsked, isVendorAttendance, not(attendances.away))} and settings ->> 'on' = 'true'
-          group by show_id
-        ) switched_on`,
-        eq(id, sql`switched_on.show_id`),
+          select show_id, settings::text, json_agg(user_id) as vendor_ids
+          from attendances join auto_answers on vendor_id = user_id
+          where ${and(isAsked, isVendorAttendance, not(attendances.away))}
+          group by show_id, settings::text
+        ) alike`,
+        eq(showId, sql`alike.show_id`),
       )
       .prepare(name);
   return {
-    atShow: select(eq(attendances.showId, placeholder('showId')), 'switched_on_at_show'),
-    among: select(isAnyOf(attendances.userId, placeholder('vendorIds')), 'switched_on_among'),
+    atShow: select(eq(attendances.showId, placeholder('showId')), 'auto_answers_at_show'),
+    among: select(isAnyOf(attendances.userId, placeholder('vendorIds')), 'auto_answers_among'),
   };
 });
 
-export const findSwitchedOn = (db: Db, vendors: { showId: string } | { vendorIds: string[] }): Promise<SwitchedOn[]> =>
-  selectSwitchedOn(db)['showId' in vendors ? 'atShow' : 'among'].execute(vendors);
+/** Most of a hall keeps the same few settings, so each is read once. */
+export const findVendorsBySettings = (
+  db: Db,
+  vendors: { showId: string } | { vendorIds: string[] },
+): Promise<AlikeVendors[]> => selectAlike(db)['showId' in vendors ? 'atShow' : 'among'].execute(vendors);
