@@ -342,6 +342,8 @@ const endings = [
   theirLast(step('collector', 'DELETE /me')),
   step('organizer', 'POST /shows/:id/end', atShow()),
   step('coOrganizer', 'POST /shows/:id/reopen', atShow()),
+  // By now the show has neither a passcode nor a passwordless window.
+  step('organizer', 'PUT /shows/:id/roster/:entryId/status', atShow({ status: 'approved' })),
   step('vendor', 'show:join', joining('vendor')),
   // Midnight, the show's end and the ratings' locking, and then the last chance to rate.
   wait(10 * HOUR),
