@@ -13,8 +13,11 @@ function wantLine(want: Want): string {
   const rarity = card.category === 'yugioh' && card.rarity && `(${card.rarity})`;
   const number = card.number && `#${card.number}`;
   const printing = anyPrinting ? [card.category === 'comics' && number] : [rarity, card.set && `[${card.set}]`, number];
+  const copies = copiesStillWanted(want);
+  // More than a deck holds could be read as a card's number.
+  const count = copies > 4 ? `${copies}x` : copies;
   return [
-    [copiesStillWanted(want), card.name, language, ...printing].filter(Boolean).join(' '),
+    [count, card.name, language, ...printing].filter(Boolean).join(' '),
     variant,
     grade && `${grade.company} ${grade.value}`,
     minGrade && `grade ${minGrade} or better`,

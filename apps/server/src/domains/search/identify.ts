@@ -1,6 +1,7 @@
-import { nameKey, numberKey, type Category, type FoundCard } from '@card-show/core';
+import { nameKey, numberKey, type Category } from '@card-show/core';
 
-import { cardAt, cell, type CardTable } from '../catalog';
+import { cell, type CardTable } from '../catalog';
+import { chooseCard, type Candidate, type IdentifiedCard } from './chooseCard';
 import type { Glossaries, Glossary } from './glossary';
 import { findHits, spellingOf, type Spelling } from './hits';
 import { isRequired, readQuery, type Query, type Token } from './query';
@@ -18,23 +19,6 @@ export interface CardLookup {
   number?: string;
   /** A name is not enough: the words must place the card in a set. */
   inNamedSet?: boolean;
-}
-
-export interface IdentifiedCard {
-  card: FoundCard;
-  /** The words say nothing of which printing it is. */
-  byNameAlone: boolean;
-}
-
-interface Candidate {
-  table: CardTable;
-  row: number;
-  fit: number;
-  score: number;
-  hasWholeName: boolean;
-  byNameAlone: boolean;
-  /** A name and a number, with nothing of the set. */
-  byNumberAlone: boolean;
 }
 
 const OF_A_PRINTING: Field[] = ['set', 'setCode', 'number', 'year', 'rarity'];
@@ -164,11 +148,10 @@ function candidatesIn(index: SearchIndex, glossary: Glossary, lookup: CardLookup
     if (!asksForLanguage && (cell(table, 'language', row) ?? 'en') !== 'en') return undefined;
 
     const byNameAlone = !sets && !number && !OF_A_PRINTING.some((column) => said.has(column));
-    const byNumberAlone = isNumbered && !isPlaced && !said.has('set');
     const likeness =
       (isSpelledAlike(row) ? SPELLED_ALIKE : 0) + (isNumbered && isNumberedAlike(row) ? NUMBERED_ALIKE : 0);
     const score = fit + (prior[row] as number) + likeness - handicap;
-    return { table, row, fit, score, hasWholeName, byNameAlone, byNumberAlone };
+    return { table, row, fit, likeness, score, hasWholeName, byNameAlone, isPlaced, isCoded: isCoded(row) };
   }
 
   const found = tokensByRow(index, hits);
@@ -195,15 +178,5 @@ export function identify(indexes: SearchIndex[], glossaries: Glossaries, lookup:
   if (candidates.length === 0) candidates = search(false, (glossary) => glossary.spellOut(lookup.q));
   const hasSlip = candidates.length === 0;
   if (hasSlip) candidates = search(true);
-  const [best] = candidates.sort((a, b) => b.score - a.score);
-  if (!best) return null;
-
-  const card = cardAt(best.table, best.row);
-  const isRival = ({ table, row, fit }: Candidate): boolean => {
-    if (fit < best.fit || cell(table, 'language', row) !== card.language) return false;
-    const name = cell(table, 'name', row);
-    if (name !== card.name) return !best.hasWholeName || (hasSlip && nameKey(name) !== nameKey(card.name));
-    return best.byNumberAlone && table === best.table && cell(table, 'set', row) !== card.set;
-  };
-  return candidates.some(isRival) ? null : { card, byNameAlone: best.byNameAlone };
+  return chooseCard(candidates, hasSlip);
 }

@@ -1,6 +1,7 @@
+export type { IdentifiedCard } from './chooseCard';
 export { describeCard } from './describeCard';
 export { findCard } from './findCard';
-export type { CardLookup, IdentifiedCard } from './identify';
+export type { CardLookup } from './identify';
 export { keepCardIds } from './keepCardIds';
 export { forgetDescribedCardsOf } from './queries';
 export { searchCards } from './searchCards';

@@ -77,9 +77,11 @@ function termsOf(column: Field, phrase: Phrase): [terms: Term[], nicknames: Term
       return [loose(phrase.words.flatMap((code) => readText(LANGUAGE_WORDS.get(code) ?? code).words)), []];
     case 'year':
       return [words, loose(phrase.words.map((year) => String(Number(year.slice(-2)))))];
-    case 'setCode':
-      // The 1 of OP-01 is not a code.
-      return [terms.filter(({ text, span }) => span === words.length || !isDigit(text[0])), []];
+    case 'setCode': {
+      // Neither half of OP-01 is a code: OP-13 would find card 13 of every OP set.
+      const isNumbered = isDigit(phrase.words[1]?.[0]) && !/\d/.test(phrase.words[0] ?? '');
+      return [terms.filter(({ text, span }) => span === words.length || !(isNumbered || isDigit(text[0]))), []];
+    }
     case 'number': {
       // The 23 of TG23, and the 1 of LOB-EN001.
       const last = words.at(-1);

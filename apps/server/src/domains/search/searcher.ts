@@ -3,8 +3,9 @@ import { LRUCache } from 'lru-cache';
 
 import type { UnlistedCard } from '../inventory';
 import type { CacheSlot, CardTable } from '../catalog';
+import type { IdentifiedCard } from './chooseCard';
 import { glossariesOf, type GlossaryEntry } from './glossary';
-import { identify, type CardLookup, type IdentifiedCard } from './identify';
+import { identify, type CardLookup } from './identify';
 import { loadIndex } from './indexCache';
 import { rank } from './rank';
 import type { SearchIndex } from './searchIndex';

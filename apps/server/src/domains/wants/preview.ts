@@ -38,9 +38,9 @@ function asLine(entry: Entry, found: WantedCard | null): WantLine {
   const card = found && !problem ? found.card : null;
   const typed = card && askedTerms(`${asSearch} ${finish}`, card);
   // A finish that all of this printing's variants have may still tell other printings apart.
-  const isImplied = !found?.byNameAlone && card?.variants.length === 1;
+  const isImplied = !found?.anyPrinting && card?.variants.length === 1;
   const variant = typed?.variant ?? (isImplied ? null : finish);
-  const terms = termsOf({ ...typed, variant, ...statedTerms(entry.terms ?? {}), anyPrinting: found?.byNameAlone });
+  const terms = termsOf({ ...typed, variant, ...statedTerms(entry.terms ?? {}), anyPrinting: found?.anyPrinting });
   return {
     ...terms,
     text: shown(entry.text),

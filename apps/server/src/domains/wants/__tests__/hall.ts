@@ -16,6 +16,8 @@ const PACKS = {
     Sol Ring|Commander 2021|C21|263
     Llanowar Elves|Dominaria|DOM|168
     Forest|Dominaria|DOM|266
+    Eliminate|Core Set 2021|M21|97
+    Eliminate|Core Set 2021|M21|395
     Delver of Secrets|Innistrad|ISD|51
     Fire // Ice|Apocalypse|APC|128
     Ragavan, Nimble Pilferer|Modern Horizons 2|MH2|138`,
@@ -23,23 +25,35 @@ const PACKS = {
     Pikachu|Base Set|base1|58
     Pikachu ex|Surging Sparks|sv08|057|Holo
     ピカチュウ|ポケモンカード151|SV2a|025||jp|Pikachu
+    Crustle|Destined Rivals|sv10|012
+    Crustle|Destined Rivals|sv10|186
+    レドームシ|連撃マスター|S5R|037||jp
+    天罩蟲|連撃大師|S5R|037||tw
     Garchomp|Mysterious Treasures|dp2|9
     Garchomp LV.X|Majestic Dawn|dp5|97
     Water Energy|Scarlet & Violet Energy|sve|003|Normal,Reverse Holo
     Basic Water Energy|Paldea Evolved|sv02|279`,
   'one-piece': `Nami|Romance Dawn|OP-01|OP01-016
     Nami|Awakening of the New Era|OP-05|OP01-016
+    Sabo|Wings of the Captain|OP-06|OP06-013
+    Sabo|Carrying on His Will|OP-13|OP13-120
     Shanks|Romance Dawn|OP-01|OP01-120`,
   lorcana: 'Elsa - Snow Queen|The First Chapter|1|41',
   yugioh: `Forest|Legend of Blue Eyes White Dragon|LOB|LOB-EN046
     Dark Magician|Legend of Blue Eyes White Dragon|LOB|LOB-EN005
     Pot of Greed|OTS Tournament Pack 19|OP19|OP19-EN005`,
-  funko: 'Pikachu|Pop! Games',
+  funko: `Pikachu|Pop! Games
+    Superboy|Pop! Heroes`,
+  comics: `Superboy|Superboy (1949)||82
+    Superboy|Superboy (1949)||9
+    Superboy|Superboy (1994)||9`,
   sports: `Ken Griffey Jr.|1989 Upper Deck Baseball - Low Series||1
     Ken Griffey Jr.|1990 Topps Baseball||336
     Ken Griffey|1990 Topps Baseball||581
     Frank Thomas|1990 Topps Baseball||414
     Jack Doe|1990 Topps Baseball - Glossy Inserts||415
+    John Franco|1996 Upper Deck Baseball - Series 2||400
+    Julio Franco|1996 Upper Deck Baseball - Update||492
     Joe Roe|1990 Topps Football||414`,
 };
 

@@ -47,6 +47,14 @@ test.each([
   ['Ken Griffey', '1 Ken Griffey|sports'],
   ['168 llanowar elves dom', '1 Llanowar Elves|DOM 168'],
   ['89 upper deck griffey', '1 Ken Griffey Jr.|1989 Upper Deck Baseball - Low Series 1'],
+  ['core set 2021 eliminate', '1 Eliminate|mtg'],
+  ['2 Eliminate [M21]', '2 Eliminate|mtg'],
+  ['2 Eliminate (M21) 395', '2 Eliminate|M21 395'],
+  ['crustle destined rivals 186', '1 Crustle|sv10 186'],
+  ['s5r 37 japanese', '1 レドームシ|S5R 037'],
+  ['1996 upper deck john franco', '1 John Franco|1996 Upper Deck Baseball - Series 2 400'],
+  ['sabo op-13', '1 Sabo|OP-13 OP13-120'],
+  ['82 superboy', '1 Superboy|Superboy (1949) 82'],
 ])('reads %j', async (line, meant) => expect(await read(line)).toEqual([meant]));
 
 test.each([
@@ -60,6 +68,11 @@ test.each([
   '4xOP19-005',
   '64',
   '100 Forest',
+  'crustle destined rivals',
+  's5r 37',
+  '1996 upper deck franco',
+  '9 superboy',
+  '41 1',
   '<b>=cmd()</b>',
 ])('keeps %j unread', async (line) => expect(await read(line)).toEqual([`? ${line}`]));
 
@@ -134,6 +147,7 @@ test('a list that was copied out reads back the same, without its prices', async
     { cardId: idOf('ピカチュウ'), anyPrinting: true, minGrade: 9.5 },
     { cardId: idOf('Nami', 'Awakening of the New Era'), grade: { company: 'BGS', value: 9 } },
     { cardId: idOf('Jack Doe') },
+    { cardId: idOf('Superboy', 'Pop! Heroes'), anyPrinting: true, qty: 9 },
     { cardId: idOf('Pikachu', 'Pop! Games') },
   ];
   const { wants } = await collector.call(wantRoutes.add, { body: { wants: drafts } });

@@ -12,6 +12,8 @@ type Reader = Pick<Context, 'catalog' | 'searcher'>;
 /** `uncounted`: the line's first number turned out to be the card's own. */
 export type WantedCard = IdentifiedCard & { uncounted?: boolean };
 
+const NAMED_AFTER_COMICS: Category[] = ['funko', 'video-games'];
+const HAS_LETTER = /\p{L}/u;
 const SET_CODE = /^[a-z\d]{2,6}$/i;
 const BASIC_ENERGY = /^(?:basic )?(?=(?:grass|fire|water|lightning|psychic|fighting|darkness|metal|fairy) energy$)/i;
 
@@ -27,7 +29,8 @@ function* lookupsFor({ catalog }: Reader, entry: Entry, game: Category | null | 
   const games = game ? [game] : categories;
 
   if (!set) {
-    for (const q of words || !number ? spellings : [number]) if (/\p{L}/u.test(q)) yield { q, category: game, number };
+    for (const q of words || !number ? spellings : [number])
+      if (HAS_LETTER.test(q)) yield { q, category: game, number };
     return;
   }
   const inSets = games
@@ -53,9 +56,12 @@ async function findCard(reader: Reader, entry: Entry, game?: Category | null): P
     found = await reader.searcher.identify(lookup);
     if (found) break;
   }
-  if (!withCount || (found && qty <= MAX_ASKED_QTY)) return found;
+  if (!withCount || !HAS_LETTER.test(withCount)) return found;
+  // "82 superboy" is an issue, and not 82 copies of a figure.
+  const counted = found?.byNameAlone && NAMED_AFTER_COMICS.includes(found.card.category) ? null : found;
+  if (counted && qty <= MAX_ASKED_QTY) return counted;
   const numbered = await reader.searcher.identify({ q: withCount, category, inNamedSet: true });
-  return numbered ? { ...numbered, uncounted: true } : found;
+  return numbered ? { ...numbered, uncounted: true } : counted;
 }
 
 /** The game that more than half of the cards are from, with its share of them. */
