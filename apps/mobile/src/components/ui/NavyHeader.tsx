@@ -41,6 +41,8 @@ export function NavyHeader(props: Props): ReactElement {
   const { headline, kicker, subline, tone, figures = [], action, picture, back, compact, children } = props;
   const { t } = useTranslation();
   const textScale = useTextScale();
+  // A lone headline is lower than the buttons beside it, which give it room enough.
+  const isSlim = compact && !kicker && textScale <= 1;
   const growth = { maxFontSizeMultiplier: compact ? HEADER_TEXT_SCALE : undefined };
   const heading = (
     <Text
@@ -55,14 +57,14 @@ export function NavyHeader(props: Props): ReactElement {
     </Text>
   );
   return (
-    <View style={[styles.marquee, compact && styles.compact, compact && !kicker && styles.noKicker]}>
+    <View style={[styles.marquee, compact && styles.compact, isSlim && styles.slim]}>
       <View style={styles.top}>
         {back && (
           <View style={styles.back}>
             <IconButton icon="chevron-back" tone="white" label={t('back')} onPress={goBack} />
           </View>
         )}
-        <View style={styles.lead}>
+        <View style={[styles.lead, isSlim && styles.loneHeadline]}>
           {!!kicker && (
             <Text size="detail" tone="navySoft" numberOfLines={2} {...growth}>
               {kicker}
@@ -79,7 +81,7 @@ export function NavyHeader(props: Props): ReactElement {
         </Inline>
       )}
       {!!subline && (
-        <Inline>
+        <Inline style={isSlim && styles.tucked}>
           {tone && <View style={[styles.dot, { backgroundColor: tones[tone].mark }]} />}
           <Text size="detail" tone="navySoft" {...growth}>
             {subline}
@@ -116,8 +118,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.navy,
   },
   compact: { gap: space.xs, paddingTop: space.md, paddingBottom: space.lg },
-  noKicker: { paddingTop: 0 },
-  top: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touch },
+  slim: { paddingTop: 0 },
+  loneHeadline: { paddingVertical: space.sm },
+  tucked: { marginTop: -space.md },
+  top: { zIndex: 1, flexDirection: 'row', alignItems: 'center', minHeight: sizes.touch },
   back: { marginLeft: -space.lg },
   lead: { flex: 1, minWidth: 0 },
   action: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },

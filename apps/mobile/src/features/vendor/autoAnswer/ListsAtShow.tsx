@@ -54,5 +54,6 @@ export function ListsAtShow(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  panel: { marginBottom: 2, paddingVertical: 0, paddingRight: 0 },
+  // It reaches into the list's gap, so that six rows fit under it.
+  panel: { marginBottom: -space.sm, paddingVertical: 0, paddingRight: 0 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyView, IconButton, Inline, Notice, PagedList, Panel, Stack, Text } from '../../../components/ui';
 import { useInView } from '../../../hooks/inView';
 import { joinFacts } from '../../../lib/cardLabel';
-import { formatClock } from '../../../lib/format';
+import { formatDayAndTime } from '../../../lib/format';
 import { useDealListInfiniteQuery } from '../../../store/endpoints/deals';
 import { space } from '../../../theme';
 import { describeCards, describeOutcome } from '../../shared/deals/describeDeal';
@@ -73,7 +73,7 @@ function BuyerRow({
             {name}
           </Text>
           <Text size="detail" tone="soft" numberOfLines={2}>
-            {joinFacts(formatClock(deal.createdAt), describeOutcome(deal), describeCards(deal))}
+            {joinFacts(formatDayAndTime(deal.createdAt), describeOutcome(deal), describeCards(deal))}
           </Text>
         </Stack>
         <IconButton
