@@ -113,6 +113,7 @@ test('below the status bar, a toast and the pill leave the tabs and the first pi
   const [tabs, name] = [await edges(app.getByRole('tablist')), await edges(row(app, 'first').getByText('Charizard'))];
   for (const floating of [button(app, /^1 new/), app.getByTestId('toast')]) {
     await expect.poll(async () => (await edges(floating)).top).toBeGreaterThanOrEqual(tabs.bottom);
-    expect((await edges(floating)).bottom).toBeLessThanOrEqual(name.top);
   }
+  expect((await edges(button(app, /^1 new/))).bottom).toBeLessThanOrEqual(name.top);
+  expect((await edges(app.getByTestId('toast'))).top).toBeGreaterThanOrEqual((await edges(row(app, 'first'))).bottom);
 });

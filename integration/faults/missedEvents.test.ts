@@ -2,9 +2,9 @@
 import { expect, test } from 'vitest';
 
 import { WATCHERS } from '../snapshot/kept';
-import { differences, useWatchers } from '../snapshot/watchers';
+import { differences, setUpWatchers } from '../snapshot/watchers';
 
-const { phones, kept, fresh, take, testEachStep } = useWatchers(WATCHERS.filter((who) => who !== 'signedOut'));
+const { phones, kept, fresh, take, testEachStep } = setUpWatchers(WATCHERS.filter((who) => who !== 'signedOut'));
 
 test('a phone that has missed nothing fetches nothing when it reconnects', async () => {
   const traders = phones.filter(({ who }) => who === 'collector' || who === 'vendor');

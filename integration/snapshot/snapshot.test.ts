@@ -7,9 +7,9 @@ import { api } from '../../apps/mobile/src/store/api';
 import { nameOfRoute, routesByName } from '../routes';
 import { NOT_KEPT, QUERIES, WATCHERS } from './kept';
 import { STORY } from './story';
-import { differences, useWatchers } from './watchers';
+import { differences, setUpWatchers } from './watchers';
 
-const { phones, kept, fresh, take, testEachStep } = useWatchers(WATCHERS);
+const { phones, kept, fresh, take, testEachStep } = setUpWatchers(WATCHERS);
 
 test('some phone keeps each cached query', () => {
   const queries = Object.entries<object>(api.endpoints).filter(([, endpoint]) => !('useMutation' in endpoint));

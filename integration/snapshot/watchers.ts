@@ -14,7 +14,7 @@ const ENDPOINTS = new URL('../../apps/mobile/src/store/endpoints/', import.meta.
 const STEP_TIMEOUT_MS = 30_000;
 
 /** Gives the calling test file a world, and a phone for each of these people. */
-export function useWatchers(watchers: Who[]) {
+export function setUpWatchers(watchers: Who[]) {
   let server: TestServer;
   let world: World;
   const phones: WatchingPhone[] = [];

@@ -1,5 +1,3 @@
-import type { AddressInfo } from 'node:net';
-
 import { accountRoutes, showRoutes } from '@card-show/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 

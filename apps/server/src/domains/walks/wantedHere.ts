@@ -12,7 +12,7 @@ import { answersTo, isOnOffer, isUnderWantedHere } from './answers';
 import type { WantAtShow } from './automatic';
 import { findStoredOffers, type StoredOffer } from './queries/answers';
 import { findCollectorsSeen, writeWantsShown } from './queries/shown';
-import { findUnmetByStock } from './unmet';
+import { findVendorsMeeting } from './vendorsMeeting';
 
 /** Keeps each query short, since on the embedded database a ping waits for it. */
 const LISTS_AT_ONCE = 20;
@@ -28,8 +28,10 @@ export function showWants(ctx: Context, { id }: Actor, on: boolean): Promise<{ o
 export interface ShownWant {
   want: WantAtShow;
   key: string;
-  /** It is shown, and has no offer. */
+  /** It is shown, and no vendor's answer meets it. */
   isSought: boolean;
+  /** Vendors whose stock meets it. */
+  metBy: string[];
   /** By vendor. They need not meet the want, so that a vendor cannot find its highest price by trying. */
   answers: Map<string, OfferRow>;
 }
@@ -51,14 +53,18 @@ const readShownWants = batchedRead(async (ctx: Context, showId): Promise<ShownWa
       for (const row of lists[at]?.filter(copiesStillWanted) ?? []) {
         const want = { ...row, showId, dealer };
         const isSought = isShowing && answersTo(own, want).length === 0;
-        shown.push({ want, key: askKey(want), isSought, answers: answersUnderWantedHere(own, want) });
+        shown.push({ want, key: askKey(want), isSought, metBy: [], answers: answersUnderWantedHere(own, want) });
       }
     }
   }
   const unanswered = shown.flatMap(({ want, isSought }) => (isSought ? want : []));
-  const unmet = new Set(unanswered.length > 0 ? await findUnmetByStock(ctx, showId, unanswered) : []);
-  return shown.map((one) => ({ ...one, isSought: unmet.has(one.want) }));
+  const meeting = unanswered.length > 0 ? await findVendorsMeeting(ctx, showId, unanswered) : undefined;
+  return shown.map((one) => ({ ...one, metBy: meeting?.get(one.want) ?? [] }));
 });
+
+/** A vendor's own price never hides a want from them, or lowering it step by step would find the highest price. */
+const lacksOffer = ({ want, isSought, metBy }: ShownWant, vendorId: string): boolean =>
+  isSought && metBy.every((id) => id === vendorId && want.maxPrice !== null);
 
 /** By `askKey`, the wants that one vendor sees: others' that have no offer, and those that the vendor has answered. */
 export async function findWantedFrom(
@@ -69,7 +75,7 @@ export async function findWantedFrom(
   await requireAttendance(ctx.db, vendorId, showId, 'vendor');
   const team = [vendorId, ...(await findStaffOf(ctx.db, { showId, vendorId })).map(({ id }) => id)];
   const seen = (await readShownWants(ctx, showId)).filter(
-    ({ want, isSought, answers }) => !team.includes(want.collectorId) && (isSought || answers.has(vendorId)),
+    (one) => !team.includes(one.want.collectorId) && (lacksOffer(one, vendorId) || one.answers.has(vendorId)),
   );
   return groupBy(seen, ({ key }) => key);
 }

@@ -4,11 +4,12 @@ import { useEffect, useState } from 'react';
 import type { SignIn } from '../../../services/signIn';
 
 const ASK_EVERY_MS = 3 * SECOND;
+const SENT: CodeRequestStatus = { status: 'sent' };
 
 /** Follows an email that had to wait for the mail server. Before sign-in there is no socket to tell of it. */
 export function useEmailStatus(signIn: SignIn, waitingId: string | undefined): CodeRequestStatus {
   const [outcomes, setOutcomes] = useState<Record<string, CodeRequestStatus>>({});
-  const outcome = waitingId ? outcomes[waitingId] : ({ status: 'sent' } as const);
+  const outcome = waitingId ? outcomes[waitingId] : SENT;
   useEffect(() => {
     if (outcome || !waitingId) return;
     const timer = setInterval(async () => {

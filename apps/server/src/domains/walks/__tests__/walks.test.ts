@@ -326,6 +326,11 @@ describe('Wanted here', () => {
       ['Delver of Secrets', 1, false],
       ['Sol Ring', 1, false],
     ]);
+    expect(summary(await slab.wanted()), 'a lower price tells its vendor nothing').toContainEqual([
+      'Sol Ring',
+      2,
+      true,
+    ]);
     await sam.show(false);
     await kit.send('show:leave', { showId: show.id });
     expect(await mint.wanted()).toEqual([]);

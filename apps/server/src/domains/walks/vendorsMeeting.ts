@@ -11,8 +11,8 @@ import { findCheapestCopies, readAutomaticStock, type AutomaticStock, type WantA
 interface Findings {
   /** By vendor, all that decides what their stock offers. */
   states: Map<string, string>;
-  /** By `sameOffersKey`, a vendor whose stock meets it, or null where nobody's does. */
-  metBy: Map<string, string | null>;
+  /** By `sameOffersKey`, up to two vendors whose stock meets it. */
+  metBy: Map<string, string[]>;
 }
 
 const lastFindings = oncePer<Context, LRUCache<string, Findings>>(() => new LRUCache({ max: 50 }));
@@ -30,10 +30,14 @@ async function readStates(ctx: Context, { vendors, lists, now }: AutomaticStock)
 }
 
 /**
- * Those of a hall's wants that have no automatic offer. They can be many thousands, so only what may have changed is
- * matched: a want that is new or whose vendor has changed, and an unmet one against the vendors who have changed.
+ * For each of a hall's wants, up to two vendors who offer it automatically. Wants can be many thousands, so only what may
+ * have changed is matched: one that is new or whose vendor has changed, and one short of vendors against those who have.
  */
-export async function findUnmetByStock(ctx: Context, showId: string, wants: WantAtShow[]): Promise<WantAtShow[]> {
+export async function findVendorsMeeting(
+  ctx: Context,
+  showId: string,
+  wants: WantAtShow[],
+): Promise<Map<WantAtShow, string[]>> {
   const stock = await readAutomaticStock(ctx.db, showId, ctx.now());
   const states = await readStates(ctx, stock);
   const last = lastFindings(ctx).get(showId);
@@ -41,24 +45,30 @@ export async function findUnmetByStock(ctx: Context, showId: string, wants: Want
 
   const alike = groupBy(wants, sameOffersKey);
   const metBy: Findings['metBy'] = new Map();
-  const [unknown, unmet]: [WantAtShow[], WantAtShow[]] = [[], []];
+  const [unknown, short]: [WantAtShow[], WantAtShow[]] = [[], []];
   for (const [key, [want]] of alike) {
-    const vendorId = last?.metBy.get(key);
-    if (vendorId === null) unmet.push(want);
-    else if (!vendorId || hasChanged(vendorId)) unknown.push(want);
-    else metBy.set(key, vendorId);
+    const vendorIds = last?.metBy.get(key);
+    if (!vendorIds || vendorIds.some(hasChanged)) unknown.push(want);
+    else {
+      metBy.set(key, vendorIds);
+      if (vendorIds.length < (want.maxPrice === null ? 1 : 2)) short.push(want);
+    }
   }
 
   async function match(some: WantAtShow[], lists: AutomaticStock['lists']): Promise<void> {
-    const copies = await findCheapestCopies(ctx, { ...stock, lists }, some, { count: 1 });
-    some.forEach((want, at) => metBy.set(sameOffersKey(want), copies[at]?.[0]?.vendorId ?? null));
+    const copies = await findCheapestCopies(ctx, { ...stock, lists }, some, { count: 2 });
+    some.forEach((want, at) => {
+      const key = sameOffersKey(want);
+      const found = copies[at]?.map(({ vendorId }) => vendorId) ?? [];
+      metBy.set(key, [...(metBy.get(key) ?? []), ...found].slice(0, 2));
+    });
   }
   await match(unknown, stock.lists);
   await match(
-    unmet,
+    short,
     stock.lists.filter(([, vendorId]) => hasChanged(vendorId)),
   );
 
   lastFindings(ctx).set(showId, { states, metBy });
-  return [...alike].flatMap(([key, same]) => (metBy.get(key) ? [] : same));
+  return new Map(wants.map((want) => [want, metBy.get(sameOffersKey(want)) ?? []]));
 }
