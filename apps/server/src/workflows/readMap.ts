@@ -1,9 +1,9 @@
-import type { Directory, ShowMap, VendorPage } from '@card-show/core';
+import { titleStart, type Directory, type ShowMap, type VendorPage } from '@card-show/core';
 
 import type { Actor, Context } from '../context/context';
 import type { Db } from '../db/database';
 import { findBinders } from '../domains/binders';
-import { readRater } from '../domains/deals';
+import { readRater, xpWithout } from '../domains/deals';
 import { findDirectory, readFloor } from '../domains/floor';
 import { requireAttendance } from '../domains/shows';
 import { trackRecordOf } from '../domains/xp';
@@ -32,6 +32,7 @@ export async function readShowMap(ctx: Context, actor: Actor, showId: string): P
   };
 }
 
+/** Its progress leaves out the XP of stars that are hidden from the reader, as far as the title allows. */
 export async function readVendorPage(
   ctx: Context,
   actor: Actor,
@@ -41,8 +42,17 @@ export async function readVendorPage(
   const { staffOf: ownId = actor.id } = await requireAttendance(ctx.db, actor.id, showId);
   const vendor = await findListedVendor(ctx.db, showId, vendorId);
   if (!vendor) throw new Refusal('NOT_FOUND', 'That vendor is not at this show');
-  const person = vendor.booth.id === ownId ? (await readRater(ctx, ownId)).vendor : vendor.person;
-  return { ...vendor.booth, ...trackRecordOf(person), xp: person.xp };
+  const isOwn = vendor.booth.id === ownId;
+  const reader = await readRater(ctx, isOwn ? ownId : actor.id);
+  const person = isOwn ? reader.vendor : vendor.person;
+  const hidden = isOwn
+    ? reader.vendor.hidden
+    : reader.collector.hidden.filter(({ raterId }) => raterId === vendor.booth.id);
+  return {
+    ...vendor.booth,
+    ...trackRecordOf(person),
+    xp: Math.max(xpWithout(person.xp, hidden), titleStart(person.xp)),
+  };
 }
 
 const buildDirectory = batchedRead(async (db: Db, showId) => ({ vendors: await findDirectory(db, showId) }));

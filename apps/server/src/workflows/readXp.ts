@@ -1,24 +1,17 @@
 // XP from a rating counts at once. Its entry in the history, and a title that it brings, wait until its stars show.
-import { titleFor, xpForRating, type PageOf, type XpEntry, type XpStatus } from '@card-show/core';
+import { titleFor, type PageOf, type XpEntry, type XpStatus } from '@card-show/core';
 
 import type { Actor, Context } from '../context/context';
-import { readRater } from '../domains/deals';
+import { findHiddenDealIds, readRater, xpWithout } from '../domains/deals';
 import { listAwards, readXpStatus } from '../domains/xp';
 
 export async function listXpHistory(ctx: Context, actor: Actor, before?: number): Promise<PageOf<XpEntry>> {
-  const { hidden } = (await readRater(ctx, actor.id)).vendor;
-  return listAwards(
-    ctx.db,
-    actor.id,
-    hidden.map(({ dealId }) => dealId),
-    before,
-  );
+  return listAwards(ctx.db, actor.id, await findHiddenDealIds(ctx, actor.id), before);
 }
 
 export async function readOwnXp(ctx: Context, actor: Actor): Promise<XpStatus> {
   const status = await readXpStatus(ctx, actor);
   if (!status.uncelebrated) return status;
   const { hidden, xp } = (await readRater(ctx, actor.id)).vendor;
-  const knownXp = hidden.reduce((left, { stars }) => left - xpForRating(stars), xp);
-  return titleFor(knownXp) === status.uncelebrated ? status : { ...status, uncelebrated: null };
+  return titleFor(xpWithout(xp, hidden)) === status.uncelebrated ? status : { ...status, uncelebrated: null };
 }

@@ -22,6 +22,7 @@ import {
   acceptOffer,
   answerOpenPings,
   applyToOffers,
+  awaitsVendor,
   copyOf,
   correctOffers,
   findOffers,
@@ -58,7 +59,7 @@ async function offerToSell(tx: Db, catalog: Catalog, line: FullLine): Promise<Of
 /** The lines that the vendor ticked, or else those that the collector is still after. */
 function linesToSell(lines: FullLine[], ticked: DealSale['lines']): FullLine[] {
   if (!ticked) {
-    const expected = lines.filter(({ offer }) => offer.accepted && !offer.ended);
+    const expected = lines.filter(({ offer }) => offer.accepted && (!offer.ended || awaitsVendor(offer)));
     return expected.length > 0 ? expected : lines;
   }
   const copies = new Map(ticked.map(({ offerId, qty }) => [offerId, qty]));

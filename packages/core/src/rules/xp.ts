@@ -43,6 +43,9 @@ export const titleFor = (xp: number): Title => rankFor(xp).title;
 
 export const levelOf = (title: Title): number => XP_RULES.titles.findIndex(({ name }) => name === title) + 1;
 
+/** The XP at which the title for this total begins. */
+export const titleStart = (xp: number): number => XP_RULES.titles[rankFor(xp).level - 1]?.from ?? 0;
+
 /** What a rating on their deal is worth to the vendor. */
 export const xpForRating = (stars: number | null): number =>
   stars !== null && stars >= XP_RULES.goodRatingStars ? XP_RULES.awards.goodRating : 0;

@@ -9,7 +9,7 @@ const followTableLink: WhileCached<typeof tableLinkRoutes.open> = ({ params }, {
 const floorApi = api.injectEndpoints({
   endpoints: (build) => ({
     showMap: read(build, showMapRoutes.read, ['map', 'show'], { offline: true }),
-    vendorPage: read(build, showMapRoutes.vendor, ['map', 'show']),
+    vendorPage: read(build, showMapRoutes.vendor, ['map', 'show', 'deals']),
 
     layout: read(build, tableRoutes.layout, ['floor', 'showSettings']),
     placeTables: write(build, tableRoutes.place, ['floor']),

@@ -13,5 +13,5 @@ export {
   type FullLine,
 } from './queries/deals';
 export { rateDeal, rateDealOfPing } from './rate';
-export { readRater, readStanding } from './standing';
+export { findHiddenDealIds, readRater, readStanding, xpWithout } from './standing';
 export { readDeal, sideOf } from './views';

@@ -60,6 +60,8 @@ async function giveRating(
   const cause = { userId: vendorId, showId, dealId, role, rev, cardName: full.lines[0]?.card.name ?? null };
   const quietly = role === 'collector' && !starsBy(full, 'vendor');
   await awardRating(transaction, { ...cause, before, after: rating.stars }, { quietly });
+  // Whatever the stars, so that this notice does not give them away. It also brings XP that was hidden into view.
+  transaction.events.changed('xp', vendorId);
   transaction.events.changed('deal', dealId);
   transaction.events.changed('reputation', [vendorId, collectorId]);
 }

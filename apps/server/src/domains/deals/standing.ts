@@ -1,4 +1,4 @@
-import { addMs, RATING_RULES, type ShowRole, type Standing } from '@card-show/core';
+import { addMs, RATING_RULES, xpForRating, type ShowRole, type Standing } from '@card-show/core';
 
 import type { Context, Seller } from '../../context/context';
 import { only } from '../../db/columns';
@@ -29,6 +29,14 @@ export async function readRater(ctx: Context, userId: string): Promise<Rater> {
     withoutHidden(found[role], found.received?.filter((rating) => rating.role !== role) ?? []);
   return { ratableShowIds: found.ratableShowIds, collector: ownView('collector'), vendor: ownView('vendor') };
 }
+
+/** The deals whose stars, and so whose XP, their vendor may not see yet. */
+export const findHiddenDealIds = async (ctx: Context, vendorId: string): Promise<string[]> =>
+  (await readRater(ctx, vendorId)).vendor.hidden.map(({ dealId }) => dealId);
+
+/** A vendor's XP as it would be without these ratings. */
+export const xpWithout = (xp: number, ratings: ReceivedRating[]): number =>
+  ratings.reduce((left, { stars }) => left - xpForRating(stars), xp);
 
 /** With `showId`, that one at most. */
 export const ratableShows = ({ ratableShowIds }: Rater, showId?: string): string[] =>

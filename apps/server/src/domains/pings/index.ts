@@ -16,6 +16,7 @@ export { clearPhotosOfGoneCopies, readPhoto, removeOfferPhoto, setOfferPhoto } f
 export { asOffer, listCopiesFor, listEarlierOffers } from './offers/read';
 export {
   acceptOffer,
+  awaitsVendor,
   canAcceptAt,
   changeOffer,
   copyOf,

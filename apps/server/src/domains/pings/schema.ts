@@ -97,8 +97,10 @@ const person = () => uuid().references(() => users.id);
 /** Whether the `offers` row in scope can be accepted, for as long as its show goes on. */
 export const isOpenOffer = sql`"offers"."ended" is null and not "offers"."sold"`;
 
+const awaitsVendor = sql`"offers"."got_it" = 'waiting' and not "offers"."sold" and "offers"."ended" is distinct from 'soldOut'`;
+
 /** Whether the `offers` row in scope is a claim: its collector is on the way, has a hold, or has said "I got it". */
-export const isClaim = sql`${isOpenOffer} and ("offers"."coming_until" is not null or "offers"."held_until" is not null or "offers"."got_it" = 'waiting')`;
+export const isClaim = sql`((${isOpenOffer} and ("offers"."coming_until" is not null or "offers"."held_until" is not null)) or (${awaitsVendor}))`;
 
 /** One copy that a vendor offers to one collector. */
 export const offers = pgTable(

@@ -9,6 +9,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Context } from '../../context/context';
 import { Refusal } from '../../lib/refusal';
+import { findHiddenDealIds } from '../deals';
 import { countAnswers, findSaleTimes, sumSales, sumXp, type Span, type VendorAtShow } from './queries/vendor';
 import { requireSoldAt, type Selling } from './soldAt';
 
@@ -46,6 +47,6 @@ export async function readVendorDay(ctx: Context, at: VendorAtShow, date?: strin
     takings: { ...takings, currency: selling.show.currency },
     cardsSold,
     ...(await countAnswers(db, at, day)),
-    xp: await sumXp(db, at, earning),
+    xp: await sumXp(db, at, earning, await findHiddenDealIds(ctx, at.vendorId)),
   };
 }

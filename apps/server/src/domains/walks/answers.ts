@@ -1,7 +1,7 @@
 // What one collector's stored offers mean for their wants.
 import { askKey } from '@card-show/core';
 
-import { followsStock, isOpen } from '../pings';
+import { awaitsVendor, followsStock, isOpen } from '../pings';
 import type { OfferRow } from '../pings/schema';
 import { isWithinLimits, satisfies } from '../wants';
 import type { WantRow } from '../wants/schema';
@@ -42,5 +42,5 @@ export function copiesLeftToStock(stored: StoredOffer[], want: WantRow, copy: Ve
     ({ offer, ping }) => !ping || offer.itemId === copy.id || askKey(ping) === askKey(want),
   );
   if (isWithdrawn || latestAnswers(onThisAsk, want).size > 0) return 0;
-  return ofCopy.reduce((left, offer) => left - (isOpen(offer) && offer.gotIt === 'waiting' ? offer.qty : 0), copy.qty);
+  return ofCopy.reduce((left, offer) => left - (awaitsVendor(offer) ? offer.qty : 0), copy.qty);
 }

@@ -1,6 +1,6 @@
 export { awardAnsweredPings, awardAttendance, awardRating, tellOfQuietAward } from './awards';
 export { listAwards } from './history';
-export { ratedPerson } from './queries';
+export { isNotForDeals, ratedPerson } from './queries';
 export { reputationOf, trackRecordOf, type RatedPerson } from './reputation';
 export { markCelebrated, readXpStatus } from './status';
 export { replaceVoice, type Voice } from './tally';

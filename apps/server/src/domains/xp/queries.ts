@@ -96,16 +96,19 @@ export async function raiseCelebratedLevel(tx: Db, userId: string, level: number
     });
 }
 
+/** Whether the `xp_awards` row in scope is for anything but these deals' ratings. */
+export const isNotForDeals = (dealIds: string[]): SQL =>
+  sql`split_part(${xpAwards.source}, ':', 1) <> all(${listOf('text', dealIds)})`;
+
 /** Enough for a page, newest first, without the awards for these deals' ratings. */
 export function findAwards(db: Db, userId: string, exceptDealIds: string[], before?: number): Promise<XpEntry[]> {
   const { id, reason, amount, cardName, createdAt } = xpAwards;
-  const isListed = sql`split_part(${xpAwards.source}, ':', 1) <> all(${listOf('text', exceptDealIds)})`;
   const showName = sql<string>`(select name from shows where shows.id = xp_awards.show_id)`;
   const forOwnRating = sql<boolean>`split_part(${xpAwards.source}, ':', 2) = 'vendor'`;
   return db
     .select({ id, reason, amount, cardName, createdAt, showName, forOwnRating })
     .from(xpAwards)
-    .where(and(eq(xpAwards.userId, userId), lt(id, pageStart(before)), isListed))
+    .where(and(eq(xpAwards.userId, userId), lt(id, pageStart(before)), isNotForDeals(exceptDealIds)))
     .orderBy(desc(id))
     .limit(PAGE_FETCH);
 }

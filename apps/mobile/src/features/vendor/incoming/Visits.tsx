@@ -148,7 +148,7 @@ function SaleButtons({ deal }: { deal: Deal }): ReactElement {
   const [askingPrice, setAskingPrice] = useState(false);
   const { currency } = deal.show;
   // With no figure, or with two, one tap would record a guess.
-  const agreed = deal.price === deal.offer.price ? deal.price : null;
+  const agreed = !deal.offer.available || deal.price === deal.offer.price ? deal.price : null;
 
   async function say(sold: boolean, price?: number): Promise<void> {
     const about = joinFacts(cardTitle(deal.card), deal.partner.name);

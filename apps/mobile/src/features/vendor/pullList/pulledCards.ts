@@ -26,10 +26,10 @@ export interface PulledCard {
 export const linesByLocation = ({ lines }: Deal): DealLine[] => inLabelOrder(lines, ({ location }) => location);
 
 /** What the collector is coming for, or says that they got. */
-export const isToPull = ({ offer }: DealLine): boolean => offer.accepted && !offer.ended;
+export const isToPull = ({ offer }: DealLine): boolean => offer.accepted && (!offer.ended || !!offer.gotIt);
 
 function fromLine(line: DealLine): PulledCard {
-  const { offerId, copy, qty, ended } = line.offer;
+  const { offerId, copy, qty, ended, gotIt } = line.offer;
   return {
     id: offerId,
     isExtra: false,
@@ -41,7 +41,7 @@ function fromLine(line: DealLine): PulledCard {
     expected: qty,
     max: qty,
     qty: isToPull(line) ? qty : 0,
-    ended: !!ended,
+    ended: !!ended && !gotIt,
   };
 }
 

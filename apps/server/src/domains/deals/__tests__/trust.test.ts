@@ -7,6 +7,7 @@ import {
   DAY,
   dealRoutes,
   messageRoutes,
+  reportRoutes,
   rosterRoutes,
   showMapRoutes,
   showRoutes,
@@ -38,10 +39,13 @@ describe("the other side's stars", () => {
     const pair = await Pair.meet(server);
     const [reader, rater] = role === 'vendor' ? [pair.vendor, pair.collector] : [pair.collector, pair.vendor];
     const id = await pair.deal();
+    await reader.newChanges();
     const heard = (await reader.allEvents()).length;
     await rater.call(dealRoutes.rate, { params: { id, vendorId: pair.vendor.id }, body: rating as any });
     const seen = {
       events: (await reader.allEvents()).slice(heard).filter(([name]) => name !== 'data:changed'),
+      changes: [...new Set(await reader.newChanges())].sort(),
+      day: role === 'vendor' && (await reader.call(reportRoutes.day, { params: { id: pair.show.id }, query: {} })),
       deal: await dealOn(reader, id),
       received: await reader.call(dealRoutes.list, { query: { role, list: 'received' } }),
       standing: await reader.call(dealRoutes.standing),
@@ -50,7 +54,7 @@ describe("the other side's stars", () => {
       page: await pageFor(reader, pair),
       map: await reader.call(showMapRoutes.read, { params: { id: pair.show.id } }),
     };
-    return JSON.parse(JSON.stringify(seen, (key, value) => (/^(id|seq|xp)$|Id$/.test(key) ? undefined : value)));
+    return JSON.parse(JSON.stringify(seen, (key, value) => (/^(id|seq)$|Id$/.test(key) ? undefined : value)));
   }
 
   test.each(['vendor', 'collector'] as const)(
@@ -75,8 +79,11 @@ describe("the other side's stars", () => {
     expect((await pageFor(collector, pair)).reputation).toEqual({ title: 'Regular', average: 5, count: 5, people: 1 });
     expect((await vendor.call(xpRoutes.status)).uncelebrated).toBeNull();
 
+    await vendor.newChanges();
     expect(await pair.rate(vendor, pingIds[0]!, 3)).toMatchObject({ receivedStars: 5, receivedHidden: false });
     expect(await vendor.events('xp:changed')).toMatchObject([{ amount: 20 }]);
+    expect(await vendor.newChanges()).toContain('xp');
+    expect((await vendor.call(reportRoutes.day, { params: { id: pair.show.id }, query: {} })).xp).toBe(20);
     expect((await vendor.call(xpRoutes.history, { query: {} })).items).toHaveLength(1);
     expect((await vendor.call(dealRoutes.standing)).vendor).toMatchObject({ hidden: 4, reputation: { count: 1 } });
     for (const pingId of pingIds) await pair.rate(vendor, pingId, 3);

@@ -1,7 +1,7 @@
-import { accountRoutes, addMs, dealRoutes, MINUTE, offerRoutes } from '@card-show/core';
+import { accountRoutes, addMs, dealRoutes, inventoryRoutes, MINUTE, offerRoutes, showRoutes } from '@card-show/core';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 
-import { startTestServer, type TestServer } from '../../../testing';
+import { startTestServer, VENUE, type TestServer } from '../../../testing';
 import { MINT, Table, type Asker } from './table';
 
 let server: TestServer;
@@ -104,6 +104,48 @@ describe('"I got it"', () => {
     await ANSWERS[answer]!(sam);
     await sam.close(true);
     expect(await kim.offer()).not.toHaveProperty('spokenFor');
+    expect(await table.visits()).toEqual([]);
+  });
+
+  const rejoin = ({ vendor, show }: Table) =>
+    vendor.send('show:join', { code: show.code, role: 'vendor', position: VENUE });
+  const leave = ({ vendor, show }: Table) => vendor.send('show:leave', { showId: show.id });
+  const INTERRUPTIONS: Ending = {
+    'leaves and comes back': ({ table }) => leave(table).then(() => rejoin(table)),
+    'withdraws the offer': (sam) => sam.table.withdraw(sam),
+    'enters the reopened show': async ({ table }) => {
+      for (const route of [showRoutes.end, showRoutes.reopen])
+        await table.show.organizer.call(route, { params: { id: table.show.id } });
+      await rejoin(table);
+    },
+  };
+
+  test.each(Object.keys(INTERRUPTIONS))('still waits after the vendor %s', async (interruption) => {
+    const { table, sam } = await onTheWay();
+    await sam.close(true);
+    await INTERRUPTIONS[interruption]!(sam);
+    expect(await table.visits()).toMatchObject([{ lines: [{ offer: { gotIt: true, ended: expect.any(String) } }] }]);
+    expect(await (await table.ask()).offer()).toBeUndefined();
+    expect(await table.sell(sam)).toMatchObject({ sale: { price: 200, stockLowered: true } });
+    expect([await table.visits(), await table.items()]).toEqual([[], []]);
+  });
+
+  test('that is said while the vendor is out outlasts a new automatic answer to its ping', async () => {
+    const { table, sam } = await onTheWay();
+    const [deal] = await table.visits();
+    await leave(table);
+    await sam.person.call(dealRoutes.setOutcome, { params: { id: deal!.id }, body: { outcome: 'sold' } });
+    await rejoin(table);
+    const kim = await table.ask();
+    expect([await kim.offer(), await table.visits()]).toMatchObject([undefined, [{ id: deal!.id }]]);
+    await table.sell(sam, false);
+    expect([await kim.offer(), await table.visits()]).toMatchObject([{ price: 200 }, []]);
+  });
+
+  test('asks nothing once its copy has sold out', async () => {
+    const { table, sam } = await onTheWay();
+    await sam.close(true);
+    await table.vendor.call(inventoryRoutes.editItem, { params: (await table.items())[0]!, body: { qty: 0 } });
     expect(await table.visits()).toEqual([]);
   });
 

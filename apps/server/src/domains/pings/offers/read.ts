@@ -6,7 +6,7 @@ import { matchStock } from '../../inventory';
 import { requireAttendance } from '../../shows';
 import { findOpenOffersOnEndedPings, type ShownOffer } from '../queries/offers';
 import { findPing } from '../queries/pings';
-import { isOpen } from './rules';
+import { awaitsVendor, isOpen } from './rules';
 
 /** JSON from the database writes a time in its own way. */
 const asTime = (time: string | null): IsoTime | undefined => (time ? toIso(Date.parse(time)) : undefined);
@@ -29,7 +29,7 @@ export function asOffer(offer: ShownOffer): Offer {
     listedAt: asTime(offer.listedAt),
     onTheWay: (open && !!offer.comingUntil) || undefined,
     heldUntil: open ? asTime(offer.heldUntil) : undefined,
-    gotIt: (open && offer.gotIt === 'waiting') || undefined,
+    gotIt: awaitsVendor(offer) || undefined,
     othersComing: (open && offer.othersComing) || undefined,
     spokenFor: (open && offer.spokenFor) || undefined,
   };

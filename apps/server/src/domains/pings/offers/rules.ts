@@ -23,9 +23,12 @@ type ClaimFields = Pick<OfferRow, 'ended' | 'sold' | keyof typeof NO_CLAIM>;
 
 export const isOpen = ({ ended, sold }: ClaimFields): boolean => !ended && !sold;
 
-/** Its copy is held, or its buyer has said "I got it" and awaits the vendor's word. */
+/** Its buyer has said "I got it". The question outlasts the offer, unless that ended with no copy left to sell. */
+export const awaitsVendor = ({ gotIt, sold, ended }: ClaimFields): boolean =>
+  gotIt === 'waiting' && !sold && ended !== 'soldOut';
+
 export const setsCopyAside = (offer: ClaimFields): boolean =>
-  isOpen(offer) && (!!offer.heldUntil || offer.gotIt === 'waiting');
+  awaitsVendor(offer) || (isOpen(offer) && !!offer.heldUntil);
 
 export const isClaimed = (offer: ClaimFields): boolean =>
   setsCopyAside(offer) || (isOpen(offer) && !!offer.comingUntil);
@@ -103,7 +106,8 @@ export function changeOffer(offer: OfferRow, terms: Terms): OfferRow {
     ...NO_EXTRA_TERMS,
     ...terms,
     ...(isAnotherCopy && NOTHING_KNOWN_OF_COPY),
-    ...(offer.ended && { ...NOT_ACCEPTED, ended: null }),
+    ...(offer.ended && !awaitsVendor(offer) && NOT_ACCEPTED),
+    ended: null,
     formerPrices: formerPrices.slice(0, OFFER_RULES.pricesKept),
   };
 }

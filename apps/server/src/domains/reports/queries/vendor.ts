@@ -7,6 +7,7 @@ import type { Db } from '../../../db/database';
 import { sales, type SaleRow } from '../../inventory/schema';
 import { pingResponses, pings } from '../../pings/schema';
 import { attendances, shows } from '../../shows/schema';
+import { isNotForDeals } from '../../xp';
 import { xpAwards } from '../../xp/schema';
 import { sameAsk } from './show';
 
@@ -111,12 +112,17 @@ export const findAnswers = (
     .innerJoin(pings, eq(pings.id, pingResponses.pingId))
     .where(and(isAnswerOf(at), gte(pingResponses.createdAt, since)));
 
-export async function sumXp(db: Db, { vendorId, showId }: VendorAtShow, day: Span): Promise<number> {
+export async function sumXp(
+  db: Db,
+  { vendorId, showId }: VendorAtShow,
+  day: Span,
+  exceptDealIds: string[],
+): Promise<number> {
   const isTheirs = and(eq(xpAwards.userId, vendorId), eq(xpAwards.showId, showId), isWithin(xpAwards.createdAt, day));
   return only(
     await db
       .select({ xp: sumOf(xpAwards.amount) })
       .from(xpAwards)
-      .where(isTheirs),
+      .where(and(isTheirs, isNotForDeals(exceptDealIds))),
   ).xp;
 }

@@ -1,0 +1,4 @@
+DROP INDEX "offers_claims_by_vendor";--> statement-breakpoint
+DROP INDEX "offers_claims_by_collector";--> statement-breakpoint
+CREATE INDEX "offers_claims_by_vendor" ON "offers" USING btree ("vendor_id") WHERE (("offers"."ended" is null and not "offers"."sold" and ("offers"."coming_until" is not null or "offers"."held_until" is not null)) or ("offers"."got_it" = 'waiting' and not "offers"."sold" and "offers"."ended" is distinct from 'soldOut'));--> statement-breakpoint
+CREATE INDEX "offers_claims_by_collector" ON "offers" USING btree ("collector_id") WHERE (("offers"."ended" is null and not "offers"."sold" and ("offers"."coming_until" is not null or "offers"."held_until" is not null)) or ("offers"."got_it" = 'waiting' and not "offers"."sold" and "offers"."ended" is distinct from 'soldOut'));
