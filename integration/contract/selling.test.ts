@@ -53,6 +53,37 @@ test('a slab added by hand meets a wider ping, and the export imports again whol
   expect(facts(again).sort()).toEqual(facts(items).sort());
 });
 
+test('an export of several lists comes back whole on another account, at once or list by list', async () => {
+  const { vendor, card, mint } = await stocked();
+  const addList = async (who: Outsider, list: string, file: string) =>
+    who.ok(`POST /inventory/imports/${(await who.ok('POST /inventory/imports', file)).id}/confirm`, { list });
+  await addList(
+    vendor,
+    'Slabs',
+    'name,set,number,grade,cert,price,location\n=SUM(1),@Home,#1-2,PSA 9,00123,12.34,-3\n',
+  );
+  await vendor.ok('POST /inventory/items', { id: randomUUID(), cardId: card.id, qty: 2, condition: 'Near Mint' });
+  await vendor.ok('PATCH /inventory/lists/Main', { priceRule: { percent: 90, step: 5, minimum: 10 } });
+  await vendor.ok('PATCH /inventory/lists/Slabs', {
+    atShow: false,
+    priceRule: { percent: 87.5, step: 0.25, minimum: 0 },
+  });
+  // The same figure as the rule gives, which must still stand when the rule changes.
+  await vendor.ok(`PATCH /inventory/items/${mint.id}`, { price: 270 });
+
+  const [atOnce, listByList] = [await person(), await person()];
+  await importStock(atOnce, STOCK);
+  await importStock(atOnce, await vendor.ok('GET /inventory/export'));
+  for (const list of ['Main', 'Slabs', 'Added by hand'])
+    await addList(listByList, list, await vendor.ok(`GET /inventory/export?list=${encodeURIComponent(list)}`));
+  for (const who of [atOnce, listByList]) {
+    expect(await who.ok('GET /inventory/export')).toBe(await vendor.ok('GET /inventory/export'));
+    await who.ok('PATCH /inventory/lists/Main', { priceRule: { percent: 50, step: 1, minimum: 0 } });
+    const { items } = await who.ok('GET /inventory/items?q=binder');
+    expect(items.map(({ price }: any) => price).sort()).toEqual([270, 45]);
+  }
+});
+
 test('stock answers by itself, but not while away, above the ceiling or for a held copy', async () => {
   const { show, at, collector, vendor, draft, ping, pingsOf } = await stocked();
   await vendor.ok('PUT /me/auto-answer', { on: true, maxPrice: 100 });

@@ -9,6 +9,7 @@ import { fileOf } from './parts';
 declare module 'fastify' {
   interface FastifyContextConfig {
     public?: boolean;
+    ifLarger?: string;
   }
   interface FastifyRequest {
     actor: Actor | null;
@@ -63,7 +64,7 @@ export function addEndpoint(app: FastifyInstance, ctx: Context, { route, handle 
     scope.route({
       method: route.method,
       url: route.path,
-      config: { public: route.public },
+      config: { public: route.public, ifLarger: route.upload?.ifLarger },
       bodyLimit: route.public ? LIMITS.publicBodyBytes : route.upload?.maxBytes,
       schema: {
         summary: route.summary,

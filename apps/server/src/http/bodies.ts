@@ -32,9 +32,11 @@ export function dropStalledBodies(server: Server): void {
 }
 
 /** A body of unknown length may be as large as its route allows. A file that was sent in parts counts as a body. */
-function expectedBytes({ headers, routeOptions: { bodyLimit } }: FastifyRequest): number {
+function expectedBytes(request: FastifyRequest): number {
+  const { headers } = request;
+  const { bodyLimit } = request.routeOptions;
   const bytes = Math.max(Number(headers['content-length'] ?? bodyLimit), Number(headers['upload-length']) || 0);
-  if (bytes > bodyLimit) throw tooLarge(bodyLimit);
+  if (bytes > bodyLimit) throw tooLarge(request);
   return bytes;
 }
 

@@ -8,9 +8,13 @@ import type { Logger } from 'pino';
 import { asRefusal } from '../lib/failure';
 import { Refusal } from '../lib/refusal';
 
-export function tooLarge(limitBytes: number): Refusal {
+export function tooLarge({ routeOptions }: FastifyRequest): Refusal {
+  const { bodyLimit: limitBytes, config } = routeOptions;
   const limit = limitBytes < 1e6 ? `${Math.floor(limitBytes / 1e3)} KB` : `${Math.floor(limitBytes / 1e6)} MB`;
-  return new Refusal('TOO_LARGE', `That is too large. The limit is ${limit}`);
+  return new Refusal(
+    'TOO_LARGE',
+    `That is too large. The limit is ${limit}${config.ifLarger ? `. ${config.ifLarger}` : ''}`,
+  );
 }
 
 export function refusalFor(error: FastifyError, request: FastifyRequest, log: Logger): Refusal {
@@ -22,7 +26,7 @@ export function refusalFor(error: FastifyError, request: FastifyRequest, log: Lo
       })),
     );
   }
-  if (error.statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
+  if (error.statusCode === 413) return tooLarge(request);
   if (error.statusCode && error.statusCode < 500) return new Refusal('INVALID_INPUT', error.message);
   return asRefusal(log, error, `${request.method} ${request.routeOptions.url}`);
 }

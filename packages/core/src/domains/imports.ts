@@ -23,6 +23,9 @@ export const IMPORT_RULES = {
   previewMs: 60 * MINUTE,
 } as const;
 
+/** What to do with a stock file that has too many rows or bytes. */
+export const SPLIT_THE_FILE = 'Split it into smaller files that each have the header row, and add each as a list';
+
 /** A spreadsheet reads 4/102 as a date and 025 as 25, but leaves a number that starts with # alone. */
 export const INVENTORY_TEMPLATE = [
   'name,set,number,variant,grade_company,grade,qty,price',
@@ -74,6 +77,8 @@ export const importPreviewSchema = z.object({
   layout: fileLayoutSchema,
   /** The dearest, in that order, and then those whose card was picked earlier. */
   unrecognised: z.array(unrecognisedSchema),
+  /** The lists that the file itself names, as the app's own export does. */
+  ownLists: z.array(z.string()).optional(),
   replaces: z.array(replacedListSchema),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;

@@ -5,7 +5,7 @@ import { emptyReply, idField, idParams, textField } from '../protocol/fields';
 import { route } from '../protocol/route';
 import { cardIdField } from './cards';
 import { uploadQuery } from './fileLayout';
-import { IMPORT_RULES, importChoiceSchema, importPreviewSchema } from './imports';
+import { IMPORT_RULES, importChoiceSchema, importPreviewSchema, SPLIT_THE_FILE } from './imports';
 import {
   changedItemSchema,
   inventorySchema,
@@ -36,7 +36,7 @@ export const inventoryRoutes = {
     path: '/inventory/imports',
     summary: 'Read a CSV or XLSX file and preview it. Nothing is replaced yet',
     query: uploadQuery.default({}),
-    upload: { maxBytes: IMPORT_RULES.maxBytes },
+    upload: { maxBytes: IMPORT_RULES.maxBytes, ifLarger: SPLIT_THE_FILE },
     reply: importPreviewSchema,
   }),
   pickCard: route({

@@ -12,6 +12,10 @@ export const STOCK_RULES = {
   maxQty: 99_999,
   /** How many walk-up sales are listed for undoing, newest first. */
   recentSales: 50,
+  /** An account keeps its latest undone sales, so that a late repeat of one sells nothing. */
+  undoneSales: 1_000,
+  /** Hand-added items with no copies left. At `max`, all go but the latest `kept`. */
+  emptyItems: { max: 10_000, kept: 2_000 },
 } as const;
 
 /** Where an import goes unless the vendor names a list. */

@@ -11,8 +11,8 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** The body is a file's bytes rather than JSON. */
-  upload?: { maxBytes: number };
+  /** The body is a file's bytes rather than JSON. `ifLarger` says what to do with one past the limit. */
+  upload?: { maxBytes: number; ifLarger?: string };
   /** Left out where the reply is a file. */
   reply?: z.ZodType;
 }

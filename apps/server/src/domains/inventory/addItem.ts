@@ -4,6 +4,7 @@ import type { Transaction } from '../../context/context';
 import { only } from '../../db/columns';
 import { lockPeople } from '../auth';
 import type { CatalogLookups } from '../catalog';
+import { dropEmptyItems } from './dropEmptyItems';
 import { findItem, requireRoomForOne, tellDevices } from './editItem';
 import { asChangedItem, identifiedWith, identityColumns } from './items';
 import type { Listing } from './listing';
@@ -53,7 +54,7 @@ export async function addItem(
   const repeated = await findItem(tx, vendorId, added.id);
   if (repeated) return asChangedItem(repeated);
 
-  const list = await openHandList(transaction, catalog, vendorId);
+  const list = await dropEmptyItems(transaction, await openHandList(transaction, catalog, vendorId));
   await requireRoomForOne(tx, list);
   const isListed = !!catalog.card(card.id);
   const item = await insertItem(tx, {

@@ -4,6 +4,7 @@ import { priceOf, type ItemInList } from './items';
 import { requireList } from './lists';
 import { findLists } from './queries/lists';
 import { readList } from './read';
+import { writePriceRule } from './rules/priceRuleText';
 
 const yesOrNo = (isSo?: boolean): string => (isSo ? 'yes' : 'no');
 
@@ -24,7 +25,9 @@ const COLUMNS: CsvColumns<ItemInList> = {
   sku: ({ item }) => item.sku,
   list: ({ list }) => list.name,
   at_show: ({ list }) => yesOrNo(list.atShow),
+  price_rule: ({ list }) => list.priceRule && writePriceRule(list.priceRule),
   file_price: ({ item }) => item.filePrice,
+  price_typed: ({ item }) => yesOrNo(item.typedPrice !== null),
   game: ({ item }) => item.listing.sport ?? item.listing.category,
   language: ({ item }) => item.listing.language,
   rarity: ({ item }) => item.listing.rarity,

@@ -1,4 +1,4 @@
-import type { Category, Grade } from '@card-show/core';
+import type { Category, Grade, PriceRule } from '@card-show/core';
 
 /** What a copy is, in its file's own words. They are kept, so that it can be identified anew when the packs change. */
 export interface Listing {
@@ -32,7 +32,7 @@ export interface FileRow extends Listing {
   location?: string;
   sku?: string;
   /** What only the app's own export says. Its `price` is the table's. */
-  exported?: { list: string; atShow: boolean; filePrice?: number };
+  exported?: { list: string; atShow: boolean; priceRule?: PriceRule | null; filePrice?: number; priceTyped?: true };
 }
 
 /** A stocked card that the catalogue lacks. Many files do not say which game a row is from. */

@@ -1,4 +1,5 @@
 import {
+  STOCK_RULES,
   totalPrice,
   type Card,
   type CopyWords,
@@ -15,7 +16,7 @@ import { lockPeople } from '../auth';
 import { currentAttendance, staffIdOf, tableAudience } from '../shows';
 import { findItem, requireItem, saveItem, tellDevices } from './editItem';
 import { asChangedItem, copyWordsOf, priceOf, type ItemInList } from './items';
-import { findSale, insertSale, markUndone, wasVendorAt } from './queries/sales';
+import { deleteOlderUndoneSales, findSale, insertSale, markUndone, wasVendorAt } from './queries/sales';
 import type { SaleRow } from './schema';
 
 export type NewSale = Pick<SaleRow, 'id' | 'vendorId' | 'soldById' | 'showId' | 'walkUp' | 'qty'> & {
@@ -100,6 +101,7 @@ export async function undoSale(transaction: Transaction, vendorId: string, saleI
   const copies = sale.qty - sale.restocked;
   const restored =
     found && (await saveItem(tx, found, { qty: found.item.qty + copies, sold: Math.max(0, found.item.sold - copies) }));
+  await deleteOlderUndoneSales(tx, vendorId, STOCK_RULES.undoneSales - 1);
   return tellOfSale(transaction, await markUndone(tx, saleId, now), restored);
 }
 

@@ -1,4 +1,4 @@
-import type { Card, ColumnUse, CopyWords, PriceRule } from '@card-show/core';
+import type { Card, ColumnUse, CopyWords, ListSettings, PriceRule } from '@card-show/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, json, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
@@ -22,7 +22,7 @@ export const stockImports = pgTable(
     vendorId: person(),
     itemCount: integer().notNull(),
     /** The lists that the file itself names, as the app's own export does. */
-    lists: json().$type<{ name: string; atShow: boolean }[]>().notNull(),
+    lists: json().$type<({ name: string } & Partial<ListSettings>)[]>().notNull(),
     /** As the import thread packed them. */
     items: bytes().notNull(),
     identifiedWith: text().notNull(),
@@ -171,7 +171,7 @@ export const missingCopies = pgTable(
   (table) => [primaryKey({ columns: [table.vendorId, table.itemId] })],
 );
 
-/** Every sale, to a walk-up buyer or through a deal. One that is undone stays, so that its id is never used again. */
+/** Every sale, to a walk-up buyer or through a deal. The latest that were undone stay, so that a repeat sells nothing. */
 export const sales = pgTable(
   'sales',
   {

@@ -1,4 +1,4 @@
-import { foldText, IMPORT_RULES, INVENTORY_TEMPLATE } from '@card-show/core';
+import { foldText, IMPORT_RULES, INVENTORY_TEMPLATE, SPLIT_THE_FILE } from '@card-show/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,7 @@ export function ChooseFileButton(look: Look): ReactElement {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const { run } = useTask(async () => {
-    const file = await pickCsv(IMPORT_RULES.maxBytes);
+    const file = await pickCsv(IMPORT_RULES.maxBytes, SPLIT_THE_FILE);
     if (file) void dispatch(previewFile(file));
   });
   return <Button icon="cloud-upload-outline" {...look} disabled={!online} onPress={run} />;

@@ -33,11 +33,19 @@ import { counted } from './words';
 /** Everything, a list of its own, or the list at this place in the preview's `replaces`. */
 type Target = 'all' | 'new' | number;
 
-function listFor(target: Target, newName: string, [first, ...others]: ReplacedList[]): string | undefined {
+function listFor(target: Target, newName: string, { replaces, ownLists = [] }: ImportPreview): string | undefined {
   if (target === 'new') return newName.trim();
-  if (target !== 'all') return [first, ...others][target]?.name;
+  if (target !== 'all') return replaces[target]?.name;
+  if (ownLists.length > 0) return undefined;
+  const [first, ...others] = replaces;
   // A vendor's only file keeps its name and its price rule.
   return others.length === 0 && first?.name !== HAND_LIST ? first?.name : undefined;
+}
+
+/** The export of one list goes back under that list's name. */
+function suggestName(fileName: string, { ownLists = [] }: ImportPreview): string {
+  const [own, another] = ownLists;
+  return own && !another ? own : fileName.replace(/\.\w+$/, '').slice(0, STOCK_RULES.listNameLength);
 }
 
 /** Imports at once where nothing can be lost, and otherwise asks first. */
@@ -46,15 +54,17 @@ export function PreviewActions({ fileName, preview }: { fileName: string; previe
   const dispatch = useAppDispatch();
   const online = useOnline();
   const [target, setTarget] = useState<Target>('all');
-  const [newName, setNewName] = useState(fileName.replace(/\.\w+$/, '').slice(0, STOCK_RULES.listNameLength));
+  const [newName, setNewName] = useState(suggestName(fileName, preview));
   const [keepSold, setKeepSold] = useState(true);
   const [asking, setAsking] = useState(false);
 
   const lists = preview.replaces;
-  const list = listFor(target, newName, lists);
+  const list = listFor(target, newName, preview);
   const nameError = listNameField.optional().safeParse(list).error?.issues[0]?.message;
   const isAtHome = useAppSelector(({ inventory }) =>
-    inventory.lists?.some(({ name, atShow }) => !atShow && name === (list ?? MAIN_LIST)),
+    inventory.lists?.some(
+      ({ name, atShow }) => !atShow && name === (list ?? (preview.ownLists?.length ? null : MAIN_LIST)),
+    ),
   );
   const replaced = lists.filter(({ name }) => name === (list ?? name));
   const fresh = counted(preview.rowCount);

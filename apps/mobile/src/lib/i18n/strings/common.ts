@@ -34,7 +34,8 @@ export const common = {
     timeout: 'The server took too long to answer. Try again',
     unavailable: 'The server is restarting. Try again in a moment',
     unexpected: 'Something went wrong. Try again',
-    fileTooLarge: 'That file is over {{megabytes}} MB. Choose a smaller one',
+    fileTooLarge: 'That file is over {{megabytes}} MB. {{advice}}',
+    chooseSmaller: 'Choose a smaller one',
   },
   menu: { label: 'Menu', ForYou: 'For You', Search: 'Search', Vendor: 'Vendor', Settings: 'Settings', leave: 'Leave' },
   leave: {

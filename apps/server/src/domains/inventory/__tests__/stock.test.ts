@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { catalogRoutes, HAND_LIST, HOUR, inventoryRoutes, STOCK_RULES, toIso } from '@card-show/core';
-import { eq } from 'drizzle-orm';
+import { catalogRoutes, HAND_LIST, HOUR, IMPORT_RULES, inventoryRoutes, STOCK_RULES, toIso } from '@card-show/core';
+import { eq, sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { startTestServer, type Person, type TestServer } from '../../../testing';
 import { matchVendor } from '../matching';
 import { recordSale } from '../sales';
-import { sales, stockLists } from '../schema';
+import { sales, stockItems, stockLists } from '../schema';
 import { confirm, current, edit, editList, exportOf, importFile, itemsOf, sell, undo, upload } from './calls';
 import { tcgplayer } from './files';
 
@@ -252,5 +252,64 @@ describe('the export', () => {
     await importFile(other, file);
     expect((await exportOf(other)).toString()).toBe(file.toString());
     expect(await upload(other, await exportOf(vendor, 'Singles'))).toMatchObject({ rowCount: 2, unusedColumns: [] });
+  });
+
+  it('that is past a limit is refused with the way to bring it back', async () => {
+    const { vendor } = await vendorWith(zard(1, 300));
+    const [header, row] = (await exportOf(vendor)).toString().split(/(?<=\n)/) as [string, string];
+    const full = header + row.repeat(IMPORT_RULES.maxStockRows);
+    await expect(upload(vendor, full + row.replace('Main', 'Slabs'))).rejects.toThrow(/20,001.*one list at a time/);
+    await expect(upload(vendor, full + row)).rejects.toThrow(/20,001.*Split it.*add each as a list/);
+    await expect(upload(vendor, full.padEnd(IMPORT_RULES.maxBytes + 1))).rejects.toThrow(/10 MB. Split it/);
+  });
+
+  it('names a price rule that was mistyped', async () => {
+    const { vendor } = await vendorWith(zard(1, 300));
+    await editList(vendor, 'Main', { priceRule });
+    const { errors } = await upload(vendor, (await exportOf(vendor)).toString().replace('90%', '0%'));
+    expect(errors).toMatchObject([{ line: 2, message: expect.stringContaining('not a price rule') }]);
+  });
+});
+
+describe('what an account keeps of the past', () => {
+  /** Stores a row again many times, with these columns from `n`. */
+  const multiply = (table: typeof sales | typeof stockItems, id: string, times: number, columns: string) =>
+    server.ctx.db.execute(sql`
+      insert into ${table} select copy.* from ${table} original, generate_series(1, ${times}::int) n,
+        json_populate_record(original, json_build_object('id', gen_random_uuid(), ${sql.raw(columns)})) copy
+      where original.id = ${id}`);
+
+  it('is every sale that stands, and only the latest that were undone', async () => {
+    const { vendor, ids } = await vendorWith(zard(5, 300));
+    const [standing, early, late] = [randomUUID(), randomUUID(), randomUUID()];
+    for (const id of [standing, early, late]) await sell(vendor, ids[0], { id });
+    await undo(vendor, early);
+    await multiply(sales, early, STOCK_RULES.undoneSales, `'undone_at', original.undone_at - n * interval '1 s'`);
+    await undo(vendor, late);
+    for (const id of [standing, early, late]) await sell(vendor, ids[0], { id });
+    expect(await server.ctx.db.$count(sales, eq(sales.vendorId, vendor.id))).toBe(STOCK_RULES.undoneSales + 1);
+    expect(await quantities(vendor)).toEqual([4]);
+  });
+
+  it('is every hand-added card in stock, and only the latest that have gone', async () => {
+    const show = await server.show();
+    const [vendor, collector] = [await server.vendor(show), await server.collector(show)];
+    const add = (cardId: string) =>
+      vendor.call(inventoryRoutes.addItem, { body: { id: randomUUID(), cardId, qty: 1 } });
+    const described = { showId: show.id, category: 'pokemon' as const };
+    await add((await vendor.call(catalogRoutes.describe, { body: { ...described, name: 'Zzyzx Promo' } })).id);
+    const sold = await add(charizard().id);
+    const { sale } = await sell(vendor, sold.id);
+    await multiply(stockItems, sold.id, STOCK_RULES.emptyItems.max, `'rev', 1, 'name_hash', n`);
+
+    const { listKey } = await add(charizard().id);
+    expect((await current(vendor)).lists).toMatchObject([{ name: HAND_LIST, key: listKey, importedAt: null }]);
+    await server.advance(HOUR);
+    const stored = await server.ctx.db.$count(stockItems, eq(stockItems.vendorId, vendor.id));
+    expect(stored).toBe(STOCK_RULES.emptyItems.kept + 2);
+    await undo(vendor, sale!.id);
+    expect(await badgeOf(vendor)).toMatchObject({ qty: 2 });
+    const { cards } = await collector.call(catalogRoutes.search, { query: { ...described, q: 'zzyzx' } });
+    expect(cards).toMatchObject([{ name: 'Zzyzx Promo' }]);
   });
 });

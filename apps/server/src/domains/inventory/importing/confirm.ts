@@ -37,7 +37,10 @@ async function requireImport({ db, now }: Context, { vendorId, importId }: Confi
   return found;
 }
 
-/** Opens the lists that the file goes into. One that replaces its namesake keeps that list's settings. */
+/**
+ * Opens the lists that the file goes into. One that replaces its namesake keeps that list's settings. The app's own
+ * export brings its settings to a new list, and to every list where it replaces everything.
+ */
 async function openLists(
   ctx: Context,
   file: ImportRow,
@@ -45,16 +48,17 @@ async function openLists(
   current: ListRow[],
   replaced: ListRow[],
 ): Promise<[ListRow, ...ListRow[]]> {
-  const targets: { name: string; atShow?: boolean }[] =
-    !listName && file.lists.length > 0 ? file.lists : [{ name: listName ?? MAIN_LIST }];
+  const soleList = file.lists.length === 1 ? file.lists[0] : undefined;
+  const targets = !listName && file.lists.length > 0 ? file.lists : [{ ...soleList, name: listName ?? MAIN_LIST }];
   if (current.length - replaced.length + targets.length > STOCK_RULES.maxLists) throw new Refusal('TOO_MANY_LISTS');
   if (countItems(current) - countItems(replaced) + file.itemCount > STOCK_RULES.maxItems)
     throw new Refusal('TOO_MANY_ITEMS');
 
   const { id: importId, vendorId, identifiedWith } = file;
-  const lists = targets.map(({ name, atShow }) => {
+  const lists = targets.map(({ name, ...own }) => {
     const namesake = replaced.find((list) => list.name === name);
-    const settings = { atShow: namesake?.atShow ?? atShow, priceRule: namesake?.priceRule };
+    const { atShow = namesake?.atShow, priceRule = namesake?.priceRule } = listName && namesake ? namesake : own;
+    const settings = { atShow, priceRule };
     return { vendorId, name, status: 'staging' as const, ...settings, identifiedWith, importId, createdAt: ctx.now() };
   });
   return (await insertLists(ctx.db, lists)) as [ListRow, ...ListRow[]];

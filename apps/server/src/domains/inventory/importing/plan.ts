@@ -41,7 +41,8 @@ function idsInOrder(time: IsoTime): (position: number) => string {
 /** The app's own export has table prices, which must not go through a price rule a second time. */
 function typedPriceOf(row: FileItem, stored: ItemRow | undefined, { priceRule }: ListRow): number | undefined {
   if (!row.exported) return stored && !hasNewPrice(row, stored) ? (stored.typedPrice ?? undefined) : undefined;
-  return row.price === priceOf({ filePrice: filePriceOf(row), typedPrice: null }, priceRule) ? undefined : row.price;
+  const byRule = priceOf({ filePrice: filePriceOf(row), typedPrice: null }, priceRule);
+  return row.exported.priceTyped || row.price !== byRule ? row.price : undefined;
 }
 
 function planList(key: number, items: NewItemRow[], rows: FileItem[]): ListPlan {

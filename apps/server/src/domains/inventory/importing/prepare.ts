@@ -1,6 +1,13 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { IMPORT_RULES, type Card, type ImportPreview, type StockItem, type UnrecognisedRow } from '@card-show/core';
+import {
+  IMPORT_RULES,
+  STOCK_RULES,
+  type Card,
+  type ImportPreview,
+  type StockItem,
+  type UnrecognisedRow,
+} from '@card-show/core';
 
 import { withDetails } from '../../../lib/sheets/problem';
 import type { CatalogLookups } from '../../catalog';
@@ -88,7 +95,7 @@ export function prepareImport(table: StockTable, identify: (rows: FileRow[]) => 
   const { layout, headerId } = table;
   const { format, items: rows, outOfStock, errors, unusedColumns } = withDetails(layout, () => readStockFile(table));
   const items = identify(rows);
-  const lists = new Map(items.flatMap(({ exported }) => (exported ? [[exported.list, exported.atShow]] : [])));
+  const lists = new Map(items.flatMap(({ exported }) => (exported ? [[exported.list, exported]] : [])));
   return {
     summary: {
       format,
@@ -102,13 +109,14 @@ export function prepareImport(table: StockTable, identify: (rows: FileRow[]) => 
       unusedColumns,
       sample: items.slice(0, IMPORT_RULES.sampleRows).map(asSample),
       layout,
+      ownLists: [...lists.keys()].slice(0, STOCK_RULES.maxLists),
       unrecognised: [items.filter(({ recognised }) => !recognised), items.filter(({ picked }) => picked)].flatMap(
         dearestOf,
       ),
     },
     headerId,
     itemCount: items.length,
-    lists: Array.from(lists, ([name, atShow]) => ({ name, atShow })),
+    lists: Array.from(lists, ([name, { atShow, priceRule }]) => ({ name, atShow, priceRule })),
     packed: gzipSync(JSON.stringify(items), { level: 1 }),
   };
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
 
 import { listOf, only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
@@ -6,6 +6,7 @@ import { jsonRows } from '../../../db/jsonRows';
 import { askedKeys } from '../../../db/lookup';
 import { oncePer } from '../../../lib/oncePer';
 import { SHOWN_ALIKE, type IdentityColumns, type ItemInList } from '../items';
+import type { Listing } from '../listing';
 import { printingsFitted, stockItems, stockLists, type ItemRow, type ListRow, type NewItemRow } from '../schema';
 import { namedAsFields } from './fields';
 import { isCurrent } from './lists';
@@ -95,6 +96,30 @@ export async function copyItems(db: Db, fromKey: number, { key, vendorId }: List
       .from(stockItems)
       .where(eq(stockItems.listKey, fromKey)),
   );
+}
+
+export const countStoredItems = async (db: Db, listKey: number): Promise<number> =>
+  db.$count(stockItems, eq(stockItems.listKey, listKey));
+
+/** Moves the items in stock, and the latest others to change. Each returns its listing if the catalogue lacks it. */
+export function moveLiveItems(
+  tx: Db,
+  fromKey: number,
+  toKey: number,
+  emptyKept: number,
+): Promise<{ unrecognised: Listing | null }[]> {
+  const isInList = eq(stockItems.listKey, fromKey);
+  const latestEmpty = tx
+    .select({ id: stockItems.id })
+    .from(stockItems)
+    .where(and(isInList, eq(stockItems.qty, 0)))
+    .orderBy(desc(stockItems.rev))
+    .limit(emptyKept);
+  return tx
+    .update(stockItems)
+    .set({ listKey: toKey })
+    .where(and(isInList, or(gt(stockItems.qty, 0), inArray(stockItems.id, latestEmpty))))
+    .returning({ unrecognised: sql<Listing | null>`case when ${printingsFitted} = 0 then listing end` });
 }
 
 export async function updateItem(tx: Db, { listKey, id }: ItemRow, change: Partial<ItemRow>): Promise<ItemRow> {

@@ -1,5 +1,5 @@
 import type { IsoTime } from '@card-show/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import { only } from '../../../db/columns';
 import type { Db } from '../../../db/database';
@@ -30,6 +30,16 @@ export async function updateSalePrice(tx: Db, id: string, price: number | null):
 
 export async function markUndone(tx: Db, id: string, undoneAt: IsoTime): Promise<SaleRow> {
   return only(await tx.update(sales).set({ undoneAt }).where(eq(sales.id, id)).returning());
+}
+
+export async function deleteOlderUndoneSales(tx: Db, vendorId: string, kept: number): Promise<void> {
+  const older = tx
+    .select({ id: sales.id })
+    .from(sales)
+    .where(and(eq(sales.vendorId, vendorId), isNotNull(sales.undoneAt)))
+    .orderBy(desc(sales.undoneAt))
+    .offset(kept);
+  await tx.delete(sales).where(inArray(sales.id, older));
 }
 
 /** Counts the sold copies that an import brought back against each item's sales, the latest first. */

@@ -97,7 +97,9 @@ const SYNONYMS = {
   sku: ['sku', 'custom label sku', 'custom label', 'stock number'],
   list: [],
   atShow: [],
+  priceRule: [],
   filePrice: [],
+  priceTyped: [],
   plain: [],
   status: ['collection status', 'sold status', 'binder type', 'status'],
   excluded: ['watchlist', 'proxy'],
@@ -255,7 +257,14 @@ const FORMATS: Format[] = [
   {
     name: 'Card Show export',
     marks: ['name', 'list', 'at_show', 'file_price'],
-    columns: { list: ['list'], atShow: ['at_show'], filePrice: ['file_price'], plain: ['variant_complete'] },
+    columns: {
+      list: ['list'],
+      atShow: ['at_show'],
+      priceRule: ['price_rule'],
+      filePrice: ['file_price'],
+      priceTyped: ['price_typed'],
+      plain: ['variant_complete'],
+    },
   },
   { name: 'Card Show template', marks: ['name', 'set', 'number', 'variant', 'grade_company', 'grade', 'qty', 'price'] },
   // Beside a year and a brand, a card's type is its product: Chrome, or Paper.

@@ -1,9 +1,10 @@
-import { IMPORT_RULES, listNameField, MAIN_LIST } from '@card-show/core';
+import { IMPORT_RULES, listNameField, MAIN_LIST, SPLIT_THE_FILE } from '@card-show/core';
 
 import { locateColumns } from '../../../lib/sheets/header';
 import { SheetProblem, type LineError } from '../../../lib/sheets/problem';
 import { readRows, type SheetRow } from '../../../lib/sheets/rows';
 import type { FileRow } from '../listing';
+import { readPriceRule } from '../rules/priceRuleText';
 import { decimalMarkOf, plainDigits, quoted, readPrice, RowFault, type DecimalMark } from './amounts';
 import type { Field, Format } from './formats';
 import { isYes, readListing, type Cells } from './readListing';
@@ -27,6 +28,7 @@ export interface StockFile {
 }
 
 const LISTED_COLUMNS = 60;
+const ONE_LIST_AT_A_TIME = 'Export one list at a time, or split this file by its list column, and add each as a list';
 const NO_VALUE = /^(?:[-–—]|#?n\/a|null|nan)$/i;
 
 /** The cells of every row. */
@@ -60,13 +62,24 @@ function readExported(row: FileRow, cells: Cells, mark: DecimalMark): FileRow | 
   if (filePrice instanceof RowFault) return filePrice;
   const { data: list, error } = listNameField.safeParse(cells.list || MAIN_LIST);
   if (error) return new RowFault(`List ${quoted(cells.list ?? '')} is not a valid name. ${error.issues[0]?.message}`);
+  const priceRule = cells.priceRule === '' ? null : readPriceRule(cells.priceRule ?? '');
+  if (cells.priceRule && !priceRule)
+    return new RowFault(
+      `${quoted(cells.priceRule)} is not a price rule. Write one like 90% step 1 min 0.5, or leave it empty`,
+    );
   return {
     ...row,
     condition: row.condition ?? (cells.condition || undefined),
     category: cells.game === 'other' ? 'other' : row.category,
     plain: isYes(cells.plain) || undefined,
     price: row.price ?? (cells.price ? 0 : undefined),
-    exported: { list, atShow: !cells.atShow || isYes(cells.atShow), filePrice },
+    exported: {
+      list,
+      atShow: !cells.atShow || isYes(cells.atShow),
+      priceRule,
+      filePrice,
+      priceTyped: isYes(cells.priceTyped) || undefined,
+    },
   };
 }
 
@@ -83,8 +96,9 @@ export function readStockFile(table: StockTable): StockFile {
   const inStock = stocks.filter((qty, at) => typeof qty === 'number' && qty > 0 && rows[at]?.cells.name).length;
   if (inStock > IMPORT_RULES.maxStockRows) {
     const [found, limit] = [inStock, IMPORT_RULES.maxStockRows].map((count) => count.toLocaleString('en-US'));
+    const hasLists = rows.some(({ cells }) => cells.list !== rows[0]?.cells.list);
     throw new SheetProblem(
-      `This file has ${found} rows in stock, and the limit is ${limit}. Keep the ones that you are bringing`,
+      `This file has ${found} rows in stock, and the limit is ${limit}. ${hasLists ? ONE_LIST_AT_A_TIME : SPLIT_THE_FILE}`,
     );
   }
 
