@@ -1,6 +1,7 @@
 import { wantRoutes } from '@card-show/core';
 
 import { giveStock } from '../apps/server/src/testing/stock';
+import { workbookOf } from '../apps/server/src/testing/workbook';
 import { expect, expectAccessible, test, type AppPage } from './support';
 
 const button = (app: AppPage, name: string | RegExp) => app.getByRole('button', { name });
@@ -47,10 +48,10 @@ test('a list is pasted at home, corrected, edited, ticked off offline and copied
 
   await button(app, 'Paste a list').click();
   const chooser = app.waitForEvent('filechooser');
-  await button(app, 'Choose a text or CSV file').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'wants.csv', mimeType: 'text/csv', buffer: Buffer.from('name,qty\nBlack Lotus,2') });
+  await button(app, 'Choose a text, CSV or XLSX file').click();
+  const buffer = workbookOf({ Owned: [['Sol Ring']], Wanted: [[2, 'Black Lotus']] });
+  await (await chooser).setFiles({ name: 'cards.xlsx', mimeType: 'application/octet-stream', buffer });
+  await choose(app, 'Wanted');
   await button(app, 'Add 1 card').click();
   await expect(app.getByRole('heading', { name: '6 cards to find' })).toBeVisible();
 });

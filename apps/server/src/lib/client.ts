@@ -15,14 +15,16 @@ import { io, type Socket } from 'socket.io-client';
 export class Refused extends Error {
   readonly code: RefusalBody['code'];
   readonly fields: RefusalBody['fields'];
+  readonly details: RefusalBody['details'];
 
   constructor(
-    { code, message, fields }: RefusalBody,
+    { code, message, fields, details }: RefusalBody,
     readonly status?: number,
   ) {
     super(message);
     this.code = code;
     this.fields = fields;
+    this.details = details;
   }
 }
 

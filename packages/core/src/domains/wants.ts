@@ -7,6 +7,7 @@ import { conditionRank } from '../rules/conditions';
 import { askFields, askSchema, MAX_ASKED_QTY, oneWayOfGrading, termsOf, UNGRADED, type AskTerms } from './asks';
 import { categorySchema } from './cards';
 import { foundCardSchema } from './catalog';
+import { sheetQuery } from './fileLayout';
 
 export const WANT_RULES = { maxCards: 500, maxTextLength: 250_000, maxFileBytes: 1_000_000 } as const;
 
@@ -117,8 +118,8 @@ export const wantRoutes = {
   previewFile: route({
     method: 'POST',
     path: '/wants/file-previews',
-    summary: 'Read a text or CSV file into cards, changing nothing',
-    query: ofCategory,
+    summary: 'Read a text, CSV or XLSX file into cards, changing nothing',
+    query: ofCategory.extend(sheetQuery.shape),
     upload: { maxBytes: WANT_RULES.maxFileBytes },
     reply: wantPreviewSchema,
   }),
@@ -126,5 +127,5 @@ export const wantRoutes = {
 
 export const wantRefusals = {
   TOO_MANY_WANTS: [409, TOO_MANY],
-  BAD_WANT_FILE: [400, "We couldn't read that file. Choose a text file or a CSV"],
+  BAD_WANT_FILE: [400, "We couldn't read that file. Choose a text, CSV or XLSX file"],
 } as const satisfies RefusalTable;

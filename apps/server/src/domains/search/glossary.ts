@@ -85,6 +85,9 @@ export class Glossary {
 
   /** The query with a printing's nickname, whose words may come in any order, replaced by the search for it. */
   spellOut(query: string, { stillTyping = false } = {}): string | undefined {
+    // "chonkachu rainbow" has a whole nickname, and is not the start of "rainbowzard".
+    const whole = stillTyping && this.spellOut(query);
+    if (whole) return whole;
     const typed = wordKeys(query.trim());
     const last = typed.at(-1) ?? '';
     const isBegun = (word: string): boolean => stillTyping && last.length >= SHORTEST_START && word.startsWith(last);

@@ -22,6 +22,9 @@ const STOCK_EVERY = 5;
 /** And this many more at the top, when the catalogue lacks the words as they were typed. */
 const STOCK_HEAD_START = 5;
 
+/** A phone shows this many results without scrolling. They come from up to this many categories that fit alike. */
+const FIRST_SCREEN = { places: 5, categories: 3, fitMargin: 0.05 };
+
 interface Candidate {
   index: SearchIndex;
   row: number;
@@ -135,9 +138,22 @@ function nearBest(ranked: Candidate[], best: Candidate | undefined): Candidate[]
   });
 }
 
+/** Keeps a long run, such as a comic's issues, from burying the figure or the game that has the same name. */
+function withEachCategory(ranked: Candidate[]): Candidate[] {
+  const leastFit = (ranked[0]?.fit ?? 0) - FIRST_SCREEN.fitMargin;
+  const leaders = new Map<SearchIndex, Candidate>();
+  for (const candidate of ranked) {
+    const { index, asTyped, fit } = candidate;
+    if (asTyped && fit >= leastFit && !leaders.has(index)) leaders.set(index, candidate);
+  }
+  const first = new Set([...leaders.values()].slice(0, FIRST_SCREEN.categories));
+  for (const candidate of ranked) if (first.size < FIRST_SCREEN.places) first.add(candidate);
+  return [...ranked.filter((one) => first.has(one)), ...ranked.filter((one) => !first.has(one))];
+}
+
 /** However well stocked rows fit, they neither hide the catalogue's results nor take more than their share of places. */
 function catalogueLeading(ranked: Candidate[]): Candidate[] {
-  const allListed = ranked.filter(({ index }) => !index.isStocked);
+  const allListed = withEachCategory(ranked.filter(({ index }) => !index.isStocked));
   const [leader] = allListed;
   const listed = nearBest(allListed, leader?.complete ? leader : ranked[0]);
   const stocked = nearBest(

@@ -24,6 +24,8 @@ const SECOND_CHOICE = 0.6;
 const UNKNOWN_SET_SIZE = 0.45;
 /** A year in a sports search is the card's own, and not one that a reprint has in its name. */
 const OWN_YEAR = { inFull: 0.25, twoDigits: 0.16 };
+/** A whole number beside a set's code or whole name leaves little doubt. */
+const NUMBER_IN_SET = 0.2;
 
 const NAME = FIELDS.indexOf('name');
 const NAME_EN = FIELDS.indexOf('nameEn');
@@ -77,6 +79,7 @@ export function scorerFor(index: SearchIndex, { tokens }: Query, hits: Hits): Sc
   const found = new Uint32Array(width);
   const claimed = new Uint32Array(width);
   const places = new Int8Array(tokens.length);
+  const numerals = tokens.reduce((mask, { text }, at) => (/^\d+$/.test(text) ? mask | (1 << at) : mask), 0);
 
   /** The set's words for tokens that a trait took. They help to complete its name: Rated Rookie. */
   let alsoInSet = 0;
@@ -120,6 +123,8 @@ export function scorerFor(index: SearchIndex, { tokens }: Query, hits: Hits): Sc
     const name = claimed[NAME] === 0 ? NAME_EN : NAME;
     if (claimed[name] === 0) return 0;
     const typed = closenessOf(name, 0.12, 0.03);
+    // "2 17" is a set and a number, and does not name Injustice 2.
+    if (typed < 0 && ((found[name] as number) & ~numerals) === 0) return typed;
     const usual = typed < 0 && (found[name] as number) & USUALLY_MEANT ? 0.16 : 0;
     // Players go by their surnames.
     const onlyFirstName = isSports && typed < 0 && claimed[name] === 1 ? -0.03 : 0;
@@ -163,8 +168,9 @@ export function scorerFor(index: SearchIndex, { tokens }: Query, hits: Hits): Sc
       return words && countBits(words & (claimed[at] as number)) / countBits(words);
     },
     closeness() {
-      const set = closenessOf(SET, 0.1, 0.015) + closenessOf(SET_CODE, 0.08, 0) + yearBonus();
-      return nameBonus() + set + closenessOf(NUMBER, 0.1, 0.01) + closenessOf(RARITY, 0, 0.004);
+      const set = closenessOf(SET, 0.1, 0.015) + closenessOf(SET_CODE, 0.08, 0);
+      const number = closenessOf(NUMBER, set > 0 ? NUMBER_IN_SET : 0.1, 0.01);
+      return nameBonus() + set + yearBonus() + number + closenessOf(RARITY, 0, 0.004);
     },
   };
 }

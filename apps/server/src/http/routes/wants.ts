@@ -9,5 +9,5 @@ export const wantEndpoints = [
   on(routes.edit, ({ ctx, actor, body }) => editWants(ctx, actor, body)),
   on(routes.remove, ({ ctx, actor, body }) => removeWants(ctx, actor, body.ids)),
   on(routes.preview, ({ ctx, actor, body }) => previewWants(ctx, actor, body.text, body.category)),
-  on(routes.previewFile, ({ ctx, actor, query, body }) => previewWantFile(ctx, actor, body, query.category)),
+  on(routes.previewFile, ({ ctx, actor, query, body }) => previewWantFile(ctx, actor, body, query)),
 ];

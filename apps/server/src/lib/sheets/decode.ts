@@ -3,7 +3,6 @@ import { chardet } from 'jschardet';
 
 import { SheetProblem } from './problem';
 
-const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xD0\xCF\x11\xE0'];
 const NOT_A_TABLE = /\0|^\s*(?:%PDF|<[?!a-z]|\{\\rtf)/i;
 
 /** What spreadsheets save. Among more code pages, a short Western file would often be taken for a neighbour's. */
@@ -34,11 +33,6 @@ export function tidyText(written: string): string {
 /** A file's text, with `\n` ending every line. */
 export function decodeSheet(bytes: Uint8Array): string {
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  if (WORKBOOK_SIGNATURES.includes(buffer.toString('latin1', 0, 4))) {
-    throw new SheetProblem(
-      'This is a workbook or a zip file, not a CSV. Open it and choose Save As or Export, then CSV',
-    );
-  }
   const { encoding } = chardet.detect(buffer, { includeEncodings: ENCODINGS, maxBytes: buffer.length || 1 });
   const text = encoding && iconv.encodingExists(encoding) ? iconv.decode(buffer, encoding) : null;
   if (text === null || NOT_A_TABLE.test(text)) {

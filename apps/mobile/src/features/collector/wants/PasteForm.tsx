@@ -1,13 +1,14 @@
-import { WANT_RULES, type WantPreview } from '@card-show/core';
-import type { ReactElement } from 'react';
+import { sheetChoiceSchema, WANT_RULES, type WantPreview } from '@card-show/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Page, TextField } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useTask } from '../../../hooks/useTask';
 import { refusedProblem } from '../../../lib/problem';
-import { pickCsv } from '../../../services/files';
+import { pickCsv, type PickedFile } from '../../../services/files';
 import { usePreviewWantFileMutation, usePreviewWantsMutation } from '../../../store/endpoints/wants';
+import { SheetChooser } from '../../shared/files/SheetChooser';
 
 interface Props {
   text: string;
@@ -20,15 +21,18 @@ export function PasteForm({ text, onChangeText, onRead }: Props): ReactElement {
   const online = useOnline();
   const [previewText] = usePreviewWantsMutation();
   const [previewFile] = usePreviewWantFileMutation();
+  const [picked, setPicked] = useState<PickedFile | null>(null);
 
-  async function readFile(): Promise<WantPreview | null> {
-    const file = await pickCsv(WANT_RULES.maxFileBytes);
-    return file && previewFile({ query: {}, file }).unwrap();
+  /** A sheet is one of the workbook that was picked last. */
+  async function readFile(sheet?: string): Promise<WantPreview | null> {
+    const file = sheet ? picked : await pickCsv(WANT_RULES.maxFileBytes);
+    setPicked(file);
+    return file && previewFile({ query: { sheet }, file }).unwrap();
   }
 
   const { run, busy, problem } = useTask(
-    async (source: 'text' | 'file') => {
-      const preview = await (source === 'file' ? readFile() : previewText({ body: { text } }).unwrap());
+    async (source: 'text' | 'file', sheet?: string) => {
+      const preview = await (source === 'file' ? readFile(sheet) : previewText({ body: { text } }).unwrap());
       if (preview?.lines.length === 0) throw refusedProblem({ code: 'INVALID_INPUT', message: t('nothing') });
       if (preview) onRead(preview);
     },
@@ -62,6 +66,10 @@ export function PasteForm({ text, onChangeText, onRead }: Props): ReactElement {
         label={t('file')}
         disabled={!online || busy}
         onPress={() => run('file')}
+      />
+      <SheetChooser
+        choice={sheetChoiceSchema.safeParse(problem?.details).data}
+        onChoose={(sheet) => run('file', sheet)}
       />
     </Page>
   );

@@ -54,7 +54,7 @@ export const wants = {
     label: 'Your list',
     placeholder: '4 Counterspell\n3 Charizard ex OBF 125\n4xOP01-016\n1989 Upper Deck: 1 13 25',
     hint: 'A deck, a set and its numbers, or one card a line.',
-    file: 'Choose a text or CSV file',
+    file: 'Choose a text, CSV or XLSX file',
     read: 'Read the list',
     nothing: 'That names no cards to find. Put one card on each line.',
     offline: 'Reading a list needs a connection.',

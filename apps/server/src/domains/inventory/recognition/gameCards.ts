@@ -10,7 +10,7 @@ import { numberNamesSet, setsOf, setTextOf, type ResolvedSets } from '../rules/s
 import { marksIn, saysTags, treatmentOf } from '../rules/treatments';
 import { prefer } from './narrowing';
 import { isOtherNameFor } from './otherNames';
-import { SEALED, type Printing, type ShelfIndex } from './shelfIndex';
+import { SEALED, type Printing, type SetOfCard, type ShelfIndex } from './shelfIndex';
 
 /** Products that reuse another set's numbers. */
 const REISSUE =
@@ -77,29 +77,31 @@ function ofShortenedNumber(row: Listing, cards: Printing[]): Printing[] {
 }
 
 /** A game that prints one set in several languages gives it one code. Pokémon's codes recur between unlike sets. */
-function holds(sets: readonly CatalogSet[], card: Printing): boolean {
+function holds(sets: readonly CatalogSet[], card: SetOfCard): boolean {
   if (sets.some(({ name }) => name === card.set)) return true;
   if (card.category === 'pokemon' || !card.setCode || sets.some(({ language }) => language === card.language))
     return false;
   return sets.some(({ code }) => code === card.setCode);
 }
 
-function inKnownSet(row: Listing, named: Printing[], shelf: ShelfIndex, sets: ResolvedSets): Printing[] {
+function inKnownSet(row: Listing, named: () => Printing[], shelf: ShelfIndex, sets: ResolvedSets): Printing[] {
   const all = [...sets.named, ...sets.implied];
   // "151" is also what sellers call a Japanese set, which they then say is Japanese.
-  const meansEnglish =
-    shelf.category === 'pokemon' && !row.language && !named.some(({ name, nameEn }) => nameEn && name === row.name);
-  const meant = meansEnglish ? prefer(all, ({ language }) => language === 'en') : all;
-  const cards = named.filter((card) => holds(meant, card));
+  const english =
+    shelf.category === 'pokemon' && !row.language ? prefer(all, ({ language }) => language === 'en') : all;
+  const hasForeignName = english.length < all.length && named().some(({ name, nameEn }) => nameEn && name === row.name);
+  const meant = hasForeignName ? all : english;
+  const cards = shelf.namedInSet(readName(row.name).stem, (card) => holds(meant, card));
   const number = numberOf(row);
 
   let found = ofSuffixedNumber(row, cards);
-  if (found.length === 0) found = ofNumber(row, number ? named : cards).filter((card) => cards.includes(card));
+  if (found.length === 0)
+    found = ofNumber(row, number && setSizeOf(row) ? named() : cards).filter((card) => holds(meant, card));
   if (found.length === 0 && number) found = ofShortenedNumber(row, cards);
   if (found.length === 0 && number) {
     const there = [...new Set(meant.map(({ name }) => name))].flatMap((set) => shelf.numbered(set, number));
     const isNamesake = ({ name }: Printing): boolean => cards.some((card) => card.name === name);
-    found = there.filter((card) => !isNamesake(card) && isOtherNameFor(row, card, named));
+    found = there.filter((card) => !isNamesake(card) && isOtherNameFor(row, card, named()));
   }
   return prefer(found, (card) => holds(sets.named, card));
 }
@@ -156,7 +158,7 @@ export function findGameCards(row: Listing, shelf: ShelfIndex): Printing[] {
   const named = (): Printing[] => shelf.named(readName(row.name).stem);
   const bundled = shelf.category === 'mtg' && row.number && BUNDLE_PROMO.exec(row.name)?.[1];
   const sets = setsOf(bundled ? { name: row.name, setCode: bundled } : row, shelf.category, shelf.sets);
-  let found = sets ? inKnownSet(row, named(), shelf, sets) : [];
+  let found = sets ? inKnownSet(row, named, shelf, sets) : [];
   if (sets && found.length === 0 && shelf.category === 'mtg') found = asToken(row, shelf, sets);
   // A pack made from an export may hold a few cards under the umbrella's own name.
   if (sets && found.length === 0 && shelf.category === 'mtg') found = underUmbrella(row, shelf);

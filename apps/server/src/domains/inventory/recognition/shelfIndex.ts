@@ -1,4 +1,4 @@
-import { numberKey, type Category, type FoundCard } from '@card-show/core';
+import { categories, numberKey, type Category, type FoundCard } from '@card-show/core';
 
 import {
   cell,
@@ -24,6 +24,8 @@ export interface Printing extends Omit<FoundCard, 'id'> {
   id(): string;
 }
 
+export type SetOfCard = Pick<Printing, 'category' | 'set' | 'setCode' | 'language'>;
+
 /** One category's printings, by the two things that a row can find them by. */
 export interface ShelfIndex {
   category: Category;
@@ -34,6 +36,8 @@ export interface ShelfIndex {
   hasName(stem: string): boolean;
   /** `stem` is a name's, or in sports a player's. */
   named(stem: string): Printing[];
+  /** A name may have hundreds of printings, so only those in a row's set are read. */
+  namedInSet(stem: string, inSet: (card: SetOfCard) => boolean): Printing[];
   /** A star has thousands of cards, so a player's are looked up a year at a time. */
   namedInYear(stem: string, year: number, inSet: (set: string) => boolean): Printing[];
   numbered(set: string, number: string): Printing[];
@@ -66,16 +70,16 @@ function finder(hashes: number[], rows: number[]): Finder {
   };
 }
 
-/** One bit for each name on any shelf. Most runs of a title's words name nothing, which this says with one read. */
+/** Which categories may have a name, a bit for each. A title asks that of every run of its words, and one read answers. */
 export class NameFilter {
-  private readonly bits = new Uint8Array(2 ** 19);
+  private readonly slots = new Uint16Array(2 ** 20);
 
-  add(hash: number): void {
-    this.bits[hash >>> 13] = (this.bits[hash >>> 13] as number) | (1 << (hash & 7));
+  add(hash: number, categoryBit: number): void {
+    this.slots[hash >>> 12] = this.holders(hash) | categoryBit;
   }
 
-  mayHave(hash: number): boolean {
-    return ((this.bits[hash >>> 13] as number) & (1 << (hash & 7))) !== 0;
+  holders(hash: number): number {
+    return this.slots[hash >>> 12] as number;
   }
 }
 
@@ -119,7 +123,8 @@ export function indexShelf(table: CardTable, sets: ShelfIndex['sets'], filter: N
   });
 
   const names = hashNames(table, stemOf);
-  for (const hash of names.hashes) filter.add(hash);
+  const ownBit = 1 << categories.indexOf(category);
+  for (const hash of names.hashes) filter.add(hash, ownBit);
   const byName = finder(names.hashes, names.rows);
   const yearOf = reader('set', (text) => seasonYearOf(text ?? '') ?? 0);
   const players = category === 'sports' ? names.rows : [];
@@ -148,9 +153,16 @@ export function indexShelf(table: CardTable, sets: ShelfIndex['sets'], filter: N
     category,
     sets,
     sealed: everyRow.filter((row) => rarity(row) === SEALED).map(printingAt),
-    mayBeName: (stem) => filter.mayHave(hashText(stem)),
-    hasName: (stem) => distinctNames.has(hashText(stem) | 0),
+    mayBeName: (stem) => filter.holders(hashText(stem)) !== 0,
+    hasName: (stem) => (filter.holders(hashText(stem)) & ownBit) !== 0 && distinctNames.has(hashText(stem) | 0),
     named: allNamed,
+    namedInSet: (stem, inSet) =>
+      printingsNamed(
+        stem,
+        byName(hashText(stem)).filter((row) =>
+          inSet({ category, set: set(row), setCode: setCode(row), language: language(row) }),
+        ),
+      ),
     namedInYear: (stem, wanted, inSet) =>
       printingsNamed(
         stem,

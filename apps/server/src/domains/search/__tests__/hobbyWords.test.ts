@@ -11,7 +11,7 @@ import { readGlossaries } from '../glossaryFiles';
 import { Searcher } from '../searcher';
 import { openSearch } from '../searchThread';
 
-/** name|set|number|rarity|variant, with the queries that mean it. The others are there to be mistaken for it. */
+/** name|set=code|number|rarity|variant, with the queries that mean it. The others are there to be mistaken for it. */
 const CARDS: Partial<Record<Category, Record<string, string[]>>> = {
   pokemon: {
     'Umbreon VMAX|Evolving Skies|95|Holo Rare VMAX': ['EVS 95', 'umbreon vmax 1st ed 95'],
@@ -31,6 +31,7 @@ const CARDS: Partial<Record<Category, Record<string, string[]>>> = {
     'Iono|Paldea Evolved|269|Special illustration rare': ['iono sir PAL', 'pal iono alt art'],
     'Charizard|Base Set|4|Rare': ['zard'],
     'Charizard|Base Set 2|4|Rare': ['zard bs2'],
+    'Pikachu VMAX|Vivid Voltage|188|Secret Rare|Holo (Rainbow Foil)': ['chonkachu rainbow'],
     'Pikachu|Lost Thunder|66|Common': [],
     'Dragapult|Rebel Clash|91|Rare': ['gapult'],
   },
@@ -48,6 +49,7 @@ const CARDS: Partial<Record<Category, Record<string, string[]>>> = {
     'Blue-Eyes White Dragon|Rarity Collection|RA01-EN001|Secret Rare': ['bewd scr', 'bewd secret'],
   },
   'one-piece': { 'Edward.Newgate|Paramount War|OP02-001|Leader': ['whitebeard', 'white beard leader'] },
+  lorcana: { 'Nana|Rise of the Floodborn=2|17': ['2 17', '17 2'] },
   sports: {
     'Mickey Mantle 1952 Topps|2008 Topps Baseball - Refractors|MMR52': [],
     'Mickey Mantle|1952 Topps Baseball|311': ['mickey mantle 1952 topps', 'the mick 52 topps'],
@@ -57,10 +59,11 @@ const CARDS: Partial<Record<Category, Record<string, string[]>>> = {
     'Cal Ripken|1982 Fleer Baseball|176|Rookie Card': [],
     'Cal Ripken|1982 Topps Traded Baseball|98T': ['ripken topps rc'],
   },
-  funko: { 'Tom Brady|Pop! Football|59': ['tom brady funko'] },
+  funko: { 'Tom Brady|Pop! Football|59': ['tom brady funko'], 'Earth 2|Pop! Heroes': [] },
   comics: {
     'The Amazing Spider-Man|The Amazing Spider-Man (1963)|300': ['asm300', 'venom 1st appearance'],
     'Spider-Man|Spider-Man (1990)|64': [],
+    ...Object.fromEntries(Array.from({ length: 32 }, (_, issue) => [`Earth 2|Earth 2 (2012)|${issue + 1}`, []])),
   },
   'video-games': {
     'Super Mario 64|Nintendo 64': ['sm64', 'mario n64'],
@@ -71,8 +74,9 @@ const CARDS: Partial<Record<Category, Record<string, string[]>>> = {
 };
 
 function printing(line: string) {
-  const [name, set, number = null, rarity = null, ...variants] = line.split('|');
-  return { name, set, number, rarity, variants, year: Number.parseInt(set) || null };
+  const [name, inSet, number = null, rarity = null, ...variants] = line.split('|');
+  const [set, setCode = null] = inSet.split('=');
+  return { name, set, setCode, number, rarity, variants, year: Number.parseInt(set) || null };
 }
 
 const searcher = new Searcher();
@@ -98,6 +102,16 @@ test.each(queries)('%j finds %s', (q, line) => {
 
 test('a figure is at best the nearest thing to a rookie card', () => {
   expect(searcher.search({ q: 'tom brady rookie', category: 'funko', page: 1 }).approximate).toBe(true);
+});
+
+test("a comic's issues leave a place in the first five for the figure of that name", () => {
+  const firstFive = (q: string) =>
+    searcher
+      .search({ q, page: 1 })
+      .cards.slice(0, 5)
+      .map(({ category }) => category);
+  expect(firstFive('earth 2')).toEqual(['comics', 'comics', 'comics', 'comics', 'funko']);
+  expect(firstFive('earth 2 2012')).not.toContain('funko');
 });
 
 describe('a line that nobody picks a result for', () => {

@@ -16,6 +16,7 @@ const PACKS = {
     Sol Ring|Commander 2021|C21|263
     Llanowar Elves|Dominaria|DOM|168
     Forest|Dominaria|DOM|266
+    Swamp|Jumpstart|JMP|20
     Eliminate|Core Set 2021|M21|97
     Eliminate|Core Set 2021|M21|395
     Delver of Secrets|Innistrad|ISD|51

@@ -2,6 +2,7 @@ import { termsOf, wantListText, wantRoutes, type Category, type WantLine } from 
 import { beforeAll, expect, test } from 'vitest';
 
 import type { Person } from '../../../testing';
+import { workbookOf } from '../../../testing/workbook';
 import { useHall } from './hall';
 
 const hall = useHall();
@@ -54,6 +55,13 @@ test.each([
   ['s5r 37 japanese', '1 レドームシ|S5R 037'],
   ['1996 upper deck john franco', '1 John Franco|1996 Upper Deck Baseball - Series 2 400'],
   ['sabo op-13', '1 Sabo|OP-13 OP13-120'],
+  ['58 pikachu base set', '1 Pikachu|base1 58'],
+  ['97 eliminate core set 2021', '1 Eliminate|M21 97'],
+  ['12 Crustle DRI 12', '12 Crustle|sv10 012'],
+  ['12 Crustle DRI 186', '12 Crustle|sv10 186'],
+  ['58x pikachu', '58 Pikachu|pokemon'],
+  ['8 Counterspell', '8 Counterspell|mtg'],
+  ['20 Swamp', '20 Swamp|mtg'],
   ['82 superboy', '1 Superboy|Superboy (1949) 82'],
 ])('reads %j', async (line, meant) => expect(await read(line)).toEqual([meant]));
 
@@ -72,6 +80,9 @@ test.each([
   's5r 37',
   '1996 upper deck franco',
   '9 superboy',
+  '34 superboy',
+  '58 pikachu',
+  '90 frank thomas',
   '41 1',
   '<b>=cmd()</b>',
 ])('keeps %j unread', async (line) => expect(await read(line)).toEqual([`? ${line}`]));
@@ -128,6 +139,31 @@ test.each([
     expect.stringMatching(/^\? many.Sol Ring/),
   ]);
   expect(lines[2].problem).toContain('Quantity "many"');
+});
+
+test('says why a number that may be a count or the card is left to the collector', async () => {
+  expect((await preview('64 counterspell')).lines).toMatchObject([
+    { card: null, qty: 1, problem: expect.stringContaining('64 could be how many') },
+  ]);
+});
+
+test('reads a workbook, and asks which of several sheets', async () => {
+  const readBook = async (sheets, sheet?: string) =>
+    (await collector.call(wantRoutes.previewFile, { query: { sheet }, file: workbookOf(sheets) })).lines.map(summary);
+  const Deck = [
+    [2, 'Ragavan, Nimble Pilferer'],
+    [64, 'Counterspell'],
+  ];
+  const Wants = [
+    ['Name', 'Set', 'Number', 'Qty', 'Max price'],
+    ['Pikachu', 151, 25, 3, 1.5],
+  ];
+  expect(await readBook({ Deck })).toEqual(['2 Ragavan, Nimble Pilferer|mtg', '64 Counterspell|mtg']);
+  await expect(readBook({ Deck, Wants })).rejects.toMatchObject({
+    code: 'BAD_WANT_FILE',
+    details: { sheets: ['Deck', 'Wants'] },
+  });
+  expect(await readBook({ Deck, Wants }, 'Wants')).toEqual(['3 Pikachu|sv03.5 025|1.5']);
 });
 
 test('refuses more than 500 cards, and a file that is no list', async () => {

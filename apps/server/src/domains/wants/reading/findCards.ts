@@ -1,4 +1,4 @@
-import { categories, MAX_ASKED_QTY, type Category } from '@card-show/core';
+import { categories, MAX_ASKED_QTY, nameKey, numberKey, type Category, type FoundCard } from '@card-show/core';
 
 import type { Context } from '../../../context/context';
 import { groupBy } from '../../../lib/lists';
@@ -9,13 +9,18 @@ import { setsNamed } from './sets';
 
 type Reader = Pick<Context, 'catalog' | 'searcher'>;
 
-/** `uncounted`: the line's first number turned out to be the card's own. */
-export type WantedCard = IdentifiedCard & { uncounted?: boolean };
+export interface WantedCard extends IdentifiedCard {
+  /** The line's first number is not taken for a count. */
+  uncounted?: boolean;
+  /** What the collector must settle before it is this card. */
+  doubt?: string;
+}
 
 const NAMED_AFTER_COMICS: Category[] = ['funko', 'video-games'];
 const HAS_LETTER = /\p{L}/u;
 const SET_CODE = /^[a-z\d]{2,6}$/i;
 const BASIC_ENERGY = /^(?:basic )?(?=(?:grass|fire|water|lightning|psychic|fighting|darkness|metal|fairy) energy$)/i;
+const BASIC_LAND = /^(?:snow-covered )?(?:plains|island|swamp|mountain|forest|wastes)$/i;
 
 /** Catalogues differ on whether a name has its back face, and an Energy its "Basic". */
 const spellingsOf = (words: string): string[] => [
@@ -48,8 +53,30 @@ function* lookupsFor({ catalog }: Reader, entry: Entry, game: Category | null | 
   for (const q of spellings) yield* [...(inSet ? [{ ...inSet, q }] : []), { category, q }];
 }
 
+/** Settles whether the 52 of "52 mr. mime" is a count, or the card's own number or year. `found` takes it for a count. */
+async function settleCount(
+  { catalog, searcher }: Reader,
+  lookup: CardLookup,
+  found: IdentifiedCard | null,
+): Promise<WantedCard | null> {
+  const [first = 0, ...others] = lookup.q.match(/\d+/g)?.map(Number) ?? [];
+  // "82 superboy" is an issue, and not 82 copies of a figure.
+  const counted = found?.byNameAlone && NAMED_AFTER_COMICS.includes(found.card.category) ? null : found;
+  const name = counted?.card.name ?? '';
+  const isCount = BASIC_LAND.test(name) || BASIC_ENERGY.test(name) || others.includes(first);
+  if (counted && isCount && first <= MAX_ASKED_QTY) return counted;
+
+  const bearsIt = ({ category, number, year }: FoundCard): boolean =>
+    numberKey(number) === String(first) || (category === 'sports' && !!year && year % 100 === first);
+  const numbered = await searcher.identify({ ...lookup, inNamedSet: true });
+  if (numbered && (!counted || first > MAX_ASKED_QTY || (!counted.byNameAlone && bearsIt(numbered.card))))
+    return { ...numbered, uncounted: true };
+  if (!counted?.byNameAlone || !catalog.printings(nameKey(name), lookup.category).some(bearsIt)) return counted;
+  return { ...counted, uncounted: true, doubt: `${first} could be how many you want, or which card. Tap to choose` };
+}
+
 async function findCard(reader: Reader, entry: Entry, game?: Category | null): Promise<WantedCard | null> {
-  const { words = '', set = '', number = '', qty = 1, withCount, category = game } = entry;
+  const { words = '', set = '', number = '', withCount, category = game } = entry;
   if (entry.problem || !(words || number) || (words + set + number).length > MAX_LINE_LENGTH) return null;
   let found: IdentifiedCard | null = null;
   for (const lookup of lookupsFor(reader, entry, category)) {
@@ -57,11 +84,7 @@ async function findCard(reader: Reader, entry: Entry, game?: Category | null): P
     if (found) break;
   }
   if (!withCount || !HAS_LETTER.test(withCount)) return found;
-  // "82 superboy" is an issue, and not 82 copies of a figure.
-  const counted = found?.byNameAlone && NAMED_AFTER_COMICS.includes(found.card.category) ? null : found;
-  if (counted && qty <= MAX_ASKED_QTY) return counted;
-  const numbered = await reader.searcher.identify({ q: withCount, category, inNamedSet: true });
-  return numbered ? { ...numbered, uncounted: true } : counted;
+  return settleCount(reader, { q: withCount, category }, found);
 }
 
 /** The game that more than half of the cards are from, with its share of them. */
