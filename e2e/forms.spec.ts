@@ -14,8 +14,7 @@ test('settings opened earlier keep a later save, and a corrected time zone keeps
   const times = { startsAt: '2099-01-10T15:00:00Z', endsAt: '2099-01-11T00:00:00Z' };
   const { id, organizer } = await server.show({ ...times, passwordlessFrom: null, passwordlessTo: null });
   const stored = () => organizer.call(showRoutes.read, { params: { id } });
-  const saveOnPhone = async (changes: object) =>
-    organizer.call(showRoutes.update, { params: { id }, body: { ...(await stored()), ...changes } });
+  const saveOnPhone = (changes: object) => organizer.call(showRoutes.update, { params: { id }, body: changes });
   const app = await openApp(organizer, { path: `show-settings?showId=${id}` });
   await expect(field(app, 'Ends')).toHaveValue('2099-01-10T18:00');
   await saveOnPhone({ endsAt: '2099-01-11T02:00:00Z', venue: 'Pier Hall' });
@@ -27,10 +26,14 @@ test('settings opened earlier keep a later save, and a corrected time zone keeps
   await expect(app.getByText('This was changed elsewhere')).toHaveCount(1);
   expect(await stored()).toMatchObject({ venue: 'Pier Hall' });
 
+  await app.route(`**/shows/${id}`, async (route) => {
+    if (route.request().method() === 'PUT') await saveOnPhone({ name: 'Saved on the way' });
+    await route.fallback();
+  });
   await button(app, 'Save settings').click();
   await expect(app.getByTestId('toast')).toContainText('Settings saved');
   const hours = { startsAt: '2099-01-10T17:00:00.000Z', endsAt: '2099-01-11T04:00:00.000Z' };
-  expect(await stored()).toMatchObject({ ...hours, venue: 'Armory Hall' });
+  expect(await stored()).toMatchObject({ ...hours, venue: 'Armory Hall', name: 'Saved on the way' });
 
   await app.goto('');
   await button(app, /Submit your show/).click();

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { INVENTORY_TEMPLATE, inventoryRoutes } from '@card-show/core';
 import type { Page } from '@playwright/test';
 
-import { current, importFile, itemsOf } from '../apps/server/src/domains/inventory/__tests__/calls';
+import { current, editList, exportOf, importFile, itemsOf } from '../apps/server/src/domains/inventory/__tests__/calls';
 import { template } from '../apps/server/src/domains/inventory/__tests__/files';
 import { expect, expectAccessible, test } from './support';
 
@@ -64,6 +64,26 @@ test('acceptance 4: a PSA 10 in stock gives the badge to a ping for the PSA 10, 
 
   await collector.ping(show.id, card.id, { grade: { company: 'PSA', value: 10 } });
   await expect(list.getByText('In your inventory (qty 1)')).toHaveCount(1);
+});
+
+test("an export's lists come back in place of a vendor's only one", async ({ server, openApp }) => {
+  const vendor = await server.vendor(await server.show());
+  for (const list of ['Cases', 'Home']) await importFile(vendor, template('Pikachu,Jungle,60,,,,1,4'), { list });
+  await editList(vendor, 'Home', { atShow: false });
+  const exported = (await exportOf(vendor)).toString();
+  await importFile(vendor, template('Pikachu,Jungle,60,,,,1,4'));
+
+  const app = await openApp(vendor, { path: 'vendor' });
+  await app.getByRole('tab', { name: 'Inventory' }).click();
+  await chooseFile(app, 'Import a new file', exported);
+  await app.getByRole('button', { name: 'Import 2 items' }).click();
+  await app.getByRole('button', { name: 'Replace inventory' }).click();
+  await expect
+    .poll(async () => (await current(vendor)).lists)
+    .toMatchObject([
+      { name: 'Cases', atShow: true },
+      { name: 'Home', atShow: false },
+    ]);
 });
 
 test('a refused file changes nothing, and a replacement says what it replaces', async ({ server, openApp }) => {

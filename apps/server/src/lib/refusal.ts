@@ -1,4 +1,5 @@
 import { refusals, type RefusalBody, type RefusalCode } from '@card-show/core';
+import type * as z from 'zod';
 
 /** A request that the rules turn down. Both transports send it to the client as it is. */
 export class Refusal extends Error {
@@ -29,6 +30,13 @@ export class Refusal extends Error {
   get body(): RefusalBody {
     return { code: this.code, message: this.message, fields: this.fields, details: this.details };
   }
+}
+
+/** For rules that span fields, of which a request may have changed only some. */
+export function requireValid<T>(schema: z.ZodType<T>, value: unknown): T {
+  const result = schema.safeParse(value);
+  if (!result.success) throw Refusal.invalid(result.error.issues);
+  return result.data;
 }
 
 /** Returns a refusal as a value, so that it fails one member of a group and not the rest. */

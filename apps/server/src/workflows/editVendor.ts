@@ -26,7 +26,7 @@ export function editVendor(ctx: Context, actor: Actor, ref: EntryRef, changes: V
   return ctx.transact(async (transaction) => {
     const { tx } = transaction;
     const { show, entry } = await lockEntry(transaction, actor, ref);
-    const { email = entry.email, tables, ...details } = changes;
+    const { email = entry.email, tables, ...details } = { businessName: entry.businessName, ...changes };
     if (email !== entry.email && entry.userId)
       throw Refusal.field('email', 'This vendor already uses the old email. Add the new one as another vendor');
 

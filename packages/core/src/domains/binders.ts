@@ -44,9 +44,9 @@ export const binderRoutes = {
   change: route({
     method: 'PUT',
     path: '/shows/:id/binders/:binderId',
-    summary: 'Change a binder',
+    summary: 'Change a binder. Fields left out stay as they are',
     params: binderParams,
-    body: binderDraftSchema,
+    body: binderDraftSchema.partial(),
     reply: emptyReply,
   }),
   remove: route({

@@ -74,17 +74,24 @@ export type SponsorKind = z.infer<typeof sponsorKindSchema>;
 
 const isWebAddress = (link: string): boolean => /^https?:\/\/\S+$/i.test(link) && z.url().safeParse(link).success;
 
-export const sponsorSettingsSchema = z
-  .object({
-    kind: sponsorKindSchema,
-    title: requiredText(80, 'Enter a title'),
-    text: paragraphsField(300).default(''),
-    imageId: idField.nullable().default(null),
-    link: textField(500)
-      .refine((link) => link === '' || isWebAddress(link), 'Enter an address that starts with https:// or http://')
-      .default(''),
-    activeFrom: timeField,
-    activeTo: timeField,
+const sponsorFields = z.object({
+  kind: sponsorKindSchema,
+  title: requiredText(80, 'Enter a title'),
+  text: paragraphsField(300),
+  imageId: idField.nullable(),
+  link: textField(500).refine(
+    (link) => link === '' || isWebAddress(link),
+    'Enter an address that starts with https:// or http://',
+  ),
+  activeFrom: timeField,
+  activeTo: timeField,
+});
+
+export const sponsorSettingsSchema = sponsorFields
+  .extend({
+    text: sponsorFields.shape.text.default(''),
+    imageId: sponsorFields.shape.imageId.default(null),
+    link: sponsorFields.shape.link.default(''),
   })
   .refine((sponsor) => sponsor.activeTo > sponsor.activeFrom, {
     path: ['activeTo'],
@@ -193,9 +200,9 @@ export const adminRoutes = {
   updateSponsor: route({
     method: 'PUT',
     path: '/admin/sponsors/:id',
-    summary: 'Change sponsor or spotlight content',
+    summary: 'Change sponsor or spotlight content. Fields left out stay as they are',
     params: idParams,
-    body: sponsorSettingsSchema,
+    body: sponsorFields.partial(),
     reply: emptyReply,
   }),
   removeSponsor: route({

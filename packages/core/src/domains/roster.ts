@@ -53,8 +53,7 @@ export const vendorDetailsSchema = listingSchema.extend({
 });
 export type VendorDetails = z.infer<typeof vendorDetailsSchema>;
 
-/** Tables that are left out stay as they are. */
-export const vendorChangesSchema = vendorDetailsSchema.partial({ tables: true });
+export const vendorChangesSchema = vendorDetailsSchema.partial();
 export type VendorChanges = z.infer<typeof vendorChangesSchema>;
 
 /** A row for each table, or one that says there is none. Only the first carries the vendor's details. */
@@ -163,7 +162,7 @@ export const rosterRoutes = {
   edit: route({
     method: 'PUT',
     path: '/shows/:id/roster/:entryId',
-    summary: "Change a vendor's details and tables",
+    summary: "Change a vendor's details and tables. Those left out stay as they are",
     params: entryParams,
     body: vendorChangesSchema,
     reply: emptyReply,

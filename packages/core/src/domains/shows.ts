@@ -96,10 +96,8 @@ export const showFields = z.object({
   radiusM: z.int(radiusRange).min(FENCE_RADIUS_M.min, radiusRange).max(FENCE_RADIUS_M.max, radiusRange),
   passwordlessFrom: timeField.nullish(),
   passwordlessTo: timeField.nullish(),
-  /** This and the floor plan stay as they are when left out, and are cleared by null. */
   vendorPasscode: passcodeField.nullish(),
   floorPlanId: idField.nullish(),
-  /** These three also stay as they are when left out. */
   address: textField(200).optional(),
   details: paragraphsField(600).optional(),
   hours: z
@@ -108,10 +106,9 @@ export const showFields = z.object({
     .optional(),
 });
 
-type ShowTimes = Pick<
-  z.infer<typeof showFields>,
-  'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo' | 'hours'
->;
+export type ShowFields = z.infer<typeof showFields>;
+
+type ShowTimes = Pick<ShowFields, 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo' | 'hours'>;
 
 /** Opening hours must be in order, and within the show's dates. */
 export function faultsInHours({
@@ -141,7 +138,12 @@ export function checkShowTimes(show: ShowTimes, check: z.RefinementCtx): void {
   for (const issue of faultsInHours(show)) check.addIssue({ code: 'custom', ...issue });
 }
 
-export const showChangesSchema = showFields.superRefine(checkShowTimes);
+export const showTimesSchema = z.custom<ShowTimes>().superRefine(checkShowTimes);
+
+/** What is left out stays as it is. Null clears the window, the passcode or the floor plan. */
+export const showChangesSchema = showFields
+  .extend({ venue: showFields.shape.venue.unwrap(), currency: showFields.shape.currency.unwrap() })
+  .partial();
 export type ShowChanges = z.infer<typeof showChangesSchema>;
 
 /** A window with one end given runs from the show's start, or to its end. */
@@ -212,7 +214,7 @@ export const showRoutes = {
   update: route({
     method: 'PUT',
     path: '/shows/:id',
-    summary: "Change a show's settings",
+    summary: "Change a show's settings. Those left out stay as they are",
     params: idParams,
     body: showChangesSchema,
     reply: emptyReply,

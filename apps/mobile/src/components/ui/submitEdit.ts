@@ -1,4 +1,5 @@
 import type { FieldPath, FieldValues } from 'react-hook-form';
+import type * as z from 'zod';
 
 import { i18n } from '../../lib/i18n';
 import { submitWith, type Form } from './form';
@@ -17,20 +18,29 @@ function takeInLaterSaves<In extends FieldValues, Out>(form: Form<In, Out>, save
     .map(([name]) => name as FieldPath<In>);
 }
 
+/** All of `values`, where what is stored would not pass the form's rules. */
+function changesFrom<Out extends object>(stored: Out | undefined, values: Out): Partial<Out> {
+  const changed = Object.entries(values).filter(([name, value]) => differ(value, stored?.[name as keyof Out]));
+  return Object.fromEntries(changed) as Partial<Out>;
+}
+
 /**
  * `submitWith` for a form that changes something stored, and must not undo a save made since it opened.
  * `fetchSaved` gives the form's values as the server has them now, or nothing if the thing is gone.
  * A field that was changed in both places says so, and is replaced only by a second save.
+ * `save` should send only its `changes`, since another save may reach the server first.
  */
-export function submitEdit<In extends FieldValues, Out>(
+export function submitEdit<In extends FieldValues, Out extends object>(
   form: Form<In, Out>,
+  schema: z.ZodType<Out, In>,
   fetchSaved: () => Promise<NoInfer<In> | undefined>,
-  save: (values: Out) => unknown,
+  save: (values: Out, changes: Partial<Out>) => unknown,
 ): () => Promise<void> {
   return submitWith(form, async () => {
     const saved = await fetchSaved();
     const contested = saved ? takeInLaterSaves(form, saved) : [];
     for (const name of contested) form.setError(name, { message: i18n.t('savedElsewhere') });
-    if (contested.length === 0) await submitWith(form, save)();
+    if (contested.length > 0) return;
+    await submitWith(form, (values) => save(values, changesFrom(schema.safeParse(saved).data, values)))();
   });
 }

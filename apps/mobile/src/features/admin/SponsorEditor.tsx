@@ -76,8 +76,8 @@ function SponsorForm({ sponsor, onClose }: Props): ReactElement {
     if (saved) setImages((known) => ({ ...known, saved: saved.image }));
     return saved && valuesOf(saved);
   }
-  const submit = submitEdit(form, fetchSaved, async (values) => {
-    const update = (id: string): ReturnType<typeof updateSponsor> => updateSponsor({ params: { id }, body: values });
+  const submit = submitEdit(form, sponsorSettingsSchema, fetchSaved, async (values, changes) => {
+    const update = (id: string): ReturnType<typeof updateSponsor> => updateSponsor({ params: { id }, body: changes });
     await (sponsor ? update(sponsor.id).unwrap() : createOnce(values, (body) => addSponsor({ body }), update));
     showToast(t('sponsors.saved'), { tone: 'good' });
     onClose();

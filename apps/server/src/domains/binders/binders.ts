@@ -14,7 +14,6 @@ import {
   insertBinder,
   updateBinder,
   type BinderRef,
-  type NewBinder,
 } from './queries';
 
 export async function listBinders({ db }: Context, actor: Actor, showId: string): Promise<Binder[]> {
@@ -22,31 +21,40 @@ export async function listBinders({ db }: Context, actor: Actor, showId: string)
   return findBinders(db, showId);
 }
 
-/** A region takes the spelling that the show's other binders have, so that "kanto" and "Kanto" browse as one. */
-async function rowFor(tx: Db, showId: string, draft: BinderDraft, ownId?: string): Promise<NewBinder> {
-  const table = await findTableByLabel(tx, showId, draft.table);
-  if (!table) throw Refusal.field('table', `This show has no table ${draft.table}`);
-  const region = (await findRegionSpelling(tx, showId, draft.region, ownId)) ?? draft.region;
-  return { showId, title: draft.title, region, tableId: table.id };
+async function requireTableId(tx: Db, showId: string, label: string): Promise<string> {
+  const table = await findTableByLabel(tx, showId, label);
+  if (!table) throw Refusal.field('table', `This show has no table ${label}`);
+  return table.id;
 }
+
+/** A region takes the spelling that the show's other binders have, so that "kanto" and "Kanto" browse as one. */
+const spellRegion = async (tx: Db, showId: string, region: string, ownId?: string): Promise<string> =>
+  (await findRegionSpelling(tx, showId, region, ownId)) ?? region;
 
 export function addBinder(
   ctx: Context,
   actor: Actor,
   showId: string,
-  { id, ...draft }: WithClientId<BinderDraft>,
+  { id, title, region, table }: WithClientId<BinderDraft>,
 ): Promise<{ id: string }> {
   return changeFloor(ctx, actor, showId, async ({ tx }) => {
     const earlier = await findEarlierBinder(tx, showId, id);
     if (earlier) return earlier;
     if ((await countBinders(tx, showId)) >= MAX_BINDERS) throw new Refusal('TOO_MANY_BINDERS');
-    return insertBinder(tx, { ...(await rowFor(tx, showId, draft)), id });
+    const tableId = await requireTableId(tx, showId, table);
+    return insertBinder(tx, { id, showId, title, tableId, region: await spellRegion(tx, showId, region) });
   });
 }
 
-export function changeBinder(ctx: Context, actor: Actor, ref: BinderRef, draft: BinderDraft): Promise<void> {
+export function changeBinder(ctx: Context, actor: Actor, ref: BinderRef, changes: Partial<BinderDraft>): Promise<void> {
   return changeFloor(ctx, actor, ref.id, async ({ tx }) => {
-    const row = await rowFor(tx, ref.id, draft, ref.binderId);
+    if (Object.keys(changes).length === 0) return;
+    const { title, region, table } = changes;
+    const row = {
+      title,
+      tableId: table && (await requireTableId(tx, ref.id, table)),
+      region: region && (await spellRegion(tx, ref.id, region, ref.binderId)),
+    };
     if (!(await updateBinder(tx, ref, row))) throw new Refusal('NOT_FOUND', 'That binder no longer exists');
   });
 }

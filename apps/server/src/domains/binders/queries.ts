@@ -7,7 +7,7 @@ import type { Db } from '../../db/database';
 import { showTables } from '../floor/schema';
 import { binders } from './schema';
 
-export type NewBinder = typeof binders.$inferInsert;
+type NewBinder = typeof binders.$inferInsert;
 
 /** One binder of the show `id`, as routes name it. */
 export interface BinderRef {
@@ -52,7 +52,7 @@ export const insertBinder = async (tx: Db, binder: NewBinder): Promise<{ id: str
   only(await tx.insert(binders).values(binder).returning({ id: binders.id }));
 
 /** Returns whether there is such a binder. */
-export const updateBinder = async (tx: Db, ref: BinderRef, binder: NewBinder): Promise<boolean> =>
+export const updateBinder = async (tx: Db, ref: BinderRef, binder: Partial<NewBinder>): Promise<boolean> =>
   (await tx.update(binders).set(binder).where(isBinder(ref)).returning({ id: binders.id })).length > 0;
 
 export async function deleteBinder(tx: Db, ref: BinderRef): Promise<void> {

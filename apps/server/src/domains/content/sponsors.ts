@@ -1,8 +1,14 @@
-import { CONTENT_LIMITS, type Sponsor, type SponsorSettings, type WithClientId } from '@card-show/core';
+import {
+  CONTENT_LIMITS,
+  sponsorSettingsSchema,
+  type Sponsor,
+  type SponsorSettings,
+  type WithClientId,
+} from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
 import type { Db } from '../../db/database';
-import { Refusal } from '../../lib/refusal';
+import { Refusal, requireValid } from '../../lib/refusal';
 import { requireRole } from '../auth';
 import {
   deleteSponsor,
@@ -12,6 +18,7 @@ import {
   imageExists,
   insertSponsor,
   lockAndCountSponsors,
+  lockSponsor,
   saveSponsor,
 } from './queries/sponsors';
 
@@ -44,11 +51,19 @@ export function addSponsor(
   });
 }
 
-export function updateSponsor(ctx: Context, actor: Actor, id: string, settings: SponsorSettings): Promise<void> {
+export function updateSponsor(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  changes: Partial<SponsorSettings>,
+): Promise<void> {
   requireRole(actor, 'admin');
   return ctx.transact(async ({ tx, events }) => {
+    const before = await lockSponsor(tx, id);
+    if (!before) throw new Refusal('NOT_FOUND');
+    const settings = requireValid(sponsorSettingsSchema, { ...before, ...changes });
     await requirePicture(tx, settings);
-    if (!(await saveSponsor(tx, id, settings))) throw new Refusal('NOT_FOUND');
+    await saveSponsor(tx, id, settings);
     events.changed('sponsors', id);
   });
 }

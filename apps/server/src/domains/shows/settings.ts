@@ -6,13 +6,14 @@ import {
   isListed,
   isOver,
   showSchema,
+  showTimesSchema,
   type ShowChanges,
   type ShowSettings,
   type WithClientId,
 } from '@card-show/core';
 
 import type { Actor, Context } from '../../context/context';
-import { Refusal } from '../../lib/refusal';
+import { Refusal, requireValid } from '../../lib/refusal';
 import { requireRole } from '../auth';
 import { ownsImage } from '../images';
 import { insertShow } from './codes';
@@ -22,18 +23,18 @@ import { findEarlierShow, updateShowRow } from './queries/shows';
 import type { NewShow, ShowRow } from './schema';
 
 /** The columns for these settings. Those that come out undefined stay as they are. */
-async function toColumns(
+async function toColumns<Settings extends ShowChanges>(
   { db }: Context,
   actor: Actor,
-  { vendorPasscode, ...settings }: ShowChanges,
+  { vendorPasscode, ...settings }: Settings,
   planNow?: string | null,
-): Promise<Omit<NewShow, 'organizerId' | 'status'>> {
-  const { floorPlanId, passwordlessFrom = null, passwordlessTo = null } = settings;
+): Promise<Omit<Settings, 'vendorPasscode'> & Pick<NewShow, 'vendorPasscodeHash'>> {
+  const { floorPlanId } = settings;
   if (floorPlanId && floorPlanId !== planNow && !(await ownsImage(db, actor.id, floorPlanId))) {
     throw Refusal.field('floorPlanId', 'Upload the floor plan again');
   }
   const vendorPasscodeHash = vendorPasscode && (await hashPasscode(vendorPasscode));
-  return { ...settings, passwordlessFrom, passwordlessTo, vendorPasscodeHash };
+  return { ...settings, vendorPasscodeHash };
 }
 
 export async function createShow(
@@ -61,6 +62,8 @@ export async function updateShow(ctx: Context, actor: Actor, showId: string, cha
   await ctx.transact(async (transaction) => {
     const { tx, now, events } = transaction;
     const before = await lockShowToChange(transaction, actor, showId);
+    if (Object.keys(changes).length === 0) return;
+    requireValid(showTimesSchema, { ...before, ...changes, hours: changes.hours });
     const after = await updateShowRow(tx, showId, columns);
     // A mistyped date must not take everyone out of the show.
     if (isOver(after, now)) throw Refusal.field('endsAt', 'That time has passed. To stop now, use End show');

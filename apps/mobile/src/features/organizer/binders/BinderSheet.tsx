@@ -65,8 +65,8 @@ function BinderForm(props: Props & { removing: boolean; onRemoving: (removing: b
     const saved = binder && (await refetch().unwrap()).binders.find((each) => each.id === binder.id);
     return saved && valuesOf(saved);
   }
-  const submit = submitEdit(form, fetchSaved, async (values) => {
-    const update = (binderId: string): ReturnType<typeof change> => change({ params: { id, binderId }, body: values });
+  const submit = submitEdit(form, binderDraftSchema, fetchSaved, async (values, changes) => {
+    const update = (binderId: string): ReturnType<typeof change> => change({ params: { id, binderId }, body: changes });
     await (binder ? update(binder.id).unwrap() : createOnce(values, (body) => add({ params: { id }, body }), update));
     onClose();
   });

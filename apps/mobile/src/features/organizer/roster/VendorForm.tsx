@@ -41,7 +41,7 @@ export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props)
   const [editVendor] = useEditVendorMutation();
   const approve = useApprove(showId);
   const form = useSchemaForm(vendorDetailsSchema, valuesOf(vendor));
-  const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
   const { value: sells, onChange: setSells } = useController({ control: form.control, name: 'sells' }).field;
 
   async function fetchSaved(): Promise<VendorDetails | undefined> {
@@ -49,12 +49,11 @@ export function VendorForm({ showId, vendors, vendor, onDone, onRemove }: Props)
     return saved && valuesOf(saved);
   }
   const save = (andApprove: boolean): (() => Promise<void>) =>
-    submitEdit(form, fetchSaved, async (details) => {
+    submitEdit(form, vendorDetailsSchema, fetchSaved, async (details, changes) => {
       if (vendor) {
         // A denied vendor holds no tables, so the approval goes first.
         if (andApprove) await approve(vendor);
-        const body = { ...details, tables: dirtyFields.tables ? details.tables : undefined };
-        if (isDirty) await editVendor({ params: { id: showId, entryId: vendor.id }, body }).unwrap();
+        if (isDirty) await editVendor({ params: { id: showId, entryId: vendor.id }, body: changes }).unwrap();
       } else if (vendors.some(({ email, status }) => email && email === details.email && status !== 'pending')) {
         return form.setError('email', { message: t('roster.alreadyListed') });
       } else if (

@@ -35,8 +35,8 @@ export function SettingsForm({ show }: { show?: OwnShow }): ReactElement {
   const { refetch } = useOwnShowQuery(show ? { params: { id: show.id } } : skipToken);
 
   const fetchSaved = async (): Promise<SettingsValues | undefined> => show && settingsValues(await refetch().unwrap());
-  const submit = submitEdit(form, fetchSaved, async (values) => {
-    const update = (id: string): ReturnType<typeof updateShow> => updateShow({ params: { id }, body: values });
+  const submit = submitEdit(form, settingsSchema, fetchSaved, async (values, changes) => {
+    const update = (id: string): ReturnType<typeof updateShow> => updateShow({ params: { id }, body: changes });
     if (!show) return setSavedId((await createOnce(values, (body) => createShow({ body }), update)).id);
     await update(show.id).unwrap();
     showToast(t('settings.saved'));

@@ -6,7 +6,7 @@ import {
   showFields,
   type IsoTime,
   type OwnShow,
-  type ShowChanges,
+  type ShowFields,
 } from '@card-show/core';
 import * as z from 'zod';
 
@@ -24,7 +24,7 @@ const centreField = z.string().transform((text, check) => {
   return position ?? z.NEVER;
 });
 
-type Times = Pick<ShowChanges, 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo' | 'timeZone' | 'hours'>;
+type Times = Pick<ShowFields, 'startsAt' | 'endsAt' | 'passwordlessFrom' | 'passwordlessTo' | 'timeZone' | 'hours'>;
 
 function convertTimes(show: Times, convert: (time: IsoTime, timeZone: string) => IsoTime): Times {
   const { timeZone, passwordlessFrom: from, passwordlessTo: to } = show;
@@ -61,7 +61,7 @@ export const settingsSchema = showFields
     path: ['vendorPasscode'],
     error: () => i18n.t('organizer:settings.blankPasscode'),
   })
-  .transform(({ centre, passcodeChoice, vendorPasscode, floorPlan, ...same }): ShowChanges => ({
+  .transform(({ centre, passcodeChoice, vendorPasscode, floorPlan, ...same }): ShowFields => ({
     ...same,
     ...convertTimes(same, fromVenueReading),
     ...centre,
@@ -70,7 +70,7 @@ export const settingsSchema = showFields
   }));
 
 export type SettingsValues = z.input<typeof settingsSchema>;
-export type SettingsFormState = Form<SettingsValues, ShowChanges>;
+export type SettingsFormState = Form<SettingsValues, ShowFields>;
 
 export function settingsValues(show?: OwnShow): SettingsValues {
   return {

@@ -54,10 +54,11 @@ export const findEarlierSponsor = (tx: Db, id?: string): Promise<{ id: string } 
 export const insertSponsor = async (tx: Db, settings: WithClientId<SponsorSettings>): Promise<{ id: string }> =>
   only(await tx.insert(sponsors).values(settings).returning({ id: sponsors.id }));
 
-/** False if there is no such sponsor. */
-export async function saveSponsor(db: Db, id: string, settings: SponsorSettings): Promise<boolean> {
-  const changed = await db.update(sponsors).set(settings).where(eq(sponsors.id, id)).returning({ id: sponsors.id });
-  return changed.length > 0;
+export const lockSponsor = async (tx: Db, id: string): Promise<SponsorSettings | undefined> =>
+  (await tx.select().from(sponsors).where(eq(sponsors.id, id)).for('update'))[0];
+
+export async function saveSponsor(db: Db, id: string, settings: SponsorSettings): Promise<void> {
+  await db.update(sponsors).set(settings).where(eq(sponsors.id, id));
 }
 
 export async function deleteSponsor(db: Db, id: string): Promise<void> {
