@@ -28,7 +28,7 @@ export { findListsAtTable, type ListAtTable } from './queries/prices';
 export { updateSalePrice } from './queries/sales';
 export { unlistedCards, unlistedPartsAt } from './queries/unlisted';
 export { readChanges, readInventory, searchStock } from './read';
-export { decimalMarkOf, readPrice, readQty, RowFault, type DecimalMark } from './reading/amounts';
+export { decimalMarkOf, readCardNumber, readPrice, readQty, RowFault, type DecimalMark } from './reading/amounts';
 export type { StoredCard, Successor } from './recognition/storedCards';
 export { judgeCondition } from './rules/conditions';
 export { languageOf } from './rules/languages';

@@ -50,3 +50,7 @@ export function readPrice(cell: string, mark: DecimalMark): number | undefined |
     return new RowFault(`Price ${quoted(cell)} is not an amount. Write one like 4.50, or leave it empty`);
   return data || undefined;
 }
+
+/** Programs that hold a column as decimals write card 138 as 138.0. */
+export const readCardNumber = (cell: string | undefined): string | undefined =>
+  cell?.replace(/^#\s*/, '').replace(/^(\d+)\.0$/, '$1');

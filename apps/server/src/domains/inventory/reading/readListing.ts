@@ -7,7 +7,7 @@ import { hasAsianScript, languageIn, languageOf } from '../rules/languages';
 import { memo } from '../rules/memo';
 import { tagsIn } from '../rules/names';
 import { BRAND_WORDS, sportIn, tellingWords } from '../rules/sports/words';
-import { plainDigits, quoted, RowFault } from './amounts';
+import { readCardNumber, plainDigits, quoted, RowFault } from './amounts';
 import type { Field, Format } from './formats';
 
 export type Cells = Partial<Record<Field, string>>;
@@ -192,7 +192,7 @@ export function readListing(row: Cells, format: Conventions): Listing | RowFault
   if (!name) return new RowFault('The name is missing');
 
   const game = cells.game ?? format.game ?? '';
-  const number = cells.number?.replace(/^#\s*/, '').replace(/^(\d+)\.0$/, '$1');
+  const number = readCardNumber(cells.number);
   const slabbed = grade ?? inName?.grade;
   const gradeUnknown = !slabbed && saysSlab(cells);
   const wear = gradeUnknown ? noGradeNote(cells) : condition.wear;

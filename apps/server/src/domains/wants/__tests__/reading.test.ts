@@ -83,6 +83,7 @@ test.each([
   '34 superboy',
   '58 pikachu',
   '90 frank thomas',
+  '25 frank thomas 1990 topps',
   '41 1',
   '<b>=cmd()</b>',
 ])('keeps %j unread', async (line) => expect(await read(line)).toEqual([`? ${line}`]));
@@ -120,9 +121,10 @@ test("a set builder's numbers are the base set's, and never another product's", 
 });
 
 const CSV = `Count;Name;Edition;Collector Number;Foil;Condition;Max price
-2;Ragavan, Nimble Pilferer;mh2;138;foil;Lightly Played;45,50
+2;Ragavan, Nimble Pilferer;mh2;138.0;foil;Lightly Played;45,50
 1;ピカチュウ;;;;;
 many;Sol Ring;;;;;
+-----
 0;Forest;;;;;`;
 
 test.each([

@@ -71,7 +71,12 @@ async function settleCount(
   const numbered = await searcher.identify({ ...lookup, inNamedSet: true });
   if (numbered && (!counted || first > MAX_ASKED_QTY || (!counted.byNameAlone && bearsIt(numbered.card))))
     return { ...numbered, uncounted: true };
-  if (!counted?.byNameAlone || !catalog.printings(nameKey(name), lookup.category).some(bearsIt)) return counted;
+  if (!counted) return null;
+  // A player has cards of nearly every number, and no catalogue has them all.
+  const mayBeOwn =
+    counted.card.category === 'sports' ||
+    (counted.byNameAlone && catalog.printings(nameKey(name), lookup.category).some(bearsIt));
+  if (!mayBeOwn) return counted;
   return { ...counted, uncounted: true, doubt: `${first} could be how many you want, or which card. Tap to choose` };
 }
 

@@ -3,7 +3,15 @@ import { askedGrading, conditionRank, gameOf, WANT_RULES } from '@card-show/core
 import { findHeader, locateColumns } from '../../../lib/sheets/header';
 import { missingColumn } from '../../../lib/sheets/readSheet';
 import { readRows, type SheetRow } from '../../../lib/sheets/rows';
-import { decimalMarkOf, languageOf, readPrice, readQty, RowFault, type DecimalMark } from '../../inventory';
+import {
+  decimalMarkOf,
+  languageOf,
+  readCardNumber,
+  readPrice,
+  readQty,
+  RowFault,
+  type DecimalMark,
+} from '../../inventory';
 import type { Entry, ListEntries } from './entry';
 
 const COLUMNS = {
@@ -26,6 +34,7 @@ type Cells = SheetRow<keyof typeof COLUMNS>['cells'];
 
 /** Rows that want no copies do not count toward the list's limit. */
 const MAX_ROWS = 10 * WANT_RULES.maxCards;
+const RULED_LINE = /^[-=_*`]{3}[^\p{L}\p{N}]*$/u;
 const YES = /^(?:true|yes|y|1|x)$/i;
 const NOTHING = /^(?:false|no|n|0|normal|regular|non-?foil|any|raw|ungraded|none|n\/a|-)?$/i;
 const stated = (cell = ''): string => (NOTHING.test(cell) ? '' : cell);
@@ -43,7 +52,7 @@ function gradingOf(cells: Cells): Entry['terms'] {
 }
 
 function entryOf(cells: Cells, text: string, mark: DecimalMark): Entry {
-  if (/^(?:grand )?totals?:?$/i.test(cells.name ?? '')) return { text, qty: 0 };
+  if (/^(?:grand )?totals?:?$/i.test(cells.name ?? '') || RULED_LINE.test(text)) return { text, qty: 0 };
   const qty = cells.qty ? readQty(cells.qty) : 1;
   const maxPrice = readPrice(stated(cells.maxPrice), mark);
   const grading = gradingOf(cells);
@@ -60,7 +69,7 @@ function entryOf(cells: Cells, text: string, mark: DecimalMark): Entry {
   const words = [cells.name, language !== 'en' && language, hasCodedNumber && cells.rarity].filter(Boolean).join(' ');
   const needsYear = cells.year && cells.set && !/\d{4}/.test(cells.set) && (game ?? 'sports') === 'sports';
   const set = (needsYear ? `${cells.year} ${cells.set}` : cells.set) || undefined;
-  const number = cells.number?.replace(/^#/, '') || undefined;
+  const number = readCardNumber(cells.number) || undefined;
   return {
     text,
     qty,
