@@ -31,16 +31,17 @@ interface Answer {
 
 type SentAnswer = Omit<Answer, 'vendorId' | 'offeredById'>;
 
-/** An answer can be given or changed while the ping lives, and withdrawn afterwards too. */
+/** An answer can be given or changed while the ping lives. Withdrawing, also by "Don't have", works afterwards too. */
 function requireMayAnswer(
-  { ping, isAttending, isOwnPing, answer: before }: LockedAnswer,
+  { ping, isAttending, isOwnPing, answer: before, offer }: LockedAnswer,
   given: Answer,
   now: IsoTime,
 ): void {
   if (isOwnPing) throw new Refusal('OWN_PING');
   if (!isAttending) throw new Refusal('NOT_ATTENDING', 'Join the show as a vendor first');
   if (given.answer === 'withdrawn' && !before) throw new Refusal('NO_ANSWER');
-  if (given.answer !== 'withdrawn' && !isLive(ping, now)) throw new Refusal('PING_OVER');
+  const withdraws = given.answer === 'withdrawn' || (given.answer === 'not' && !!offer);
+  if (!withdraws && !isLive(ping, now)) throw new Refusal('PING_OVER');
 }
 
 /** "Have" is an offer of one copy, and any other answer ends that offer. Either way, it is automatic no more. */

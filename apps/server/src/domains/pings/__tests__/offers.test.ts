@@ -188,6 +188,17 @@ describe('an offer ends', () => {
     expect(await earlier()).toEqual([]);
   });
 
+  test('when "Don\'t have" follows it after its ping, which can no longer be a first answer', async () => {
+    const pair = await meet();
+    const other = await server.vendor(pair.show);
+    const not = { pingId: await pair.answered(20), answer: 'not' as const };
+    await pair.collector.send('ping:close', { pingId: not.pingId });
+    await pair.vendor.send('ping:answer', not);
+    await expect(pair.accept(not.pingId)).rejects.toMatchObject({ code: 'NO_HAVE_ANSWER' });
+    expect((await pair.collector.events('ping:response')).at(-1)).toMatchObject({ answer: 'not' });
+    await expect(other.send('ping:answer', not)).rejects.toMatchObject({ code: 'PING_OVER' });
+  });
+
   test('even if the answer races the departure or the last sale', async () => {
     const first = await meet(MINT);
     const second = await rivalOf(first);
