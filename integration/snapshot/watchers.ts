@@ -1,8 +1,9 @@
 import { readdirSync } from 'node:fs';
 
 import type { CommandName } from '@card-show/core';
-import { afterAll, beforeAll, onTestFailed, test } from 'vitest';
+import { afterAll, beforeAll, onTestFailed, test, vi } from 'vitest';
 
+import { LIMITS } from '../../apps/server/src/lib/limits';
 import { ApiClient, startTestServer, type TestServer } from '../../apps/server/src/testing';
 import type { Who } from '../access/rules';
 import { routesByName } from '../routes';
@@ -30,6 +31,8 @@ export function setUpWatchers(watchers: Who[]) {
 
   beforeAll(async () => {
     for (const file of readdirSync(ENDPOINTS)) if (file.endsWith('.ts')) await import(ENDPOINTS + file);
+    // Each step reads every screen twice, far faster than a person could.
+    vi.spyOn(LIMITS, 'perAccountPerMinute', 'get').mockReturnValue(1_000_000 as never);
     // In the future, so that no ping expires by the phones' own clock.
     server = await startTestServer({ frozenAt: '2100-06-05T15:00:00.000Z' });
     world = await buildWorld(server);
@@ -41,6 +44,7 @@ export function setUpWatchers(watchers: Who[]) {
   afterAll(async () => {
     await Promise.all(phones.map((phone) => phone.close()));
     await server.close();
+    vi.restoreAllMocks();
   });
 
   return {
