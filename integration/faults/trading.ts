@@ -107,9 +107,10 @@ export class Trading {
     await asCollector(() => collector.ping(this.show.id, this.cardId, { id: pingId }));
     await this.insist('vendor', vendor, () => vendor.send('ping:answer', { pingId, answer: 'have', price }));
     await asCollector(() => collector.send('ping:accept', { pingId, vendorId: vendor.id }));
-    await asCollector(() =>
-      collector.call(dealRoutes.rate, { params: { id: pingId, vendorId: vendor.id }, body: { stars: 5 } }),
-    );
+    const rate = (rater: Person, stars: number) =>
+      rater.call(dealRoutes.rate, { params: { id: pingId, vendorId: vendor.id }, body: { stars } });
+    await asCollector(() => rate(collector, 5));
+    await this.insist('vendor', vendor, () => rate(vendor, 3));
     await asCollector(() => collector.send('ping:close', { pingId }));
     if (booth.deals.length % 4 === 0) {
       const { lists } = await this.insist('vendor', vendor, () => vendor.call(inventoryRoutes.current));
