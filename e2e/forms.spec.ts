@@ -1,7 +1,7 @@
 import { accountRoutes, adminRoutes, binderRoutes, contentRoutes, showRoutes } from '@card-show/core';
 import sharp from 'sharp';
 
-import { expect, test, type AppPage } from './support';
+import { expect, storedOn, test, type AppPage } from './support';
 import { hallOf, placeTables } from './support/floor';
 
 const button = (app: AppPage, name: string | RegExp) => app.getByRole('button', { name, exact: true });
@@ -45,6 +45,34 @@ test('settings opened earlier keep a later save, and a corrected time zone keeps
   await button(app, 'Submit show').click();
   await expect(app.getByText('In review')).toBeVisible();
   expect((await organizer.call(contentRoutes.mySubmissions)).submissions).toMatchObject([hours]);
+});
+
+test('half-typed settings and a sponsor outlive a discarded tab, and the passcode does not', async ({
+  server,
+  openApp,
+}) => {
+  const app = await openApp((await server.show()).organizer, { path: 'show-settings' });
+  await app.getByLabel(/passcode/i).fill('open sesame');
+  await field(app, 'Starts').fill('2099-01-10T09:00');
+  await field(app, 'Venue').fill('Armory Ha');
+  await expect.poll(() => storedOn(app)).toContain('Armory Ha');
+  expect(await storedOn(app)).not.toContain('sesame');
+  await app.restart();
+  await expect(field(app, 'Venue')).toHaveValue('Armory Ha');
+  await expect(field(app, 'Starts')).toHaveValue('2099-01-10T09:00');
+  await button(app, 'Back').click();
+  await button(app, 'Discard').click();
+  await expect.poll(() => storedOn(app)).not.toContain('Armory Ha');
+
+  const admin = await openApp(await server.admin(), { path: 'admin' });
+  async function sponsorTitle() {
+    await admin.getByRole('tab', { name: 'Sponsors' }).click();
+    await button(admin, 'Add sponsor').click();
+    return field(admin, 'Title');
+  }
+  await (await sponsorTitle()).fill('Sleeve De');
+  await admin.restart();
+  await expect(await sponsorTitle()).toHaveValue('Sleeve De');
 });
 
 test('a sponsor waits for its picture, and is made once although a reply was lost', async ({ server, openApp }) => {

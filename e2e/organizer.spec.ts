@@ -77,7 +77,12 @@ test('an organizer types, imports, edits and removes vendors', async ({ server, 
 
   const csv =
     'Email;Business;Table\nbo@example.com;Bo Breaks;B1, B2\nnot-an-email;Typo Cards;B3\ncy@example.com;Cy Comics;\n';
-  await choose(app, 'Import CSV', { name: 'vendors.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+  const file = { name: 'vendors.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) };
+  await app.route(`**${rosterRoutes.preview.path.replace(':id', show.id)}*`, () => undefined, { times: 1 });
+  await choose(app, 'Import CSV', file);
+  await expect(app.getByRole('progressbar', { name: /your file/ })).toBeVisible();
+  await app.getByRole('button', { name: 'Cancel' }).click();
+  await choose(app, 'Import CSV', file);
   await expect(app.getByRole('dialog')).toContainText('Line 3: Email: Enter a valid email address');
   await expectAccessible(app);
   await app.getByRole('button', { name: 'List 2 vendors' }).click();

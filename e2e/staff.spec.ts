@@ -26,6 +26,7 @@ test('a vendor and one of their staff work one table through a burst of pings', 
   await expectAccessible(vic);
   const path = (await vic.getByText('/app/staff/').textContent())!.split('/app/')[1];
   const tess = await openApp(null, { path });
+  await expect(tess.getByRole('heading')).toHaveText(["You're invited to work a table"]);
   await tess.getByLabel('Email').fill(partner.email);
   await button(tess, 'Send code').click();
   await tess.getByLabel('One-time code').fill('000000');

@@ -91,6 +91,42 @@ test('a double tap on Approve, Assign or Grant access does not reach the next pe
   expect((await admin.call(adminRoutes.queue)).accessRequests).toHaveLength(1);
 });
 
+test('a toast covers no title or control and moves none, on a list, over a footer and with a sheet', async ({
+  server,
+  openApp,
+}) => {
+  const { show, vendor, cardId } = await Pair.meet(server);
+  for (let at = 0; at < 9; at++) await (await server.collector(show)).ping(show.id, cardId, { variant: `Holo ${at}` });
+  const app = await openApp(vendor, { path: 'vendor' });
+
+  async function expectRoomFor(body: string, part: Locator) {
+    const place = await part.boundingBox();
+    await show.organizer.call(messageRoutes.send, { params: { id: show.id }, body: { audience: 'vendors', body } });
+    const toast = app.getByTestId('toast').filter({ hasText: body });
+    const covered = await toast.evaluate((own) => {
+      const { left, right, top, bottom } = own.getBoundingClientRect();
+      const layer = own.closest('[role=dialog]') ?? document.body;
+      const under = [];
+      for (let x = left + 1; x < right; x += 16)
+        for (let y = top + 1; y < bottom; y += 8) under.push(...document.elementsFromPoint(x, y));
+      return under
+        .filter((found) => layer.contains(found) && !own.contains(found) && found.matches('button, input, h1, h2'))
+        .map((found) => found.textContent);
+    });
+    expect(covered).toEqual([]);
+    expect(await part.boundingBox()).toEqual(place);
+    await toast.click({ trial: true });
+  }
+
+  await expect.poll(() => app.getByTestId('incoming-ping').count()).toBeGreaterThanOrEqual(8);
+  await expectRoomFor('Lunch', row(app, 'Holo 5'));
+  await button(app, 'Ping alerts').click();
+  await expectRoomFor('Tea', app.getByLabel('Alert words'));
+  await app.goto('wants');
+  await expect(app.getByText('Your list is empty')).toBeVisible();
+  await expectRoomFor('Supper', button(app, 'Paste a list'));
+});
+
 test('below the status bar, a toast and the pill leave the tabs and the first ping in view', async ({
   server,
   openApp,

@@ -47,7 +47,7 @@ test('three taps lead from the join banner to a route of three stops, one of the
   await app.evaluate('window.taps = 0; addEventListener("pointerdown", () => (window.taps += 1), true)');
 
   await app.getByTestId('join-banner').click();
-  await expect(heading(app, '5 of your 7 cards are here')).toBeVisible();
+  await expect(heading(app, '6 of your 8 cards are here')).toBeVisible();
   await button(app, 'Plan my route').click();
   await expect(app.getByRole('radio')).toContainText([
     /Cheapest\$473(\.00)?3 stops/,
@@ -110,7 +110,7 @@ test('swaps, sales and answers change the route, and the vendor sells a stop fro
   await expect(table.getByText(/You offered it at \$30/)).toBeVisible();
   const [[{ id: pingId }]] = await wax.events('ping:new');
   await wax.send('ping:answer', { pingId, answer: 'have', price: 20 });
-  await expect(heading(app, '7 of your 7 cards are here')).toBeVisible();
+  await expect(heading(app, '8 of your 8 cards are here')).toBeVisible();
   await expect(table.getByTestId('wanted')).toHaveCount(1);
 
   await app.getByRole('tab', { name: 'Stops' }).click();

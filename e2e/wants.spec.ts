@@ -26,7 +26,7 @@ test('a list is pasted at home, corrected, edited, ticked off offline and copied
   await button(app, 'Any printing: Umbreon VMAX, Pokémon').click();
   await app.getByLabel(/^Highest price/).fill('40');
   await button(app, 'Save').click();
-  await button(app, 'Add 6 cards').click();
+  await button(app, 'Add 13 cards').click();
   await expect(app.getByRole('heading', { name: '1 line was not added' })).toBeVisible();
   await expect(app.getByTestId('unread-line')).toContainText('qwzx');
   await button(app, 'Done').click();
@@ -41,7 +41,7 @@ test('a list is pasted at home, corrected, edited, ticked off offline and copied
   app.network.cut();
   await app.getByRole('checkbox', { name: 'Got Sol Ring' }).click();
   await app.restart();
-  await expect(app.getByRole('heading', { name: '5 cards to find' })).toBeVisible();
+  await expect(app.getByRole('heading', { name: '9 cards to find' })).toBeVisible();
   app.network.restore();
   await expect.poll(async () => (await stored())[1]).toMatchObject({ got: 4, condition: 'Lightly Played' });
   await expectAccessible(app);
@@ -52,8 +52,8 @@ test('a list is pasted at home, corrected, edited, ticked off offline and copied
   const buffer = workbookOf({ Owned: [['Sol Ring']], Wanted: [[2, 'Black Lotus']] });
   await (await chooser).setFiles({ name: 'cards.xlsx', mimeType: 'application/octet-stream', buffer });
   await choose(app, 'Wanted');
-  await button(app, 'Add 1 card').click();
-  await expect(app.getByRole('heading', { name: '6 cards to find' })).toBeVisible();
+  await button(app, 'Add 2 cards').click();
+  await expect(app.getByRole('heading', { name: '11 cards to find' })).toBeVisible();
 });
 
 test('a ping asks for three of any printing, and can be kept on the list', async ({ server, openApp }) => {

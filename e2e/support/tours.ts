@@ -36,8 +36,8 @@ const collector: Tour = {
       await at.open('wants/paste', at.field('Your list'));
       await at.field('Your list').fill('Deck\n4 Sol Ring\ncharizard base 4/102 psa 9\nno such card');
       await at.button('Read the list').click();
-      await at.see('preview', at.button('Add 2 cards'));
-      await at.button('Add 2 cards').click();
+      await at.see('preview', at.button('Add 5 cards'));
+      await at.button('Add 5 cards').click();
       await at.button('Done').click();
     },
     async WantList(at) {

@@ -9,7 +9,7 @@ const FILES = [
   'features/account/signIn/\\w+',
   'components/ui/(basics|Beside|Button|clearance|CountBadge|FieldFrame|form|gestures.web|Glyph.web|Icon|IconButton)',
   'components/ui/(ItemRow|NavyHeader|Notice|Page|Panel|Question|Sheet|Stack|tapGuard|Tappable|Text|TextField)',
-  'components/ui/(textScale.web|toast)',
+  'components/ui/(lane|textScale.web|toast)',
   'hooks/useTask',
   'lib/(i18n/(basics|strings/(common|signIn))|problem/basics|navigate|keyboard.web|useKeyboardOpen|useReducedMotion)',
   'services/(signIn|network/(address.web|transport)|storage/(keys|secretStorage.web))',

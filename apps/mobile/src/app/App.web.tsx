@@ -18,6 +18,7 @@ import { Opening } from './web/Opening';
 
 const device = { transport: createTransport(SERVER_URL), storage: { secret: secretStorage, small: AsyncStorage } };
 const query = Object.fromEntries(new URLSearchParams(location.search));
+const invited = location.pathname.startsWith('/app/staff/');
 
 /** A table link needs no account, and a sign-out that the server has not heard of is sent by the whole app. */
 async function startsWithSignIn(): Promise<boolean> {
@@ -44,7 +45,7 @@ export function App(): ReactElement {
     <I18nextProvider i18n={i18n}>
       <SafeAreaProvider>
         <BaseNavigationContainer>
-          {signingIn ? <SignInSteps signIn={signIn} query={query} /> : <Opening failed={failed} />}
+          {signingIn ? <SignInSteps signIn={signIn} query={query} invited={invited} /> : <Opening failed={failed} />}
         </BaseNavigationContainer>
         <ToastHost />
       </SafeAreaProvider>

@@ -40,12 +40,12 @@ function Planning({ showId, hall }: { showId: string; hall: Hall & WantOffers })
   const { t } = useTranslation('walk');
   const dispatch = useAppDispatch();
   const walk = useAppSelector(selectWalk);
-  const { here, missing } = useMemo(() => sortByOffers(hall), [hall]);
+  const { here, notHere, missing } = useMemo(() => sortByOffers(hall), [hall]);
   const plans = useMemo(
     () => ({ cheapest: stopsAhead(walk, hall, 'cheapest'), fewestTables: stopsAhead(walk, hall, 'fewestTables') }),
     [walk, hall],
   );
-  const [tab, setTab] = useState<'stops' | 'missing'>(here.length > 0 ? 'stops' : 'missing');
+  const [tab, setTab] = useState<'stops' | 'missing'>(here > 0 ? 'stops' : 'missing');
   const [ending, setEnding] = useState(false);
   const ahead = plans[walk.goal];
   const end = (): unknown => dispatch(endWalk);
@@ -63,7 +63,7 @@ function Planning({ showId, hall }: { showId: string; hall: Hall & WantOffers })
       <TabStrip
         tabs={[
           { key: 'stops', label: t('tabs.stops') },
-          { key: 'missing', label: t('tabs.missing', { count: missing.length }) },
+          { key: 'missing', label: t('tabs.missing', { count: notHere }) },
         ]}
         value={tab}
         onChange={setTab}

@@ -1,4 +1,4 @@
-import { copiesStillWanted, type Want } from '@card-show/core';
+import { cardsToFind, countCards, type Want } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +14,8 @@ function Header({ wants }: { wants: Want[] | undefined }): ReactElement {
   const { t } = useTranslation('wants');
   if (!wants) return <NavyHeader back compact headline={t('title')} />;
   if (wants.length === 0) return <NavyHeader back compact kicker={t('title')} headline={t('empty.headline')} />;
-  const count = wants.filter(copiesStillWanted).length;
-  const ticked = wants.length - count;
+  const count = cardsToFind(wants);
+  const ticked = countCards(wants) - count;
   return (
     <NavyHeader
       back

@@ -4,6 +4,7 @@ import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { Providers } from '../app/Providers';
+import { Lane } from '../components/ui';
 import { RequireSignIn } from '../features/account/signIn/RequireSignIn';
 import { startTestStore, type TestStore, type TestStoreOptions } from './testStore';
 
@@ -14,6 +15,7 @@ export async function renderPart(part: ReactElement, options?: TestStoreOptions)
   const app = await startTestStore(options);
   render(
     <Providers store={app.store}>
+      <Lane place="page" />
       <NavigationContainer>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Part">{() => <RequireSignIn>{part}</RequireSignIn>}</Stack.Screen>

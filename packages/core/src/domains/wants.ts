@@ -26,6 +26,13 @@ export type Want = z.infer<typeof wantSchema>;
 
 export const copiesStillWanted = ({ qty, got }: Pick<Want, 'qty' | 'got'>): number => Math.max(0, qty - got);
 
+/** Wherever a screen says how many cards, each copy counts, as in a 60-card deck. */
+export const countCards = (lines: { qty?: number | null }[]): number =>
+  lines.reduce((sum, { qty }) => sum + (qty ?? 1), 0);
+
+export const cardsToFind = (wants: Pick<Want, 'qty' | 'got'>[]): number =>
+  wants.reduce((sum, want) => sum + copiesStillWanted(want), 0);
+
 const wantFields = z.object({
   ...askFields,
   condition: askFields.condition.refine(

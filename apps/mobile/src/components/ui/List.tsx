@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { space } from '../../theme';
@@ -9,6 +9,17 @@ import { checkForMoves, CHECKS_FOR_MOVES } from './tapGuard';
 import { TapSubject } from './Tappable';
 
 const Gap = (): ReactElement => <View style={{ height: space.md }} />;
+
+/** FlashList renders and measures again for any prop that is a new object, so these are made once. */
+const SETTINGS = {
+  ...KEYBOARD_SCROLLABLE,
+  ...CHECKS_FOR_MOVES,
+  onCommitLayoutEffect: checkForMoves,
+  keyboardShouldPersistTaps: 'handled',
+  // Left on, rows added at the top would land out of sight.
+  maintainVisibleContentPosition: { disabled: true },
+  ListHeaderComponentStyle: { paddingBottom: space.md },
+} as const;
 
 interface Props<T> extends FlashListProps<T> {
   ref?: Ref<FlashListRef<T>>;
@@ -28,17 +39,15 @@ export function List<T>({ flush, ...props }: Props<T>): ReactElement {
     (row) => <TapSubject value={keyExtractor?.(row.item, row.index)}>{renderItem?.(row)}</TapSubject>,
     [renderItem, keyExtractor],
   );
+  const padding = useMemo(
+    () => ({ paddingHorizontal: space.gutter, paddingTop: flush ? 0 : space.lg, paddingBottom }),
+    [flush, paddingBottom],
+  );
   return (
     <FlashList
-      {...KEYBOARD_SCROLLABLE}
-      {...CHECKS_FOR_MOVES}
-      onCommitLayoutEffect={checkForMoves}
-      keyboardShouldPersistTaps="handled"
+      {...SETTINGS}
       ItemSeparatorComponent={flush ? undefined : Gap}
-      // Left on, rows added at the top would land out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponentStyle={{ paddingBottom: space.md }}
-      contentContainerStyle={{ paddingHorizontal: space.gutter, paddingTop: flush ? 0 : space.lg, paddingBottom }}
+      contentContainerStyle={padding}
       {...props}
       data={committed}
       renderItem={renderRow}

@@ -9,6 +9,7 @@ import { goBack } from '../../lib/navigate';
 import { colors, HEADER_TEXT_SCALE, sizes, space } from '../../theme';
 import { UnderMenu, useBottomClearance } from './clearance';
 import { IconButton } from './IconButton';
+import { Lane } from './lane';
 import { checkForMoves, CHECKS_FOR_MOVES } from './tapGuard';
 import { Text } from './Text';
 
@@ -56,6 +57,7 @@ export function Page({ title, action, header, scroll = true, wide, footer, child
             </View>
           </>
         )}
+        {focused && <Lane place="page" style={!footer && { paddingBottom: clearance }} />}
         {!!footer && <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>}
       </View>
     </View>

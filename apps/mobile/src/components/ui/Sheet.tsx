@@ -7,6 +7,7 @@ import { NATIVE_DRIVER, useReducedMotion } from '../../lib/useReducedMotion';
 import { colors, HEADER_TEXT_SCALE, radii, sizes, space } from '../../theme';
 import { DragDown, GestureRoot } from './gestures';
 import { IconButton } from './IconButton';
+import { Lane } from './lane';
 import { DiscardQuestion } from './Question';
 import { CHECKS_FOR_MOVES } from './tapGuard';
 import { Tappable, useCover } from './Tappable';
@@ -24,6 +25,8 @@ interface Props {
 export const TellUnsaved = createContext<((unsaved: boolean) => void) | undefined>(undefined);
 
 const RISE = 240;
+/** With less room than this above it, a sheet has its lane at the bottom. */
+const LANE_ROOM = 96;
 const DISMISS = { distance: 80, speed: 800 };
 
 /** A bottom sheet. Its children mount when it opens, so a form inside starts fresh, and it asks before dropping one. */
@@ -36,6 +39,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
   const insets = useSafeAreaInsets();
   const cover = useCover();
   const [unsaved, setUnsaved] = useState(false);
+  const [isTall, setIsTall] = useState(false);
   const [leaving, setLeaving] = useState(false);
   // The question takes the form's place, as iOS has one sheet at a time.
   const asking = leaving && unsaved;
@@ -69,6 +73,7 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
             accessible={false}
             tabIndex={-1}
             onPress={close}
+            onLayout={({ nativeEvent }) => setIsTall(nativeEvent.layout.height < insets.top + LANE_ROOM)}
             style={[styles.outside, { minHeight: insets.top + sizes.touch }]}
           />
           <Animated.View ref={cover} style={[styles.sheet, { transform: [{ translateY: drop }] }]}>
@@ -97,7 +102,9 @@ function OpenSheet({ title, onClose, children }: Omit<Props, 'visible'>): ReactE
                 <TellUnsaved value={setUnsaved}>{children}</TellUnsaved>
               </View>
             </ScrollView>
+            {isTall && <Lane place="sheet" style={{ paddingBottom: insets.bottom + space.sm }} />}
           </Animated.View>
+          {!isTall && <Lane floating place="sheet" style={{ top: insets.top }} />}
         </KeyboardAvoidingView>
       </GestureRoot>
     </Modal>

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 
@@ -9,7 +8,6 @@ import { CountBadge, labelWithCount } from './CountBadge';
 import { IconButton } from './IconButton';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { keepToastsOff } from './toast';
 
 interface Props<K> {
   tabs: readonly { key: K; label: string; count?: number }[];
@@ -33,14 +31,11 @@ export function TabStrip<K extends string>({ tabs, value, onChange }: Props<K>):
     scroller.current?.scrollTo({ x: Math.max(0, offset - PEEK), animated });
   }, [offset, width, animated]);
 
-  const strip = useRef<View>(null);
-  useFocusEffect(useCallback(() => keepToastsOff(strip.current), []));
-
   const isBeyond = (frame?: LayoutRectangle): boolean => !!frame && frame.x + frame.width > scrolled + width;
   const unseen = tabs.reduce((sum, { key, count = 0 }) => sum + (isBeyond(frames[key]) ? count : 0), 0);
 
   return (
-    <View ref={strip} style={styles.strip} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.strip} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView
         ref={scroller}
         horizontal

@@ -8,4 +8,4 @@ export { Page, Scroll } from './Page';
 export { Divider, Panel } from './Panel';
 export { Inline, Stack } from './Stack';
 export { Text, type TextTone } from './Text';
-export { keepToastsLow, showFailure, showToast } from './toast';
+export { showFailure, showToast } from './toast';

@@ -6,10 +6,17 @@ import { submitWith, type Form } from './form';
 
 const differ = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
 
+/** Those of a form's `values` that are not as it opened. */
+export const changedValues = <In extends FieldValues, Out>(
+  form: Form<In, Out>,
+  values: FieldValues,
+): [string, unknown][] =>
+  Object.entries(values).filter(([name, value]) => differ(value, (form.formState.defaultValues as FieldValues)[name]));
+
 /** Takes what was saved since the form opened into the fields left alone here. Returns those changed in both places. */
 function takeInLaterSaves<In extends FieldValues, Out>(form: Form<In, Out>, saved: In): FieldPath<In>[] {
   const opened: FieldValues = form.formState.defaultValues ?? {};
-  const typed = Object.entries(form.getValues()).filter(([name, value]) => differ(value, opened[name]));
+  const typed = changedValues(form, form.getValues());
   if (Object.keys(saved).every((name) => !differ(saved[name], opened[name]))) return [];
   form.reset(saved);
   form.reset({ ...saved, ...Object.fromEntries(typed) }, { keepDefaultValues: true });

@@ -1,15 +1,13 @@
-import { useLayoutEffect, useState, type Dispatch, type ReactElement, type SetStateAction } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 // The toast alone: the library's container lays two empty SafeAreaViews over the screen, which take taps.
 import Toast from 'react-native-toast-notifications/lib/module/toast';
 
 import { toProblem } from '../../lib/problem/basics';
-import { useKeyboardOpen } from '../../lib/useKeyboardOpen';
 import { useReducedMotion } from '../../lib/useReducedMotion';
-import { colors, HEADER_TEXT_SCALE, radii, shadows, sizes, space, tones, type Tone } from '../../theme';
-import { useMenuLift } from './clearance';
+import { colors, HEADER_TEXT_SCALE, radii, sizes, space, tones, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { InLane, isLaneInSheet } from './lane';
 import { TONE_ICONS } from './Notice';
 import { Tappable, useCover } from './Tappable';
 import { Text } from './Text';
@@ -25,83 +23,47 @@ type ShownToast = ToastOptions & { id: string; message: string };
 
 const SHOWN_MS = 4000;
 let shown = 0;
-let host:
-  | { show(toast: ShownToast): void; setTabs: Dispatch<SetStateAction<View | null>>; setLow(low: boolean): void }
-  | undefined;
+let show: ((toast: ShownToast) => void) | undefined;
 
 /** A passing message. It takes the place of the one before. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  host?.show({ ...options, message, id: String(++shown) });
+  show?.({ ...options, message, id: String(++shown) });
   AccessibilityInfo.announceForAccessibility([message, options.detail].filter(Boolean).join('. '));
 }
 
 /** Shows why something failed. Fits `.catch(showFailure)`. */
 export const showFailure = (thrown: unknown): void => showToast(toProblem(thrown).message, { tone: 'bad' });
 
-/** Names the tabs that are on screen, which no toast may cover. Returns what to call when they leave. */
-export function keepToastsOff(tabs: View | null): () => void {
-  host?.setTabs(tabs);
-  return () => host?.setTabs((latest) => (latest === tabs ? null : latest));
-}
-
-/** For a screen whose top is all controls: toasts sit above the menu. Returns what to call when it leaves. */
-export function keepToastsLow(): () => void {
-  host?.setLow(true);
-  return () => host?.setLow(false);
-}
-
+/** Keeps the time itself, since a toast is drawn afresh in the lane of each screen that it outlasts. */
 export function ToastHost(): ReactElement | null {
   const [toast, setToast] = useState<ShownToast>();
-  const [tabs, setTabs] = useState<View | null>(null);
-  const [low, setLow] = useState(false);
-  const keyboardOpen = useKeyboardOpen();
-  useLayoutEffect(() => {
-    host = { show: setToast, setTabs, setLow };
-    return () => (host = undefined);
-  }, []);
-  if (!toast) return null;
-  const forget = (): void => setToast((latest) => (latest === toast ? undefined : latest));
-  return <PlacedToast key={toast.id} toast={toast} tabs={tabs} low={low && !keyboardOpen} onGone={forget} />;
-}
-
-interface PlacedProps {
-  toast: ShownToast;
-  tabs: View | null;
-  low: boolean;
-  onGone(): void;
-}
-
-/** Below the title bar, so that Back and the header's buttons stay in reach, and below the tabs if they are there. */
-function PlacedToast({ toast, tabs, low, onGone }: PlacedProps): ReactElement {
-  const underTitle = useSafeAreaInsets().top + sizes.touch + space.md;
-  const aboveMenu = useMenuLift() + sizes.menu + space.sm;
   const still = useReducedMotion();
-  const [open, setOpen] = useState(true);
-  const [height, setHeight] = useState<number>(sizes.button);
-  const [strip, setStrip] = useState<{ top: number; bottom: number }>();
   useLayoutEffect(() => {
-    tabs?.measureInWindow((_x, top, _width, tall) => setStrip({ top, bottom: top + tall }));
-  }, [tabs]);
-  const collides = tabs && strip && strip.top < underTitle + height && strip.bottom > underTitle;
-  const hide = (): void => setOpen(false);
+    show = setToast;
+    return () => (show = undefined);
+  }, []);
+  useEffect(() => {
+    const timer = toast && setTimeout(() => setToast(undefined), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  if (!toast) return null;
+  const hide = (): void => setToast((latest) => (latest === toast ? undefined : latest));
   return (
-    <View
-      style={[styles.dock, low ? { bottom: aboveMenu } : { top: collides ? strip.bottom + space.xs : underTitle }]}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-    >
+    <InLane kind="toast">
       <Toast
+        key={toast.id}
         id={toast.id}
         message={toast.message}
-        open={open}
-        placement={low ? 'bottom' : 'top'}
+        open
+        placement="bottom"
         swipeEnabled
-        duration={SHOWN_MS}
+        duration={0}
         animationDuration={still ? 0 : 150}
         onHide={hide}
-        onDestroy={onGone}
-        renderToast={() => <ToastCard {...toast} onHide={hide} />}
+        onDestroy={hide}
+        renderToast={() => <ToastCard {...toast} onPress={isLaneInSheet() ? undefined : toast.onPress} onHide={hide} />}
       />
-    </View>
+    </InLane>
   );
 }
 
@@ -119,18 +81,18 @@ function ToastCard(props: ToastOptions & { message: string; onHide: () => void }
           onPress?.();
         }}
       >
-        <Icon name={icon} size={24} color={tones[tone].text} />
+        <Icon name={icon} size={24} color={tone === 'accent' ? colors.navySoft : tones[tone].mark} />
         <View style={styles.words}>
-          <Text medium numberOfLines={4} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
+          <Text medium tone="white" numberOfLines={4} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
             {message}
           </Text>
           {!!detail && (
-            <Text size="detail" tone="soft" numberOfLines={3} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
+            <Text size="detail" tone="navySoft" numberOfLines={3} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
               {detail}
             </Text>
           )}
         </View>
-        {onPress && <Icon name="chevron-forward" tone="soft" />}
+        {onPress && <Icon name="chevron-forward" tone="navySoft" />}
       </Tappable>
     </View>
   );
@@ -143,12 +105,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     minHeight: sizes.button,
-    padding: space.md,
-    borderWidth: 1,
-    borderColor: colors.line,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderRadius: radii.panel,
-    backgroundColor: colors.panel,
-    boxShadow: shadows.floating,
+    backgroundColor: colors.navy,
   },
   words: { flex: 1, minWidth: 0 },
 });

@@ -23,6 +23,7 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCreateOnce } from '../../hooks/useCreateOnce';
+import { useKeptForm } from '../../hooks/useKeptForm';
 import { usePictureUpload } from '../../hooks/usePictureUpload';
 import { useAddSponsorMutation, useAllSponsorsQuery, useUpdateSponsorMutation } from '../../store/endpoints/content';
 import { PictureField } from './PictureField';
@@ -61,6 +62,8 @@ function SponsorForm({ sponsor, onClose }: Props): ReactElement {
   const createOnce = useCreateOnce();
   const [first] = useState(() => sponsor ?? blankSponsor());
   const form = useSchemaForm(sponsorSettingsSchema, valuesOf(first));
+  // A picture cannot be shown from its id alone.
+  useKeptForm(`sponsor:${sponsor?.id ?? 'new'}`, form, ['imageId']);
   const { isSubmitting } = form.formState;
   const kind = useController({ control: form.control, name: 'kind' }).field;
   const picture = useController({ control: form.control, name: 'imageId' });

@@ -1,4 +1,12 @@
-import { copiesStillWanted, planWalk, type Floor, type Stop, type Want, type WantOffer } from '@card-show/core';
+import {
+  cardsToFind,
+  copiesStillWanted,
+  planWalk,
+  type Floor,
+  type Stop,
+  type Want,
+  type WantOffer,
+} from '@card-show/core';
 
 import type { CurrentStop, Walk, WalkLine } from './slice';
 
@@ -73,9 +81,20 @@ export function stopsAhead(walk: Walk, { wants, offers, floor }: Hall, goal = wa
   );
 }
 
-/** The cards still to find, by whether the hall offers them. */
-export function sortByOffers({ wants, offers }: Pick<Hall, 'wants' | 'offers'>): { here: Want[]; missing: Want[] } {
-  const offered = new Set(offers.map(({ wantId }) => wantId));
-  const open = wants.filter(copiesStillWanted);
-  return { here: open.filter(({ id }) => offered.has(id)), missing: open.filter(({ id }) => !offered.has(id)) };
+interface Sorted {
+  /** How many of the cards still to find are on offer, and how many are not. */
+  here: number;
+  notHere: number;
+  /** The wants that the hall cannot meet in full, each for the copies that it lacks. */
+  missing: Want[];
+}
+
+export function sortByOffers({ wants, offers }: Pick<Hall, 'wants' | 'offers'>): Sorted {
+  const offered = new Map<string, number>();
+  for (const { wantId, qty } of offers) offered.set(wantId, (offered.get(wantId) ?? 0) + qty);
+  const missing = wants
+    .map((want) => ({ ...want, qty: want.qty - (offered.get(want.id) ?? 0) }))
+    .filter(copiesStillWanted);
+  const notHere = cardsToFind(missing);
+  return { here: cardsToFind(wants) - notHere, notHere, missing };
 }

@@ -10,15 +10,21 @@ import { SubmitStep } from './SubmitStep';
 interface Props {
   signIn: SignIn;
   email: string;
+  invited: boolean;
   onAsked: (awaited: AwaitedCode) => void;
 }
 
-export function EmailStep({ signIn, email, onAsked }: Props): ReactElement {
+export function EmailStep({ signIn, email, invited, onAsked }: Props): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
   const form = useSchemaForm(requestCodeSchema, { email });
   const submit = submitWith(form, (body) => signIn.requestCode(body.email).then(onAsked));
+  const purpose = invited ? 'invited.' : '';
   return (
-    <Page header={<NavyHeader kicker={t('common:appName')} headline={t('headline')} subline={t('subline')} />}>
+    <Page
+      header={
+        <NavyHeader kicker={t('common:appName')} headline={t(`${purpose}headline`)} subline={t(`${purpose}subline`)} />
+      }
+    >
       <FormText
         form={form}
         name="email"
@@ -32,7 +38,7 @@ export function EmailStep({ signIn, email, onAsked }: Props): ReactElement {
         onSubmitEditing={submit}
       />
       <SubmitStep form={form} label={t('sendCode')} onPress={submit} />
-      <HowItWorks />
+      {!invited && <HowItWorks />}
     </Page>
   );
 }

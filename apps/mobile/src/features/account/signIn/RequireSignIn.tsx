@@ -27,8 +27,8 @@ export function RequireSignIn({ children }: { children: ReactNode }): ReactNode 
 function SignedOut(): ReactElement {
   const dispatch = useAppDispatch();
   const [signIn] = useState(() => dispatch(beginSignIn()));
-  const { params } = useRoute();
-  return <SignInSteps signIn={signIn} query={params} />;
+  const { name, params } = useRoute();
+  return <SignInSteps signIn={signIn} query={params} invited={name === 'StaffInvite'} />;
 }
 
 function FetchingAccount(): ReactElement {
@@ -36,7 +36,7 @@ function FetchingAccount(): ReactElement {
   const dispatch = useAppDispatch();
   const query = useMeQuery();
   return (
-    <Page header={<NavyHeader kicker={t('common:appName')} headline={t('headline')} subline={t('subline')} />}>
+    <Page header={<NavyHeader kicker={t('common:appName')} headline={t('opening')} />}>
       <QueryView query={query}>{() => null}</QueryView>
       {query.isError && <Button kind="quiet" label={t('signOut')} onPress={() => dispatch(signOut())} />}
     </Page>

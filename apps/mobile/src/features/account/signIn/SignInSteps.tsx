@@ -10,10 +10,12 @@ interface Props {
   signIn: SignIn;
   /** Of the address that opened the app, which may be an email's link. */
   query: object | undefined;
+  /** That address is a staff invitation. */
+  invited: boolean;
 }
 
 /** From an email to a session. On the web this is the first load, so it uses no store, and imports only `basics`. */
-export function SignInSteps({ signIn, query }: Props): ReactElement | null {
+export function SignInSteps({ signIn, query, invited }: Props): ReactElement | null {
   const link = verifyCodeSchema.safeParse(query).data;
   const [declinedCode, setDeclinedCode] = useState<string>();
   const [email, setEmail] = useState('');
@@ -31,6 +33,6 @@ export function SignInSteps({ signIn, query }: Props): ReactElement | null {
   }
   if (link && link.code !== declinedCode)
     return <LinkStep key={link.code} signIn={signIn} link={link} onAskForCode={() => startOver(link)} />;
-  if (!awaited) return <EmailStep signIn={signIn} email={email} onAsked={setAwaited} />;
+  if (!awaited) return <EmailStep signIn={signIn} email={email} invited={invited} onAsked={setAwaited} />;
   return <CodeStep signIn={signIn} awaited={awaited} onAsked={setAwaited} onChangeEmail={() => startOver(awaited)} />;
 }

@@ -3,16 +3,16 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, AppState, StyleSheet, View } from 'react-native';
 
-import { Icon, Tappable, Text } from '../../../components/ui';
+import { Icon, InLane, Tappable, Text } from '../../../components/ui';
 import { useReducedMotion } from '../../../lib/useReducedMotion';
-import { colors, radii, shadows, sizes, space } from '../../../theme';
+import { colors, radii, sizes, space } from '../../../theme';
 import { Confetti } from './Confetti';
-import { DropIn } from './DropIn';
 import { Medal } from './Medal';
+import { SpringIn } from './SpringIn';
 
 const SHOWN_MS = 6 * SECOND;
 
-/** Covers only the header, never a vendor's Have buttons, and goes at a tap or by itself. */
+/** A new title. It goes at a tap or by itself. */
 export function TitleBanner({ title, onSeen }: { title: Title; onSeen: () => void }): ReactElement {
   const { t } = useTranslation('xp');
   const still = useReducedMotion();
@@ -30,27 +30,29 @@ export function TitleBanner({ title, onSeen }: { title: Title; onSeen: () => voi
   return (
     <>
       {!still && <Confetti />}
-      <DropIn>
-        <View role="status" testID="celebration" style={styles.frame}>
-          <Tappable
-            role="button"
-            aria-label={`${headline} ${detail} ${t('celebration.dismiss')}`}
-            onPress={onSeen}
-            style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
-          >
-            <Medal title={title} />
-            <View style={styles.words}>
-              <Text size="heading" tone="white" maxFontSizeMultiplier={1.5}>
-                {headline}
-              </Text>
-              <Text size="detail" tone="white" maxFontSizeMultiplier={1.5}>
-                {detail}
-              </Text>
-            </View>
-            <Icon name="close" tone="white" />
-          </Tappable>
-        </View>
-      </DropIn>
+      <InLane kind="title">
+        <SpringIn>
+          <View role="status" testID="celebration" style={styles.frame}>
+            <Tappable
+              role="button"
+              aria-label={`${headline} ${detail} ${t('celebration.dismiss')}`}
+              onPress={onSeen}
+              style={({ pressed }) => [styles.banner, pressed && styles.pressed]}
+            >
+              <Medal title={title} />
+              <View style={styles.words}>
+                <Text size="heading" tone="white" maxFontSizeMultiplier={1.5}>
+                  {headline}
+                </Text>
+                <Text size="detail" tone="white" maxFontSizeMultiplier={1.5}>
+                  {detail}
+                </Text>
+              </View>
+              <Icon name="close" tone="white" />
+            </Tappable>
+          </View>
+        </SpringIn>
+      </InLane>
     </>
   );
 }
@@ -61,12 +63,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    // Low enough to end where a toast begins.
     padding: space.xs,
     paddingRight: space.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
-    boxShadow: shadows.floating,
   },
   pressed: { backgroundColor: colors.accentPressed },
   words: { flex: 1, minWidth: 0 },

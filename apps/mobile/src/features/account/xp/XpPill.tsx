@@ -2,12 +2,12 @@ import { SECOND, type ServerEvents } from '@card-show/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
-import { Icon, Inline, Text } from '../../../components/ui';
+import { Icon, InLane, Inline, Text } from '../../../components/ui';
 import { useOnAction } from '../../../hooks/store';
 import { joinFacts } from '../../../lib/cardLabel';
 import { serverEvent } from '../../../store/actions';
-import { radii, shadows, space, tones } from '../../../theme';
-import { DropIn } from './DropIn';
+import { radii, space, tones } from '../../../theme';
+import { SpringIn } from './SpringIn';
 import { reasonFor, signedXp } from './words';
 
 type Change = ServerEvents['xp:changed'];
@@ -35,29 +35,28 @@ export function XpPill(): ReactElement | null {
   if (!change) return null;
   const tone = change.amount < 0 ? 'caution' : 'good';
   return (
-    <DropIn key={change.xp}>
-      <Inline role="status" testID="xp-pill" style={[styles.pill, { backgroundColor: tones[tone].ground }]}>
-        <Icon name={change.amount < 0 ? 'trending-down' : 'sparkles'} size={16} tone={tone} />
-        <Text medium size="detail" tone={tone} maxFontSizeMultiplier={1.5}>
-          {`${signedXp(change.amount)}\n`}
-          <Text size="fine" tone={tone} maxFontSizeMultiplier={1.5}>
-            {reasonFor(change)}
+    <InLane kind="xp">
+      <SpringIn key={change.xp}>
+        <Inline role="status" testID="xp-pill" style={[styles.pill, { backgroundColor: tones[tone].ground }]}>
+          <Icon name={change.amount < 0 ? 'trending-down' : 'sparkles'} size={16} tone={tone} />
+          <Text medium size="detail" tone={tone} maxFontSizeMultiplier={1.5}>
+            {`${signedXp(change.amount)} `}
+            <Text size="detail" tone={tone} maxFontSizeMultiplier={1.5}>
+              {reasonFor(change)}
+            </Text>
           </Text>
-        </Text>
-      </Inline>
-    </DropIn>
+        </Inline>
+      </SpringIn>
+    </InLane>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    // Headers start at the left, and their words should stay readable.
-    alignSelf: 'flex-end',
     maxWidth: '100%',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radii.sheet,
-    boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
 });

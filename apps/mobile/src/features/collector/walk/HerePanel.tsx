@@ -18,23 +18,23 @@ export function HerePanel(): ReactElement | null {
   const { current } = useAppSelector(selectWalk);
   const hall = useHall().currentData;
   if (!useAttendance() || !hall) return null;
-  const { here, missing } = sortByOffers(hall);
-  if (!current && here.length + missing.length === 0) return null;
-  const action = here.length > 0 ? 'plan' : 'missing';
+  const { here, notHere } = sortByOffers(hall);
+  if (!current && here + notHere === 0) return null;
+  const action = here > 0 ? 'plan' : 'missing';
   return (
     <Panel style={styles.panel}>
       <Stack gap="xs">
         <Text role="heading" aria-level={2} size="title">
           {current ? nextLine(current) : hereLine(hall)}
         </Text>
-        {!current && here.length > 0 && missing.length > 0 && (
+        {!current && here > 0 && notHere > 0 && (
           <Text size="detail" tone="soft">
-            {t('forYou.rest', { count: missing.length })}
+            {t('forYou.rest', { count: notHere })}
           </Text>
         )}
       </Stack>
       <Button
-        icon={current || here.length > 0 ? 'walk' : 'radio-outline'}
+        icon={current || here > 0 ? 'walk' : 'radio-outline'}
         label={t(`forYou.${current ? 'resume' : action}`)}
         onPress={() => goTo(current ? { screen: 'Stop' } : { screen: 'Walk' })}
       />

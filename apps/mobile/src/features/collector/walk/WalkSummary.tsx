@@ -1,4 +1,4 @@
-import { copiesStillWanted, type Stop, type Want } from '@card-show/core';
+import { cardsToFind, type Stop, type Want } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +33,7 @@ export function WalkSummary({ wants, ahead }: { wants: Want[]; ahead: Stop<WalkL
       figures={[
         { label: t('done.tables', { count: visited.length }), value: visited.length },
         { label: t('done.total'), value: totalLine(got, currency) },
-        { label: t('done.left'), value: wants.filter(copiesStillWanted).length },
+        { label: t('done.left'), value: cardsToFind(wants) },
       ]}
     />
   );

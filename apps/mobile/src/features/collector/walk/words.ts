@@ -1,4 +1,4 @@
-import { totalOf, type Stop, type WantOffer } from '@card-show/core';
+import { copiesStillWanted, countCards, totalOf, type Stop, type WantOffer } from '@card-show/core';
 
 import { formatMoney } from '../../../lib/format';
 import { i18n } from '../../../lib/i18n';
@@ -10,14 +10,13 @@ type Lines = Pick<WantOffer, 'price' | 'qty'>[];
 
 /** "18 of your 25 cards are here". */
 export function hereLine(hall: Hall): string {
-  const { here, missing } = sortByOffers(hall);
-  const total = here.length + missing.length;
-  if (here.length === 0) return i18n.t(total < hall.wants.length ? 'walk:restNotHere' : 'walk:noneHere');
-  return total === 1 ? i18n.t('walk:onlyCardHere') : i18n.t('walk:here', { count: here.length, total });
+  const { here, notHere } = sortByOffers(hall);
+  const total = here + notHere;
+  if (here === 0) return i18n.t(hall.wants.every(copiesStillWanted) ? 'walk:noneHere' : 'walk:restNotHere');
+  return total === 1 ? i18n.t('walk:onlyCardHere') : i18n.t('walk:here', { count: here, total });
 }
 
-export const cardsLine = (lines: Lines): string =>
-  i18n.t('walk:cards', { count: lines.reduce((sum, { qty }) => sum + qty, 0) });
+export const cardsLine = (lines: Lines): string => i18n.t('walk:cards', { count: countCards(lines) });
 
 /** "$12.50", or "$12.50 + 2 to ask". */
 export function totalLine(lines: Lines, currency: string): string {

@@ -1,4 +1,4 @@
-import { choicesFor, copiesStillWanted, wantListText, type Want } from '@card-show/core';
+import { choicesFor, copiesStillWanted, countCards, wantListText, type Want } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -69,7 +69,7 @@ export function ListOptions({ wants }: { wants: Want[] }): ReactElement {
             </>
           ) : (
             <Question
-              body={t('removeBody', { count: removed.length })}
+              body={t('removeBody', { count: countCards(removed) })}
               confirmLabel={t(step)}
               onConfirm={() => dispatch(changeWants.queue({ ids: idsOf(removed), remove: true }))}
               onClose={close}

@@ -1,4 +1,4 @@
-import type { WantLine, WantPreview } from '@card-show/core';
+import { countCards, type WantLine, type WantPreview } from '@card-show/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -93,7 +93,7 @@ export function ListPreview({ preview, onStartAgain, onAdded, onDone }: Props): 
   const add = useTask(
     async () => {
       await addWants({ body: { wants } }).unwrap();
-      showToast(t('preview.added', { count: wants.length }), { tone: 'good' });
+      showToast(t('preview.added', { count: countCards(wants) }), { tone: 'good' });
       if (unread.length === 0) return onDone();
       setLines(unread);
       setHasAdded(true);
@@ -119,7 +119,7 @@ export function ListPreview({ preview, onStartAgain, onAdded, onDone }: Props): 
           onPress={hasAdded ? onDone : onStartAgain}
         />
         {wants.length > 0 && (
-          <Button grow label={t('preview.add', { count: wants.length })} busy={add.busy} onPress={add.run} />
+          <Button grow label={t('preview.add', { count: countCards(wants) })} busy={add.busy} onPress={add.run} />
         )}
       </Inline>
     </>

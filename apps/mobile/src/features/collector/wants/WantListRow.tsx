@@ -1,4 +1,4 @@
-import { copiesStillWanted } from '@card-show/core';
+import { cardsToFind } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { goTo } from '../../../lib/navigate';
 /** The way to the want list from For You. */
 export function WantListRow(): ReactElement {
   const { t } = useTranslation('wants');
-  const count = useWants().currentData?.filter(copiesStillWanted).length;
+  const count = cardsToFind(useWants().currentData ?? []);
   return (
     <Panel rows>
       <ItemRow

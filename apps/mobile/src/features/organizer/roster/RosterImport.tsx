@@ -2,13 +2,14 @@ import { ROSTER_LIMITS, sheetChoiceSchema, type RosterPreview } from '@card-show
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AskSheet, Button, Notice, Sheet, showToast, Stack, Text, type TextTone } from '../../../components/ui';
+import { AskSheet, Button, Notice, Panel, Sheet, showToast, Stack, Text, type TextTone } from '../../../components/ui';
 import { useTask } from '../../../hooks/useTask';
 import { joinFacts } from '../../../lib/cardLabel';
 import { toProblem } from '../../../lib/problem';
 import { pickCsv, type PickedFile } from '../../../services/files';
 import { useListVendorsMutation, usePreviewRosterMutation } from '../../../store/endpoints/roster';
 import { SheetChooser } from '../../shared/files/SheetChooser';
+import { UploadProgress } from '../../shared/files/UploadProgress';
 
 const SHOWN = { vendors: 5, errors: 50 };
 
@@ -18,13 +19,25 @@ const NOBODY: RosterPreview = { vendors: [], errors: [], warnings: [], sheets: [
 
 /** The button that picks a roster's file, and the preview that asks before anyone is listed. */
 export function RosterImport({ showId }: { showId: string }): ReactElement {
-  const { t } = useTranslation('organizer', { keyPrefix: 'roster' });
-  const [previewRoster, { isLoading }] = usePreviewRosterMutation();
+  const { t } = useTranslation(['organizer', 'common']);
+  const [previewRoster] = usePreviewRosterMutation();
+  const [upload, setUpload] = useState<{ fileName: string; cancel(): void }>();
+  const [sent, setSent] = useState(0);
   const [read, setRead] = useState<Read | null>(null);
   async function preview(file: PickedFile, sheet?: string): Promise<void> {
     // Another sheet's vendors must not be confirmed meanwhile.
     setRead(null);
-    const { data, error } = await previewRoster({ params: { id: showId }, query: { sheet }, file });
+    setSent(0);
+    const request = previewRoster({ params: { id: showId }, query: { sheet }, file, onProgress: setSent });
+    let isCancelled = false;
+    function cancel(): void {
+      isCancelled = true;
+      request.abort();
+    }
+    setUpload({ fileName: file.name, cancel });
+    const { data, error } = await request;
+    setUpload(undefined);
+    if (isCancelled) return;
     const { message, details } = toProblem(error);
     setRead({ file, ...(data ?? { ...NOBODY, ...sheetChoiceSchema.safeParse(details).data, problem: message }) });
   }
@@ -38,10 +51,17 @@ export function RosterImport({ showId }: { showId: string }): ReactElement {
         style={{ flexGrow: 1 }}
         kind="secondary"
         icon="document-outline"
-        label={t('import')}
-        busy={busy || isLoading}
+        label={t('roster.import')}
+        busy={busy && !upload}
+        disabled={!!upload}
         onPress={run}
       />
+      {upload && (
+        <Panel title={upload.fileName} style={{ width: '100%' }}>
+          <UploadProgress sent={sent} />
+          <Button kind="secondary" label={t('common:cancel')} onPress={upload.cancel} />
+        </Panel>
+      )}
       {read && (
         <Preview
           showId={showId}

@@ -14,6 +14,7 @@ import {
   useSchemaForm,
 } from '../../../components/ui';
 import { useCreateOnce } from '../../../hooks/useCreateOnce';
+import { useKeptForm } from '../../../hooks/useKeptForm';
 import { usePictureUpload } from '../../../hooks/usePictureUpload';
 import { goBack, goTo } from '../../../lib/navigate';
 import { useCreateShowMutation, useOwnShowQuery, useUpdateShowMutation } from '../../../store/endpoints/shows';
@@ -29,6 +30,7 @@ export function SettingsForm({ show }: { show?: OwnShow }): ReactElement {
   const [updateShow] = useUpdateShowMutation();
   const createOnce = useCreateOnce();
   const form = useSchemaForm(settingsSchema, settingsValues(show));
+  useKeptForm(`showSettings:${show?.id ?? 'new'}`, form, ['vendorPasscode']);
   const { isDirty, isSubmitting, errors } = form.formState;
   const [savedId, setSavedId] = useState<string>();
   const upload = usePictureUpload((plan) => form.setValue('floorPlan', plan, { shouldDirty: true }));

@@ -74,7 +74,7 @@ function Editor({ showId, layout }: { showId: string; layout: Layout }): ReactEl
           onShare={() => setSharing(true)}
           switchView={wide ? undefined : switchView}
         />
-        {listOnly ? list : <FloorPlan floor={layout} marks={marks} onTap={onTap} quickTaps={!selecting} />}
+        {listOnly ? list : <FloorPlan hasLane floor={layout} marks={marks} onTap={onTap} quickTaps={!selecting} />}
       </View>
       {wide && <View style={styles.side}>{list}</View>}
 

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { Lane } from '../../../components/ui';
 import { usePlanPicture } from '../../../hooks/usePlanPicture';
+import { useIsOnScreen } from '../../../lib/useIsOnScreen';
 import { useReducedMotion } from '../../../lib/useReducedMotion';
 import { colors, radii } from '../../../theme';
 import { CameraRig } from './CameraRig';
@@ -47,13 +49,15 @@ interface Props {
   onTap?: (tap: PlanTap) => void;
   /** For placing tables, where two fast taps must not zoom. */
   quickTaps?: boolean;
+  /** For a plan that takes a page's spare height. The page's own lane would move it and its controls. */
+  hasLane?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const NO_MARKS: Mark[] = [];
 
 /** The organizer's picture with the tables drawn over it, or the tables alone. It fills its parent. */
-export function FloorPlan({ style, ...props }: Props): ReactElement {
+export function FloorPlan({ style, hasLane, ...props }: Props): ReactElement {
   const [viewport, setViewport] = useState<Size>();
   // A screen that is out of the layout measures nothing, and keeps its camera for when it returns.
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
@@ -62,8 +66,13 @@ export function FloorPlan({ style, ...props }: Props): ReactElement {
   return (
     <View testID="floor-plan" style={[styles.frame, style]} onLayout={measure}>
       {viewport && <MeasuredPlan {...props} viewport={viewport} />}
+      {hasLane && <PlanLane />}
     </View>
   );
+}
+
+function PlanLane(): ReactElement | null {
+  return useIsOnScreen() ? <Lane floating place="plan" /> : null;
 }
 
 function MeasuredPlan(props: Omit<Props, 'style'> & { viewport: Size }): ReactElement {

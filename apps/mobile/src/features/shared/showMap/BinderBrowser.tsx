@@ -40,7 +40,9 @@ export function BinderBrowser({ map, onChoose }: { map: ShowMap; onChoose: (labe
       <View style={styles.regions}>
         <ChoiceRow label={t('binders.region')} hideLabel scroll options={options} value={region} onChange={setPicked} />
       </View>
-      {hasPlan(map) && <FloorPlan floor={map} marks={marks} onTap={({ table }) => table && onChoose(table.label)} />}
+      {hasPlan(map) && (
+        <FloorPlan hasLane floor={map} marks={marks} onTap={({ table }) => table && onChoose(table.label)} />
+      )}
       <Stack grow>
         <List data={binders} keyExtractor={({ id }) => id} renderItem={({ item }) => row(item)} />
       </Stack>

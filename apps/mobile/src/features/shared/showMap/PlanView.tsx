@@ -87,6 +87,7 @@ export function PlanView({
   return (
     <>
       <FloorPlan
+        hasLane
         floor={map}
         pins={pins}
         marks={marks}

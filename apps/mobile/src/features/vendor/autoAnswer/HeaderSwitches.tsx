@@ -1,13 +1,12 @@
 import { isOpenNow, MINUTE, toIso, type Show } from '@card-show/core';
-import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, keepToastsLow, showToast, Tappable, Text, type IconName } from '../../../components/ui';
+import { Icon, showToast, Tappable, Text, type IconName } from '../../../components/ui';
 import { useAttendance, useIsStaff, useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
 import { useTask } from '../../../hooks/useTask';
-import { useIsOnScreen } from '../../../lib/useIsOnScreen';
 import { useNow } from '../../../lib/useNow';
 import { selectAutoAnswer } from '../../../store/autoAnswer/slice';
 import { setAway } from '../../../store/autoAnswer/sync';
@@ -25,8 +24,6 @@ export function HeaderSwitches({ show }: { show: Show }): ReactElement {
   const name = useAttendance()?.team?.vendor.displayName;
   const [open, setOpen] = useState(false);
   const toggleAway = useTask(() => dispatch(setAway(show.id, !away)));
-  const inView = useIsOnScreen();
-  useEffect(() => (inView ? keepToastsLow() : undefined), [inView]);
   return (
     <View style={styles.row}>
       <HeaderPill

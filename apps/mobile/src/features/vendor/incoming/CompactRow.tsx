@@ -8,7 +8,7 @@ import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { askDetails, badgeLabel, wishLabel } from '../../../lib/pingLabel';
 import { isOnTheWay, isUnanswered } from '../../../store/pings/incomingSelectors';
 import { colors, PRESSED_OPACITY, radii, space, tones } from '../../../theme';
-import { sharedAsk, type Row } from './arrange';
+import { isSameRow, sharedAsk, type Row } from './arrange';
 import { useAnswer } from './useAnswer';
 import { useAnswerWords } from './useAnswerWords';
 
@@ -77,7 +77,7 @@ export const CompactRow = memo(function CompactRow({ onOpen, ...row }: Props): R
       <QuickAnswer {...row} onOpen={onOpen} />
     </View>
   );
-});
+}, isSameRow);
 
 function QuickAnswer({ ping, others, over, rank, onOpen }: Props): ReactElement {
   const { t } = useTranslation('vendor');

@@ -1,5 +1,5 @@
 import type { IncomingPing } from '@card-show/core';
-import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { ChoiceRow, EmptyView, Pill, QueryView } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { joinFacts } from '../../../lib/cardLabel';
 import { useIsOnScreen } from '../../../lib/useIsOnScreen';
-import { isUnanswered, selectIncomingPings, selectRankedPings } from '../../../store/pings/incomingSelectors';
+import { isUnanswered, selectRankedPings } from '../../../store/pings/incomingSelectors';
 import { selectSearchNotices } from '../../../store/pings/searchNotices';
 import { space } from '../../../theme';
 import { usePingsQuery } from '../../shared/pings/usePingsQuery';
@@ -80,8 +80,11 @@ interface PingsProps extends Pick<ComponentProps<typeof PingList>, 'empty' | 'on
 }
 
 function Pings({ fits, ...list }: PingsProps): ReactElement {
-  const live = useAppSelector(selectIncomingPings);
-  const all = useAppSelector(selectRankedPings);
+  const latest = useAppSelector(selectRankedPings);
+  const deferred = useDeferredValue(latest);
+  // New pings are not drawn in the task that takes them in. An answer shows at once.
+  const all = latest.length > deferred.length ? deferred : latest;
+  const live = useMemo(() => all.map(({ ping }) => ping), [all]);
   const ranked = useMemo(() => all.filter(({ ping }) => fits(ping)), [all, fits]);
   return (
     <QueryView padded query={usePingsQuery('incoming', live)}>

@@ -19,7 +19,7 @@ import { WishLines } from '../../shared/pings/WishLines';
 import { showsAndReasons } from '../../shared/reputation/RecordLine';
 import { ReputationLabel } from '../../shared/reputation/ReputationLabel';
 import { AnswerControls } from './AnswerControls';
-import { pingsOf, sharedAsk, type Row } from './arrange';
+import { isSameRow, pingsOf, sharedAsk, type Row } from './arrange';
 import { Askers, OwnWishes } from './Askers';
 import { HoldButton } from './HoldButton';
 
@@ -96,7 +96,7 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
       )}
     </Panel>
   );
-});
+}, isSameRow);
 
 /** What a collector who accepted is doing, in words that follow their name. */
 function useVisitWords(ping: IncomingPing): string {

@@ -1,4 +1,5 @@
 import { askKey, type IncomingPing } from '@card-show/core';
+import { shallowEqual } from 'react-redux';
 
 import { isUnanswered, type RankedPing } from '../../../store/pings/incomingSelectors';
 
@@ -27,8 +28,9 @@ export interface Arrangement {
   apart: ReadonlySet<string>;
 }
 
-/** Shared, so that a row with no group keeps equal props. */
-const NOBODY: IncomingPing[] = [];
+/** For `memo`. Each arrangement makes a row's `others` anew. */
+export const isSameRow = ({ others: a, ...restOfA }: Row, { others: b, ...restOfB }: Row): boolean =>
+  shallowEqual(restOfA, restOfB) && shallowEqual(a, b);
 
 export const pingsOf = ({ ping, others }: Pick<Row, 'ping' | 'others'>): IncomingPing[] => [ping, ...others];
 
@@ -70,7 +72,7 @@ function following({ listed, apart }: Arrangement): Row[] {
     const [oldest, ...rest] = newestFirst.reverse();
     if (!oldest) return [];
     const large = oldest.rank === 'coming' || oldest.rank === 'match' || groups.length === 1;
-    return { ...oldest, others: rest.length > 0 ? rest.map(({ ping }) => ping) : NOBODY, large, over: false };
+    return { ...oldest, others: rest.map(({ ping }) => ping), large, over: false };
   });
 }
 
@@ -81,12 +83,12 @@ export function arrange(shown: Row[], arrangement: Arrangement): Row[] {
   const latest = new Map(live.map((ping) => [ping.id, ping]));
   const current = (ping: IncomingPing): IncomingPing => latest.get(ping.id) ?? ping;
   const kept = shown
-    .flatMap((row) => (apart.has(row.ping.id) ? pingsOf(row).map((ping) => ({ ...row, ping, others: NOBODY })) : row))
+    .flatMap((row) => (apart.has(row.ping.id) ? pingsOf(row).map((ping) => ({ ...row, ping, others: [] })) : row))
     .flatMap((row) => {
       const [ping, ...others] = pingsOf(row)
         .filter(({ id }) => grip === 'held' || latest.has(id))
         .map(current);
-      return ping ? { ...row, ping, others: others.length > 0 ? others : NOBODY, over: !latest.has(ping.id) } : [];
+      return ping ? { ...row, ping, others, over: !latest.has(ping.id) } : [];
     });
   return kept.length > 0 ? kept : following(arrangement);
 }

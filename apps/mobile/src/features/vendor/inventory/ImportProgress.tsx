@@ -1,16 +1,14 @@
 import { fileLayoutSchema } from '@card-show/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { Button, Inline, Notice, Panel, Scroll, Text } from '../../../components/ui';
+import { Button, Notice, Panel, Scroll, Text } from '../../../components/ui';
 import { useAppDispatch } from '../../../hooks/store';
 import { isWorthRetrying } from '../../../lib/problem';
 import { previewAgain } from '../../../store/inventory/importing';
 import { importMoved, type ImportStep } from '../../../store/inventory/slices';
-import { colors } from '../../../theme';
 import { SheetChooser } from '../../shared/files/SheetChooser';
-import { Meter } from '../../shared/reputation/Meter';
+import { UploadProgress } from '../../shared/files/UploadProgress';
 import { ChooseColumnsButton } from './ColumnChooser';
 import { ChooseFileButton, TemplateButton } from './FileButtons';
 
@@ -44,24 +42,10 @@ export function ImportProgress({ state }: { state: Exclude<ImportStep, { step: '
     );
   }
 
-  const percent = Math.floor(state.sent * 100);
-  const working = percent < 100 ? t('sending', { percent }) : t('reading');
-  const words = state.ahead > 0 ? t('waiting', { count: state.ahead }) : working;
   return (
     <Scroll>
       <Panel title={state.upload.fileName}>
-        <Meter
-          share={state.sent}
-          role="progressbar"
-          aria-label={words}
-          aria-valuenow={percent}
-          aria-valuemin={0}
-          aria-valuemax={100}
-        />
-        <Inline>
-          <ActivityIndicator aria-hidden color={colors.accent} />
-          <Text tone="soft">{words}</Text>
-        </Inline>
+        <UploadProgress sent={state.sent} ahead={state.ahead} />
         {cancel}
       </Panel>
     </Scroll>

@@ -1,6 +1,7 @@
 export const signIn = {
   headline: 'Find your card in the hall',
   subline: 'Ask every vendor at the show at once',
+  invited: { headline: "You're invited to work a table", subline: 'Sign in with your own email to answer its pings' },
   email: 'Email',
   emailHint: "We'll email you a one-time code. There is no password.",
   sendCode: 'Send code',

@@ -1,4 +1,6 @@
-import { currentLines, stopsAhead } from '../plan';
+import { countCards } from '@card-show/core';
+
+import { currentLines, sortByOffers, stopsAhead } from '../plan';
 import { dealRead, NO_WALK, offerSwapped, stopFinished, stopStarted, walkSlice } from '../slice';
 
 const { reducer } = walkSlice;
@@ -33,6 +35,14 @@ const withDeal = (offers: object) =>
     atA,
     dealRead({ id: 'stop', lines: Object.entries(offers).map(([wantId, offer]) => ({ wantId, offer })) } as any),
   );
+
+test("the cards that are here are as many as the stops have, and a want's other copies are missing", () => {
+  const hall = hallWith({ x: 1 });
+  hall.wants[0].qty = 6;
+  const onRoute = stopsAhead(NO_WALK, hall).flatMap(({ lines }) => lines);
+  expect(countCards(onRoute)).toBe(6);
+  expect(sortByOffers(hall)).toEqual({ here: 6, notHere: 1, missing: [{ id: 'x', qty: 2, got: 1 }] });
+});
 
 test('the stops ahead leave out what the current one has', () => {
   expect(ahead(NO_WALK)).toEqual(['A:2x,1y', 'B:1z']);
