@@ -136,7 +136,10 @@ describe('sponsors', () => {
     expect(await shown()).toEqual([]);
     expect((await admin.call(adminRoutes.sponsors)).sponsors).toHaveLength(1);
 
-    await admin.call(adminRoutes.updateSponsor, { params: { id }, body: settings({ link: 'https://example.com/a' }) });
+    await admin.call(adminRoutes.updateSponsor, {
+      params: { id },
+      body: settings({ imageId: null, link: 'https://example.com/a' }),
+    });
     expect(await shown()).toMatchObject([{ kind: 'adbox', image: null, link: 'https://example.com/a' }]);
     await admin.call(adminRoutes.removeSponsor, { params: { id } });
     expect(await shown()).toEqual([]);
