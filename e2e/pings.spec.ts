@@ -1,7 +1,16 @@
 import { MINUTE, pingRoutes, type FoundCard, type SentPing } from '@card-show/core';
 
 import { giveStock } from '../apps/server/src/testing/stock';
-import { expect, expectAccessible, test, type AppPage, type Person, type TestServer, type TestShow } from './support';
+import {
+  expect,
+  expectAccessible,
+  storedOn,
+  test,
+  type AppPage,
+  type Person,
+  type TestServer,
+  type TestShow,
+} from './support';
 import { hallOf, placeTables } from './support/floor';
 
 async function openHall(server: TestServer) {
@@ -166,6 +175,7 @@ test('Navigate works offline, and the vendor is told on reconnecting', async ({ 
   await mint.send('ping:answer', { pingId: ping.id, answer: 'have', price: 40 });
   const app = await openApp(collector, { path: `pings/${ping.id}` });
   await expect(headline(app)).toHaveText('1 vendor has it');
+  await expect.poll(() => storedOn(app)).toContain('Mint Corner');
 
   app.network.cut();
   await expect(button(app, 'Close ping')).toBeDisabled();

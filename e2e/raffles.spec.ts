@@ -36,7 +36,7 @@ test('acceptance 8: a second raffle entry is rejected, and the draw notifies eve
   await desk.getByRole('dialog').getByRole('button', { name: 'Draw winner' }).click();
   await booth.getByTestId('toast').getByText('Kai won the raffle').click();
   await expect(booth.getByRole('dialog').getByText('Kai won')).toBeVisible();
-  await expect(sheet.getByText('You won!')).toBeVisible();
+  await expect(sheet.getByTestId('raffle').getByText('You won!')).toBeVisible();
   await expect(desk.getByText('Winner: Kai')).toBeVisible();
   await expectAccessible(desk);
 

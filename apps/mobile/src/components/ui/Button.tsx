@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   edged: { borderWidth: 1, borderColor: colors.line },
-  grow: { flex: 1, paddingHorizontal: space.sm },
+  grow: { flex: 1, alignSelf: 'stretch', paddingHorizontal: space.sm },
   disabled: { opacity: 0.45 },
 });

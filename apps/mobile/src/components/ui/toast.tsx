@@ -107,6 +107,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
+    // Above a sheet it lies on a navy header.
+    borderWidth: 1,
+    borderColor: colors.navySoft,
     borderRadius: radii.panel,
     backgroundColor: colors.navy,
   },

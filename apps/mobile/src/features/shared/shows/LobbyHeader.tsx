@@ -1,4 +1,4 @@
-import type { Attendance } from '@card-show/core';
+import { MINUTE, toIso, type Attendance } from '@card-show/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,9 @@ import { useAttendance, useMe } from '../../../hooks/session';
 import { useJoinShow } from '../../../hooks/shows';
 import { useTask } from '../../../hooks/useTask';
 import { goTo } from '../../../lib/navigate';
+import { useNow } from '../../../lib/useNow';
 import type { LobbyStatus } from './lobbyStatus';
+import { closedLine } from './showWords';
 
 const SHARE_ROW = { flexGrow: 1 } as const;
 
@@ -18,14 +20,16 @@ export function LobbyHeader({ status, action }: { status: LobbyStatus; action?: 
   const { displayName } = useMe();
   const attendance = useAttendance();
   const { status: location, locate } = useLocation();
+  const now = useNow(MINUTE);
+  const closed = attendance && closedLine(attendance.show, toIso(now));
   const precise = status.isGuess;
   const canLocate = precise || location === 'unasked' || location === 'unavailable';
   return (
     <NavyHeader
       kicker={t('lobby.hello', { name: displayName })}
       headline={status.headline}
-      subline={attendance ? `${status.subline} · ${t('showId')} ${attendance.show.code}` : status.subline}
-      tone={status.tone}
+      subline={attendance ? `${closed ?? status.subline} · ${t('showId')} ${attendance.show.code}` : status.subline}
+      tone={closed ? 'caution' : status.tone}
       action={action}
     >
       {attendance ? (

@@ -1,6 +1,6 @@
-import type { Opening, Show } from '@card-show/core';
+import { isOpenNow, type IsoTime, type Opening, type Show } from '@card-show/core';
 
-import { formatClock, formatCount, formatDay } from '../../../lib/format';
+import { formatClock, formatCount, formatDay, formatDayAndTime } from '../../../lib/format';
 import { i18n } from '../../../lib/i18n';
 
 export const openingLine = ({ opensAt, closesAt }: Opening, timeZone: string): string =>
@@ -11,6 +11,18 @@ export function showDates({ startsAt, endsAt, timeZone }: Pick<Show, 'startsAt' 
   const [first, last] = [formatDay(startsAt, timeZone), formatDay(endsAt, timeZone)];
   if (first !== last) return `${first} – ${last}`;
   return openingLine({ opensAt: startsAt, closesAt: endsAt }, timeZone);
+}
+
+/** Outside a show's opening hours, says so, and when they next begin. */
+export function closedLine(show: Show, now: IsoTime): string | undefined {
+  if (!show.hours?.length || isOpenNow(show, now)) return undefined;
+  const next = show.hours
+    .map(({ opensAt }) => opensAt)
+    .sort()
+    .find((opensAt) => opensAt > now);
+  return next
+    ? i18n.t('shows:lobby.closedUntil', { time: formatDayAndTime(next, show.timeZone) })
+    : i18n.t('shows:lobby.closed');
 }
 
 const METRES = { km: 1000, miles: 1609.344 };

@@ -19,7 +19,9 @@ export function HeaderSwitches({ show }: { show: Show }): ReactElement {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const { on = false, away = false } = useAppSelector(selectAutoAnswer) ?? {};
-  const isPaused = !isOpenNow(show, toIso(useNow(MINUTE))) || away;
+  const isOpen = isOpenNow(show, toIso(useNow(MINUTE)));
+  const whenOn = away ? 'isPaused' : isOpen ? 'isOn' : 'isClosed';
+  const state = on ? whenOn : 'isOff';
   const isStaff = useIsStaff();
   const name = useAttendance()?.team?.vendor.displayName;
   const [open, setOpen] = useState(false);
@@ -29,8 +31,8 @@ export function HeaderSwitches({ show }: { show: Show }): ReactElement {
       <HeaderPill
         role="button"
         icon={on ? 'flash' : 'flash-off-outline'}
-        label={on ? t(isPaused ? 'auto.isPaused' : 'auto.isOn') : t('auto.isOff')}
-        tone={on && !isPaused ? 'good' : undefined}
+        label={t(`auto.${state}`)}
+        tone={state === 'isOn' ? 'good' : undefined}
         onPress={() => (isStaff ? showToast(t('staff:autoAnswers', { name })) : setOpen(true))}
       />
       <HeaderPill
@@ -68,7 +70,15 @@ function HeaderPill({ icon, label, tone, ...control }: PillProps): ReactElement 
 
 const styles = StyleSheet.create({
   // The touch targets reach into the header's padding, which leaves the room to the list.
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: -space.md, marginBottom: -space.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    // Away stays put when it changes the words beside it.
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    marginTop: -space.md,
+    marginBottom: -space.md,
+  },
   target: { minHeight: sizes.touch, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',

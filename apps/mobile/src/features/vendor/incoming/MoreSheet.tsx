@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ItemRow, Sheet, showFailure } from '../../../components/ui';
 import { useOnline } from '../../../hooks/session';
 import { useAppDispatch, useAppSelector } from '../../../hooks/store';
-import { cardTitle } from '../../../lib/cardLabel';
+import { cardTitle, joinFacts } from '../../../lib/cardLabel';
 import { isUnanswered } from '../../../store/pings/incomingSelectors';
 import { collectorMuted, collectorUnmuted, isMuted, selectPingPreferences } from '../../../store/pings/preferences';
 import { answerPing } from '../../../store/pings/thunks';
@@ -15,7 +15,7 @@ import { OfferDetails } from './OfferDetails';
 
 /** The rarer things to do about a ping. It closes by itself when the ping does. */
 export function MoreSheet({ ping, onClose }: { ping: IncomingPing; onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['vendor', 'offers']);
+  const { t } = useTranslation(['vendor', 'offers', 'pings']);
   const dispatch = useAppDispatch();
   const online = useOnline();
   const preferences = useAppSelector(selectPingPreferences);
@@ -23,6 +23,12 @@ export function MoreSheet({ ping, onClose }: { ping: IncomingPing; onClose: () =
   const { collector, myAnswer } = ping;
   const hold = useHold({ offers: myAnswer ? [myAnswer] : [], name: collector.displayName });
   const canOffer = online && !myAnswer?.sold;
+  const offer = myAnswer?.answer === 'have' ? myAnswer : undefined;
+  const told = joinFacts(
+    !ping.match && offer?.copy?.condition,
+    offer?.note && t('pings:quote', { note: offer.note }),
+    offer?.photoId && t('offers:photo.ready'),
+  );
 
   const muted = isMuted(ping, preferences);
   const change = (answer: AnswerState['answer']) => (): void => {
@@ -43,7 +49,8 @@ export function MoreSheet({ ping, onClose }: { ping: IncomingPing; onClose: () =
           {canOffer && (
             <ItemRow
               icon="camera-outline"
-              title={t(ping.match ? 'offers:details.open' : 'offers:details.openUnlisted')}
+              title={t(`offers:details.${told ? 'change' : ping.match ? 'open' : 'openUnlisted'}`)}
+              detail={told}
               onPress={() => setDetailing(true)}
             />
           )}

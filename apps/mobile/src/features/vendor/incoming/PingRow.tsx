@@ -3,7 +3,7 @@ import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, IconButton, Inline, Panel, Stack, Tag, Text } from '../../../components/ui';
+import { Icon, IconButton, Inline, Panel, Stack, Tag, Text, useTextScale } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
 import { useTimeLeft } from '../../../hooks/useTimeLeft';
 import { cardTitle, joinFacts } from '../../../lib/cardLabel';
@@ -47,6 +47,8 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
   const { myAnswer } = ping;
   const isComing = isVisit && !over && isOnTheWay(ping) && !!myAnswer && !myAnswer.sold;
   const card = cardTitle(ping.card);
+  const hold = isComing && <HoldButton offers={[myAnswer]} name={ping.collector.displayName} />;
+  const holdFitsBesideName = useTextScale() <= 1;
   const asker = isGroup ? (
     <Askers count={pings.length} onSplit={() => onSplit(pings.map(({ id }) => id))} />
   ) : (
@@ -60,7 +62,7 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
           <WishLines wish={shared} />
           {!!props.word && <Tag tone="accent" icon="notifications" label={t('row.word', { word: props.word })} />}
         </Stack>
-        {isComing && <HoldButton offers={[myAnswer]} name={ping.collector.displayName} />}
+        {holdFitsBesideName && hold}
         <View style={styles.corner}>
           {onShrink && (
             <IconButton
@@ -81,6 +83,7 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
           )}
         </View>
       </Inline>
+      {!holdFitsBesideName && hold}
       {isComing && <OfferTags tags={claimTags(myAnswer, 'vendor')} />}
       {isGroup && <OwnWishes pings={pings} shared={shared} />}
       {isDrawn && (

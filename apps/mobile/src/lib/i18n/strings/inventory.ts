@@ -143,7 +143,7 @@ export const inventory = {
     title: 'Walk-up sale',
     qty: 'Copies sold',
     price: 'Price paid',
-    total: 'Price paid in all',
+    total: 'Total paid',
     only: 'You have {{qty}} in stock',
     record: 'Record sale',
     made: 'Sold {{title}}',

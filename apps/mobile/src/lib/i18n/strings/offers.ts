@@ -4,6 +4,7 @@ export const offers = {
     isOn: 'Auto-answer on',
     isOff: 'Auto-answer off',
     isPaused: 'Auto-answer paused',
+    isClosed: 'Paused: hall closed',
     away: 'Away',
     switch: 'Answer from my stock',
     disclosure: 'Collectors who ask for a card will see your price for it, even while your phone is off.',
@@ -63,6 +64,7 @@ export const offers = {
   details: {
     open: 'Add a note or photo',
     openUnlisted: 'Add a condition, note or photo',
+    change: 'Change your offer',
     condition: 'Condition',
     note: 'Note',
     notePlaceholder: 'Small nick on the back',

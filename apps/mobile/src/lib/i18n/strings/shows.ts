@@ -4,6 +4,8 @@ export const shows = {
     at: "You're at {{show}}",
     asCollector: 'Joined as a collector',
     asVendor: 'Joined as a vendor',
+    closed: 'The hall is closed',
+    closedUntil: 'The hall is closed until {{time}}',
     asBoth: 'Joined as a vendor and a collector',
     found_one: "There's a show here",
     found_other: 'There are {{count}} shows here',

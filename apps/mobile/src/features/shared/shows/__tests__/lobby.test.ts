@@ -3,7 +3,7 @@ import type { Attendance, ListedShow } from '@card-show/core';
 import { deviceTimeZone } from '../../../../lib/format';
 import { lobbyStatus } from '../lobbyStatus';
 import { nearbyShows } from '../nearbyShows';
-import { distanceAway, showDates } from '../showWords';
+import { closedLine, distanceAway, showDates } from '../showWords';
 import { HERE, listed, NOW } from './listed';
 
 const lobby = (
@@ -33,6 +33,18 @@ test("a live show on another continent comes after Saturday's next door, also wi
     listed('next door', { hours: 72, km: 2, timeZone: deviceTimeZone() }),
   ];
   for (const position of [HERE, null]) expect(nearbyShows(shows, position, NOW)[0]?.show.id).toBe('next door');
+});
+
+test('outside its opening hours, a show says when it next opens', () => {
+  const at = (day: number, hour: number) => `2099-01-${day}T${hour}:00:00.000Z`;
+  const hours = [10, 11].map((day) => ({ opensAt: at(day, 10), closesAt: at(day, 17) }));
+  const show = { ...listed('weekend', {}), startsAt: at(10, 10), endsAt: at(11, 20), timeZone: 'UTC', hours };
+  expect([at(10, 12), at(10, 18), at(11, 18)].map((now) => closedLine(show, now))).toEqual([
+    undefined,
+    expect.stringMatching(/^The hall is closed until Sun, Jan 11.*10:00/),
+    'The hall is closed',
+  ]);
+  expect(closedLine({ ...show, hours: [] }, at(10, 18))).toBeUndefined();
 });
 
 test('a date names its year unless it is this one', () => {

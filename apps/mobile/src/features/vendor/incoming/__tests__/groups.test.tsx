@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { charizard, incomingPing, PingServer, stocked } from '../../../../testing/pings';
 import { renderPart } from '../../../../testing/render';
 import { asVendor, sampleMe } from '../../../../testing/samples';
+import { arrange, isSameRow } from '../arrange';
 import { IncomingTab } from '../IncomingTab';
 
 jest.mock('expo-keep-awake');
@@ -38,6 +39,15 @@ test('while a price is typed, a group neither gains a newcomer nor answers someo
   await press('Have · $12: Charizard');
   expect(sent(server)).toMatchObject([{ pingId: 'a' }, { pingId: 'c' }]);
   expect(screen.getByRole('button', { name: '1 new' })).toBeVisible();
+});
+
+test("a group's row is drawn again when someone joins it, and not for another card's ping", () => {
+  const group = [asks('a'), asks('b')];
+  const rowOf = (...live: IncomingPing[]) =>
+    arrange([], { live, listed: live.map((ping) => ({ ping, rank: 'match' })), grip: 'free', apart: new Set() })[0];
+  const slab = asks('slab', { grade: { company: 'PSA', value: 10 } });
+  expect(isSameRow(rowOf(...group), rowOf(...group, slab))).toBe(true);
+  expect(isSameRow(rowOf(...group), rowOf(asks('c'), ...group))).toBe(false);
 });
 
 test('a group can be answered one by one', async () => {
