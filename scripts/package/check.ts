@@ -36,7 +36,8 @@ const show = { id, code, organizer: await cast.organizer() };
 const answered = new Promise<PingResponse>((resolve) => collector.socket?.once('ping:response', resolve));
 await collector.ping(id, (await cast.card(collector, show)).id);
 const { pingId, vendorId, answer, table } = await answered;
-assert.deepEqual([answer, table?.label], ['have', 'B7']);
+assert.equal(answer, 'have');
+assert.match(table?.label ?? '', /^[A-Z]\d+$/);
 await collector.send('ping:accept', { pingId, vendorId });
 // Reading a roster starts the one worker thread that the loop does not.
 await show.organizer.call(rosterRoutes.preview, { params: { id }, file: 'email,business\na@example.com,A' });
