@@ -6,6 +6,7 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '../../lib/navigate';
+import { useKeyboardOpen } from '../../lib/useKeyboardOpen';
 import { colors, HEADER_TEXT_SCALE, sizes, space } from '../../theme';
 import { UnderMenu, useBottomClearance } from './clearance';
 import { IconButton } from './IconButton';
@@ -38,6 +39,8 @@ export function Page({ title, action, header, scroll = true, wide, footer, child
   const clearance = useBottomClearance();
   const focused = useIsFocused();
   useLayoutEffect(checkForMoves, [focused]);
+  // Just above a keyboard is the field in use, so the lane goes to the top.
+  const isTyping = useKeyboardOpen();
   const navyTop = !!header && insets.top > 0;
   return (
     <View style={styles.page}>
@@ -57,7 +60,9 @@ export function Page({ title, action, header, scroll = true, wide, footer, child
             </View>
           </>
         )}
-        {focused && <Lane place="page" style={!footer && { paddingBottom: clearance }} />}
+        {focused && (
+          <Lane place="page" floating={isTyping} style={!footer && !isTyping && { paddingBottom: clearance }} />
+        )}
         {!!footer && <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>}
       </View>
     </View>

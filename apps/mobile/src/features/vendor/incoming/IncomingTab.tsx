@@ -79,16 +79,21 @@ interface PingsProps extends Pick<ComponentProps<typeof PingList>, 'empty' | 'on
   fits: (ping: IncomingPing) => boolean;
 }
 
-function Pings({ fits, ...list }: PingsProps): ReactElement {
+function Pings({ fits, empty, onWaiting }: PingsProps): ReactElement {
   const latest = useAppSelector(selectRankedPings);
   const deferred = useDeferredValue(latest);
   // New pings are not drawn in the task that takes them in. An answer shows at once.
   const all = latest.length > deferred.length ? deferred : latest;
   const live = useMemo(() => all.map(({ ping }) => ping), [all]);
   const ranked = useMemo(() => all.filter(({ ping }) => fits(ping)), [all, fits]);
+  // Not `memo`, inside which React 19.2 never updates an effect event.
+  const list = useMemo(
+    () => <PingList ranked={ranked} live={live} empty={empty} onWaiting={onWaiting} />,
+    [ranked, live, empty, onWaiting],
+  );
   return (
     <QueryView padded query={usePingsQuery('incoming', live)}>
-      {() => <PingList ranked={ranked} live={live} {...list} />}
+      {() => list}
     </QueryView>
   );
 }

@@ -1,6 +1,6 @@
 import type { Deal, IncomingPing } from '@card-show/core';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
@@ -47,7 +47,7 @@ const rowId = ({ ping }: Row): string => ping.id;
 const isFolded = ({ rank }: RankedPing): boolean => rank === 'unsold';
 
 /** A list of pings that holds still while the vendor works in it. */
-export const PingList = memo(function PingList({ ranked, live, empty, onWaiting }: Props): ReactElement {
+export function PingList({ ranked, live, empty, onWaiting }: Props): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
   const { grip, typingIn, hands } = useGrip();
   const [moreFor, setMoreFor] = useState<string>();
@@ -159,4 +159,4 @@ export const PingList = memo(function PingList({ ranked, live, empty, onWaiting 
       {rating && <StarSheet deal={rating} onClose={() => setRating(undefined)} />}
     </Stack>
   );
-});
+}
