@@ -123,8 +123,9 @@ function priors(table: CardTable): Float32Array {
   const english = columnValues(table, 'language').indexOf('en');
   const rookie = columnValues(table, 'rarity').indexOf('Rookie Card');
   const years = columnValues(table, 'year');
-  // A reprint keeps its first number, so OP01-120 is an original only in OP-01.
-  const codes = columnValues(table, 'setCode').map((code) => code?.replace('-', ''));
+  // A reprint keeps its first number, so OP01-120 is an original only in OP-01, and P-014 among the promos.
+  const promoCode = table.category === 'one-piece' ? 'P' : undefined;
+  const codes = columnValues(table, 'setCode').map((code) => code?.replace('-', '') ?? promoCode);
   const prefixes = columnValues(table, 'number').map((text) => text?.split('-')[0] ?? null);
   const inserts = columnValues(table, 'set').map((text) => table.category === 'sports' && INSERT.test(text ?? ''));
   return new Float32Array(table.size).map(

@@ -36,6 +36,8 @@ const PACKS = {
     Basic Water Energy|Paldea Evolved|sv02|279`,
   'one-piece': `Nami|Romance Dawn|OP-01|OP01-016
     Nami|Awakening of the New Era|OP-05|OP01-016
+    Koby|One Piece Card the Best|PRB-01|P-014
+    Koby|Promotion card||P-014
     Sabo|Wings of the Captain|OP-06|OP06-013
     Sabo|Carrying on His Will|OP-13|OP13-120
     Shanks|Romance Dawn|OP-01|OP01-120`,

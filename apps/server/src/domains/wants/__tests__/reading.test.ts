@@ -39,6 +39,7 @@ test.each([
   ['9 Basic {W} Energy SVE 3', '9 Water Energy|sve 003'],
   ['1 Basic {W} Energy SVALT 99', '1 Water Energy|pokemon'],
   ['4xOP01-016', '4 Nami|OP-01 OP01-016'],
+  ['4xP-014', '4 Koby|Promotion card P-014'],
   ['2 Shanks (OP01-120)', '2 Shanks|OP-01 OP01-120'],
   ['3 Elsa - Snow Queen *', '3 Elsa - Snow Queen|lorcana'],
   ['pikachu', '1 Pikachu|pokemon'],
