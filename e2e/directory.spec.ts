@@ -31,7 +31,7 @@ test('a collector whose ping has no offer finds a dealer who never signed in', a
   await app.getByRole('button', { name: /see the list/ }).click();
   await app.getByRole('button', { name: /Attic Finds.*Not answering pings/ }).click();
   await app.getByRole('button', { name: 'Show on the map' }).click();
-  await expect(app.getByRole('img', { name: 'Table B4, selected' })).toBeInViewport();
+  await expect(app.getByRole('img', { name: 'Table B4, your destination' })).toBeInViewport();
 });
 
 test('a co-organizer works the desk, until the owner drops them', async ({ server, openApp }) => {

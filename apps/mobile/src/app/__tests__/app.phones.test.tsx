@@ -53,6 +53,15 @@ describe('after a reconnection', () => {
   const timesAsked = ({ calls }: MemoryServer) =>
     lists.map((list) => calls.filter(({ route }) => route === list).length);
 
+  // A list that had failed would be fetched again wherever it is.
+  function renderWithLists() {
+    const server = new MemoryServer()
+      .onRoute(showRoutes.list, () => ({ shows: [] }))
+      .onRoute(contentRoutes.sponsors, () => ({ sponsors: [] }))
+      .onRoute(raffleRoutes.list, () => ({ raffles: [] }));
+    return renderApp({ server, me: sampleMe({ attendance: asCollector }) });
+  }
+
   async function reconnect(server: MemoryServer) {
     await act(async () => server.setOnline(false));
     server.calls.length = 0;
@@ -61,7 +70,7 @@ describe('after a reconnection', () => {
   }
 
   test('For You catches up only while it is in view', async () => {
-    const { server } = await renderApp({ me: sampleMe({ attendance: asCollector }) });
+    const { server } = await renderWithLists();
     await userEvent.press(await button('Settings'));
     await reconnect(server);
     expect(timesAsked(server)).toEqual([0, 0, 0]);
@@ -73,7 +82,7 @@ describe('after a reconnection', () => {
   });
 
   test('vendor entry catches up on the shows', async () => {
-    const { server } = await renderApp({ me: sampleMe({ attendance: asCollector }) });
+    const { server } = await renderWithLists();
     await userEvent.press(await button('Vendor'));
     await reconnect(server);
     await waitFor(() => expect(timesAsked(server)).toEqual([1, 0, 0]));
