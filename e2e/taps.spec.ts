@@ -138,6 +138,7 @@ test('below the status bar, a toast and the pill leave the tabs and the first pi
     const { y, height } = (await part.boundingBox())!;
     return { top: y, bottom: y + height };
   };
+  await expect(row(app, 'first')).toBeVisible();
   expect((await edges(app.getByRole('main'))).top).toBe(59);
 
   await row(app, 'first').getByRole('textbox').click();

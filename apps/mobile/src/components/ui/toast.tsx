@@ -74,7 +74,9 @@ function ToastCard(props: ToastOptions & { message: string; onHide: () => void }
   return (
     <View ref={cover} role="status" testID="toast" style={{ width }}>
       <Tappable
-        role="button"
+        // One that leads nowhere is only words, though a tap puts it away.
+        role={onPress && 'button'}
+        tabIndex={onPress ? 0 : -1}
         style={styles.card}
         onPress={() => {
           onHide();

@@ -69,10 +69,8 @@ function BuyerRow({
     <Panel testID="buyer" gap="xs" style={{ paddingVertical: space.sm }}>
       <Inline>
         <Stack grow gap="xs">
-          <Text medium numberOfLines={1}>
-            {name}
-          </Text>
-          <Text size="detail" tone="soft" numberOfLines={2}>
+          <Text medium>{name}</Text>
+          <Text size="detail" tone="soft">
             {joinFacts(formatDayAndTime(deal.createdAt), describeOutcome(deal), describeCards(deal))}
           </Text>
         </Stack>

@@ -1,7 +1,7 @@
 import { MINUTE, PING_RULES, SECOND, type Deal, type IncomingPing } from '@card-show/core';
 import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, IconButton, Inline, Panel, Stack, Tag, Text, useTextScale } from '../../../components/ui';
 import { useAppSelector } from '../../../hooks/store';
@@ -11,7 +11,7 @@ import { formatMoney } from '../../../lib/format';
 import { isOnTheWay } from '../../../store/pings/incomingSelectors';
 import { isMuted, selectPingPreferences } from '../../../store/pings/preferences';
 import { selectCurrency } from '../../../store/pings/sentSelectors';
-import { colors, radii, space } from '../../../theme';
+import { colors, radii, sizes, space } from '../../../theme';
 import { useDealOn } from '../../shared/deals/useDealOn';
 import { OfferTags } from '../../shared/offers/OfferCard';
 import { claimTags } from '../../shared/offers/offerTags';
@@ -33,6 +33,9 @@ interface Props extends Row {
   onShrink?: (pingId: string) => void;
 }
 
+/** On a narrower screen, Hold would break the card's name. */
+const WIDTH_FOR_HOLD = 375;
+
 /** A ping in full. It keeps its height whether it is answered, accepted or over, so that nothing below it moves. */
 export const PingRow = memo(function PingRow(props: Props): ReactElement {
   const { ping, others, over, onTyping, onGone, onMore, onRate, onSplit, onShrink } = props;
@@ -48,7 +51,7 @@ export const PingRow = memo(function PingRow(props: Props): ReactElement {
   const isComing = isVisit && !over && isOnTheWay(ping) && !!myAnswer && !myAnswer.sold;
   const card = cardTitle(ping.card);
   const hold = isComing && <HoldButton offers={[myAnswer]} name={ping.collector.displayName} />;
-  const holdFitsBesideName = useTextScale() <= 1;
+  const holdFitsBesideName = Math.min(useWindowDimensions().width, sizes.column) >= WIDTH_FOR_HOLD * useTextScale();
   const asker = isGroup ? (
     <Askers count={pings.length} onSplit={() => onSplit(pings.map(({ id }) => id))} />
   ) : (
