@@ -29,6 +29,8 @@ export interface CatalogLookups {
   card(id: string): FoundCard | undefined;
   /** The printings whose name, or English name, has this `nameKey`, in one category or in all. */
   printings(key: string, category?: Category | null): FoundCard[];
+  /** A category's distinct card names. */
+  names(category: Category): string[];
   /** A category's distinct sets. The same array every time, so that callers can remember what they derive from it. */
   sets(category: Category): readonly CatalogSet[];
 }
@@ -100,6 +102,8 @@ export function catalogLookups({ version, shelves }: CatalogData): CatalogLookup
       return undefined;
     },
     printings: (key, category) => shelvesOf(category).flatMap((shelf) => printingsOn(shelf, key)),
+    names: (category) =>
+      shelvesOf(category).flatMap(({ table }) => columnValues(table, 'name').flatMap((name) => name ?? [])),
     sets(category) {
       const sets = knownSets.get(category) ?? shelvesOf(category).flatMap(({ table }) => setsOf(table));
       knownSets.set(category, sets);

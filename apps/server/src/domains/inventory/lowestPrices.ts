@@ -5,6 +5,7 @@ import { inOverlappedBatches } from '../../lib/overlapped';
 import { priceOf } from './items';
 import { findPrices, type ListAtTable } from './queries/prices';
 import { targetFor } from './rules/fit';
+import { whereToLook } from './whereToLook';
 
 /** Keeps each query short, since on the embedded database a ping waits for it. */
 const ASKS_PER_QUERY = 10;
@@ -21,13 +22,11 @@ export async function findLowestPrices(
   const listsByKey = new Map(lists.map(([key, vendorId, , rule]) => [key, { vendorId, rule }]));
   const found = await inOverlappedBatches(asks, ASKS_PER_QUERY, async (some) => {
     const targets = some.map((ask) => targetFor(catalog, ask));
-    const prices = await findPrices(db, {
-      cardIds: targets.flatMap(({ listed, card }) => (listed ? card.id : [])),
-      names: targets.flatMap(({ listed, nameHashes }) => (listed ? [] : nameHashes)),
-    });
-    return targets.map(({ listed, card, nameHashes }) => {
+    const prices = await findPrices(db, whereToLook(targets));
+    return targets.map((target) => {
+      const { cardIds, unresolvedNames, names } = whereToLook([target]);
       const lowest = new Map<string, number>();
-      for (const id of listed ? [card.id] : nameHashes) {
+      for (const id of [...cardIds, ...unresolvedNames, ...names]) {
         const [listKeys = [], filePrices = [], typedPrices = []] = prices[id] ?? [];
         listKeys.forEach((key, at) => {
           const list = listsByKey.get(key);

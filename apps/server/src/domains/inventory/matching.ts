@@ -4,18 +4,13 @@ import type { Context } from '../../context/context';
 import type { Db } from '../../db/database';
 import { groupBy, inBatches } from '../../lib/lists';
 import { asMatchedRow, storedIdentity } from './items';
-import {
-  findCandidates,
-  findCandidatesOfEach,
-  type Candidate,
-  type CandidateSearch,
-  type Vendors,
-} from './queries/candidates';
+import { findCandidates, findCandidatesOfEach, type Candidate, type Vendors } from './queries/candidates';
 import { findItems, type ItemKey } from './queries/items';
 import { findMissing } from './queries/missing';
 import { judgeCondition } from './rules/conditions';
 import { judge, targetFor } from './rules/fit';
 import type { Target } from './rules/target';
+import { whereToLook } from './whereToLook';
 
 const ROWS_UNDER_BADGE = 3;
 /** Keeps each query short, since on the embedded database a vendor's answer waits for it. */
@@ -40,26 +35,13 @@ interface Fit {
   row: MatchedRow;
 }
 
-/** Whether only items that were taken for this very printing can match. */
-const asksOnePrinting = ({ target }: Search): boolean => target.listed;
-
-function whereToLook(searches: Search[]): CandidateSearch {
-  const namesOf = (some: Search[]): number[] => some.flatMap(({ target }) => target.nameHashes);
-  const exact = searches.filter(asksOnePrinting);
-  return {
-    cardIds: exact.map(({ target }) => target.card.id),
-    ambiguousNames: namesOf(exact),
-    names: namesOf(searches.filter((search) => !asksOnePrinting(search))),
-  };
-}
-
 function candidatesFor(db: Db, vendors: Vendors, searches: Search[]): Promise<Candidate[]> {
   const narrowed = searches.flatMap((search) =>
-    search.ask.among ? { ...whereToLook([search]), vendorIds: search.ask.among } : [],
+    search.ask.among ? { ...whereToLook([search.target]), vendorIds: search.ask.among } : [],
   );
   return narrowed.length === searches.length
     ? findCandidatesOfEach(db, narrowed)
-    : findCandidates(db, vendors, whereToLook(searches));
+    : findCandidates(db, vendors, whereToLook(searches.map(({ target }) => target)));
 }
 
 /** The first row's price fills in the answer: certain rows lead, then a good enough condition, a stated number, and price. */

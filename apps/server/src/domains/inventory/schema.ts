@@ -92,6 +92,7 @@ export type ListRow = typeof stockLists.$inferSelect;
 
 /** How many of the catalogue's printings the item in scope fits: 0, 1, or 2 for several. */
 export const printingsFitted = sql`(case when card_id is not null then 1 when possible_card_ids is null then 0 else 2 end)`;
+export const isUnresolved = sql`${printingsFitted} = any('{0,2}')`;
 
 /** No foreign keys, which would be checked for every row of an import. An item that sells out stays, with no copies. */
 export const stockItems = pgTable(

@@ -97,7 +97,7 @@ export async function findCheapestCopies(
     });
   }
 
-  for (let vendorsEach = count; searches.some(mayImprove); vendorsEach *= 2)
+  for (let vendorsEach = count; searches.some(mayImprove); vendorsEach *= 4)
     await inOverlappedBatches(searches.filter(mayImprove), WANTS_AT_ONCE, (some) => tryNext(some, vendorsEach));
   return searches.map(({ found }) => found.slice(0, count));
 }

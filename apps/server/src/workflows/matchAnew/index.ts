@@ -11,7 +11,7 @@ import { oncePer } from '../../lib/oncePer';
 import { findPeopleAfter, findStoredCards, hasAccount } from './queries';
 
 /** Starting and stopping the server wait for a run. */
-const RUN_MS = 2 * SECOND;
+const RUN_MS = 200;
 
 const progressOf = oncePer<Context, { lastId?: string; done?: true }>(() => ({}));
 
@@ -50,7 +50,7 @@ async function matchCardsOf(ctx: Context, userId: string, cards: StoredCard[]): 
  */
 export const matchCardsAnew: Job = {
   name: 'match stored cards anew',
-  everyMs: 10 * SECOND,
+  everyMs: 2 * SECOND,
   async run(ctx) {
     const progress = progressOf(ctx);
     const deadline = performance.now() + RUN_MS;

@@ -6,7 +6,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { freshStorage, startTestServer, type Person, type TestServer, type TestShow } from '../../../testing';
 import { giveStock } from '../../../testing/stock';
+import { findLowestPrices } from '../lowestPrices';
 import { matchShow, matchVendor } from '../matching';
+import { findListsAtTable } from '../queries/prices';
 import { unlistedParts } from '../schema';
 import { collectr, tcgplayer, template } from './files';
 import { writePacks } from './packs';
@@ -57,6 +59,10 @@ const described =
     return wanting({ id: randomUUID(), category, name, set: set || null, number: number || null, ...unknown }, wish);
   };
 
+const anyPrinting =
+  (ping: Ping): Ping =>
+  (on) => ({ ...ping(on), anyPrinting: true });
+
 async function stock(who: Person, file: string) {
   const preview = await who.call(inventoryRoutes.upload, { file });
   expect(preview.errors).toEqual([]);
@@ -73,6 +79,11 @@ function badges(title: string, cases: [string, string, Ping[], Ping[], Ping[]?][
       const own = await matchVendor(server.ctx, vendor.id, wants);
       const verdicts = own.map((match) => (match ? (match.rows[0].uncertain ? 'perhaps' : 'yes') : 'no'));
       expect(verdicts).toEqual([...yes.map(() => 'yes'), ...no.map(() => 'no'), ...perhaps.map(() => 'perhaps')]);
+      const prices = await findLowestPrices(server.ctx, await findListsAtTable(server.ctx.db, show.id), wants);
+      expect(
+        prices.slice(0, yes.length).map((lowest) => lowest.has(vendor.id)),
+        'a want list finds them too',
+      ).not.toContain(false);
       expect((await matchShow(server.ctx, show.id, wants)).map((found) => found.get(vendor.id) ?? null)).toEqual(own);
       const among = (ids: string[]) => matchShow(server.ctx, show.id, wants, ids);
       expect((await among([randomUUID(), vendor.id])).map((found) => found.get(vendor.id) ?? null)).toEqual(own);
@@ -182,6 +193,10 @@ badges('other games and collectibles', [
   ['a comic, where only one volume has the issue', row('Amazing Spider-Man,,300', ',CGC,9.8'), [spiderMan('300', { grade: 'CGC 9.8' })], []],
   ['a comic, where two volumes have it', row('Amazing Spider-Man,Amazing Spider-Man,1'), [], [spiderMan('The Amazing Spider-Man (1963)|1'), spiderMan('The Amazing Spider-Man (2022)')]],
   ['a comic with its year', 'Series,Issue\nAmazing Spider-Man (2022),1', [spiderMan('The Amazing Spider-Man (2022)')], [spiderMan('The Amazing Spider-Man (1963)|1')]],
+  ['any printing of an issue, in another volume', 'Series,Issue\nAmazing Spider-Man (2022),1', [anyPrinting(spiderMan('The Amazing Spider-Man (1963)|1'))], [anyPrinting(spiderMan('300'))]],
+  ['any printing of an issue, in either volume', row('Amazing Spider-Man,Amazing Spider-Man,1'), [anyPrinting(spiderMan('The Amazing Spider-Man (2022)'))], [anyPrinting(spiderMan('300'))]],
+  ['any printing of an issue, in a volume with no "The"', 'Series,Issue\nFlash (1987),1', [anyPrinting(listed('The Flash'))], [listed('The Flash')]],
+  ['any printing of an issue, in a volume that the catalogue lacks', 'Series,Issue\nThe Flash (2023),1', [anyPrinting(listed('The Flash'))], [listed('The Flash')]],
   ["a figure's look", row('Darth Vader (Unmasked),Star Wars,43'), [listed('Darth Vader (Unmasked)')], [listed('Darth Vader')]],
   ['a chase figure', row('Darth Vader,Funko Pop Star Wars,01', 'Chase,,'), [listed('Darth Vader', '', { variant: 'Chase' })], [listed('Darth Vader', '', { variant: 'Standard' }), listed('Darth Vader (Unmasked)')]],
   ['games by platform', template('Legend of Zelda: Ocarina of Time,N64,,CIB,,,1,', 'Tetris,Gameboy,,,,,1,', 'Halo 3,Xbox 360,,Limited Edition,,,1,'), [listed('The Legend of Zelda - Ocarina of Time'), listed('Tetris', 'Game Boy'), listed('Halo 3', '', { variant: 'Limited Edition' })], [listed('Tetris', 'NES|en'), listed('Halo 3', '', { variant: 'Standard' })]],

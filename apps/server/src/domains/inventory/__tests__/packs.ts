@@ -107,6 +107,8 @@ const PACKS: Record<string, string[]> = {
     'The Amazing Spider-Man|The Amazing Spider-Man (1963)||300',
     'The Amazing Spider-Man|The Amazing Spider-Man (1963)||1',
     'The Amazing Spider-Man|The Amazing Spider-Man (2022)||1',
+    'Flash|Flash (1987)||1',
+    'The Flash|The Flash (2016)||1',
   ],
   funko: [
     'Darth Vader|Pop! Star Wars|||Standard,Chase',

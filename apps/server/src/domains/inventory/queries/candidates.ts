@@ -6,7 +6,7 @@ import { oncePer } from '../../../lib/oncePer';
 import { isVendorAttendance } from '../../shows';
 import { attendances } from '../../shows/schema';
 import type { IdentityColumns, VisibleColumns } from '../items';
-import { printingsFitted, stockItems, stockLists, type ItemRow, type ListRow } from '../schema';
+import { isUnresolved, printingsFitted, stockItems, stockLists, type ItemRow, type ListRow } from '../schema';
 import { namedAsFields } from './fields';
 import { isCurrent } from './lists';
 
@@ -20,6 +20,8 @@ export interface CandidateSearch {
   cardIds: string[];
   /** The items of these names that fit several printings. */
   ambiguousNames: number[];
+  /** The items of these names that fit no printing, or several. */
+  unresolvedNames: number[];
   /** All items of these names. */
   names: number[];
 }
@@ -34,6 +36,7 @@ export interface Candidate
 const IS_ASKED: Record<keyof CandidateSearch, SQL> = {
   cardIds: sql`card_id = any(${listOf('uuid', placeholder('cardIds'))}) and card_id is not null`,
   ambiguousNames: sql`name_hash = any(${listOf('int', placeholder('ambiguousNames'))}) and ${printingsFitted} = 2`,
+  unresolvedNames: sql`name_hash = any(${listOf('int', placeholder('unresolvedNames'))}) and ${isUnresolved}`,
   names: sql`name_hash = any(${listOf('int', placeholder('names'))}) and ${printingsFitted} = any('{0,1,2}')`,
 };
 
@@ -84,6 +87,7 @@ const statements = oncePer((db: Db) => ({
   paired: prepareSearch(db, 'paired_candidates', [
     sql`${isPaired(sql`card_id`, 'uuid', 'cardIds')} and card_id is not null`,
     sql`${isPaired(sql`name_hash`, 'int', 'ambiguousNames')} and ${printingsFitted} = 2`,
+    sql`${isPaired(sql`name_hash`, 'int', 'unresolvedNames')} and ${isUnresolved}`,
     sql`${isPaired(sql`name_hash`, 'int', 'names')} and ${printingsFitted} = any('{0,1,2}')`,
   ]),
   ofVendors: prepareSearchOf(db, 'candidates_of_vendors', listOf('uuid', placeholder('vendorIds'))),
@@ -124,6 +128,10 @@ const selectHolders = oncePer((db: Db) => {
 });
 
 /** The vendors for whom `findCandidates` may find something. Items of one known printing are read from the index alone. */
-export async function findHolders(db: Db, showId: string, search: Omit<CandidateSearch, 'names'>): Promise<string[]> {
+export async function findHolders(
+  db: Db,
+  showId: string,
+  search: Pick<CandidateSearch, 'cardIds' | 'ambiguousNames'>,
+): Promise<string[]> {
   return only(await selectHolders(db).execute({ showId, ...search })).ids ?? [];
 }

@@ -7,7 +7,8 @@ import type { Db } from '../../../db/database';
 import { oncePer } from '../../../lib/oncePer';
 import { isVendorAttendance } from '../../shows';
 import { attendances } from '../../shows/schema';
-import { stockItems, stockLists } from '../schema';
+import { isUnresolved, stockItems, stockLists } from '../schema';
+import type { CandidateSearch } from './candidates';
 import { isCurrent } from './lists';
 
 const { placeholder } = sql;
@@ -40,14 +41,16 @@ const selectPrices = oncePer((db: Db) => {
     ) as prices from unnest(${keys}) key`;
   const byCard = select(listOf('uuid', placeholder('cardIds')), sql`card_id = key and card_id is not null`);
   const byName = select(listOf('int', placeholder('names')), sql`name_hash = key`);
+  const unresolved = select(listOf('int', placeholder('unresolvedNames')), sql`name_hash = key and ${isUnresolved}`);
   return db
     .select({ found: sql<string>`concat('{', string_agg(prices, ','), '}')` })
-    .from(sql`(${byCard} union all ${byName}) found`)
+    .from(sql`(${byCard} union all ${byName} union all ${unresolved}) found`)
     .prepare('item_prices');
 });
 
 /** By card id or name hash, the prices of everyone's items. It reads only the indexes, where they lie side by side. */
 export const findPrices = async (
   db: Db,
-  keys: { cardIds: string[]; names: number[] },
-): Promise<Record<string, ItemPrices>> => JSON.parse(only(await selectPrices(db).execute(keys)).found);
+  { cardIds, names, unresolvedNames }: CandidateSearch,
+): Promise<Record<string, ItemPrices>> =>
+  JSON.parse(only(await selectPrices(db).execute({ cardIds, names, unresolvedNames })).found);

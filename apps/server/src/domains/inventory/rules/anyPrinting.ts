@@ -1,5 +1,7 @@
 import { gameOf, nameKey, numberKey, type Card } from '@card-show/core';
 
+import { groupBy } from '../../../lib/lists';
+import { oncePer } from '../../../lib/oncePer';
 import type { CatalogLookups } from '../../catalog';
 import type { Listing } from '../listing';
 import { judgeByWords } from './described';
@@ -13,6 +15,17 @@ import type { Target } from './target';
 import { saysTags } from './treatments';
 import { certainIf, weakest, type Verdict } from './verdict';
 
+const seriesByStem = oncePer((catalog: CatalogLookups) =>
+  groupBy(catalog.names('comics'), (name) => readName(name).stem),
+);
+
+function printingsOfIssue(catalog: CatalogLookups, series: string, issue: string): string[] {
+  const spellings = new Set(seriesByStem(catalog).get(readName(series).stem)?.map(nameKey));
+  return [...spellings]
+    .flatMap((key) => catalog.printings(key, 'comics'))
+    .flatMap(({ id, number }) => (numberKey(number) === numberKey(issue) ? id : []));
+}
+
 /** A card with only what all its printings share: name, game and language, and a comic's issue. */
 export function widenTarget(catalog: CatalogLookups, target: Target): Target {
   const { card, written } = target;
@@ -24,6 +37,7 @@ export function widenTarget(catalog: CatalogLookups, target: Target): Target {
     listed: false,
     variants: [],
     written: { name: written.name, number: number ?? undefined, category: card.category },
+    printingIds: number ? printingsOfIssue(catalog, card.name, number) : undefined,
     // It reads every printing of the name, and few rows need it.
     nameIsShared: () =>
       (isShared ??= catalog.printings(nameKey(card.name)).some(({ category }) => category !== card.category)),

@@ -19,6 +19,8 @@ export interface Target {
   nameIsShared?: () => boolean;
   /** For any printing: the target of one of the catalogue's, if it will do. */
   printing?(cardId: string): Target | null;
+  /** For any printing of a comic's issue: all those that may do. Its name alone would bring in the whole series. */
+  printingIds?: string[];
   /** Its category's sets. */
   sets(): readonly CatalogSet[];
 }

@@ -15,8 +15,8 @@ import type { OfferRow } from '../schema';
 import { isLive } from '../views';
 import { automaticTerms, findAutomaticCopies, findAutomaticVendors, type AutomaticCopy } from './copies';
 
-/** Keeps a transaction short, since on the embedded database a new ping waits for it. */
-const ANSWERS_AT_ONCE = 100;
+/** Keeps a transaction short, since on the embedded database a new ping or a vendor's answer waits for it. */
+const ANSWERS_AT_ONCE = 30;
 
 /** What a person has answered stands, and so does an offer that was accepted or held. A deal never passes to another copy. */
 function isLeftToStock({ ping, answer, offer }: LockedAnswer, copy: AutomaticCopy, now: IsoTime): boolean {
