@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
 /** These use no database or only the embedded one, so a run on PostgreSQL does not repeat them. */
 const WITHOUT_POSTGRES = [
@@ -13,11 +14,20 @@ const WITHOUT_POSTGRES = [
   'apps/server/src/domains/search/__tests__/search.test.ts',
 ];
 
+/** A fresh clone has no timings, and would start these small but slow files last, with the other workers idle. */
+class SlowFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const isSlow = ({ moduleId }: TestSpecification): boolean => /\/integration\/|\.property\./.test(moduleId);
+    return (await super.sort(files)).sort((a, b) => Number(isSlow(b)) - Number(isSlow(a)));
+  }
+}
+
 export default defineConfig({
   test: {
     include: ['{packages,apps/server,scripts,bench}/**/__tests__/**/*.test.ts', 'integration/**/*.test.ts'],
     exclude: [...defaultExclude, ...(process.env.TEST_DATABASE_URL ? WITHOUT_POSTGRES : [])],
     maxWorkers: Math.min(availableParallelism(), 8),
+    sequence: { sequencer: SlowFirst },
     // Files in one worker share the loaded modules. Each still starts its own server, on its own database.
     isolate: false,
     globalSetup: ['scripts/package/test-bundle.ts'],
