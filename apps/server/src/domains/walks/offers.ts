@@ -3,6 +3,7 @@ import { cheapestFirst, copiesStillWanted, WALK_RULES, type WantOffers } from '@
 import type { Actor, Context } from '../../context/context';
 import type { Db } from '../../db/database';
 import { batched } from '../../lib/batched';
+import { inOverlappedBatches } from '../../lib/overlapped';
 import { lockPeople } from '../auth';
 import { asOffer, automaticTerms, describeVendor, findVendors, makeOffer, readCopyFacts, saveOffers } from '../pings';
 import type { OfferRow } from '../pings/schema';
@@ -112,8 +113,10 @@ const findTogether = batched<Context, Asked, WantOffers>(
       countPricedCards(ctx, showId, [...latest.values()]),
     ]);
     const found = new Map<string, WantOffers>();
-    for (const priced of counted)
-      found.set(priced.collectorId, await offersFor(ctx, stock, priced, latest.get(priced.collectorId)?.wants ?? []));
+    await inOverlappedBatches(counted, 1, async (some) => {
+      for (const priced of some)
+        found.set(priced.collectorId, await offersFor(ctx, stock, priced, latest.get(priced.collectorId)?.wants ?? []));
+    });
     return asked.map(({ collectorId }) => found.get(collectorId) as WantOffers);
   },
 );
