@@ -74,6 +74,11 @@ export async function openDatabase(options: { url?: string; dataDir: string; log
     }
   }
 
+  function answered<T>(result: T): T {
+    health.noteAnswer();
+    return result;
+  }
+
   const transaction = <T>(run: (tx: Db) => Promise<T>): Promise<T> =>
     withConnection(async (client) => {
       for (let attempt = 1; ; attempt += 1) {
@@ -81,7 +86,7 @@ export async function openDatabase(options: { url?: string; dataDir: string; log
         if (begun.status === 'rejected') throw begun.reason;
         if (worked.status === 'fulfilled') {
           const last = client.query('commit').then(
-            () => worked.value,
+            () => answered(worked.value),
             (cause: unknown) => Promise.reject(new CommitInDoubt(cause)),
           );
           return { last };
@@ -109,7 +114,7 @@ export async function openDatabase(options: { url?: string; dataDir: string; log
 
   // `pool.query` discards its connection after any failed statement, and the embedded database has only the one.
   const query = (config: pg.QueryConfig, values: unknown[]): Promise<pg.QueryResult> =>
-    withConnection(async (client) => ({ last: client.query(config, values) })).catch((error: unknown) => {
+    withConnection(async (client) => ({ last: client.query(config, values) })).then(answered, (error: unknown) => {
       health.noteFailure(sqlState(error));
       throw error;
     });

@@ -1,9 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { freshStorage, startTestServer } from '../../testing';
 
-test('/health fails while the database refuses writes or hangs, and no longer', async () => {
+test('/health fails while the database refuses writes or hangs, but not while it works through a queue', async () => {
   const storage = await freshStorage('');
   const t = await startTestServer({ storage });
   onTestFinished(() => t.close().then(storage.remove));
@@ -21,4 +23,8 @@ test('/health fails while the database refuses writes or hangs, and no longer', 
   // The embedded database's one connection is taken meanwhile.
   expect(await t.ctx.transact(health)).toEqual([503, 'The database does not answer']);
   expect(await health()).toEqual([200, undefined]);
+
+  const queue = Array.from({ length: 100 }, () => t.ctx.transact(() => sleep(20)));
+  expect(await health()).toEqual([200, undefined]);
+  await Promise.all(queue);
 });
