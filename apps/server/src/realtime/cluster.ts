@@ -31,6 +31,8 @@ export interface Cluster {
   ready: Promise<void>;
   publish(deliveries: Delivery[]): void;
   vendorIds(showId: string): string[];
+  /** Has the next beat tell of this show's presence. A vendor who comes and goes between two beats shows in neither. */
+  noteCameOrWent(showId: string): void;
   close(): Promise<void>;
 }
 
@@ -47,6 +49,7 @@ export function joinCluster(
 ): Cluster {
   const self = { from: randomUUID(), startedAt: Date.now() };
   const peers = new Map<string, { order: Peer<ClusterMessage>; presence: Presence }>();
+  const changedShowIds = new Set<string>();
   let sequence = 0;
   let beats = 0;
   let toldPresence = '';
@@ -105,8 +108,10 @@ export function joinCluster(
     const isNews = text !== toldPresence || (beats += 1) % 10 === 0;
     toldPresence = text;
     send(isNews ? { presence } : {});
-    const showIds = Object.keys({ ...lastPresence, ...presence });
-    presenceChanged(showIds.filter((id) => presence[id]?.join() !== lastPresence[id]?.join()));
+    for (const id of Object.keys({ ...lastPresence, ...presence }))
+      if (presence[id]?.join() !== lastPresence[id]?.join()) changedShowIds.add(id);
+    presenceChanged([...changedShowIds]);
+    changedShowIds.clear();
     lastPresence = presence;
   }
   const timer = setInterval(beat, SECOND);
@@ -122,6 +127,7 @@ export function joinCluster(
     ready: untilHeard(),
     publish: (deliveries) => send({ deliveries }),
     vendorIds: (showId) => [...peers.values()].flatMap(({ presence }) => presence[showId] ?? []),
+    noteCameOrWent: (showId) => void changedShowIds.add(showId),
     async close() {
       clearInterval(timer);
       send({ leaving: true });

@@ -78,7 +78,9 @@ export async function startRealtime(
 
   /** In a cluster it is said later, once the other processes have the new count. */
   function cameOrWent({ data: { membership } }: ClientSocket): void {
-    if (!cluster && membership?.vendor) presenceChanged([membership.showId]);
+    if (!membership?.vendor) return;
+    if (cluster) cluster.noteCameOrWent(membership.showId);
+    else presenceChanged([membership.showId]);
   }
 
   io.use(async (socket, next) => {
