@@ -33,6 +33,8 @@ export interface Cluster {
   vendorIds(showId: string): string[];
   /** Has the next beat tell of this show's presence. A vendor who comes and goes between two beats shows in neither. */
   noteCameOrWent(showId: string): void;
+  /** Tells now what the next beat would have. */
+  flush(): void;
   close(): Promise<void>;
 }
 
@@ -108,6 +110,10 @@ export function joinCluster(
     const isNews = text !== toldPresence || (beats += 1) % 10 === 0;
     toldPresence = text;
     send(isNews ? { presence } : {});
+    tellOfChanges(presence);
+  }
+
+  function tellOfChanges(presence: Presence): void {
     for (const id of Object.keys({ ...lastPresence, ...presence }))
       if (presence[id]?.join() !== lastPresence[id]?.join()) changedShowIds.add(id);
     presenceChanged([...changedShowIds]);
@@ -128,6 +134,7 @@ export function joinCluster(
     publish: (deliveries) => send({ deliveries }),
     vendorIds: (showId) => [...peers.values()].flatMap(({ presence }) => presence[showId] ?? []),
     noteCameOrWent: (showId) => void changedShowIds.add(showId),
+    flush: () => tellOfChanges(connections.presence()),
     async close() {
       clearInterval(timer);
       send({ leaving: true });

@@ -70,6 +70,7 @@ export async function startRealtime(
   }
 
   async function flush(): Promise<void> {
+    cluster?.flush();
     await lastChange;
     await connections.flush();
   }
